@@ -1,0 +1,85 @@
+import { problem, textProblem } from "./fields.js";
+import { LIMITS, SEVERITIES } from "./model.js";
+import { fold, shorten } from "./text.js";
+
+/* Here `values` maps a question's id to its answer. */
+
+export const valuesOf = (answers) =>
+  Object.fromEntries(answers.map(({ questionId, value }) => [questionId, value]));
+
+/** The questions to ask: a follow-up shows only when the earlier one it depends on does. */
+export function visibleQuestions(questions, values) {
+  const shown = new Set();
+  return questions.filter(({ id, showIf }) => {
+    const visible =
+      !showIf ||
+      (shown.has(showIf.questionId) && showIf.values.includes(values[showIf.questionId]));
+    if (visible) shown.add(id);
+    return visible;
+  });
+}
+
+const FITS = {
+  yes_no: (value) => typeof value === "boolean",
+  choice: (value, question) => question.options.includes(value),
+  text: (value) => typeof value === "string",
+  severity: (value) => SEVERITIES.includes(value),
+  area: (value, question, isArea) => typeof value === "string" && isArea(value),
+};
+
+/**
+ * Checks a filled form. Gives the answers to keep (trimmed, in order, without blank or hidden ones)
+ * and the problem of each question that has one.
+ */
+export function checkAnswers(questions, values, isArea) {
+  const answers = [];
+  const problems = {};
+  for (const question of visibleQuestions(questions, values)) {
+    const given = values[question.id];
+    const value = typeof given === "string" ? given.trim() : given;
+    const blank = value == null || value === "";
+    if (blank && !question.required) continue;
+    const found =
+      blank || !FITS[question.kind](value, question, isArea)
+        ? problem(`answer_${question.kind}`)
+        : question.kind === "text" && textProblem(value, 1, LIMITS.answer);
+    if (found) problems[question.id] = found;
+    else answers.push({ questionId: question.id, value });
+  }
+  return { answers, problems };
+}
+
+/** Each answered meaning as `{ value, code }`, where `code` is what a chosen option stands for. */
+export function meaningsOf(questions, values) {
+  const meanings = {};
+  for (const { id, meaning, options, optionCodes } of questions) {
+    if (!meaning || values[id] == null) continue;
+    const code = optionCodes?.[options.indexOf(values[id])] ?? null;
+    meanings[meaning] = { value: values[id], code };
+  }
+  return meanings;
+}
+
+// Short enough for a database index even when every character is a long emoji.
+const topicKey = (label) => [...fold(label)].slice(0, LIMITS.summary).join("");
+
+/** What lists, triage and analytics read from a form's checked answers. */
+export function factsOf({ title, questions }, answers) {
+  const values = valuesOf(answers);
+  const meanings = meaningsOf(questions, values);
+  const firstOfKind = (kind) =>
+    values[questions.find((question) => question.kind === kind && question.id in values)?.id];
+  const { topic, own_topic: ownTopic } = meanings;
+  const topicText = topic?.code ? topic.value : (ownTopic ?? topic)?.value;
+  const topicLabel = topicText ? shorten(topicText, LIMITS.summary) : null;
+  const summary = meanings.summary?.value ?? topicLabel ?? firstOfKind("text") ?? title;
+  return {
+    summary: shorten(summary, LIMITS.summary),
+    severity: firstOfKind("severity") ?? null,
+    areaId: firstOfKind("area") ?? null,
+    dangerNow: meanings.danger_now?.value === true,
+    hazardClass: meanings.hazard_class?.code ?? null,
+    topic: topic?.code ?? (topicLabel && topicKey(topicLabel)),
+    topicLabel,
+  };
+}

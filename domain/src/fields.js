@@ -1,0 +1,82 @@
+import { z } from "zod";
+import { lengthOf } from "./text.js";
+
+/*
+ * A problem is `{ key, ...values }`: a translation key and what its message needs. The server and
+ * the app both word it with `t(problem.key, problem)`.
+ */
+export const problem = (name, values) => ({ key: `domain:problem.${name}`, ...values });
+
+/** Reports a problem from inside a zod refinement. */
+export const addProblem = (context, params, path) =>
+  context.addIssue({ code: "custom", params, path });
+
+// Databases refuse NUL and mangle half a surrogate pair.
+const UNSTORABLE = /[\0\p{Cs}]/u;
+// Longer than any emoji; without it one character could carry endless combining marks.
+const UNITS_PER_CHARACTER = 16;
+
+export function textProblem(value, min, max) {
+  if (UNSTORABLE.test(value)) return problem("unreadable");
+  if (value === "") return min > 0 ? problem("required") : null;
+  if (min > 1 && lengthOf(value) < min) return problem("too_short", { min });
+  if (value.length <= max) return null;
+  const tooLong = value.length > max * UNITS_PER_CHARACTER || lengthOf(value) > max;
+  return tooLong ? problem("too_long", { max }) : null;
+}
+
+/** Trimmed text of `min` to `max` characters. Every text that a person types goes through this. */
+export const text = (min, max) =>
+  z
+    .string()
+    .trim()
+    .superRefine((value, context) => {
+      const found = textProblem(value, min, max);
+      if (found) addProblem(context, found);
+    })
+    .meta({ minLength: min, maxLength: max });
+
+export const id = z.guid().toLowerCase();
+export const day = z.iso.date().refine((value) => value >= "1970-01-01" && value < "2100");
+export const instant = z.iso.datetime({ offset: true });
+export const email = z.string().trim().toLowerCase().max(254).check(z.email());
+export const person = z.object({ id: id.nullable(), displayName: z.string() });
+
+/** In a query string: `true` or `false`, and values with commas between them. */
+export const flag = z.stringbool();
+export const listOf = (item) =>
+  z
+    .string()
+    .transform((value) => [...new Set(value.split(","))])
+    .pipe(z.array(item).max(20));
+
+export const pageQuery = z.object({
+  limit: z.coerce.number().int().min(1).max(100).default(25),
+  cursor: z.string().max(1000).optional(),
+});
+export const pageOf = (item) =>
+  z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+
+function problemOf(issue) {
+  if (issue.params?.key) return issue.params;
+  if (issue.format === "email") return problem("email");
+  if (issue.format === "date") return problem("date");
+  if (issue.code === "invalid_value") return problem("choose");
+  if (issue.code === "invalid_type") return problem("missing");
+  if (issue.code === "too_big") {
+    const name = { array: "too_many", string: "too_long" }[issue.origin] ?? "too_big";
+    return problem(name, { max: Number(issue.maximum) });
+  }
+  if (issue.code === "too_small") {
+    const name = { array: "too_few", string: "too_short" }[issue.origin] ?? "too_small";
+    return problem(name, { min: Number(issue.minimum) });
+  }
+  return problem("invalid");
+}
+
+/** The first problem of each field in a ZodError, by dotted path. */
+export function fieldProblems(error) {
+  const problems = {};
+  for (const issue of error.issues) problems[issue.path.join(".") || "body"] ??= problemOf(issue);
+  return problems;
+}

@@ -1,0 +1,73 @@
+import { z } from "zod";
+import { flag, id, instant, listOf, pageQuery, person, text } from "./fields.js";
+import { answerValue } from "./forms.js";
+import { CATEGORIES, LIMITS, RISK_LEVELS, SENT_STATUSES, SEVERITIES } from "./model.js";
+
+export const submission = z.object({
+  clientId: id,
+  templateId: id,
+  templateVersion: z.int32().min(1),
+  answers: z
+    .array(z.object({ questionId: id, value: answerValue.nullable() }))
+    .max(LIMITS.questions),
+  areaId: id.nullish(),
+  confidential: z.boolean().default(false),
+  submittedAt: instant.nullish(),
+  sentAt: instant.nullish(),
+  followUpOfId: id.nullish(),
+});
+
+export const NO_AREA = "none";
+
+export const reportFilter = z.object({
+  status: listOf(z.enum(SENT_STATUSES)).optional(),
+  category: z.enum(CATEGORIES).optional(),
+  areaId: z.union([id, z.literal(NO_AREA)]).optional(),
+  severity: z.coerce.number().pipe(z.literal(SEVERITIES)).optional(),
+  overdue: flag.optional(),
+  mine: flag.optional().describe("Only one's own reports, newest first"),
+  inbox: flag.optional().describe("Only reports that one handles"),
+});
+
+export const reportQuery = reportFilter.extend({
+  ...pageQuery.shape,
+  q: text(0, 200).optional().describe("Beginnings of words, or a report number"),
+});
+
+/** A report as lists show it. `author.id` and `authorId` are null when hidden or no longer a member. */
+export const reportSummary = z.object({
+  id,
+  orgId: id,
+  number: z.number(),
+  clientId: id.nullable().describe("Null for anyone but the author"),
+  syncState: z.literal("synced"),
+  templateId: id,
+  templateVersion: z.number(),
+  authorId: id.nullable(),
+  author: person.nullable().describe("Null on imported reports"),
+  mine: z.boolean(),
+  confidential: z.boolean(),
+  imported: z.boolean(),
+  areaId: id.nullable(),
+  areaName: z.string().nullable(),
+  category: z.enum(CATEGORIES),
+  severity: z.literal(SEVERITIES).nullable(),
+  status: z.enum(SENT_STATUSES),
+  summary: z.string(),
+  dangerNow: z.boolean(),
+  hazardClass: z.string().nullable(),
+  topic: z.string().nullable(),
+  topicLabel: z.string().nullable(),
+  riskLevel: z.enum(RISK_LEVELS).nullable(),
+  overdue: z.boolean(),
+  needsAction: z.boolean(),
+  duplicate: z.boolean(),
+  disputed: z.boolean(),
+  submittedAt: instant,
+  receivedAt: instant,
+  resolvedAt: instant.nullable(),
+});
+
+export const reportCounts = z.object(
+  Object.fromEntries(SENT_STATUSES.map((status) => [status, z.number()])),
+);

@@ -1,0 +1,28 @@
+const DAY = 86_400_000;
+const DISPUTE_DAYS = 14;
+
+/**
+ * Every move there is. `by` is who makes it: the report's author, someone who handles its area, or
+ * its corrective actions, which move it by themselves.
+ */
+export const MOVES = [
+  { from: "draft", to: "submitted", by: "author" },
+  { from: "submitted", to: "in_review", by: "handler" },
+  { from: "submitted", to: "rejected", by: "handler", needsNote: true },
+  { from: "in_review", to: "action_planned", by: "actions" },
+  { from: "action_planned", to: "resolved", by: "actions" },
+  { from: "resolved", to: "closed", by: "handler" },
+  { from: "resolved", to: "in_review", by: "author", needsNote: true },
+];
+
+export const findMove = (from, to) => MOVES.find((move) => move.from === from && move.to === to);
+
+/** The last moment, in epoch milliseconds, at which the author can dispute a fix. */
+export const disputeDeadline = (resolvedAt) => resolvedAt + DISPUTE_DAYS * DAY;
+
+/** Whether the actions of a report's current round resolve it. */
+export const actionsResolve = (actions) =>
+  actions.some((action) => action.status === "done") &&
+  actions.every((action) => action.status !== "open");
+
+export const isOverdue = (action, today) => action.status === "open" && action.dueDate < today;
