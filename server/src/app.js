@@ -1,0 +1,68 @@
+import { fileURLToPath } from "node:url";
+import autoload from "@fastify/autoload";
+import cookie from "@fastify/cookie";
+import helmet from "@fastify/helmet";
+import rateLimit from "@fastify/rate-limit";
+import Fastify from "fastify";
+import { createContext, withDefaults } from "./context.js";
+import { sendError } from "./http/errors.js";
+import { guard } from "./http/guard.js";
+import { describeApi } from "./http/openapi.js";
+import { serializerCompiler, validatorCompiler } from "./http/schemas.js";
+import { webApp } from "./http/web.js";
+import { notFound, tooFast } from "./refusal.js";
+
+const BODY_BYTES = 1024 * 1024;
+const REQUESTS_A_MINUTE = 3000;
+
+const SECURITY_HEADERS = {
+  contentSecurityPolicy: {
+    directives: {
+      imgSrc: ["'self'", "data:", "blob:"],
+      connectSrc: ["'self'", "data:", "blob:"],
+      styleSrc: ["'self'", "'unsafe-inline'"],
+      fontSrc: ["'self'", "data:"],
+      // A plant may serve plain HTTP on its own network.
+      upgradeInsecureRequests: null,
+    },
+  },
+};
+
+/** The whole server, not yet listening and with `app.ctx.jobs` not yet started. */
+export async function buildApp(options = {}) {
+  const config = withDefaults(options);
+  const app = Fastify({
+    logger: config.logger,
+    trustProxy: config.trustProxy,
+    bodyLimit: BODY_BYTES,
+    frameworkErrors: sendError,
+  });
+  const ctx = await createContext(config, app.log);
+  app.decorate("ctx", ctx).addHook("onClose", () => ctx.close());
+  for (const name of ["identity", "user", "org"]) app.decorateRequest(name, null);
+
+  app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) => sendError(notFound(), request, reply));
+
+  await app.register(helmet, SECURITY_HEADERS);
+  await app.register(cookie);
+  app.addHook("onRequest", guard(ctx));
+  if (config.rateLimit) {
+    await app.register(rateLimit, {
+      max: REQUESTS_A_MINUTE,
+      keyGenerator: (request) => request.user?.id ?? request.ip,
+      errorResponseBuilder: (request, { ttl }) => tooFast(ttl / 1000),
+    });
+  }
+
+  await describeApi(app);
+  await app.register(autoload, {
+    dir: fileURLToPath(new URL(".", import.meta.url)),
+    matchFilter: /routes\.js$/,
+    dirNameRoutePrefix: false,
+    forceESM: true,
+  });
+  await app.register(webApp);
+  return app;
+}

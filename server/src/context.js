@@ -1,0 +1,80 @@
+import { EventEmitter } from "node:events";
+import { connect } from "./db/connect.js";
+import { dialectOf } from "./db/dialect.js";
+import { migrate } from "./db/migrate.js";
+import { createOffload } from "./db/offload.js";
+import { createJobs } from "./jobs.js";
+
+const DEFAULTS = {
+  /** `{ url }`, `{ file }`, or `{}` for memory. */
+  database: {},
+  standIn: false,
+  allowNewOrgs: false,
+  rateLimit: true,
+  smtpUrl: undefined,
+  mailFrom: undefined,
+  /** Where people reach the server, for links in mail. */
+  publicUrl: undefined,
+  trustProxy: false,
+  /** Fastify's `logger` option. */
+  logger: false,
+  now: () => Date.now(),
+  /** Shows a line to the operator. */
+  print: (line) => console.log(line),
+};
+
+export const withDefaults = (options) => ({
+  ...DEFAULTS,
+  ...Object.fromEntries(Object.entries(options).filter(([, value]) => value !== undefined)),
+});
+
+/** What every feature works with: the database, the clock, the settings and background jobs. */
+export async function createContext(config, log) {
+  const db = await connect(config.database);
+  await migrate(db).catch(async (error) => {
+    await db.destroy();
+    throw error;
+  });
+  const offload = createOffload(db, config.database);
+
+  /**
+   * Runs `work(tx)` in one transaction. Writes of one organisation take turns, on PostgreSQL as on
+   * SQLite, so what `work` reads stays true until it commits. Inside, query `tx.db` only: `ctx.db`
+   * would wait for this very transaction. `orgId` is null for writes outside any organisation.
+   */
+  async function write(orgId, work) {
+    const committed = [];
+    const result = await db.transaction().execute(async (transaction) => {
+      const orgRow = transaction.selectFrom("orgs").selectAll().where("id", "=", orgId);
+      const org = orgId && (await dialectOf(db).lockRows(orgRow).executeTakeFirstOrThrow());
+      const afterCommit = (step) => committed.push(step);
+      return work({ ctx, db: transaction, org, now: ctx.now(), afterCommit });
+    });
+    for (const step of committed) {
+      try {
+        await step();
+      } catch (error) {
+        log.error(error.stack);
+      }
+    }
+    return result;
+  }
+
+  const ctx = {
+    config,
+    log,
+    db,
+    now: config.now,
+    write,
+    offload: offload.run,
+    jobs: createJobs(log),
+    /** Tells other features of this process what was committed. */
+    events: new EventEmitter(),
+    async close() {
+      await ctx.jobs.stop();
+      await offload.close();
+      await db.destroy();
+    },
+  };
+  return ctx;
+}

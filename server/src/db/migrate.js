@@ -1,0 +1,25 @@
+import { readdir } from "node:fs/promises";
+import { Migrator } from "kysely";
+import { dialectOf } from "./dialect.js";
+
+const FOLDER = new URL("migrations/", import.meta.url);
+
+async function getMigrations() {
+  const files = await readdir(FOLDER);
+  const load = async (file) => [file.replace(".js", ""), await import(new URL(file, FOLDER))];
+  return Object.fromEntries(await Promise.all(files.map(load)));
+}
+
+async function run(db) {
+  const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+  const [, unknown] = /previously executed migration (\S+) is missing/.exec(error?.message) ?? [];
+  if (unknown) {
+    const message = `This database is from a newer version (it has the migration ${unknown}). Upgrade osr.`;
+    throw Object.assign(new Error(message), { code: "NEWER_DATABASE" });
+  }
+  if (error) throw error;
+}
+
+/** Brings the database up to date, wholly or not at all. Kysely does that itself on PostgreSQL. */
+export const migrate = (db) =>
+  dialectOf(db).name === "sqlite" ? db.transaction().execute(run) : run(db);

@@ -1,0 +1,29 @@
+/**
+ * Long reads run in a worker thread with its own connection, so that they never hold up a report.
+ * `run(import.meta.url, "name", input)` calls that module's export `name(db, input)`; input and
+ * result are plain data.
+ */
+export function createOffload(db, database) {
+  // No other connection can see an in-memory database.
+  if (!database.url && !database.file) {
+    return {
+      run: async (module, name, input) => (await import(module))[name](db, input),
+      close: async () => {},
+    };
+  }
+  let pool;
+  const start = async () => {
+    const { Piscina } = await import("piscina");
+    return new Piscina({
+      filename: new URL("reader.js", import.meta.url).href,
+      workerData: database,
+      minThreads: 0,
+      maxThreads: 2,
+      idleTimeout: 60_000,
+    });
+  };
+  return {
+    run: async (module, name, input) => (await (pool ??= start())).run({ module, name, input }),
+    close: async () => (await pool)?.destroy(),
+  };
+}

@@ -1,0 +1,47 @@
+import Database from "better-sqlite3";
+import { Kysely, SqliteDialect } from "kysely";
+import { LRUCache } from "lru-cache";
+
+const DECODERS = { boolean: Boolean, json_text: JSON.parse };
+const encode = (value) => (typeof value === "boolean" ? Number(value) : value);
+
+/** A statement that takes and gives booleans, and gives parsed JSON, as PostgreSQL's driver does. */
+function prepareTyped(connection, text) {
+  const statement = connection.prepare(text);
+  const typed = (statement.reader ? statement.columns() : [])
+    .map(({ name, type }) => ({ name, decode: DECODERS[type?.toLowerCase()] }))
+    .filter(({ decode }) => decode);
+  const decodeRow = (row) => {
+    for (const { name, decode } of typed) if (row[name] !== null) row[name] = decode(row[name]);
+    return row;
+  };
+  return {
+    reader: statement.reader,
+    run: (values) => statement.run(values.map(encode)),
+    all: (values) => statement.all(values.map(encode)).map(decodeRow),
+  };
+}
+
+export function openSqlite({ file = ":memory:", readonly = false }) {
+  const connection = new Database(file, { readonly });
+  if (!readonly) {
+    connection.pragma("journal_mode = WAL");
+    connection.pragma("synchronous = FULL");
+    // Erased names must not linger in the file's free space.
+    connection.pragma("secure_delete = FAST");
+  }
+  const statements = new LRUCache({
+    max: 500,
+    maxSize: 500_000,
+    sizeCalculation: (statement, text) => text.length,
+    memoMethod: (text) => prepareTyped(connection, text),
+  });
+  const database = {
+    prepare: (text) => statements.memo(text),
+    close: () => connection.close(),
+    get inTransaction() {
+      return connection.inTransaction;
+    },
+  };
+  return new Kysely({ dialect: new SqliteDialect({ database }) });
+}

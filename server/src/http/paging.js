@@ -1,0 +1,19 @@
+import { problem } from "@osr/domain/fields";
+import { invalid } from "../refusal.js";
+
+/** The sort values inside a cursor, checked by a zod tuple; undefined on the first page. */
+export function readCursor(cursor, tuple) {
+  if (!cursor) return undefined;
+  try {
+    return tuple.parse(JSON.parse(Buffer.from(cursor, "base64url")));
+  } catch {
+    throw invalid({ cursor: problem("invalid") });
+  }
+}
+
+/** A page from `limit + 1` fetched rows; `sortValues` gives a row's place in the order. */
+export function toPage(rows, limit, sortValues) {
+  const items = rows.slice(0, limit);
+  const last = rows.length > limit && JSON.stringify(sortValues(items.at(-1)));
+  return { items, nextCursor: last ? Buffer.from(last).toString("base64url") : null };
+}

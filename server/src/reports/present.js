@@ -1,0 +1,76 @@
+import { wroteReport } from "@osr/domain/access";
+import { translatorFor } from "../texts.js";
+import { dayOf, toIso } from "../time.js";
+
+/** Who is looking, and when and in what language: what every presenter needs. */
+export const viewerOf = (ctx, { user, org, headers }) => ({
+  user,
+  org,
+  now: ctx.now(),
+  today: dayOf(ctx.now(), org.timezone),
+  t: translatorFor(headers["accept-language"]),
+});
+
+/** The only way that a person's name reaches a reply, outside the admin's list of users. */
+export function presentPerson(viewer, person, { hidden = false } = {}) {
+  if (hidden && person?.id !== viewer.user.id) {
+    return { id: null, displayName: viewer.t("domain:nameHidden") };
+  }
+  if (!person?.active) return { id: null, displayName: viewer.t("domain:formerMember") };
+  return { id: person.id, displayName: person.displayName };
+}
+
+const SUMMARY_COLUMNS = `seq id orgId number clientId templateId templateVersion authorId
+  confidential imported areaId category severity status inboxKey summary dangerNow hazardClass topic
+  topicLabel riskLevel nextDueDate needsAction duplicateOfId round submittedAt receivedAt resolvedAt`
+  .split(/\s+/)
+  .map((column) => `reports.${column}`);
+
+/** Joins a query on `reports` to the names of author and area. */
+export const withNames = (query) =>
+  query
+    .leftJoin("users as author", "author.id", "reports.authorId")
+    .leftJoin("areas as area", "area.id", "reports.areaId")
+    .select(["author.displayName as authorName", "author.active as authorActive"])
+    .select("area.name as areaName");
+
+/** Makes a query on `reports` give the rows that `presentSummary` takes. */
+export const withSummary = (query) => withNames(query).select(SUMMARY_COLUMNS);
+
+export function presentSummary(viewer, row) {
+  const mine = wroteReport(viewer.user, row);
+  const writer = { id: row.authorId, displayName: row.authorName, active: row.authorActive };
+  const author = row.imported ? null : presentPerson(viewer, writer, { hidden: row.confidential });
+  return {
+    id: row.id,
+    orgId: row.orgId,
+    number: row.number,
+    clientId: mine ? row.clientId : null,
+    syncState: "synced",
+    templateId: row.templateId,
+    templateVersion: row.templateVersion,
+    authorId: author?.id ?? null,
+    author,
+    mine,
+    confidential: row.confidential,
+    imported: row.imported,
+    areaId: row.areaId,
+    areaName: row.areaName,
+    category: row.category,
+    severity: row.severity,
+    status: row.status,
+    summary: row.summary,
+    dangerNow: row.dangerNow,
+    hazardClass: row.hazardClass,
+    topic: row.topic,
+    topicLabel: row.topicLabel,
+    riskLevel: row.riskLevel,
+    overdue: row.nextDueDate !== null && row.nextDueDate < viewer.today,
+    needsAction: row.needsAction,
+    duplicate: row.duplicateOfId !== null,
+    disputed: row.round > 1,
+    submittedAt: toIso(row.submittedAt),
+    receivedAt: toIso(row.receivedAt),
+    resolvedAt: toIso(row.resolvedAt),
+  };
+}

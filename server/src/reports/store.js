@@ -1,0 +1,138 @@
+import { seesReport } from "@osr/domain/access";
+import { SENT_STATUSES } from "@osr/domain/model";
+import { NO_AREA } from "@osr/domain/reports";
+import { v7 as newId } from "uuid";
+import { recordReportChanges } from "../analytics/totals.js";
+import { addToTotals, insertRows } from "../db/insert.js";
+import { notFound } from "../refusal.js";
+import { inboxKeyOf } from "./order.js";
+
+/* Every write to a report goes through here, which keeps its order and all totals in step. */
+
+const JSON_COLUMNS = ["answers", "assessment", "original"];
+
+function toColumns(report) {
+  const row = { ...report };
+  for (const name of JSON_COLUMNS) if (row[name]) row[name] = JSON.stringify(row[name]);
+  return row;
+}
+
+function countRow(report, amount) {
+  const { orgId, areaId, category, severity } = report;
+  const row = { orgId, areaKey: areaId ?? NO_AREA, category, severity: severity ?? 0 };
+  for (const status of SENT_STATUSES) row[status] = status === report.status ? amount : 0;
+  return row;
+}
+
+async function recordChanges(tx, changes) {
+  const counts = changes
+    .filter(({ after }) => !after.imported)
+    .flatMap(({ before, after }) => [
+      ...(before ? [countRow(before, -1)] : []),
+      countRow(after, 1),
+    ]);
+  await addToTotals(tx.db, "reportCounts", ["orgId", "areaKey", "category", "severity"], counts);
+  await recordReportChanges(tx, changes);
+  tx.afterCommit(() => tx.ctx.events.emit("reportsChanged", changes));
+}
+
+const newReport = (tx, number, given) => ({
+  id: given.id ?? newId(),
+  orgId: tx.org.id,
+  number,
+  clientId: null,
+  authorId: null,
+  confidential: false,
+  imported: false,
+  areaId: null,
+  severity: null,
+  status: "submitted",
+  dangerNow: false,
+  hazardClass: null,
+  topic: null,
+  topicLabel: null,
+  receivedAt: tx.now,
+  firstResponseAt: null,
+  resolvedAt: null,
+  confirmedAt: null,
+  round: 1,
+  needsAction: false,
+  nextDueDate: null,
+  fixWorked: null,
+  riskLevel: null,
+  cause: null,
+  duplicateOfId: null,
+  followUpOfId: null,
+  assessment: null,
+  original: null,
+  ...given,
+});
+
+/** Numbers and stores reports, each `contentOf` a form plus `submittedAt` and any other columns. */
+export async function insertReports(tx, given) {
+  if (given.length === 0) return [];
+  const { last } = await tx.db
+    .selectFrom("reports")
+    .select((eb) => eb.fn.max("number").as("last"))
+    .where("orgId", "=", tx.org.id)
+    .executeTakeFirst();
+  const reports = given.map((report, index) => newReport(tx, last + index + 1, report));
+  for (const report of reports) report.inboxKey = inboxKeyOf(report);
+  // SQLite's word index takes rising keys several times faster.
+  const rows = reports.map(toColumns).sort((a, b) => a.inboxKey - b.inboxKey);
+  await insertRows(tx.db, "reports", rows);
+  await recordChanges(
+    tx,
+    reports.map((after) => ({ before: null, after })),
+  );
+  return reports;
+}
+
+/** Changes columns of a report that was read in this transaction, and gives the changed report. */
+export async function changeReport(tx, before, patch) {
+  const after = { ...before, ...patch };
+  after.inboxKey = inboxKeyOf(after);
+  const changed = Object.entries(after).filter(([name, value]) => value !== before[name]);
+  if (changed.length === 0) return before;
+  await tx.db
+    .updateTable("reports")
+    .set(toColumns(Object.fromEntries(changed)))
+    .where("id", "=", before.id)
+    .execute();
+  await recordChanges(tx, [{ before, after }]);
+  return after;
+}
+
+/**
+ * Appends to reports' timelines. `kind` is "status" for a move, with `from` and `to`. `asAuthor`
+ * marks what the author did as the author, which a confidential report shows without a name.
+ */
+export async function insertEvents(tx, given) {
+  const events = given.map((event) => ({
+    id: newId(),
+    kind: "status",
+    from: null,
+    to: null,
+    asAuthor: false,
+    note: null,
+    data: null,
+    at: tx.now,
+    ...event,
+  }));
+  const rows = events.map((event) => ({
+    ...event,
+    data: event.data && JSON.stringify(event.data),
+  }));
+  await insertRows(tx.db, "reportEvents", rows);
+  return events;
+}
+
+export const findReport = (db, id) =>
+  db.selectFrom("reports").selectAll().where("id", "=", id).executeTakeFirst();
+
+/** The report, or a 404 if it is absent or outside the user's scope. */
+export async function findVisibleReport(db, user, id) {
+  const report = await findReport(db, id);
+  if (!report || !seesReport(user, report)) throw notFound();
+  return report;
+}

@@ -1,0 +1,22 @@
+import { LRUCache } from "lru-cache";
+
+// A version never changes, so no process can hold a stale one.
+const versions = new LRUCache({ max: 500 });
+
+/** A form as it was in one version, retired or not; undefined if the organisation has none such. */
+export async function findTemplateVersion(db, orgId, id, version) {
+  const key = `${orgId} ${id} ${version}`;
+  if (!versions.has(key)) {
+    const found = await db
+      .selectFrom("templateVersions")
+      .innerJoin("templates", "templates.id", "templateId")
+      .select(["id", "orgId", "templateVersions.version"])
+      .select(["title", "description", "category", "questions"])
+      .where("id", "=", id)
+      .where("orgId", "=", orgId)
+      .where("templateVersions.version", "=", version)
+      .executeTakeFirst();
+    versions.set(key, found);
+  }
+  return versions.get(key);
+}
