@@ -1,6 +1,5 @@
 import { readdir } from "node:fs/promises";
 import { Migrator } from "kysely";
-import { dialectOf } from "./dialect.js";
 
 const FOLDER = new URL("migrations/", import.meta.url);
 
@@ -10,7 +9,8 @@ async function getMigrations() {
   return Object.fromEntries(await Promise.all(files.map(load)));
 }
 
-async function run(db) {
+/** Brings the database up to date, wholly or not at all. */
+export async function migrate(db) {
   const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
   const [, unknown] = /previously executed migration (\S+) is missing/.exec(error?.message) ?? [];
   if (unknown) {
@@ -19,7 +19,3 @@ async function run(db) {
   }
   if (error) throw error;
 }
-
-/** Brings the database up to date, wholly or not at all. Kysely does that itself on PostgreSQL. */
-export const migrate = (db) =>
-  dialectOf(db).name === "sqlite" ? db.transaction().execute(run) : run(db);

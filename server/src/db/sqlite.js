@@ -1,5 +1,5 @@
 import Database from "better-sqlite3";
-import { Kysely, SqliteDialect } from "kysely";
+import { Kysely, SqliteAdapter, SqliteDialect } from "kysely";
 import { LRUCache } from "lru-cache";
 
 const DECODERS = { boolean: Boolean, json_text: JSON.parse };
@@ -20,6 +20,13 @@ function prepareTyped(connection, text) {
     run: (values) => statement.run(values.map(encode)),
     all: (values) => statement.all(values.map(encode)).map(decodeRow),
   };
+}
+
+// SQLite can roll back a schema change, but Kysely's own adapter does not ask it to.
+class AtomicMigrations extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
 }
 
 export function openSqlite({ file = ":memory:", readonly = false }) {
@@ -43,5 +50,7 @@ export function openSqlite({ file = ":memory:", readonly = false }) {
       return connection.inTransaction;
     },
   };
-  return new Kysely({ dialect: new SqliteDialect({ database }) });
+  const dialect = new SqliteDialect({ database });
+  dialect.createAdapter = () => new AtomicMigrations();
+  return new Kysely({ dialect });
 }
