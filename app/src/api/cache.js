@@ -1,0 +1,79 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import { QueryClient } from "@tanstack/react-query";
+import { cacheKey } from "../helpers/storage";
+import { currentSession } from "../redux/store";
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+// Android reads about 2 MB a value and keeps 6 MB in all, most of which is for unsent reports.
+const MOST_CHARACTERS = 500_000;
+const MOST_PAGES = 2;
+// What reporting offline depends on, so the last to be dropped.
+const ESSENTIAL = ["me", "templates", "areas"];
+// Change it when a cached reply changes shape.
+const CACHE_VERSION = "1";
+
+/** A query client and its saved copy, for one user on one server. */
+export function createUserCache(session) {
+  const key = cacheKey(session);
+  const client = new QueryClient({
+    defaultOptions: {
+      // "always": with no connection a request fails and says so, instead of pausing behind a spinner.
+      queries: {
+        networkMode: "always",
+        refetchOnReconnect: true,
+        gcTime: DAY_MS,
+        retry: (failures, error) => failures < 1 && error.kind === "server",
+      },
+      mutations: { networkMode: "always" },
+      hydrate: { queries: { gcTime: DAY_MS } },
+    },
+  });
+  const persister = createAsyncStoragePersister({
+    key,
+    throttleTime: 250,
+    serialize: serializeBounded,
+    storage: {
+      getItem: () => AsyncStorage.getItem(key),
+      removeItem: () => AsyncStorage.removeItem(key),
+      // Saving is throttled, so a last save can fall due after its user has signed out.
+      setItem: (_, value) => key === cacheKey(currentSession()) && AsyncStorage.setItem(key, value),
+    },
+  });
+  const dehydrateOptions = {
+    shouldDehydrateMutation: () => false,
+    shouldDehydrateQuery: ({ state, meta }) =>
+      state.data !== undefined && state.error?.kind !== "refused" && meta?.persist !== false,
+  };
+  return {
+    client,
+    persistOptions: { persister, dehydrateOptions, maxAge: Infinity, buster: CACHE_VERSION },
+  };
+}
+
+const rank = ({ queryKey }) =>
+  ESSENTIAL.includes(queryKey[0]) ? ESSENTIAL.indexOf(queryKey[0]) : ESSENTIAL.length;
+
+function serializeBounded(saved) {
+  const byWorth = [...saved.clientState.queries].sort(
+    (a, b) => rank(a) - rank(b) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+  );
+  let room = MOST_CHARACTERS;
+  const queries = byWorth.map(atRest).filter((query) => {
+    const size = JSON.stringify(query).length;
+    if (size > room) return false;
+    room -= size;
+    return true;
+  });
+  return JSON.stringify({ ...saved, clientState: { mutations: [], queries } });
+}
+
+/** The last good data, whatever the latest request came to. */
+function atRest({ state, ...query }) {
+  const { pages, pageParams } = state.data ?? {};
+  const data = pageParams
+    ? { pages: pages.slice(0, MOST_PAGES), pageParams: pageParams.slice(0, MOST_PAGES) }
+    : state.data;
+  const settled = { status: "success", fetchStatus: "idle", error: null, fetchFailureReason: null };
+  return { ...query, state: { ...state, ...settled, data, isInvalidated: true } };
+}

@@ -1,0 +1,43 @@
+import { ApiError } from "./errors";
+import { currentGrant, renewToken } from "./session";
+import { BYTES, send } from "./transport";
+
+function requireGrant(held = currentGrant()) {
+  // A request begun by one user must never go on under the next one's token.
+  if (!held || held !== currentGrant()) throw new ApiError("unauthorized");
+  return held;
+}
+
+/** The access token, for what does not go through `api`. Pass a token that was refused to get a new one. */
+export async function accessToken(refused) {
+  const held = requireGrant();
+  return renewToken(held, refused);
+}
+
+async function request(config) {
+  const held = requireGrant();
+  const attempt = (token) => send({ ...config, server: requireGrant(held).server, token });
+  const token = await renewToken(held, undefined);
+  try {
+    return await attempt(token);
+  } catch (error) {
+    // A deactivated user's refresh is refused too, which ends the session.
+    if (error.kind !== "unauthorized" && error.code !== "deactivated") throw error;
+    return attempt(await renewToken(requireGrant(held), token));
+  }
+}
+
+const withoutBody = (method) => (url, schema, options) =>
+  request({ method, url, schema, ...options });
+const withBody = (method) => (url, data, schema, options) =>
+  request({ method, url, data: data ?? {}, schema, ...options });
+
+/** `schema` checks the reply; `null` ignores it. `options` are axios's: params, signal, timeout, headers. */
+export const api = {
+  get: withoutBody("get"),
+  delete: withoutBody("delete"),
+  post: withBody("post"),
+  put: withBody("put"),
+  patch: withBody("patch"),
+  bytes: (url, options) => request({ method: "get", url, schema: BYTES, ...options }),
+};

@@ -1,0 +1,84 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { z } from "zod";
+import { fixedServer } from "../helpers/server";
+import { cacheKey } from "../helpers/storage";
+import { serverChosen, sessionBegan, sessionEnded } from "../redux/session";
+import { currentSession, store } from "../redux/store";
+import { ApiError } from "./errors";
+import { tokenStore } from "./tokenStore";
+import { send } from "./transport";
+
+const SESSION_KEY = "osr:session";
+const tokenPair = z.object({ accessToken: z.string(), refreshToken: z.string().nullish() });
+
+/** One sign-in: `{ server, tokens, renewal }`. A request keeps to the one that it began under. */
+let grant = null;
+
+export const currentGrant = () => grant;
+
+const remember = (record) => AsyncStorage.setItem(SESSION_KEY, JSON.stringify(record));
+
+/** Picks up where the last user left off, with no request, so that the app starts offline. */
+export async function restoreSession() {
+  const saved = JSON.parse(await AsyncStorage.getItem(SESSION_KEY).catch(() => null)) ?? {};
+  const server = fixedServer() ?? saved.server ?? null;
+  grant = saved.signedIn ? { server, tokens: await tokenStore.load().catch(() => ({})) } : null;
+  store.dispatch(serverChosen(server));
+  store.dispatch(grant ? sessionBegan({ userId: saved.userId }) : sessionEnded());
+}
+
+export async function beginSession(server, { accessToken, refreshToken, user }) {
+  const tokens = { accessToken, refreshToken };
+  await tokenStore.save(tokens);
+  grant = { server, tokens };
+  await identify(user?.id ?? null);
+}
+
+export async function identify(userId) {
+  const { server } = grant;
+  await remember({ server, userId, signedIn: true });
+  store.dispatch(sessionBegan({ server, userId }));
+}
+
+/** Drafts and queued reports stay, under their user's prefix. `reason` shows on the sign-in screen. */
+export async function endSession(reason) {
+  const session = currentSession();
+  grant = null;
+  store.dispatch(sessionEnded(reason));
+  await Promise.allSettled([
+    tokenStore.clear(),
+    remember({ server: session.server }),
+    AsyncStorage.removeItem(cacheKey(session)),
+  ]);
+}
+
+/** However many requests find `stale` refused, they share one refresh. */
+export function renewToken(held, stale) {
+  if (held.tokens.accessToken !== stale) return held.tokens.accessToken;
+  held.renewal ??= refresh(held).finally(() => {
+    held.renewal = null;
+  });
+  return held.renewal;
+}
+
+async function refresh(held) {
+  const { refreshToken } = held.tokens;
+  try {
+    const tokens = await send({
+      server: held.server,
+      method: "post",
+      url: "/auth/refresh",
+      data: { refreshToken, ...tokenStore.delivery },
+      schema: tokenPair,
+    });
+    if (held !== grant) throw new ApiError("unauthorized");
+    await tokenStore.save(tokens);
+    held.tokens = tokens;
+    return tokens.accessToken;
+  } catch (error) {
+    // Only the server's own refusal ends a session. After anything else the old token is tried again.
+    if (!["unauthorized", "refused", "validation"].includes(error.kind)) throw error;
+    if (held === grant) await endSession(error.status === 403 ? "deactivated" : "expired");
+    throw new ApiError("unauthorized");
+  }
+}

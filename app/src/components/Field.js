@@ -1,0 +1,65 @@
+import { View } from "react-native";
+import { makeStyles, radius, typography } from "../assets/theme";
+import { Icon } from "./Icon";
+import { Inline } from "./Layout";
+import { Text } from "./Text";
+
+/** A label above, and help or an error below, any control. */
+export function Field({ label, required, help, error, children, style }) {
+  return (
+    <View style={[{ gap: 6 }, style]}>
+      {label ? <Text variant="label">{required ? `${label} *` : label}</Text> : null}
+      {children}
+      {help ? (
+        <Text variant="caption" color="muted">
+          {help}
+        </Text>
+      ) : null}
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+export function FieldError({ message }) {
+  if (!message) return null;
+  return (
+    <Inline gap={5} align="flex-start" role="alert" aria-live="polite">
+      <Icon name="alert-circle" size={16} color="danger" />
+      <Text variant="caption" color="danger" style={{ flex: 1 }}>
+        {message}
+      </Text>
+    </Inline>
+  );
+}
+
+export const useFieldStyles = makeStyles(({ colors }) => ({
+  box: {
+    minHeight: 50,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    paddingHorizontal: 14,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  pill: { borderRadius: radius.banner, paddingHorizontal: 18 },
+  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+  invalid: { borderColor: colors.danger },
+  // The box around the input shows the focus. 16 points stops Safari from zooming in.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingVertical: 12,
+    fontFamily: typography.body.fontFamily,
+    fontSize: 16,
+    color: colors.text,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 96, textAlignVertical: "top" },
+  value: { flex: 1, paddingVertical: 12 },
+  trailing: { marginRight: -12 },
+}));

@@ -1,0 +1,45 @@
+import { NavigationContext, NavigationRouteContext } from "@react-navigation/native";
+import { useContext, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { makeStyles, TOUCH_TARGET } from "../assets/theme";
+import { IconButton } from "./Button";
+import { Text } from "./Text";
+
+/** Pushed screens get a back button. `onBack` replaces what it does; `null` removes it. */
+export function Header({ title, left, right, onBack }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+  const pushed = route && navigation.getState().type === "stack";
+  const back = onBack === undefined ? pushed && navigation.goBack : onBack;
+  useEffect(() => {
+    if (route?.key) navigation.setOptions({ title });
+  }, [navigation, route?.key, title]);
+  return (
+    <View style={[styles.header, { paddingTop: insets.top + 4 }]}>
+      <View style={styles.side}>
+        {back ? <IconButton icon="chevron-back" label={t("back")} onPress={back} /> : left}
+      </View>
+      <Text role="heading" variant="title" color="primary" center style={styles.title}>
+        {title}
+      </Text>
+      <View style={[styles.side, styles.end]}>{right}</View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    padding: 4,
+    backgroundColor: colors.card,
+  },
+  side: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, flexDirection: "row" },
+  end: { justifyContent: "flex-end" },
+  title: { flex: 1 },
+}));

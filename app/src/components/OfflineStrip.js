@@ -1,0 +1,26 @@
+import { useTranslation } from "react-i18next";
+import { useTheme } from "../assets/theme";
+import { useOnline } from "../hooks/useOnline";
+import { Icon } from "./Icon";
+import { Inline } from "./Layout";
+import { Text } from "./Text";
+
+export function OfflineStrip({ message }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  if (useOnline()) return null;
+  const strip = {
+    justifyContent: "center",
+    paddingHorizontal: 16,
+    paddingVertical: 6,
+    backgroundColor: colors.strip,
+  };
+  return (
+    <Inline gap={6} aria-live="polite" style={strip}>
+      <Icon name="cloud-offline-outline" size={16} color="onStrip" />
+      <Text variant="caption" color="onStrip" style={{ flexShrink: 1 }}>
+        {message ?? t("offlineStrip")}
+      </Text>
+    </Inline>
+  );
+}

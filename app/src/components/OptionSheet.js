@@ -1,0 +1,90 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { matchesSearch } from "../helpers/search";
+import { Button } from "./Button";
+import { toggled } from "./Chip";
+import { Icon } from "./Icon";
+import { Row } from "./Row";
+import { Sheet } from "./Sheet";
+import { Text } from "./Text";
+import { SearchField } from "./TextField";
+
+const SEARCH_FROM = 9;
+const MOST_SHOWN = 80;
+
+/** Mount it to open it. `onSearch` hands the search to the caller, who then supplies the matches. */
+export function OptionSheet({
+  title,
+  options,
+  value,
+  onChange,
+  onClose,
+  multiple,
+  onSearch,
+  searchable = Boolean(onSearch) || options.length >= SEARCH_FROM,
+}) {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState("");
+  const matches = onSearch
+    ? options
+    : options.filter((option) => matchesSearch(`${option.label} ${option.hint ?? ""}`, search));
+
+  const changeSearch = (text) => {
+    setSearch(text);
+    onSearch?.(text);
+  };
+  const close = () => {
+    onSearch?.("");
+    onClose();
+  };
+  const choose = (option) => {
+    if (multiple) return onChange(toggled(value, option.value));
+    close();
+    onChange(option.value);
+  };
+
+  return (
+    <Sheet
+      title={title}
+      onClose={close}
+      tall={searchable}
+      pinned={
+        searchable && <SearchField label={t("search")} value={search} onChange={changeSearch} />
+      }
+      footer={multiple && <Button grow label={t("done")} onPress={close} />}
+    >
+      <View role={multiple ? "group" : "radiogroup"} aria-label={title}>
+        {matches.slice(0, MOST_SHOWN).map((option) => (
+          <Option
+            key={String(option.value)}
+            option={option}
+            multiple={multiple}
+            chosen={multiple ? value.includes(option.value) : value === option.value}
+            onPress={() => choose(option)}
+          />
+        ))}
+      </View>
+      {(matches.length === 0 || matches.length > MOST_SHOWN) && (
+        <Text color="muted" center>
+          {matches.length === 0 ? t("noMatches") : t("searchForMore")}
+        </Text>
+      )}
+    </Sheet>
+  );
+}
+
+function Option({ option: { label, hint, icon, tone, left }, multiple, chosen, onPress }) {
+  const [on, off] = multiple
+    ? ["checkbox", "square-outline"]
+    : ["checkmark-circle", "ellipse-outline"];
+  return (
+    <Row
+      flush
+      role={multiple ? "checkbox" : "radio"}
+      aria-checked={chosen}
+      right={<Icon name={chosen ? on : off} size={24} color={chosen ? "primary" : "outline"} />}
+      {...{ label, hint, icon, tone, left, onPress }}
+    />
+  );
+}

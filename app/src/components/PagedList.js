@@ -1,0 +1,77 @@
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet, View } from "react-native";
+import { errorText } from "../api/errors";
+import { usePullToRefresh } from "../hooks/usePullToRefresh";
+import { Banner } from "./Banner";
+import { Button } from "./Button";
+import { Stack } from "./Layout";
+import { columnStyle } from "./Screen";
+import { EmptyState, QueryState } from "./States";
+import { Text } from "./Text";
+
+const idOf = (item) => item.id;
+
+/**
+ * The list of an infinite query whose pages are `{items}`, inside `<Screen scroll={false}>`.
+ * `items` replaces the query's rows, and `empty` takes an EmptyState's props.
+ */
+export function PagedList({
+  query,
+  items = query.data?.pages.flatMap((page) => page.items) ?? [],
+  renderItem,
+  keyOf = idOf,
+  header,
+  empty,
+}) {
+  const refreshControl = usePullToRefresh(query.refetch);
+  // A row that moved between two requests can arrive on two pages.
+  const rows = [...new Map(items.map((item) => [keyOf(item), item])).values()];
+  const loadMore = () => query.hasNextPage && !query.isFetching && query.fetchNextPage();
+  return (
+    <FlatList
+      data={rows}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
+      ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
+      ListEmptyComponent={<QueryState query={query}>{() => <EmptyState {...empty} />}</QueryState>}
+      ListFooterComponent={
+        rows.length > 0 ? <ListEnd query={query} count={rows.length} onMore={loadMore} /> : null
+      }
+      onEndReached={() => !query.isError && loadMore()}
+      onEndReachedThreshold={0.6}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={columnStyle}
+    />
+  );
+}
+
+function ListEnd({ query, count, onMore }) {
+  const { t } = useTranslation();
+  if (query.isError) {
+    return (
+      <Banner
+        tone="grey"
+        title={t("listStale")}
+        message={errorText(query.error)}
+        action={{ label: t("tryAgain"), onPress: query.refetch, busy: query.isFetching }}
+      />
+    );
+  }
+  if (query.hasNextPage) {
+    return (
+      <Button variant="plain" label={t("showMore")} busy={query.isFetching} onPress={onMore} />
+    );
+  }
+  return (
+    <Text variant="caption" color="muted" center style={styles.end}>
+      {t("allShown", { count })}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { marginBottom: 12 },
+  row: { marginBottom: 10 },
+  end: { paddingVertical: 6 },
+});

@@ -1,0 +1,83 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useContext } from "react";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { CONTENT_WIDTH, makeStyles } from "../assets/theme";
+import { usePullToRefresh } from "../hooks/usePullToRefresh";
+import { Header } from "./Header";
+import { Inline } from "./Layout";
+import { OfflineStrip } from "./OfflineStrip";
+
+/** The centred column that content keeps to on a wide window. */
+export const columnStyle = {
+  width: "100%",
+  maxWidth: CONTENT_WIDTH,
+  alignSelf: "center",
+  padding: 16,
+};
+
+/**
+ * The frame of every screen. `header` replaces the usual header (`null` for none), and
+ * `scroll={false}` leaves scrolling and padding to the child.
+ */
+export function Screen({
+  title,
+  left,
+  right,
+  onBack,
+  header = <Header {...{ title, left, right, onBack }} />,
+  offlineMessage,
+  footer,
+  scroll = true,
+  scrollRef,
+  onRefresh,
+  maxWidth = CONTENT_WIDTH,
+  contentStyle,
+  children,
+}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const refreshControl = usePullToRefresh(onRefresh);
+  const edges = {
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: aboveTabs || footer ? 0 : insets.bottom,
+  };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {header}
+      <OfflineStrip message={offlineMessage} />
+      <View style={[styles.body, edges]}>
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            refreshControl={refreshControl}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[columnStyle, styles.content, { maxWidth }, contentStyle]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+      </View>
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: aboveTabs ? 0 : insets.bottom }]}>
+          <Inline wrap align="stretch" gap={10} style={[columnStyle, styles.buttons, { maxWidth }]}>
+            {footer}
+          </Inline>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  body: { flex: 1 },
+  content: { gap: 12 },
+  footer: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
+  buttons: { paddingVertical: 10 },
+}));

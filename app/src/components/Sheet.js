@@ -1,0 +1,46 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { IconButton } from "./Button";
+import { Inline, Stack } from "./Layout";
+import { Overlay } from "./Overlay";
+import { SheetPanel } from "./SheetPanel";
+import { Text } from "./Text";
+
+/** `pinned` stays under the title while the content scrolls; `tall` keeps the height steady. */
+export function Sheet({ visible = true, title, onClose, pinned, footer, tall, children }) {
+  const { t } = useTranslation();
+  if (!visible) return null;
+  const header = (
+    <>
+      <Inline style={styles.header}>
+        <Text role="heading" aria-level={2} variant="title" style={styles.title}>
+          {title}
+        </Text>
+        <IconButton icon="close" label={t("close")} onPress={onClose} />
+      </Inline>
+      {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
+    </>
+  );
+  const buttons = footer ? (
+    <Inline wrap align="stretch" style={styles.footer}>
+      {footer}
+    </Inline>
+  ) : null;
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <SheetPanel header={header} footer={buttons} tall={tall} onClose={onClose}>
+        <Stack gap={14} style={styles.body}>
+          {children}
+        </Stack>
+      </SheetPanel>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingLeft: 20, paddingRight: 8 },
+  title: { flex: 1 },
+  pinned: { paddingHorizontal: 20, paddingVertical: 6 },
+  body: { paddingHorizontal: 20, paddingTop: 6, paddingBottom: 16 },
+  footer: { paddingHorizontal: 20, paddingTop: 8, paddingBottom: 16 },
+});

@@ -1,0 +1,80 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { TextInput, View } from "react-native";
+import { useTheme } from "../assets/theme";
+import { IconButton } from "./Button";
+import { Field, useFieldStyles } from "./Field";
+import { Icon } from "./Icon";
+
+/** Props that it does not know go to the TextInput. `hideLabel` keeps the label for screen readers. */
+export function TextField({
+  label,
+  hideLabel,
+  required,
+  help,
+  error,
+  value,
+  onChange,
+  icon,
+  right,
+  pill,
+  style,
+  onFocus,
+  onBlur,
+  ...input
+}) {
+  const styles = useFieldStyles();
+  const { colors } = useTheme();
+  const [focused, setFocused] = useState(false);
+  const track = (isFocused, handler) => (event) => {
+    setFocused(isFocused);
+    handler?.(event);
+  };
+  return (
+    <Field label={hideLabel ? null : label} {...{ required, help, error, style }}>
+      <View
+        style={[
+          styles.box,
+          pill && styles.pill,
+          focused && styles.focused,
+          error && styles.invalid,
+        ]}
+      >
+        {icon && <Icon name={icon} size={18} color="muted" />}
+        <TextInput
+          aria-label={label}
+          aria-required={required}
+          aria-invalid={Boolean(error)}
+          value={value ?? ""}
+          onChangeText={onChange}
+          onFocus={track(true, onFocus)}
+          onBlur={track(false, onBlur)}
+          placeholderTextColor={colors.muted}
+          maxFontSizeMultiplier={2}
+          style={[styles.input, input.multiline && !pill && styles.multiline]}
+          {...input}
+        />
+        {right ? <View style={styles.trailing}>{right}</View> : null}
+      </View>
+    </Field>
+  );
+}
+
+export function SearchField({ label, value, onChange, ...rest }) {
+  const { t } = useTranslation();
+  const clear = (
+    <IconButton icon="close-circle" color="muted" label={t("clear")} onPress={() => onChange("")} />
+  );
+  return (
+    <TextField
+      hideLabel
+      icon="search"
+      placeholder={label}
+      inputMode="search"
+      autoCapitalize="none"
+      autoCorrect={false}
+      right={value ? clear : null}
+      {...{ label, value, onChange, ...rest }}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import { AccessibilityInfo, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast from "react-native-toast-message";
+import { errorText } from "../api/errors";
+import { makeStyles, radius } from "../assets/theme";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+const ICONS = { success: "checkmark-circle", error: "alert-circle", info: "notifications" };
+
+function show(type, message, options) {
+  AccessibilityInfo.announceForAccessibility(message);
+  Toast.show({
+    type,
+    text1: message,
+    visibilityTime: type === "success" ? 3000 : 6000,
+    ...options,
+  });
+}
+
+export const toast = {
+  success: (message) => show("success", message),
+  info: (message, onPress) => show("info", message, { props: { onPress } }),
+  /** Takes a text or an error. */
+  error: (problem) => show("error", typeof problem === "string" ? problem : errorText(problem)),
+};
+
+function Message({ type, text1, isVisible, hide, props: { onPress } }) {
+  const styles = useStyles();
+  if (!isVisible) return null;
+  const open = () => {
+    hide();
+    onPress();
+  };
+  return (
+    <View role="alert" style={[styles.toast, { pointerEvents: onPress ? "auto" : "none" }]}>
+      <Icon name={ICONS[type]} color="onStrip" />
+      <Text variant="label" color="onStrip" onPress={onPress && open} style={styles.text}>
+        {text1}
+      </Text>
+    </View>
+  );
+}
+
+const render = (props) => <Message {...props} />;
+const config = { success: render, error: render, info: render };
+
+export function Toasts() {
+  const insets = useSafeAreaInsets();
+  return <Toast config={config} topOffset={insets.top + 60} />;
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  toast: {
+    maxWidth: "90%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    paddingHorizontal: 16,
+    borderRadius: radius.banner,
+    backgroundColor: colors.strip,
+    boxShadow: `0 4px 12px ${colors.shadow}`,
+  },
+  text: { flexShrink: 1, paddingVertical: 15 },
+}));

@@ -1,0 +1,83 @@
+import { fieldProblems, problem } from "@osr/domain/fields";
+import { useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { errorText } from "../api/errors";
+
+const rootOf = (path) => path.split(".")[0];
+const isBlank = (value) => value == null || value === "";
+
+/**
+ * A form checked by the zod schema that the server uses too. `toInput` turns the values into what
+ * the schema takes, and `onSubmit` gets the parsed result. What it throws lands in `errors`, by
+ * field, or else in `failure`.
+ */
+export function useForm({ schema, initial, toInput = (values) => values, onSubmit }) {
+  const { t } = useTranslation();
+  const [values, setValues] = useState(initial);
+  const [saved, setSaved] = useState(initial);
+  const [errors, setErrors] = useState({});
+  const [failure, setFailure] = useState(null);
+  const [busy, setBusy] = useState(false);
+  const sending = useRef(false);
+  const [controls] = useState(() => new Map());
+
+  function set(name, value) {
+    setValues((old) => ({ ...old, [name]: value }));
+    setErrors((old) =>
+      Object.fromEntries(Object.entries(old).filter(([path]) => rootOf(path) !== name)),
+    );
+  }
+
+  function show(fields, otherwise) {
+    const paths = Object.keys(fields);
+    const homeless = paths.find((path) => !(rootOf(path) in values));
+    setErrors(fields);
+    setFailure(paths.length > 0 ? (fields[homeless] ?? null) : otherwise);
+    const first = Object.keys(values).find((name) => paths.some((path) => rootOf(path) === name));
+    controls.get(first)?.focus?.();
+  }
+
+  function word([path, found]) {
+    const blank = path in values && isBlank(values[path]);
+    const shown = blank && found.key !== problem("choose").key ? problem("required") : found;
+    return [path, t(shown.key, shown)];
+  }
+
+  async function submit() {
+    if (sending.current) return;
+    const parsed = schema.safeParse(toInput(values));
+    if (!parsed.success) {
+      show(Object.fromEntries(Object.entries(fieldProblems(parsed.error)).map(word)));
+      return;
+    }
+    sending.current = true;
+    setBusy(true);
+    show({}, null);
+    try {
+      await onSubmit(parsed.data);
+      setSaved(values);
+    } catch (error) {
+      show(error.fields ?? {}, errorText(error));
+    } finally {
+      sending.current = false;
+      setBusy(false);
+    }
+  }
+
+  return {
+    values,
+    errors,
+    failure,
+    busy,
+    dirty: !busy && JSON.stringify(values) !== JSON.stringify(saved),
+    set,
+    submit,
+    /** Props for any input of `components/`. */
+    field: (name) => ({
+      value: values[name],
+      error: errors[name] ?? Object.entries(errors).find(([path]) => rootOf(path) === name)?.[1],
+      onChange: (value) => set(name, value),
+      ref: (control) => void controls.set(name, control),
+    }),
+  };
+}

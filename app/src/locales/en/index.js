@@ -1,0 +1,27 @@
+import account from "./account.json";
+import actions from "./actions.json";
+import admin from "./admin.json";
+import analytics from "./analytics.json";
+import common from "./common.json";
+import forms from "./forms.json";
+import notifications from "./notifications.json";
+import photos from "./photos.json";
+import reminders from "./reminders.json";
+import reporting from "./reporting.json";
+import transfer from "./transfer.json";
+import triage from "./triage.json";
+
+export default {
+  account,
+  actions,
+  admin,
+  analytics,
+  common,
+  forms,
+  notifications,
+  photos,
+  reminders,
+  reporting,
+  transfer,
+  triage,
+};

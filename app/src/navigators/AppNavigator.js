@@ -1,0 +1,70 @@
+import { can } from "@osr/domain/access";
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useColorScheme } from "react-native";
+import { useTheme } from "../assets/theme";
+import { navigationRef } from "../helpers/openScreen";
+import { linkingFor } from "./linking";
+import { ScreenHost } from "./ScreenHost";
+import { TabBar } from "./TabBar";
+import { background, screens } from "./table";
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+function planFor(user) {
+  const allowed = screens.filter(({ needs }) => !needs || can(user, needs));
+  const isTab = ({ tab }) => tab && (tab.when?.(user) ?? true);
+  const tabs = allowed.filter(isTab).sort((a, b) => a.tab.order - b.tab.order);
+  const pushed = allowed.filter((screen) => !isTab(screen));
+  return { tabs, pushed, linking: linkingFor(tabs, pushed) };
+}
+
+const routesOf = (Navigator, list) =>
+  list.map((screen) => (
+    <Navigator.Screen key={screen.name} name={screen.name}>
+      {(props) => <ScreenHost screen={screen} {...props} />}
+    </Navigator.Screen>
+  ));
+
+/** A stack over the tabs of the user's role. Mount it anew when the role changes. */
+export function AppNavigator({ user }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const base = useColorScheme() === "dark" ? DarkTheme : DefaultTheme;
+  const [{ tabs, pushed, linking }] = useState(() => planFor(user));
+  const [ready, setReady] = useState(false);
+  return (
+    <>
+      <NavigationContainer
+        ref={navigationRef}
+        linking={linking}
+        theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
+        documentTitle={{
+          formatter: (options) => [options?.title, t("appName")].filter(Boolean).join(" · "),
+        }}
+        // A screen is a tab for one role and pushed for another, so callers name only the screen.
+        navigationInChildEnabled
+        onReady={() => setReady(true)}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs">
+            {() => (
+              <Tabs.Navigator
+                screenOptions={{ headerShown: false }}
+                tabBar={(props) => <TabBar {...props} tabs={tabs} />}
+              >
+                {routesOf(Tabs, tabs)}
+              </Tabs.Navigator>
+            )}
+          </Stack.Screen>
+          {routesOf(Stack, pushed)}
+        </Stack.Navigator>
+      </NavigationContainer>
+      {ready && background.map((Task, index) => <Task key={index} />)}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { useIsRestoring, useQuery } from "@tanstack/react-query";
+import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { createUserCache } from "../api/cache";
+import { QueryState, Screen } from "../components";
+import { storagePrefix } from "../helpers/storage";
+import { meQuery } from "../hooks/account/useMe";
+import { useSession } from "../hooks/account/useSession";
+import { useStartup } from "../hooks/account/useStartup";
+import { useOnline } from "../hooks/useOnline";
+import { AppNavigator } from "./AppNavigator";
+
+const PROBE_EVERY_MS = 10_000;
+
+/**
+ * Signing in happens outside the navigator. The navigator then starts from the link that opened
+ * the app, which is how a deep link survives sign-in.
+ */
+export function SessionGate() {
+  const ready = useStartup();
+  const session = useSession();
+  if (!ready) return null;
+  return (
+    <UserCache key={storagePrefix(session)} session={session}>
+      {session.userId && <Member />}
+    </UserCache>
+  );
+}
+
+function UserCache({ session, children }) {
+  const [cache] = useState(() => createUserCache(session));
+  return <PersistQueryClientProvider {...cache}>{children}</PersistQueryClientProvider>;
+}
+
+function Member() {
+  const { t } = useTranslation();
+  const restoring = useIsRestoring();
+  // Nothing tells the device when the server is back, so the app keeps asking while it is away.
+  const me = useQuery({ ...meQuery, refetchInterval: useOnline() ? false : PROBE_EVERY_MS });
+  if (restoring) return null;
+  if (me.data) return <AppNavigator key={me.data.user.role} user={me.data.user} />;
+  return (
+    <Screen title={t("appName")}>
+      <QueryState query={me} />
+    </Screen>
+  );
+}

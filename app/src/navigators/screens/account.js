@@ -1,0 +1,12 @@
+import SettingsScreen from "../../screens/account/SettingsScreen";
+
+export default {
+  screens: [
+    {
+      name: "Settings",
+      path: "settings",
+      component: SettingsScreen,
+      tab: { label: "account:settings.title", icon: "settings", order: 9 },
+    },
+  ],
+};

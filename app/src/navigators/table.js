@@ -1,0 +1,36 @@
+import account from "./screens/account";
+import actions from "./screens/actions";
+import admin from "./screens/admin";
+import analytics from "./screens/analytics";
+import forms from "./screens/forms";
+import notifications from "./screens/notifications";
+import photos from "./screens/photos";
+import reminders from "./screens/reminders";
+import reporting from "./screens/reporting";
+import transfer from "./screens/transfer";
+import triage from "./screens/triage";
+
+/*
+ * Each area lists its screens and its background components, which render nothing and run while
+ * someone is signed in. A screen is:
+ *   name, path          its route, and its address under /app/
+ *   component or load   `load: () => import(...)` keeps it out of the web app's first download
+ *   needs               a capability of @osr/domain/access
+ *   tab                 { label, icon, order, when(user), useBadge() }; pushed when `when` is false
+ */
+const areas = [
+  account,
+  actions,
+  admin,
+  analytics,
+  forms,
+  notifications,
+  photos,
+  reminders,
+  reporting,
+  transfer,
+  triage,
+];
+
+export const screens = areas.flatMap((area) => area.screens ?? []);
+export const background = areas.flatMap((area) => area.background ?? []);
