@@ -1,8 +1,18 @@
 import { z } from "zod";
-import { id } from "./fields.js";
-import { CATEGORIES, MEANINGS, QUESTION_KINDS } from "./model.js";
+import { addProblem, id, pageQuery, problem, text } from "./fields.js";
+import { CATEGORIES, LIMITS, MEANINGS, QUESTION_KINDS, SEVERITIES } from "./model.js";
+import { fold } from "./text.js";
+
+export const OPTION_LIMITS = { min: 2, max: 50 };
+
+/** These fill the report's own severity and area, so a form has at most one of each. */
+export const SINGLE_KINDS = ["severity", "area"];
+
+export const STARTERS = ["unsafe_condition", "hazard", "training_need", "incident", "weekly_check"];
 
 export const answerValue = z.union([z.string(), z.number(), z.boolean()]);
+
+const meaning = z.enum(Object.keys(MEANINGS));
 
 /** A question keeps its id from version to version. `optionCodes` and `optionHints` run beside `options`. */
 export const question = z.object({
@@ -16,7 +26,7 @@ export const question = z.object({
   options: z.array(z.string()),
   optionCodes: z.array(z.string().nullable()),
   optionHints: z.array(z.string().nullable()),
-  meaning: z.enum(Object.keys(MEANINGS)).nullable(),
+  meaning: meaning.nullable(),
   showIf: z.object({ questionId: id, values: z.array(answerValue) }).nullable(),
 });
 
@@ -28,5 +38,90 @@ export const template = z.object({
   category: z.enum(CATEGORIES),
   version: z.number(),
   active: z.boolean(),
+  starter: z.enum(STARTERS).nullable().describe("The starter form that it began as"),
   questions: z.array(question),
 });
+
+/** The answers that a follow-up question can wait for; none for text and areas. */
+export const possibleAnswers = ({ kind, options }) =>
+  ({ yes_no: [true, false], choice: options ?? [], severity: SEVERITIES })[kind] ?? [];
+
+function* optionProblems({ options, optionCodes, meaning: name }) {
+  const given = options ?? [];
+  if (given.length < OPTION_LIMITS.min) {
+    yield [["options"], problem("too_few", { min: OPTION_LIMITS.min })];
+  }
+  const folded = given.map(fold);
+  for (const [index, option] of folded.entries()) {
+    if (folded.indexOf(option) < index) yield [["options", index], problem("repeated_option")];
+    const code = optionCodes?.[index];
+    if (code && !MEANINGS[name]?.codes?.includes(code)) {
+      yield [["optionCodes", index], problem("choose")];
+    }
+  }
+}
+
+function* conditionProblems({ questionId, values }, earlier) {
+  const answers = possibleAnswers(earlier.find((other) => other.id === questionId) ?? {});
+  if (answers.length === 0) yield [["showIf"], problem("condition_question")];
+  else if (values.length === 0 || values.some((value) => !answers.includes(value))) {
+    yield [["showIf"], problem("condition_answers")];
+  }
+}
+
+function* questionProblems(asked, earlier) {
+  const repeats = (field) => asked[field] && earlier.some((other) => other[field] === asked[field]);
+  if (repeats("id")) yield [["id"], problem("invalid")];
+  if (SINGLE_KINDS.includes(asked.kind) && repeats("kind")) {
+    yield [["kind"], problem("repeated_kind")];
+  }
+  if (asked.meaning && MEANINGS[asked.meaning].kind !== asked.kind) {
+    yield [["meaning"], problem("meaning_kind")];
+  }
+  if (repeats("meaning")) yield [["meaning"], problem("repeated_meaning")];
+  if (asked.kind === "choice") yield* optionProblems(asked);
+  if (asked.showIf) yield* conditionProblems(asked.showIf, earlier);
+}
+
+const perOption = (item) => z.array(item).max(OPTION_LIMITS.max, { abort: true }).nullish();
+
+const questionInput = z.object({
+  id: id.nullish().describe("Kept from an earlier version, or any new UUID for `showIf` to name"),
+  kind: z.enum(QUESTION_KINDS),
+  label: text(1, 200),
+  help: text(0, 500).nullish(),
+  required: z.boolean().default(false),
+  options: perOption(text(1, 120)),
+  optionCodes: perOption(z.string().nullable()),
+  optionHints: perOption(text(0, 200).nullable()),
+  meaning: meaning.nullish(),
+  showIf: z
+    .object({
+      questionId: id,
+      values: z.array(z.union([z.string().trim(), z.number(), z.boolean()])).max(OPTION_LIMITS.max),
+    })
+    .nullish(),
+});
+
+export const templateInput = z.object({
+  title: text(1, 120),
+  description: text(0, 300).nullish(),
+  category: z.enum(CATEGORIES),
+  questions: z
+    .array(questionInput)
+    .min(1)
+    .max(LIMITS.questions, { abort: true })
+    .superRefine((questions, context) => {
+      for (const [index, asked] of questions.entries()) {
+        for (const [path, found] of questionProblems(asked, questions.slice(0, index))) {
+          addProblem(context, found, [index, ...path]);
+        }
+      }
+    }),
+});
+
+export const templateEdit = templateInput.extend({
+  baseVersion: z.int32().optional().describe("Gives 409 if the form is no longer at this version"),
+});
+
+export const templateQuery = pageQuery.extend({ limit: pageQuery.shape.limit.default(100) });

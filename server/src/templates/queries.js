@@ -1,0 +1,18 @@
+import { STARTERS } from "@osr/domain/forms";
+
+/** An organisation's forms at their latest version, without the internal ones that hold imports. */
+export const currentTemplates = (db, orgId) =>
+  db
+    .selectFrom("templates")
+    .innerJoin("templateVersions", (join) =>
+      join
+        .onRef("templateId", "=", "templates.id")
+        .onRef("templateVersions.version", "=", "templates.version"),
+    )
+    .select(["templates.id", "orgId", "templates.version", "active", "starter"])
+    .select(["title", "description", "category", "questions"])
+    .where("orgId", "=", orgId)
+    .where((eb) => eb.or([eb("starter", "is", null), eb("starter", "in", STARTERS)]));
+
+export const findTemplate = (db, orgId, id) =>
+  currentTemplates(db, orgId).where("templates.id", "=", id).executeTakeFirst();

@@ -1,0 +1,63 @@
+import { can } from "@osr/domain/access";
+import { id, pageOf } from "@osr/domain/fields";
+import { template, templateEdit, templateInput, templateQuery } from "@osr/domain/forms";
+import { z } from "zod";
+import { readCursor, toPage } from "../http/paging.js";
+import { idParams } from "../http/schemas.js";
+import { currentTemplates } from "./queries.js";
+import { createTemplate, editTemplate, setTemplateActive } from "./service.js";
+
+const config = { access: "manageForms" };
+
+export default async function templateRoutes(app) {
+  const { ctx } = app;
+
+  app.get(
+    "/templates",
+    {
+      schema: {
+        summary: "The forms, oldest first; managers and admins also get the retired ones",
+        querystring: templateQuery,
+        response: { 200: pageOf(template) },
+      },
+    },
+    async ({ org, user, query: { limit, cursor } }) => {
+      const after = readCursor(cursor, z.tuple([id]));
+      const rows = await currentTemplates(ctx.db, org.id)
+        .$if(!can(user, "manageSchedules"), (query) => query.where("active", "=", true))
+        .$if(Boolean(after), (query) => query.where("templates.id", ">", after[0]))
+        .orderBy("templates.id")
+        .limit(limit + 1)
+        .execute();
+      return toPage(rows, limit, (row) => [row.id]);
+    },
+  );
+
+  app.post(
+    "/templates",
+    { config, schema: { summary: "Add a form", body: templateInput, response: { 201: template } } },
+    ({ org, body }, reply) => {
+      reply.code(201);
+      return ctx.write(org.id, (tx) => createTemplate(tx, body));
+    },
+  );
+
+  const ofOneForm = (summary, more) => ({
+    config,
+    schema: { summary, params: idParams, response: { 200: template }, ...more },
+  });
+
+  app.put(
+    "/templates/:id",
+    ofOneForm("Save a new version of a form", { body: templateEdit }),
+    ({ org, params, body }) => ctx.write(org.id, (tx) => editTemplate(tx, params.id, body)),
+  );
+
+  app.delete("/templates/:id", ofOneForm("Retire a form; its versions stay"), ({ org, params }) =>
+    ctx.write(org.id, (tx) => setTemplateActive(tx, params.id, false)),
+  );
+
+  app.post("/templates/:id/restore", ofOneForm("Offer a retired form again"), ({ org, params }) =>
+    ctx.write(org.id, (tx) => setTemplateActive(tx, params.id, true)),
+  );
+}
