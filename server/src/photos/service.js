@@ -1,0 +1,78 @@
+import { handlesReport, seesReport, wroteReport } from "@osr/domain/access";
+import { LIMITS } from "@osr/domain/model";
+import { v7 as newId } from "uuid";
+import { notAllowed, notFound, Refusal } from "../refusal.js";
+import { findReport, findVisibleReport } from "../reports/store.js";
+import { prepareImage } from "./image.js";
+import { presentPhoto, selectPhotos } from "./queries.js";
+
+const findAction = (db, id) =>
+  db
+    .selectFrom("actions")
+    .select(["reportId", "ownerId", "status"])
+    .where("id", "=", id)
+    .executeTakeFirst();
+
+/* A place is where a photo goes: `{ report, actionId }`, found only for those who may add to it. */
+
+export async function placeOnReport(db, user, id) {
+  const report = await findVisibleReport(db, user, id);
+  if (!wroteReport(user, report)) throw notAllowed();
+  return { report, actionId: null };
+}
+
+export async function placeOnAction(db, user, id) {
+  const action = await findAction(db, id);
+  if (!action) throw notFound();
+  const report = await findReport(db, action.reportId);
+  if (action.ownerId !== user.id && !handlesReport(user, report)) {
+    throw seesReport(user, report) ? notAllowed() : notFound();
+  }
+  if (action.status === "cancelled") throw new Refusal(409, "photos:action_cancelled");
+  return { report, actionId: id };
+}
+
+/** The photo already stored under `clientId`, if any; otherwise there must be room for one more. */
+async function findRepeat(db, { report, actionId }, clientId) {
+  const stored = await selectPhotos(db).where("reportId", "=", report.id).execute();
+  const repeat = stored.find((photo) => photo.clientId === clientId);
+  if (repeat?.actionId === actionId) return { photo: presentPhoto(repeat), created: false };
+  if (repeat) throw new Refusal(409, "photos:used_elsewhere");
+  if (stored.filter((photo) => photo.actionId === actionId).length >= LIMITS.photos) {
+    throw new Refusal(409, "photos:too_many_photos", { values: { max: LIMITS.photos } });
+  }
+  return null;
+}
+
+/** Stores a photo once, however often it is sent. `findPlace(db)` gives its place. */
+export async function addPhoto(ctx, { orgId, findPlace, clientId, bytes }) {
+  // Checked before the slow decoding, which must not hold up the organisation's other writes.
+  const known = await findRepeat(ctx.db, await findPlace(ctx.db), clientId);
+  if (known) return known;
+  const image = await prepareImage(bytes);
+
+  return ctx.write(orgId, async (tx) => {
+    const place = await findPlace(tx.db);
+    const repeat = await findRepeat(tx.db, place, clientId);
+    if (repeat) return repeat;
+    const { report, actionId } = place;
+    const row = { id: newId(), reportId: report.id, actionId, clientId, at: tx.now, ...image };
+    await tx.db.insertInto("photos").values(row).execute();
+    return { photo: presentPhoto(row), created: true };
+  });
+}
+
+/** A photo's JPEG, for those who see its report and for the owner of the action that it shows. */
+export async function readPicture(db, user, id, size) {
+  const photo = await db
+    .selectFrom("photos")
+    .select(["reportId", "actionId", `${size} as picture`])
+    .where("id", "=", id)
+    .executeTakeFirst();
+  if (!photo) throw notFound();
+  const allowed =
+    seesReport(user, await findReport(db, photo.reportId)) ||
+    (photo.actionId && (await findAction(db, photo.actionId)).ownerId === user.id);
+  if (!allowed) throw notFound();
+  return photo.picture;
+}
