@@ -1,0 +1,54 @@
+import { handlesReport, wroteReport } from "./access.js";
+import { FIXED_STATUSES, OPEN_STATUSES } from "./model.js";
+import { disputeDeadline, findMove } from "./status.js";
+
+const DAY = 86_400_000;
+const UNFINISHED = [...OPEN_STATUSES, "resolved"];
+
+function moveStep(from, to) {
+  const { by } = findMove(from, to);
+  return { by, during: [from], to };
+}
+
+/** Whole days, rounded up, for which the author can still answer a fix; null once they cannot. */
+export function disputeDaysLeft(report, now) {
+  if (report.status !== "resolved") return null;
+  const left = disputeDeadline(report.resolvedAt) - now;
+  return left < 0 ? null : Math.max(1, Math.ceil(left / DAY));
+}
+
+const inTime = (report, now) => disputeDaysLeft(report, now) !== null;
+
+/** What people can do to a report: who, in which statuses, and for a move, where it leads. */
+export const STEPS = {
+  review: moveStep("submitted", "in_review"),
+  reject: moveStep("submitted", "rejected"),
+  duplicate: { by: "handler", during: ["submitted"] },
+  add_action: { by: "handler", during: OPEN_STATUSES },
+  correct: { by: "handler", during: UNFINISHED },
+  assess_risk: { by: "handler", during: OPEN_STATUSES },
+  assess_remaining_risk: { by: "handler", during: FIXED_STATUSES },
+  find_cause: { by: "handler", during: [...OPEN_STATUSES, ...FIXED_STATUSES] },
+  close: moveStep("resolved", "closed"),
+  confirm: {
+    by: "author",
+    during: ["resolved"],
+    when: (report, now) => inTime(report, now) && report.confirmedAt === null,
+  },
+  dispute: { ...moveStep("resolved", "in_review"), when: inTime },
+  report_again: { by: "author", during: ["closed"] },
+};
+
+export const STEP_NAMES = Object.keys(STEPS);
+
+/** Whether a step is this person's to take, now or at another time. */
+export const ownsStep = (user, report, name) =>
+  STEPS[name].by === "author" ? wroteReport(user, report) : handlesReport(user, report);
+
+/** The steps that a person can take on a stored report now. Imported history has none. */
+export const stepsFor = (user, report, now) =>
+  STEP_NAMES.filter((name) => {
+    const { during, when } = STEPS[name];
+    const open = !report.imported && during.includes(report.status);
+    return open && ownsStep(user, report, name) && (when?.(report, now) ?? true);
+  });

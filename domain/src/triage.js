@@ -1,0 +1,118 @@
+import { z } from "zod";
+import { id, instant, person, text } from "./fields.js";
+import { answerValue, template } from "./forms.js";
+import {
+  CATEGORIES,
+  CAUSES,
+  CONSEQUENCES,
+  DEFICIENCIES,
+  EXPOSURES,
+  LIMITS,
+  RISK_LEVELS,
+  SENT_STATUSES,
+  SEVERITIES,
+  STATUSES,
+} from "./model.js";
+import { reportSummary } from "./reports.js";
+import { STEP_NAMES } from "./steps.js";
+
+export const MOST_WHYS = 5;
+
+const optionalNote = text(0, LIMITS.note).nullish();
+
+export const statusChange = z.object({
+  to: z.enum(STATUSES),
+  from: z.enum(STATUSES).optional().describe("The status last seen; any other gives 409"),
+  note: optionalNote,
+  fixWorked: z.boolean().nullish().describe("On closing; false opens a new, linked report"),
+});
+
+export const duplicateMark = z.object({ originalId: id, note: optionalNote });
+
+export const correction = z.object({
+  areaId: id.optional(),
+  category: z.enum(CATEGORIES).optional(),
+  severity: z.literal(SEVERITIES).optional(),
+  note: optionalNote,
+});
+
+export const riskFactors = z.object({
+  deficiency: z.enum(DEFICIENCIES),
+  exposure: z.enum(EXPOSURES),
+  consequence: z.enum(CONSEQUENCES),
+});
+
+export const causeAnalysis = z.object({
+  cause: z.enum(CAUSES),
+  whys: z.array(text(1, 300)).max(MOST_WHYS).default([]),
+});
+
+export const newComment = z.object({
+  text: text(1, LIMITS.note),
+  clientId: id.nullish(),
+  asHandler: z
+    .boolean()
+    .default(false)
+    .describe("Lets a confidential author who handles the report comment under their own name"),
+});
+
+export const comment = z.object({
+  id,
+  reportId: id,
+  authorId: id.nullable(),
+  author: person,
+  mine: z.boolean(),
+  nameHidden: z.boolean(),
+  text: z.string(),
+  at: instant,
+});
+
+const risk = riskFactors.extend({ score: z.number().nullable(), level: z.enum(RISK_LEVELS) });
+
+const filing = z.object({
+  areaId: id.nullable(),
+  areaName: z.string().nullable(),
+  category: z.enum(CATEGORIES),
+  severity: z.literal(SEVERITIES).nullable(),
+});
+
+const timelineItem = z.object({
+  id,
+  reportId: id,
+  order: z.number().describe("Its place among the report's events and entries together"),
+  byUserId: id.nullable(),
+  by: person.nullable(),
+  note: z.string().nullable(),
+  data: z.record(z.string(), z.unknown()).nullable(),
+  at: instant,
+});
+
+const link = z.object({
+  id,
+  number: z.number(),
+  status: z.enum(SENT_STATUSES),
+  summary: z.string(),
+  relation: z.enum(["original", "duplicate", "earlier", "follow_up"]),
+});
+
+export const reportDetail = reportSummary.extend({
+  template: template.pick({ id: true, title: true, category: true, questions: true }),
+  answers: z.array(z.object({ reportId: id, questionId: id, value: answerValue })),
+  original: filing.nullable().describe("As the author sent it; null if never corrected"),
+  risk: risk.nullable(),
+  remainingRisk: risk.nullable(),
+  cause: z.enum(CAUSES).nullable(),
+  whys: z.array(z.string()),
+  round: z.number(),
+  confirmedAt: instant.nullable(),
+  fixWorked: z.boolean().nullable(),
+  disputeDaysLeft: z.number().nullable(),
+  handled: z.boolean().describe("Whether the caller triages this report"),
+  steps: z.array(z.enum(STEP_NAMES)).describe("What the caller can do now"),
+  links: z.array(link).describe("Related reports that the caller can see"),
+  events: z.array(timelineItem.extend({ from: z.enum(STATUSES), to: z.enum(SENT_STATUSES) })),
+  entries: z.array(timelineItem.extend({ kind: z.string() })).describe("The rest of the timeline"),
+  comments: z.array(comment),
+  actions: z.array(z.unknown()),
+  photos: z.array(z.unknown()),
+});

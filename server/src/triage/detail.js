@@ -1,0 +1,66 @@
+import { handlesReport, seesReport } from "@osr/domain/access";
+import { disputeDaysLeft, stepsFor } from "@osr/domain/steps";
+import { notFound } from "../refusal.js";
+import { presentSummary, withNames } from "../reports/present.js";
+import { findTemplateVersion } from "../templates/versions.js";
+import { toIso } from "../time.js";
+import { linksOf } from "./links.js";
+import { commentRows, eventRows, presentComment, presentTimeline } from "./timeline.js";
+
+function presentDetail(viewer, report, parts) {
+  const { template, events, comments = [], links = [], actions = [], photos = [] } = parts;
+  const { risk = null, remainingRisk = null, whys = [] } = report.assessment ?? {};
+  return {
+    ...presentSummary(viewer, report),
+    template,
+    answers: report.answers.map((answer) => ({ reportId: report.id, ...answer })),
+    original: report.original,
+    risk,
+    remainingRisk,
+    cause: report.cause,
+    whys,
+    round: report.round,
+    confirmedAt: toIso(report.confirmedAt),
+    fixWorked: report.fixWorked,
+    disputeDaysLeft: disputeDaysLeft(report, viewer.now),
+    handled: handlesReport(viewer.user, report),
+    steps: stepsFor(viewer.user, report, viewer.now),
+    links,
+    ...presentTimeline(viewer, report, events),
+    comments: comments.map((row) => presentComment(viewer, report, row)),
+    actions,
+    photos,
+  };
+}
+
+/** The detail of a report that was stored a moment ago, with no query. */
+export function detailOfNew(viewer, { report, template, event }) {
+  const events = [{ ...event, displayName: report.authorName, active: report.authorActive }];
+  return presentDetail(viewer, report, { template, events });
+}
+
+const findNamed = (db, id) =>
+  withNames(db.selectFrom("reports").selectAll("reports"))
+    .where("reports.id", "=", id)
+    .executeTakeFirst();
+
+async function detailOf(db, viewer, report) {
+  const { id, orgId, templateId, templateVersion } = report;
+  return presentDetail(viewer, report, {
+    template: await findTemplateVersion(db, orgId, templateId, templateVersion),
+    events: await eventRows(db, id),
+    comments: await commentRows(db, id),
+    links: await linksOf(db, viewer.user, report),
+  });
+}
+
+/** A report's detail, or a 404 if it is absent or outside the viewer's scope. */
+export async function loadDetail(db, viewer, id) {
+  const report = await findNamed(db, id);
+  if (!report || !seesReport(viewer.user, report)) throw notFound();
+  return detailOf(db, viewer, report);
+}
+
+/** The reply to a step that the viewer just took, even one that sent the report to another area. */
+export const detailAfterStep = async (db, viewer, id) =>
+  detailOf(db, viewer, await findNamed(db, id));

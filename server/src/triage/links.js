@@ -1,0 +1,37 @@
+import { seesReport, wroteReport } from "@osr/domain/access";
+
+const MOST_LINKS = 50;
+const COLUMNS = ["id", "orgId", "number", "status", "summary", "areaId", "authorId"];
+
+function relationOf(report, other) {
+  if (other.id === report.duplicateOfId) return "original";
+  if (other.duplicateOfId === report.id) return "duplicate";
+  return other.id === report.followUpOfId ? "earlier" : "follow_up";
+}
+
+/** A follow-up mostly shares its author with the earlier report, so a name on one would betray the other. */
+function mayShow(user, report, other) {
+  if (!seesReport(user, other)) return false;
+  if (["original", "duplicate"].includes(other.relation)) return true;
+  const followUp = other.relation === "follow_up" ? other : report;
+  return report.confidential === other.confidential || wroteReport(user, followUp);
+}
+
+/** The reports tied to this one, as far as the user may know of them. */
+export async function linksOf(db, user, report) {
+  const linked = db
+    .selectFrom("reports")
+    .select([...COLUMNS, "confidential", "duplicateOfId", "followUpOfId"]);
+  const pointingHere = (column) =>
+    linked.where("orgId", "=", report.orgId).where(column, "=", report.id);
+  const pointedAt = [report.duplicateOfId, report.followUpOfId].filter(Boolean);
+  const rows = await pointingHere("duplicateOfId")
+    .union(pointingHere("followUpOfId"))
+    .$if(pointedAt.length > 0, (query) => query.union(linked.where("id", "in", pointedAt)))
+    .execute();
+  return rows
+    .map((other) => ({ ...other, relation: relationOf(report, other) }))
+    .filter((other) => mayShow(user, report, other))
+    .sort((a, b) => a.number - b.number)
+    .slice(0, MOST_LINKS);
+}

@@ -1,0 +1,50 @@
+import { findMove } from "@osr/domain/status";
+import { Refusal } from "../refusal.js";
+import { changeReport, insertEvents } from "../reports/store.js";
+
+export const notPossibleNow = () => new Refusal(409, "triage:not_possible_now");
+
+/**
+ * The report's time of first response once `user` has moved it or commented. Authors do not answer
+ * themselves, except a confidential one acting as its handler: a missing time would give them away.
+ */
+export function firstResponseAfter(tx, report, user, asAuthor) {
+  const own = asAuthor || (user.id === report.authorId && !report.confidential);
+  return report.firstResponseAt ?? (own ? null : tx.now);
+}
+
+function columnsAfter(tx, report, to) {
+  if (to === "resolved") return { resolvedAt: tx.now };
+  if (to === "in_review" && report.status === "resolved") {
+    return { resolvedAt: null, confirmedAt: null, round: report.round + 1 };
+  }
+  return {};
+}
+
+/**
+ * Moves a report's status and writes the event; the caller has checked that `by`, a user, may.
+ * `patch` changes other columns in the same write. Gives the changed report.
+ */
+export async function moveReport(tx, report, to, { by, note, data = null, patch }) {
+  const move = findMove(report.status, to);
+  if (!move) throw notPossibleNow();
+  const asAuthor = move.by === "author";
+  const moved = await changeReport(tx, report, {
+    ...patch,
+    ...columnsAfter(tx, report, to),
+    status: to,
+    firstResponseAt: firstResponseAfter(tx, report, by, asAuthor),
+  });
+  await insertEvents(tx, [
+    {
+      reportId: report.id,
+      from: move.from,
+      to,
+      byUserId: by.id,
+      asAuthor,
+      note: note || null,
+      data,
+    },
+  ]);
+  return moved;
+}

@@ -1,0 +1,58 @@
+import { presentPerson } from "../reports/present.js";
+import { toIso } from "../time.js";
+
+/*
+ * A name is hidden by the part its owner played, never by who they are. If the steps that a
+ * confidential author takes as a supervisor were hidden too, that would point straight at them.
+ */
+const isHidden = (report, row) => report.confidential && row.asAuthor;
+
+const personOf = (viewer, report, row, id) =>
+  presentPerson(
+    viewer,
+    { id, displayName: row.displayName, active: row.active },
+    { hidden: isHidden(report, row) },
+  );
+
+const rowsWithPeople = (db, table, personColumn, reportId) =>
+  db
+    .selectFrom(table)
+    .leftJoin("users", "users.id", `${table}.${personColumn}`)
+    .selectAll(table)
+    .select(["users.displayName", "users.active"])
+    .where(`${table}.reportId`, "=", reportId)
+    .orderBy(`${table}.seq`)
+    .execute();
+
+export const eventRows = (db, reportId) => rowsWithPeople(db, "reportEvents", "byUserId", reportId);
+
+export const commentRows = (db, reportId) => rowsWithPeople(db, "comments", "authorId", reportId);
+
+/** `events` are the status moves and `entries` the rest. */
+export function presentTimeline(viewer, report, rows) {
+  const items = rows.map((row, order) => {
+    const { id, reportId, kind, from, to, note, data } = row;
+    // This entry tells of another report, whose people the reader may have no right to know.
+    const by = kind === "original_ended" ? null : personOf(viewer, report, row, row.byUserId);
+    const at = toIso(row.at);
+    return { id, reportId, order, kind, from, to, byUserId: by?.id ?? null, by, note, data, at };
+  });
+  return {
+    events: items.filter(({ kind }) => kind === "status"),
+    entries: items.filter(({ kind }) => kind !== "status"),
+  };
+}
+
+export function presentComment(viewer, report, row) {
+  const author = personOf(viewer, report, row, row.authorId);
+  return {
+    id: row.id,
+    reportId: row.reportId,
+    authorId: author.id,
+    author,
+    mine: row.authorId === viewer.user.id,
+    nameHidden: isHidden(report, row),
+    text: row.text,
+    at: toIso(row.at),
+  };
+}
