@@ -1,0 +1,73 @@
+import { buildApp } from "../app.js";
+import { describe, explained, Failure } from "./failure.js";
+import { logger, logRequests } from "./logging.js";
+import { checkedUrl, memoryDatabase, writableDatabase } from "./storage.js";
+
+const DRAIN_MS = 20_000;
+
+async function build(options) {
+  const database = options.standIn ? memoryDatabase(options) : writableDatabase(options);
+  const smtpUrl = checkedUrl("SMTP_URL", process.env.SMTP_URL, ["smtp", "smtps"]);
+  const publicUrl = checkedUrl("--public-url", options.publicUrl, ["https", "http"]);
+  const building = buildApp({
+    database,
+    logger,
+    standIn: options.standIn,
+    allowNewOrgs: options.allowNewOrgs,
+    rateLimit: options.rateLimit === "on",
+    trustProxy: options.trustProxy,
+    publicUrl: publicUrl && new URL(publicUrl).origin,
+    // Anyone can sign in to the stand-in, so it must not mail the addresses that they type.
+    smtpUrl: options.standIn ? undefined : smtpUrl,
+    mailFrom: options.mailFrom,
+  });
+  const app = await explained(database, building);
+  if (options.logRequests) logRequests(app);
+  return app;
+}
+
+async function listen(app, { port, host }) {
+  await app.ready();
+  try {
+    await app.listen({ port, host });
+  } catch (error) {
+    await app.close();
+    throw new Failure(
+      error.code === "EADDRINUSE"
+        ? `Port ${port} is in use. Choose another with --port.`
+        : `Cannot listen on ${host}, port ${port} (${error.code}). Check --host and --port.`,
+    );
+  }
+  return `http://${host.includes(":") ? `[${host}]` : host}:${app.server.address().port}`;
+}
+
+/** Finishes the requests under way and stops. */
+function drainOnSignal(app) {
+  let draining;
+  function drain() {
+    // A kept-alive connection would otherwise stay open long after its last reply.
+    setInterval(() => app.server.closeIdleConnections(), 50).unref();
+    setTimeout(() => app.server.closeAllConnections(), DRAIN_MS).unref();
+    return app.close().then(() => process.exit());
+  }
+  // Under npm, one Ctrl-C arrives twice: from the terminal and from npm.
+  for (const signal of ["SIGTERM", "SIGINT"]) process.on(signal, () => (draining ??= drain()));
+}
+
+async function start(app, options, notes) {
+  const url = await listen(app, options);
+  app.ctx.config.publicUrl ??= url;
+  app.ctx.jobs.start();
+  drainOnSignal(app);
+  console.log([`Listening on ${url}`, ...notes].join("\n"));
+}
+
+const STAND_IN_NOTE = "Stand-in: any address signs in with the code 000000, and nothing is kept.";
+
+export async function serve(options) {
+  const app = await build(options);
+  const { database, smtpUrl } = app.ctx.config;
+  const notes = [`Data: ${describe(database)}`];
+  if (!smtpUrl) notes.push("No mail server (SMTP_URL), so sign-in codes are shown here.");
+  await start(app, options, options.standIn ? [STAND_IN_NOTE] : notes);
+}

@@ -1,0 +1,48 @@
+import { accessSync, constants, mkdirSync } from "node:fs";
+import { join, resolve } from "node:path";
+import { Failure } from "./failure.js";
+
+export const DEFAULT_FOLDER = "data";
+
+export const databaseFile = (folder = DEFAULT_FOLDER) => join(resolve(folder), "osr.sqlite");
+
+export function checkedUrl(name, value, protocols) {
+  if (!value) return undefined;
+  if (URL.canParse(value) && protocols.includes(new URL(value).protocol.slice(0, -1))) return value;
+  throw new Failure(`${name} must be a URL that starts with ${protocols.join(":// or ")}://.`);
+}
+
+export const postgresUrl = () =>
+  checkedUrl("DATABASE_URL", process.env.DATABASE_URL, ["postgres", "postgresql"]);
+
+/** The database that `--data` or DATABASE_URL names. */
+export function chosenDatabase({ data }) {
+  const url = postgresUrl();
+  if (url && data) throw new Failure("Give a data folder or DATABASE_URL, not both.");
+  return url ? { url } : { file: databaseFile(data) };
+}
+
+/** The chosen database, with its folder made if it has one. */
+export function writableDatabase(options) {
+  const database = chosenDatabase(options);
+  if (database.url) return database;
+  const folder = join(database.file, "..");
+  try {
+    mkdirSync(folder, { recursive: true });
+    accessSync(folder, constants.W_OK);
+  } catch (error) {
+    throw new Failure(
+      `Cannot write to the data folder ${folder} (${error.code}). Choose another with --data.`,
+    );
+  }
+  return database;
+}
+
+export function memoryDatabase({ data }) {
+  if (data || process.env.DATABASE_URL) {
+    throw new Failure(
+      "The stand-in lets anyone in, so it refuses a data folder or DATABASE_URL. Leave them out.",
+    );
+  }
+  return {};
+}
