@@ -1,1 +1,86 @@
-export async function notifySubmitted() {}
+import { isUrgent, responseLevel } from "@osr/domain/notifications";
+import { insertRows } from "../db/insert.js";
+import { signalReport } from "../live/signals.js";
+import { idsOf, loadStaff } from "./staff.js";
+import { notesFor, notify } from "./store.js";
+
+function arrivalKind(report, attended) {
+  if (isUrgent(report)) return "urgent_report";
+  return attended ? "new_report" : "unattended_report";
+}
+
+const awaitedRow = (report) => ({
+  orgId: report.orgId,
+  level: responseLevel(report),
+  since: report.receivedAt,
+  reportId: report.id,
+});
+
+/** Tells whoever is in charge of each new report, and starts its response time. */
+export async function notifySubmitted(tx, reports) {
+  if (reports.length === 0) return;
+  const staff = await loadStaff(tx);
+  const notes = reports.flatMap((report) => {
+    const { users, attended } = staff.inChargeOf(report.areaId);
+    const note = { kind: arrivalKind(report, attended), reportId: report.id };
+    return notesFor(idsOf(users), report.authorId, note);
+  });
+  await notify(tx, notes);
+  await insertRows(tx.db, "awaitedResponses", reports.map(awaitedRow));
+}
+
+async function notifyDuplicates(tx, original) {
+  const duplicates = await tx.db
+    .selectFrom("reports")
+    .select(["id", "authorId"])
+    .where("orgId", "=", original.orgId)
+    .where("duplicateOfId", "=", original.id)
+    .execute();
+  const notes = duplicates.flatMap(({ id, authorId }) =>
+    notesFor([authorId], null, { kind: "original_resolved", reportId: id }),
+  );
+  await notify(tx, notes);
+}
+
+/** After a status move that the user `by` made. */
+export async function notifyMoved(tx, before, after, by) {
+  const about = { reportId: after.id, status: after.status };
+  if (before.status === "resolved" && after.status === "in_review") {
+    const { users } = (await loadStaff(tx)).inChargeOf(after.areaId);
+    return notify(tx, notesFor(idsOf(users), by.id, { kind: "dispute", ...about }));
+  }
+  // One step can make several moves, and only the last is news.
+  await tx.db
+    .deleteFrom("notifications")
+    .where("userId", "=", after.authorId)
+    .where("reportId", "=", after.id)
+    .where("unread", "is not", null)
+    .where("kind", "=", "status")
+    .where("at", "=", tx.now)
+    .execute();
+  await notify(tx, notesFor([after.authorId], by.id, { kind: "status", ...about }));
+  if (after.status === "resolved") await notifyDuplicates(tx, after);
+}
+
+/** Tells the author, those in charge and anyone in `alsoIds`, such as earlier commenters. */
+export async function notifyCommented(tx, report, by, alsoIds = []) {
+  const { users } = (await loadStaff(tx)).inChargeOf(report.areaId);
+  const readers = [report.authorId, ...idsOf(users), ...alsoIds];
+  await notify(tx, notesFor(readers, by.id, { kind: "comment", reportId: report.id }));
+  signalReport(tx, report, "reports");
+}
+
+/** After a correction of area or severity. */
+export async function notifyCorrected(tx, before, after, by) {
+  const waited = awaitedRow(before);
+  if (waited.level !== responseLevel(after)) {
+    await tx.db
+      .updateTable("awaitedResponses")
+      .set({ level: responseLevel(after) })
+      .where((eb) => eb.and(waited))
+      .execute();
+  }
+  if (before.areaId === after.areaId) return;
+  const { users } = (await loadStaff(tx)).inChargeOf(after.areaId);
+  await notify(tx, notesFor(idsOf(users), by.id, { kind: "rerouted", reportId: after.id }));
+}

@@ -1,0 +1,90 @@
+import { z } from "zod";
+import { handlesReport } from "./access.js";
+import { day, flag, id, instant, pageQuery, person, text } from "./fields.js";
+import { ACTION_STATUSES, CONTROL_LEVELS, LIMITS, OPEN_STATUSES } from "./model.js";
+
+export const actionTitle = text(3, 120);
+const description = text(0, LIMITS.answer).nullish();
+const controlLevel = z.enum(CONTROL_LEVELS).nullish();
+const note = text(0, LIMITS.note).nullish();
+
+export const newAction = z.object({
+  clientId: id.nullish(),
+  title: actionTitle,
+  description,
+  ownerId: id,
+  dueDate: day,
+  controlLevel,
+});
+
+/** Something that was put right at once, by whoever records it. */
+export const spotFix = newAction
+  .pick({ clientId: true, title: true, controlLevel: true })
+  .extend({ doneNote: note });
+
+export const actionChange = newAction
+  .omit({ clientId: true })
+  .partial()
+  .extend({
+    status: z.enum(ACTION_STATUSES).optional(),
+    doneNote: note,
+    reason: note.describe("Why it is cancelled, or why its date moves"),
+  });
+
+export const actionQuery = z.object({
+  ...pageQuery.shape,
+  mine: flag.optional().describe("Only actions that one owns"),
+  status: z.enum(ACTION_STATUSES).optional(),
+  overdue: flag.optional(),
+  ownerLeft: flag.optional().describe("Only open actions whose owner is no longer a member"),
+  areaId: id.optional(),
+});
+
+export const action = z.object({
+  id,
+  reportId: id,
+  reportNumber: z.number(),
+  reportSummary: z.string().nullable().describe("Null for an owner who cannot see the report"),
+  areaId: id.nullable(),
+  areaName: z.string().nullable(),
+  courseId: id.nullable(),
+  round: z.number(),
+  title: z.string(),
+  description: z.string().nullable(),
+  controlLevel: z.enum(CONTROL_LEVELS).nullable(),
+  ownerId: id.nullable().describe("Null when the owner is no longer a member"),
+  owner: person,
+  dueDate: day,
+  firstDueDate: day,
+  overdue: z.boolean(),
+  status: z.enum(ACTION_STATUSES),
+  onTheSpot: z.boolean(),
+  doneNote: z.string().nullable(),
+  doneAt: instant.nullable(),
+  cancelReason: z.string().nullable(),
+  createdAt: instant,
+  mine: z.boolean(),
+  seesReport: z.boolean(),
+  canFinish: z.boolean(),
+  canEdit: z.boolean(),
+});
+
+const tally = z.object({ open: z.number(), overdue: z.number() });
+export const actionCounts = z.object({ mine: tally, all: tally.extend({ ownerLeft: z.number() }) });
+
+export const takesActions = (report) => OPEN_STATUSES.includes(report.status);
+
+/** An action carries its report's `orgId` and `areaId`, so whoever handles one handles the other. */
+export const worksOn = (user, action) => action.ownerId === user.id || handlesReport(user, action);
+
+const DAYS_TO_FIX = { 1: 30, 2: 14, 3: 7, 4: 3, 5: 1 };
+
+/** In how many days an action on this report should be due. */
+export const suggestedDays = ({ dangerNow, severity }) =>
+  dangerNow ? 0 : DAYS_TO_FIX[severity ?? 2];
+
+/** Protective equipment is the last line of defence, and should never be the only one. */
+export function reliesOnEquipment(actions) {
+  const levels = actions.filter((each) => each.status !== "cancelled" && each.controlLevel);
+  return levels.length > 0 && levels.every((each) => each.controlLevel === "protective_equipment");
+}

@@ -1,0 +1,56 @@
+import { z } from "zod";
+import { day, id, instant } from "./fields.js";
+import { SENT_STATUSES, SEVERITIES } from "./model.js";
+
+const NOTIFICATION_KINDS = [
+  "new_report",
+  "urgent_report",
+  "unattended_report",
+  "rerouted",
+  "status",
+  "comment",
+  "dispute",
+  "original_resolved",
+  "report_escalated",
+  "assignment",
+  "action_changed",
+  "action_cancelled",
+  "due_soon",
+  "overdue",
+  "action_escalated",
+];
+
+export const notification = z.object({
+  id,
+  kind: z.enum(NOTIFICATION_KINDS),
+  reportId: id,
+  reportNumber: z.number(),
+  areaName: z.string().nullable(),
+  actionId: id.nullable(),
+  subject: z.string().describe("The action's title, or else the report's summary"),
+  status: z.enum(SENT_STATUSES).nullable().describe("What the report moved to"),
+  dueDate: day.nullable(),
+  read: z.boolean(),
+  at: instant,
+});
+
+/** Counting stops here, and the badge reads 99+. */
+export const MOST_UNREAD = 100;
+export const unreadCount = z.object({ count: z.number() });
+
+export const readMark = z
+  .object({ id: id.optional(), reportId: id.optional(), actionId: id.optional() })
+  .describe("One notification, those about a report or an action, or else all of them");
+
+/** A report that must not wait until somebody opens the app. */
+export const isUrgent = (report) => report.dangerNow || report.severity === 5;
+
+/** Which response time applies: danger now counts as the highest severity, and none as minor. */
+export const responseLevel = (report) => (isUrgent(report) ? 5 : (report.severity ?? 2));
+
+export const DEFAULT_RESPONSE_HOURS = { 1: 168, 2: 72, 3: 48, 4: 24, 5: 2 };
+
+const hours = z.int().min(1).max(720);
+export const responseTimes = z.object({
+  hours: z.object(Object.fromEntries(SEVERITIES.map((severity) => [severity, hours]))),
+});

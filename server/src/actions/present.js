@@ -1,0 +1,58 @@
+import { handlesReport, seesReport } from "@osr/domain/access";
+import { worksOn } from "@osr/domain/actions";
+import { isOverdue } from "@osr/domain/status";
+import { presentPerson } from "../reports/present.js";
+import { toIso } from "../time.js";
+
+/** Actions with what `presentAction` needs of their report, area and owner. */
+export const selectActions = (db) =>
+  db
+    .selectFrom("actions")
+    .leftJoin("reports", "reports.id", "actions.reportId")
+    .leftJoin("users as owner", "owner.id", "actions.ownerId")
+    .leftJoin("areas as area", "area.id", "actions.areaId")
+    .selectAll("actions")
+    .select(["reports.number", "reports.summary", "reports.authorId", "area.name as areaName"])
+    .select(["owner.displayName as ownerName", "owner.active as ownerActive"]);
+
+export function presentAction(viewer, row) {
+  const { user } = viewer;
+  const open = row.status === "open";
+  const visible = seesReport(user, row);
+  const holder = { id: row.ownerId, displayName: row.ownerName, active: row.ownerActive };
+  const owner = presentPerson(viewer, holder);
+  return {
+    id: row.id,
+    reportId: row.reportId,
+    reportNumber: row.number,
+    reportSummary: visible ? row.summary : null,
+    areaId: row.areaId,
+    areaName: row.areaName,
+    courseId: row.courseId,
+    round: row.round,
+    title: row.title,
+    description: row.description,
+    controlLevel: row.controlLevel,
+    ownerId: owner.id,
+    owner,
+    dueDate: row.dueDate,
+    firstDueDate: row.firstDueDate,
+    overdue: isOverdue(row, viewer.today),
+    status: row.status,
+    onTheSpot: row.onTheSpot,
+    doneNote: row.doneNote,
+    doneAt: toIso(row.doneAt),
+    cancelReason: row.cancelReason,
+    createdAt: toIso(row.createdAt),
+    mine: row.ownerId === user.id,
+    seesReport: visible,
+    canFinish: open && worksOn(user, row),
+    canEdit: open && handlesReport(user, row),
+  };
+}
+
+/** The actions of a report that the viewer can see, oldest first. */
+export async function actionsOfReport(db, viewer, report) {
+  const query = selectActions(db).where("actions.reportId", "=", report.id).orderBy("actions.id");
+  return (await query.execute()).map((row) => presentAction(viewer, row));
+}

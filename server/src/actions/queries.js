@@ -1,0 +1,11 @@
+import { wroteReport } from "@osr/domain/access";
+import { worksOn } from "@osr/domain/actions";
+import { notFound } from "../refusal.js";
+import { selectActions } from "./present.js";
+
+/** The action, or a 404 unless the user owns it or can see its report. */
+export async function findVisibleAction(db, user, id) {
+  const row = await selectActions(db).where("actions.id", "=", id).executeTakeFirst();
+  if (!row || !(worksOn(user, row) || wroteReport(user, row))) throw notFound();
+  return row;
+}

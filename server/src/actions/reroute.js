@@ -1,0 +1,19 @@
+import { signal, signalReport } from "../live/signals.js";
+
+/** Takes a report's actions along to its new area. */
+export async function rerouteActions(tx, before, after) {
+  if (before.areaId === after.areaId) return;
+  const moved = await tx.db
+    .updateTable("actions")
+    .set({ areaId: after.areaId })
+    .where("reportId", "=", after.id)
+    .returning("ownerId")
+    .execute();
+  if (moved.length === 0) return;
+  signal(
+    tx,
+    moved.map((action) => action.ownerId),
+    "actions",
+  );
+  for (const report of [before, after]) signalReport(tx, report, "actions");
+}

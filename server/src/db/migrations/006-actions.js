@@ -1,0 +1,50 @@
+import { createIndex, createTable } from "../columns.js";
+
+export async function up(db) {
+  await createTable(db, "actions", {
+    id: "id",
+    orgId: "key",
+    reportId: "key",
+    areaId: "key?",
+    round: "integer",
+    clientId: "key?",
+    courseId: "key?",
+    ownerId: "key",
+    status: "key",
+    controlLevel: "key?",
+    onTheSpot: "boolean",
+    dueDate: "key",
+    firstDueDate: "key",
+    alertOn: "key?",
+    escalated: "boolean",
+    createdAt: "time",
+    doneAt: "time?",
+    doneOn: "key?",
+    title: "text",
+    description: "text?",
+    doneNote: "text?",
+    cancelReason: "text?",
+  });
+  await createIndex(db, "actions", ["reportId"]);
+  await createIndex(db, "actions", ["ownerId", "status", "dueDate", "id"]);
+  await createIndex(db, "actions", ["orgId", "status", "dueDate", "id", "areaId"]);
+  await createIndex(db, "actions", ["areaId", "status", "dueDate", "id"]);
+  await createIndex(db, "actions", ["orgId", "alertOn"], { whereSet: "alertOn" });
+  await createIndex(db, "actions", ["courseId"], { whereSet: "courseId" });
+
+  await createTable(db, "courses", {
+    id: "id",
+    orgId: "key",
+    clientId: "key?",
+    plannerId: "key",
+    ownerId: "key",
+    title: "text",
+    date: "key",
+    status: "key",
+    attendeeIds: "json",
+    note: "text?",
+    createdAt: "time",
+  });
+  await createIndex(db, "courses", ["orgId", "status", "date", "id"]);
+  await createIndex(db, "courses", ["plannerId", "clientId"], { unique: true });
+}
