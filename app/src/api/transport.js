@@ -3,7 +3,7 @@ import { i18n } from "../locales/i18n";
 import { noteReachable } from "./connection";
 import { ApiError, errorOfReply } from "./errors";
 
-const http = create({ timeout: 20_000, validateStatus: null });
+export const http = create({ timeout: 20_000, validateStatus: null });
 
 /** Stands in for a schema when the reply is a file. */
 export const BYTES = Symbol("bytes");

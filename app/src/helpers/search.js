@@ -1,13 +1,5 @@
-const plain = (text) =>
-  text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
+import { fold, wordsOf } from "@osr/domain/text";
 
 /** Whether every word of `search` is in `text`, whatever the case and accents. */
-export function matchesSearch(text, search) {
-  const within = plain(text);
-  return plain(search)
-    .split(/\s+/)
-    .every((word) => within.includes(word));
-}
+export const matchesSearch = (text, search) =>
+  wordsOf(search).every((word) => fold(text).includes(word));

@@ -1,0 +1,31 @@
+// Besides React Native's and Expo's packages, these reach Jest as ES modules.
+const TRANSFORMED = [
+  "@?react-native",
+  "@?expo",
+  "@react-navigation",
+  "standard-navigation",
+  "@gorhom",
+  "immer",
+  "react-redux",
+  "d3-",
+  "internmap",
+  "uuid",
+];
+
+const project = (platform) => {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ["<rootDir>/test/**/*.test.js"],
+    setupFilesAfterEnv: ["<rootDir>/test/support/setup.js"],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED.join("|")})`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    // Node's build of axios, so that tests make real HTTP requests.
+    moduleNameMapper: { "^axios$": require.resolve("axios") },
+  };
+};
+
+module.exports = { projects: ["ios", "android"].map(project), testTimeout: 120_000 };

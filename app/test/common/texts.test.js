@@ -1,0 +1,61 @@
+import { readdirSync, readFileSync } from "node:fs";
+import { join, relative } from "node:path";
+import { i18n } from "../../src/locales/i18n";
+
+const SOURCE = join(__dirname, "../../src");
+
+const flatten = (texts, prefix) =>
+  Object.entries(texts).flatMap(([key, value]) =>
+    typeof value === "string" ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
+  );
+
+const textsOf = (language) =>
+  new Map(
+    Object.entries(i18n.getDataByLanguage(language)).flatMap(([namespace, texts]) =>
+      flatten(texts, `${namespace}:`),
+    ),
+  );
+
+const [en, es] = ["en", "es"].map(textsOf);
+const lacking = (texts, other) => [...other.keys()].filter((key) => !texts.get(key));
+const slotsOf = (text = "") => [...new Set(text.match(/{{\w+/g))].sort().join();
+
+test("every text exists in English and in Spanish", () => {
+  expect({ en: lacking(en, es), es: lacking(es, en) }).toEqual({ en: [], es: [] });
+});
+
+test("both languages fill in the same values", () => {
+  const differs = (key) => !key.endsWith("_one") && slotsOf(en.get(key)) !== slotsOf(es.get(key));
+  expect([...en.keys()].filter(differs)).toEqual([]);
+});
+
+/** Keys that a file passes to `t`. One that is built from a variable counts up to that variable. */
+function keysIn(code) {
+  const named = [...code.matchAll(/useTranslation\((?:"(\w+)")?\)/g)].map(([, name]) => name);
+  // A file that is handed its `t` does not say which namespace it has.
+  const handed = Object.keys(i18n.getDataByLanguage("en"));
+  const namespaces = named.length > 0 ? named.map((name) => name ?? "common") : handed;
+  return [...code.matchAll(/(i18n\.)?\bt\(\s*["`]([\w.:]+)(\$\{)?/g)].map(
+    ([, global, key, open]) => ({
+      open,
+      choices: key.includes(":")
+        ? [key]
+        : (global ? ["common"] : namespaces).map((name) => `${name}:${key}`),
+    }),
+  );
+}
+
+test("every key that the code asks for is defined", () => {
+  const keys = [...en.keys()];
+  const defined = (key, open) =>
+    keys.some((known) => known === key || known.startsWith(open ? key : `${key}_`));
+  const undefinedKeys = readdirSync(SOURCE, { recursive: true })
+    .filter((name) => name.endsWith(".js"))
+    .map((name) => join(SOURCE, name))
+    .flatMap((file) =>
+      keysIn(readFileSync(file, "utf8"))
+        .filter(({ choices, open }) => !choices.some((key) => defined(key, open)))
+        .map(({ choices }) => `${relative(SOURCE, file)}: ${choices[0]}`),
+    );
+  expect(undefinedKeys).toEqual([]);
+});

@@ -1,0 +1,44 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { AxiosError, getAdapter } from "axios";
+import App from "../../App";
+import { beginSession } from "../../src/api/session";
+import { http } from "../../src/api/transport";
+import { device } from "./device";
+
+const realRequest = getAdapter("http");
+let intercept = null;
+
+http.defaults.adapter = async (config) => {
+  if (!device.connected) throw new AxiosError("Network Error", AxiosError.ERR_NETWORK);
+  const pass = () => realRequest({ ...config, proxy: false });
+  return intercept ? intercept(config, pass) : pass();
+};
+
+afterEach(() => interceptRequests(null));
+
+/** `handler(config, pass)` sees each request of the app. It returns `pass()`, a reply, or throws. */
+export function interceptRequests(handler) {
+  intercept = handler;
+}
+
+export const setOffline = (offline) => act(async () => device.setConnected(!offline));
+
+/** Leaves the phone as if `person` had signed in, without rendering anything. */
+export async function signInAs(server, { email }) {
+  const { token, refreshToken, user } = await server.signIn(email);
+  await beginSession(server.url, { accessToken: token, refreshToken, user });
+}
+
+/** Starts the whole app from what the phone has stored. `link` is a deep link such as osr://inbox. */
+export function renderApp({ link = null } = {}) {
+  device.link = link;
+  return render(<App />);
+}
+
+export async function press(name, role = "button") {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function type(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}

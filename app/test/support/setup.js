@@ -1,0 +1,68 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { timeoutManager } from "@tanstack/react-query";
+import { configure } from "@testing-library/react-native";
+import "react-native-gesture-handler/jestSetup";
+import { device as mockDevice } from "./device";
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...require("@gorhom/bottom-sheet/mock"),
+}));
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
+jest.mock("expo-secure-store", () => ({
+  getItemAsync: async (key) => mockDevice.keychain.get(key) ?? null,
+  setItemAsync: async (key, value) => void mockDevice.keychain.set(key, value),
+  deleteItemAsync: async (key) => void mockDevice.keychain.delete(key),
+}));
+jest.mock("expo-network", () => ({
+  getNetworkStateAsync: async () => ({ isConnected: mockDevice.connected }),
+  addNetworkStateListener: (listener) => {
+    mockDevice.networkListeners.add(listener);
+    return { remove: () => mockDevice.networkListeners.delete(listener) };
+  },
+}));
+jest.mock("expo-localization", () => ({
+  getLocales: () => [{ languageCode: mockDevice.language, regionCode: "CO" }],
+  getCalendars: () => [{ timeZone: "America/Bogota" }],
+}));
+jest.mock("expo-linking", () => ({
+  ...jest.requireActual("expo-linking"),
+  createURL: (path) => `osr://${path}`,
+  getLinkingURL: () => mockDevice.link,
+  useLinkingURL: () => mockDevice.link,
+  clearInitialURL: () => (mockDevice.link = null),
+}));
+
+// The cache's day-long timers must not keep Jest running.
+const unreferenced = (start) => (callback, delay) => {
+  const timer = start()(callback, delay);
+  timer.unref?.();
+  return timer;
+};
+timeoutManager.setTimeoutProvider({
+  setTimeout: unreferenced(() => setTimeout),
+  setInterval: unreferenced(() => setInterval),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// Replies from a real server arrive when they do, never inside act().
+const reportError = console.error;
+console.error = (...parts) => {
+  if (!String(parts[0]).includes("not wrapped in act")) reportError(...parts);
+};
+
+beforeEach(async () => {
+  mockDevice.reset();
+  await AsyncStorage.clear();
+});

@@ -1,0 +1,85 @@
+import js from "@eslint/js";
+import expo from "eslint-config-expo/flat.js";
+import { defineConfig, globalIgnores } from "eslint/config";
+import globals from "globals";
+
+const app = (...folders) => folders.map((folder) => `./app/src/${folder}`);
+
+/** Each `target` may not import `from`. */
+const IMPORT_DIRECTIONS = [
+  { target: "./domain/src", from: ["./app", "./server"] },
+  { target: "./server", from: "./app" },
+  { target: "./app/src", from: "./server" },
+  {
+    target: app("api", "redux", "helpers", "constants", "locales", "assets"),
+    from: app("hooks", "components", "screens", "navigators"),
+  },
+  { target: app("hooks", "components", "offline", "push"), from: app("screens", "navigators") },
+  { target: app("screens"), from: app("navigators") },
+  {
+    target: app("screens", "components"),
+    from: "./app/src/api",
+    except: ["./errors.js"],
+    message: "Requests go through a hook.",
+  },
+];
+
+const COLOUR = String.raw`/^#[0-9a-f]{3,8}$|:\s*#[0-9a-f]{3,8}\b|(rgb|hsl)a?\(/i`;
+const colourLiterals = [`Literal[value=${COLOUR}]`, `TemplateElement[value.raw=${COLOUR}]`].map(
+  (selector) => ({ selector, message: "Colours belong in assets/theme." }),
+);
+
+export default defineConfig([
+  globalIgnores(["**/dist", "**/.expo", "app/ios", "app/android", "data", "test-results"]),
+  js.configs.recommended,
+  expo,
+  {
+    languageOptions: { ecmaVersion: "latest", parserOptions: { ecmaVersion: "latest" } },
+    rules: {
+      // With no type checker, these are what catch a misspelt import.
+      "import/named": "error",
+      "import/default": "error",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+      "import/no-restricted-paths": [
+        "error",
+        { basePath: import.meta.dirname, zones: IMPORT_DIRECTIONS },
+      ],
+      "max-lines": ["error", 300],
+      "prefer-const": "error",
+    },
+  },
+  {
+    ignores: ["app/**"],
+    languageOptions: { globals: globals.node },
+    // Playwright's fixtures call a `use` that is not React's.
+    rules: { "react-hooks/rules-of-hooks": "off" },
+  },
+  {
+    files: ["server/**", "domain/**", "bench/**"],
+    languageOptions: { globals: withoutBrowser() },
+  },
+  {
+    files: ["domain/src/**"],
+    rules: { "import/no-nodejs-modules": "error" },
+  },
+  {
+    files: ["app/src/**", "app/App.js"],
+    ignores: ["app/src/assets/theme/**"],
+    languageOptions: { globals: withoutBrowser(["document", "navigator", "window"]) },
+    rules: { "no-restricted-syntax": ["error", ...colourLiterals] },
+  },
+  { files: ["app/**/*.web.js"], languageOptions: { globals: globals.browser } },
+  {
+    files: ["app/*.config.js", "app/scripts/**", "app/test/**"],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
+]);
+
+/** Expo's preset declares every browser global, which would let `name` or `status` pass as defined. */
+function withoutBrowser(kept = []) {
+  const unwanted = Object.keys(globals.browser).filter(
+    (name) => !(name in globals.node) && !kept.includes(name),
+  );
+  return Object.fromEntries(unwanted.map((name) => [name, "off"]));
+}
