@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { addProblem, id, pageQuery, problem, text } from "./fields.js";
-import { CATEGORIES, LIMITS, MEANINGS, QUESTION_KINDS, SEVERITIES } from "./model.js";
+import { CATEGORIES, LANGUAGES, LIMITS, MEANINGS, QUESTION_KINDS, SEVERITIES } from "./model.js";
 import { fold } from "./text.js";
 
 export const OPTION_LIMITS = { min: 2, max: 50 };
@@ -125,3 +125,11 @@ export const templateEdit = templateInput.extend({
 });
 
 export const templateQuery = pageQuery.extend({ limit: pageQuery.shape.limit.default(100) });
+
+export const starterLanguage = z.object({ language: z.enum(LANGUAGES).default("en") });
+
+export const starterChoice = starterLanguage.extend({ starter: z.enum(STARTERS) });
+
+export const starterSummary = template
+  .pick({ title: true, description: true, category: true })
+  .extend({ starter: z.enum(STARTERS) });

@@ -1,11 +1,21 @@
 import { can } from "@osr/domain/access";
 import { id, pageOf } from "@osr/domain/fields";
-import { template, templateEdit, templateInput, templateQuery } from "@osr/domain/forms";
+import {
+  starterChoice,
+  starterLanguage,
+  STARTERS,
+  starterSummary,
+  template,
+  templateEdit,
+  templateInput,
+  templateQuery,
+} from "@osr/domain/forms";
 import { z } from "zod";
 import { readCursor, toPage } from "../http/paging.js";
 import { idParams } from "../http/schemas.js";
 import { currentTemplates } from "./queries.js";
-import { createTemplate, editTemplate, setTemplateActive } from "./service.js";
+import { addStarter, createTemplate, editTemplate, setTemplateActive } from "./service.js";
+import { starterForm } from "./starters.js";
 
 const config = { access: "manageForms" };
 
@@ -39,6 +49,38 @@ export default async function templateRoutes(app) {
     ({ org, body }, reply) => {
       reply.code(201);
       return ctx.write(org.id, (tx) => createTemplate(tx, body));
+    },
+  );
+
+  app.get(
+    "/templates/starters",
+    {
+      config,
+      schema: {
+        summary: "The ready-made forms",
+        querystring: starterLanguage,
+        response: { 200: pageOf(starterSummary) },
+      },
+    },
+    async ({ query }) => ({
+      items: STARTERS.map((starter) => ({ starter, ...starterForm(starter, query.language) })),
+      nextCursor: null,
+    }),
+  );
+
+  app.post(
+    "/templates/starters",
+    {
+      config,
+      schema: {
+        summary: "Add a ready-made form; 200 if it is there already",
+        body: starterChoice,
+        response: { 200: template, 201: template },
+      },
+    },
+    async ({ org, body }, reply) => {
+      const { added, form } = await ctx.write(org.id, (tx) => addStarter(tx, body));
+      return reply.code(added ? 201 : 200).send(form);
     },
   );
 

@@ -1,7 +1,8 @@
 import { v7 as newId } from "uuid";
 import { notFound, Refusal } from "../refusal.js";
-import { findTemplate } from "./queries.js";
+import { currentTemplates, findTemplate } from "./queries.js";
 import { storedQuestions } from "./questions.js";
+import { starterForm } from "./starters.js";
 
 async function requireTemplate(tx, id) {
   const found = await findTemplate(tx.db, tx.org.id, id);
@@ -40,6 +41,17 @@ export async function createTemplate(tx, input, starter = null) {
     .values({ ...template, createdAt: tx.now })
     .execute();
   return addVersion(tx, template, input);
+}
+
+/** A second tap finds the form that the first one added. */
+export async function addStarter(tx, { starter, language }) {
+  const input = starterForm(starter, language);
+  const existing = await currentTemplates(tx.db, tx.org.id)
+    .where("starter", "=", starter)
+    .where("title", "=", input.title)
+    .where("active", "=", true)
+    .executeTakeFirst();
+  return { added: !existing, form: existing ?? (await createTemplate(tx, input, starter)) };
 }
 
 export async function editTemplate(tx, id, { baseVersion, ...input }) {

@@ -1,0 +1,123 @@
+import { templateInput } from "@osr/domain/forms";
+import { MEANINGS } from "@osr/domain/model";
+import { v7 as newId } from "uuid";
+import { resources } from "../texts.js";
+
+/** Where the domain keeps the words for each meaning's codes. */
+const VOCABULARY = {
+  hazard_class: "hazardClass",
+  exposure: "exposure",
+  consequence: "consequence",
+  controls: "deficiency",
+  topic: "topic",
+  urgency: "urgency",
+};
+
+const required = true;
+const check = (name) => [
+  { name, kind: "yes_no", required },
+  { name: `${name}_detail`, kind: "text", required, after: [name, [false]] },
+];
+
+/*
+ * A question's `name` is its key in locales/starters.json and, if there is one so named, its
+ * meaning. `after` lists the answers that show it: a boolean, an option's code, or null for an
+ * option without one. Required questions come early, so that a short report needs little scrolling.
+ */
+const OUTLINES = {
+  unsafe_condition: {
+    category: "unsafe_condition",
+    questions: [
+      { name: "summary", required },
+      { name: "severity", kind: "severity", required },
+      { name: "danger_now", required },
+      { name: "area", kind: "area" },
+      { name: "spot" },
+      { name: "done_on_spot" },
+      { name: "suggested_fix" },
+    ],
+  },
+  hazard: {
+    category: "hazard",
+    questions: [
+      { name: "hazard_class", required },
+      { name: "summary", required },
+      { name: "exposure", required },
+      { name: "consequence", required },
+      { name: "danger_now", after: ["consequence", ["death", "permanent_harm"]] },
+      { name: "area", kind: "area" },
+      { name: "task" },
+      { name: "people_exposed" },
+      { name: "controls" },
+      { name: "controls_detail", kind: "text", after: ["controls", ["high", "medium", "low"]] },
+      { name: "suggested_fix" },
+    ],
+  },
+  training_need: {
+    category: "training_need",
+    questions: [
+      { name: "topic", required },
+      { name: "own_topic", required, after: ["topic", [null]] },
+      { name: "urgency", required },
+      { name: "task" },
+      { name: "why_now" },
+      { name: "audience" },
+      { name: "area", kind: "area" },
+    ],
+  },
+  incident: {
+    category: "incident",
+    questions: [
+      { name: "summary", required },
+      { name: "severity", kind: "severity", required },
+      { name: "danger_now", required },
+      { name: "hurt", kind: "yes_no" },
+      { name: "area", kind: "area" },
+      { name: "spot" },
+      { name: "done_on_spot" },
+    ],
+  },
+  weekly_check: {
+    category: "general",
+    questions: [
+      ...["walkways", "equipment", "emergency", "protection"].flatMap(check),
+      { name: "area", kind: "area" },
+    ],
+  },
+};
+
+function optionsOf(name, { options = [], hints }, domain) {
+  const codes = MEANINGS[name]?.codes ?? [];
+  return {
+    options: [...codes.map((code) => domain[VOCABULARY[name]][code]), ...options],
+    optionCodes: codes,
+    optionHints: codes.map((code) => hints?.[code] ?? null),
+  };
+}
+
+function conditionOn(parent, answers) {
+  const chosen = (option, index) => answers.includes(parent.optionCodes[index] ?? null);
+  const values = parent.kind === "choice" ? parent.options.filter(chosen) : answers;
+  return { questionId: parent.id, values };
+}
+
+/** A starter form in one language, ready for `createTemplate`. */
+export function starterForm(starter, language) {
+  const { domain, starters } = resources[language];
+  const { title, description, questions: texts } = starters[starter];
+  const { category, questions } = OUTLINES[starter];
+  const built = new Map();
+  for (const { name, after, ...question } of questions) {
+    const words = { ...starters.shared[name], ...texts[name] };
+    built.set(name, {
+      ...question,
+      ...(MEANINGS[name] && { kind: MEANINGS[name].kind, meaning: name }),
+      ...optionsOf(name, words, domain),
+      id: newId(),
+      label: words.label,
+      help: words.help,
+      showIf: after && conditionOn(built.get(after[0]), after[1]),
+    });
+  }
+  return templateInput.parse({ title, description, category, questions: [...built.values()] });
+}
