@@ -1,0 +1,71 @@
+import { sql } from "kysely";
+
+/*
+ * The index of reports' words. `matchReports` gives a query on `reports`, in Inbox order, of those
+ * that hold every word of any one list in `anyOf`, with an `inboxKey` in `keys` and a place after
+ * `after`. The caller adds its own conditions; `hints` repeats them, each as a list of ids or codes
+ * of which a report has one, for an index that can use them.
+ */
+
+/*
+ * SQLite's index is keyed by Inbox order, so a search stops after one page however many reports
+ * match. It holds the hints as tokens that no typed word can equal.
+ */
+const SEQ_BITS = sql.lit(26);
+const HINTED = ["orgId", "areaId", "authorId", "status", "category", "severity"];
+const hintToken = (value) => `_${String(value).replaceAll("-", "")}`;
+const rowId = (key, seq) => sql`(cast(${key} as integer) << ${SEQ_BITS} | ${seq})`;
+const rowIdOf = (row) => rowId(sql.ref(`${row}.inboxKey`), sql.ref(`${row}.seq`));
+
+export const sqliteWords = {
+  async createWordIndex(db) {
+    const hints = HINTED.map((column) => `' _' || coalesce(new."${column}", 'none')`).join(" || ");
+    const add = sql`insert into "reportWords" (rowid, words)
+      values (${rowIdOf("new")}, new.words || replace(${sql.raw(hints)}, '-', ''))`;
+    const statements = [
+      sql`create virtual table "reportWords" using fts5(words, content = '',
+        contentless_delete = 1, detail = none, tokenize = "ascii tokenchars '_'")`,
+      sql`create trigger "reportWordsAdd" after insert on reports begin ${add}; end`,
+      sql`create trigger "reportWordsMove"
+        after update of "inboxKey", ${sql.join(HINTED.map((column) => sql.id(column)))} on reports
+        begin delete from "reportWords" where rowid = ${rowIdOf("old")}; ${add}; end`,
+    ];
+    for (const statement of statements) await statement.execute(db);
+  },
+
+  matchReports(db, { anyOf, prefix, hints, keys, after }) {
+    const term = (word) => `"${word}"${prefix ? "*" : ""}`;
+    const match = [
+      anyOf.map((words) => words.map(term).join(" AND ")),
+      ...hints.map((values) => values.map(hintToken)),
+    ].map((choices) => `(${choices.join(" OR ")})`);
+    return db
+      .selectFrom("reportWords")
+      .crossJoin("reports")
+      .where("reports.seq", "=", sql`("reportWords".rowid & ((1 << ${SEQ_BITS}) - 1))`)
+      .where(sql`"reportWords" match ${match.join(" AND ")}`)
+      .where("reportWords.rowid", ">=", rowId(keys.from, 0))
+      .where("reportWords.rowid", "<", rowId(...(after ?? [keys.to, 0])))
+      .orderBy("reportWords.rowid", "desc");
+  },
+};
+
+const VECTOR = sql`array_to_tsvector(string_to_array(words, ' '))`;
+
+export const postgresWords = {
+  createWordIndex: (db) =>
+    sql`create index "reportWords" on reports using gin (${VECTOR})`.execute(db),
+
+  matchReports(db, { anyOf, prefix, keys, after }) {
+    const term = (word) => `'${word}'${prefix ? ":*" : ""}`;
+    const match = anyOf.map((words) => words.map(term).join(" & ")).join(" | ");
+    const [key, seq] = after ?? [keys.to, 0];
+    return db
+      .selectFrom("reports")
+      .where(sql`${VECTOR} @@ ${match}::tsquery`)
+      .where("inboxKey", ">=", keys.from)
+      .where(sql`("inboxKey", seq) < (${key}, ${seq})`)
+      .orderBy("inboxKey", "desc")
+      .orderBy("seq", "desc");
+  },
+};

@@ -1,0 +1,38 @@
+import { handledAreas } from "@osr/domain/access";
+import { NO_AREA } from "@osr/domain/reports";
+import { handledBy, seenBy } from "./scope.js";
+
+/** The condition that a report is in the viewer's scope and passes a `reportFilter`. */
+export const passes =
+  ({ user, today }, { status, category, areaId, severity, overdue, mine, inbox }) =>
+  (eb) =>
+    eb.and(
+      [
+        mine ? eb("reports.authorId", "=", user.id) : (inbox ? handledBy : seenBy)(user)(eb),
+        status && eb("reports.status", "in", status),
+        category && eb("reports.category", "=", category),
+        areaId === NO_AREA && eb("reports.areaId", "is", null),
+        areaId && areaId !== NO_AREA && eb("reports.areaId", "=", areaId),
+        severity && eb("reports.severity", "=", severity),
+        overdue && eb("reports.orgId", "=", user.orgId).and("reports.nextDueDate", "<", today),
+      ].filter(Boolean),
+    );
+
+/** The handled areas that a filter leaves; null for the whole organisation. */
+export function filteredAreas(user, { areaId }) {
+  const areas = handledAreas(user);
+  if (!areaId) return areas;
+  return areas === null || areas.includes(areaId) ? [areaId] : [];
+}
+
+/** Whether a list holds the user's own reports from areas that they do not handle. */
+export const addsOwnReports = (user, { inbox }) => !inbox && handledAreas(user) !== null;
+
+/** A filter as the word index's `hints`. */
+export function hintsFor(user, filter) {
+  const { status, category, areaId, severity } = filter;
+  const scope = handledAreas(user) ? [...handledAreas(user), user.id] : [user.orgId];
+  return [scope, status, ...[category, areaId, severity].map((value) => value && [value])].filter(
+    Boolean,
+  );
+}

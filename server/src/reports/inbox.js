@@ -1,0 +1,56 @@
+import { SENT_STATUSES } from "@osr/domain/model";
+import { NO_AREA } from "@osr/domain/reports";
+import { expressionBuilder, sql } from "kysely";
+import { addsOwnReports, filteredAreas, passes } from "./filter.js";
+import { INBOX_KEYS, keyRanges } from "./order.js";
+import { withSummary } from "./present.js";
+
+// Past this many areas, one walk through the organisation's reports beats one for each area.
+const MOST_AREA_WALKS = 8;
+
+function placesOf(orgId, areas) {
+  const inOrg = sql`"orgId" = ${orgId}`;
+  if (areas === null) return [inOrg];
+  if (areas.length > MOST_AREA_WALKS) return [sql`${inOrg} and "areaId" in (${sql.join(areas)})`];
+  return areas.map((areaId) =>
+    areaId === NO_AREA
+      ? sql`"areaId" is null and "orgId" || '' = ${orgId}`
+      : sql`"areaId" = ${areaId}`,
+  );
+}
+
+/**
+ * A page in Inbox order. An index holds each place and status in that order, so the page is merged
+ * from the first few entries of each: the same work on any page of any number of reports.
+ */
+export function inboxPage(db, viewer, filter, { after, size }) {
+  const { user } = viewer;
+  const inOrder = sql`order by "inboxKey" desc, seq desc limit ${sql.lit(size)}`;
+  const walk = (condition, { from, to }) => {
+    const [key, seq] = after?.[0] < to ? after : [to, 0];
+    return sql`select * from (select seq, "inboxKey" from reports where ${condition}
+      and "inboxKey" >= ${from} and ("inboxKey", seq) < (${key}, ${seq}) ${inOrder}) as walk`;
+  };
+
+  const ofCategory = filter.category ? sql`and category = ${filter.category}` : sql``;
+  const walks = placesOf(user.orgId, filteredAreas(user, filter)).flatMap((place) =>
+    (filter.status ?? SENT_STATUSES).flatMap((status) =>
+      keyRanges(status, filter.severity).map((keys) =>
+        walk(sql`${place} and status = ${status} ${ofCategory}`, keys),
+      ),
+    ),
+  );
+  if (addsOwnReports(user, filter)) {
+    const own = passes(viewer, { ...filter, mine: true })(expressionBuilder());
+    walks.push(walk(own, INBOX_KEYS));
+  }
+  if (walks.length === 0) return [];
+
+  const page = sql`(${sql.join(walks, sql` union `)} ${inOrder})`.as("page");
+  return withSummary(db.selectFrom(page).crossJoin("reports"))
+    .whereRef("reports.seq", "=", "page.seq")
+    .where("reports.orgId", "=", user.orgId)
+    .orderBy("page.inboxKey", "desc")
+    .orderBy("page.seq", "desc")
+    .execute();
+}

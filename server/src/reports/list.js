@@ -1,0 +1,65 @@
+import { sql } from "kysely";
+import { z } from "zod";
+import { dialectOf } from "../db/dialect.js";
+import { readCursor, toPage } from "../http/paging.js";
+import { searchWordsOf } from "./content.js";
+import { hintsFor, passes } from "./filter.js";
+import { inboxPage } from "./inbox.js";
+import { INBOX_KEYS } from "./order.js";
+import { presentSummary, withSummary } from "./present.js";
+
+const place = z.tuple([z.int().min(0), z.int().min(0)]);
+const REPORT_NUMBER = /^#?(\d{1,9})$/;
+const MOST_WORDS = 8;
+
+/** One person's reports and the overdue ones are few enough to go through one by one. */
+function shortListPage(db, viewer, filter, { words, column, after, size }) {
+  const order = sql.ref(`reports.${column}`);
+  return withSummary(db.selectFrom("reports"))
+    .where(passes(viewer, filter))
+    .where((eb) => eb.and(words.map((word) => eb(sql`' ' || words`, "like", `% ${word}%`))))
+    .$if(Boolean(after), (query) => query.where(sql`(${order}, seq) < (${sql.join(after)})`))
+    .orderBy(order, "desc")
+    .orderBy("seq", "desc")
+    .limit(sql.lit(size))
+    .execute();
+}
+
+function searchPage(db, viewer, filter, { words, after, size }) {
+  const hints = hintsFor(viewer.user, filter);
+  const search = { anyOf: [words], prefix: true, hints, keys: INBOX_KEYS, after };
+  return withSummary(dialectOf(db).matchReports(db, search))
+    .where(passes(viewer, filter))
+    .limit(sql.lit(size))
+    .execute();
+}
+
+async function findByNumber(db, viewer, filter) {
+  const [, number] = REPORT_NUMBER.exec(filter.q) ?? [];
+  if (!number) return undefined;
+  return withSummary(db.selectFrom("reports"))
+    .where("reports.orgId", "=", viewer.user.orgId)
+    .where("number", "=", Number(number))
+    .where(passes(viewer, filter))
+    .executeTakeFirst();
+}
+
+export async function listReports(db, viewer, { limit, cursor, ...filter }) {
+  const column = filter.mine ? "submittedAt" : "inboxKey";
+  const after = readCursor(cursor, place);
+  const words = searchWordsOf(filter.q ?? "").slice(0, MOST_WORDS);
+  if (filter.q && words.length === 0) return { items: [], nextCursor: null };
+
+  const numbered = await findByNumber(db, viewer, filter);
+  const shortList = filter.mine || filter.overdue;
+  const findPage = shortList ? shortListPage : words.length > 0 ? searchPage : inboxPage;
+  const size = limit + (numbered ? 2 : 1);
+  let rows = await findPage(db, viewer, filter, { words, column, after, size });
+  // The report with the typed number leads the first page, from a place above all others.
+  if (numbered)
+    rows = [...(after ? [] : [numbered]), ...rows.filter(({ id }) => id !== numbered.id)];
+  const top = [filter.mine ? Number.MAX_SAFE_INTEGER : INBOX_KEYS.to, 0];
+  const placeOf = (row) => (row === numbered ? top : [row[column], row.seq]);
+  const { items, nextCursor } = toPage(rows, limit, placeOf);
+  return { items: items.map((row) => presentSummary(viewer, row)), nextCursor };
+}

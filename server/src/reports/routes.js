@@ -1,0 +1,76 @@
+import { pageOf } from "@osr/domain/fields";
+import {
+  reportCounts,
+  reportFilter,
+  reportQuery,
+  reportSummary,
+  submission,
+} from "@osr/domain/reports";
+import { reportDetail } from "@osr/domain/triage";
+import { idParams } from "../http/schemas.js";
+import { countReports } from "./counts.js";
+import { listReports } from "./list.js";
+import { viewerOf } from "./present.js";
+import { similarReports } from "./similar.js";
+import { findVisibleReport } from "./store.js";
+import { createSubmit } from "./submit.js";
+
+export default async function reportRoutes(app) {
+  const { ctx } = app;
+  const submit = createSubmit(ctx);
+
+  app.post(
+    "/reports",
+    {
+      schema: {
+        summary: "Submit a report; a repeated clientId gives the stored one",
+        body: submission,
+        response: { 200: reportDetail, 201: reportDetail },
+      },
+    },
+    async (request, reply) => {
+      const { created, detail } = await submit(viewerOf(ctx, request), request.body);
+      return reply.code(created ? 201 : 200).send(detail);
+    },
+  );
+
+  app.get(
+    "/reports",
+    {
+      schema: {
+        summary: "List and search reports, in Inbox order",
+        querystring: reportQuery,
+        response: { 200: pageOf(reportSummary) },
+      },
+    },
+    (request) => listReports(ctx.db, viewerOf(ctx, request), request.query),
+  );
+
+  app.get(
+    "/reports/counts",
+    {
+      schema: {
+        summary: "Count reports by status",
+        querystring: reportFilter.omit({ status: true }),
+        response: { 200: reportCounts },
+      },
+    },
+    (request) => countReports(ctx.db, viewerOf(ctx, request), request.query),
+  );
+
+  app.get(
+    "/reports/:id/similar",
+    {
+      schema: {
+        summary: "Reports like this one",
+        params: idParams,
+        response: { 200: pageOf(reportSummary) },
+      },
+    },
+    async (request) => {
+      const report = await findVisibleReport(ctx.db, request.user, request.params.id);
+      const items = await similarReports(ctx.db, viewerOf(ctx, request), report);
+      return { items, nextCursor: null };
+    },
+  );
+}

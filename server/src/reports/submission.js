@@ -1,0 +1,49 @@
+import { checkAnswers, valuesOf } from "@osr/domain/answers";
+import { problem } from "@osr/domain/fields";
+import { invalid } from "../refusal.js";
+import { DAY } from "../time.js";
+import { contentOf } from "./content.js";
+
+const LONGEST_WAIT = 90 * DAY;
+
+/** When Submit was pressed, by our clock. Only the gap between the device's two readings counts. */
+function submissionTime({ submittedAt, sentAt }, now) {
+  const waited = Date.parse(sentAt) - Date.parse(submittedAt);
+  return waited >= 0 && waited <= LONGEST_WAIT ? now - waited : now;
+}
+
+function strayAnswers({ questions }, answers) {
+  const unanswered = new Set(questions.map(({ id }) => id));
+  const problems = {};
+  for (const { questionId } of answers) {
+    if (unanswered.delete(questionId)) continue;
+    const known = questions.some(({ id }) => id === questionId);
+    problems[questionId] = problem(known ? "repeated_answer" : "unknown_question");
+  }
+  return problems;
+}
+
+/** The new report that a submission asks for, or the refusal that names what is wrong with it. */
+export function reportFrom({ user, body, template, seesEarlier }, { areaNames, now }) {
+  if (!template) return invalid({ templateId: problem("unknown_form") });
+  const isArea = (id) => areaNames.has(id);
+  const { answers, problems } = checkAnswers(template.questions, valuesOf(body.answers), isArea);
+  Object.assign(problems, strayAnswers(template, body.answers));
+  if (body.areaId && !isArea(body.areaId)) problems.areaId = problem("answer_area");
+  if (body.submittedAt && !body.sentAt) problems.sentAt = problem("missing");
+  if (Object.keys(problems).length > 0) return invalid(problems);
+
+  const content = contentOf(template, answers);
+  // An area that the author did not choose would narrow down who a hidden author is.
+  const homeArea = !body.confidential && user.areaIds.length === 1 ? user.areaIds[0] : null;
+  return {
+    ...content,
+    areaId: content.areaId ?? body.areaId ?? homeArea,
+    clientId: body.clientId,
+    authorId: user.id,
+    confidential: body.confidential,
+    submittedAt: submissionTime(body, now),
+    // Losing sight of the earlier report while this one waited is no reason to refuse it.
+    followUpOfId: seesEarlier ? body.followUpOfId : null,
+  };
+}

@@ -1,0 +1,103 @@
+import { seesReport } from "@osr/domain/access";
+import { CompiledQuery } from "kysely";
+import { createBatches } from "../batches.js";
+import { dialectOf } from "../db/dialect.js";
+import { notifySubmitted } from "../notifications/reports.js";
+import { fulfilReminders } from "../reminders/fulfil.js";
+import { findTemplateVersion } from "../templates/versions.js";
+import { detailOfNew, loadDetail } from "../triage/detail.js";
+import { findReport, insertEvents, insertReports } from "./store.js";
+import { reportFrom } from "./submission.js";
+
+const LARGEST_BATCH = 64;
+
+const keyOf = ({ authorId, clientId }) => authorId + clientId;
+
+async function storedIds(db, submissions) {
+  const { placeholder } = dialectOf(db);
+  const values = submissions.flatMap(({ authorId, clientId }) => [authorId, clientId]);
+  const pairs = submissions.map(
+    (_, at) => `(${placeholder(2 * at + 1)}, ${placeholder(2 * at + 2)})`,
+  );
+  const { rows } = await db.executeQuery(
+    CompiledQuery.raw(
+      `select id, "authorId", "clientId" from (values ${pairs}) as sent
+        cross join reports where "authorId" = column1 and "clientId" = column2`,
+      values,
+    ),
+  );
+  return new Map(rows.map((row) => [keyOf(row), row.id]));
+}
+
+async function storeBatch(tx, submissions) {
+  const stored = await storedIds(tx.db, submissions);
+  const areas = await tx.db
+    .selectFrom("areas")
+    .select(["id", "name"])
+    .where("orgId", "=", tx.org.id)
+    .execute();
+  const areaNames = new Map(areas.map(({ id, name }) => [id, name]));
+
+  const accepted = new Map();
+  const refusals = new Map();
+  for (const submission of submissions) {
+    const key = keyOf(submission);
+    if (stored.has(key) || accepted.has(key)) continue;
+    const outcome = reportFrom(submission, { areaNames, now: tx.now });
+    if (outcome instanceof Error) refusals.set(submission, outcome);
+    else accepted.set(key, { submission, outcome });
+  }
+
+  const fresh = [...accepted.values()];
+  const reports = await insertReports(
+    tx,
+    fresh.map(({ outcome }) => outcome),
+  );
+  const events = await insertEvents(
+    tx,
+    reports.map(({ id, authorId, submittedAt }) => ({
+      reportId: id,
+      from: "draft",
+      to: "submitted",
+      byUserId: authorId,
+      asAuthor: true,
+      at: submittedAt,
+    })),
+  );
+  if (reports.length > 0) {
+    await notifySubmitted(tx, reports);
+    await fulfilReminders(tx, reports);
+  }
+
+  const created = new Map();
+  reports.forEach((report, index) => {
+    stored.set(keyOf(report), report.id);
+    const areaName = areaNames.get(report.areaId) ?? null;
+    created.set(fresh[index].submission, { report, event: events[index], areaName });
+  });
+  return submissions.map(
+    (submission) =>
+      created.get(submission) ?? refusals.get(submission) ?? { id: stored.get(keyOf(submission)) },
+  );
+}
+
+/** Gives `submit(viewer, body)`, which answers only once the report is on disk. */
+export function createSubmit(ctx) {
+  const store = createBatches(
+    (orgId, submissions) => ctx.write(orgId, (tx) => storeBatch(tx, submissions)),
+    LARGEST_BATCH,
+  );
+
+  return async function submit(viewer, body) {
+    const { user } = viewer;
+    const { clientId, templateId, templateVersion, followUpOfId } = body;
+    const template = await findTemplateVersion(ctx.db, user.orgId, templateId, templateVersion);
+    const earlier = followUpOfId && (await findReport(ctx.db, followUpOfId));
+    const seesEarlier = earlier && seesReport(user, earlier);
+    const submission = { authorId: user.id, clientId, user, body, template, seesEarlier };
+    const { id, report, event, areaName } = await store(user.orgId, submission);
+    if (!report) return { created: false, detail: await loadDetail(ctx.db, viewer, id) };
+    Object.assign(report, { authorName: user.displayName, authorActive: true, areaName });
+    return { created: true, detail: detailOfNew(viewer, { report, template, event }) };
+  };
+}
