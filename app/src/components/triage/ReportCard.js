@@ -1,0 +1,56 @@
+import { OPEN_STATUSES } from "@osr/domain/model";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Card, CategoryTile, Chip, Inline, Text } from "..";
+import { formatDay, formatElapsed } from "../../helpers/dates";
+import { ReportFlags, ReportStatusChip } from "./ReportFlags";
+
+/** What sets a kind apart in a list: a hazard's class, or a training topic that is not the title. */
+function kindLabel(t, { hazardClass, topicLabel, summary }) {
+  if (hazardClass) return t(`domain:hazardClass.${hazardClass}`);
+  return topicLabel === summary ? null : topicLabel;
+}
+
+/** A row of GET /reports. `onPress` gets the report, so that one function can serve a whole list. */
+export const ReportCard = memo(function ReportCard({ report, onPress, selected }) {
+  const { t } = useTranslation("triage");
+  const { number, category, areaName, status, submittedAt } = report;
+  const kind = kindLabel(t, report);
+  const place = areaName ?? t("domain:noArea");
+  const unanswered = report.dangerNow && status === "submitted";
+  return (
+    <Card
+      onPress={() => onPress(report)}
+      tone={selected ? "brand" : unanswered ? "red" : undefined}
+      aria-current={selected || undefined}
+      style={selected && styles.selected}
+    >
+      <Inline gap={10}>
+        <CategoryTile category={category} />
+        <View style={styles.grow}>
+          <Text variant="strong" numberOfLines={2}>
+            {report.summary}
+          </Text>
+          <Text variant="caption" color="muted">
+            {`#${number} · ${t(`domain:category.${category}`)} · ${place}`}
+          </Text>
+        </View>
+      </Inline>
+      <Inline wrap gap={6}>
+        <ReportStatusChip report={report} />
+        <ReportFlags report={report} />
+        {kind ? <Chip label={kind} /> : null}
+        <Text variant="caption" color="muted" style={styles.time}>
+          {OPEN_STATUSES.includes(status) ? formatElapsed(submittedAt) : formatDay(submittedAt)}
+        </Text>
+      </Inline>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  time: { marginLeft: "auto" },
+  selected: { borderWidth: 2, padding: 13 },
+});
