@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { action } from "./actions.js";
 import { id, instant, person, text } from "./fields.js";
 import { answerValue, template } from "./forms.js";
 import {
@@ -13,6 +14,7 @@ import {
   SEVERITIES,
   STATUSES,
 } from "./model.js";
+import { photo } from "./photos.js";
 import { reportSummary } from "./reports.js";
 import { STEP_NAMES } from "./steps.js";
 
@@ -113,6 +115,6 @@ export const reportDetail = reportSummary.extend({
   events: z.array(timelineItem.extend({ from: z.enum(STATUSES), to: z.enum(SENT_STATUSES) })),
   entries: z.array(timelineItem.extend({ kind: z.string() })).describe("The rest of the timeline"),
   comments: z.array(comment),
-  actions: z.array(z.unknown()),
-  photos: z.array(z.unknown()),
+  actions: z.array(action),
+  photos: z.array(photo),
 });

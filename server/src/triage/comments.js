@@ -1,20 +1,15 @@
 import { handlesReport, wroteReport } from "@osr/domain/access";
 import { v7 as newId } from "uuid";
+import { notifyCommented } from "../notifications/reports.js";
 import { changeReport } from "../reports/store.js";
 import { firstResponseAfter } from "./moves.js";
-
-const findSent = (tx, user, report, clientId) =>
-  tx.db
-    .selectFrom("comments")
-    .selectAll()
-    .where("reportId", "=", report.id)
-    .where("authorId", "=", user.id)
-    .where("clientId", "=", clientId)
-    .executeTakeFirst();
+import { commentRows } from "./timeline.js";
 
 /** Gives the comment, and whether it is new: a repeated `clientId` finds the first one. */
 export async function addComment(tx, user, report, { text, clientId = null, asHandler }) {
-  const sent = clientId && (await findSent(tx, user, report, clientId));
+  const earlier = await commentRows(tx.db, report.id);
+  const sent =
+    clientId && earlier.find((row) => row.clientId === clientId && row.authorId === user.id);
   if (sent) return { comment: sent, created: false };
 
   const asAuthor = wroteReport(user, report) && !(asHandler && handlesReport(user, report));
@@ -31,5 +26,11 @@ export async function addComment(tx, user, report, { text, clientId = null, asHa
   await changeReport(tx, report, {
     firstResponseAt: firstResponseAfter(tx, report, user, asAuthor),
   });
+  await notifyCommented(
+    tx,
+    report,
+    user,
+    earlier.map(({ authorId }) => authorId),
+  );
   return { comment, created: true };
 }

@@ -1,4 +1,6 @@
 import { problem } from "@osr/domain/fields";
+import { rerouteActions } from "../actions/reroute.js";
+import { notifyCorrected } from "../notifications/reports.js";
 import { invalid } from "../refusal.js";
 import { changeReport, insertEvents } from "../reports/store.js";
 import { requireStep } from "./guard.js";
@@ -44,4 +46,6 @@ export async function correctReport(tx, user, report, { note, ...wanted }) {
       data: { changed, before, after: filingOf(corrected, areas) },
     },
   ]);
+  await rerouteActions(tx, report, corrected);
+  await notifyCorrected(tx, report, corrected, user);
 }

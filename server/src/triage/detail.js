@@ -1,5 +1,7 @@
 import { handlesReport, seesReport } from "@osr/domain/access";
 import { disputeDaysLeft, stepsFor } from "@osr/domain/steps";
+import { actionsOfReport } from "../actions/present.js";
+import { photosOf } from "../photos/queries.js";
 import { notFound } from "../refusal.js";
 import { presentSummary, withNames } from "../reports/present.js";
 import { findTemplateVersion } from "../templates/versions.js";
@@ -51,6 +53,8 @@ async function detailOf(db, viewer, report) {
     events: await eventRows(db, id),
     comments: await commentRows(db, id),
     links: await linksOf(db, viewer.user, report),
+    actions: await actionsOfReport(db, viewer, report),
+    photos: await photosOf(db, id),
   });
 }
 

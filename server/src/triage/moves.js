@@ -1,6 +1,8 @@
 import { findMove } from "@osr/domain/status";
+import { notifyMoved } from "../notifications/reports.js";
 import { Refusal } from "../refusal.js";
 import { changeReport, insertEvents } from "../reports/store.js";
+import { duplicatesOf, tellOutcome } from "./outcome.js";
 
 export const notPossibleNow = () => new Refusal(409, "triage:not_possible_now");
 
@@ -10,7 +12,7 @@ export const notPossibleNow = () => new Refusal(409, "triage:not_possible_now");
  */
 export function firstResponseAfter(tx, report, user, asAuthor) {
   const own = asAuthor || (user.id === report.authorId && !report.confidential);
-  return report.firstResponseAt ?? (own ? null : tx.now);
+  return report.firstResponseAt ?? (own || report.imported ? null : tx.now);
 }
 
 function columnsAfter(tx, report, to) {
@@ -46,5 +48,9 @@ export async function moveReport(tx, report, to, { by, note, data = null, patch 
       data,
     },
   ]);
+  if (to === "resolved" || to === "rejected") {
+    await tellOutcome(tx, await duplicatesOf(tx, report), to, by);
+  }
+  await notifyMoved(tx, report, moved, by);
   return moved;
 }

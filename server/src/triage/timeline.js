@@ -24,14 +24,32 @@ const rowsWithPeople = (db, table, personColumn, reportId) =>
     .orderBy(`${table}.seq`)
     .execute();
 
-export const eventRows = (db, reportId) => rowsWithPeople(db, "reportEvents", "byUserId", reportId);
+/** Events of corrective actions name an owner by id; such rows get the user as `owner`. */
+export async function eventRows(db, reportId) {
+  const rows = await rowsWithPeople(db, "reportEvents", "byUserId", reportId);
+  const ownerIds = rows.map(({ data }) => data?.ownerId).filter(Boolean);
+  if (ownerIds.length === 0) return rows;
+  const owners = await db
+    .selectFrom("users")
+    .select(["id", "displayName", "active"])
+    .where("id", "in", [...new Set(ownerIds)])
+    .execute();
+  return rows.map((row) => ({ ...row, owner: owners.find(({ id }) => id === row.data?.ownerId) }));
+}
+
+function presentData(viewer, { data, owner }) {
+  if (!data?.ownerId) return data;
+  const shown = presentPerson(viewer, owner);
+  return { ...data, ownerId: shown.id, owner: shown };
+}
 
 export const commentRows = (db, reportId) => rowsWithPeople(db, "comments", "authorId", reportId);
 
 /** `events` are the status moves and `entries` the rest. */
 export function presentTimeline(viewer, report, rows) {
   const items = rows.map((row, order) => {
-    const { id, reportId, kind, from, to, note, data } = row;
+    const { id, reportId, kind, from, to, note } = row;
+    const data = presentData(viewer, row);
     // This entry tells of another report, whose people the reader may have no right to know.
     const by = kind === "original_ended" ? null : personOf(viewer, report, row, row.byUserId);
     const at = toIso(row.at);
