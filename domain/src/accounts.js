@@ -1,0 +1,171 @@
+import { z } from "zod";
+import {
+  addProblem,
+  email,
+  flag,
+  id,
+  instant,
+  pageQuery,
+  problem,
+  text,
+  textProblem,
+} from "./fields.js";
+import { LANGUAGES, ROLES } from "./model.js";
+
+export const PASSWORD_LENGTH = { min: 8, max: 200 };
+export const MOST_INVITATIONS = 500;
+
+function isTimeZone(name) {
+  try {
+    // Intl also takes offsets such as +05:00, which know nothing of daylight saving.
+    return /^[a-z]/i.test(name) && Boolean(new Intl.DateTimeFormat("en", { timeZone: name }));
+  } catch {
+    return false;
+  }
+}
+
+export const timeZone = z.string().trim().max(64).refine(isTimeZone);
+const role = z.enum(ROLES);
+const language = z.enum(LANGUAGES);
+const displayName = text(1, 80);
+const areaName = text(1, 60);
+const orgName = text(2, 80);
+const country = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z]{2}$/);
+export const areaIdList = z
+  .array(id)
+  .max(200)
+  .overwrite((ids) => [...new Set(ids)]);
+
+/** Not trimmed: a space is as good a character as any. */
+const newPassword = z.string().superRefine((value, context) => {
+  const found = textProblem(value, PASSWORD_LENGTH.min, PASSWORD_LENGTH.max);
+  if (found) addProblem(context, found);
+});
+const typedPassword = z.string().max(4000);
+
+export const codeRequest = z.object({ email });
+
+export const signInRequest = z
+  .object({
+    email,
+    code: z.string().trim().max(20).optional(),
+    password: typedPassword.optional(),
+    newPassword: newPassword.optional().describe("With a code: sets or resets the password"),
+    cookie: z.boolean().default(false).describe("Keep the refresh token in an HttpOnly cookie"),
+  })
+  .superRefine((value, context) => {
+    if (value.code || (value.password && !value.newPassword)) return;
+    addProblem(context, problem("required"), [value.password === "" ? "password" : "code"]);
+  });
+
+export const sessionRequest = z.object({
+  refreshToken: z.string().max(500).nullish().describe("Left out when a cookie holds it"),
+});
+
+export const passwordChange = z.object({
+  password: newPassword,
+  currentPassword: typedPassword.optional().describe("Needed if there is one"),
+});
+
+export const profileChange = z
+  .object({ displayName, language, pushEnabled: z.boolean() })
+  .partial();
+
+export const newOrganisation = z.object({
+  name: orgName,
+  country,
+  firstArea: areaName,
+  timezone: timeZone.default("America/Bogota"),
+  displayName: displayName.optional().describe("The founder's own name"),
+});
+
+export const organisationChange = z
+  .object({
+    name: orgName,
+    country,
+    timezone: timeZone,
+    emergencyInstruction: text(0, 300).nullable(),
+    emergencyPhone: text(0, 30)
+      .regex(/^[\d\s+()#*.,-]*$/)
+      .nullable(),
+  })
+  .partial();
+
+export const newArea = z.object({ name: areaName, active: z.boolean().default(true) });
+export const areaChange = z.object({ name: areaName, active: z.boolean() }).partial();
+export const areaQuery = pageQuery.extend({ limit: pageQuery.shape.limit.unwrap().default(100) });
+
+const placement = { role: role.default("employee"), areaIds: areaIdList.default([]) };
+export const invitation = z.object({
+  email,
+  ...placement,
+  displayName: text(0, 80).optional(),
+  active: z.boolean().default(true),
+});
+export const invitations = z.object({
+  emails: z.array(z.string().max(1000)).min(1).max(MOST_INVITATIONS),
+  ...placement,
+});
+export const userChange = z
+  .object({ role, areaIds: areaIdList, displayName, active: z.boolean() })
+  .partial();
+
+export const memberQuery = pageQuery.extend({
+  q: text(0, 100).optional().describe("Part of a name"),
+  role: role.optional(),
+  areaId: id.optional(),
+});
+export const userQuery = memberQuery.extend({
+  q: text(0, 100).optional().describe("Part of a name or address"),
+  active: flag.optional(),
+  invited: flag.optional(),
+});
+
+export const organisation = z.object({
+  id,
+  name: z.string(),
+  country: z.string(),
+  timezone: z.string(),
+  emergencyInstruction: z.string().nullable(),
+  emergencyPhone: z.string().nullable(),
+  createdAt: instant,
+});
+
+export const area = z.object({ id, orgId: id, name: z.string(), active: z.boolean() });
+
+export const member = z.object({ id, displayName: z.string(), role, areaIds: z.array(id) });
+
+export const user = member.extend({
+  orgId: id,
+  authSubject: z.string().nullable(),
+  email: z.string(),
+  active: z.boolean(),
+  pushEnabled: z.boolean(),
+  language: language.nullable(),
+  invited: z.boolean().describe("True until the first sign-in"),
+});
+
+export const tokenPair = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string().nullable().describe("Null when a cookie holds it"),
+});
+export const signedIn = tokenPair.extend({ user: user.nullable() });
+
+export const me = z.object({
+  user: user.nullable(),
+  org: organisation.nullable(),
+  email: z.string(),
+  hasPassword: z.boolean(),
+  sendsMail: z.boolean().describe("False if codes appear in the operator's terminal instead"),
+});
+
+export const createdOrganisation = z.object({ org: organisation, area });
+
+export const invitationResults = z.object({
+  invited: z.array(user),
+  skipped: z.array(z.object({ email: z.string(), reason: z.string() })),
+});

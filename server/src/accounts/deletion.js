@@ -1,0 +1,28 @@
+import { dropMail } from "../mail/outbox.js";
+import { announceUser } from "../organisation/announce.js";
+import { hasOtherMember, keepAnAdmin } from "../organisation/users.js";
+
+/** Leaves a row with nothing personal in it, which the person's reports show as "Former member". */
+export async function eraseUser(tx, user) {
+  if (await hasOtherMember(tx, user)) await keepAnAdmin(tx, user);
+  for (const table of ["sessions", "signInCodes", "attempts", "passwords"]) {
+    await tx.db.deleteFrom(table).where("subject", "=", user.authSubject).execute();
+  }
+  await dropMail(tx, user);
+  await tx.db
+    .updateTable("users")
+    .set({
+      authSubject: null,
+      email: null,
+      displayName: "",
+      nameKey: "",
+      areaIds: "[]",
+      language: null,
+      active: false,
+      pushEnabled: false,
+      deletedAt: tx.now,
+    })
+    .where("id", "=", user.id)
+    .execute();
+  announceUser(tx, user.id);
+}

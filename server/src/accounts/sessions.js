@@ -1,0 +1,85 @@
+import { v7 } from "uuid";
+import { announceUser } from "../organisation/announce.js";
+import { notSignedIn, Refusal } from "../refusal.js";
+import { DAY } from "../time.js";
+import { issueTokens, readRefreshToken } from "./tokens.js";
+
+const IDLE_LIFE = 90 * DAY;
+
+export const deactivated = () => new Refusal(403, "accounts:deactivated");
+
+export function checkSession(ctx, session, user) {
+  if (user && !user.active) throw deactivated();
+  if (session.expiresAt <= ctx.now() && !ctx.config.standIn) throw notSignedIn();
+}
+
+export async function startSession(ctx, { subject, email }, user) {
+  const session = {
+    id: v7(),
+    subject,
+    email: user ? null : email,
+    generation: 0,
+    expiresAt: ctx.now() + IDLE_LIFE,
+  };
+  await ctx.db.insertInto("sessions").values(session).execute();
+  return issueTokens(ctx, session);
+}
+
+async function findSession(ctx, refreshToken) {
+  const claimed = await readRefreshToken(ctx, refreshToken);
+  const row =
+    claimed &&
+    (await ctx.db
+      .selectFrom("sessions")
+      .leftJoin("users", "users.authSubject", "sessions.subject")
+      .selectAll("sessions")
+      .select(["users.id as userId", "users.active"])
+      .where("sessions.id", "=", claimed.id)
+      .executeTakeFirst());
+  return row && { ...row, presented: claimed.generation };
+}
+
+const removeSession = (ctx, { id, userId }) =>
+  ctx.write(null, async (tx) => {
+    await tx.db.deleteFrom("sessions").where("id", "=", id).execute();
+    if (userId) announceUser(tx, userId);
+  });
+
+/**
+ * A refresh token gives its successor, and goes on giving the same one until that has been used,
+ * so a lost reply can be asked for again. After that only a stolen copy would present it.
+ */
+export async function renewSession(ctx, refreshToken) {
+  const session = await findSession(ctx, refreshToken);
+  if (!session) throw notSignedIn();
+  checkSession(ctx, session, session.userId && { active: session.active });
+  const generation = session.presented + 1;
+  if (generation < session.generation) {
+    await removeSession(ctx, session);
+    throw notSignedIn();
+  }
+  await ctx.db
+    .updateTable("sessions")
+    .set({ generation, expiresAt: ctx.now() + IDLE_LIFE })
+    .where("id", "=", session.id)
+    .where("generation", "<", generation)
+    .where("expiresAt", "=", session.expiresAt)
+    .execute();
+  return issueTokens(ctx, { ...session, generation });
+}
+
+export async function endSession(ctx, refreshToken) {
+  const session = await findSession(ctx, refreshToken);
+  if (session) await removeSession(ctx, session);
+}
+
+/** The rows stay for a while, so that a deactivated person is told why they are shut out. */
+export async function expireSessions(tx, user, keptSessionId = "") {
+  await tx.db
+    .updateTable("sessions")
+    .set({ expiresAt: tx.now })
+    .where("subject", "=", user.authSubject)
+    .where("id", "!=", keptSessionId)
+    .execute();
+  announceUser(tx, user.id);
+}

@@ -1,0 +1,36 @@
+import { v7 } from "uuid";
+import { insertRows } from "../db/insert.js";
+import { DAY } from "../time.js";
+
+const KEPT_FOR = 7 * DAY;
+
+/**
+ * Queues mail in the caller's transaction; with no mail server it does nothing. A mail is
+ * `{ userId, key, values, urgent }`. Its texts are `KEY.subject` and `KEY.text`, worded when it is
+ * sent, and can use `{{appUrl}}`. `values` must hold nobody's name or address.
+ */
+export async function queueMail(tx, mails) {
+  if (!tx.ctx.config.smtpUrl || mails.length === 0) return;
+  const rows = mails.map((mail) => ({
+    id: v7(),
+    userId: mail.userId,
+    email: mail.email,
+    language: mail.language,
+    key: mail.key,
+    values: JSON.stringify(mail.values ?? {}),
+    urgent: mail.urgent ?? false,
+    tries: 0,
+    sendAt: tx.now,
+    expiresAt: mail.expiresAt ?? tx.now + KEPT_FOR,
+  }));
+  await insertRows(tx.db, "outbox", rows);
+  tx.afterCommit(() => tx.ctx.jobs.wake("mail"));
+}
+
+/** Removes what waits for a user: all of it, or the mail of one `key`. */
+export const dropMail = ({ db }, { id, email }, key) =>
+  db
+    .deleteFrom("outbox")
+    .where((eb) => eb("userId", "=", id).or("email", "=", email))
+    .$if(Boolean(key), (query) => query.where("key", "=", key))
+    .execute();

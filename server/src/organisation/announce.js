@@ -1,0 +1,4 @@
+/** Tells the rest of the server, once committed, that a user or one of their sessions changed. */
+export function announceUser(tx, userId) {
+  tx.afterCommit(() => tx.ctx.events.emit("userChanged", userId));
+}

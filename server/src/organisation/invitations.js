@@ -1,0 +1,62 @@
+import { email as emailAddress, problem } from "@osr/domain/fields";
+import { eraseUser } from "../accounts/deletion.js";
+import { insertRows } from "../db/insert.js";
+import { dropMail, queueMail } from "../mail/outbox.js";
+import { Refusal } from "../refusal.js";
+import { checkAreaIds } from "./areas.js";
+import { findUser, newUserRow } from "./users.js";
+
+const ADDRESS_TAKEN = "accounts:address_taken";
+
+/** The mail is in the inviter's language, since the invitee has not chosen one yet. */
+function mailInvitations(tx, users, language) {
+  const mail = { key: "mail:invitation", values: { org: tx.org.name }, language };
+  const mails = users.filter(({ active }) => active).map(({ id }) => ({ ...mail, userId: id }));
+  return queueMail(tx, mails);
+}
+
+/** Adds those of `emails` that no organisation has yet, and gives their users. */
+async function addUsers(tx, emails, details, language) {
+  await checkAreaIds(tx, details.areaIds);
+  const rows = emails.map((email) => newUserRow(tx.org.id, tx.now, { ...details, email }));
+  const users = await insertRows(tx.db, "users", rows, "on conflict do nothing returning *");
+  await mailInvitations(tx, users, language);
+  return users;
+}
+
+export async function inviteOne(tx, { email, ...details }, language) {
+  const [user] = await addUsers(tx, [email], details, language);
+  if (!user) throw new Refusal(409, ADDRESS_TAKEN, { fields: { email: { key: ADDRESS_TAKEN } } });
+  return user;
+}
+
+/** One bad address does not hold up the rest: each skipped one comes back with a message's key. */
+export async function inviteMany(tx, { emails, ...details }, language) {
+  const read = emails.map((typed) => ({ typed, email: emailAddress.safeParse(typed).data }));
+  const valid = new Set(read.map(({ email }) => email).filter(Boolean));
+  const invited = await addUsers(tx, [...valid], details, language);
+  const added = new Set(invited.map(({ email }) => email));
+  const skipped = read
+    .filter(({ email }) => !added.has(email))
+    .map(({ typed, email }) => ({
+      email: typed,
+      key: email ? ADDRESS_TAKEN : problem("email").key,
+    }));
+  return { invited, skipped };
+}
+
+async function findInvitee(tx, id) {
+  const user = await findUser(tx, id);
+  if (user.joinedAt !== null) throw new Refusal(409, "accounts:already_joined");
+  return user;
+}
+
+export async function resendInvitation(tx, id, language) {
+  const user = await findInvitee(tx, id);
+  if (!user.active) throw new Refusal(409, "accounts:invitee_deactivated");
+  await dropMail(tx, user, "mail:invitation");
+  await mailInvitations(tx, [user], language);
+}
+
+/** An invitee may already own an action, so the row is emptied rather than removed. */
+export const withdrawInvitation = async (tx, id) => eraseUser(tx, await findInvitee(tx, id));

@@ -1,0 +1,84 @@
+import {
+  area,
+  areaChange,
+  areaQuery,
+  createdOrganisation,
+  newArea,
+  newOrganisation,
+  organisation,
+  organisationChange,
+} from "@osr/domain/accounts";
+import { pageOf } from "@osr/domain/fields";
+import { idParams } from "../http/schemas.js";
+import { addArea, areasOf, changeArea } from "./areas.js";
+import { pageByName } from "./by-name.js";
+import { changeOrganisation, createOrganisation } from "./orgs.js";
+import { presentOrganisation } from "./present.js";
+
+export default async function organisationRoutes(app) {
+  const { ctx } = app;
+  const config = { access: "manageOrganisation" };
+
+  app.post(
+    "/orgs",
+    {
+      config: { access: "identity" },
+      schema: {
+        summary: "Create an organisation and become its administrator",
+        body: newOrganisation,
+        response: { 201: createdOrganisation },
+      },
+    },
+    async ({ identity, body }, reply) => {
+      const created = await ctx.write(null, (tx) => createOrganisation(tx, identity, body));
+      return reply.code(201).send({ ...created, org: presentOrganisation(created.org) });
+    },
+  );
+
+  app.patch(
+    "/org",
+    {
+      config,
+      schema: {
+        summary: "Change one's organisation",
+        body: organisationChange,
+        response: { 200: organisation },
+      },
+    },
+    async ({ org, body }) =>
+      presentOrganisation(await ctx.write(org.id, (tx) => changeOrganisation(tx, body))),
+  );
+
+  app.get(
+    "/areas",
+    {
+      schema: {
+        summary: "Work areas by name, retired ones too",
+        querystring: areaQuery,
+        response: { 200: pageOf(area) },
+      },
+    },
+    ({ org, query }) => pageByName(areasOf(ctx.db, org.id), query),
+  );
+
+  app.post(
+    "/areas",
+    { config, schema: { summary: "Add a work area", body: newArea, response: { 201: area } } },
+    async ({ org, body }, reply) =>
+      reply.code(201).send(await ctx.write(org.id, (tx) => addArea(tx.db, org.id, body))),
+  );
+
+  app.patch(
+    "/areas/:id",
+    {
+      config,
+      schema: {
+        summary: "Rename, retire or restore a work area",
+        params: idParams,
+        body: areaChange,
+        response: { 200: area },
+      },
+    },
+    ({ org, params, body }) => ctx.write(org.id, (tx) => changeArea(tx, params.id, body)),
+  );
+}

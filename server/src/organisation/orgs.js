@@ -1,0 +1,42 @@
+import { v7 } from "uuid";
+import { admitsFounders, forgetSessionAddress } from "../accounts/joining.js";
+import { secretRow } from "../accounts/keys.js";
+import { dialectOf } from "../db/dialect.js";
+import { insertRows } from "../db/insert.js";
+import { Refusal } from "../refusal.js";
+import { addArea } from "./areas.js";
+import { newUserRow } from "./users.js";
+
+export async function createOrganisation({ ctx, db, now }, identity, details) {
+  // There is no organisation to lock yet, and two first people must not both get to make one.
+  await dialectOf(db).lockRows(secretRow(db)).execute();
+  const open = await admitsFounders(db, ctx.config);
+  const { firstArea, displayName, ...fields } = details;
+  const org = await db
+    .insertInto("orgs")
+    .values({ id: v7(), ...fields, createdAt: now })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  const founder = {
+    ...newUserRow(org.id, now, { email: identity.email, role: "admin", displayName }),
+    authSubject: identity.subject,
+    joinedAt: now,
+  };
+  const [added] = await insertRows(db, "users", [founder], "on conflict do nothing returning id");
+  if (!added) throw new Refusal(409, "accounts:already_member");
+  if (!open) throw new Refusal(403, "accounts:no_new_organisations");
+  await forgetSessionAddress(db, identity.subject);
+  return { org, area: await addArea(db, org.id, { name: firstArea }) };
+}
+
+export async function changeOrganisation(tx, change) {
+  const blankAsNull = ([name, value]) => [name, value || null];
+  const fields = Object.fromEntries(Object.entries(change).map(blankAsNull));
+  const org = { ...tx.org, ...fields };
+  await tx.db
+    .updateTable("orgs")
+    .set({ name: org.name, ...fields })
+    .where("id", "=", org.id)
+    .execute();
+  return org;
+}

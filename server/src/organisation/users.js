@@ -1,0 +1,89 @@
+import { shorten } from "@osr/domain/text";
+import { sql } from "kysely";
+import { v7 } from "uuid";
+import { expireSessions } from "../accounts/sessions.js";
+import { notFound, Refusal } from "../refusal.js";
+import { announceUser } from "./announce.js";
+import { checkAreaIds } from "./areas.js";
+import { nameKeyOf, pageByName } from "./by-name.js";
+
+const usersOf = (db, orgId) =>
+  db.selectFrom("users").where("orgId", "=", orgId).where("deletedAt", "is", null);
+
+/** A row for `users`, invited but not yet signed in. */
+export function newUserRow(orgId, now, { email, role, areaIds = [], displayName, active = true }) {
+  const name = displayName || shorten(email.split("@")[0], 80);
+  return {
+    id: v7(),
+    orgId,
+    authSubject: null,
+    email,
+    displayName: name,
+    nameKey: nameKeyOf(name),
+    role,
+    areaIds: JSON.stringify(areaIds),
+    active,
+    pushEnabled: true,
+    language: null,
+    createdAt: now,
+    joinedAt: null,
+  };
+}
+
+export async function findUser({ db, org }, id) {
+  const user = await usersOf(db, org.id).selectAll().where("id", "=", id).executeTakeFirst();
+  if (!user) throw notFound();
+  return user;
+}
+
+const contains = (column, part) =>
+  sql`${column} like ${`%${part.replace(/[!%_]/g, "!$&")}%`} escape '!'`;
+
+/** A condition on `users`: belongs to this area. */
+export const inArea = (areaId) => contains(sql`cast(users."areaIds" as text)`, areaId);
+
+/** `searched` lists the columns in which each word of `q` is looked for. */
+export function listUsers(db, orgId, { q = "", role, areaId, active, invited, ...page }, searched) {
+  let query = usersOf(db, orgId);
+  if (role) query = query.where("role", "=", role);
+  if (areaId) query = query.where(inArea(areaId));
+  if (active !== undefined) query = query.where("active", "=", active);
+  if (invited !== undefined) query = query.where("joinedAt", invited ? "is" : "is not", null);
+  for (const word of nameKeyOf(q).split(" ").filter(Boolean)) {
+    query = query.where((eb) => eb.or(searched.map((name) => contains(sql.ref(name), word))));
+  }
+  return pageByName(query, page);
+}
+
+export const hasOtherMember = ({ db }, user, role) =>
+  usersOf(db, user.orgId)
+    .select("id")
+    .where("id", "!=", user.id)
+    .where("active", "=", true)
+    .$if(Boolean(role), (query) => query.where("role", "=", role))
+    .limit(1)
+    .executeTakeFirst();
+
+const isActiveAdmin = ({ role, active }) => role === "admin" && active;
+
+/** Refuses to let the last active admin go. */
+export async function keepAnAdmin(tx, user) {
+  if (isActiveAdmin(user) && !(await hasOtherMember(tx, user, "admin"))) {
+    throw new Refusal(409, "accounts:last_admin");
+  }
+}
+
+export async function changeUser(tx, id, change) {
+  const before = await findUser(tx, id);
+  const user = { ...before, ...change };
+  await checkAreaIds(tx, change.areaIds);
+  if (!isActiveAdmin(user)) await keepAnAdmin(tx, before);
+  await tx.db
+    .updateTable("users")
+    .set({ ...change, nameKey: nameKeyOf(user.displayName), areaIds: JSON.stringify(user.areaIds) })
+    .where("id", "=", id)
+    .execute();
+  if (before.active && !user.active) await expireSessions(tx, user);
+  else announceUser(tx, id);
+  return user;
+}
