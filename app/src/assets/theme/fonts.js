@@ -1,11 +1,14 @@
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import { Platform } from "react-native";
+
+const family = (name) => (Platform.OS === "web" ? `${name}, system-ui, sans-serif` : name);
 
 export const fonts = {
-  regular: "Inter_400Regular",
-  semibold: "Inter_600SemiBold",
-  bold: "Inter_700Bold",
+  regular: family("Inter_400Regular"),
+  semibold: family("Inter_600SemiBold"),
+  bold: family("Inter_700Bold"),
 };
 
 export const fontFiles = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };

@@ -1,0 +1,37 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#F16733" />
+    <link rel="apple-touch-icon" href="/app/icon-192.png" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      /* The splash screen, until the app has drawn something. */
+      #root:empty {
+        background: url("/app/icon-192.png") center / 96px no-repeat;
+        clip-path: inset(calc(50% - 48px) round 24px);
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>This app needs JavaScript. Esta aplicación necesita JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
