@@ -1,0 +1,29 @@
+import { useTranslation } from "react-i18next";
+import { Card, Section, Stack, Text } from "..";
+import { answerRows } from "./answerRows";
+
+export function AnswerList({ report }) {
+  const { t } = useTranslation("forms");
+  const rows = answerRows(report);
+  const answered = rows.filter(({ text }) => text !== null);
+  const blank = rows.filter(({ text }) => text === null);
+  return (
+    <Section title={t("answers.title")}>
+      <Card>
+        {answered.map(({ id, label, text }) => (
+          <Stack key={id} gap={2}>
+            <Text variant="label" color="muted">
+              {label}
+            </Text>
+            <Text selectable>{text}</Text>
+          </Stack>
+        ))}
+        {blank.length > 0 && (
+          <Text variant="caption" color="muted">
+            {t("answers.blank", { questions: blank.map(({ label }) => label).join(" · ") })}
+          </Text>
+        )}
+      </Card>
+    </Section>
+  );
+}
