@@ -152,6 +152,7 @@ export const user = member.extend({
 export const tokenPair = z.object({
   accessToken: z.string(),
   refreshToken: z.string().nullable().describe("Null when a cookie holds it"),
+  userId: id.nullable(),
 });
 export const signedIn = tokenPair.extend({ user: user.nullable() });
 

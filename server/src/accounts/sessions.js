@@ -22,7 +22,7 @@ export async function startSession(ctx, { subject, email }, user) {
     expiresAt: ctx.now() + IDLE_LIFE,
   };
   await ctx.db.insertInto("sessions").values(session).execute();
-  return issueTokens(ctx, session);
+  return { ...(await issueTokens(ctx, session)), userId: user?.id ?? null };
 }
 
 async function findSession(ctx, refreshToken) {
@@ -65,7 +65,7 @@ export async function renewSession(ctx, refreshToken) {
     .where("generation", "<", generation)
     .where("expiresAt", "=", session.expiresAt)
     .execute();
-  return issueTokens(ctx, { ...session, generation });
+  return { ...(await issueTokens(ctx, { ...session, generation })), userId: session.userId };
 }
 
 export async function endSession(ctx, refreshToken) {
