@@ -1,30 +1,19 @@
-import { fold } from "@osr/domain/text";
 import { sql } from "kysely";
-import stopword from "stopword";
 import { dialectOf } from "../db/dialect.js";
-import { searchWordsOf } from "./content.js";
 import { hintsFor, passes } from "./filter.js";
 import { ALL_KEYS } from "./order.js";
 import { presentSummary, withSummary } from "./present.js";
+import { keywordsOf, stemsOf, wordingLikeness } from "./wording.js";
 
-const FILLER = new Set([...stopword.eng, ...stopword.spa].map(fold));
 const SOUGHT_WORDS = 5;
 const CANDIDATES = 30;
 const SHOWN = 5;
 const LEAST_SCORE = 0.5;
 
-const keywordsOf = (text) =>
-  searchWordsOf(text).filter((word) => word.length > 2 && !FILLER.has(word));
-
-// The first letters stand in for a stem in both languages: leak, leaks, leaking.
-const stemsOf = (text) => new Set(keywordsOf(text).map((word) => word.slice(0, 4)));
-
-/** The cosine of two summaries' stems, plus a little for each thing that the reports share. */
+/** How alike two summaries are, plus a little for each thing that the reports share. */
 function likeness(report, stems, other) {
-  const otherStems = stemsOf(other.summary);
-  const shared = [...stems].filter((stem) => otherStems.has(stem)).length;
   const same = (column) => report[column] !== null && report[column] === other[column];
-  const wording = shared && shared / Math.sqrt(stems.size * otherStems.size);
+  const wording = wordingLikeness(stems, stemsOf(other.summary));
   return wording + 0.15 * same("areaId") + 0.05 * same("category") + 0.05 * same("hazardClass");
 }
 

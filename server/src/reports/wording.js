@@ -1,0 +1,17 @@
+import { fold } from "@osr/domain/text";
+import stopword from "stopword";
+import { searchWordsOf } from "./content.js";
+
+const FILLER = new Set([...stopword.eng, ...stopword.spa].map(fold));
+
+export const keywordsOf = (text) =>
+  searchWordsOf(text).filter((word) => word.length > 2 && !FILLER.has(word));
+
+// The first letters stand in for a stem in both languages: leak, leaks, leaking.
+export const stemsOf = (text) => new Set(keywordsOf(text).map((word) => word.slice(0, 4)));
+
+/** The cosine of two sets of stems, from 0 to 1. */
+export function wordingLikeness(stems, others) {
+  const shared = [...stems].filter((stem) => others.has(stem)).length;
+  return shared && shared / Math.sqrt(stems.size * others.size);
+}
