@@ -1,9 +1,10 @@
 import { z } from "zod";
 import { handlesReport } from "./access.js";
 import { day, flag, id, instant, pageQuery, person, text } from "./fields.js";
-import { ACTION_STATUSES, CONTROL_LEVELS, LIMITS, OPEN_STATUSES } from "./model.js";
+import { ACTION_STATUSES, CONTROL_LEVELS, LIMITS } from "./model.js";
+import { photo } from "./photos.js";
 
-export const actionTitle = text(3, 120);
+const actionTitle = text(3, 120);
 const description = text(0, LIMITS.answer).nullish();
 const controlLevel = z.enum(CONTROL_LEVELS).nullish();
 const note = text(0, LIMITS.note).nullish();
@@ -34,6 +35,7 @@ export const actionChange = newAction
 export const actionQuery = z.object({
   ...pageQuery.shape,
   mine: flag.optional().describe("Only actions that one owns"),
+  handled: flag.optional().describe("Only actions on reports that one handles"),
   status: z.enum(ACTION_STATUSES).optional(),
   overdue: flag.optional(),
   ownerLeft: flag.optional().describe("Only open actions whose owner is no longer a member"),
@@ -69,10 +71,10 @@ export const action = z.object({
   canEdit: z.boolean(),
 });
 
+export const actionDetail = action.extend({ photos: z.array(photo) });
+
 const tally = z.object({ open: z.number(), overdue: z.number() });
 export const actionCounts = z.object({ mine: tally, all: tally.extend({ ownerLeft: z.number() }) });
-
-export const takesActions = (report) => OPEN_STATUSES.includes(report.status);
 
 /** An action carries its report's `orgId` and `areaId`, so whoever handles one handles the other. */
 export const worksOn = (user, action) => action.ownerId === user.id || handlesReport(user, action);

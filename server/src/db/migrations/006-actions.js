@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import { createIndex, createTable } from "../columns.js";
 
 export async function up(db) {
@@ -27,8 +28,8 @@ export async function up(db) {
   });
   await createIndex(db, "actions", ["reportId"]);
   await createIndex(db, "actions", ["ownerId", "status", "dueDate", "id"]);
-  await createIndex(db, "actions", ["orgId", "status", "dueDate", "id", "areaId"]);
-  await createIndex(db, "actions", ["areaId", "status", "dueDate", "id"]);
+  await createIndex(db, "actions", ["orgId", "status", "dueDate", "id", "areaId", "ownerId"]);
+  await createIndex(db, "actions", ["areaId", "status", "dueDate", "id", "ownerId"]);
   await createIndex(db, "actions", ["orgId", "alertOn"], { whereSet: "alertOn" });
   await createIndex(db, "actions", ["courseId"], { whereSet: "courseId" });
 
@@ -47,4 +48,14 @@ export async function up(db) {
   });
   await createIndex(db, "courses", ["orgId", "status", "date", "id"]);
   await createIndex(db, "courses", ["plannerId", "clientId"], { unique: true });
+
+  // Holds only training needs that no action answers yet; training/needs.js repeats the condition.
+  await db.schema
+    .createIndex("reports_trainingNeeds")
+    .on("reports")
+    .columns(["orgId", "topic", "submittedAt", "areaId"])
+    .where(
+      sql`category = 'training_need' and (status in ('submitted', 'in_review') or "needsAction")`,
+    )
+    .execute();
 }

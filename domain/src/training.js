@@ -1,0 +1,46 @@
+import { z } from "zod";
+import { action, actionChange, newAction } from "./actions.js";
+import { day, id, instant, pageQuery, person, text } from "./fields.js";
+import { ACTION_STATUSES } from "./model.js";
+
+/** The most reports that one course answers. */
+export const COURSE_SIZE = 100;
+const MOST_ATTENDEES = 500;
+
+export const trainingNeed = z.object({
+  topic: z.string().nullable().describe("A topic's code, a typed topic folded, or null for none"),
+  label: z.string().nullable(),
+  count: z.number(),
+  waitingSince: instant,
+});
+
+export const needQuery = z.object({ topic: text(0, 2000).default("") });
+
+export const newCourse = newAction.pick({ clientId: true, title: true, ownerId: true }).extend({
+  date: day,
+  reportIds: z.array(id).min(1).max(COURSE_SIZE),
+});
+
+export const courseChange = actionChange
+  .pick({ ownerId: true, status: true, doneNote: true, reason: true })
+  .extend({ date: day.optional(), attendeeIds: z.array(id).max(MOST_ATTENDEES).optional() });
+
+export const courseQuery = pageQuery.extend({ status: z.enum(ACTION_STATUSES).default("open") });
+
+export const course = z.object({
+  id,
+  title: z.string(),
+  date: day,
+  status: z.enum(ACTION_STATUSES),
+  overdue: z.boolean(),
+  owner: person,
+  attendeeCount: z.number(),
+});
+
+export const courseDetail = course.extend({
+  note: z.string().nullable().describe("How it went, or why it was cancelled"),
+  attendees: z.array(person),
+  actions: z.array(action).describe("Those that the caller owns or handles"),
+  canFinish: z.boolean(),
+  canEdit: z.boolean(),
+});

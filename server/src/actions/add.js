@@ -1,0 +1,59 @@
+import { handlesReport } from "@osr/domain/access";
+import { stepsFor } from "@osr/domain/steps";
+import { notifyOwner } from "../notifications/actions.js";
+import { notAllowed } from "../refusal.js";
+import { findVisibleReport } from "../reports/store.js";
+import { moveReport, notPossibleNow } from "../triage/moves.js";
+import { applyChange } from "./change.js";
+import { checkOwner } from "./queries.js";
+import { settleReport } from "./settle.js";
+import { insertAction, recordStep, todayOf } from "./store.js";
+
+export async function findHandledReport(tx, user, id) {
+  const report = await findVisibleReport(tx.db, user, id);
+  if (!handlesReport(user, report)) throw notAllowed();
+  return report;
+}
+
+/** Adds an open action, and moves its report as far as `action_planned`. */
+export async function planAction(tx, user, found, given) {
+  if (!stepsFor(user, found, tx.now).includes("add_action")) throw notPossibleNow();
+  const report =
+    found.status === "submitted" ? await moveReport(tx, found, "in_review", { by: user }) : found;
+  const action = await insertAction(tx, report, given);
+  if (!action.onTheSpot) {
+    const { ownerId, dueDate } = action;
+    await recordStep(tx, user, action, "action_added", { ownerId, dueDate });
+  }
+  return { action, report: await settleReport(tx, report, user) };
+}
+
+/** Runs `create(report)` unless this `clientId` has already made an action on the report. */
+async function once(tx, user, reportId, clientId, create) {
+  const report = await findHandledReport(tx, user, reportId);
+  const repeated =
+    clientId &&
+    (await tx.db
+      .selectFrom("actions")
+      .select("id")
+      .where("reportId", "=", reportId)
+      .where("clientId", "=", clientId)
+      .executeTakeFirst());
+  return { id: (repeated || (await create(report))).id, created: !repeated };
+}
+
+export const addAction = (tx, user, reportId, given) =>
+  once(tx, user, reportId, given.clientId, async (report) => {
+    await checkOwner(tx, given.ownerId);
+    const { action } = await planAction(tx, user, report, given);
+    await notifyOwner(tx, action, user, "assignment");
+    return action;
+  });
+
+export const addSpotFix = (tx, user, reportId, { doneNote, ...given }) =>
+  once(tx, user, reportId, given.clientId, async (found) => {
+    const planned = { ...given, ownerId: user.id, dueDate: todayOf(tx), onTheSpot: true };
+    const { action, report } = await planAction(tx, user, found, planned);
+    await applyChange(tx, user, report, action, { status: "done", doneNote });
+    return action;
+  });

@@ -1,0 +1,88 @@
+import { handledAreas } from "@osr/domain/access";
+import { day, id } from "@osr/domain/fields";
+import { ACTION_STATUSES } from "@osr/domain/model";
+import { sql } from "kysely";
+import { z } from "zod";
+import { readCursor, toPage } from "../http/paging.js";
+import { presentAction, selectActions } from "./present.js";
+
+const PLACE = z.tuple([z.enum(ACTION_STATUSES), day, id]);
+
+const ownerLeft = (orgId) => (eb) =>
+  eb(
+    "ownerId",
+    "in",
+    eb.selectFrom("users").select("id").where("orgId", "=", orgId).where("active", "=", false),
+  );
+
+/** The parts of a user's scope as `[column, value]`, each the start of an index in list order. */
+function handledParts(user) {
+  return handledAreas(user)?.map((areaId) => ["areaId", areaId]) ?? [["orgId", user.orgId]];
+}
+
+function partsOf(user, { mine, handled }) {
+  const own = ["ownerId", user.id];
+  if (mine) return [own];
+  return handled ? handledParts(user) : [own, ...handledParts(user)];
+}
+
+/** Open actions run from the most overdue; finished ones from the latest. */
+async function firstOfStatus(db, { user, today }, filter, status, after, limit) {
+  const [direction, beyond, sign] = status === "open" ? ["asc", ">", 1] : ["desc", "<", -1];
+  const query = db
+    .selectFrom("actions")
+    .select(["status", "dueDate", "id"])
+    .where("status", "=", status)
+    .$if(filter.overdue === true, (q) => q.where("dueDate", "<", today))
+    .$if(filter.overdue === false && status === "open", (q) => q.where("dueDate", ">=", today))
+    .$if(filter.ownerLeft === true, (q) => q.where(ownerLeft(user.orgId)))
+    .$if(Boolean(filter.areaId), (q) => q.where("areaId", "=", filter.areaId))
+    .$if(Boolean(after), (q) =>
+      q.where(sql`("dueDate", id)`, beyond, sql`(${after[1]}, ${after[2]})`),
+    )
+    .orderBy("dueDate", direction)
+    .orderBy("id", direction)
+    .limit(limit);
+  const parts = partsOf(user, filter).map(([column, value]) => query.where(column, "=", value));
+  const rows = (await Promise.all(parts.map((part) => part.execute()))).flat();
+  const byPlace = new Map(rows.map((row) => [row.dueDate + row.id, row]));
+  return [...byPlace].sort(([a], [b]) => (a < b ? -sign : sign)).map(([, row]) => row);
+}
+
+export async function listActions(db, viewer, { limit, cursor, ...filter }) {
+  const after = readCursor(cursor, PLACE);
+  const statuses = ACTION_STATUSES.slice(after ? ACTION_STATUSES.indexOf(after[0]) : 0)
+    .filter((status) => status === (filter.status ?? status))
+    .filter((status) => status === "open" || !(filter.overdue || filter.ownerLeft));
+  const found = [];
+  for (const status of statuses) {
+    if (found.length > limit) break;
+    const from = after?.[0] === status ? after : undefined;
+    found.push(...(await firstOfStatus(db, viewer, filter, status, from, limit + 1)));
+  }
+  const page = toPage(found, limit, (row) => [row.status, row.dueDate, row.id]);
+  if (page.items.length === 0) return page;
+  const ids = page.items.map((row) => row.id);
+  const rows = await selectActions(db).where("actions.id", "in", ids).execute();
+  const byId = new Map(rows.map((row) => [row.id, presentAction(viewer, row)]));
+  return { ...page, items: ids.map((each) => byId.get(each)) };
+}
+
+export async function countActions(db, { user, today }) {
+  const count = (parts) =>
+    db
+      .selectFrom("actions")
+      .select(({ fn }) => [
+        fn.countAll().as("open"),
+        fn.countAll().filterWhere("dueDate", "<", today).as("overdue"),
+        fn.countAll().filterWhere(ownerLeft(user.orgId)).as("ownerLeft"),
+      ])
+      .where("status", "=", "open")
+      .where((eb) => eb.or(parts.map(([column, value]) => eb(column, "=", value))))
+      .executeTakeFirst();
+  const handled = handledParts(user);
+  return {
+    mine: await count(partsOf(user, { mine: true })),
+    all: handled.length > 0 ? await count(handled) : { open: 0, overdue: 0, ownerLeft: 0 },
+  };
+}

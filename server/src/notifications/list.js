@@ -1,0 +1,67 @@
+import { id } from "@osr/domain/fields";
+import { MOST_UNREAD } from "@osr/domain/notifications";
+import { z } from "zod";
+import { readCursor, toPage } from "../http/paging.js";
+import { signal } from "../live/signals.js";
+import { handledBy, seenBy } from "../reports/scope.js";
+import { toIso } from "../time.js";
+
+/** A user's notifications, without those about what they can no longer see. */
+const visibleTo = (db, user) =>
+  db
+    .selectFrom("notifications as note")
+    .leftJoin("reports", "reports.id", "note.reportId")
+    .leftJoin("actions", "actions.id", "note.actionId")
+    .where("note.userId", "=", user.id)
+    .where((eb) =>
+      eb
+        .case()
+        .when("note.actionId", "is", null)
+        .then(seenBy(user)(eb))
+        .else(eb.or([eb("actions.ownerId", "=", user.id), handledBy(user)(eb)]))
+        .end(),
+    );
+
+export async function listNotifications(db, user, { limit, cursor }) {
+  const after = readCursor(cursor, z.tuple([id]));
+  const rows = await visibleTo(db, user)
+    .leftJoin("areas", "areas.id", "reports.areaId")
+    .selectAll("note")
+    .select(["reports.number as reportNumber", "reports.summary", "areas.name as areaName"])
+    .select(["actions.title", "actions.dueDate"])
+    .$if(Boolean(after), (query) => query.where("note.id", "<", after[0]))
+    .orderBy("note.id", "desc")
+    .limit(limit + 1)
+    .execute();
+  const items = rows.map((row) => ({
+    ...row,
+    subject: row.title ?? row.summary,
+    read: !row.unread,
+    at: toIso(row.at),
+  }));
+  return toPage(items, limit, (item) => [item.id]);
+}
+
+export const countUnread = (db, user) =>
+  db
+    .selectFrom(
+      visibleTo(db, user)
+        .select("note.reportId")
+        .where("note.unread", "is not", null)
+        .orderBy("note.reportId", "desc")
+        .limit(MOST_UNREAD)
+        .as("unread"),
+    )
+    .select(({ fn }) => fn.countAll().as("count"))
+    .executeTakeFirst();
+
+/** Marks those of a user's notifications that have the columns in `which`. */
+export async function markRead(tx, user, which) {
+  const { numUpdatedRows } = await tx.db
+    .updateTable("notifications")
+    .set({ unread: null })
+    .where((eb) => eb.and({ ...which, userId: user.id }))
+    .where("unread", "is not", null)
+    .executeTakeFirst();
+  if (numUpdatedRows > 0) signal(tx, [user.id], "notifications");
+}

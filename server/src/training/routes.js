@@ -1,0 +1,102 @@
+import { pageOf } from "@osr/domain/fields";
+import { reportSummary } from "@osr/domain/reports";
+import {
+  course,
+  courseChange,
+  courseDetail,
+  courseQuery,
+  needQuery,
+  newCourse,
+  trainingNeed,
+} from "@osr/domain/training";
+import { idParams } from "../http/schemas.js";
+import { viewerOf } from "../reports/present.js";
+import { listCourses, loadCourse } from "./courses.js";
+import { listNeeds, listRequests } from "./needs.js";
+import { changeCourse, planCourse } from "./service.js";
+
+const config = { access: "triage" };
+const onePage = (items) => ({ items, nextCursor: null });
+
+export default async function trainingRoutes(app) {
+  const { ctx } = app;
+
+  app.get(
+    "/training/needs",
+    {
+      config,
+      schema: {
+        summary: "Unanswered training needs by topic: the 100 most asked for",
+        response: { 200: pageOf(trainingNeed) },
+      },
+    },
+    async ({ user }) => onePage(await listNeeds(ctx.db, user)),
+  );
+
+  app.get(
+    "/training/requests",
+    {
+      config,
+      schema: {
+        summary: "The 100 oldest unanswered reports of a topic",
+        querystring: needQuery,
+        response: { 200: pageOf(reportSummary) },
+      },
+    },
+    async (request) =>
+      onePage(await listRequests(ctx.db, viewerOf(ctx, request), request.query.topic)),
+  );
+
+  app.get(
+    "/training/courses",
+    {
+      schema: {
+        summary: "Courses with an action that one owns or handles",
+        querystring: courseQuery,
+        response: { 200: pageOf(course) },
+      },
+    },
+    (request) => listCourses(ctx.db, viewerOf(ctx, request), request.query),
+  );
+
+  app.post(
+    "/training/courses",
+    {
+      config,
+      schema: {
+        summary: "Plan a course that answers reports; 200 for a repeated clientId",
+        body: newCourse,
+        response: { 200: courseDetail, 201: courseDetail },
+      },
+    },
+    (request, reply) =>
+      ctx.write(request.org.id, async (tx) => {
+        const { id, created } = await planCourse(tx, request.user, request.body);
+        reply.code(created ? 201 : 200);
+        return loadCourse(tx.db, viewerOf(ctx, request), id);
+      }),
+  );
+
+  app.get(
+    "/training/courses/:id",
+    { schema: { summary: "One course", params: idParams, response: { 200: courseDetail } } },
+    (request) => loadCourse(ctx.db, viewerOf(ctx, request), request.params.id),
+  );
+
+  app.patch(
+    "/training/courses/:id",
+    {
+      schema: {
+        summary: "Complete, cancel, reassign or reschedule a course with its actions",
+        params: idParams,
+        body: courseChange,
+        response: { 200: courseDetail },
+      },
+    },
+    (request) =>
+      ctx.write(request.org.id, async (tx) => {
+        await changeCourse(tx, request.user, request.params.id, request.body);
+        return loadCourse(tx.db, viewerOf(ctx, request), request.params.id);
+      }),
+  );
+}
