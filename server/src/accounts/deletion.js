@@ -1,5 +1,5 @@
 import { dropMail } from "../mail/outbox.js";
-import { announceUser } from "../organisation/announce.js";
+import { announcePeople, announceUser } from "../organisation/announce.js";
 import { hasOtherMember, keepAnAdmin } from "../organisation/users.js";
 
 /** Leaves a row with nothing personal in it, which the person's reports show as "Former member". */
@@ -7,6 +7,9 @@ export async function eraseUser(tx, user) {
   if (await hasOtherMember(tx, user)) await keepAnAdmin(tx, user);
   for (const table of ["sessions", "signInCodes", "attempts", "passwords"]) {
     await tx.db.deleteFrom(table).where("subject", "=", user.authSubject).execute();
+  }
+  for (const table of ["devices", "reminderAnswers", "notifications"]) {
+    await tx.db.deleteFrom(table).where("userId", "=", user.id).execute();
   }
   await dropMail(tx, user);
   await tx.db
@@ -25,4 +28,5 @@ export async function eraseUser(tx, user) {
     .where("id", "=", user.id)
     .execute();
   announceUser(tx, user.id);
+  announcePeople(tx);
 }

@@ -1,4 +1,4 @@
-import { announceUser } from "../organisation/announce.js";
+import { announcePeople } from "../organisation/announce.js";
 
 export const userByEmail = (db, email) =>
   db.selectFrom("users").selectAll().where("email", "=", email).executeTakeFirst();
@@ -19,7 +19,7 @@ export async function acceptInvitation(ctx, { subject, email }) {
   if (!found || (found.authSubject === subject && found.joinedAt !== null)) return found;
   return ctx.write(found.orgId, async (tx) => {
     await forgetSessionAddress(tx.db, subject);
-    announceUser(tx, found.id);
+    announcePeople(tx);
     return tx.db
       .updateTable("users")
       .set({ authSubject: subject, joinedAt: found.joinedAt ?? tx.now })

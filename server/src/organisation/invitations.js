@@ -3,6 +3,7 @@ import { eraseUser } from "../accounts/deletion.js";
 import { insertRows } from "../db/insert.js";
 import { dropMail, queueMail } from "../mail/outbox.js";
 import { Refusal } from "../refusal.js";
+import { announcePeople } from "./announce.js";
 import { checkAreaIds } from "./areas.js";
 import { findUser, newUserRow } from "./users.js";
 
@@ -21,6 +22,7 @@ async function addUsers(tx, emails, details, language) {
   const rows = emails.map((email) => newUserRow(tx.org.id, tx.now, { ...details, email }));
   const users = await insertRows(tx.db, "users", rows, "on conflict do nothing returning *");
   await mailInvitations(tx, users, language);
+  announcePeople(tx);
   return users;
 }
 

@@ -10,6 +10,7 @@ import {
 } from "@osr/domain/accounts";
 import { pageOf } from "@osr/domain/fields";
 import { idParams } from "../http/schemas.js";
+import { signalMembers } from "../live/signals.js";
 import { addArea, areasOf, changeArea } from "./areas.js";
 import { pageByName } from "./by-name.js";
 import { changeOrganisation, createOrganisation } from "./orgs.js";
@@ -18,6 +19,11 @@ import { presentOrganisation } from "./present.js";
 export default async function organisationRoutes(app) {
   const { ctx } = app;
   const config = { access: "manageOrganisation" };
+  const writeAreas = (org, work) =>
+    ctx.write(org.id, (tx) => {
+      signalMembers(tx, "areas");
+      return work(tx);
+    });
 
   app.post(
     "/orgs",
@@ -65,7 +71,7 @@ export default async function organisationRoutes(app) {
     "/areas",
     { config, schema: { summary: "Add a work area", body: newArea, response: { 201: area } } },
     async ({ org, body }, reply) =>
-      reply.code(201).send(await ctx.write(org.id, (tx) => addArea(tx.db, org.id, body))),
+      reply.code(201).send(await writeAreas(org, (tx) => addArea(tx.db, org.id, body))),
   );
 
   app.patch(
@@ -79,6 +85,6 @@ export default async function organisationRoutes(app) {
         response: { 200: area },
       },
     },
-    ({ org, params, body }) => ctx.write(org.id, (tx) => changeArea(tx, params.id, body)),
+    ({ org, params, body }) => writeAreas(org, (tx) => changeArea(tx, params.id, body)),
   );
 }

@@ -3,7 +3,9 @@ import { admitsFounders, forgetSessionAddress } from "../accounts/joining.js";
 import { secretRow } from "../accounts/keys.js";
 import { dialectOf } from "../db/dialect.js";
 import { insertRows } from "../db/insert.js";
+import { signalMembers } from "../live/signals.js";
 import { Refusal } from "../refusal.js";
+import { moveSchedulesTo } from "../reminders/schedules.js";
 import { addArea } from "./areas.js";
 import { newUserRow } from "./users.js";
 
@@ -38,5 +40,7 @@ export async function changeOrganisation(tx, change) {
     .set({ name: org.name, ...fields })
     .where("id", "=", org.id)
     .execute();
+  if (org.timezone !== tx.org.timezone) await moveSchedulesTo(tx, org.timezone);
+  signalMembers(tx, "me");
   return org;
 }

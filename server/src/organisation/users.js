@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import { v7 } from "uuid";
 import { expireSessions } from "../accounts/sessions.js";
 import { notFound, Refusal } from "../refusal.js";
-import { announceUser } from "./announce.js";
+import { announcePeople, announceUser } from "./announce.js";
 import { checkAreaIds } from "./areas.js";
 import { nameKeyOf, pageByName } from "./by-name.js";
 
@@ -85,5 +85,6 @@ export async function changeUser(tx, id, change) {
     .execute();
   if (before.active && !user.active) await expireSessions(tx, user);
   else announceUser(tx, id);
+  announcePeople(tx);
   return user;
 }

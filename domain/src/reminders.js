@@ -1,0 +1,69 @@
+import { z } from "zod";
+import { areaIdList, timeZone } from "./accounts.js";
+import { addProblem, day, id, instant, problem } from "./fields.js";
+
+export const RULES = ["daily", "weekly", "monthly"];
+
+/** iOS keeps 64 pending notifications for an app. */
+export const MOST_COMING = 60;
+
+/** The live event that carries a reminder at its due time. */
+export const REMINDER_EVENT = "reminder";
+
+const DAY_FIELD = { weekly: "weekday", monthly: "dayOfMonth" };
+
+const fields = z.object({
+  templateId: id,
+  areaIds: areaIdList.describe("Empty for everyone"),
+  rule: z.enum(RULES),
+  weekday: z.int().min(1).max(7).nullish().describe("1 is Monday"),
+  dayOfMonth: z.int().min(1).max(31).nullish().describe("In a shorter month, its last day"),
+  hourLocal: z.int().min(0).max(23),
+  timezone: timeZone.optional().describe("The organisation's unless given"),
+  active: z.boolean(),
+});
+
+export const scheduleChange = fields.partial();
+
+export const newSchedule = fields
+  .extend({ areaIds: fields.shape.areaIds.default([]), active: z.boolean().default(true) })
+  .superRefine((value, context) => {
+    const needed = DAY_FIELD[value.rule];
+    if (needed && !value[needed]) addProblem(context, problem("choose"), [needed]);
+  })
+  .overwrite((value) => ({
+    ...value,
+    weekday: null,
+    dayOfMonth: null,
+    ...(DAY_FIELD[value.rule] && { [DAY_FIELD[value.rule]]: value[DAY_FIELD[value.rule]] }),
+  }));
+
+export const schedule = z.object({
+  id,
+  orgId: id,
+  templateId: id,
+  templateTitle: z.string(),
+  formRetired: z.boolean().describe("A retired form pauses its schedules"),
+  areaIds: z.array(id),
+  rule: z.enum(RULES),
+  weekday: z.number().nullable(),
+  dayOfMonth: z.number().nullable(),
+  hourLocal: z.number(),
+  timezone: z.string(),
+  active: z.boolean(),
+  nextDueAt: instant.nullable().describe("Null while paused"),
+});
+
+/** One person's unfulfilled occurrence of a schedule. */
+export const reminder = z.object({
+  id,
+  scheduleId: id,
+  userId: id,
+  templateId: id,
+  templateTitle: z.string(),
+  dueAt: instant,
+  dueDay: day.describe("In the schedule's time zone"),
+  opensAt: instant.describe("When its lead time starts"),
+  isDue: z.boolean().describe("False while it is still coming"),
+  fulfilledByReportId: z.null(),
+});

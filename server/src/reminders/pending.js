@@ -1,0 +1,61 @@
+import { MOST_COMING } from "@osr/domain/reminders";
+import { notFound } from "../refusal.js";
+import { isFor, openOccurrences } from "./audience.js";
+import { recordAnswers } from "./fulfil.js";
+import { nextOccurrence } from "./occurrences.js";
+import { presentReminder, reminderId } from "./present.js";
+import { keyOf, rowsAbout, runningSchedules } from "./queries.js";
+
+async function schedulesFor(db, user) {
+  const schedules = await runningSchedules(db, user.orgId).orderBy("schedules.id").execute();
+  return schedules.filter((schedule) => isFor(schedule, user));
+}
+
+/** For each of a user's schedules, its open occurrences and the one that Home shows, if any. */
+async function standings(db, user, now) {
+  const schedules = await schedulesFor(db, user);
+  const open = schedules.map((schedule) => ({ schedule, ...openOccurrences(schedule, user, now) }));
+  const occurrences = open.flatMap(({ last, coming }) => [last, coming]).filter(Boolean);
+  const answers = await rowsAbout(db, "reminderAnswers", occurrences);
+  return open.map((standing) => {
+    const { last, coming } = standing;
+    if (last && !answers.get(keyOf(last))?.fulfilled) return { ...standing, shown: last };
+    return { ...standing, shown: coming && !answers.has(keyOf(coming)) ? coming : null };
+  });
+}
+
+export async function pendingReminders(db, user, now) {
+  return (await standings(db, user, now))
+    .filter(({ shown }) => shown)
+    .sort((a, b) => a.shown.dueAt - b.shown.dueAt)
+    .map(({ schedule, shown }) => presentReminder(schedule, shown, now));
+}
+
+/** The nearest unfulfilled occurrences after `now`, across all of a user's schedules. */
+export async function comingReminders(db, user, now) {
+  const after = (schedule, time) => ({
+    schedule,
+    scheduleId: schedule.id,
+    userId: user.id,
+    dueAt: nextOccurrence(schedule, time),
+  });
+  const heads = (await schedulesFor(db, user)).map((schedule) => after(schedule, now));
+  // Only the first occurrence of a schedule can have been fulfilled ahead of time.
+  const answers = await rowsAbout(db, "reminderAnswers", heads);
+  const coming = [];
+  while (heads.length > 0 && coming.length < MOST_COMING) {
+    const [nearest] = heads.sort((a, b) => a.dueAt - b.dueAt);
+    if (!answers.get(keyOf(nearest))?.fulfilled) coming.push(nearest);
+    heads[0] = after(nearest.schedule, nearest.dueAt);
+  }
+  return coming.map((occurrence) => presentReminder(occurrence.schedule, occurrence, now));
+}
+
+/** Repeating it changes nothing, so a second tap cannot fulfil the coming occurrence as well. */
+export async function answerNothingToReport(tx, user, id) {
+  const hasId = (occurrence) => occurrence && reminderId(occurrence) === id;
+  const all = await standings(tx.db, user, tx.now);
+  const standing = all.find(({ last, coming }) => hasId(last) || hasId(coming));
+  if (!standing) throw notFound();
+  if (hasId(standing.shown)) await recordAnswers(tx, [{ ...standing, reportId: null }]);
+}

@@ -1,0 +1,28 @@
+export const keyOf = ({ scheduleId, userId, dueAt }) => `${scheduleId} ${userId} ${dueAt}`;
+
+/** An organisation's schedules, each with its form's present title and state. */
+export const schedulesOf = (db, orgId) =>
+  db
+    .selectFrom("schedules")
+    .innerJoin("templates", "templates.id", "schedules.templateId")
+    .innerJoin("templateVersions as form", (join) =>
+      join
+        .onRef("form.templateId", "=", "templates.id")
+        .onRef("form.version", "=", "templates.version"),
+    )
+    .selectAll("schedules")
+    .select(["form.title as templateTitle", "templates.active as formActive"])
+    .where("schedules.orgId", "=", orgId);
+
+export const runningSchedules = (db, orgId) =>
+  schedulesOf(db, orgId).where("schedules.active", "=", true).where("templates.active", "=", true);
+
+/** What `table` holds about these occurrences, by `keyOf`. */
+export async function rowsAbout(db, table, occurrences) {
+  if (occurrences.length === 0) return new Map();
+  let query = db.selectFrom(table).selectAll();
+  for (const column of ["scheduleId", "dueAt", "userId"]) {
+    query = query.where(column, "in", [...new Set(occurrences.map((one) => one[column]))]);
+  }
+  return new Map((await query.execute()).map((row) => [keyOf(row), row]));
+}

@@ -1,0 +1,96 @@
+import { id, pageOf, pageQuery } from "@osr/domain/fields";
+import { newSchedule, reminder, schedule, scheduleChange } from "@osr/domain/reminders";
+import { z } from "zod";
+import { readCursor, toPage } from "../http/paging.js";
+import { idParams } from "../http/schemas.js";
+import { devicesToForget, registerDevice } from "./delivery.js";
+import { deliverDueReminders } from "./due.js";
+import { answerNothingToReport, comingReminders, pendingReminders } from "./pending.js";
+import { presentSchedule } from "./present.js";
+import { schedulesOf } from "./queries.js";
+import { addSchedule, changeSchedule } from "./schedules.js";
+
+export default async function reminderRoutes(app) {
+  const { ctx } = app;
+  const forManagers = (schema) => ({ config: { access: "manageSchedules" }, schema });
+  const present = (row) => presentSchedule(row, ctx.now());
+  ctx.jobs.add("reminders", 2000, () => deliverDueReminders(ctx));
+
+  app.get(
+    "/schedules",
+    forManagers({
+      summary: "Reminder schedules, oldest first",
+      querystring: pageQuery,
+      response: { 200: pageOf(schedule) },
+    }),
+    async ({ org, query }) => {
+      const [after = ""] = readCursor(query.cursor, z.tuple([id])) ?? [];
+      const rows = await schedulesOf(ctx.db, org.id)
+        .where("schedules.id", ">", after)
+        .orderBy("schedules.id")
+        .limit(query.limit + 1)
+        .execute();
+      return toPage(rows.map(present), query.limit, (row) => [row.id]);
+    },
+  );
+
+  app.post(
+    "/schedules",
+    forManagers({ summary: "Add a schedule", body: newSchedule, response: { 201: schedule } }),
+    async ({ org, body }, reply) =>
+      reply.code(201).send(present(await ctx.write(org.id, (tx) => addSchedule(tx, body)))),
+  );
+
+  app.patch(
+    "/schedules/:id",
+    forManagers({
+      summary: "Change, pause or resume a schedule",
+      params: idParams,
+      body: scheduleChange,
+      response: { 200: schedule },
+    }),
+    async ({ org, params, body }) =>
+      present(await ctx.write(org.id, (tx) => changeSchedule(tx, params.id, body))),
+  );
+
+  for (const [path, summary, list] of [
+    ["/reminders", "What Home shows: at most one reminder a schedule", pendingReminders],
+    ["/reminders/coming", "The nearest coming reminders, for a phone to ring", comingReminders],
+  ]) {
+    app.get(
+      path,
+      { schema: { summary, response: { 200: pageOf(reminder) } } },
+      async ({ user }) => ({
+        items: await list(ctx.db, user, ctx.now()),
+        nextCursor: null,
+      }),
+    );
+  }
+
+  app.post(
+    "/reminders/:id/nothing-to-report",
+    { schema: { summary: "Fulfil a reminder without making a report", params: idParams } },
+    async ({ org, user, params }, reply) => {
+      await ctx.write(org.id, (tx) => answerNothingToReport(tx, user, params.id));
+      return reply.code(204).send();
+    },
+  );
+
+  app.put(
+    "/me/devices/:id",
+    { schema: { summary: "Register a device token for pushes", params: idParams } },
+    async ({ user, params }, reply) => {
+      await ctx.write(null, (tx) => registerDevice(tx, user.id, params.id));
+      return reply.code(204).send();
+    },
+  );
+
+  app.delete(
+    "/me/devices/:id",
+    { schema: { summary: "Forget a device token", params: idParams } },
+    async ({ user, params }, reply) => {
+      await devicesToForget(ctx.db, user.id).where("token", "=", params.id).execute();
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,84 @@
+import { fieldProblems, problem } from "@osr/domain/fields";
+import { newSchedule } from "@osr/domain/reminders";
+import { v7 } from "uuid";
+import { signalMembers } from "../live/signals.js";
+import { checkAreaIds } from "../organisation/areas.js";
+import { invalid, notFound } from "../refusal.js";
+import { findTemplate } from "../templates/queries.js";
+import { nextOccurrence, TIMING } from "./occurrences.js";
+import { schedulesOf } from "./queries.js";
+
+/** The columns that make a schedule count from `now`, with nothing owed from before. */
+export const startingAt = (schedule, now) => ({
+  startsAt: now,
+  deliverAt: nextOccurrence(schedule, now - 1),
+  deliveredTo: "",
+});
+
+export async function findSchedule({ db, org }, id) {
+  const found = await schedulesOf(db, org.id).where("schedules.id", "=", id).executeTakeFirst();
+  if (!found) throw notFound();
+  return found;
+}
+
+async function checkForm({ db, org }, templateId) {
+  const form = await findTemplate(db, org.id, templateId);
+  if (!form) throw invalid({ templateId: problem("unknown_form") });
+  if (!form.active) throw invalid({ templateId: { key: "reminders:form_retired" } });
+}
+
+function saved(tx, id) {
+  signalMembers(tx, "schedules", "reminders");
+  return findSchedule(tx, id);
+}
+
+export async function addSchedule(tx, given) {
+  await checkForm(tx, given.templateId);
+  await checkAreaIds(tx, given.areaIds);
+  const schedule = { ...given, id: v7(), timezone: given.timezone ?? tx.org.timezone };
+  await tx.db
+    .insertInto("schedules")
+    .values({
+      ...schedule,
+      ...startingAt(schedule, tx.now),
+      orgId: tx.org.id,
+      areaIds: JSON.stringify(schedule.areaIds),
+    })
+    .execute();
+  return saved(tx, schedule.id);
+}
+
+export async function changeSchedule(tx, id, change) {
+  const before = await findSchedule(tx, id);
+  const { data: after, error } = newSchedule.safeParse({ ...before, ...change });
+  if (error) throw invalid(fieldProblems(error));
+  const differs = (field) => after[field] !== before[field];
+  if (differs("templateId")) await checkForm(tx, after.templateId);
+  await checkAreaIds(tx, change.areaIds);
+
+  const reshaped = [...TIMING, "templateId"].some(differs);
+  // Early answers were to occurrences that will now never come.
+  for (const table of reshaped ? ["reminderDues", "reminderAnswers"] : []) {
+    await tx.db
+      .deleteFrom(table)
+      .where("scheduleId", "=", id)
+      .where("dueAt", ">", tx.now)
+      .execute();
+  }
+  await tx.db
+    .updateTable("schedules")
+    .set({
+      ...after,
+      ...((reshaped || differs("active")) && startingAt(after, tx.now + 1)),
+      areaIds: JSON.stringify(after.areaIds),
+    })
+    .where("id", "=", id)
+    .execute();
+  return saved(tx, id);
+}
+
+/** Schedules on the organisation's time zone move with it. */
+export async function moveSchedulesTo(tx, timezone) {
+  const local = schedulesOf(tx.db, tx.org.id).where("timezone", "=", tx.org.timezone);
+  for (const { id } of await local.execute()) await changeSchedule(tx, id, { timezone });
+}
