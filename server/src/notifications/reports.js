@@ -1,6 +1,8 @@
+import { OPEN_STATUSES } from "@osr/domain/model";
 import { isUrgent, responseLevel } from "@osr/domain/notifications";
 import { insertRows } from "../db/insert.js";
 import { signalReport } from "../live/signals.js";
+import { queueMail } from "../mail/outbox.js";
 import { idsOf, loadStaff } from "./staff.js";
 import { notesFor, notify } from "./store.js";
 
@@ -16,16 +18,30 @@ const awaitedRow = (report) => ({
   reportId: report.id,
 });
 
+/** Mail leaves the server's keeping, so it holds a number and a link and nothing that was typed. */
+const mailsFor = (report, notes) =>
+  notes.map(({ userId }) => ({
+    userId,
+    key: report.dangerNow ? "notifications:danger_now" : "notifications:critical",
+    values: { number: report.number, reportId: report.id },
+    urgent: true,
+  }));
+
 /** Tells whoever is in charge of each new report, and starts its response time. */
 export async function notifySubmitted(tx, reports) {
   if (reports.length === 0) return;
   const staff = await loadStaff(tx);
-  const notes = reports.flatMap((report) => {
+  const notes = [];
+  const mails = [];
+  for (const report of reports) {
     const { users, attended } = staff.inChargeOf(report.areaId);
     const note = { kind: arrivalKind(report, attended), reportId: report.id };
-    return notesFor(idsOf(users), report.authorId, note);
-  });
+    const own = notesFor(idsOf(users), report.authorId, note);
+    notes.push(...own);
+    if (isUrgent(report)) mails.push(...mailsFor(report, own));
+  }
   await notify(tx, notes);
+  await queueMail(tx, mails);
   await insertRows(tx.db, "awaitedResponses", reports.map(awaitedRow));
 }
 
@@ -80,7 +96,12 @@ export async function notifyCorrected(tx, before, after, by) {
       .where((eb) => eb.and(waited))
       .execute();
   }
-  if (before.areaId === after.areaId) return;
+  const rerouted = before.areaId !== after.areaId;
+  const urgent = isUrgent(after) && OPEN_STATUSES.includes(after.status);
+  if (!rerouted && (!urgent || isUrgent(before))) return;
   const { users } = (await loadStaff(tx)).inChargeOf(after.areaId);
-  await notify(tx, notesFor(idsOf(users), by.id, { kind: "rerouted", reportId: after.id }));
+  const kind = rerouted ? "rerouted" : "urgent_report";
+  const notes = notesFor(idsOf(users), by.id, { kind, reportId: after.id });
+  await notify(tx, notes);
+  if (urgent) await queueMail(tx, mailsFor(after, notes));
 }

@@ -9,7 +9,7 @@ export const idsOf = (users) => users.map((user) => user.id);
 export async function loadStaff(tx) {
   const staff = await tx.db
     .selectFrom("users")
-    .select(["id", "role", "areaIds", "email", "language"])
+    .select(["id", "role", "areaIds"])
     .where("orgId", "=", tx.org.id)
     .where("role", "in", TRIAGE_ROLES)
     .where("active", "=", true)

@@ -1,0 +1,73 @@
+import { Server } from "socket.io";
+import { authenticate } from "../accounts/authenticate.js";
+import { notSignedIn, Refusal } from "../refusal.js";
+import { HOUR } from "../time.js";
+import { createCoalescer } from "./coalesce.js";
+import { roomOfUser, roomsOfReport, roomsOfUser } from "./signals.js";
+
+// Between processes a message has 8,000 bytes.
+const ROOMS_A_MESSAGE = 100;
+
+async function admit(ctx, socket) {
+  const { token } = socket.handshake.auth;
+  if (typeof token !== "string") throw notSignedIn();
+  const { user } = await authenticate(ctx, { headers: { authorization: `Bearer ${token}` } });
+  if (!user) throw notSignedIn();
+  socket.data.rooms = roomsOfUser(user);
+}
+
+function relay(ctx, io) {
+  const signals = createCoalescer((resource, rooms) => {
+    for (let start = 0; start < rooms.length; start += ROOMS_A_MESSAGE) {
+      io.to(rooms.slice(start, start + ROOMS_A_MESSAGE)).emit("changed", resource);
+    }
+  });
+  ctx.events
+    .on("liveSignal", signals.add)
+    .on("liveEvent", (room, name, payload) => io.to(room).emit(name, payload))
+    .on("userChanged", (userId) => io.in(roomOfUser(userId)).disconnectSockets(true))
+    .on("reportsChanged", (changes) => {
+      for (const { before, after } of changes) {
+        const resources = after.category === "training_need" ? ["training"] : [];
+        for (const report of before ? [before, after] : [after]) {
+          signals.add(roomsOfReport(report), ["reports", ...resources]);
+        }
+      }
+    });
+  return signals;
+}
+
+export default async function liveRoutes(app) {
+  const { ctx } = app;
+  const shared = Boolean(ctx.config.database.url);
+  const link = shared ? (await import("./processes.js")).linkProcesses(ctx) : null;
+  // Without long polling a connection is one request, so a proxy needs no sticky sessions.
+  const io = new Server(app.server, {
+    transports: ["websocket"],
+    serveClient: false,
+    maxHttpBufferSize: 10_000,
+    connectTimeout: 10_000,
+    adapter: link?.adapter,
+  });
+
+  io.use((socket, next) =>
+    admit(ctx, socket).then(next, (error) => {
+      if (!(error instanceof Refusal)) ctx.log.error(error.stack);
+      next(new Error(error instanceof Refusal ? error.code : "server_error"));
+    }),
+  );
+  io.on("connection", (socket) => {
+    socket.join(socket.data.rooms);
+    // The app comes back with a fresh token, so even a missed "userChanged" is made good.
+    const expiry = setTimeout(() => socket.disconnect(true), HOUR);
+    socket.on("disconnect", () => clearTimeout(expiry));
+  });
+  const signals = relay(ctx, io);
+
+  app.addHook("preClose", async () => {
+    signals.stop();
+    io.engine.close();
+    await io.sockets.adapter.close();
+    await link?.close();
+  });
+}
