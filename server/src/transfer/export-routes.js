@@ -1,0 +1,39 @@
+import { Readable } from "node:stream";
+import { exportQuery } from "@osr/domain/transfer";
+import { notFound } from "../refusal.js";
+import { filteredAreas } from "../reports/filter.js";
+import { viewerOf } from "../reports/present.js";
+import { languageOf } from "../texts.js";
+import { csvChunks } from "./export/stream.js";
+
+const SUMMARIES = {
+  reports: "The register as CSV: a row a report, with its answers",
+  actions: "The corrective actions of those reports as CSV",
+};
+
+export default async function exportRoutes(app) {
+  const { ctx } = app;
+
+  for (const [kind, summary] of Object.entries(SUMMARIES)) {
+    app.get(
+      `/exports/${kind}.csv`,
+      {
+        config: { access: "viewAnalytics" },
+        exposeHeadRoute: false,
+        schema: { summary, querystring: exportQuery, produces: ["text/csv"] },
+      },
+      (request, reply) => {
+        const { user, org, query } = request;
+        if (query.areaId && filteredAreas(user, query).length === 0) throw notFound();
+        const { today } = viewerOf(ctx, request);
+        const language = languageOf(request.headers["accept-language"]);
+        const chunks = csvChunks(ctx, kind, { user, org, today, language, query });
+        return reply
+          .type("text/csv; charset=utf-8")
+          .header("content-disposition", `attachment; filename="${kind}-${today}.csv"`)
+          .header("cache-control", "no-store")
+          .send(Readable.from(chunks, { highWaterMark: 2 }));
+      },
+    );
+  }
+}

@@ -1,0 +1,39 @@
+import { isOverdue } from "@osr/domain/status";
+import { selectActions } from "../../actions/present.js";
+import { headingsOf, rowMaker, wordingFor } from "./cells.js";
+
+const COLUMNS = {
+  report: (row) => row.number,
+  summary: (row) => row.summary,
+  area: (row, say) => row.areaName ?? say.t("domain:noArea"),
+  action: (row) => row.title,
+  description: (row) => row.description,
+  controlLevel: (row, say) => say.code("controlLevel", row.controlLevel),
+  owner: (row, say) => say.person({ displayName: row.ownerName, active: row.ownerActive }),
+  status: (row, say) => say.code("actionStatus", row.status),
+  created: (row, say) => say.moment(row.createdAt),
+  due: (row) => row.dueDate,
+  firstDue: (row) => row.firstDueDate,
+  overdue: (row, say) => say.flag(row.overdue),
+  done: (row, say) => say.moment(row.doneAt),
+  note: (row) => row.doneNote ?? row.cancelReason,
+};
+
+async function rows(db, viewer, reports) {
+  if (reports.length === 0) return [];
+  const ids = reports.map(({ id }) => id);
+  const actions = await selectActions(db)
+    .where("actions.reportId", "in", ids)
+    .orderBy("reports.submittedAt")
+    .orderBy("reports.seq")
+    .orderBy("actions.id")
+    .execute();
+  const cellsOf = rowMaker(COLUMNS, wordingFor(viewer));
+  return actions.map((action) => cellsOf({ ...action, overdue: isOverdue(action, viewer.today) }));
+}
+
+export const actionList = {
+  plan: (db, { t }) => ({ headings: headingsOf(COLUMNS, t) }),
+  select: (reports) => reports.select("reports.id"),
+  rows,
+};

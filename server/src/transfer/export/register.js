@@ -1,0 +1,86 @@
+import { areasOf } from "../../organisation/areas.js";
+import { withNames } from "../../reports/present.js";
+import { headingsOf, rowMaker, wordingFor } from "./cells.js";
+
+// A file gets passed on, so it hides a confidential report's author even from that author.
+function authorOf(row, say) {
+  if (row.imported) return null;
+  if (row.confidential) return say.t("domain:nameHidden");
+  return say.person({ displayName: row.authorName, active: row.authorActive });
+}
+
+const COLUMNS = {
+  number: (row) => row.number,
+  submitted: (row, say) => say.moment(row.submittedAt),
+  category: (row, say) => say.code("category", row.category),
+  area: (row, say) => row.areaName ?? say.t("domain:noArea"),
+  severity: (row) => row.severity,
+  status: (row, say) => say.code("status", row.status),
+  author: authorOf,
+  form: (row) => row.formTitle,
+  riskLevel: (row) => row.riskLevel,
+  cause: (row, say) => say.code("cause", row.cause),
+  firstResponse: (row, say) => say.moment(row.firstResponseAt),
+  resolved: (row, say) => say.moment(row.resolvedAt),
+  fixWorked: (row, say) => say.flag(row.fixWorked),
+  imported: (row, say) => say.flag(row.imported),
+};
+const FIXED = Object.keys(COLUMNS).length;
+
+const SELECTED = `number category severity status confidential imported riskLevel cause
+  firstResponseAt resolvedAt fixWorked templateId templateVersion answers`
+  .split(/\s+/)
+  .map((column) => `reports.${column}`);
+
+/**
+ * One column for each wording of a question, shared by the forms and versions that use it. `layout`
+ * gives each version's title and its questions' columns.
+ */
+async function plan(db, { org, t }) {
+  const versions = await db
+    .selectFrom("templateVersions")
+    .innerJoin("templates", "templates.id", "templateId")
+    .select(["templateId", "templateVersions.version", "title", "questions"])
+    .where("orgId", "=", org.id)
+    .orderBy("templateId")
+    .orderBy("templateVersions.version")
+    .execute();
+  const headings = headingsOf(COLUMNS, t);
+  const forms = {};
+  for (const { templateId, version, title, questions } of versions) {
+    const taken = new Set(headings.slice(0, FIXED));
+    const columns = {};
+    for (const { id, label } of questions) {
+      let heading = label;
+      for (let copy = 2; taken.has(heading); copy += 1) heading = `${label} (${copy})`;
+      taken.add(heading);
+      if (!headings.includes(heading)) headings.push(heading);
+      columns[id] = headings.indexOf(heading);
+    }
+    const areaQuestion = questions.find(({ kind }) => kind === "area")?.id;
+    (forms[templateId] ??= [])[version] = { title, columns, areaQuestion };
+  }
+  return { headings, layout: { forms, width: headings.length } };
+}
+
+async function rows(db, viewer, reports, { forms, width }) {
+  const say = wordingFor(viewer);
+  const cellsOf = rowMaker(COLUMNS, say);
+  const areas = await areasOf(db, viewer.org.id).select(["id", "name"]).execute();
+  const areaNames = new Map(areas.map(({ id, name }) => [id, name]));
+  const formOf = (report) => forms[report.templateId]?.[report.templateVersion];
+  // A report on a form that was saved after the heading went out arrived too late for this file.
+  return reports.filter(formOf).map((report) => {
+    const { title, columns, areaQuestion } = formOf(report);
+    report.formTitle = title;
+    const cells = cellsOf(report);
+    cells.length = width;
+    for (const { questionId, value } of report.answers) {
+      const shown = questionId === areaQuestion ? areaNames.get(value) : value;
+      cells[columns[questionId]] = typeof shown === "boolean" ? say.flag(shown) : shown;
+    }
+    return cells;
+  });
+}
+
+export const register = { plan, select: (reports) => withNames(reports).select(SELECTED), rows };

@@ -1,0 +1,58 @@
+import { passes } from "../../reports/filter.js";
+import { translatorFor } from "../../texts.js";
+import { addDays, startOfDay } from "../../time.js";
+import { actionList } from "./actions.js";
+import { lineWriter } from "./cells.js";
+import { register } from "./register.js";
+
+const SHEETS = { reports: register, actions: actionList };
+const PAGE_REPORTS = 1000;
+// Without it Excel reads UTF-8 as the system's own encoding, and garbles accents.
+const BYTE_ORDER_MARK = "\uFEFF";
+
+/** The next reports of an export, oldest first, as a query on `reports`. */
+function reportsAfter(db, { user, org, today, query }, [time, seq]) {
+  const end = query.to && startOfDay(addDays(query.to, 1), org.timezone);
+  return db
+    .selectFrom("reports")
+    .where(passes({ user, today }, { ...query, inbox: true }))
+    .where((eb) => eb(eb.refTuple("reports.submittedAt", "reports.seq"), ">", eb.tuple(time, seq)))
+    .$if(Boolean(query.to), (rest) => rest.where("reports.submittedAt", "<", end))
+    .select(["reports.submittedAt", "reports.seq"])
+    .orderBy("reports.submittedAt")
+    .orderBy("reports.seq")
+    .limit(PAGE_REPORTS);
+}
+
+const viewerFor = ({ user, org, today, language }) => ({
+  user,
+  org,
+  today,
+  t: translatorFor(language),
+});
+
+/** One page of CSV and the place after it. It runs off the main thread. */
+export async function csvPage(db, { kind, asker, layout, after }) {
+  const sheet = SHEETS[kind];
+  const reports = await sheet.select(reportsAfter(db, asker, after)).execute();
+  const rows = await sheet.rows(db, viewerFor(asker), reports, layout);
+  const last = reports[PAGE_REPORTS - 1];
+  return {
+    text: rows.map(lineWriter(asker.query.separator)).join(""),
+    next: last && [last.submittedAt, last.seq],
+  };
+}
+
+/** An export page by page, so that it holds neither memory nor a transaction. */
+export async function* csvChunks(ctx, kind, asker) {
+  const { query, org } = asker;
+  const { headings, layout } = await SHEETS[kind].plan(ctx.db, viewerFor(asker));
+  let head = BYTE_ORDER_MARK + lineWriter(query.separator)(headings);
+  let after = [query.from ? startOfDay(query.from, org.timezone) : 0, 0];
+  while (after) {
+    const page = await ctx.offload(import.meta.url, "csvPage", { kind, asker, layout, after });
+    // The heading waits for the first page, so that an early failure is still a proper error.
+    yield head + page.text;
+    [head, after] = ["", page.next];
+  }
+}

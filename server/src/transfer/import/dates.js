@@ -1,0 +1,116 @@
+import { fold } from "@osr/domain/text";
+import { DateTime } from "luxon";
+import { DAY } from "../../time.js";
+
+const MONTHS = [
+  "january enero",
+  "february febrero",
+  "march marzo",
+  "april abril",
+  "may mayo",
+  "june junio",
+  "july julio",
+  "august agosto",
+  "september septiembre setiembre",
+  "october octubre",
+  "november noviembre",
+  "december diciembre",
+].map((names) => names.split(" "));
+
+// "mar" is both March and martes, so it is a weekday only where a month's name follows later.
+const WEEKDAY =
+  /^(?:(?:mon|tue|wed|thu|fri|sat|sun|lun|mie|jue|vie|sab|dom)[a-z]*|martes|mar(?=\W+\d+\W+[a-z]{3}))[.,\s]+/;
+const TIME =
+  /(?:(?<=\d)t|,? (?:at |a las? )?)(\d\d?):(\d\d)(?::(\d\d)(?:[.,]\d+)?)? ?(?:([ap])\.? ?m\.?)? ?(z|utc|gmt|[+-]\d\d(?::?\d\d)?)?$/;
+const LONGEST = 80;
+const SERIAL_OF_1970 = 25_569;
+
+/** A spreadsheet's count of days as `YYYY-MM-DD`, with the time if it has one; null if absurd. */
+export function serialToText(serial) {
+  if (!(serial >= 1 && serial < 100_000)) return null;
+  const seconds = Math.round(((serial - SERIAL_OF_1970) * DAY) / 1000);
+  const [day, time] = new Date(seconds * 1000).toISOString().split(/[T.]/);
+  return time === "00:00:00" ? day : `${day} ${time}`;
+}
+
+function monthNamed(word) {
+  const found = MONTHS.findIndex((names) => names.some((name) => name.startsWith(word)));
+  return word.length >= 3 ? found + 1 : 0;
+}
+
+function fullYear(digits) {
+  if (digits.length === 4) return Number(digits);
+  return digits.length === 2 ? Number(digits) + (digits < "70" ? 2000 : 1900) : NaN;
+}
+
+function calendarDay(yearDigits, monthDigits, dayDigits) {
+  const [year, month, day] = [fullYear(yearDigits), Number(monthDigits), Number(dayDigits)];
+  const date = new Date(Date.UTC(year, month - 1, day));
+  const exists = date.getUTCFullYear() === year && date.getUTCMonth() === month - 1;
+  return exists ? date.toISOString().slice(0, 10) : null;
+}
+
+function daysOf(text) {
+  const parts =
+    /^(\d{4})(\d\d)(\d\d)$/.exec(text)?.slice(1) ??
+    text
+      .replace(/(?<=\d)(st|nd|rd|th|o)\b|\b(del?|of)\b/g, " ")
+      .split(/[\s,./-]+|(?<=\d)(?=[a-z])|(?<=[a-z])(?=\d)/)
+      .filter(Boolean);
+  if (parts.length !== 3) return null;
+  const either = (day) => ({ dmy: day, mdy: day });
+  const numbers = parts.filter((part) => /^\d+$/.test(part));
+  const [first, second, third] = numbers;
+  if (numbers.length === 3) {
+    if (first.length === 4) return either(calendarDay(first, second, third));
+    return { dmy: calendarDay(third, second, first), mdy: calendarDay(third, first, second) };
+  }
+  if (numbers.length !== 2) return null;
+  const month = monthNamed(parts.find((part) => !numbers.includes(part)));
+  const [year, day] = first.length === 4 ? [first, second] : [second, first];
+  return either(calendarDay(year, month, day));
+}
+
+function timeOf([, hours, minute, second = "00", half, offset]) {
+  const hour = half ? (hours % 12) + (half === "p" ? 12 : 0) : Number(hours);
+  if (hour > 23 || (half && hours > 12) || minute > 59 || second > 59) return null;
+  const zone = offset?.replace(/^[a-z]+$/, "Z") ?? "";
+  return `${String(hour).padStart(2, "0")}:${minute}:${second}${zone}`;
+}
+
+/**
+ * A written date as `{ dmy, mdy, time }`: the day that it names under each order (null where it
+ * does not fit that order) and its time, if any. Null if it is no date at all.
+ */
+export function readDate(written) {
+  if (written.length > LONGEST) return null;
+  const isSerial = /^\d{5}([.,]\d+)?$/.test(written);
+  const spelled = isSerial ? (serialToText(Number(written.replace(",", "."))) ?? "") : written;
+  const text = fold(spelled).replace(/\s+/g, " ").replace(/^'/, "").replace(WEEKDAY, "");
+  const clock = TIME.exec(text);
+  const time = clock && timeOf(clock);
+  const days = daysOf(clock ? text.slice(0, clock.index) : text);
+  return (days?.dmy || days?.mdy) && (time || !clock) ? { ...days, time } : null;
+}
+
+/** A day with no time counts from noon, which keeps it the same day on a phone in another zone. */
+export const momentOf = (day, time, zone) =>
+  DateTime.fromISO(`${day}T${time ?? "12:00"}`, { zone }).toMillis();
+
+/** Watches a file's dates, to learn whether they put the day or the month first. */
+export function createOrderWitness() {
+  const only = new Set();
+  let doubtful = null;
+  return {
+    see(written) {
+      const date = readDate(written);
+      if (!date || date.dmy === date.mdy) return;
+      if (date.dmy && date.mdy) doubtful ??= written;
+      else only.add(date.dmy ? "dmy" : "mdy");
+      if (only.size === 2) doubtful ??= written;
+    },
+    /** `{ order }`, or `{ doubtful }` with a date that shows why it cannot be told. */
+    verdict: () =>
+      doubtful && only.size !== 1 ? { doubtful } : { order: only.has("mdy") ? "mdy" : "dmy" },
+  };
+}

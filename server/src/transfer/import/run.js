@@ -1,0 +1,98 @@
+import { createHash } from "node:crypto";
+import { setImmediate as nextTurn } from "node:timers/promises";
+import { shorten } from "@osr/domain/text";
+import { v5 } from "uuid";
+import { nameKeyOf } from "../../organisation/by-name.js";
+import { dayOf } from "../../time.js";
+import { rowReader, Skip } from "./row.js";
+import { areaIdsByKey, recordProgress, storeRows, unstored } from "./store.js";
+import { survey } from "./survey.js";
+
+// A submission waits for at most one chunk.
+const CHUNK_ROWS = 200;
+const PREVIEW_ROWS = 5;
+
+/**
+ * A row's id follows from all its cells and from how many identical rows came before it. So twins
+ * stay separate, and a file imported again, mended or grown, adds only what is new.
+ */
+function rowIds(scratch, orgId) {
+  scratch.exec("create table seen (digest text primary key, copies integer) without rowid");
+  const count = scratch
+    .prepare(
+      "insert into seen values (?, 1) on conflict do update set copies = copies + 1 returning copies",
+    )
+    .pluck();
+  return (cells) => {
+    const filled = cells.slice(0, cells.findLastIndex(Boolean) + 1);
+    const digest = createHash("sha256").update(JSON.stringify(filled)).digest("base64");
+    return v5(Buffer.from(`${orgId} ${digest} ${count.get(digest)}`), v5.URL);
+  };
+}
+
+async function* chunksOf(rows) {
+  let chunk = [];
+  for await (const row of rows) {
+    if (chunk.push(row) < CHUNK_ROWS) continue;
+    yield chunk;
+    chunk = [];
+  }
+  yield chunk;
+}
+
+function createTally(knownAreas, zone) {
+  const newAreas = new Map();
+  const tally = { imported: 0, alreadyImported: 0, otherCategories: 0, skipped: [], preview: [] };
+  function countNew(row) {
+    tally.imported += 1;
+    if (row.ownCategory) tally.otherCategories += 1;
+    const key = row.area && nameKeyOf(row.area);
+    if (row.area && !knownAreas.has(key) && !newAreas.has(key)) newAreas.set(key, row.area);
+    if (tally.preview.length === PREVIEW_ROWS) return;
+    const text = row.text && shorten(row.text, 200);
+    tally.preview.push({ ...row, day: dayOf(row.submittedAt, zone), text });
+  }
+  return {
+    skip: (row, reason) => tally.skipped.push({ row, reason }),
+    count(readable, fresh) {
+      tally.alreadyImported += readable.length - fresh.length;
+      fresh.forEach(countNew);
+    },
+    result: () => ({ ...tally, newAreas: [...newAreas.values()] }),
+  };
+}
+
+/** Imports a table, or with `dryRun` only says what that would do. */
+export async function importTable(ctx, { org, t, now }, { table, scratch, query }) {
+  const knownAreas = await areaIdsByKey(ctx.db, org.id);
+  const { columns, rows, order } = await survey(table, query, knownAreas);
+  const width = table.sheet === null ? table.names.length : Infinity;
+  const read = rowReader({ columns, width, order, zone: org.timezone, now });
+  const idOf = rowIds(scratch, org.id);
+  const tally = createTally(knownAreas, org.timezone);
+  let done = 0;
+
+  function readOrSkip({ number, cells }) {
+    try {
+      return { ...read(cells), row: number, id: idOf(cells) };
+    } catch (error) {
+      if (!(error instanceof Skip)) throw error;
+      tally.skip(number, t(error.key, { replace: error.values }));
+      return [];
+    }
+  }
+
+  const store = (readable) =>
+    ctx.write(org.id, async (tx) => {
+      if (query.importId) await recordProgress(tx, query.importId, { rows, done });
+      return storeRows(tx, readable, t);
+    });
+
+  for await (const chunk of chunksOf(table.rows())) {
+    const readable = chunk.flatMap(readOrSkip);
+    done += chunk.length;
+    await nextTurn();
+    tally.count(readable, await (query.dryRun ? unstored(ctx.db, readable) : store(readable)));
+  }
+  return { ...tally.result(), sheet: table.sheet, sheets: table.sheets };
+}
