@@ -1,1 +1,11 @@
-export default { screens: [], background: [] };
+export default {
+  screens: [
+    {
+      name: "Import",
+      path: "admin/import",
+      needs: "importReports",
+      load: () => import("../../screens/transfer/ImportScreen"),
+    },
+  ],
+  background: [],
+};

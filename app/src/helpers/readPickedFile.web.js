@@ -1,0 +1,1 @@
+export const readPickedFile = (asset) => asset.file.arrayBuffer();
