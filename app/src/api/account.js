@@ -1,4 +1,51 @@
+import { me, signedIn } from "@osr/domain/accounts";
 import { z } from "zod";
+import { currentSession } from "../redux/store";
 import { api } from "./client";
+import { ApiError } from "./errors";
+import { beginSession, currentGrant, endSession, identify } from "./session";
+import { tokenStore } from "./tokenStore";
+import { send } from "./transport";
 
-export const fetchMe = () => api.get("/me", z.looseObject({}));
+const health = z.object({ standIn: z.boolean() });
+const SIGN_OUT_WAIT_MS = 4000;
+
+export const fetchHealth = (server) => send({ server, url: "/health", schema: health });
+
+export const requestCode = ({ server, email }) =>
+  send({ server, method: "post", url: "/auth/code", data: { email }, schema: null });
+
+export async function signIn({ server, ...credentials }) {
+  const data = { ...credentials, ...tokenStore.delivery };
+  const reply = await send({ server, method: "post", url: "/auth/verify", data, schema: signedIn });
+  await beginSession(server, reply);
+}
+
+/** Works offline too: the device forgets the session whether or not the server hears of it. */
+export async function signOut() {
+  const held = currentGrant();
+  if (!held) return;
+  await send({
+    server: held.server,
+    method: "post",
+    url: "/auth/sign-out",
+    data: { refreshToken: held.tokens.refreshToken },
+    schema: null,
+    timeout: SIGN_OUT_WAIT_MS,
+  }).catch(() => {});
+  await endSession();
+}
+
+/** Moves the session on if the person has become a member, or stopped being one, meanwhile. */
+export async function fetchMe() {
+  const asked = currentSession();
+  const reply = await api.get("/me", me);
+  const userId = reply.user?.id ?? null;
+  if (userId === asked.userId) return reply;
+  if (asked === currentSession()) await identify(userId);
+  throw new ApiError("unauthorized");
+}
+
+export const changeProfile = (changes) => api.patch("/me", changes, me);
+export const changePassword = (passwords) => api.put("/me/password", passwords, null);
+export const deleteAccount = () => api.post("/me/deletion", {}, null);

@@ -1,5 +1,5 @@
+import { tokenPair } from "@osr/domain/accounts";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { z } from "zod";
 import { fixedServer } from "../helpers/server";
 import { cacheKey } from "../helpers/storage";
 import { serverChosen, sessionBegan, sessionEnded } from "../redux/session";
@@ -9,7 +9,6 @@ import { tokenStore } from "./tokenStore";
 import { send } from "./transport";
 
 const SESSION_KEY = "osr:session";
-const tokenPair = z.object({ accessToken: z.string(), refreshToken: z.string().nullish() });
 
 /** One sign-in: `{ server, tokens, renewal }`. A request keeps to the one that it began under. */
 let grant = null;
@@ -26,6 +25,9 @@ export async function restoreSession() {
   store.dispatch(serverChosen(server));
   store.dispatch(grant ? sessionBegan({ userId: saved.userId }) : sessionEnded());
 }
+
+/** Follows a sign-in or sign-out in another tab of the same browser. */
+export const watchSession = () => tokenStore.onChangedElsewhere(SESSION_KEY, restoreSession);
 
 export async function beginSession(server, { accessToken, refreshToken, user }) {
   const tokens = { accessToken, refreshToken };
@@ -64,14 +66,16 @@ export function renewToken(held, stale) {
 async function refresh(held) {
   const { refreshToken } = held.tokens;
   try {
-    const tokens = await send({
+    const { userId, ...tokens } = await send({
       server: held.server,
       method: "post",
       url: "/auth/refresh",
-      data: { refreshToken, ...tokenStore.delivery },
+      data: { refreshToken },
       schema: tokenPair,
     });
-    if (held !== grant) throw new ApiError("unauthorized");
+    // The cookie can belong to someone who has since signed in from another tab.
+    const expected = currentSession().userId ?? userId;
+    if (held !== grant || userId !== expected) throw new ApiError("unauthorized");
     await tokenStore.save(tokens);
     held.tokens = tokens;
     return tokens.accessToken;

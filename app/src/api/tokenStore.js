@@ -14,4 +14,5 @@ export const tokenStore = {
   load: async () => JSON.parse(await getItemAsync(KEY, OPTIONS)) ?? {},
   save: (tokens) => setItemAsync(KEY, JSON.stringify(tokens), OPTIONS),
   clear: () => deleteItemAsync(KEY, OPTIONS),
+  onChangedElsewhere: () => {},
 };

@@ -5,4 +5,9 @@ export const tokenStore = {
   load: async () => ({}),
   save: async () => {},
   clear: async () => {},
+  onChangedElsewhere(key, listener) {
+    const notify = (event) => event.key === key && listener();
+    window.addEventListener("storage", notify);
+    return () => window.removeEventListener("storage", notify);
+  },
 };

@@ -23,7 +23,7 @@ export function Field({ label, required, help, error, children, style }) {
 export function FieldError({ message }) {
   if (!message) return null;
   return (
-    <Inline gap={5} align="flex-start" role="alert" aria-live="polite">
+    <Inline gap={5} align="flex-start" role="alert" aria-live="polite" style={{ width: "100%" }}>
       <Icon name="alert-circle" size={16} color="danger" />
       <Text variant="caption" color="danger" style={{ flex: 1 }}>
         {message}

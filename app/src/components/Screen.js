@@ -17,7 +17,7 @@ export const columnStyle = {
 };
 
 /**
- * The frame of every screen. `header` replaces the usual header (`null` for none), and
+ * The frame of every screen. `header` and `offlineMessage` replace the usual ones (`null` for none);
  * `scroll={false}` leaves scrolling and padding to the child.
  */
 export function Screen({
@@ -32,6 +32,7 @@ export function Screen({
   scrollRef,
   onRefresh,
   maxWidth = CONTENT_WIDTH,
+  style,
   contentStyle,
   children,
 }) {
@@ -45,9 +46,9 @@ export function Screen({
     paddingBottom: aboveTabs || footer ? 0 : insets.bottom,
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, style]}>
       {header}
-      <OfflineStrip message={offlineMessage} />
+      {offlineMessage !== null && <OfflineStrip message={offlineMessage} />}
       <View style={[styles.body, edges]}>
         {scroll ? (
           <ScrollView

@@ -6,8 +6,11 @@ import { Overlay } from "./Overlay";
 import { SheetPanel } from "./SheetPanel";
 import { Text } from "./Text";
 
-/** `pinned` stays under the title while the content scrolls; `tall` keeps the height steady. */
-export function Sheet({ visible = true, title, onClose, pinned, footer, tall, children }) {
+/**
+ * `pinned` stays under the title while the content scrolls, `tall` keeps the height steady, and
+ * `held` stops a swipe from closing it.
+ */
+export function Sheet({ visible = true, title, onClose, pinned, footer, tall, held, children }) {
   const { t } = useTranslation();
   if (!visible) return null;
   const header = (
@@ -28,7 +31,7 @@ export function Sheet({ visible = true, title, onClose, pinned, footer, tall, ch
   ) : null;
   return (
     <Overlay label={title} onClose={onClose}>
-      <SheetPanel header={header} footer={buttons} tall={tall} onClose={onClose}>
+      <SheetPanel header={header} footer={buttons} tall={tall} held={held} onClose={onClose}>
         <Stack gap={14} style={styles.body}>
           {children}
         </Stack>

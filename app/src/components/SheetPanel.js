@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, useTheme } from "../assets/theme";
 import { DismissArea } from "./Overlay";
 
-export function SheetPanel({ header, footer, tall, onClose, children }) {
+export function SheetPanel({ header, footer, tall, held, onClose, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
@@ -13,7 +13,7 @@ export function SheetPanel({ header, footer, tall, onClose, children }) {
     <GestureHandlerRootView style={{ flex: 1 }}>
       <BottomSheet
         accessible={false}
-        enablePanDownToClose
+        enablePanDownToClose={!held}
         enableDynamicSizing={!tall}
         snapPoints={tall ? TALL : undefined}
         topInset={insets.top + 16}

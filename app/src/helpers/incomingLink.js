@@ -1,8 +1,18 @@
 import { clearInitialURL, getLinkingURL } from "expo-linking";
 
-/** The latest link that opened the app, once: the next person to sign in starts at Home. */
+let chosen = null;
+
+/** Where the navigator starts when it next mounts, whatever link opened the app. */
+export function startAt(path) {
+  chosen = `osr://${path}`;
+}
+
+/** The latest link, once: the next person to sign in starts at Home. */
 export function takeLink() {
-  const link = getLinkingURL();
+  const link = chosen ?? getLinkingURL();
+  chosen = null;
   clearInitialURL();
   return link;
 }
+
+export const forgetLink = () => void takeLink();

@@ -72,6 +72,7 @@ export function useForm({ schema, initial, toInput = (values) => values, onSubmi
     dirty: !busy && JSON.stringify(values) !== JSON.stringify(saved),
     set,
     submit,
+    clearErrors: () => show({}, null),
     /** Props for any input of `components/`. */
     field: (name) => ({
       value: values[name],

@@ -1,9 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useQuery } from "@tanstack/react-query";
 import { Component } from "react";
 import { Platform, View } from "react-native";
-import { ApiError } from "../api/errors";
 import { EmptyState, QueryState, Screen } from "../components";
+import { useModule } from "../hooks/useModule";
 import { i18n } from "../locales/i18n";
 
 /** Shows one entry of the screen table. */
@@ -20,15 +19,8 @@ export function ScreenHost({ screen, ...props }) {
   );
 }
 
-// Not React.lazy, which remembers a failed download for good.
 function LoadedScreen({ screen, ...props }) {
-  const code = useQuery({
-    queryKey: ["screen", screen.name],
-    queryFn: () => screen.load().catch(throwOffline),
-    staleTime: "static",
-    structuralSharing: false,
-    meta: { persist: false },
-  });
+  const code = useModule(screen.name, screen.load);
   const Content = code.data?.default;
   if (Content) return <Content {...props} />;
   return (
@@ -36,10 +28,6 @@ function LoadedScreen({ screen, ...props }) {
       <QueryState query={code} />
     </Screen>
   );
-}
-
-function throwOffline(cause) {
-  throw cause.name === "AsyncRequireError" ? new ApiError("offline", { cause }) : cause;
 }
 
 class CrashBoundary extends Component {

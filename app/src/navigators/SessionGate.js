@@ -4,11 +4,14 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { createUserCache } from "../api/cache";
 import { QueryState, Screen } from "../components";
+import { SignOutButton } from "../components/account/SignOutButton";
 import { storagePrefix } from "../helpers/storage";
 import { meQuery } from "../hooks/account/useMe";
 import { useSession } from "../hooks/account/useSession";
 import { useStartup } from "../hooks/account/useStartup";
 import { useOnline } from "../hooks/useOnline";
+import CreateOrganisationScreen from "../screens/account/CreateOrganisationScreen";
+import SignInScreen from "../screens/account/SignInScreen";
 import { AppNavigator } from "./AppNavigator";
 
 const PROBE_EVERY_MS = 10_000;
@@ -21,9 +24,15 @@ export function SessionGate() {
   const ready = useStartup();
   const session = useSession();
   if (!ready) return null;
+  if (!session.signedIn)
+    return (
+      <UserCache key="nobody" session={session}>
+        <SignInScreen />
+      </UserCache>
+    );
   return (
     <UserCache key={storagePrefix(session)} session={session}>
-      {session.userId && <Member />}
+      <SignedIn />
     </UserCache>
   );
 }
@@ -33,16 +42,18 @@ function UserCache({ session, children }) {
   return <PersistQueryClientProvider {...cache}>{children}</PersistQueryClientProvider>;
 }
 
-function Member() {
+function SignedIn() {
   const { t } = useTranslation();
   const restoring = useIsRestoring();
   // Nothing tells the device when the server is back, so the app keeps asking while it is away.
   const me = useQuery({ ...meQuery, refetchInterval: useOnline() ? false : PROBE_EVERY_MS });
   if (restoring) return null;
-  if (me.data) return <AppNavigator key={me.data.user.role} user={me.data.user} />;
+  if (me.data?.user) return <AppNavigator key={me.data.user.role} user={me.data.user} />;
+  if (me.data) return <CreateOrganisationScreen />;
   return (
     <Screen title={t("appName")}>
       <QueryState query={me} />
+      {me.isError && <SignOutButton />}
     </Screen>
   );
 }

@@ -2,7 +2,10 @@ import { useEffect, useEffectEvent } from "react";
 
 const tasks = new Set();
 
-/** Runs `task({ deleting })` while the session still works. Its failure does not stop the sign-out. */
+/**
+ * Runs `task({ deleting })` before a sign-out, while the session still works, or right after the
+ * server has deleted the account. Its failure stops neither.
+ */
 export function useBeforeSignOut(task) {
   const latest = useEffectEvent(task);
   useEffect(() => {
@@ -12,5 +15,8 @@ export function useBeforeSignOut(task) {
   }, []);
 }
 
-export const runSignOutTasks = (details) =>
-  Promise.allSettled([...tasks].map((task) => task(details)));
+/** A function that runs the tasks registered now, even if their components unmount first. */
+export function holdSignOutTasks() {
+  const held = [...tasks];
+  return (details) => Promise.allSettled(held.map((task) => task(details)));
+}

@@ -1,3 +1,4 @@
+import { LanguageSync } from "../../components/account/LanguageSync";
 import SettingsScreen from "../../screens/account/SettingsScreen";
 
 export default {
@@ -9,4 +10,5 @@ export default {
       tab: { label: "account:settings.title", icon: "settings", order: 9 },
     },
   ],
+  background: [LanguageSync],
 };

@@ -1,15 +1,70 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Avatar, Row, RowGroup, Screen } from "../../components";
+import { Avatar, Row, RowGroup, Screen, Section, Text } from "../../components";
+import { DeletionDialog, SignOutDialog } from "../../components/account/LeavingDialogs";
+import { LanguageSheet, PasswordSheet, ProfileSheet } from "../../components/account/ProfileSheets";
+import { StandInNotice } from "../../components/account/StandInNotice";
+import { LinkRows } from "../../components/admin/LinkRows";
 import { useMe } from "../../hooks/account/useMe";
+import { useSession } from "../../hooks/account/useSession";
+import { useAreaNames } from "../../hooks/admin/useAreas";
+
+const WORK_SCREENS = ["AdminSetup", "Actions", "Training", "Schedules", "ResponseTimes"];
 
 export default function SettingsScreen() {
-  const { t } = useTranslation("account");
-  const { user } = useMe();
+  const { t, i18n } = useTranslation("account");
+  const { user, org, hasPassword } = useMe();
+  const { server } = useSession();
+  const areaNames = useAreaNames();
+  const [Popup, setPopup] = useState(null);
+  const opens = (component) => () => setPopup(() => component);
+  const placement = [t(`domain:role.${user.role}`), ...areaNames(user.areaIds)].join(" · ");
+
   return (
     <Screen title={t("settings.title")}>
       <RowGroup>
-        <Row left={<Avatar name={user.displayName} />} label={user.displayName} hint={user.email} />
+        <Row
+          left={<Avatar name={user.displayName} size={56} />}
+          label={user.displayName}
+          hint={`${user.email}\n${placement}`}
+          onPress={opens(ProfileSheet)}
+        />
       </RowGroup>
+      <LinkRows title={t("settings.manage")} screens={WORK_SCREENS} />
+      <Section quiet title={t("settings.preferences")}>
+        <RowGroup>
+          <Row
+            icon="language"
+            tone="teal"
+            label={t("language.label")}
+            hint={t(`language.${i18n.language}`)}
+            onPress={opens(LanguageSheet)}
+          />
+        </RowGroup>
+      </Section>
+      <Section quiet title={t("settings.account")}>
+        <RowGroup>
+          <Row
+            icon="key"
+            tone="amber"
+            label={hasPassword ? t("password.change") : t("password.set")}
+            hint={!hasPassword && t("password.setHint")}
+            onPress={opens(PasswordSheet)}
+          />
+          <Row
+            icon="log-out"
+            tone="grey"
+            label={t("signOut.label")}
+            onPress={opens(SignOutDialog)}
+          />
+          <Row danger icon="trash" label={t("deletion.label")} onPress={opens(DeletionDialog)} />
+        </RowGroup>
+      </Section>
+      <StandInNotice server={server} />
+      <Text variant="caption" color="muted" center>
+        {`${org.name} · ${server}`}
+      </Text>
+      {Popup && <Popup onClose={() => setPopup(null)} />}
     </Screen>
   );
 }

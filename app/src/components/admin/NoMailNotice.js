@@ -1,0 +1,17 @@
+import { useTranslation } from "react-i18next";
+import { Banner, Text } from "..";
+import { useMe } from "../../hooks/account/useMe";
+import { useSession } from "../../hooks/account/useSession";
+
+export function NoMailNotice() {
+  const { t } = useTranslation("admin");
+  const { server } = useSession();
+  if (useMe().sendsMail) return null;
+  return (
+    <Banner tone="amber" icon="mail" title={t("invite.noMail")} message={t("invite.noMailHint")}>
+      <Text selectable variant="strong" tone="amber" center>
+        {`${server}/app/`}
+      </Text>
+    </Banner>
+  );
+}

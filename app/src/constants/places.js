@@ -1,0 +1,19 @@
+import { getAllTimezones, getCountry } from "countries-and-timezones";
+import en from "i18n-iso-countries/langs/en.json";
+import es from "i18n-iso-countries/langs/es.json";
+
+// Hermes has neither Intl.DisplayNames nor Intl.supportedValuesOf.
+const NAMES = { en: en.countries, es: es.countries };
+
+export const countryOptions = (language) =>
+  Object.entries(NAMES[language])
+    .map(([value, names]) => ({ value, label: [names].flat()[0] }))
+    .sort((a, b) => a.label.localeCompare(b.label, language));
+
+const zonesOf = (country) => getCountry(country)?.timezones ?? [];
+
+/** Every zone, with the current one and the country's own first. */
+export function zoneOptions(country, current) {
+  const names = [current, ...zonesOf(country), ...Object.keys(getAllTimezones())];
+  return [...new Set(names)].map((value) => ({ value, label: value.replaceAll("_", " ") }));
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from "react-i18next";
+import { IconTile, Row, RowGroup, Screen } from "../../components";
+import { LinkRows } from "../../components/admin/LinkRows";
+import { SetupChecklist } from "../../components/admin/SetupChecklist";
+import { useMe } from "../../hooks/account/useMe";
+import { useAreas } from "../../hooks/admin/useAreas";
+
+const MOST_NAMED = 3;
+
+export default function AdminSetupScreen({ navigation }) {
+  const { t } = useTranslation("admin");
+  const { org } = useMe();
+  const areas = useAreas().data?.filter(({ active }) => active) ?? [];
+  const places =
+    areas.length > MOST_NAMED
+      ? t("areas.total", { total: areas.length })
+      : areas.map(({ name }) => name).join(", ");
+  return (
+    <Screen title={t("link.AdminSetup.label")}>
+      <RowGroup>
+        <Row
+          left={<IconTile name="business" size={56} />}
+          label={org.name}
+          hint={[places, t("organisation.hint")].filter(Boolean).join("\n")}
+          onPress={() => navigation.navigate("Organisation")}
+        />
+      </RowGroup>
+      <SetupChecklist />
+      <LinkRows title={t("setup.people")} screens={["Users", "Areas"]} />
+      <LinkRows
+        title={t("setup.reporting")}
+        screens={["Templates", "Schedules", "Posters", "ResponseTimes", "Import"]}
+      />
+    </Screen>
+  );
+}

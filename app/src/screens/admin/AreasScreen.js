@@ -1,0 +1,106 @@
+import { newArea } from "@osr/domain/accounts";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  Button,
+  EmptyState,
+  FormSheet,
+  QueryState,
+  Row,
+  RowGroup,
+  Screen,
+  Section,
+  SwitchRow,
+  TextField,
+} from "../../components";
+import { useAreas, useSaveArea } from "../../hooks/admin/useAreas";
+import { useForm } from "../../hooks/useForm";
+
+const NEW_AREA = { name: "", active: true };
+
+export default function AreasScreen() {
+  const { t } = useTranslation("admin");
+  const areas = useAreas();
+  const [editing, setEditing] = useState(null);
+  return (
+    <Screen
+      title={t("link.Areas.label")}
+      onRefresh={areas.refetch}
+      footer={
+        <Button grow icon="add" label={t("areas.add")} onPress={() => setEditing(NEW_AREA)} />
+      }
+    >
+      <QueryState query={areas}>
+        {(list) => <AreaList areas={list} onOpen={setEditing} />}
+      </QueryState>
+      {editing && <AreaSheet area={editing} onClose={() => setEditing(null)} />}
+    </Screen>
+  );
+}
+
+function AreaList({ areas, onOpen }) {
+  const { t } = useTranslation("admin");
+  const inUse = areas.filter(({ active }) => active);
+  const retired = areas.filter(({ active }) => !active);
+  const rows = (list, tone) => (
+    <RowGroup>
+      {list.map((area) => (
+        <Row
+          key={area.id}
+          icon="location"
+          tone={tone}
+          label={area.name}
+          onPress={() => onOpen(area)}
+        />
+      ))}
+    </RowGroup>
+  );
+  return (
+    <>
+      {inUse.length > 0 ? (
+        rows(inUse, "green")
+      ) : (
+        <EmptyState
+          icon="location"
+          tone="green"
+          title={t("areas.none")}
+          message={t("areas.noneHint")}
+        />
+      )}
+      {retired.length > 0 && (
+        <Section quiet title={t("areas.retired")}>
+          {rows(retired, "grey")}
+        </Section>
+      )}
+    </>
+  );
+}
+
+function AreaSheet({ area, onClose }) {
+  const { t } = useTranslation("admin");
+  const save = useSaveArea();
+  const form = useForm({
+    schema: newArea,
+    initial: area,
+    onSubmit: (fields) => save.mutateAsync({ id: area.id, ...fields }).then(onClose),
+  });
+  return (
+    <FormSheet title={area.id ? t("areas.edit") : t("areas.add")} form={form} onClose={onClose}>
+      <TextField
+        label={t("areas.name")}
+        autoFocus={!area.id}
+        onSubmitEditing={form.submit}
+        {...form.field("name")}
+      />
+      {area.id && (
+        <SwitchRow
+          flush
+          label={t("areas.inUse")}
+          hint={t("areas.inUseHint")}
+          value={form.values.active}
+          onChange={(active) => form.set("active", active)}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,108 @@
+import { invitation, invitations } from "@osr/domain/accounts";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  Banner,
+  Button,
+  Card,
+  FieldError,
+  LeaveGuard,
+  Screen,
+  Segments,
+  Text,
+  TextField,
+  toast,
+} from "../../components";
+import { NoMailNotice } from "../../components/admin/NoMailNotice";
+import { PlacementFields } from "../../components/admin/PlacementFields";
+import { addressesIn } from "../../helpers/addresses";
+import { useInviteMany, useInviteOne } from "../../hooks/admin/useUsers";
+import { useForm } from "../../hooks/useForm";
+
+const ADDRESS_INPUT = { autoCapitalize: "none", autoCorrect: false, autoComplete: "off" };
+
+export default function InviteScreen({ navigation }) {
+  const { t } = useTranslation("admin");
+  const [mode, setMode] = useState("one");
+  const inviteOne = useInviteOne();
+  const inviteMany = useInviteMany();
+  const many = mode === "many";
+
+  function finish(count) {
+    toast.success(t("invite.done", { count }));
+    navigation.goBack();
+  }
+
+  const form = useForm({
+    schema: many ? invitations : invitation,
+    initial: { email: "", displayName: "", emails: "", role: "employee", areaIds: [] },
+    toInput: (values) => ({ ...values, emails: addressesIn(values.emails) }),
+    onSubmit: async (input) => {
+      if (!many) return inviteOne.mutateAsync(input).then(() => finish(1));
+      const { invited, skipped } = await inviteMany.mutateAsync(input);
+      if (skipped.length === 0) return finish(invited.length);
+      // What is left in the field is what still needs mending.
+      form.set("emails", skipped.map(({ email }) => email).join("\n"));
+    },
+  });
+
+  return (
+    <Screen
+      title={t("invite.title")}
+      footer={
+        <>
+          <FieldError message={form.failure} />
+          <Button grow label={t("invite.submit")} busy={form.busy} onPress={form.submit} />
+        </>
+      }
+    >
+      <Segments
+        label={t("invite.howMany")}
+        options={["one", "many"].map((value) => ({ value, label: t(`invite.${value}`) }))}
+        value={mode}
+        onChange={setMode}
+      />
+      {many && inviteMany.data?.skipped.length > 0 && <Outcome {...inviteMany.data} />}
+      <Card style={{ gap: 14 }}>
+        {many ? (
+          <TextField
+            required
+            multiline
+            label={t("invite.addresses")}
+            help={t("invite.addressesHelp")}
+            {...ADDRESS_INPUT}
+            {...form.field("emails")}
+          />
+        ) : (
+          <>
+            <TextField
+              required
+              label={t("account:email")}
+              inputMode="email"
+              {...ADDRESS_INPUT}
+              {...form.field("email")}
+            />
+            <TextField label={t("users.name")} autoComplete="off" {...form.field("displayName")} />
+          </>
+        )}
+        <PlacementFields form={form} />
+      </Card>
+      <NoMailNotice />
+      <LeaveGuard when={form.dirty} />
+    </Screen>
+  );
+}
+
+function Outcome({ invited, skipped }) {
+  const { t } = useTranslation("admin");
+  const counts = { invited: invited.length, skipped: skipped.length };
+  return (
+    <Banner tone="red" icon="alert-circle" title={t("invite.partly", counts)}>
+      {skipped.map(({ email, reason }, index) => (
+        <Text key={index} variant="caption" tone="red">
+          {`${email}: ${reason}`}
+        </Text>
+      ))}
+    </Banner>
+  );
+}
