@@ -1,0 +1,54 @@
+import { CONTROL_LEVELS } from "@osr/domain/model";
+import { sql } from "kysely";
+import { inOrder, sumOf } from "./counts.js";
+import { inAreas, inCategory } from "./view.js";
+
+const actionsInView = (db, view) =>
+  db
+    .selectFrom("actions")
+    .where("actions.orgId", "=", view.orgId)
+    .where(inAreas(view, "actions"))
+    .$if(Boolean(view.category), (query) =>
+      query.innerJoin("reports", "reports.id", "actions.reportId").where(inCategory(view)),
+    );
+
+const open = (db, view) => actionsInView(db, view).where("actions.status", "=", "open");
+const doneInRange = (db, view) =>
+  actionsInView(db, view).where("doneOn", ">=", view.from).where("doneOn", "<=", view.to);
+
+const overdue = (view) => sql`"dueDate" < ${view.today}`;
+// Against the first due date, so that moving a date cannot make an action punctual.
+const ON_TIME = sql`"doneOn" <= "firstDueDate"`;
+
+/** The actions behind each figure, as a query. */
+export const ACTION_FIGURES = {
+  overdue: (db, view) => open(db, view).where(overdue(view)),
+  onTime: (db, view, key) =>
+    doneInRange(db, view).where(key === "false" ? sql`not (${ON_TIME})` : ON_TIME),
+  controlLevel: (db, view, key) =>
+    doneInRange(db, view).where("controlLevel", key ? "=" : "is not", key ?? null),
+};
+
+/** Rows of `{ key, count, passing }`: how many there are of each key, and how many meet `condition`. */
+const countBy = (query, column, condition) =>
+  query
+    .select([`${column} as key`, sql`count(*)`.as("count")])
+    .select(sql`count(*) filter (where ${condition})`.as("passing"))
+    .groupBy(column)
+    .execute();
+
+const passing = (rows) => rows.map((row) => ({ key: row.key, count: row.passing }));
+
+export async function countActions(db, view) {
+  const [openByArea, done] = await Promise.all([
+    countBy(open(db, view), "actions.areaId", overdue(view)),
+    countBy(doneInRange(db, view), "controlLevel", ON_TIME),
+  ]);
+  return {
+    overdueByArea: passing(openByArea),
+    overdueActions: sumOf(passing(openByArea)),
+    openActions: sumOf(openByArea),
+    actionsOnTime: { count: sumOf(passing(done)), of: sumOf(done) },
+    byControlLevel: inOrder(CONTROL_LEVELS, done),
+  };
+}

@@ -1,0 +1,24 @@
+/** The value under `key`, made first if it is not there. */
+export function entry(map, key, make) {
+  let value = map.get(key);
+  if (value === undefined) map.set(key, (value = make()));
+  return value;
+}
+
+/** Adds up rows' `count` by `keyOf(row)`, as `{ key, count }`, highest first. */
+export function ranked(rows, keyOf = (row) => row.key) {
+  const totals = new Map();
+  for (const row of rows) totals.set(keyOf(row), (totals.get(keyOf(row)) ?? 0) + row.count);
+  return [...totals]
+    .map(([key, count]) => ({ key, count }))
+    .sort((a, b) => b.count - a.count || String(a.key).localeCompare(String(b.key)));
+}
+
+export const sumOf = (rows) => rows.reduce((total, row) => total + row.count, 0);
+
+/** How many of the rows' count pass a test, and of how many. */
+export const shareOf = (rows, passes) => ({ count: sumOf(rows.filter(passes)), of: sumOf(rows) });
+
+/** A count for each of `keys`, in their order, zeros included. */
+export const inOrder = (keys, rows) =>
+  keys.map(String).map((key) => ({ key, count: sumOf(rows.filter((row) => row.key === key)) }));

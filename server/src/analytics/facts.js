@@ -1,0 +1,156 @@
+import { insertRows } from "../db/insert.js";
+
+/*
+ * What analytics needs of a report fits in 35 bytes. `reportFacts` keeps those bytes for each run of
+ * 512 report numbers in one row, written in the report's own transaction, so five years are a few
+ * thousand rows to read. Unlike totals by day they give exact medians and know no time zone.
+ * The layout is stored data: changing it takes a migration.
+ */
+const BLOCK = 512;
+const BLOCKS_A_READ = 128;
+
+const since = (report, column) =>
+  report[column] === null ? NaN : report[column] - report.submittedAt;
+
+/** Eight bytes each; NaN stands for none. */
+const TIMES = {
+  submittedAt: (report) => report.submittedAt,
+  timeToClose: (report) => since(report, "resolvedAt"),
+  timeToRespond: (report) => since(report, "firstResponseAt"),
+};
+
+/** Each is stored as its place in the block's own list of that field's values. */
+const CODED = [
+  "areaId",
+  "category",
+  "severity",
+  "status",
+  "imported",
+  "hazardClass",
+  "riskLevel",
+  "cause",
+  "fixWorked",
+  "disputed",
+];
+
+// The area takes two bytes and the others one.
+const AREA_AT = 8 * Object.keys(TIMES).length;
+const codeAt = (field) => AREA_AT + 1 + field;
+const ROW = codeAt(CODED.length);
+
+const blockOf = (report) => Math.floor(report.number / BLOCK);
+
+function encode(block, report) {
+  const start = (report.number % BLOCK) * ROW;
+  const values = { ...report, disputed: report.round > 1 };
+  Object.values(TIMES).forEach((time, field) => {
+    block.bytes.writeDoubleLE(time(report), start + 8 * field);
+  });
+  CODED.forEach((name, field) => {
+    const known = block.codes[field];
+    const found = known.indexOf(values[name]);
+    const code = found < 0 ? known.push(values[name]) - 1 : found;
+    if (field === 0) block.bytes.writeUInt16LE(code, start + AREA_AT);
+    else block.bytes[start + codeAt(field)] = code;
+  });
+  block.earliest = Math.min(block.earliest, report.submittedAt);
+  block.latest = Math.max(block.latest, report.submittedAt);
+}
+
+const emptyBlock = (orgId, block) => ({
+  orgId,
+  block,
+  earliest: Infinity,
+  latest: -Infinity,
+  codes: CODED.map(() => []),
+  bytes: Buffer.alloc(0),
+});
+
+const REPLACE = `on conflict ("orgId", block) do update set earliest = excluded.earliest,
+  latest = excluded.latest, codes = excluded.codes, bytes = excluded.bytes`;
+
+/** Brings the facts of new or changed reports up to date, in two statements. */
+export async function recordReportChanges({ db, org }, changes) {
+  const groups = new Map(changes.map(({ after }) => [blockOf(after), []]));
+  for (const { after } of changes) groups.get(blockOf(after)).push(after);
+  const stored = await db
+    .selectFrom("reportFacts")
+    .selectAll()
+    .where("orgId", "=", org.id)
+    .where("block", "in", [...groups.keys()])
+    .execute();
+  const rows = [...groups].map(([number, reports]) => {
+    const block = stored.find((row) => row.block === number) ?? emptyBlock(org.id, number);
+    const needed = Math.max(...reports.map((report) => (report.number % BLOCK) + 1)) * ROW;
+    block.bytes = Buffer.concat([block.bytes], Math.max(needed, block.bytes.length));
+    for (const report of reports) encode(block, report);
+    return { ...block, codes: JSON.stringify(block.codes) };
+  });
+  await insertRows(db, "reportFacts", rows, REPLACE);
+}
+
+/** One report's facts, decoded as they are asked for. It moves on to the next: keep none. */
+class Fact {
+  number = 0;
+  start = 0;
+
+  constructor({ codes, bytes }) {
+    this.codes = codes;
+    this.view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  }
+
+  get areaId() {
+    return this.codes[0][this.view.getUint16(this.start + AREA_AT, true)];
+  }
+}
+Object.keys(TIMES).forEach((name, field) => {
+  Object.defineProperty(Fact.prototype, name, {
+    get() {
+      return this.view.getFloat64(this.start + 8 * field, true);
+    },
+  });
+});
+CODED.forEach((name, field) => {
+  if (field === 0) return;
+  const at = codeAt(field);
+  Object.defineProperty(Fact.prototype, name, {
+    get() {
+      return this.codes[field][this.view.getUint8(this.start + at)];
+    },
+  });
+});
+
+function visitBlock(block, { areas, category }, { start, end }, visit) {
+  const fact = new Fact(block);
+  // Numbers begin at 1, so the very first place is empty.
+  for (let place = block.block === 0 ? 1 : 0; place * ROW < block.bytes.length; place++) {
+    fact.number = block.block * BLOCK + place;
+    fact.start = place * ROW;
+    const time = fact.submittedAt;
+    if (time < start || time >= end) continue;
+    if ((areas && !areas.has(fact.areaId)) || (category && fact.category !== category)) continue;
+    visit(fact);
+  }
+}
+
+/** Calls `visit(fact)` for each report in view that was submitted within `span`, by rising number. */
+export async function eachFact(db, view, span, visit) {
+  const filter = { areas: view.areas && new Set(view.areas), category: view.category };
+  const readAfter = (block) =>
+    db
+      .selectFrom("reportFacts")
+      .select(["block", "codes", "bytes"])
+      .where("orgId", "=", view.orgId)
+      .where("block", ">", block)
+      .where("latest", ">=", span.start)
+      .where("earliest", "<", span.end)
+      .orderBy("block")
+      .limit(BLOCKS_A_READ)
+      .execute();
+  let blocks = await readAfter(-1);
+  while (blocks.length > 0) {
+    const next = blocks.length < BLOCKS_A_READ ? [] : readAfter(blocks.at(-1).block);
+    for (const block of blocks) visitBlock(block, filter, span, visit);
+    blocks = await next;
+  }
+}

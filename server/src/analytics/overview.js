@@ -1,0 +1,101 @@
+import { BACKLOG_AGES } from "@osr/domain/analytics";
+import { countActions } from "./actions.js";
+import { BACKLOG_FIGURES, countOpenReports, isWaiting } from "./backlog.js";
+import { inOrder, ranked, sumOf } from "./counts.js";
+import { eachFact } from "./facts.js";
+import { countParticipation, countTopics } from "./people.js";
+import { createCharts, createHeadlines, isAccepted } from "./period.js";
+import { createRates, windowsOf } from "./rates.js";
+import { createRecurring } from "./recurring.js";
+import { periodBefore, queryOf, spanOf } from "./view.js";
+
+const LEAST_STALLED = 3;
+
+/** Everything that comes from the reports' facts, in one pass over them. */
+async function readFacts(db, view, windows) {
+  const before = periodBefore(view);
+  const { start, end } = spanOf(view);
+  const previousStart = spanOf(before).start;
+  const [current, previous] = [createHeadlines(view), createHeadlines(before)];
+  const charts = createCharts(view);
+  const rates = createRates(view, windows);
+  const recurring = createRecurring(view, windows);
+  await eachFact(db, view, { start: Math.min(previousStart, windows.start), end }, (fact) => {
+    const time = fact.submittedAt;
+    if (time >= start) {
+      current.add(fact);
+      charts.add(fact);
+    } else if (time >= previousStart) previous.add(fact);
+    if (time >= windows.start && time < windows.end && isAccepted(fact)) {
+      rates.add(fact);
+      recurring.add(fact);
+    }
+  });
+  const problems = recurring.find(db);
+  const figures = {
+    ...current.result(),
+    ...charts.result(),
+    daysToClose: current.daysToClose(),
+    previous: previous.result(),
+  };
+  return { figures, rates, recurring: await problems };
+}
+
+/** Areas where reports are held up: serious and open for over a week, or with an overdue action. */
+function findStalled(view, open, overdueByArea) {
+  const held = ranked(open.filter(BACKLOG_FIGURES.stalled), (row) => row.areaId);
+  return held
+    .map(({ key: areaId, count }) => ({
+      kind: "stalled",
+      ...{ areaId, category: view.category ?? null, count },
+      serious: sumOf(open.filter((row) => row.areaId === areaId && isWaiting(row))),
+      overdue: sumOf(overdueByArea.filter(({ key }) => key === areaId)),
+      records: { figure: "stalled", ...queryOf({ ...view, areaId }) },
+    }))
+    .filter(({ count, overdue }) => Math.max(count, overdue) >= LEAST_STALLED);
+}
+
+/** The whole overview. It runs in a worker thread; `noArea` is the name for reports without an area. */
+export async function computeOverview(db, { view, noArea }) {
+  const windows = windowsOf(view);
+  const [facts, open, actions, topics, participation, areaRows] = await Promise.all([
+    readFacts(db, view, windows),
+    countOpenReports(db, view),
+    countActions(db, view),
+    countTopics(db, view),
+    countParticipation(db, view),
+    db.selectFrom("areas").selectAll().where("orgId", "=", view.orgId).execute(),
+  ]);
+  const areas = new Map(areaRows.map((area) => [area.id, area]));
+  const isActive = (areaId) => Boolean(areas.get(areaId)?.active);
+  const named = (row) => ({ ...row, name: areas.get(row.areaId)?.name ?? noArea });
+  const byName = (a, b) => a.name.localeCompare(b.name);
+  const areaRanking = (rows) =>
+    rows
+      .map(({ key, count }) => named({ areaId: key, count }))
+      .sort((a, b) => b.count - a.count || byName(a, b));
+  const { overdueByArea, ...actionFigures } = actions;
+  return {
+    ...facts.figures,
+    ...actionFigures,
+    today: view.today,
+    byArea: areaRanking(facts.figures.byArea),
+    openSerious: areaRanking(ranked(open.filter(BACKLOG_FIGURES.openSerious), (row) => row.areaId)),
+    backlog: inOrder(
+      Object.keys(BACKLOG_AGES),
+      ranked(open, (row) => row.age),
+    ),
+    topics,
+    participation: participation
+      .filter(({ areaId }) => isActive(areaId))
+      .map(named)
+      .sort(byName),
+    patternsUntil: windows.to,
+    patterns: [
+      ...facts.rates.rising(),
+      ...findStalled(view, open, overdueByArea),
+      ...facts.recurring,
+      ...facts.rates.silent(isActive),
+    ].map(named),
+  };
+}

@@ -1,0 +1,117 @@
+import { sql } from "kysely";
+import { inArea } from "../organisation/users.js";
+import { entry } from "./counts.js";
+import { inAreas, inCategory, reportsInView, spanOf, submittedInRange } from "./view.js";
+
+/*
+ * Figures that count people. None of them reads the author of a confidential report: if one did,
+ * comparing it with the named reports on screen would tell who that author is.
+ */
+
+const MOST_TOPICS = 20;
+
+/** One row for each topic and person asking, with their latest report. A hidden name counts by itself. */
+export const topicAskers = (db, view) =>
+  reportsInView(db, view)
+    .where(submittedInRange(view))
+    .where("topic", "is not", null)
+    .select(["topic", sql`max(number)`.as("number")])
+    .groupBy([
+      "topic",
+      sql`coalesce(case when not confidential then "authorId" end, cast(number as text))`,
+    ]);
+
+export async function countTopics(db, view) {
+  const topics = db
+    .selectFrom(topicAskers(db, view).as("askers"))
+    .select(["topic", sql`count(*)`.as("count"), sql`max(number)`.as("latest")])
+    .groupBy("topic")
+    .orderBy("count", "desc")
+    .orderBy("topic")
+    .limit(MOST_TOPICS);
+  const label = db
+    .selectFrom("reports")
+    .select("topicLabel")
+    .where("orgId", "=", view.orgId)
+    .whereRef("number", "=", "topics.latest");
+  return db
+    .selectFrom(topics.as("topics"))
+    .select(["topic as key", "count", sql`coalesce(${label}, topic)`.as("label")])
+    .orderBy("count", "desc")
+    .orderBy("topic")
+    .execute();
+}
+
+/** Active members who belong to one of `areas` (null for any), as a query. */
+const staffOf = (db, orgId, areas) =>
+  db
+    .selectFrom("users")
+    .where("users.orgId", "=", orgId)
+    .where("users.active", "=", true)
+    .$if(areas !== null, (query) => query.where((eb) => eb.or(areas.filter(Boolean).map(inArea))));
+
+/** The staff of `areas`, each with the `number` of their latest named report in view, or null. */
+export function staffWithReports(db, view, areas) {
+  const latest = db
+    .selectFrom("reports")
+    .select("number")
+    .whereRef("authorId", "=", "users.id")
+    .where(submittedInRange(view))
+    .where(inAreas(view, "reports"))
+    .where(inCategory(view))
+    .where(sql`not confidential`)
+    // A follow-up that a supervisor opened on closing keeps the first author, who did not send it.
+    .where(sql`("clientId" is not null or "followUpOfId" is null)`)
+    .orderBy("submittedAt", "desc")
+    .limit(sql.lit(1));
+  return staffOf(db, view.orgId, areas)
+    .select(["id", "areaIds", latest.as("number")])
+    .execute();
+}
+
+/** The reminders that fell due in range for the staff of `areas`. */
+export function remindersDue(db, view, areas) {
+  const { start, end } = spanOf(view);
+  return db
+    .selectFrom("reminderDues")
+    .where("reminderDues.orgId", "=", view.orgId)
+    .where("dueAt", ">=", start)
+    .where("dueAt", "<", Math.min(end, view.now + 1))
+    .$if(areas !== null, (query) =>
+      query.where("userId", "in", staffOf(db, view.orgId, areas).select("id")),
+    );
+}
+
+/** A reminder that a confidential report fulfilled counts just like one left unanswered. */
+export const ANSWER_COUNTS = [
+  sql`count(*)`.as("due"),
+  sql`count(*) filter (where "answeredOpenly")`.as("answered"),
+];
+
+/** For each area with staff: how many of them reported, and how many of their reminders they answered. */
+export async function countParticipation(db, view) {
+  const [staff, reminders] = await Promise.all([
+    staffWithReports(db, view, view.areas),
+    remindersDue(db, view, view.areas)
+      .select(["userId", ...ANSWER_COUNTS])
+      .groupBy("userId")
+      .execute(),
+  ]);
+  const remindersOf = new Map(reminders.map((row) => [row.userId, row]));
+  const areas = new Map();
+  for (const { id, areaIds, number } of staff) {
+    const { due = 0, answered = 0 } = remindersOf.get(id) ?? {};
+    for (const areaId of areaIds.filter((each) => view.areas?.includes(each) ?? true)) {
+      const area = entry(areas, areaId, () => ({
+        areaId,
+        reporters: { count: 0, of: 0 },
+        reminders: { count: 0, of: 0 },
+      }));
+      area.reporters.of += 1;
+      area.reporters.count += number === null ? 0 : 1;
+      area.reminders.of += due;
+      area.reminders.count += answered;
+    }
+  }
+  return [...areas.values()];
+}

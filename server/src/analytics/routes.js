@@ -1,0 +1,86 @@
+import { overview, overviewQuery, recordPages, recordQueries } from "@osr/domain/analytics";
+import { id } from "@osr/domain/fields";
+import { z } from "zod";
+import { presentAction, selectActions } from "../actions/present.js";
+import { readCursor, toPage } from "../http/paging.js";
+import { presentSummary, viewerOf, withSummary } from "../reports/present.js";
+import { toIso } from "../time.js";
+import { viewOf } from "./view.js";
+
+const OVERVIEW = new URL("overview.js", import.meta.url).href;
+const RECORDS = new URL("records.js", import.meta.url).href;
+const config = { access: "viewAnalytics" };
+
+export default async function analyticsRoutes(app) {
+  const { ctx } = app;
+
+  app.get(
+    "/analytics",
+    {
+      config,
+      schema: {
+        summary: "Every figure and pattern of the overview, for the areas that one handles",
+        querystring: overviewQuery,
+        response: { 200: overview },
+      },
+    },
+    async (request) => {
+      const viewer = viewerOf(ctx, request);
+      const view = await viewOf(ctx.db, viewer, request.query);
+      return ctx.offload(OVERVIEW, "computeOverview", { view, noArea: viewer.t("domain:noArea") });
+    },
+  );
+
+  /** `load(search)` gives the `total` and up to `search.limit` rows after `search.after`. */
+  function addRecordsRoute(kind, { cursor, sortValues, load, present }) {
+    const schema = {
+      summary: `The ${kind} that one figure of the overview counts, newest first`,
+      querystring: recordQueries[kind],
+      response: { 200: recordPages[kind] },
+    };
+    app.get(`/analytics/${kind}`, { config, schema }, async (request) => {
+      const viewer = viewerOf(ctx, request);
+      const { figure, key, limit } = request.query;
+      const view = await viewOf(ctx.db, viewer, request.query);
+      const after = readCursor(request.query.cursor, cursor);
+      const { total, rows } = await load({ view, figure, key, after, limit: limit + 1 });
+      const { items, nextCursor } = toPage(rows, limit, sortValues);
+      return { total, nextCursor, items: items.map((row) => present(viewer, row)) };
+    });
+  }
+
+  addRecordsRoute("reports", {
+    cursor: z.int32(),
+    sortValues: (report) => report.number,
+    present: presentSummary,
+    async load(search) {
+      const { total, numbers } = await ctx.offload(RECORDS, "findReports", search);
+      const query = withSummary(ctx.db.selectFrom("reports"))
+        .where("reports.orgId", "=", search.view.orgId)
+        .where("reports.number", "in", numbers)
+        .orderBy("reports.number", "desc");
+      return { total, rows: numbers.length > 0 ? await query.execute() : [] };
+    },
+  });
+
+  addRecordsRoute("actions", {
+    cursor: id,
+    sortValues: (action) => action.id,
+    present: presentAction,
+    async load(search) {
+      const { total, ids } = await ctx.offload(RECORDS, "findActions", search);
+      const query = selectActions(ctx.db).where("actions.id", "in", ids);
+      return {
+        total,
+        rows: ids.length > 0 ? await query.orderBy("actions.id", "desc").execute() : [],
+      };
+    },
+  });
+
+  addRecordsRoute("reminders", {
+    cursor: z.tuple([z.int(), id]),
+    sortValues: (reminder) => [reminder.dueAt, reminder.scheduleId],
+    present: (viewer, reminder) => ({ ...reminder, dueAt: toIso(reminder.dueAt) }),
+    load: (search) => ctx.offload(RECORDS, "findReminders", search),
+  });
+}
