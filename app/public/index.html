@@ -9,6 +9,8 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#F16733" />
     <link rel="apple-touch-icon" href="/app/icon-192.png" />
+    <link rel="manifest" href="/app/manifest.webmanifest" />
+    <script src="/app/install.js" defer></script>
     <title>%WEB_TITLE%</title>
     <style>
       html,

@@ -2,6 +2,7 @@ const { execFileSync } = require("node:child_process");
 const { readdirSync, readFileSync, writeFileSync } = require("node:fs");
 const { join } = require("node:path");
 const { brotliCompressSync, gzipSync } = require("node:zlib");
+const { writeServiceWorker } = require("./service-worker");
 const { writeWebFonts } = require("./web-fonts");
 
 const DIST = join(__dirname, "../dist");
@@ -28,6 +29,7 @@ function compress() {
 async function build() {
   await writeWebFonts();
   exportApp();
+  await writeServiceWorker(DIST);
   compress();
 }
 

@@ -1,8 +1,13 @@
 import { z } from "zod";
 import { id, instant } from "./fields.js";
 
-/** `side` is the longest side that is kept; the app shrinks to it before sending. */
-export const PHOTO_LIMITS = { bytes: 10 * 1024 * 1024, pixels: 50_000_000, side: 1600 };
+/** `side` (the longest) and JPEG `quality` are what is kept; the app shrinks to them before sending. */
+export const PHOTO_LIMITS = {
+  bytes: 10 * 1024 * 1024,
+  pixels: 50_000_000,
+  side: 1600,
+  quality: 80,
+};
 
 /** It says nothing of who sent it: that is never stored. */
 export const photo = z.object({

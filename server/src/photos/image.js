@@ -31,7 +31,7 @@ export async function prepareImage(bytes) {
   const { data: full, info } = await sharp(bytes, { failOn: "error", autoOrient: true })
     .resize(PHOTO_LIMITS.side, PHOTO_LIMITS.side, { fit: "inside", withoutEnlargement: true })
     .flatten({ background: "white" })
-    .jpeg({ quality: 80 })
+    .jpeg({ quality: PHOTO_LIMITS.quality })
     .toBuffer({ resolveWithObject: true })
     .catch(refuse);
   const thumbnail = await sharp(full).resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE).jpeg().toBuffer();

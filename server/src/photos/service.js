@@ -1,17 +1,13 @@
-import { handlesReport, seesReport, wroteReport } from "@osr/domain/access";
+import { wroteReport } from "@osr/domain/access";
+import { worksOn } from "@osr/domain/actions";
 import { LIMITS } from "@osr/domain/model";
 import { v7 as newId } from "uuid";
+import { findVisibleAction } from "../actions/queries.js";
+import { signalReport } from "../live/signals.js";
 import { notAllowed, notFound, Refusal } from "../refusal.js";
 import { findReport, findVisibleReport } from "../reports/store.js";
 import { prepareImage } from "./image.js";
 import { presentPhoto, selectPhotos } from "./queries.js";
-
-const findAction = (db, id) =>
-  db
-    .selectFrom("actions")
-    .select(["reportId", "ownerId", "status"])
-    .where("id", "=", id)
-    .executeTakeFirst();
 
 /* A place is where a photo goes: `{ report, actionId }`, found only for those who may add to it. */
 
@@ -22,14 +18,10 @@ export async function placeOnReport(db, user, id) {
 }
 
 export async function placeOnAction(db, user, id) {
-  const action = await findAction(db, id);
-  if (!action) throw notFound();
-  const report = await findReport(db, action.reportId);
-  if (action.ownerId !== user.id && !handlesReport(user, report)) {
-    throw seesReport(user, report) ? notAllowed() : notFound();
-  }
+  const action = await findVisibleAction(db, user, id);
+  if (!worksOn(user, action)) throw notAllowed();
   if (action.status === "cancelled") throw new Refusal(409, "photos:action_cancelled");
-  return { report, actionId: id };
+  return { report: await findReport(db, action.reportId), actionId: id };
 }
 
 /** The photo already stored under `clientId`, if any; otherwise there must be room for one more. */
@@ -58,6 +50,7 @@ export async function addPhoto(ctx, { orgId, findPlace, clientId, bytes }) {
     const { report, actionId } = place;
     const row = { id: newId(), reportId: report.id, actionId, clientId, at: tx.now, ...image };
     await tx.db.insertInto("photos").values(row).execute();
+    signalReport(tx, report, "reports", ...(actionId ? ["actions"] : []));
     return { photo: presentPhoto(row), created: true };
   });
 }
@@ -70,9 +63,7 @@ export async function readPicture(db, user, id, size) {
     .where("id", "=", id)
     .executeTakeFirst();
   if (!photo) throw notFound();
-  const allowed =
-    seesReport(user, await findReport(db, photo.reportId)) ||
-    (photo.actionId && (await findAction(db, photo.actionId)).ownerId === user.id);
-  if (!allowed) throw notFound();
+  if (photo.actionId) await findVisibleAction(db, user, photo.actionId);
+  else await findVisibleReport(db, user, photo.reportId);
   return photo.picture;
 }

@@ -1,0 +1,85 @@
+import { LIMITS } from "@osr/domain/model";
+import { memo, useEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { Linking, View } from "react-native";
+import { Button, Field, Icon, Spinner, Text, Touchable } from "..";
+import { makeStyles, radius } from "../../assets/theme";
+import { usePickPhotos } from "../../hooks/photos/usePickPhotos";
+import { PhotoStrip, TILE } from "./PhotoStrip";
+
+const SOURCES = { camera: "camera-outline", library: "images-outline" };
+
+/** `value` lists photos on the device. `onBusy` says when picked ones are still being prepared. */
+export const PhotoPicker = memo(function PhotoPicker({
+  value,
+  onChange,
+  onBusy,
+  label,
+  max = LIMITS.photos,
+}) {
+  const { t } = useTranslation("photos");
+  const styles = useStyles();
+  const { pick, busy, problem } = usePickPhotos();
+  // A photo can be removed while others are being prepared.
+  const latest = useRef(value);
+  useEffect(() => void (latest.current = value), [value]);
+  useEffect(() => void onBusy?.(busy), [busy, onBusy]);
+
+  async function add(source) {
+    const kept = await pick(source, max - value.length);
+    if (kept.length > 0) onChange([...latest.current, ...kept].slice(0, max));
+  }
+
+  const sources = Object.entries(SOURCES).map(([source, icon]) => (
+    <Touchable
+      key={source}
+      label={t(`source.${source}`)}
+      onPress={() => add(source)}
+      style={styles.tile}
+    >
+      <Icon name={icon} size={26} color="link" />
+      <Text variant="tag" color="link" center>
+        {t(`source.${source}`)}
+      </Text>
+    </Touchable>
+  ));
+  const progress = (
+    <View style={styles.tile}>
+      <Spinner label={t("preparing")} />
+    </View>
+  );
+
+  return (
+    <Field
+      label={label ?? t("label")}
+      help={value.length > 0 ? t("help", { count: value.length, max }) : null}
+      error={problem && t(`problem.${problem}`, { max })}
+    >
+      <PhotoStrip photos={value} onRemove={(photo) => onChange(value.filter((p) => p !== photo))}>
+        {busy ? progress : value.length < max && sources}
+      </PhotoStrip>
+      {problem === "cameraDenied" && (
+        <Button
+          variant="secondary"
+          label={t("openSettings")}
+          onPress={() => Linking.openSettings()}
+        />
+      )}
+    </Field>
+  );
+});
+
+const useStyles = makeStyles(({ colors }) => ({
+  tile: {
+    minWidth: TILE,
+    minHeight: TILE,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 4,
+    padding: 6,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderStyle: "dashed",
+    borderColor: colors.outline,
+  },
+}));

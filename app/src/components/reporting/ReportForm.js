@@ -1,0 +1,133 @@
+import { useRef, useState, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { Banner, Button, Card, IconButton, LeaveGuard, Row, Screen, SwitchRow, toast } from "..";
+import { useAreas } from "../../hooks/admin/useAreas";
+import { useAnswerErrors } from "../../hooks/reporting/useAnswerErrors";
+import { useDraft } from "../../hooks/reporting/useDraft";
+import { asksForArea } from "../../offline/records";
+import { PhotoPicker } from "../photos/PhotoPicker";
+import { DeleteDraftDialog } from "./DeleteDraftDialog";
+import { QuestionList } from "./QuestionList";
+
+/** One draft being filled in. `onStored` and `onQueued` get its clientId. */
+export function ReportForm({ start, onStored, onQueued, onLeave }) {
+  const { t } = useTranslation("reporting");
+  const draft = useDraft(start);
+  const { content, clientId, unsaved } = draft;
+  const { template, values, confidential } = content;
+  const { errors, refusal, check } = useAnswerErrors(start, content);
+  const [preparingPhotos, setPreparingPhotos] = useState(false);
+  const [deleting, setDeleting] = useState(false);
+  const [done, setDone] = useState(null);
+  const scroll = useRef(null);
+  const questions = useRef(null);
+
+  useEffect(() => void (clientId && onStored(clientId)), [clientId, onStored]);
+  // Leaving waits for a render, by which the guard below knows that the draft is stored.
+  useEffect(() => done?.(), [done]);
+
+  async function finish(writing, then) {
+    const stored = await writing;
+    if (stored) setDone((earlier) => earlier ?? (() => void then(stored)));
+    else toast.error(t("form.notStored"));
+  }
+  function submit() {
+    const firstInvalid = check();
+    if (!firstInvalid) return finish(draft.submit(), onQueued);
+    questions.current.focus(firstInvalid, (y) => scroll.current?.scrollTo({ y, animated: false }));
+  }
+  const leaveSaying = (message) => () => {
+    toast.success(message);
+    onLeave();
+  };
+  const saveDraft = () => finish(draft.save(), leaveSaying(t("draft.saved")));
+  function discard() {
+    setDeleting(false);
+    finish(draft.discard(), leaveSaying(t("draft.deleted")));
+  }
+
+  return (
+    <Screen
+      title={template.title}
+      right={
+        clientId && (
+          <IconButton
+            icon="trash-outline"
+            label={t("draft.delete")}
+            onPress={() => setDeleting(true)}
+          />
+        )
+      }
+      offlineMessage={unsaved ? t("form.offlineUnsaved") : t("form.offline")}
+      scrollRef={scroll}
+      footer={
+        <>
+          <Button
+            grow
+            variant="secondary"
+            label={t("form.saveDraft")}
+            disabled={preparingPhotos}
+            onPress={saveDraft}
+          />
+          <Button
+            grow
+            icon="send"
+            label={t("form.submit")}
+            busy={preparingPhotos}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      {unsaved && (
+        <Banner
+          tone="red"
+          icon="alert-circle"
+          title={t("form.notStored")}
+          message={t("form.freeSpace")}
+        />
+      )}
+      {start.fieldErrors && (
+        <Banner
+          tone="amber"
+          icon="return-up-back"
+          title={t("form.returned")}
+          message={refusal ?? t("form.correct")}
+        />
+      )}
+      {content.followUpOfId && <Banner tone="blue" icon="link" message={t("form.followUp")} />}
+      <Card style={{ gap: 18 }}>
+        {content.areaId && !asksForArea(content) && <GivenArea id={content.areaId} />}
+        <QuestionList
+          ref={questions}
+          questions={template.questions}
+          onChange={draft.setAnswer}
+          {...{ values, errors }}
+        />
+        <PhotoPicker value={draft.photos} onChange={draft.setPhotos} onBusy={setPreparingPhotos} />
+        <SwitchRow
+          flush
+          icon="eye-off"
+          tone="grey"
+          label={t("form.hideName")}
+          hint={confidential ? t("form.nameHidden") : t("form.nameShown")}
+          value={confidential}
+          onChange={draft.setConfidential}
+        />
+      </Card>
+      <DeleteDraftDialog
+        visible={deleting}
+        onConfirm={discard}
+        onClose={() => setDeleting(false)}
+      />
+      <LeaveGuard when={unsaved} />
+    </Screen>
+  );
+}
+
+/** The area that a poster set, on a form that does not ask for one. */
+function GivenArea({ id }) {
+  const { t } = useTranslation("reporting");
+  const name = useAreas().data?.find((area) => area.id === id)?.name;
+  return name ? <Row flush icon="location" label={name} hint={t("form.area")} /> : null;
+}

@@ -1,0 +1,77 @@
+import { checkAnswers, factsOf, visibleQuestions } from "@osr/domain/answers";
+
+/* What a record says and how it moves on. outbox.js describes its shape. */
+
+const MOST_TRIES = 5;
+
+export const isDraft = (record) => record?.syncState === "local";
+export const isQueued = (record) => ["pending", "failed"].includes(record?.syncState);
+export const hasFailed = (record) =>
+  record.syncState === "failed" || record.photos.some((photo) => photo.failure);
+
+// Whether an area exists is the server's to say.
+export const checkContent = ({ template, values }) =>
+  checkAnswers(template.questions, values, () => true);
+
+export const factsOfContent = (content) => factsOf(content.template, checkContent(content).answers);
+
+export const asksForArea = ({ template, values }) =>
+  visibleQuestions(template.questions, values).some(({ kind }) => kind === "area");
+
+/** The body of POST /reports. Both times are by the device's clock, whose error thus cancels out. */
+export const submissionOf = ({ clientId, content, submittedAt }) => ({
+  clientId,
+  templateId: content.template.id,
+  templateVersion: content.template.version,
+  answers: checkContent(content).answers,
+  areaId: asksForArea(content) ? null : content.areaId,
+  confidential: content.confidential,
+  followUpOfId: content.followUpOfId,
+  submittedAt,
+  sentAt: new Date().toISOString(),
+});
+
+const withPhotos = (record, photos) => (photos.length > 0 ? { ...record, photos } : null);
+
+export const afterReportSent = ({ clientId, photos }, { id, number }) =>
+  withPhotos({ clientId, syncState: "synced", reportId: id, number }, photos);
+
+export const withoutPhoto = (record, clientId) =>
+  withPhotos(
+    record,
+    record.photos.filter((photo) => photo.clientId !== clientId),
+  );
+
+/** The rule that reports and photos share: which errors use up a try, and which end the trying. */
+function afterError(item, { kind, reason }) {
+  const failure = { kind, reason };
+  if (["refused", "validation", "missing"].includes(kind)) return { ...item, failure };
+  if (!["timeout", "server", "malformed"].includes(kind)) return item;
+  const tries = (item.tries ?? 0) + 1;
+  return tries < MOST_TRIES ? { ...item, tries } : { ...item, tries, failure };
+}
+
+export function afterReportError(record, error) {
+  if (error.kind === "validation") return asDraft(record, error);
+  const tried = afterError(record, error);
+  return tried.failure ? { ...tried, syncState: "failed" } : tried;
+}
+
+export const afterPhotoError = (record, clientId, error) => ({
+  ...record,
+  photos: record.photos.map((photo) =>
+    photo.clientId === clientId ? afterError(photo, error) : photo,
+  ),
+});
+
+function asDraft({ clientId, content, photos, revision, savedAt }, { fields, reason }) {
+  const fieldErrors = Object.keys(fields).length > 0 ? fields : { body: reason };
+  return { clientId, syncState: "local", content, photos, revision, savedAt, fieldErrors };
+}
+
+export function retried(record) {
+  if (!record || !hasFailed(record)) return record;
+  const photos = record.photos.map(({ clientId }) => ({ clientId }));
+  if (record.syncState === "synced") return { ...record, photos };
+  return { ...record, syncState: "pending", tries: 0, failure: undefined };
+}

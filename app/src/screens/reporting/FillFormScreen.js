@@ -1,0 +1,56 @@
+import { useCallback, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { Banner, LoadingState, QueryState, Screen } from "../../components";
+import { FormList } from "../../components/reporting/FormList";
+import { ReportForm } from "../../components/reporting/ReportForm";
+import { useFormStart } from "../../hooks/reporting/useFormStart";
+import { isDraft } from "../../offline/records";
+
+export default function FillFormScreen({ route: { params = {} }, navigation }) {
+  // A reminder or a link can lead here while another form is open.
+  const key = [params.templateId, params.areaId, params.followUpOf].join();
+  return <FillForm key={key} {...{ params, navigation }} />;
+}
+
+function FillForm({ params, navigation }) {
+  const { t } = useTranslation("reporting");
+  const { start, templates, waiting } = useFormStart(params);
+  const frozenId = start?.clientId && !isDraft(start) ? start.clientId : null;
+
+  // With the draft in the address, a reload comes back to it.
+  const noteDraft = useCallback((clientId) => navigation.setParams({ clientId }), [navigation]);
+  const showQueued = useCallback(
+    (clientId) => navigation.replace("QueuedReport", { clientId }),
+    [navigation],
+  );
+  useEffect(() => void (frozenId && showQueued(frozenId)), [frozenId, showQueued]);
+
+  if (start && !frozenId) {
+    return (
+      <ReportForm
+        start={start}
+        onStored={noteDraft}
+        onQueued={showQueued}
+        onLeave={navigation.goBack}
+      />
+    );
+  }
+  const choose = ({ id }) => navigation.setParams({ templateId: id, clientId: undefined });
+  const notice = params.templateId ? t("form.retired") : params.clientId && t("draft.gone");
+  return (
+    <Screen title={t("home.send")}>
+      {waiting || frozenId ? (
+        <LoadingState />
+      ) : (
+        <QueryState query={templates}>
+          {(forms) => (
+            <>
+              {notice && !templates.isFetching && <Banner tone="amber" message={notice} />}
+              <FormList templates={forms} onChoose={choose} />
+            </>
+          )}
+        </QueryState>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Banner, PagedList, Screen, toast } from "../../components";
+import { DeleteDraftDialog } from "../../components/reporting/DeleteDraftDialog";
+import { LocalReportCard } from "../../components/reporting/LocalReportCard";
+import { RetryButton } from "../../components/reporting/RetryButton";
+import { StatusFilter } from "../../components/reporting/StatusFilter";
+import { UnsentPhotos } from "../../components/reporting/UnsentPhotos";
+import { ReportCard } from "../../components/triage/ReportCard";
+import { useMyReports } from "../../hooks/reporting/useMyReports";
+import { useLocalReports, useOutbox } from "../../hooks/reporting/useOutbox";
+import { deleteDraft } from "../../offline/draftWriter";
+import { hasFailed, isDraft } from "../../offline/records";
+
+const keyOf = (item) => item.clientId ?? item.id;
+
+export default function MyReportsScreen({ route, navigation }) {
+  const { t } = useTranslation("reporting");
+  const { outbox } = useOutbox();
+  const { records, unreadable } = useLocalReports();
+  const { filter, query, items } = useMyReports(route.params?.show);
+  const [deleting, setDeleting] = useState(null);
+  const show = (name) => navigation.setParams({ show: name });
+
+  const open = useCallback(
+    ({ id, clientId, ...record }) =>
+      id
+        ? navigation.navigate("ReportDetail", { id })
+        : navigation.navigate(isDraft(record) ? "FillForm" : "QueuedReport", { clientId }),
+    [navigation],
+  );
+  function confirmDelete() {
+    setDeleting(null);
+    deleteDraft(outbox, deleting.clientId).then(
+      () => toast.success(t("draft.deleted")),
+      toast.error,
+    );
+  }
+
+  const header = (
+    <>
+      <StatusFilter value={filter} onChange={show} />
+      {unreadable && <Banner tone="red" icon="alert-circle" message={t("mine.unreadable")} />}
+      {records.filter(hasFailed).length > 1 && <RetryButton variant="secondary" />}
+      {records
+        .filter((record) => record.reportId && hasFailed(record))
+        .map(({ reportId }) => (
+          <UnsentPhotos key={reportId} reportId={reportId} />
+        ))}
+    </>
+  );
+  const empty =
+    filter === "all"
+      ? {
+          icon: "document-text",
+          title: t("mine.empty"),
+          action: { label: t("home.send"), onPress: () => navigation.navigate("FillForm") },
+        }
+      : {
+          title: t("mine.noMatch"),
+          action: { label: t("mine.showAll"), onPress: () => show("all") },
+        };
+
+  return (
+    <Screen title={t("mine.title")} scroll={false}>
+      <PagedList
+        {...{ query, items, keyOf, header, empty }}
+        renderItem={(item) =>
+          item.id ? (
+            <ReportCard report={item} onPress={open} />
+          ) : (
+            <LocalReportCard record={item} onOpen={open} onDelete={setDeleting} />
+          )
+        }
+      />
+      <DeleteDraftDialog
+        visible={Boolean(deleting)}
+        onConfirm={confirmDelete}
+        onClose={() => setDeleting(null)}
+      />
+    </Screen>
+  );
+}
