@@ -23,7 +23,10 @@ function offsetAt(time, zone) {
   return first === last ? first : IANAZone.create(zone).offset(time);
 }
 
-export const dayOf = (time, zone) => toIso(time + offsetAt(time, zone) * MINUTE).slice(0, 10);
+/** What a clock in `zone` shows, as ISO text whose "Z" is not to be believed. */
+export const localIso = (time, zone) => toIso(time + offsetAt(time, zone) * MINUTE);
+
+export const dayOf = (time, zone) => localIso(time, zone).slice(0, 10);
 
 export const addDays = (day, days) => toIso(Date.parse(day) + days * DAY).slice(0, 10);
 

@@ -44,7 +44,8 @@ export function openSqlite({ file = ":memory:", readonly = false }) {
     memoMethod: (text) => prepareTyped(connection, text),
   });
   const database = {
-    prepare: (text) => statements.memo(text),
+    // Only a transaction that asks for the write lock at its start waits for another process.
+    prepare: (text) => statements.memo(text === "begin" && !readonly ? "begin immediate" : text),
     close: () => connection.close(),
     get inTransaction() {
       return connection.inTransaction;
