@@ -3,6 +3,7 @@ import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 import "react-native-gesture-handler/jestSetup";
 import { device as mockDevice } from "./device";
+import { notifications as mockNotifications } from "./fakes/notifications";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
@@ -17,6 +18,7 @@ jest.mock(
 );
 jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
+jest.mock("expo-notifications", () => mockNotifications);
 jest.mock("expo-secure-store", () => ({
   getItemAsync: async (key) => mockDevice.keychain.get(key) ?? null,
   setItemAsync: async (key, value) => void mockDevice.keychain.set(key, value),

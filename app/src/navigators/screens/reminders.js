@@ -1,1 +1,19 @@
-export default { screens: [], background: [] };
+import { PushDelivery } from "../../push/PushDelivery";
+
+export default {
+  screens: [
+    {
+      name: "Schedules",
+      path: "reminders",
+      needs: "manageSchedules",
+      load: () => import("../../screens/reminders/SchedulesScreen"),
+    },
+    {
+      name: "ScheduleEditor",
+      path: "reminders/edit",
+      needs: "manageSchedules",
+      load: () => import("../../screens/reminders/ScheduleEditorScreen"),
+    },
+  ],
+  background: [PushDelivery],
+};

@@ -1,0 +1,36 @@
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { noteAsked, wasAsked } from "../../push/device";
+import { pushGateway } from "../../push/gateway";
+import { useMe } from "../account/useMe";
+import { useReminders } from "./useReminders";
+
+async function checkPermission(needed) {
+  const askedBefore = await wasAsked();
+  const ask = needed && !askedBefore;
+  if (ask) await noteAsked();
+  const token = await pushGateway.register({ ask });
+  const canAsk = await pushGateway.canAsk();
+  return { token, canAsk, denied: !token && (ask || askedBefore || !canAsk) };
+}
+
+/**
+ * Whether this device may ring. The system's prompt comes up by itself once, when there is first
+ * something to remind of; after that only through `allow`, which is null where nothing can be done.
+ */
+export function usePushPermission() {
+  const { user } = useMe();
+  const needed = user.pushEnabled && useReminders().open?.length > 0;
+  const { data, refetch } = useQuery({
+    queryKey: ["push", needed],
+    queryFn: () => checkPermission(needed),
+    placeholderData: keepPreviousData,
+    meta: { persist: false },
+  });
+
+  async function ask() {
+    await Promise.all([pushGateway.register(), noteAsked()]);
+    await refetch();
+  }
+
+  return { ...data, settled: Boolean(data), allow: data?.canAsk ? ask : pushGateway.openSettings };
+}

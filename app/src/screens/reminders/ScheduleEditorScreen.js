@@ -1,0 +1,143 @@
+import { newSchedule, RULES } from "@osr/domain/reminders";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  Button,
+  Card,
+  ChoiceButtons,
+  EmptyState,
+  FieldError,
+  LeaveGuard,
+  QueryState,
+  RowGroup,
+  Screen,
+  SelectField,
+  SwitchRow,
+  toast,
+} from "../../components";
+import { hourName, weekdayName } from "../../components/reminders/scheduleWords";
+import { useMe } from "../../hooks/account/useMe";
+import { useAreas } from "../../hooks/admin/useAreas";
+import { useTemplates } from "../../hooks/forms/useTemplates";
+import { useSaveSchedule, useSchedules } from "../../hooks/reminders/useSchedules";
+import { useForm } from "../../hooks/useForm";
+
+const BLANK = { templateId: null, areaIds: [], rule: "weekly", hourLocal: 9, active: true };
+const FRIDAY = 5;
+const SHORTEST_MONTH = 28;
+
+const numbered = (first, last, labelOf) =>
+  Array.from({ length: last - first + 1 }, (_, index) => first + index).map((value) => ({
+    value,
+    label: labelOf(value),
+  }));
+
+export default function ScheduleEditorScreen({ route, navigation }) {
+  const { t } = useTranslation("reminders");
+  const schedules = useSchedules();
+  const id = route.params?.id;
+  const schedule = id ? schedules.data?.find((one) => one.id === id) : BLANK;
+  if (schedule) return <Editor schedule={schedule} navigation={navigation} />;
+  return (
+    <Screen title={t("editor.edit")}>
+      <QueryState query={schedules}>
+        {() => <EmptyState icon="alarm" title={t("editor.missing")} />}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function Editor({ schedule, navigation }) {
+  const { t } = useTranslation("reminders");
+  const { org } = useMe();
+  const { data: templates = [] } = useTemplates();
+  const { data: areas = [] } = useAreas();
+  const save = useSaveSchedule();
+  const [done, setDone] = useState(false);
+  const form = useForm({
+    schema: newSchedule,
+    initial: {
+      ...schedule,
+      weekday: schedule.weekday ?? FRIDAY,
+      dayOfMonth: schedule.dayOfMonth ?? 1,
+    },
+    async onSubmit(fields) {
+      await save.mutateAsync({ ...fields, id: schedule.id });
+      toast.success(t("common:saved"));
+      setDone(true);
+    },
+  });
+  useEffect(() => {
+    if (done) navigation.popTo("Schedules");
+  }, [done, navigation]);
+
+  const { rule, dayOfMonth, areaIds } = form.values;
+  return (
+    <Screen
+      title={t(schedule.id ? "editor.edit" : "editor.add")}
+      footer={<Button grow label={t("common:save")} busy={form.busy} onPress={form.submit} />}
+    >
+      <LeaveGuard when={form.dirty && !done} />
+      <Card style={{ gap: 16 }}>
+        <SelectField
+          required
+          label={t("editor.form")}
+          options={templates.map(({ id, title }) => ({ value: id, label: title }))}
+          valueLabel={schedule.templateTitle}
+          {...form.field("templateId")}
+        />
+        <ChoiceButtons
+          label={t("editor.rule")}
+          options={RULES.map((value) => ({ value, label: t(`editor.rules.${value}`) }))}
+          {...form.field("rule")}
+        />
+        {rule === "weekly" && (
+          <SelectField
+            label={t("editor.weekday")}
+            options={numbered(1, 7, weekdayName)}
+            {...form.field("weekday")}
+          />
+        )}
+        {rule === "monthly" && (
+          <SelectField
+            label={t("editor.dayOfMonth")}
+            help={dayOfMonth > SHORTEST_MONTH ? t("editor.shortMonths") : undefined}
+            options={numbered(1, 31, String)}
+            searchable={false}
+            {...form.field("dayOfMonth")}
+          />
+        )}
+        <SelectField
+          label={t("editor.hour")}
+          help={t("editor.zone", {
+            zone: (schedule.timezone ?? org.timezone).replaceAll("_", " "),
+          })}
+          options={numbered(0, 23, hourName)}
+          searchable={false}
+          {...form.field("hourLocal")}
+        />
+        <SelectField
+          multiple
+          label={t("editor.areas")}
+          help={t("editor.areasHelp")}
+          valueLabel={areaIds.length === 0 ? t("schedules.everyone") : undefined}
+          options={areas
+            .filter(({ id, active }) => active || schedule.areaIds.includes(id))
+            .map(({ id, name }) => ({ value: id, label: name }))}
+          {...form.field("areaIds")}
+        />
+      </Card>
+      {schedule.id && (
+        <RowGroup>
+          <SwitchRow
+            label={t("editor.active")}
+            hint={t("editor.activeHint")}
+            value={form.values.active}
+            onChange={(active) => form.set("active", active)}
+          />
+        </RowGroup>
+      )}
+      <FieldError message={form.failure} />
+    </Screen>
+  );
+}
