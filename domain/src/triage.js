@@ -29,7 +29,14 @@ export const statusChange = z.object({
   fixWorked: z.boolean().nullish().describe("On closing; false opens a new, linked report"),
 });
 
+/** The app asks for more than the API demands: the reason before sending, and always the outcome. */
+export const moveReason = z.object({ note: text(1, LIMITS.note) });
+export const closing = z.object({ fixWorked: z.literal([true, false]), note: optionalNote });
+
 export const duplicateMark = z.object({ originalId: id, note: optionalNote });
+
+export const canBeOriginal = (candidate, duplicate) =>
+  candidate.id !== duplicate.id && candidate.status !== "rejected" && !candidate.imported;
 
 export const correction = z.object({
   areaId: id.optional(),
@@ -46,7 +53,11 @@ export const riskFactors = z.object({
 
 export const causeAnalysis = z.object({
   cause: z.enum(CAUSES),
-  whys: z.array(text(1, 300)).max(MOST_WHYS).default([]),
+  whys: z
+    .array(text(0, 300))
+    .max(MOST_WHYS)
+    .default([])
+    .overwrite((whys) => whys.filter(Boolean)),
 });
 
 export const newComment = z.object({
@@ -84,6 +95,7 @@ const timelineItem = z.object({
   order: z.number().describe("Its place among the report's events and entries together"),
   byUserId: id.nullable(),
   by: person.nullable(),
+  nameHidden: z.boolean(),
   note: z.string().nullable(),
   data: z.record(z.string(), z.unknown()).nullable(),
   at: instant,

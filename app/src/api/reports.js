@@ -1,5 +1,6 @@
 import { pageOf } from "@osr/domain/fields";
 import { reportCounts, reportSummary } from "@osr/domain/reports";
+import { STEPS } from "@osr/domain/steps";
 import { comment, reportDetail } from "@osr/domain/triage";
 import { api } from "./client";
 
@@ -25,17 +26,21 @@ export const fetchReport = (id) => api.get(`/reports/${id}`, reportDetail);
 export const fetchSimilar = async (id) =>
   (await api.get(`/reports/${id}/similar`, similarReports)).items;
 
-const step =
-  (method, path = "") =>
-  (id, body) =>
-    api[method](`/reports/${id}${path}`, body, reportDetail);
+const STEP_CALLS = {
+  confirm: ["post", "/confirmation"],
+  duplicate: ["post", "/duplicate"],
+  correct: ["patch", ""],
+  assess_risk: ["put", "/risk"],
+  assess_remaining_risk: ["put", "/remaining-risk"],
+  find_cause: ["put", "/cause"],
+};
 
-export const moveReport = step("post", "/status");
-export const confirmFix = step("post", "/confirmation");
-export const markDuplicate = step("post", "/duplicate");
-export const correctReport = step("patch");
-export const saveRisk = step("put", "/risk");
-export const saveRemainingRisk = step("put", "/remaining-risk");
-export const saveCause = step("put", "/cause");
+/** A move names the status that it starts from, so one made from a stale screen is refused. */
+export function sendStep(id, name, body = {}) {
+  const { during, to } = STEPS[name];
+  const [method, path] = to ? ["post", "/status"] : STEP_CALLS[name];
+  const move = to && { from: during[0], to };
+  return api[method](`/reports/${id}${path}`, { ...body, ...move }, reportDetail);
+}
 
 export const addComment = (id, body) => api.post(`/reports/${id}/comments`, body, comment);

@@ -1,5 +1,6 @@
 import { handlesReport } from "@osr/domain/access";
 import { FIXED_STATUSES } from "@osr/domain/model";
+import { canBeOriginal } from "@osr/domain/triage";
 import { invalid } from "../refusal.js";
 import { changeReport, findReport } from "../reports/store.js";
 import { requireStep } from "./guard.js";
@@ -9,12 +10,7 @@ import { duplicatesOf, tellOutcome } from "./outcome.js";
 export async function markDuplicate(tx, user, report, { originalId, note }) {
   requireStep(tx, user, report, "duplicate");
   const original = await findReport(tx.db, originalId);
-  const usable =
-    original &&
-    handlesReport(user, original) &&
-    original.id !== report.id &&
-    original.status !== "rejected" &&
-    !original.imported;
+  const usable = original && handlesReport(user, original) && canBeOriginal(original, report);
   if (!usable) throw invalid({ originalId: { key: "triage:not_an_original" } });
 
   // This report's own duplicates follow it, or their authors would never hear the outcome.

@@ -48,12 +48,22 @@ export const commentRows = (db, reportId) => rowsWithPeople(db, "comments", "aut
 /** `events` are the status moves and `entries` the rest. */
 export function presentTimeline(viewer, report, rows) {
   const items = rows.map((row, order) => {
-    const { id, reportId, kind, from, to, note } = row;
-    const data = presentData(viewer, row);
     // This entry tells of another report, whose people the reader may have no right to know.
-    const by = kind === "original_ended" ? null : personOf(viewer, report, row, row.byUserId);
-    const at = toIso(row.at);
-    return { id, reportId, order, kind, from, to, byUserId: by?.id ?? null, by, note, data, at };
+    const by = row.kind === "original_ended" ? null : personOf(viewer, report, row, row.byUserId);
+    return {
+      id: row.id,
+      reportId: row.reportId,
+      order,
+      kind: row.kind,
+      from: row.from,
+      to: row.to,
+      byUserId: by?.id ?? null,
+      by,
+      nameHidden: isHidden(report, row),
+      note: row.note,
+      data: presentData(viewer, row),
+      at: toIso(row.at),
+    };
   });
   return {
     events: items.filter(({ kind }) => kind === "status"),

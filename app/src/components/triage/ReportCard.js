@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Card, CategoryTile, Chip, Inline, Text } from "..";
 import { formatDay, formatElapsed } from "../../helpers/dates";
 import { ReportFlags, ReportStatusChip } from "./ReportFlags";
+import { areaText } from "./wording";
 
 /** What sets a kind apart in a list: a hazard's class, or a training topic that is not the title. */
 function kindLabel(t, { hazardClass, topicLabel, summary }) {
@@ -15,9 +16,8 @@ function kindLabel(t, { hazardClass, topicLabel, summary }) {
 /** A row of GET /reports. `onPress` gets the report, so that one function can serve a whole list. */
 export const ReportCard = memo(function ReportCard({ report, onPress, selected }) {
   const { t } = useTranslation("triage");
-  const { number, category, areaName, status, submittedAt } = report;
+  const { number, category, status, submittedAt } = report;
   const kind = kindLabel(t, report);
-  const place = areaName ?? t("domain:noArea");
   const unanswered = report.dangerNow && status === "submitted";
   return (
     <Card
@@ -33,7 +33,7 @@ export const ReportCard = memo(function ReportCard({ report, onPress, selected }
             {report.summary}
           </Text>
           <Text variant="caption" color="muted">
-            {`#${number} · ${t(`domain:category.${category}`)} · ${place}`}
+            {`#${number} · ${t(`domain:category.${category}`)} · ${areaText(t, report)}`}
           </Text>
         </View>
       </Inline>

@@ -1,5 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
-import { addComment, fetchReport, fetchSimilar } from "../../api/reports";
+import { addComment, fetchReport, fetchSimilar, sendStep } from "../../api/reports";
 
 export const reportKey = (id) => ["reports", "detail", id];
 
@@ -9,11 +9,11 @@ export const useReport = (id) =>
 export const useSimilarReports = (id) =>
   useQuery({ queryKey: ["reports", "similar", id], queryFn: () => fetchSimilar(id) });
 
-/** One triage step, such as `moveReport`. After a refusal the report is read afresh. */
-export function useReportStep(id, send) {
+/** Takes the step of that name. After a refusal the report is read afresh. */
+export function useReportStep(id, name) {
   const client = useQueryClient();
   return useMutation({
-    mutationFn: (body) => send(id, body),
+    mutationFn: (body) => sendStep(id, name, body),
     async onSuccess(report) {
       await client.cancelQueries({ queryKey: reportKey(id) });
       client.setQueryData(reportKey(id), report);

@@ -1,1 +1,21 @@
-export default { screens: [], background: [] };
+import { useNewReportCount } from "../../hooks/triage/useInbox";
+import InboxScreen from "../../screens/triage/InboxScreen";
+import ReportDetailScreen from "../../screens/triage/ReportDetailScreen";
+
+export default {
+  screens: [
+    {
+      name: "Inbox",
+      path: "inbox",
+      component: InboxScreen,
+      needs: "triage",
+      tab: {
+        label: "triage:inbox.title",
+        icon: "file-tray",
+        order: 2,
+        useBadge: useNewReportCount,
+      },
+    },
+    { name: "ReportDetail", path: "reports/:id", component: ReportDetailScreen },
+  ],
+};

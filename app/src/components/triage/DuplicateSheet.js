@@ -1,0 +1,55 @@
+import { canBeOriginal, duplicateMark } from "@osr/domain/triage";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ChoiceButtons, FieldError, QueryState, SearchField, Text } from "..";
+import { useSimilarReports } from "../../hooks/triage/useReport";
+import { useReports } from "../../hooks/triage/useReports";
+import { useDebounced } from "../../hooks/useDebounced";
+import { useForm } from "../../hooks/useForm";
+import { StepSheet } from "./StepSheet";
+import { referenceLine } from "./wording";
+
+export function DuplicateSheet({ report, onSend, onClose }) {
+  const { t } = useTranslation("triage");
+  const [search, setSearch] = useState("");
+  const q = useDebounced(search.trim());
+  const similar = useSimilarReports(report.id).data ?? [];
+  // Before any search: the similar reports, then the others of the same area.
+  const found = useReports({ inbox: true, q, areaId: q ? undefined : report.areaId });
+  const form = useForm({ schema: duplicateMark, initial: { originalId: null }, onSubmit: onSend });
+  const { error, ...choice } = form.field("originalId");
+
+  function optionsFrom({ pages }) {
+    const all = [...(q ? [] : similar), ...pages[0].items];
+    return [...new Map(all.map((other) => [other.id, other])).values()]
+      .filter((other) => canBeOriginal(other, report))
+      .map((other) => ({ value: other.id, label: other.summary, hint: referenceLine(t, other) }));
+  }
+
+  function searchFor(text) {
+    setSearch(text);
+    form.set("originalId", null);
+  }
+
+  return (
+    <StepSheet
+      tall
+      title={t("step.duplicate")}
+      submitLabel={t("step.duplicate")}
+      pinned={<SearchField label={t("inbox.search")} value={search} onChange={searchFor} />}
+      above={<FieldError message={error && (choice.value ? error : t("duplicate.choose"))} />}
+      {...{ form, onClose }}
+    >
+      <Text color="muted">{t("duplicate.message")}</Text>
+      <QueryState query={found}>
+        {(data) => {
+          const options = optionsFrom(data);
+          if (options.length === 0) return <Text>{t("duplicate.none")}</Text>;
+          return (
+            <ChoiceButtons stacked label={t("duplicate.question")} options={options} {...choice} />
+          );
+        }}
+      </QueryState>
+    </StepSheet>
+  );
+}

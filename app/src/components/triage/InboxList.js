@@ -1,0 +1,76 @@
+import { can } from "@osr/domain/access";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { IconButton, PagedList, Screen, SearchField, Segments } from "..";
+import { statusLook } from "../../constants/appearance";
+import { useMe } from "../../hooks/account/useMe";
+import { SEGMENTS, useInbox } from "../../hooks/triage/useInbox";
+import { ActiveFilters, FilterSheet } from "./InboxFilters";
+import { ReportCard } from "./ReportCard";
+
+const LONGEST_SEARCH = 200;
+
+function emptyState(t, inbox, user) {
+  const words = (name) => ({ title: t(`empty.${name}`), message: t(`empty.${name}Hint`) });
+  if (!can(user, "seeAllAreas") && user.areaIds.length === 0) {
+    return { icon: "location", ...words("noAreas") };
+  }
+  if (inbox.filterCount > 0) {
+    const action = { label: t("filter.clear"), onPress: inbox.clearFilters };
+    return { icon: "options", ...words("filtered"), action };
+  }
+  if (inbox.searching) return { icon: "search", ...words("search") };
+  if (inbox.segment === "all") return words("all");
+  return { icon: "checkmark-done", tone: "green", ...words(inbox.segment) };
+}
+
+export function InboxList({ openId, onOpen }) {
+  const { t } = useTranslation("triage");
+  const { user } = useMe();
+  const inbox = useInbox();
+  const [filtering, setFiltering] = useState(false);
+  const segments = Object.entries(SEGMENTS).map(([value, statuses]) => ({
+    value,
+    label: t(`segment.${value}`),
+    count: inbox.countOf(value) || undefined,
+    tone: statuses ? statusLook[statuses[0]].tone : "grey",
+  }));
+  const filterButton = (
+    <IconButton
+      icon="options-outline"
+      label={t("filter.title")}
+      badge={inbox.filterCount}
+      onPress={() => setFiltering(true)}
+    />
+  );
+  const header = (
+    <>
+      <SearchField
+        label={t("inbox.search")}
+        maxLength={LONGEST_SEARCH}
+        value={inbox.search}
+        onChange={inbox.setSearch}
+      />
+      <Segments
+        label={t("filter.status")}
+        options={segments}
+        value={inbox.segment}
+        onChange={inbox.setSegment}
+      />
+      <ActiveFilters inbox={inbox} />
+    </>
+  );
+  return (
+    <Screen title={t("inbox.title")} right={filterButton} scroll={false}>
+      <PagedList
+        query={inbox.list}
+        header={header}
+        empty={emptyState(t, inbox, user)}
+        renderItem={(report) => (
+          <ReportCard report={report} onPress={onOpen} selected={report.id === openId} />
+        )}
+      />
+      {filtering && <FilterSheet inbox={inbox} onClose={() => setFiltering(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { useTranslation } from "react-i18next";
+import { IconButton, QueryState, Screen } from "..";
+import { useCaseFile } from "../../hooks/triage/useCaseFile";
+import { useReport } from "../../hooks/triage/useReport";
+import { useSteps } from "../../hooks/triage/useSteps";
+import { AnswerList } from "../forms/AnswerList";
+import { Comments } from "./Comments";
+import { Findings } from "./Findings";
+import { LinkedReports, SimilarReports } from "./RelatedReports";
+import { ReportHead } from "./ReportHead";
+import { MainSteps, mainStepsOf, OtherSteps } from "./StepButtons";
+import { StepForm } from "./StepForm";
+import { Timeline } from "./Timeline";
+import { WaitingBanner } from "./WaitingBanner";
+
+/**
+ * One report, as a screen or as the Inbox's second pane. `onOpen` shows another report, and
+ * `onLeave` is called when a step has put this one out of the user's sight.
+ */
+export function ReportView({ id, onOpen, onLeave, inPane }) {
+  const { t } = useTranslation("triage");
+  const query = useReport(id);
+  const report = query.error?.kind === "refused" ? undefined : query.data;
+  const steps = useSteps(id, report);
+  const caseFile = useCaseFile();
+
+  const printButton = report && (
+    <IconButton
+      icon="print-outline"
+      label={t("caseFile.print")}
+      busy={caseFile.isPending}
+      onPress={() => caseFile.mutate(report)}
+    />
+  );
+  const hasFooter = report && mainStepsOf(report).length > 0;
+  return (
+    <Screen
+      title={report ? t("detail.title", { number: report.number }) : t("detail.untitled")}
+      left={inPane && <IconButton icon="close" label={t("detail.close")} onPress={onLeave} />}
+      right={printButton}
+      offlineMessage={t("detail.offline")}
+      onRefresh={query.refetch}
+      footer={hasFooter && <MainSteps report={report} steps={steps} />}
+    >
+      <QueryState query={query}>
+        {() => (
+          <>
+            <ReportHead report={report} />
+            <WaitingBanner report={report} />
+            <Findings report={report} />
+            <OtherSteps report={report} steps={steps} />
+            {report.steps.includes("add_action") && (
+              <SimilarReports report={report} onOpen={onOpen} />
+            )}
+            <LinkedReports report={report} onOpen={onOpen} />
+            <Timeline report={report} />
+            <Comments report={report} />
+            <AnswerList report={report} />
+            <StepForm report={report} step={steps.open} onClose={steps.close} onLeave={onLeave} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

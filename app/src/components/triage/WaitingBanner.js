@@ -1,0 +1,70 @@
+import { useTranslation } from "react-i18next";
+import { Banner } from "..";
+import { statusLook } from "../../constants/appearance";
+import { formatDay } from "../../helpers/dates";
+
+function handlerWaitedFor(t, report) {
+  if (report.handled) return t("waiting.you");
+  return report.areaName
+    ? t("waiting.supervisor", { area: report.areaName })
+    : t("waiting.manager");
+}
+
+function whileOpen(t, report) {
+  const open = report.actions.filter(({ status }) => status === "open");
+  if (report.status === "action_planned" && open.length > 0) {
+    const names = [...new Set(open.map(({ owner }) => owner.displayName))].join(", ");
+    const [soonest] = open.map(({ dueDate }) => dueDate).sort();
+    return {
+      title: t("waiting.owners", { names }),
+      message: t("waiting.toFinish", { count: open.length, day: formatDay(soonest) }),
+    };
+  }
+  const next =
+    report.status === "submitted" ? "toReview" : report.disputed ? "toPlanAgain" : "toPlan";
+  return { title: handlerWaitedFor(t, report), message: t(`waiting.${next}`) };
+}
+
+function whileResolved(t, report) {
+  const count = report.disputeDaysLeft;
+  if (report.confirmedAt || count === null) {
+    const why = report.confirmedAt ? "toCloseConfirmed" : "toClose";
+    return { title: handlerWaitedFor(t, report), message: t(`waiting.${why}`) };
+  }
+  const who = report.mine ? "yourSay" : "author";
+  return { title: t(`waiting.${who}`), message: t(`waiting.${who}Days`, { count }) };
+}
+
+function whenEnded(t, report) {
+  if (report.duplicate) {
+    const outcome = report.entries.findLast(({ kind }) => kind === "original_ended")?.data.status;
+    const message = t(outcome ? `timeline.original_${outcome}` : "ended.duplicate");
+    return { tone: "teal", icon: "copy", message };
+  }
+  if (report.status === "rejected") {
+    return {
+      tone: "grey",
+      icon: "close-circle",
+      title: t("ended.rejected"),
+      message: report.events.at(-1).note,
+    };
+  }
+  if (report.imported) return { icon: "archive", message: t("ended.imported") };
+  if (report.fixWorked === false) {
+    return { tone: "amber", icon: "refresh-circle", message: t("ended.fixFailed") };
+  }
+  return {
+    tone: "green",
+    icon: "checkmark-circle",
+    message: t(report.mine ? "ended.thanks" : "ended.closed"),
+  };
+}
+
+const WORDING = { resolved: whileResolved, closed: whenEnded, rejected: whenEnded };
+
+/** Who is being waited for, and for what; or how the report ended. */
+export function WaitingBanner({ report }) {
+  const { t } = useTranslation("triage");
+  const words = (WORDING[report.status] ?? whileOpen)(t, report);
+  return <Banner tone={statusLook[report.status].tone} icon="hourglass" {...words} />;
+}

@@ -1,0 +1,22 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { useEffect, useState } from "react";
+import { useStoragePrefix } from "../account/useSession";
+
+// The text is on screen too, so a device that cannot store it costs only the copy.
+const ignore = () => {};
+
+/** Text being typed, kept on the device until it is emptied, so that leaving does not lose it. */
+export function useKeptText(name) {
+  const key = `${useStoragePrefix()}text:${name}`;
+  const [text, setText] = useState("");
+
+  useEffect(() => {
+    AsyncStorage.getItem(key).then((kept) => kept && setText((typed) => typed || kept), ignore);
+  }, [key]);
+
+  function keep(value) {
+    setText(value);
+    (value ? AsyncStorage.setItem(key, value) : AsyncStorage.removeItem(key)).catch(ignore);
+  }
+  return [text, keep];
+}
