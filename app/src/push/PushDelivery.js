@@ -32,7 +32,7 @@ export function PushDelivery() {
     staleTime: REGISTER_EVERY_MS,
     meta: { persist: false },
   });
-  useBeforeSignOut(() => token && forgetDevice(token));
+  useBeforeSignOut(({ deleting }) => token && !deleting && forgetDevice(token));
 
   // A change of role remounts this too, and must not silence anything.
   useEffect(

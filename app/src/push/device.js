@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { randomUUID } from "expo-crypto";
+import { newId } from "../helpers/newId";
 
 const TOKEN_KEY = "osr:push:token";
 const ASKED_KEY = "osr:push:asked";
@@ -8,7 +8,7 @@ const ASKED_KEY = "osr:push:asked";
 export async function deviceToken() {
   const stored = await AsyncStorage.getItem(TOKEN_KEY);
   if (stored) return stored;
-  const token = randomUUID();
+  const token = newId();
   await AsyncStorage.setItem(TOKEN_KEY, token);
   return token;
 }

@@ -19,7 +19,8 @@ async function checkPermission(needed) {
  */
 export function usePushPermission() {
   const { user } = useMe();
-  const needed = user.pushEnabled && useReminders().open?.length > 0;
+  const { open } = useReminders();
+  const needed = user.pushEnabled && open?.length > 0;
   const { data, refetch } = useQuery({
     queryKey: ["push", needed],
     queryFn: () => checkPermission(needed),

@@ -1,7 +1,6 @@
-import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { changeProfile } from "../../api/account";
 import { toast } from "../../components";
+import { useChangeProfile } from "../account/useAccount";
 import { useMe } from "../account/useMe";
 import { usePushPermission } from "./usePushPermission";
 
@@ -9,17 +8,12 @@ import { usePushPermission } from "./usePushPermission";
 export function usePushToggle() {
   const { t } = useTranslation("reminders");
   const { user } = useMe();
-  const client = useQueryClient();
   const { token, denied, canAsk, allow } = usePushPermission();
-  const save = useMutation({
-    mutationFn: (pushEnabled) => changeProfile({ pushEnabled }),
-    onSuccess: (saved) => client.setQueryData(["me"], saved),
-    onError: (error) => toast.error(error),
-  });
-  const value = save.isPending ? save.variables : user.pushEnabled;
+  const save = useChangeProfile();
+  const value = (save.isPending ? save.variables : user).pushEnabled;
 
   function onChange(enabled) {
-    save.mutate(enabled);
+    save.mutateAsync({ pushEnabled: enabled }).catch(toast.error);
     if (enabled && !token && canAsk) allow();
   }
 
