@@ -10,6 +10,16 @@ export const SINGLE_KINDS = ["severity", "area"];
 
 export const STARTERS = ["unsafe_condition", "hazard", "training_need", "incident", "weekly_check"];
 
+/** The group in locales/ that words each meaning's codes. */
+export const CODE_WORDS = {
+  hazard_class: "hazardClass",
+  exposure: "exposure",
+  consequence: "consequence",
+  controls: "deficiency",
+  topic: "topic",
+  urgency: "urgency",
+};
+
 export const answerValue = z.union([z.string(), z.number(), z.boolean()]);
 
 const meaning = z.enum(Object.keys(MEANINGS));

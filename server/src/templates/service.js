@@ -1,4 +1,5 @@
 import { v7 as newId } from "uuid";
+import { signalMembers } from "../live/signals.js";
 import { notFound, Refusal } from "../refusal.js";
 import { currentTemplates, findTemplate } from "./queries.js";
 import { storedQuestions } from "./questions.js";
@@ -30,6 +31,7 @@ async function addVersion(tx, template, input) {
       createdAt: tx.now,
     })
     .execute();
+  signalMembers(tx, "templates");
   return { ...template, ...content };
 }
 
@@ -68,5 +70,6 @@ export async function editTemplate(tx, id, { baseVersion, ...input }) {
 export async function setTemplateActive(tx, id, active) {
   const current = await requireTemplate(tx, id);
   await updateTemplate(tx, id, { active });
+  signalMembers(tx, "templates", "schedules", "reminders");
   return { ...current, active };
 }

@@ -1,17 +1,7 @@
-import { templateInput } from "@osr/domain/forms";
+import { CODE_WORDS, templateInput } from "@osr/domain/forms";
 import { MEANINGS } from "@osr/domain/model";
 import { v7 as newId } from "uuid";
 import { resources } from "../texts.js";
-
-/** Where the domain keeps the words for each meaning's codes. */
-const VOCABULARY = {
-  hazard_class: "hazardClass",
-  exposure: "exposure",
-  consequence: "consequence",
-  controls: "deficiency",
-  topic: "topic",
-  urgency: "urgency",
-};
 
 const required = true;
 const check = (name) => [
@@ -89,7 +79,7 @@ const OUTLINES = {
 function optionsOf(name, { options = [], hints }, domain) {
   const codes = MEANINGS[name]?.codes ?? [];
   return {
-    options: [...codes.map((code) => domain[VOCABULARY[name]][code]), ...options],
+    options: [...codes.map((code) => domain[CODE_WORDS[name]][code]), ...options],
     optionCodes: codes,
     optionHints: codes.map((code) => hints?.[code] ?? null),
   };
