@@ -11,13 +11,13 @@ export function describe({ url, file }) {
   return `PostgreSQL at ${host}${pathname}`;
 }
 
-const isUnusable = (error, { url }) =>
-  url ? !(error instanceof TypeError || error instanceof SyntaxError) : /^SQLITE_/.test(error.code);
+// A fault of a driver or the system, as against a bug, whose stack is worth showing.
+const isFault = (error) =>
+  error.code ? !/^(ERR|FST)_/.test(error.code) : error.constructor === Error;
 
-/** Awaits `opening`, and turns what is wrong with `database` into a Failure. */
-export const explained = (database, opening) =>
-  opening.catch((error) => {
+/** Awaits `work`, and turns what is wrong with `database` or the disk into a Failure. */
+export const explained = (database, work, opening = `Cannot use ${describe(database)}`) =>
+  work.catch((error) => {
     if (error.code === "NEWER_DATABASE") throw new Failure(error.message);
-    if (error instanceof Failure || !isUnusable(error, database)) throw error;
-    throw new Failure(`Cannot use ${describe(database)}: ${reasonOf(error)}.`);
+    throw isFault(error) ? new Failure(`${opening}: ${reasonOf(error)}.`) : error;
   });

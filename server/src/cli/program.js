@@ -1,7 +1,9 @@
 import { isIP } from "node:net";
 import { Command, InvalidArgumentError, Option } from "commander";
+import { backup, moveToPostgres, restore } from "./backup.js";
 import { Failure } from "./failure.js";
 import { manifest } from "./manifest.js";
+import { demo, serve } from "./serve.js";
 import { DEFAULT_FOLDER } from "./storage.js";
 
 function port(text) {
@@ -30,6 +32,46 @@ const serverOptions = () => [
   new Option("--log-requests", "log each request's route, status and duration"),
 ];
 
+const force = (description) => new Option("--force", description);
+
+const COMMANDS = [
+  {
+    usage: "serve",
+    description: "run the API and the web app",
+    options: [
+      ...serverOptions(),
+      option("--mail-from <address>", "MAIL_FROM", "the sender of mail"),
+      new Option("--allow-new-orgs", "let people who were not invited create organisations"),
+      new Option("--stand-in", "empty, in memory, and open to anyone with the code 000000"),
+    ],
+    action: serve,
+  },
+  {
+    usage: "demo",
+    description: "run the stand-in with a sample organisation",
+    options: serverOptions(),
+    action: demo,
+  },
+  {
+    usage: "backup <file>",
+    description: "write everything to one file, also while serving",
+    options: [dataOption(), force("replace the file if it exists")],
+    action: backup,
+  },
+  {
+    usage: "restore <file>",
+    description: "bring a backup back, with the server stopped",
+    options: [dataOption(), force("replace the data that is there")],
+    action: restore,
+  },
+  {
+    usage: "move-to-postgres",
+    description: "copy the data folder into DATABASE_URL, with the server stopped",
+    options: [dataOption(), force("replace the data that PostgreSQL holds")],
+    action: moveToPostgres,
+  },
+];
+
 const VARIABLES = `
 Variables:
   DATABASE_URL  use PostgreSQL: postgres://user:password@host/database
@@ -41,25 +83,10 @@ export async function run(argv) {
   const program = new Command("osr").description(manifest.description).version(manifest.version);
   program.addHelpText("afterAll", VARIABLES);
 
-  /** A command's module loads only when it runs, which keeps `--help` quick. */
-  function command(usage, description, options, load) {
-    const added = program.command(usage).description(description);
-    for (const each of options) added.addOption(each);
-    added.action(async (...given) => (await load())(...given));
+  for (const { usage, description, options, action } of COMMANDS) {
+    const command = program.command(usage).description(description).action(action);
+    for (const each of options) command.addOption(each);
   }
-
-  command(
-    "serve",
-    "run the API and the web app",
-    [
-      ...serverOptions(),
-      option("--mail-from <address>", "MAIL_FROM", "the sender of mail"),
-      new Option("--allow-new-orgs", "let people who were not invited create organisations"),
-      new Option("--stand-in", "empty, in memory, and open to anyone with the code 000000"),
-    ],
-    async () => (await import("./serve.js")).serve,
-  );
-
   await program.parseAsync(argv).catch((error) => {
     console.error(error instanceof Failure ? error.message : error);
     process.exit(1);

@@ -71,3 +71,15 @@ export async function serve(options) {
   if (!smtpUrl) notes.push("No mail server (SMTP_URL), so sign-in codes are shown here.");
   await start(app, options, options.standIn ? [STAND_IN_NOTE] : notes);
 }
+
+export async function demo(options) {
+  const app = await build({ ...options, standIn: true });
+  console.log("Making up a sample organisation. This takes a few seconds.");
+  const { seedDemo } = await import("../demo/index.js");
+  const addresses = Object.entries(await seedDemo(app));
+  await start(app, options, [
+    STAND_IN_NOTE,
+    "All its people and reports are invented. Open the address above and sign in as:",
+    ...addresses.map(([role, email]) => `  ${role.padEnd(12)}${email}`),
+  ]);
+}

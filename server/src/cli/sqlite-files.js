@@ -1,0 +1,69 @@
+import {
+  closeSync,
+  existsSync,
+  fsyncSync,
+  mkdtempSync,
+  openSync,
+  renameSync,
+  rmSync,
+} from "node:fs";
+import { dirname, join } from "node:path";
+import Database from "better-sqlite3";
+import { Failure } from "./failure.js";
+
+/** Gives `work` a file name in a folder inside `parent` that is removed afterwards. */
+export async function withScratchFile(parent, work) {
+  const folder = mkdtempSync(join(parent, ".osr-"));
+  try {
+    return await work(join(folder, "osr.sqlite"));
+  } finally {
+    rmSync(folder, { recursive: true, force: true });
+  }
+}
+
+/** Writes the database in `source` as it is at one moment, even while a server writes to it. */
+export function snapshot(source, target) {
+  if (!existsSync(source)) throw new Failure(`${source} does not exist.`);
+  const database = new Database(source, { readonly: true });
+  try {
+    const isOurs = database
+      .prepare("select 1 from sqlite_schema where name = 'reportEvents'")
+      .get();
+    if (!isOurs) throw new Failure(`${source} is not an osr database or backup.`);
+    database.prepare("vacuum into ?").run(target);
+  } finally {
+    database.close();
+  }
+}
+
+function flush(path, mode) {
+  const descriptor = openSync(path, mode);
+  try {
+    fsyncSync(descriptor);
+  } finally {
+    closeSync(descriptor);
+  }
+}
+
+/** Puts a finished database in place in one step, so that a crash leaves no half of one. */
+export function putInPlace(file, target) {
+  flush(file, "r+");
+  // SQLite would apply an old database's log to the new one.
+  for (const suffix of ["-wal", "-shm"]) rmSync(target + suffix, { force: true });
+  renameSync(file, target);
+  if (process.platform !== "win32") flush(dirname(target), "r");
+}
+
+export function requireUnused(file) {
+  if (!existsSync(file)) return;
+  const database = new Database(file, { timeout: 0 });
+  try {
+    database.exec("pragma locking_mode = exclusive; begin exclusive; commit");
+  } catch (error) {
+    // Any other error means a damaged file, which is what a restore is for.
+    if (error.code === "SQLITE_BUSY")
+      throw new Failure(`A server is using ${file}. Stop it first.`);
+  } finally {
+    database.close();
+  }
+}
