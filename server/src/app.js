@@ -1,9 +1,9 @@
 import { fileURLToPath } from "node:url";
 import autoload from "@fastify/autoload";
 import cookie from "@fastify/cookie";
-import helmet from "@fastify/helmet";
 import rateLimit from "@fastify/rate-limit";
 import Fastify from "fastify";
+import helmet from "helmet";
 import { createContext, withDefaults } from "./context.js";
 import { sendError } from "./http/errors.js";
 import { guard } from "./http/guard.js";
@@ -15,7 +15,8 @@ import { notFound, tooFast } from "./refusal.js";
 const BODY_BYTES = 1024 * 1024;
 const REQUESTS_A_MINUTE = 3000;
 
-const SECURITY_HEADERS = {
+// Fastify's own plugin would work the policy out again for every request.
+const setSecurityHeaders = helmet({
   contentSecurityPolicy: {
     directives: {
       imgSrc: ["'self'", "data:", "blob:"],
@@ -26,7 +27,7 @@ const SECURITY_HEADERS = {
       upgradeInsecureRequests: null,
     },
   },
-};
+});
 
 /** The whole server, not yet listening and with `app.ctx.jobs` not yet started. */
 export async function buildApp(options = {}) {
@@ -45,7 +46,9 @@ export async function buildApp(options = {}) {
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound(), request, reply));
 
-  await app.register(helmet, SECURITY_HEADERS);
+  app.addHook("onRequest", (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, done),
+  );
   await app.register(cookie);
   app.addHook("onRequest", guard(ctx));
   if (config.rateLimit) {

@@ -34,6 +34,8 @@ export function openSqlite({ file = ":memory:", readonly = false }) {
   if (!readonly) {
     connection.pragma("journal_mode = WAL");
     connection.pragma("synchronous = FULL");
+    // A many-row insert keeps an undo log, which would otherwise go to a temporary file.
+    connection.pragma("temp_store = MEMORY");
     // Erased names must not linger in the file's free space.
     connection.pragma("secure_delete = FAST");
   }
