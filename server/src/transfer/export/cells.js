@@ -1,5 +1,5 @@
-import { DateTime } from "luxon";
 import { presentPerson } from "../../reports/present.js";
+import { localIso } from "../../time.js";
 
 const LIKE_A_FORMULA = /^[=+\-@\t\r＝＋－＠]/;
 // Both separators are quoted, since a spreadsheet may split on the one that was not chosen.
@@ -26,12 +26,7 @@ export function wordingFor(viewer) {
     t,
     code: (group, code) => code && t(`domain:${group}.${code}`),
     flag: (value) => (value === null ? null : t(value ? "domain:yes" : "domain:no")),
-    moment: (time) =>
-      time &&
-      DateTime.fromMillis(time, { zone: viewer.org.timezone })
-        .toISO()
-        .slice(0, 16)
-        .replace("T", " "),
+    moment: (time) => time && localIso(time, viewer.org.timezone).slice(0, 16).replace("T", " "),
     person: (person) => presentPerson(names, person).displayName,
   };
 }
