@@ -3,15 +3,16 @@ import { handlesReport } from "./access.js";
 import { day, flag, id, instant, pageQuery, person, text } from "./fields.js";
 import { ACTION_STATUSES, CONTROL_LEVELS, LIMITS } from "./model.js";
 import { photo } from "./photos.js";
+import { shorten } from "./text.js";
 
-const actionTitle = text(3, 120);
+const LONGEST_TITLE = 120;
 const description = text(0, LIMITS.answer).nullish();
 const controlLevel = z.enum(CONTROL_LEVELS).nullish();
 const note = text(0, LIMITS.note).nullish();
 
 export const newAction = z.object({
   clientId: id.nullish(),
-  title: actionTitle,
+  title: text(3, LONGEST_TITLE),
   description,
   ownerId: id,
   dueDate: day,
@@ -31,6 +32,10 @@ export const actionChange = newAction
     doneNote: note,
     reason: note.describe("Why it is cancelled, or why its date moves"),
   });
+
+export const withReason = z.object({ reason: text(1, LIMITS.note) });
+
+export const titleFrom = (words) => shorten(words, LONGEST_TITLE);
 
 export const actionQuery = z.object({
   ...pageQuery.shape,
@@ -67,6 +72,7 @@ export const action = z.object({
   createdAt: instant,
   mine: z.boolean(),
   seesReport: z.boolean(),
+  worksOn: z.boolean().describe("Whether the caller owns it or handles its report"),
   canFinish: z.boolean(),
   canEdit: z.boolean(),
 });

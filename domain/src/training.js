@@ -40,6 +40,7 @@ export const course = z.object({
 export const courseDetail = course.extend({
   note: z.string().nullable().describe("How it went, or why it was cancelled"),
   attendees: z.array(person),
+  requesters: z.array(person).describe("Named authors of the reports that the caller handles"),
   actions: z.array(action).describe("Those that the caller owns or handles"),
   canFinish: z.boolean(),
   canEdit: z.boolean(),

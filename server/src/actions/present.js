@@ -46,6 +46,7 @@ export function presentAction(viewer, row) {
     createdAt: toIso(row.createdAt),
     mine: row.ownerId === user.id,
     seesReport: visible,
+    worksOn: worksOn(user, row),
     canFinish: open && worksOn(user, row),
     canEdit: open && handlesReport(user, row),
   };

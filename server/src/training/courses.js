@@ -59,7 +59,7 @@ export async function listCourses(db, viewer, { status, limit, cursor }) {
 export async function findCourse(db, user, courseId) {
   const course = await coursesOf(db, user).where("courses.id", "=", courseId).executeTakeFirst();
   if (!course) throw notFound();
-  const linked = selectActions(db).where("actions.courseId", "=", courseId).orderBy("actions.id");
+  const linked = selectActions(db).select("reports.confidential").where("actions.courseId", "=", courseId).orderBy("actions.id");
   const actions = await linked.execute();
   const open = actions.filter((action) => action.status === "open");
   const concerned = open.length > 0 ? open : actions;
@@ -87,8 +87,13 @@ export const findPeople = async (db, orgId, ids) =>
 export async function loadCourse(db, viewer, courseId) {
   const course = await findCourse(db, viewer.user, courseId);
   const attendees = await findPeople(db, course.orgId, course.attendeeIds);
+  const authorIds = course.actions
+    .filter((action) => handlesReport(viewer.user, action) && !action.confidential)
+    .map((action) => action.authorId);
+  const authors = await findPeople(db, course.orgId, authorIds);
   return {
     ...presentCourse(viewer, course),
+    requesters: authors.filter(({ active }) => active).map((each) => presentPerson(viewer, each)),
     attendees: attendees.map((person) => presentPerson(viewer, person)),
     actions: course.actions
       .filter((action) => worksOn(viewer.user, action))

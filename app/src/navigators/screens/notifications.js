@@ -1,1 +1,15 @@
-export default { screens: [], background: [] };
+import { LiveConnection } from "../../components/notifications/LiveConnection";
+import NotificationsScreen from "../../screens/notifications/NotificationsScreen";
+
+export default {
+  screens: [
+    { name: "Notifications", path: "notifications", component: NotificationsScreen },
+    {
+      name: "ResponseTimes",
+      path: "response-times",
+      load: () => import("../../screens/notifications/ResponseTimesScreen"),
+      needs: "setResponseTimes",
+    },
+  ],
+  background: [LiveConnection],
+};

@@ -1,0 +1,29 @@
+import { useTranslation } from "react-i18next";
+import { Button, FieldError, LeaveGuard, QueryState, Screen, Stack } from "..";
+
+/** Gives `children(data)` the whole screen once the query has something to show. */
+export function WhenLoaded({ title, query, children }) {
+  if (query.data !== undefined && query.error?.kind !== "refused") return children(query.data);
+  return (
+    <Screen title={title}>
+      <QueryState query={query} />
+    </Screen>
+  );
+}
+
+/** A screen with one form: its button and any failure stay in view, and leaving asks first. */
+export function FormScreen({ form, submitLabel, icon, unsaved = form.dirty, children, ...screen }) {
+  const { t } = useTranslation("actions");
+  const footer = submitLabel && (
+    <Stack grow gap={8}>
+      <FieldError message={form.failure} />
+      <Button icon={icon} label={submitLabel} busy={form.busy} onPress={form.submit} />
+    </Stack>
+  );
+  return (
+    <Screen offlineMessage={submitLabel && t("offline")} footer={footer} {...screen}>
+      {children}
+      <LeaveGuard when={Boolean(submitLabel) && unsaved} />
+    </Screen>
+  );
+}

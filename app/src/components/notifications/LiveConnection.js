@@ -1,0 +1,6 @@
+import { useLiveUpdates } from "../../hooks/notifications/useLiveUpdates";
+
+export function LiveConnection() {
+  useLiveUpdates();
+  return null;
+}

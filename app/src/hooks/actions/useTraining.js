@@ -1,0 +1,38 @@
+import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
+import { cursorPaging } from "../../api/paging";
+import {
+  changeCourse,
+  fetchCourse,
+  fetchCourses,
+  fetchNeeds,
+  fetchRequests,
+  planCourse,
+} from "../../api/training";
+import { useFollowUpStep } from "./useFollowUpStep";
+
+const courseKey = (id) => ["training", "course", id];
+
+export const useNeeds = () =>
+  useInfiniteQuery({ queryKey: ["training", "needs"], queryFn: fetchNeeds, ...cursorPaging });
+
+export const useRequests = (topic) =>
+  useQuery({ queryKey: ["training", "requests", topic], queryFn: () => fetchRequests(topic) });
+
+export const useCourses = (status) =>
+  useInfiniteQuery({
+    queryKey: ["training", "courses", status],
+    queryFn: ({ pageParam }) => fetchCourses({ status, cursor: pageParam }),
+    ...cursorPaging,
+  });
+
+export const useCourse = (id) =>
+  useQuery({ queryKey: courseKey(id), queryFn: () => fetchCourse(id) });
+
+export function usePlanCourse() {
+  const [clientId] = useState(randomUUID);
+  return useFollowUpStep((body) => planCourse({ ...body, clientId }), courseKey);
+}
+
+export const useChangeCourse = (id) => useFollowUpStep((body) => changeCourse(id, body), courseKey);

@@ -1,0 +1,153 @@
+import { actionChange } from "@osr/domain/actions";
+import { useTranslation } from "react-i18next";
+import {
+  Banner,
+  Card,
+  IconButton,
+  Row,
+  RowGroup,
+  Section,
+  Text,
+  TextField,
+  toast,
+} from "../../components";
+import { CancelButton } from "../../components/actions/CancelButton";
+import { Facts } from "../../components/actions/Facts";
+import { FormScreen, WhenLoaded } from "../../components/actions/FormScreen";
+import { dueText, placeText } from "../../components/actions/wording";
+import PhotoPicker from "../../components/photos/PhotoPicker";
+import PhotoStrip from "../../components/photos/PhotoStrip";
+import { formatDay, formatInstant } from "../../helpers/dates";
+import { useMe } from "../../hooks/account/useMe";
+import { useAction, useChangeAction } from "../../hooks/actions/useAction";
+import { useMarkSeen } from "../../hooks/notifications/useMarkSeen";
+import useActionPhotos from "../../hooks/photos/useActionPhotos";
+import { useForm } from "../../hooks/useForm";
+
+function factsOf(t, action, timezone) {
+  const { status, dueDate, firstDueDate, controlLevel, doneAt } = action;
+  const due = status === "open" ? dueText(t, dueDate, timezone) : formatDay(dueDate);
+  return [
+    { icon: "person-outline", label: t("owner"), value: action.owner.displayName },
+    {
+      icon: "calendar-outline",
+      label: t("dueDate"),
+      value: !action.onTheSpot && due,
+      danger: action.overdue,
+    },
+    {
+      icon: "time-outline",
+      label: t("detail.firstDue"),
+      value: firstDueDate !== dueDate && formatDay(firstDueDate),
+    },
+    {
+      icon: "shield-checkmark-outline",
+      label: t("control.label"),
+      value: controlLevel && t(`domain:controlLevel.${controlLevel}`),
+    },
+    {
+      icon: "checkmark-circle-outline",
+      label: t(action.onTheSpot ? "spot.title" : "detail.doneAt"),
+      value: doneAt && formatInstant(doneAt),
+    },
+    { icon: "chatbox-outline", label: t("detail.note"), value: action.doneNote },
+    { icon: "chatbox-outline", label: t("cancel.reason"), value: action.cancelReason },
+  ];
+}
+
+function Links({ action, navigation }) {
+  const { t } = useTranslation("actions");
+  // Going back to a screen that is already open keeps the way back short.
+  const open = (name, id) => navigation.navigate(name, { id }, { pop: true });
+  return (
+    <RowGroup>
+      <Row
+        icon="document-text"
+        tone="blue"
+        label={t("detail.report", { place: placeText(t, action) })}
+        hint={action.reportSummary ?? t("detail.reportHidden")}
+        onPress={action.seesReport ? () => open("ReportDetail", action.reportId) : undefined}
+      />
+      {action.courseId && action.worksOn && (
+        <Row
+          icon="school"
+          tone="purple"
+          label={t("detail.course")}
+          hint={t("detail.courseHint")}
+          onPress={() => open("Course", action.courseId)}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+function Action({ action, navigation, onRefresh }) {
+  const { t } = useTranslation("actions");
+  const { org } = useMe();
+  const change = useChangeAction(action.id);
+  const { photos, setPhotos, upload } = useActionPhotos();
+  const form = useForm({
+    schema: actionChange,
+    initial: { doneNote: "" },
+    async onSubmit({ doneNote }) {
+      await upload(action.id);
+      await change({ status: "done", doneNote });
+      toast.success(t("detail.finished"));
+      navigation.goBack();
+    },
+  });
+  const edit = () => navigation.navigate("ActionEditor", { actionId: action.id });
+  const overtaken = !action.canFinish && form.dirty;
+  return (
+    <FormScreen
+      title={t("detail.title")}
+      right={
+        action.canEdit && <IconButton icon="create-outline" label={t("editor.edit")} onPress={edit} />
+      }
+      onRefresh={onRefresh}
+      form={form}
+      unsaved={form.dirty || (photos.length > 0 && !form.busy)}
+      icon="checkmark"
+      submitLabel={action.canFinish ? t("detail.finish") : undefined}
+    >
+      {action.canEdit && !action.ownerId && (
+        <Banner tone="amber" title={t("ownerLeft")} message={t("detail.reassign")} onPress={edit} />
+      )}
+      {overtaken && (
+        <Banner tone="amber" title={t("detail.overtaken")} message={form.values.doneNote} />
+      )}
+      <Facts
+        of={action}
+        training={Boolean(action.courseId)}
+        facts={factsOf(t, action, org.timezone)}
+      >
+        {action.description ? <Text selectable>{action.description}</Text> : null}
+      </Facts>
+      <PhotoStrip photos={action.photos} />
+      <Links action={action} navigation={navigation} />
+      {action.canFinish && (
+        <Section title={t("detail.whenDone")}>
+          <Card style={{ gap: 14 }}>
+            <TextField multiline label={t("detail.note")} {...form.field("doneNote")} />
+            <PhotoPicker label={t("detail.photos")} value={photos} onChange={setPhotos} />
+          </Card>
+        </Section>
+      )}
+      {action.canEdit && <CancelButton kind="action" change={change} />}
+    </FormScreen>
+  );
+}
+
+export default function ActionDetailScreen({ route, navigation }) {
+  const { t } = useTranslation("actions");
+  const { id } = route.params;
+  const query = useAction(id);
+  useMarkSeen({ actionId: id });
+  return (
+    <WhenLoaded title={t("detail.title")} query={query}>
+      {(action) => (
+        <Action key={id} action={action} navigation={navigation} onRefresh={query.refetch} />
+      )}
+    </WhenLoaded>
+  );
+}

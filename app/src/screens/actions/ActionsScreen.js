@@ -1,0 +1,78 @@
+import { can } from "@osr/domain/access";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ChoiceChips, IconButton, PagedList, Screen, Segments } from "../../components";
+import { ActionCard } from "../../components/actions/ActionCard";
+import { useMe } from "../../hooks/account/useMe";
+import { useActionCounts } from "../../hooks/actions/useActionCounts";
+import { useActions } from "../../hooks/actions/useActions";
+
+const SCOPES = { mine: { mine: true }, all: { handled: true } };
+const FILTERS = {
+  open: { status: "open" },
+  overdue: { overdue: true },
+  ownerLeft: { ownerLeft: true },
+  done: { status: "done" },
+  cancelled: { status: "cancelled" },
+};
+
+export default function ActionsScreen({ route, navigation }) {
+  const { t } = useTranslation("actions");
+  const handler = can(useMe().user, "triage");
+  const view = handler && route.params?.view === "all" ? "all" : "mine";
+  const [chosen, setChosen] = useState("open");
+  const counts = useActionCounts().data;
+  const offered = Object.keys(FILTERS).filter(
+    (name) => name !== "ownerLeft" || counts?.[view].ownerLeft > 0,
+  );
+  const filter = offered.includes(chosen) ? chosen : "open";
+  const query = useActions({ ...SCOPES[view], ...FILTERS[filter] });
+
+  const header = (
+    <>
+      {handler && (
+        <Segments
+          label={t("list.whose")}
+          options={Object.keys(SCOPES).map((value) => ({
+            value,
+            label: t(`list.${value}`),
+            count: counts?.[value].open,
+          }))}
+          value={view}
+          onChange={(value) => navigation.setParams({ view: value })}
+        />
+      )}
+      <ChoiceChips
+        label={t("list.which")}
+        options={offered.map((value) => ({
+          value,
+          label: `${t(`filter.${value}`)} ${counts?.[view][value] || ""}`.trim(),
+        }))}
+        value={filter}
+        onChange={setChosen}
+      />
+    </>
+  );
+  const training = handler && (
+    <IconButton
+      icon="school-outline"
+      label={t("training.title")}
+      onPress={() => navigation.navigate("Training")}
+    />
+  );
+  return (
+    <Screen title={t(handler ? "list.title" : "list.myTitle")} right={training} scroll={false}>
+      <PagedList
+        query={query}
+        header={header}
+        renderItem={(action) => <ActionCard action={action} />}
+        empty={{
+          icon: "checkmark-done",
+          tone: "green",
+          title: t(`empty.${filter}`),
+          message: t(`empty.${view}`),
+        }}
+      />
+    </Screen>
+  );
+}

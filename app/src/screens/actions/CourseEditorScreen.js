@@ -1,0 +1,139 @@
+import { titleFrom } from "@osr/domain/actions";
+import { courseChange, newCourse } from "@osr/domain/training";
+import { useTranslation } from "react-i18next";
+import {
+  Card,
+  EmptyState,
+  FieldError,
+  RowGroup,
+  Section,
+  SwitchRow,
+  Text,
+  TextField,
+  toast,
+} from "../../components";
+import { DueDateField } from "../../components/actions/DueDateField";
+import { FormScreen, WhenLoaded } from "../../components/actions/FormScreen";
+import { OwnerField } from "../../components/actions/PeopleField";
+import { placeText, topicText } from "../../components/actions/wording";
+import { toggled } from "../../components/Chip";
+import { addDays, formatDay, todayIn } from "../../helpers/dates";
+import { useMe } from "../../hooks/account/useMe";
+import { useEditForm } from "../../hooks/actions/useEditForm";
+import {
+  useChangeCourse,
+  useCourse,
+  usePlanCourse,
+  useRequests,
+} from "../../hooks/actions/useTraining";
+import { useForm } from "../../hooks/useForm";
+
+const DAYS_AHEAD = 7;
+
+function NewCourse({ topic, requests, navigation }) {
+  const { t } = useTranslation("actions");
+  const { user, org } = useMe();
+  const plan = usePlanCourse();
+  // The form holds the reports that are left out, so the list can change while it is open.
+  const chosenOf = (leftOut) => requests.map(({ id }) => id).filter((id) => !leftOut.includes(id));
+  const form = useForm({
+    schema: newCourse,
+    initial: {
+      title: topic ? titleFrom(topicText(t, { topic, label: requests[0]?.topicLabel })) : "",
+      date: addDays(todayIn(org.timezone), DAYS_AHEAD),
+      ownerId: { id: user.id, displayName: user.displayName },
+      reportIds: [],
+    },
+    toInput: (values) => ({
+      ...values,
+      ownerId: values.ownerId.id,
+      reportIds: chosenOf(values.reportIds),
+    }),
+    async onSubmit(body) {
+      const { id } = await plan(body);
+      toast.success(t("course.planned"));
+      navigation.replace("Course", { id });
+    },
+  });
+  const leftOut = form.values.reportIds;
+  const chosen = chosenOf(leftOut);
+  if (requests.length === 0 && !form.busy) {
+    return (
+      <FormScreen title={t("training.plan")} form={form}>
+        <EmptyState icon="school" tone="blue" title={t("course.allAnswered")} />
+      </FormScreen>
+    );
+  }
+  return (
+    <FormScreen title={t("training.plan")} form={form} submitLabel={t("course.plan")}>
+      <Card style={{ gap: 14 }}>
+        <TextField required label={t("course.name")} {...form.field("title")} />
+        <DueDateField label={t("course.date")} {...form.field("date")} />
+        <OwnerField {...form.field("ownerId")} />
+      </Card>
+      <Section title={t("course.answers", { count: chosen.length })}>
+        <Text variant="caption" color="muted">
+          {t("course.answersHint")}
+        </Text>
+        <FieldError message={form.errors.reportIds && t("course.chooseOne")} />
+        <RowGroup>
+          {requests.map(({ id, number, areaName, author, submittedAt }) => (
+            <SwitchRow
+              key={id}
+              label={author.displayName}
+              hint={`${placeText(t, { reportNumber: number, areaName })} · ${formatDay(submittedAt)}`}
+              value={chosen.includes(id)}
+              onChange={() => form.set("reportIds", toggled(leftOut, id))}
+            />
+          ))}
+        </RowGroup>
+      </Section>
+    </FormScreen>
+  );
+}
+
+function EditCourse({ course, navigation }) {
+  const { t } = useTranslation("actions");
+  const { form, moved } = useEditForm({
+    schema: courseChange,
+    dateField: "date",
+    initial: { date: course.date, ownerId: course.owner },
+    change: useChangeCourse(course.id),
+    onSaved: navigation.goBack,
+  });
+  return (
+    <FormScreen title={t("course.edit")} form={form} submitLabel={t("common:save")}>
+      <Card style={{ gap: 14 }}>
+        <Text variant="title">{course.title}</Text>
+        <DueDateField label={t("course.date")} {...form.field("date")} />
+        {moved && (
+          <TextField required multiline label={t("editor.moveReason")} {...form.field("reason")} />
+        )}
+        <OwnerField {...form.field("ownerId")} />
+      </Card>
+    </FormScreen>
+  );
+}
+
+function ForTopic({ topic = "", navigation }) {
+  const { t } = useTranslation("actions");
+  return (
+    <WhenLoaded title={t("training.plan")} query={useRequests(topic)}>
+      {(requests) => <NewCourse {...{ topic, requests, navigation }} />}
+    </WhenLoaded>
+  );
+}
+
+function ForCourse({ courseId, navigation }) {
+  const { t } = useTranslation("actions");
+  return (
+    <WhenLoaded title={t("course.edit")} query={useCourse(courseId)}>
+      {(course) => <EditCourse course={course} navigation={navigation} />}
+    </WhenLoaded>
+  );
+}
+
+export default function CourseEditorScreen({ route, navigation }) {
+  const Editor = route.params?.courseId ? ForCourse : ForTopic;
+  return <Editor {...route.params} navigation={navigation} />;
+}

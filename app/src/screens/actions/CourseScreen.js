@@ -1,0 +1,111 @@
+import { courseChange } from "@osr/domain/training";
+import { useTranslation } from "react-i18next";
+import { Button, Card, IconButton, Section, TextField, toast } from "../../components";
+import { ActionCard } from "../../components/actions/ActionCard";
+import { CancelButton } from "../../components/actions/CancelButton";
+import { Facts } from "../../components/actions/Facts";
+import { FormScreen, WhenLoaded } from "../../components/actions/FormScreen";
+import { AttendeesField } from "../../components/actions/PeopleField";
+import { formatDay } from "../../helpers/dates";
+import { useChangeCourse, useCourse } from "../../hooks/actions/useTraining";
+import { useForm } from "../../hooks/useForm";
+
+const factsOf = (t, course) => [
+  {
+    icon: "calendar-outline",
+    label: t("course.date"),
+    value: formatDay(course.date),
+    danger: course.overdue,
+  },
+  { icon: "person-outline", label: t("owner"), value: course.owner.displayName },
+  {
+    icon: "people-outline",
+    label: t("course.attended", { count: course.attendeeCount }),
+    value: course.attendees.map((person) => person.displayName).join(", "),
+  },
+  {
+    icon: "chatbox-outline",
+    label: t(course.status === "done" ? "course.note" : "cancel.reason"),
+    value: course.note,
+  },
+];
+
+function Attendance({ course, form }) {
+  const { t } = useTranslation("actions");
+  const present = form.values.attendeeIds;
+  const missing = course.requesters.filter(({ id }) => !present.some((each) => each.id === id));
+  return (
+    <Section title={t("course.afterwards")}>
+      <Card style={{ gap: 14 }}>
+        <AttendeesField
+          label={t("course.attendees")}
+          help={t("course.attendeesHelp")}
+          suggested={course.requesters}
+          {...form.field("attendeeIds")}
+        />
+        {missing.length > 0 && (
+          <Button
+            variant="secondary"
+            icon="person-add"
+            label={t("course.addRequesters", { count: missing.length })}
+            onPress={() => form.set("attendeeIds", [...present, ...missing])}
+          />
+        )}
+        <TextField
+          multiline
+          label={t("course.note")}
+          help={t("course.noteHelp")}
+          {...form.field("doneNote")}
+        />
+      </Card>
+    </Section>
+  );
+}
+
+function Course({ course, navigation, onRefresh }) {
+  const { t } = useTranslation("actions");
+  const change = useChangeCourse(course.id);
+  const form = useForm({
+    schema: courseChange,
+    initial: { attendeeIds: course.attendees.filter((person) => person.id), doneNote: "" },
+    toInput: (values) => ({ ...values, attendeeIds: values.attendeeIds.map(({ id }) => id) }),
+    async onSubmit(body) {
+      await change({ ...body, status: "done" });
+      toast.success(t("course.completed"));
+    },
+  });
+  const edit = () => navigation.navigate("CourseEditor", { courseId: course.id });
+  return (
+    <FormScreen
+      title={t("course.title")}
+      right={
+        course.canEdit && <IconButton icon="create-outline" label={t("course.edit")} onPress={edit} />
+      }
+      onRefresh={onRefresh}
+      form={form}
+      icon="checkmark"
+      submitLabel={course.canFinish ? t("course.complete") : undefined}
+    >
+      <Facts of={course} training facts={factsOf(t, course)} />
+      {course.canFinish && <Attendance course={course} form={form} />}
+      <Section title={t("course.answers", { count: course.actions.length })}>
+        {course.actions.map((action) => (
+          <ActionCard key={action.id} action={action} />
+        ))}
+      </Section>
+      {course.canEdit && <CancelButton kind="course" change={change} />}
+    </FormScreen>
+  );
+}
+
+export default function CourseScreen({ route, navigation }) {
+  const { t } = useTranslation("actions");
+  const query = useCourse(route.params.id);
+  return (
+    <WhenLoaded title={t("course.title")} query={query}>
+      {(course) => (
+        <Course key={course.id} course={course} navigation={navigation} onRefresh={query.refetch} />
+      )}
+    </WhenLoaded>
+  );
+}
