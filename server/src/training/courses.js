@@ -59,7 +59,10 @@ export async function listCourses(db, viewer, { status, limit, cursor }) {
 export async function findCourse(db, user, courseId) {
   const course = await coursesOf(db, user).where("courses.id", "=", courseId).executeTakeFirst();
   if (!course) throw notFound();
-  const linked = selectActions(db).select("reports.confidential").where("actions.courseId", "=", courseId).orderBy("actions.id");
+  const linked = selectActions(db)
+    .select("reports.confidential")
+    .where("actions.courseId", "=", courseId)
+    .orderBy("actions.id");
   const actions = await linked.execute();
   const open = actions.filter((action) => action.status === "open");
   const concerned = open.length > 0 ? open : actions;

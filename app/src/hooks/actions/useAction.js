@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
-import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { addAction, addSpotFix, changeAction, fetchAction } from "../../api/actions";
+import { newId } from "../../helpers/newId";
 import { useFollowUpStep } from "./useFollowUpStep";
 import { useKnownAction } from "./useKnownAction";
 
@@ -14,7 +14,7 @@ export function useAction(id) {
 
 /** Every try from one screen carries the same `clientId`, so a lost reply makes no second action. */
 function useAdding(send, reportId) {
-  const [clientId] = useState(randomUUID);
+  const [clientId] = useState(newId);
   return useFollowUpStep((body) => send(reportId, { ...body, clientId }), actionKey);
 }
 

@@ -1,5 +1,4 @@
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { cursorPaging } from "../../api/paging";
 import {
@@ -10,6 +9,7 @@ import {
   fetchRequests,
   planCourse,
 } from "../../api/training";
+import { newId } from "../../helpers/newId";
 import { useFollowUpStep } from "./useFollowUpStep";
 
 const courseKey = (id) => ["training", "course", id];
@@ -31,7 +31,7 @@ export const useCourse = (id) =>
   useQuery({ queryKey: courseKey(id), queryFn: () => fetchCourse(id) });
 
 export function usePlanCourse() {
-  const [clientId] = useState(randomUUID);
+  const [clientId] = useState(newId);
   return useFollowUpStep((body) => planCourse({ ...body, clientId }), courseKey);
 }
 

@@ -1,4 +1,5 @@
 import { actionChange } from "@osr/domain/actions";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
   Banner,
@@ -15,13 +16,13 @@ import { CancelButton } from "../../components/actions/CancelButton";
 import { Facts } from "../../components/actions/Facts";
 import { FormScreen, WhenLoaded } from "../../components/actions/FormScreen";
 import { dueText, placeText } from "../../components/actions/wording";
-import PhotoPicker from "../../components/photos/PhotoPicker";
-import PhotoStrip from "../../components/photos/PhotoStrip";
+import { PhotoPicker } from "../../components/photos/PhotoPicker";
+import { PhotoStrip } from "../../components/photos/PhotoStrip";
 import { formatDay, formatInstant } from "../../helpers/dates";
 import { useMe } from "../../hooks/account/useMe";
 import { useAction, useChangeAction } from "../../hooks/actions/useAction";
 import { useMarkSeen } from "../../hooks/notifications/useMarkSeen";
-import useActionPhotos from "../../hooks/photos/useActionPhotos";
+import { useActionPhotos } from "../../hooks/photos/useActionPhotos";
 import { useForm } from "../../hooks/useForm";
 
 function factsOf(t, action, timezone) {
@@ -86,6 +87,7 @@ function Action({ action, navigation, onRefresh }) {
   const { org } = useMe();
   const change = useChangeAction(action.id);
   const { photos, setPhotos, upload } = useActionPhotos();
+  const [preparing, setPreparing] = useState(false);
   const form = useForm({
     schema: actionChange,
     initial: { doneNote: "" },
@@ -102,10 +104,12 @@ function Action({ action, navigation, onRefresh }) {
     <FormScreen
       title={t("detail.title")}
       right={
-        action.canEdit && <IconButton icon="create-outline" label={t("editor.edit")} onPress={edit} />
+        action.canEdit && (
+          <IconButton icon="create-outline" label={t("editor.edit")} onPress={edit} />
+        )
       }
       onRefresh={onRefresh}
-      form={form}
+      form={{ ...form, busy: form.busy || preparing }}
       unsaved={form.dirty || (photos.length > 0 && !form.busy)}
       icon="checkmark"
       submitLabel={action.canFinish ? t("detail.finish") : undefined}
@@ -129,7 +133,12 @@ function Action({ action, navigation, onRefresh }) {
         <Section title={t("detail.whenDone")}>
           <Card style={{ gap: 14 }}>
             <TextField multiline label={t("detail.note")} {...form.field("doneNote")} />
-            <PhotoPicker label={t("detail.photos")} value={photos} onChange={setPhotos} />
+            <PhotoPicker
+              label={t("detail.photos")}
+              value={photos}
+              onChange={setPhotos}
+              onBusy={setPreparing}
+            />
           </Card>
         </Section>
       )}

@@ -79,7 +79,9 @@ function Course({ course, navigation, onRefresh }) {
     <FormScreen
       title={t("course.title")}
       right={
-        course.canEdit && <IconButton icon="create-outline" label={t("course.edit")} onPress={edit} />
+        course.canEdit && (
+          <IconButton icon="create-outline" label={t("course.edit")} onPress={edit} />
+        )
       }
       onRefresh={onRefresh}
       form={form}

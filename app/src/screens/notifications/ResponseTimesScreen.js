@@ -13,7 +13,8 @@ function optionsFor(t, chosen) {
     .sort((a, b) => a - b)
     .map((hours) => ({
       value: hours,
-      label: hours % 24 ? t("times.hours", { count: hours }) : t("times.days", { count: hours / 24 }),
+      label:
+        hours % 24 ? t("times.hours", { count: hours }) : t("times.days", { count: hours / 24 }),
     }));
 }
 
