@@ -1,1 +1,24 @@
-export default { screens: [], background: [] };
+const needs = "manageForms";
+
+export default {
+  screens: [
+    {
+      name: "Templates",
+      path: "admin/forms",
+      needs,
+      load: () => import("../../screens/forms/TemplatesScreen"),
+    },
+    {
+      name: "TemplateEditor",
+      path: "admin/forms/edit",
+      needs,
+      load: () => import("../../screens/forms/TemplateEditorScreen"),
+    },
+    {
+      name: "Posters",
+      path: "admin/posters",
+      needs,
+      load: () => import("../../screens/forms/PostersScreen"),
+    },
+  ],
+};
