@@ -12,6 +12,7 @@ async function writeServiceWorker(dist) {
     dontCacheBustURLsMatching: /[-.][0-9a-f]{32}\./,
     swDest: join(dist, "sw.js"),
     navigateFallback: "index.html",
+    importScripts: ["notification-taps.js"],
     // A new release takes over at the next start, even while another tab stays open.
     skipWaiting: true,
     clientsClaim: true,

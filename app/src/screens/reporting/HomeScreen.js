@@ -12,6 +12,7 @@ import {
   Section,
   Stack,
 } from "../../components";
+import { ReminderList } from "../../components/reminders/ReminderList";
 import { FormList } from "../../components/reporting/FormList";
 import { HomeHeader } from "../../components/reporting/HomeHeader";
 import { UnsentBanner } from "../../components/reporting/UnsentBanner";
@@ -67,6 +68,7 @@ export default function HomeScreen({ navigation }) {
             onPress={() => navigation.navigate("Actions", { view: "mine" })}
           />
         </Inline>
+        <ReminderList />
         <Section title={t("home.send")}>
           <QueryState query={templates}>
             {(forms) => <FormList templates={forms} onChoose={fill} />}
