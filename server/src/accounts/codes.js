@@ -39,19 +39,20 @@ export async function sendCode(ctx, email, language) {
 /** Whether the code is right, which uses it up. */
 export async function redeemCode(ctx, subject, code) {
   if (ctx.config.standIn) return code === STAND_IN_CODE;
+  const live = await ctx.db
+    .updateTable("signInCodes")
+    .set((eb) => ({ tries: eb("tries", "+", 1) }))
+    .where("subject", "=", subject)
+    .where("tries", "<", TRIES)
+    .where("expiresAt", ">", ctx.now())
+    .executeTakeFirst();
+  if (!live.numUpdatedRows) return false;
   await countAttempt(ctx, subject, "codeGuess");
   const { digest } = await keysOf(ctx);
-  return ctx.write(null, async ({ db, now }) => {
-    const tried = await db
-      .updateTable("signInCodes")
-      .set((eb) => ({ tries: eb("tries", "+", 1) }))
-      .where("subject", "=", subject)
-      .where("tries", "<", TRIES)
-      .where("expiresAt", ">", now)
-      .returning("digest")
-      .executeTakeFirst();
-    if (tried?.digest !== digest("code", subject, code)) return false;
-    await db.deleteFrom("signInCodes").where("subject", "=", subject).execute();
-    return true;
-  });
+  const used = await ctx.db
+    .deleteFrom("signInCodes")
+    .where("subject", "=", subject)
+    .where("digest", "=", digest("code", subject, code))
+    .executeTakeFirst();
+  return used.numDeletedRows > 0;
 }

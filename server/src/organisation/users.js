@@ -2,6 +2,7 @@ import { shorten } from "@osr/domain/text";
 import { sql } from "kysely";
 import { v7 } from "uuid";
 import { expireSessions } from "../accounts/sessions.js";
+import { signal } from "../live/signals.js";
 import { notFound, Refusal } from "../refusal.js";
 import { announcePeople, announceUser } from "./announce.js";
 import { checkAreaIds } from "./areas.js";
@@ -84,7 +85,8 @@ export async function changeUser(tx, id, change) {
     .where("id", "=", id)
     .execute();
   if (before.active && !user.active) await expireSessions(tx, user);
-  else announceUser(tx, id);
+  else if (change.role || change.areaIds) announceUser(tx, id);
+  signal(tx, [id], "me");
   announcePeople(tx);
   return user;
 }
