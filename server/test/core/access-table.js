@@ -1,0 +1,182 @@
+import { randomUUID } from "node:crypto";
+
+/*
+ * Every route, and the status that each person must get. The records are Warehouse's: `author` wrote
+ * the reports and `owner`, from Workshop, owns the actions. Anyone not named under `ok` or `hidden`
+ * (404) is refused with 403; signed out is 401.
+ */
+const MANAGERS = ["manager", "admin"];
+const HANDLERS = ["supervisor", ...MANAGERS];
+const TRIAGERS = [...HANDLERS, "otherSupervisor", "foreignAdmin"];
+export const MEMBERS = [...TRIAGERS, "author", "colleague", "owner"];
+export const OUTSIDERS = ["colleague", "otherSupervisor", "foreignAdmin"];
+
+const members = { ok: MEMBERS };
+const triagers = { ok: TRIAGERS };
+const managers = { ok: [...MANAGERS, "foreignAdmin"] };
+const admins = { ok: ["admin", "foreignAdmin"] };
+const ownManagers = { ok: MANAGERS, hidden: ["foreignAdmin"] };
+const ownAdmin = { ok: ["admin"], hidden: ["foreignAdmin"] };
+const readers = { ok: [...HANDLERS, "author"], hidden: [...OUTSIDERS, "owner"] };
+const handlers = { ...readers, ok: HANDLERS };
+const author = { ...readers, ok: ["author"] };
+const actionReaders = { ok: [...HANDLERS, "author", "owner"], hidden: OUTSIDERS };
+const actionWorkers = { ...actionReaders, ok: [...HANDLERS, "owner"] };
+const courseWorkers = { ok: [...HANDLERS, "owner"], hidden: [...OUTSIDERS, "author"] };
+
+const RISK = { deficiency: "high", exposure: "frequent", consequence: "time_off" };
+const FORM = {
+  title: "Check",
+  category: "general",
+  questions: [{ kind: "yes_no", label: "Well?", required: true }],
+};
+const CSV = Buffer.from("Date\n2026-01-20\n");
+const address = () => `${randomUUID()}@new.example`;
+
+/** `[route, who, record that {id} names, body or query]`; the last may depend on the scene and caller. */
+export const TABLE = [
+  ["GET /me", { ok: [...MEMBERS, "newcomer"] }],
+  ["PATCH /me", members, null, { pushEnabled: true }],
+  ["PUT /me/devices/{id}", members, "anyId"],
+  ["DELETE /me/devices/{id}", members, "anyId"],
+  ["PATCH /org", admins, null, { country: "CO" }],
+  ["GET /areas", members],
+  ["POST /areas", admins, null, () => ({ name: randomUUID() })],
+  ["PATCH /areas/{id}", ownAdmin, "area", { active: true }],
+  ["GET /members", triagers],
+  ["GET /users", admins],
+  ["POST /users", admins, null, () => ({ email: address(), role: "employee", areaIds: [] })],
+  [
+    "POST /users/invitations",
+    admins,
+    null,
+    () => ({ emails: [address()], role: "employee", areaIds: [] }),
+  ],
+  ["PATCH /users/{id}", ownAdmin, "invitee", { role: "supervisor" }],
+  ["POST /users/{id}/invitation", ownAdmin, "invitee"],
+  ["DELETE /users/{id}/invitation", ownAdmin, "invitee"],
+
+  ["GET /templates", members],
+  ["POST /templates", admins, null, FORM],
+  ["GET /templates/starters", admins],
+  ["POST /templates/starters", admins, null, { starter: "hazard", language: "en" }],
+  ["PUT /templates/{id}", ownAdmin, "form", FORM],
+  ["DELETE /templates/{id}", ownAdmin, "form"],
+  ["POST /templates/{id}/restore", ownAdmin, "form"],
+
+  [
+    "POST /reports",
+    { ok: MEMBERS.filter((name) => name !== "foreignAdmin"), invalid: ["foreignAdmin"] },
+    null,
+    (scene) => scene.submission({ text: "Unrelated" }),
+  ],
+  ["GET /reports", members],
+  ["GET /reports/counts", members],
+  ["GET /reports/{id}", readers, "report"],
+  ["GET /reports/{id}/similar", readers, "report"],
+  ["PATCH /reports/{id}", handlers, "report", { severity: 5 }],
+  ["POST /reports/{id}/status", handlers, "report", { to: "in_review" }],
+  ["POST /reports/{id}/status", handlers, "resolved", { to: "closed" }],
+  ["POST /reports/{id}/status", author, "resolved", { to: "in_review", note: "Still there" }],
+  ["POST /reports/{id}/confirmation", author, "resolved"],
+  [
+    "POST /reports/{id}/duplicate",
+    handlers,
+    "report",
+    async (scene) => ({ originalId: await scene.make.report() }),
+  ],
+  ["PUT /reports/{id}/risk", handlers, "planned", RISK],
+  ["PUT /reports/{id}/remaining-risk", handlers, "resolved", RISK],
+  ["PUT /reports/{id}/cause", handlers, "planned", { cause: "design", whys: [] }],
+  ["POST /reports/{id}/comments", readers, "report", { text: "Noted" }],
+  ["PUT /reports/{id}/photos/{clientId}", author, "report", (scene) => scene.picture],
+  ["GET /photos/{id}", readers, "reportPhoto"],
+  ["GET /photos/{id}", actionReaders, "actionPhoto"],
+
+  ["POST /reports/{id}/actions", handlers, "report", (scene) => scene.newAction],
+  ["POST /reports/{id}/spot-fix", handlers, "report", { title: "Wiped up" }],
+  ["GET /actions", members],
+  ["GET /actions/counts", members],
+  ["GET /actions/{id}", actionReaders, "action"],
+  ["PATCH /actions/{id}", actionWorkers, "action", { status: "done", doneNote: "Done" }],
+  [
+    "PATCH /actions/{id}",
+    { ...actionReaders, ok: HANDLERS },
+    "action",
+    { status: "cancelled", reason: "Not needed" },
+  ],
+  ["PUT /actions/{id}/photos/{clientId}", actionWorkers, "action", (scene) => scene.picture],
+  ["GET /training/needs", triagers],
+  ["GET /training/requests", triagers, null, { topic: "heights" }],
+  ["GET /training/courses", members],
+  [
+    "POST /training/courses",
+    { ok: HANDLERS, hidden: ["otherSupervisor", "foreignAdmin"] },
+    null,
+    (scene, caller) => scene.newCourse(caller),
+  ],
+  ["GET /training/courses/{id}", courseWorkers, "course"],
+  ["PATCH /training/courses/{id}", courseWorkers, "course", { status: "done", attendeeIds: [] }],
+
+  ["GET /notifications", members],
+  ["GET /notifications/unread", members],
+  ["POST /notifications/read", members, null, {}],
+  ["GET /response-times", triagers],
+  ["PUT /response-times", managers, null, async (scene) => scene.admin.get("/response-times")],
+
+  ["GET /schedules", managers],
+  [
+    "POST /schedules",
+    { ok: MANAGERS, invalid: ["foreignAdmin"] },
+    null,
+    (scene) => scene.newSchedule,
+  ],
+  ["PATCH /schedules/{id}", ownManagers, "schedule", { hourLocal: 8 }],
+  ["GET /reminders", members],
+  ["GET /reminders/coming", members],
+  [
+    "POST /reminders/{id}/nothing-to-report",
+    { ok: ["author"], hidden: MEMBERS.filter((name) => name !== "author") },
+    "reminder",
+  ],
+
+  ["GET /analytics", triagers],
+  [
+    "GET /analytics",
+    { ok: HANDLERS, hidden: ["otherSupervisor", "foreignAdmin"] },
+    null,
+    (scene) => ({ areaId: scene.warehouse.id }),
+  ],
+  ["GET /analytics/reports", triagers, null, { figure: "total" }],
+  ["GET /analytics/actions", triagers, null, { figure: "overdue" }],
+  ["GET /analytics/reminders", triagers, null, { figure: "answered" }],
+  ["GET /exports/reports.csv", triagers],
+  ["GET /exports/actions.csv", triagers],
+  ["POST /imports/columns", admins, null, CSV],
+  ["POST /imports/reports?date=Date&dryRun=true", admins, null, CSV],
+  ["GET /imports/{id}", ownAdmin, "imported"],
+
+  // These change the caller, so they come last.
+  ["PUT /me/password", members, null, { password: "a long enough password" }],
+  [
+    "POST /orgs",
+    { ok: ["newcomer"], conflict: MEMBERS },
+    null,
+    { name: "New", country: "CO", firstArea: "Yard" },
+  ],
+  [
+    "POST /me/deletion",
+    {
+      ok: [...MEMBERS.filter((name) => !/admin/i.test(name)), "newcomer"],
+      conflict: ["admin", "foreignAdmin"],
+    },
+  ],
+];
+
+export const PUBLIC = [
+  "GET /health",
+  "POST /auth/code",
+  "POST /auth/verify",
+  "POST /auth/refresh",
+  "POST /auth/sign-out",
+];
