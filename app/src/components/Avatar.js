@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { radius, useTheme } from "../assets/theme";
+import { useCramped } from "../hooks/useWide";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
@@ -8,6 +9,7 @@ const TONES = ["brand", "blue", "purple", "green", "teal", "amber"];
 /** Initials on a colour that stays with the name. With no name, a grey figure. */
 export function Avatar({ name, size = 40 }) {
   const { tones } = useTheme();
+  if (useCramped()) return null;
   const words = name?.match(/[\p{L}\p{N}]+/gu) ?? [];
   const initials = words.slice(0, 2).map(([first]) => first.toUpperCase());
   const sum = [...words.join("")].reduce((total, letter) => total + letter.codePointAt(0), 0);

@@ -8,7 +8,7 @@ import { Text } from "./Text";
 export function Field({ label, required, help, error, children, style }) {
   return (
     <View style={[{ gap: 6 }, style]}>
-      {label ? <Text variant="label">{required ? `${label} *` : label}</Text> : null}
+      {label ? <Text variant="label">{required ? `${label}\u00a0*` : label}</Text> : null}
       {children}
       {help ? (
         <Text variant="caption" color="muted">

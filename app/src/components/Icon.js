@@ -1,6 +1,7 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { View } from "react-native";
 import { useTheme } from "../assets/theme";
+import { useCramped } from "../hooks/useWide";
 
 /** Always decorative: the glyph is a character, which would leak into its control's name. */
 export function Icon({ name, size = 20, color = "text", tone }) {
@@ -17,6 +18,7 @@ export function Icon({ name, size = 20, color = "text", tone }) {
 
 export function IconTile({ name, tone = "brand", size = 40 }) {
   const { tones } = useTheme();
+  if (useCramped()) return null;
   const tile = {
     width: size,
     height: size,

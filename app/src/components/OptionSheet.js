@@ -11,7 +11,7 @@ import { Text } from "./Text";
 import { SearchField } from "./TextField";
 
 const SEARCH_FROM = 9;
-const MOST_SHOWN = 80;
+const MOST_SHOWN = 250;
 
 /** Mount it to open it. `onSearch` hands the search to the caller, who then supplies the matches. */
 export function OptionSheet({

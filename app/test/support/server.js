@@ -8,7 +8,8 @@ afterEach(() => Promise.all([...running].map((close) => close())));
 /**
  * A real stand-in server in a process of its own, ended with the test. It has `url`, `clock`,
  * `guest`, `signIn`, `runJobs`, `printed()` and `createPlant()` as in server/test/support, except
- * that every function, at any depth, returns a promise.
+ * that every function, at any depth, returns a promise. After `breakDatabase()` every signed-in
+ * request fails.
  */
 export async function startServer(options = {}) {
   const child = fork(`${__dirname}/serverProcess.mjs`, { execArgv: [] });

@@ -9,7 +9,8 @@ const functions = [
     const { url, clock, guest, signIn, runJobs } = server;
     const printed = () => server.printed;
     const plant = (given) => createPlant(server, given);
-    return { url, clock, guest, signIn, runJobs, printed, createPlant: plant };
+    const breakDatabase = () => server.ctx.db.schema.dropTable("sessions").execute();
+    return { breakDatabase, url, clock, guest, signIn, runJobs, printed, createPlant: plant };
   },
 ];
 

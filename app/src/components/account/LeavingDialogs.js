@@ -1,7 +1,9 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Dialog } from "..";
+import { Banner, Dialog, FieldError } from "..";
 import { errorText } from "../../api/errors";
 import { useDeleteAccount, useSignOut } from "../../hooks/account/useAccount";
+import { useUnsent } from "../../hooks/reporting/useUnsent";
 
 export function SignOutDialog({ onClose }) {
   const { t } = useTranslation("account");
@@ -15,13 +17,16 @@ export function SignOutDialog({ onClose }) {
       busy={signOut.isPending}
       onConfirm={signOut.mutate}
       onClose={onClose}
-    ></Dialog>
+    >
+      <UnsentWarning message={t("signOut.unsent")} />
+      <UnsentWarning message={t("deletion.unsent")} />
+    </Dialog>
   );
 }
 
 export function DeletionDialog({ onClose }) {
   const { t } = useTranslation("account");
-  const deletion = useDeleteAccount();
+  const deletion = useDeleteAccount(useUnsent().erase);
   return (
     <Dialog
       icon="trash"
@@ -34,5 +39,24 @@ export function DeletionDialog({ onClose }) {
       onConfirm={deletion.mutate}
       onClose={onClose}
     ></Dialog>
+  );
+}
+
+function UnsentWarning({ message }) {
+  const { t } = useTranslation("account");
+  const { count, sending, sendNow } = useUnsent();
+  const [tried, setTried] = useState(false);
+  if (count === 0) return null;
+  const send = () => Promise.allSettled([sendNow()]).then(() => setTried(true));
+  return (
+    <Banner
+      tone="amber"
+      icon="cloud-upload"
+      title={t("unsent.count", { count })}
+      message={message}
+      action={{ label: t("unsent.send"), busy: sending, onPress: send }}
+    >
+      {tried && !sending && <FieldError message={t("unsent.failed")} />}
+    </Banner>
   );
 }

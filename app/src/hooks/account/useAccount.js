@@ -30,13 +30,14 @@ export const useSignOut = () =>
     },
   });
 
-export const useDeleteAccount = () =>
+/** `eraseLocal` removes what the person kept on this device. */
+export const useDeleteAccount = (eraseLocal) =>
   useMutation({
     mutationFn: async () => {
       // Taken first: the server can refuse, and once it agrees the session may end at any moment.
       const runTasks = holdSignOutTasks();
       await deleteAccount();
-      await runTasks({ deleting: true });
+      await Promise.allSettled([runTasks({ deleting: true }), eraseLocal()]);
       await endSession("deleted");
       forgetLink();
     },

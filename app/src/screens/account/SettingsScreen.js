@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Avatar, Row, RowGroup, Screen, Section, Text } from "../../components";
+import { Avatar, Row, RowGroup, Screen, Section, SwitchRow, Text } from "../../components";
 import { DeletionDialog, SignOutDialog } from "../../components/account/LeavingDialogs";
 import { LanguageSheet, PasswordSheet, ProfileSheet } from "../../components/account/ProfileSheets";
 import { StandInNotice } from "../../components/account/StandInNotice";
@@ -8,6 +8,7 @@ import { LinkRows } from "../../components/admin/LinkRows";
 import { useMe } from "../../hooks/account/useMe";
 import { useSession } from "../../hooks/account/useSession";
 import { useAreaNames } from "../../hooks/admin/useAreas";
+import { usePushToggle } from "../../hooks/reminders/usePushToggle";
 
 const WORK_SCREENS = ["AdminSetup", "Actions", "Training", "Schedules", "ResponseTimes"];
 
@@ -16,6 +17,7 @@ export default function SettingsScreen() {
   const { user, org, hasPassword } = useMe();
   const { server } = useSession();
   const areaNames = useAreaNames();
+  const push = usePushToggle();
   const [Popup, setPopup] = useState(null);
   const opens = (component) => () => setPopup(() => component);
   const placement = [t(`domain:role.${user.role}`), ...areaNames(user.areaIds)].join(" · ");
@@ -33,6 +35,7 @@ export default function SettingsScreen() {
       <LinkRows title={t("settings.manage")} screens={WORK_SCREENS} />
       <Section quiet title={t("settings.preferences")}>
         <RowGroup>
+          <SwitchRow icon="notifications" label={t("settings.notifications")} {...push} />
           <Row
             icon="language"
             tone="teal"

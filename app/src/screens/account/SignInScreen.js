@@ -115,9 +115,12 @@ function Problem({ failure }) {
   const { t } = useTranslation("account");
   const online = useOnline();
   const connect = t("signIn.offline");
-  if (failure && failure !== connect)
-    return <Banner tone="red" icon="alert-circle" message={failure} />;
-  if (online) return null;
-  const message = fixedServer() ? null : t("signIn.offlineHelp");
-  return <Banner tone="red" icon="cloud-offline" title={connect} message={message} />;
+  // On a phone, a server that does not answer may only be a mistyped address.
+  const needsConnection = fixedServer() ? !online : failure === connect;
+  if (needsConnection) {
+    const message = fixedServer() ? null : t("signIn.offlineHelp");
+    return <Banner tone="red" icon="cloud-offline" title={connect} message={message} />;
+  }
+  if (!failure || failure === connect) return null;
+  return <Banner tone="red" icon="alert-circle" message={failure} />;
 }

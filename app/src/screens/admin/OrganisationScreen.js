@@ -51,7 +51,7 @@ export default function OrganisationScreen({ navigation }) {
           <TextField
             multiline
             label={t("organisation.instruction")}
-            placeholder={t("organisation.instructionExample")}
+            help={t("organisation.instructionExample")}
             {...form.field("emergencyInstruction")}
           />
           <TextField
