@@ -5,6 +5,7 @@ import { IconButton, PagedList, Screen, SearchField, Segments } from "..";
 import { statusLook } from "../../constants/appearance";
 import { useMe } from "../../hooks/account/useMe";
 import { SEGMENTS, useInbox } from "../../hooks/triage/useInbox";
+import { BellButton } from "../notifications/BellButton";
 import { ActiveFilters, FilterSheet } from "./InboxFilters";
 import { ReportCard } from "./ReportCard";
 
@@ -61,7 +62,7 @@ export function InboxList({ openId, onOpen }) {
     </>
   );
   return (
-    <Screen title={t("inbox.title")} right={filterButton} scroll={false}>
+    <Screen title={t("inbox.title")} left={<BellButton />} right={filterButton} scroll={false}>
       <PagedList
         query={inbox.list}
         header={header}

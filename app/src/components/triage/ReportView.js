@@ -1,8 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { IconButton, QueryState, Screen } from "..";
+import { useMarkSeen } from "../../hooks/notifications/useMarkSeen";
 import { useCaseFile } from "../../hooks/triage/useCaseFile";
 import { useReport } from "../../hooks/triage/useReport";
 import { useSteps } from "../../hooks/triage/useSteps";
+import { ActionSection } from "../actions/ActionSection";
 import { AnswerList } from "../forms/AnswerList";
 import { Comments } from "./Comments";
 import { Findings } from "./Findings";
@@ -23,6 +25,7 @@ export function ReportView({ id, onOpen, onLeave, inPane }) {
   const report = query.error?.kind === "refused" ? undefined : query.data;
   const steps = useSteps(id, report);
   const caseFile = useCaseFile();
+  useMarkSeen({ reportId: id });
 
   const printButton = report && (
     <IconButton
@@ -47,6 +50,7 @@ export function ReportView({ id, onOpen, onLeave, inPane }) {
           <>
             <ReportHead report={report} />
             <WaitingBanner report={report} />
+            <ActionSection report={report} />
             <Findings report={report} />
             <OtherSteps report={report} steps={steps} />
             {report.steps.includes("add_action") && (

@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Button, Dialog, FieldError, Sheet } from "..";
+import { Button, FieldError, Sheet } from "..";
+import { DiscardDialog } from "../LeaveGuard";
 
 /** A sheet around a `useForm` form. With `typed` it asks before closing; `above` sits over the button. */
 export function StepSheet({ form, submitLabel, typed, above, onClose, children, ...sheet }) {
@@ -15,19 +16,14 @@ export function StepSheet({ form, submitLabel, typed, above, onClose, children, 
     </View>
   );
   return (
-    <Sheet {...sheet} footer={footer} onClose={typed ? () => setAsking(true) : onClose}>
+    <Sheet
+      {...sheet}
+      footer={footer}
+      held={typed}
+      onClose={typed ? () => setAsking(true) : onClose}
+    >
       {children}
-      <Dialog
-        visible={asking}
-        icon="trash"
-        tone="red"
-        title={t("leave.title")}
-        message={t("leave.message")}
-        cancelLabel={t("leave.stay")}
-        confirmLabel={t("leave.discard")}
-        onClose={() => setAsking(false)}
-        onConfirm={onClose}
-      />
+      {asking && <DiscardDialog onStay={() => setAsking(false)} onDiscard={onClose} />}
     </Sheet>
   );
 }

@@ -1,0 +1,154 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { test } from "node:test";
+import { FIGURES } from "@osr/domain/analytics";
+import sharp from "sharp";
+import { DAY, HOUR } from "../../src/time.js";
+import { startPlant } from "./support.js";
+
+/*
+ * Searching replies for a name cannot find a leak by omission, and lists of members hold the name
+ * by right. So one story is played in several plants that differ only in who wrote the confidential
+ * reports, and everybody else must get the same replies in all of them.
+ */
+
+const READERS = ["admin", "manager", "supervisor", "otherSupervisor", "otherEmployee"];
+const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+
+async function playStory(plant, author) {
+  const { server, admin, supervisor, manager, otherEmployee, warehouse, move } = plant;
+  const later = async (time) => {
+    server.clock.advance(time);
+    await server.runJobs();
+  };
+  const send = (given) => plant.report(author, { confidential: true, area: warehouse, ...given });
+  const schedule = {
+    templateId: plant.form.id,
+    rule: "daily",
+    hourLocal: 11,
+    timezone: "America/Bogota",
+  };
+  await manager.post("/schedules", schedule);
+  await later(2 * HOUR);
+
+  const report = await send({ severity: 5, danger: true });
+  const path = `/reports/${report.id}`;
+  const picture = await sharp({ create: { width: 8, height: 8, channels: 3, background: "red" } })
+    .withExif({ IFD0: { Artist: author.user.displayName } })
+    .jpeg()
+    .toBuffer();
+  const photo = await author.put(`${path}/photos/${randomUUID()}`, picture);
+  await author.post(`${path}/comments`, { text: "It is getting worse", clientId: randomUUID() });
+  await later(HOUR);
+  await supervisor.post(`${path}/comments`, { text: "On my way", asHandler: true });
+  await supervisor.patch(path, { severity: 4 });
+
+  async function fix() {
+    const action = await plant.addAction(report, otherEmployee);
+    await otherEmployee.patch(`/actions/${action.id}`, { status: "done" });
+    return action;
+  }
+  await fix();
+  await move(author, report, { to: "in_review", note: "Still leaking" });
+  const action = await fix();
+  await author.post(`${path}/confirmation`);
+  const [reopened] = (await move(supervisor, report, { to: "closed", fixWorked: false })).body
+    .links;
+
+  const again = await send({ followUpOfId: report.id });
+  await supervisor.post(`/reports/${again.id}/duplicate`, { originalId: reopened.id });
+  const unrouted = await send({ area: undefined });
+  const template = await plant.addForm("Training", "training_need");
+  const [need, waitingNeed] = [await send({ template }), await send({ template })];
+  const course = await supervisor.post("/training/courses", {
+    title: "Spill response",
+    ownerId: admin.user.id,
+    date: "2027-03-09",
+    reportIds: [need.id],
+  });
+  const awaitingAuthor = await send();
+  await plant.resolve(awaitingAuthor);
+  await later(4 * DAY);
+  const reports = [report, reopened, again, unrouted, need, waitingNeed, awaitingAuthor];
+  return {
+    reports,
+    actions: [action],
+    photos: [photo],
+    courses: [course],
+    templates: [template],
+    imports: [],
+  };
+}
+
+/** Every GET route of the API, for each record of the story and each figure that can be opened. */
+async function addressesOf({ server }, records) {
+  const { paths } = await server.guest.get("/openapi.json");
+  const readable = Object.keys(paths).filter((path) => paths[path].get);
+  return readable.flatMap((path) => {
+    const [, figures] = /^\/analytics\/(\w+)$/.exec(path) ?? [];
+    if (figures) return FIGURES[figures].map((figure) => `${path}?figure=${figure}`);
+    const [, resource] = /(\w+)\/\{id\}/.exec(path) ?? [];
+    if (!resource) return path === "/reports" ? [path, `${path}?q=Elena`, `${path}?q=oil`] : [path];
+    assert.ok(records[resource], `the story needs a record for ${path}`);
+    return records[resource].map(({ id }) => path.replace("{id}", id));
+  });
+}
+
+/** What each reader gets, a line an address, with ids numbered as they first appear. */
+async function readEverything(plant, addresses, readers) {
+  const names = new Map();
+  const people = Object.entries(plant).filter(([, value]) => value.user);
+  for (const [name, { user }] of people) names.set(user.id, name);
+  const nameOf = (id) => names.get(id) ?? names.set(id, `id${names.size}`).get(id);
+  const lines = [];
+  for (const reader of readers) {
+    for (const address of addresses) {
+      const { status, body } = await plant[reader].send("GET", address);
+      const text = Buffer.isBuffer(body)
+        ? body.toString("latin1")
+        : JSON.stringify(body, (key, value) => (key === "nextCursor" ? Boolean(value) : value));
+      lines.push(`${reader} ${address} ${status} ${text}`.replace(UUID, nameOf));
+    }
+  }
+  return lines;
+}
+
+/** The replies while `leaver` is a member, and again once their account is deleted. */
+async function repliesWhen(t, author, leaver, readers) {
+  const plant = await startPlant(t);
+  const addresses = await addressesOf(plant, await playStory(plant, plant[author]));
+  const before = await readEverything(plant, addresses, readers);
+  await plant[leaver].post("/me/deletion");
+  return [...before, ...(await readEverything(plant, addresses, readers))];
+}
+
+for (const [author, readers] of [
+  ["employee", READERS],
+  ["supervisor", READERS.filter((name) => name !== "supervisor")],
+]) {
+  test(`no reply shows that the ${author} wrote a confidential report, even after they leave`, async (t) => {
+    const theirs = await repliesWhen(t, author, author, readers);
+    const anothers = await repliesWhen(t, "colleague", author, readers);
+    theirs.forEach((line, index) => assert.equal(line, anothers[index]));
+    for (const route of ["/reports/id\\d+", "/exports/reports.csv", "/analytics/reports\\S+"]) {
+      const named = new RegExp(`^admin ${route} 200 .*Name hidden`, "s");
+      assert.ok(
+        theirs.some((line) => named.test(line)),
+        `${route} was really read`,
+      );
+    }
+  });
+}
+
+test("a link is withheld when a name on one report would give away the other's author", async (t) => {
+  const { employee, supervisor, warehouse, report, read } = await startPlant(t);
+  for (const confidential of [true, false]) {
+    const first = await report(employee, { area: warehouse, confidential });
+    const given = { area: warehouse, confidential: !confidential, followUpOfId: first.id };
+    const second = await report(employee, given);
+    for (const sent of [first, second]) {
+      assert.deepEqual((await read(supervisor, sent)).links, []);
+      assert.equal((await read(employee, sent)).links.length, 1);
+    }
+  }
+});
