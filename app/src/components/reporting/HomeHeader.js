@@ -8,6 +8,7 @@ import { Card, columnStyle, IconTile, Inline, Text } from "..";
 import { makeStyles, radius, useTheme } from "../../assets/theme";
 import { useMe } from "../../hooks/account/useMe";
 import { useAreas } from "../../hooks/admin/useAreas";
+import { BellButton } from "../notifications/BellButton";
 
 const OVERLAP = 30;
 
@@ -39,6 +40,7 @@ export function HomeHeader({ action }) {
             <Text variant="label" color="onGradient" style={styles.place}>
               {place}
             </Text>
+            <BellButton color="onGradient" />
           </Inline>
           <Text role="heading" variant="display" color="onGradient">
             {t(`home.greeting.${partOfDay()}`)}

@@ -16,6 +16,7 @@ import { ReminderList } from "../../components/reminders/ReminderList";
 import { FormList } from "../../components/reporting/FormList";
 import { HomeHeader } from "../../components/reporting/HomeHeader";
 import { UnsentBanner } from "../../components/reporting/UnsentBanner";
+import { useActionCounts } from "../../hooks/actions/useActionCounts";
 import { useTemplates } from "../../hooks/forms/useTemplates";
 import { useOwnCounts } from "../../hooks/reporting/useOwnReports";
 import { useOnline } from "../../hooks/useOnline";
@@ -28,7 +29,7 @@ export default function HomeScreen({ navigation }) {
   const online = useOnline();
   const templates = useTemplates();
   const counts = useOwnCounts().data;
-  const actions = undefined;
+  const actions = useActionCounts().data?.mine;
   useEffect(() => navigation.setOptions({ title: t("home.title") }), [navigation, t]);
 
   const total = (statuses) => counts && statuses.reduce((sum, status) => sum + counts[status], 0);

@@ -1,0 +1,247 @@
+import {
+  button,
+  cameraPhoto,
+  choosePhotos,
+  expectCached,
+  fillPlantForm,
+  reportsOf,
+  shown,
+  storedReports,
+} from "./support/reporting.js";
+import { expect, expectAccessible, test } from "./support/test.js";
+
+const formPath = (plant) => `report?templateId=${plant.form.id}`;
+const expectSent = (page) => expect(page.getByRole("heading", { name: "Report #1" })).toBeVisible();
+
+/** Hands each POST /reports to `handle(route, nth)`. Returns a function that counts them. */
+async function onSubmissions(page, handle) {
+  let count = 0;
+  await page.route(/\/reports$/, (route) => handle(route, ++count));
+  return () => count;
+}
+
+/** Moves the page's clock on, a timer at a time, until `read` gives `expected`. */
+const runTimersUntil = (page, read, expected) =>
+  expect
+    .poll(() => page.clock.fastForward(10_000).then(read), { intervals: [250] })
+    .toEqual(expected);
+
+test("acceptance 3: submitted offline it waits, and on reconnecting it arrives once", async ({
+  page,
+  context,
+  plant,
+  signIn,
+}) => {
+  await signIn(plant.employee, formPath(plant));
+  await fillPlantForm(page);
+  await context.setOffline(true);
+  await button(page, "Submit").click();
+  await expect(shown(page, "Will send when online")).toBeVisible();
+  expect(await reportsOf(plant.employee)).toEqual([]);
+
+  await context.setOffline(false);
+  await expectSent(page);
+  await expect(shown(page, /^Submitted$/).first()).toBeVisible();
+  expect(await reportsOf(plant.employee)).toMatchObject([{ status: "submitted", severity: 4 }]);
+  expect(await storedReports(page)).toEqual([]);
+});
+
+test("acceptance 4, failure case 10: retried after two timeouts, frozen meanwhile, stored once", async ({
+  page,
+  plant,
+  signIn,
+}) => {
+  // The browser's own timeout, but sooner.
+  await page.addInitScript(() => {
+    const { send } = XMLHttpRequest.prototype;
+    XMLHttpRequest.prototype.send = function (body) {
+      if (body?.includes?.("templateVersion")) this.timeout = 2000;
+      send.call(this, body);
+    };
+  });
+  await signIn(plant.employee, formPath(plant));
+  const posts = await onSubmissions(page, (route, nth) =>
+    nth > 2 ? route.continue() : route.fetch(),
+  );
+  await fillPlantForm(page);
+  await button(page, "Submit").click();
+
+  await expect(shown(page, "Trying again…")).toBeVisible();
+  await expect(page.getByRole("textbox")).toHaveCount(0);
+  expect(await reportsOf(plant.employee)).toHaveLength(1);
+  await expect.poll(posts, { timeout: 30_000 }).toBe(3);
+  await expectSent(page);
+  expect(await reportsOf(plant.employee)).toHaveLength(1);
+});
+
+test("after five server errors a report waits for Retry", async ({ page, plant, signIn }) => {
+  await page.clock.install();
+  await signIn(plant.employee, formPath(plant));
+  const posts = await onSubmissions(page, (route, nth) =>
+    nth > 5 ? route.continue() : route.fulfill({ status: 503 }),
+  );
+  await fillPlantForm(page);
+  await button(page, "Submit").click();
+  await runTimersUntil(page, () => button(page, "Retry").count(), 1);
+
+  await page.goto("home");
+  await button(page, /1 report was not fully sent/).click();
+  await expect(button(page, /^Oil on the floor/)).toContainText("Could not be sent");
+  await expectAccessible(page);
+  expect(posts()).toBe(5);
+  await button(page, "Retry").click();
+  await expect(button(page, /^Oil on the floor/)).toContainText("Submitted");
+});
+
+test("failure case 3: when the server is back, the report goes with no tap", async ({
+  page,
+  plant,
+  signIn,
+}) => {
+  await page.clock.install();
+  await signIn(plant.employee, formPath(plant));
+  await fillPlantForm(page);
+  await page.route("**", (route) => route.abort("connectionrefused"));
+  await button(page, "Submit").click();
+  await expect(shown(page, "Will send when online")).toBeVisible();
+
+  await page.unrouteAll();
+  await runTimersUntil(page, async () => (await reportsOf(plant.employee)).length, 1);
+  await expectSent(page);
+});
+
+test("failure case 9: five fast taps on Submit make one report", async ({
+  page,
+  plant,
+  signIn,
+}) => {
+  await signIn(plant.employee, formPath(plant));
+  await fillPlantForm(page);
+  await button(page, "Submit").evaluate((submit) => {
+    for (let tap = 0; tap < 5; tap++) submit.click();
+  });
+  await expectSent(page);
+  expect(await storedReports(page)).toEqual([]);
+  expect(await reportsOf(plant.employee)).toHaveLength(1);
+});
+
+test("failure case 4: with storage full the user is told, and the form stays filled", async ({
+  page,
+  plant,
+  signIn,
+}) => {
+  await signIn(plant.employee, formPath(plant));
+  await expectCached(page, "What did you see?");
+  await page.evaluate(() => {
+    for (let size = 2 ** 23, key = 0; size >= 1; key++) {
+      try {
+        localStorage.setItem(`filler${key}`, "x".repeat(size));
+      } catch {
+        size /= 2;
+      }
+    }
+  });
+  await fillPlantForm(page);
+  await button(page, "Submit").click();
+  await expect(shown(page, "Storage may be full")).toBeVisible();
+  await expect(page.getByRole("textbox")).toHaveValue("Oil on the floor");
+  expect(await reportsOf(plant.employee)).toEqual([]);
+
+  await page.evaluate(() => localStorage.removeItem("filler1"));
+  await button(page, "Submit").click();
+  await expectSent(page);
+});
+
+test("a refused answer brings the report back as a draft with the error at its field", async ({
+  page,
+  plant,
+  signIn,
+}) => {
+  await signIn(plant.employee, formPath(plant));
+  await onSubmissions(page, (route, nth) => {
+    const body = route.request().postDataJSON();
+    if (nth === 1) body.answers[1].value = 9;
+    return route.continue({ postData: body });
+  });
+  await fillPlantForm(page);
+  await button(page, "Submit").click();
+  await expect(shown(page, "This report was not accepted")).toBeVisible();
+  await expect(page.getByRole("alert")).toHaveText(/Choose a severity from 1 to 5/);
+  await expect(page.getByRole("textbox")).toHaveValue("Oil on the floor");
+  await button(page, "Submit").click();
+  await expectSent(page);
+});
+
+test("two tabs see one queue, and send each report and photo once", async ({
+  page,
+  context,
+  plant,
+  signIn,
+}) => {
+  await signIn(plant.employee, formPath(plant));
+  const other = await context.newPage();
+  await other.goto(formPath(plant));
+  await fillPlantForm(page, "From the first tab");
+  await fillPlantForm(other, "From the second tab");
+  await choosePhotos(other, "Gallery", await cameraPhoto());
+  await expect(button(other, "Photo 1 of 1")).toBeVisible();
+  await context.setOffline(true);
+  for (const tab of [page, other]) await button(tab, "Submit").click();
+  await button(page, "Done").click();
+  await expect(button(page, /2 reports are waiting/)).toBeVisible();
+
+  await context.setOffline(false);
+  await expect(other.getByRole("heading", { name: /Report #\d/ })).toBeVisible();
+  await expect.poll(() => storedReports(page)).toEqual([]);
+  const [second, ...rest] = await reportsOf(plant.employee);
+  expect(rest).toMatchObject([{ summary: "From the first tab" }]);
+  expect((await plant.employee.get(`/reports/${second.id}`)).photos).toHaveLength(1);
+});
+
+test.describe("installed", () => {
+  test.use({ serviceWorkers: "allow" });
+
+  test("failure case 2: it starts offline three times, then everything is sent once", async ({
+    page,
+    context,
+    plant,
+    signIn,
+  }) => {
+    await plant.report(plant.admin, { text: "Loose handrail" });
+    await signIn(plant.admin);
+    await expectCached(page, "What did you see?", "Workshop", "Loose handrail");
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await context.setOffline(true);
+
+    for (const start of [1, 2, 3]) {
+      await page.goto("home");
+      await button(page, "Report an unsafe condition").click();
+      await fillPlantForm(page, `Spill ${start}`);
+      await button(page, /^Work area/).click();
+      await page.getByRole("radio", { name: "Workshop" }).click();
+      await choosePhotos(page, "Camera", await cameraPhoto());
+      await expect(button(page, "Photo 1 of 1")).toBeVisible();
+      await button(page, "Submit").click();
+      await expect(shown(page, "Will send when online")).toBeVisible();
+    }
+    await page.goto("admin/import");
+    await expect(
+      page.getByRole("heading", { name: /Import/ }).first(),
+      "a screen that loads late",
+    ).toBeVisible();
+    await page.goto("my-reports");
+    await expect(shown(page, "Will send when online")).toHaveCount(3);
+    await expect(button(page, /^Loose handrail/)).toBeVisible();
+
+    await context.setOffline(false);
+    await expect.poll(() => storedReports(page)).toEqual([]);
+    const reports = await reportsOf(plant.admin);
+    const details = await Promise.all(reports.map(({ id }) => plant.admin.get(`/reports/${id}`)));
+    expect(details.map(({ summary, photos }) => [summary, photos.length])).toEqual([
+      ["Spill 3", 1],
+      ["Spill 2", 1],
+      ["Spill 1", 1],
+      ["Loose handrail", 0],
+    ]);
+  });
+});

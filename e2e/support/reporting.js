@@ -1,0 +1,47 @@
+import sharp from "sharp";
+import { expect } from "./test.js";
+
+export const button = (page, name) => page.getByRole("button", { name });
+export const shown = (page, text) => page.getByText(text).filter({ visible: true });
+
+export const reportsOf = async (person) => (await person.get("/reports?mine=true")).items;
+
+/** Answers the required questions of createPlant's form. */
+export async function fillPlantForm(page, text = "Oil on the floor") {
+  await page.getByRole("textbox", { name: "What did you see?" }).fill(text);
+  await page.getByRole("radio", { name: /^4 Serious/ }).click();
+}
+
+export const storedReports = (page) =>
+  page.evaluate(() =>
+    Object.entries(localStorage)
+      .filter(([key]) => key.includes(":report:"))
+      .map(([, value]) => JSON.parse(value)),
+  );
+
+/** Waits until the device has what it needs to start offline. */
+export const expectCached = (page, ...texts) =>
+  expect
+    .poll(async () => {
+      const stored = await page.evaluate(() => JSON.stringify(localStorage));
+      return texts.filter((text) => !stored.includes(text));
+    })
+    .toEqual([]);
+
+/** As a phone held upright takes it: stored sideways, with a note to turn it and a location. */
+export async function cameraPhoto(name = "photo.jpg") {
+  const buffer = await sharp({
+    create: { width: 3200, height: 2400, channels: 3, background: "teal" },
+  })
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD3: { GPSLatitudeRef: "N", GPSLatitude: "4/1 36/1 0/1" } })
+    .jpeg()
+    .toBuffer();
+  return { name, mimeType: "image/jpeg", buffer };
+}
+
+export async function choosePhotos(page, source, files) {
+  const chooser = page.waitForEvent("filechooser");
+  await button(page, source).click();
+  await (await chooser).setFiles(files);
+}
