@@ -1,3 +1,4 @@
+import { reminder, REMINDER_EVENT } from "@osr/domain/reminders";
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,6 +7,7 @@ import { toast } from "../components";
 import { openScreen } from "../helpers/openScreen";
 import { useBeforeSignOut } from "../hooks/account/useBeforeSignOut";
 import { useMe } from "../hooks/account/useMe";
+import { useLiveEvent } from "../hooks/notifications/useLiveEvent";
 import { usePushPermission } from "../hooks/reminders/usePushPermission";
 import { useReminders } from "../hooks/reminders/useReminders";
 import { i18n } from "../locales/i18n";
@@ -33,6 +35,11 @@ export function PushDelivery() {
     meta: { persist: false },
   });
   useBeforeSignOut(({ deleting }) => token && !deleting && forgetDevice(token));
+
+  useLiveEvent(REMINDER_EVENT, (payload) => {
+    const { data } = reminder.safeParse(payload);
+    if (ringing && data?.userId === user.id) pushGateway.ring(noticeOf(data)).catch(sayFailed);
+  });
 
   // A change of role remounts this too, and must not silence anything.
   useEffect(
