@@ -1,0 +1,79 @@
+import assert from "node:assert/strict";
+import { after, before, test } from "node:test";
+import { CATEGORIES, CONTROL_LEVELS, ROLES, SENT_STATUSES } from "@osr/domain/model";
+import { seedDemo } from "../../src/demo/index.js";
+import { startServer } from "../support/server.js";
+
+// A Monday before the first shift: the longest that the staged reports can have been left waiting.
+const NOW = "2027-03-08T09:00:00.000Z";
+
+let server;
+const people = {};
+before(async () => {
+  server = await startServer(null, { at: NOW });
+  const addresses = await seedDemo(server.app);
+  for (const role of ROLES) people[role] = await server.signIn(addresses[role]);
+});
+after(() => server.close());
+
+async function everyItem(path) {
+  const items = [];
+  for (let cursor = ""; cursor !== null;) {
+    const page = await people.manager.get(`${path}?limit=100&cursor=${cursor}`);
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  }
+  return items;
+}
+
+const missingFrom = (items, field, values) =>
+  values.filter((value) => !items.some((item) => item[field] === value));
+
+test("the demo is marked as invented, has each role, and gives the clock back", async () => {
+  for (const role of ROLES) assert.equal(people[role].user.role, role);
+  assert.match((await people.admin.get("/me")).org.name, /invented/);
+  server.clock.advance(1);
+  assert.equal(server.ctx.now(), Date.parse(NOW) + 1);
+});
+
+test("the demo's employee and supervisor each find a report in every status", async () => {
+  for (const counts of [
+    await people.employee.get("/reports/counts?mine=true"),
+    await people.supervisor.get("/reports/counts?inbox=true"),
+  ]) {
+    assert.deepEqual(
+      SENT_STATUSES.filter((status) => counts[status] === 0),
+      [],
+    );
+  }
+});
+
+test("the demo has a year of every kind of report, flag and control", async () => {
+  const reports = await everyItem("/reports");
+  const times = reports.map(({ submittedAt }) => submittedAt).sort();
+  assert.ok(times[0] < "2026-03-20" && times.at(-1) <= NOW);
+  assert.deepEqual(missingFrom(reports, "category", CATEGORIES), []);
+  const flags = ["confidential", "dangerNow", "overdue", "duplicate", "disputed", "riskLevel"];
+  assert.deepEqual(
+    flags.filter((flag) => !reports.some((report) => report[flag])),
+    [],
+  );
+  const actions = await everyItem("/actions");
+  assert.deepEqual(missingFrom(actions, "controlLevel", CONTROL_LEVELS), []);
+  assert.ok(actions.some(({ courseId, status }) => courseId && status === "open"));
+});
+
+test("the demo's overview shows one of each pattern", async () => {
+  const { patterns } = await people.manager.get("/analytics");
+  assert.deepEqual(patterns.map(({ kind, name }) => `${kind} ${name}`).sort(), [
+    "recurring Warehouse",
+    "rising Workshop",
+    "silent Paint shop",
+    "stalled Loading dock",
+  ]);
+});
+
+test("a reminder and an action wait on the demo employee's Home", async () => {
+  assert.equal((await people.employee.get("/reminders")).items.length, 1);
+  assert.ok((await people.employee.get("/actions/counts")).mine.open > 0);
+});
