@@ -1,4 +1,3 @@
-import { buildApp } from "../app.js";
 import { describe, explained, Failure } from "./failure.js";
 import { logger, logRequests } from "./logging.js";
 import { checkedUrl, memoryDatabase, writableDatabase } from "./storage.js";
@@ -9,6 +8,8 @@ async function build(options) {
   const database = options.standIn ? memoryDatabase(options) : writableDatabase(options);
   const smtpUrl = checkedUrl("SMTP_URL", process.env.SMTP_URL, ["smtp", "smtps"]);
   const publicUrl = checkedUrl("--public-url", options.publicUrl, ["https", "http"]);
+  // Loaded only now, so that the other commands and a mistyped flag answer at once.
+  const { buildApp } = await import("../app.js");
   const building = buildApp({
     database,
     logger,
