@@ -191,3 +191,37 @@ test("an account is deleted on request, but not the last admin's", async ({ plan
   await expect(employee.getByText("Your account has been deleted.")).toBeVisible();
   expect(JSON.stringify(await plant.admin.get("/users"))).not.toContain("Elena");
 });
+
+test("leaving warns of an unsent report, which deletion offers to send first", async ({
+  page,
+  plant,
+  signIn,
+}) => {
+  const reports = (url) => url.pathname === "/reports";
+  await signIn(plant.employee, `report?templateId=${plant.form.id}`);
+  await field(page, "What did you see?").fill("Oil by dock 2");
+  await page.getByRole("radio", { name: /^3/ }).click();
+  await page.route(reports, (route) =>
+    route.fulfill({ status: 429, headers: { "retry-after": "600" } }),
+  );
+  await button(page, "Submit").click();
+  await expect(page.getByText("Will send when online").first()).toBeVisible();
+
+  await page.goto("settings");
+  await button(page, "Sign out").click();
+  await expect(page.getByText("1 report is not fully sent")).toBeVisible();
+  await expectAccessible(page);
+  await button(page, "Cancel").click();
+
+  await button(page, "Request account deletion").click();
+  await expect(page.getByText("Send them first")).toBeVisible();
+  await page.unroute(reports);
+  await button(page, "Send now").click();
+  await expect(page.getByText("Send them first")).toBeHidden();
+  await button(page, "Delete").click();
+  await expect(page.getByText("Your account has been deleted.")).toBeVisible();
+  expect((await plant.supervisor.get("/reports")).items).toHaveLength(1);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(
+    plant.employee.user.id,
+  );
+});

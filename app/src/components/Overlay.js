@@ -1,35 +1,48 @@
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from "react-native";
-import { useTheme } from "../assets/theme";
+import { Portal, PortalProvider } from "@gorhom/portal";
+import { createContext, useCallback, useContext, useEffect, useEffectEvent, useState } from "react";
+import { Modal } from "react-native";
+import { Backdrop } from "./Backdrop";
 
-/** What sheets and dialogs share: a backdrop, a focus trap, Escape and Android's back button. */
-export function Overlay({ label, onClose, children }) {
-  const { colors } = useTheme();
+const AddLayer = createContext(null);
+
+/**
+ * What sheets and dialogs share: a backdrop and Android's back button. One opened from inside
+ * another shares its Modal, because iOS cannot be relied on to dismiss two at once.
+ */
+export function Overlay(props) {
+  return useContext(AddLayer) ? <Layer {...props} /> : <Base {...props} />;
+}
+
+function Base({ onClose, children }) {
+  const [closers, setClosers] = useState([]);
+  const addLayer = useCallback((close) => {
+    setClosers((others) => [...others, close]);
+    return () => setClosers((all) => all.filter((other) => other !== close));
+  }, []);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
+      supportedOrientations={["portrait", "landscape"]}
+      onRequestClose={closers.at(-1) ?? onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={{ flex: 1, backgroundColor: colors.backdrop }}
-      >
-        {children}
-      </KeyboardAvoidingView>
+      <AddLayer value={addLayer}>
+        <PortalProvider>
+          <Backdrop aria-hidden={closers.length > 0}>{children}</Backdrop>
+        </PortalProvider>
+      </AddLayer>
     </Modal>
   );
 }
 
-/** Goes after the panel, so that the focus trap starts inside the panel. */
-export function DismissArea({ onPress }) {
+function Layer({ onClose, children }) {
+  const addLayer = useContext(AddLayer);
+  const close = useEffectEvent(onClose);
+  useEffect(() => addLayer(() => close()), [addLayer]);
   return (
-    <Pressable
-      aria-hidden
-      tabIndex={-1}
-      onPress={onPress}
-      style={[StyleSheet.absoluteFill, { zIndex: -1 }]}
-    />
+    <Portal>
+      <Backdrop>{children}</Backdrop>
+    </Portal>
   );
 }

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, useTheme } from "../assets/theme";
-import { DismissArea } from "./Overlay";
+import { DismissArea } from "./Backdrop";
 
 export function SheetPanel({ header, footer, tall, held, onClose, children }) {
   const { colors } = useTheme();

@@ -1,7 +1,7 @@
 import { ScrollView, View } from "react-native";
 import { makeStyles, radius } from "../assets/theme";
 import { useWide } from "../hooks/useWide";
-import { DismissArea } from "./Overlay";
+import { DismissArea } from "./Backdrop";
 
 // A browser needs no drag gesture, which keeps the animation libraries out of its download.
 export function SheetPanel({ header, footer, tall, onClose, children }) {
