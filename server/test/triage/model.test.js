@@ -104,10 +104,10 @@ const story = fc.record({
   area,
   commands: fc.array(
     fc.record({
-      kind: weighted({ move: 4, dispute: 3, addAction: 3, endAction: 6, reroute: 1, comment: 1 }),
+      kind: weighted({ move: 4, dispute: 4, addAction: 4, endAction: 8, reroute: 1, comment: 1 }),
       who: weighted({
-        author: 4,
-        manager: 3,
+        author: 2,
+        manager: 7,
         ...Object.fromEntries(PEOPLE.slice(0, 4).map((name) => [name, 1])),
       }),
       to: fc.constantFrom(...STATUSES, "in_review", "in_review", "in_review"),

@@ -62,6 +62,7 @@ function Composer({ report }) {
       <TextField
         pill
         multiline
+        rows={composer.text ? 4 : 1}
         hideLabel
         label={t("comments.add")}
         placeholder={t("comments.add")}

@@ -1,3 +1,4 @@
+import { OPEN_STATUSES } from "@osr/domain/model";
 import { canBeOriginal, duplicateMark } from "@osr/domain/triage";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,8 +15,11 @@ export function DuplicateSheet({ report, onSend, onClose }) {
   const [search, setSearch] = useState("");
   const q = useDebounced(search.trim());
   const similar = useSimilarReports(report.id).data ?? [];
-  // Before any search: the similar reports, then the others of the same area.
-  const found = useReports({ inbox: true, q, areaId: q ? undefined : report.areaId });
+  // Before any search: the similar reports, then the open ones of the same area.
+  const found = useReports({
+    inbox: true,
+    ...(q ? { q } : { areaId: report.areaId, status: OPEN_STATUSES }),
+  });
   const form = useForm({ schema: duplicateMark, initial: { originalId: null }, onSubmit: onSend });
   const { error, ...choice } = form.field("originalId");
 

@@ -1,5 +1,5 @@
 import { OPEN_STATUSES } from "@osr/domain/model";
-import { memo } from "react";
+import { memo, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Card, CategoryTile, Chip, Inline, Text } from "..";
@@ -11,6 +11,16 @@ import { areaText } from "./wording";
 function kindLabel(t, { hazardClass, topicLabel, summary }) {
   if (hazardClass) return t(`domain:hazardClass.${hazardClass}`);
   return topicLabel === summary ? null : topicLabel;
+}
+
+/** Keeps counting on a screen that is left open all shift. */
+function Waited({ since }) {
+  const [, setMinutes] = useState(0);
+  useEffect(() => {
+    const timer = setInterval(() => setMinutes((minutes) => minutes + 1), 60_000);
+    return () => clearInterval(timer);
+  }, []);
+  return formatElapsed(since);
 }
 
 /** A row of GET /reports. `onPress` gets the report, so that one function can serve a whole list. */
@@ -37,12 +47,14 @@ export const ReportCard = memo(function ReportCard({ report, onPress, selected }
           </Text>
         </View>
       </Inline>
-      <Inline wrap gap={6}>
-        <ReportStatusChip report={report} />
-        <ReportFlags report={report} />
-        {kind ? <Chip label={kind} /> : null}
+      <Inline align="flex-end">
+        <Inline wrap gap={6} style={styles.grow}>
+          <ReportStatusChip report={report} />
+          <ReportFlags report={report} />
+          {kind ? <Chip label={kind} /> : null}
+        </Inline>
         <Text variant="caption" color="muted" style={styles.time}>
-          {OPEN_STATUSES.includes(status) ? formatElapsed(submittedAt) : formatDay(submittedAt)}
+          {OPEN_STATUSES.includes(status) ? <Waited since={submittedAt} /> : formatDay(submittedAt)}
         </Text>
       </Inline>
     </Card>
@@ -51,6 +63,6 @@ export const ReportCard = memo(function ReportCard({ report, onPress, selected }
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },
-  time: { marginLeft: "auto" },
+  time: { maxWidth: "35%", marginBottom: 3, textAlign: "right" },
   selected: { borderWidth: 2, padding: 13 },
 });

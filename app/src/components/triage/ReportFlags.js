@@ -20,9 +20,9 @@ export function ReportFlags({ report }) {
   return (
     <>
       <SeverityChip severity={report.severity} />
-      {open && report.dangerNow && <Chip label={t("flag.dangerNow")} tone="red" icon="alert" />}
+      {open && report.dangerNow && <Chip label={t("flag.dangerNow")} tone="red" />}
       {level && <Chip label={riskLabel} tone={riskTone[level]} />}
-      {report.overdue && <Chip label={t("flag.overdue")} tone="red" icon="time" />}
+      {report.overdue && <Chip label={t("flag.overdue")} tone="red" />}
       {open && report.disputed && <Chip label={t("flag.disputed")} tone="amber" />}
       {report.needsAction && <Chip label={t("flag.needsAction")} tone="amber" />}
       {report.imported && <Chip label={t("flag.imported")} />}

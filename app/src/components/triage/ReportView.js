@@ -15,6 +15,15 @@ import { StepForm } from "./StepForm";
 import { Timeline } from "./Timeline";
 import { WaitingBanner } from "./WaitingBanner";
 
+/** Whether the head card leaves answers out, as with a form of the organisation's own making. */
+const saysMoreThanHead = ({ template, answers }) =>
+  template.questions.some(
+    ({ id, kind, meaning }) =>
+      !meaning &&
+      !["severity", "area"].includes(kind) &&
+      answers.some(({ questionId }) => questionId === id),
+  );
+
 /**
  * One report, as a screen or as the Inbox's second pane. `onOpen` shows another report, and
  * `onLeave` is called when a step has put this one out of the user's sight.
@@ -50,6 +59,7 @@ export function ReportView({ id, onOpen, onLeave, inPane }) {
           <>
             <ReportHead report={report} />
             <WaitingBanner report={report} />
+            {saysMoreThanHead(report) && <AnswerList report={report} />}
             <ActionSection report={report} />
             <Findings report={report} />
             <OtherSteps report={report} steps={steps} />
@@ -59,7 +69,7 @@ export function ReportView({ id, onOpen, onLeave, inPane }) {
             <LinkedReports report={report} onOpen={onOpen} />
             <Timeline report={report} />
             <Comments report={report} />
-            <AnswerList report={report} />
+            {!saysMoreThanHead(report) && <AnswerList report={report} />}
             <StepForm report={report} step={steps.open} onClose={steps.close} onLeave={onLeave} />
           </>
         )}

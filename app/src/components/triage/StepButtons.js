@@ -11,6 +11,11 @@ const ICONS = {
   reject: "close-circle-outline",
   close: "lock-closed-outline",
 };
+const FINDINGS = {
+  assess_risk: "risk",
+  assess_remaining_risk: "remainingRisk",
+  find_cause: "cause",
+};
 const PRIMARY = ["confirm", "close", "add_action"];
 
 /** The step that moves the report on, after the one most likely to come before it. */
@@ -58,7 +63,7 @@ export function OtherSteps({ report, steps }) {
           <Card key={name} onPress={() => steps.take(name)} style={styles.step}>
             <Icon name={ICONS[name]} color={name === "reject" ? "danger" : "link"} />
             <Text variant="label" style={styles.label}>
-              {t(`step.${name}`)}
+              {t(report[FINDINGS[name]] ? `again.${name}` : `step.${name}`)}
             </Text>
           </Card>
         ))}
@@ -70,7 +75,7 @@ export function OtherSteps({ report, steps }) {
 const styles = StyleSheet.create({
   step: {
     flexGrow: 1,
-    minWidth: "45%",
+    minWidth: "48%",
     maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",

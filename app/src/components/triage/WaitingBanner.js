@@ -16,13 +16,13 @@ function whileOpen(t, report) {
     const names = [...new Set(open.map(({ owner }) => owner.displayName))].join(", ");
     const [soonest] = open.map(({ dueDate }) => dueDate).sort();
     return {
-      title: t("waiting.owners", { names }),
+      title: open.every(({ mine }) => mine) ? t("waiting.you") : t("waiting.owners", { names }),
       message: t("waiting.toFinish", { count: open.length, day: formatDay(soonest) }),
     };
   }
-  const next =
-    report.status === "submitted" ? "toReview" : report.disputed ? "toPlanAgain" : "toPlan";
-  return { title: handlerWaitedFor(t, report), message: t(`waiting.${next}`) };
+  const { from, note } = report.events.at(-1);
+  const next = { draft: "toReview", resolved: "disputed" }[from] ?? "toPlan";
+  return { title: handlerWaitedFor(t, report), message: t(`waiting.${next}`, { note }) };
 }
 
 function whileResolved(t, report) {

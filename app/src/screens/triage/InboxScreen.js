@@ -18,7 +18,10 @@ export default function InboxScreen({ route, navigation }) {
       wide ? navigation.setParams({ report: id }) : navigation.navigate("ReportDetail", { id }),
     [navigation, wide],
   );
-  const close = () => navigation.setParams({ report: undefined });
+  function close() {
+    navigation.setParams({ report: undefined });
+    navigation.setOptions({ title: t("inbox.title") });
+  }
   return (
     <View style={styles.panes}>
       <View style={wide ? styles.list : styles.rest}>
