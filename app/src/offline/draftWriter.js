@@ -24,8 +24,9 @@ export function createDraftWriter(outbox, resumed) {
     let taken = false;
     await outbox.change(clientId, (stored) => {
       if (stored ? stored.revision === revision : revision === 0) return next;
-      // Another tab submitted this very draft. Under the same clientId it stays one report.
-      if (isWritten(draft) && !isDraft(stored)) return stored ?? next;
+      // Another tab submitted this very draft. Under the same clientId it stays one report; if
+      // the record has left the device, so have its photos.
+      if (isWritten(draft) && !isDraft(stored)) return stored ?? { ...next, photos: [] };
       taken = true;
       return stored;
     });

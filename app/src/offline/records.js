@@ -64,7 +64,9 @@ export const afterPhotoError = (record, clientId, error) => ({
   ),
 });
 
-function asDraft({ clientId, content, photos, revision, savedAt }, { fields, reason }) {
+function asDraft({ clientId, photos, revision, savedAt, ...record }, { fields, reason }) {
+  // A link's area has no field in which it could be corrected.
+  const content = fields.areaId ? { ...record.content, areaId: null } : record.content;
   const fieldErrors = Object.keys(fields).length > 0 ? fields : { body: reason };
   return { clientId, syncState: "local", content, photos, revision, savedAt, fieldErrors };
 }
