@@ -4,6 +4,7 @@ import { ACTION_STATUSES } from "@osr/domain/model";
 import { sql } from "kysely";
 import { z } from "zod";
 import { readCursor, toPage } from "../http/paging.js";
+import { handledBy } from "../reports/scope.js";
 import { presentAction, selectActions } from "./present.js";
 
 const PLACE = z.tuple([z.enum(ACTION_STATUSES), day, id]);
@@ -36,6 +37,7 @@ async function firstOfStatus(db, { user, today }, filter, status, after, limit) 
     .$if(filter.overdue === true, (q) => q.where("dueDate", "<", today))
     .$if(filter.overdue === false && status === "open", (q) => q.where("dueDate", ">=", today))
     .$if(filter.ownerLeft === true, (q) => q.where(ownerLeft(user.orgId)))
+    .$if(Boolean(filter.mine && filter.handled), (q) => q.where(handledBy(user, "actions")))
     .$if(Boolean(filter.areaId), (q) => q.where("areaId", "=", filter.areaId))
     .$if(Boolean(after), (q) =>
       q.where(sql`("dueDate", id)`, beyond, sql`(${after[1]}, ${after[2]})`),
