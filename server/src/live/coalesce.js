@@ -6,17 +6,14 @@ const PAUSE_MS = 1000;
  * things are quiet, and at most once a second however much is written.
  */
 export function createCoalescer(send) {
-  let pending = new Map();
+  const pending = new Map();
   let timer = null;
   let stopped = false;
-  let lastSent = -Infinity;
 
   function flush() {
-    const gathered = pending;
-    pending = new Map();
-    timer = null;
-    lastSent = performance.now();
-    for (const [resource, rooms] of gathered) send(resource, [...rooms]);
+    timer = pending.size > 0 && !stopped ? setTimeout(flush, PAUSE_MS) : null;
+    for (const [resource, rooms] of pending) send(resource, [...rooms]);
+    pending.clear();
   }
 
   return {
@@ -26,7 +23,7 @@ export function createCoalescer(send) {
         if (!pending.has(resource)) pending.set(resource, new Set());
         for (const room of rooms) pending.get(resource).add(room);
       }
-      timer ??= setTimeout(flush, Math.max(GATHER_MS, lastSent + PAUSE_MS - performance.now()));
+      timer ??= setTimeout(flush, GATHER_MS);
     },
     stop() {
       stopped = true;

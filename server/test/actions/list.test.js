@@ -76,7 +76,9 @@ test("every list and count of actions equals a plain recount", async (t) => {
     },
     { requiredKeys: [] },
   );
-  const fewFilters = filters.chain((all) => fc.subarray(Object.entries(all)).map(Object.fromEntries));
+  const fewFilters = filters.chain((all) =>
+    fc.subarray(Object.entries(all)).map(Object.fromEntries),
+  );
   const reading = [fc.constantFrom(...readers), fewFilters, fc.integer({ min: 2, max: 9 })];
   await fc.assert(
     fc.asyncProperty(...reading, async (reader, filter, limit) => {

@@ -40,7 +40,10 @@ export async function kindsOf(person) {
 
 /** Adds the training starter, and gives `ask(author, topic)` for a topic's code or typed name. */
 export async function addTrainingForm({ admin }) {
-  const form = await admin.post("/templates/starters", { starter: "training_need", language: "en" });
+  const form = await admin.post("/templates/starters", {
+    starter: "training_need",
+    language: "en",
+  });
   const question = (meaning) => form.questions.find((each) => each.meaning === meaning);
   const [topics, ownTopic, urgency] = ["topic", "own_topic", "urgency"].map(question);
   return (author, topic, given) => {

@@ -20,7 +20,7 @@ test("training", async (t) => {
     (await person.get("/training/needs")).items.map(({ topic, count }) => [topic, count]);
 
   const named = await ask(employee, "forklift");
-  const hidden = await ask(colleague, "forklift", { confidential: true });
+  const hidden = await ask(colleague, "forklift", { confidential: true, areaId: plant.warehouse.id });
   const elsewhere = await ask(otherEmployee, "forklift");
   const typed = [await ask(employee, "Izaje de Grúas"), await ask(colleague, "izaje de gruas")];
   await plant.newReport();
@@ -84,10 +84,13 @@ test("training", async (t) => {
     assert.deepEqual(await needs(supervisor), [["izaje de gruas", 2]]);
   });
 
-  await t.test("a supervisor sees only their part of a wider course, and cannot end it", async () => {
-    const course = await plan([typed[0], elsewhere], {}, manager);
-    const part = await otherSupervisor.get(`/training/courses/${course.id}`);
-    assert.deepEqual([part.actions.length, part.canFinish], [1, false]);
-    await assert.rejects(edit(course, { status: "done" }, otherSupervisor), /403/);
-  });
+  await t.test(
+    "a supervisor sees only their part of a wider course, and cannot end it",
+    async () => {
+      const course = await plan([typed[0], elsewhere], {}, manager);
+      const part = await otherSupervisor.get(`/training/courses/${course.id}`);
+      assert.deepEqual([part.actions.length, part.canFinish], [1, false]);
+      await assert.rejects(edit(course, { status: "done" }, otherSupervisor), /403/);
+    },
+  );
 });

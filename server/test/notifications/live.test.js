@@ -86,39 +86,42 @@ test("a flood of signals leaves as one a second for each resource", (t) => {
     signals.add([`room${step % 2}`], ["reports"]);
     t.mock.timers.tick(1);
   }
-  assert.deepEqual(sent.slice(0, 1), ["reports room0,room1"]);
-  assert.ok(sent.length >= 3 && sent.length <= 4, `${sent.length} were sent`);
+  assert.deepEqual(sent, Array(3).fill("reports room0,room1"));
 });
 
 const skip = !process.env.TEST_DATABASE_URL && "several servers need PostgreSQL";
 
-test("signals, events and drops cross between servers, also after an outage", { skip }, async (t) => {
-  const plant = await openPlant(null);
-  const { ctx } = plant.server;
-  const second = await startServer(t, { database: ctx.config.database });
-  t.after(plant.server.close);
-  const { socket, heard, hears } = await listen(t, second, plant.supervisor);
-  const userId = plant.supervisor.user.id;
-  const write = (work) => ctx.write(plant.org.id, work);
+test(
+  "signals, events and drops cross between servers, also after an outage",
+  { skip },
+  async (t) => {
+    const plant = await openPlant(null);
+    const { ctx } = plant.server;
+    const second = await startServer(t, { database: ctx.config.database });
+    t.after(plant.server.close);
+    const { socket, heard, hears } = await listen(t, second, plant.supervisor);
+    const userId = plant.supervisor.user.id;
+    const write = (work) => ctx.write(plant.org.id, work);
 
-  await plant.newReport();
-  await hears("reports");
-  const crowd = [...Array.from({ length: 500 }, () => crypto.randomUUID()), userId];
-  await write((tx) => signal(tx, crowd, "crowd"));
-  await hears("crowd");
-  const rung = once(socket, "ring");
-  await write((tx) => sendEvent(tx, userId, "ring", { times: 1 }));
-  assert.deepEqual(await rung, [{ times: 1 }]);
+    await plant.newReport();
+    await hears("reports");
+    const crowd = [...Array.from({ length: 500 }, () => crypto.randomUUID()), userId];
+    await write((tx) => signal(tx, crowd, "crowd"));
+    await hears("crowd");
+    const rung = once(socket, "ring");
+    await write((tx) => sendEvent(tx, userId, "ring", { times: 1 }));
+    assert.deepEqual(await rung, [{ times: 1 }]);
 
-  const cut = await sql`select pg_terminate_backend(pid) from pg_stat_activity
+    const cut = await sql`select pg_terminate_backend(pid) from pg_stat_activity
     where datname = current_database() and query like 'LISTEN%'`.execute(ctx.db);
-  assert.equal(cut.rows.length, 2);
-  await eventually(async () => {
-    await write((tx) => signal(tx, [userId], "again"));
-    return heard.includes("again");
-  }, 20);
+    assert.equal(cut.rows.length, 2);
+    await eventually(async () => {
+      await write((tx) => signal(tx, [userId], "again"));
+      return heard.includes("again");
+    }, 20);
 
-  const dropped = once(socket, "disconnect");
-  await plant.editUser(plant.supervisor, { active: false });
-  await dropped;
-});
+    const dropped = once(socket, "disconnect");
+    await plant.editUser(plant.supervisor, { active: false });
+    await dropped;
+  },
+);
