@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { action } from "./actions.js";
-import { day, id, instant, pageOf, pageQuery, text } from "./fields.js";
+import { addProblem, day, id, instant, pageOf, pageQuery, text } from "./fields.js";
 import { CATEGORIES } from "./model.js";
 import { reportFilter, reportSummary } from "./reports.js";
 
@@ -10,8 +10,19 @@ export const DEFAULT_RANGE_DAYS = 90;
 export const BACKLOG_AGES = { week: 7, month: 30, quarter: 90, older: null };
 
 export const overviewQuery = reportFilter.pick({ areaId: true, category: true }).extend({
-  from: day.optional().describe("By default 89 days before `to`"),
+  from: day.optional(),
   to: day.optional().describe("By default today"),
+  days: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(3660)
+    .default(DEFAULT_RANGE_DAYS)
+    .describe("The length of the range when `from` is not given"),
+});
+
+export const dayRange = z.object({ from: day, to: day }).superRefine(({ from, to }, context) => {
+  if (from > to) addProblem(context, { key: "analytics:from_after_to" }, ["from"]);
 });
 
 const recordsQuery = (figures) =>
@@ -22,7 +33,7 @@ const recordsQuery = (figures) =>
   });
 
 /** The figures that can be opened, by the kind of record that they count. */
-export const FIGURES = {
+const FIGURES = {
   reports: [
     "total",
     "rejected",

@@ -1,5 +1,6 @@
 import { handledAreas } from "@osr/domain/access";
-import { DEFAULT_RANGE_DAYS } from "@osr/domain/analytics";
+import { dayRange } from "@osr/domain/analytics";
+import { fieldProblems } from "@osr/domain/fields";
 import { NO_AREA } from "@osr/domain/reports";
 import { invalid, notFound } from "../refusal.js";
 import { addDays, DAY, startOfDay } from "../time.js";
@@ -24,8 +25,9 @@ async function areasInView(db, user, areaId) {
  */
 export async function viewOf(db, { user, org, now, today }, query) {
   const to = query.to ?? today;
-  const from = query.from ?? addDays(to, 1 - DEFAULT_RANGE_DAYS);
-  if (from > to) throw invalid({ from: { key: "analytics:from_after_to" } });
+  const from = query.from ?? addDays(to, 1 - query.days);
+  const { error } = dayRange.safeParse({ from, to });
+  if (error) throw invalid(fieldProblems(error));
   const areas = await areasInView(db, user, query.areaId);
   const { areaId, category } = query;
   return { orgId: org.id, zone: org.timezone, now, today, from, to, areas, areaId, category };

@@ -6,8 +6,14 @@ import { DateTime } from "luxon";
 import { insertRows } from "../../src/db/insert.js";
 import { createPlant } from "../support/plant.js";
 import { startServer } from "../support/server.js";
-import { addActions, addReports, allRecords, changeReports } from "./history.js";
-import { localDay, queryString } from "./history.js";
+import {
+  addActions,
+  addReports,
+  allRecords,
+  changeReports,
+  localDay,
+  queryString,
+} from "./history.js";
 import { countsIn, recount } from "./recount.js";
 
 const HOUR = 3_600_000;

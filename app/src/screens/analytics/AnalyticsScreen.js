@@ -1,0 +1,56 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { errorText } from "../../api/errors";
+import { Banner, QueryState, Screen, Stack } from "../../components";
+import { ExportMenu } from "../../components/analytics/ExportMenu";
+import { Filters, RangeSheet } from "../../components/analytics/Filters";
+import { Overview } from "../../components/analytics/Overview";
+import { useFilter } from "../../hooks/analytics/useFilter";
+import { useOverview } from "../../hooks/analytics/useOverview";
+
+const GRID_WIDTH = 1240;
+
+export default function AnalyticsScreen({ navigation }) {
+  const { t } = useTranslation("analytics");
+  const [filter, changeFilter] = useFilter();
+  const [choosingDates, setChoosingDates] = useState(false);
+  const query = useOverview(filter);
+  const { data: overview, isPlaceholderData: outdated } = query;
+  const { areaId, category } = filter;
+  const view = overview && { from: overview.from, to: overview.to, areaId, category };
+  const chooseDates = () => setChoosingDates(true);
+  // While another filter loads, the old figures stay in sight but no longer match what would open.
+  const open = (drill) => !outdated && navigation.navigate("Drilldown", { ...view, ...drill });
+  return (
+    <Screen
+      title={t("title")}
+      right={overview && !outdated && <ExportMenu overview={overview} view={view} />}
+      onRefresh={query.refetch}
+      maxWidth={GRID_WIDTH}
+    >
+      <Filters filter={filter} onChange={changeFilter} onCustom={chooseDates} />
+      {query.isRefetchError && query.error.kind !== "offline" && (
+        <Banner
+          tone="grey"
+          title={t("stale")}
+          message={errorText(query.error)}
+          action={{ label: t("common:tryAgain"), onPress: query.refetch, busy: query.isFetching }}
+        />
+      )}
+      <QueryState query={query}>
+        {(data) => (
+          <Stack aria-busy={outdated} style={outdated && { opacity: 0.5 }}>
+            <Overview overview={data} onOpen={open} onChooseDates={chooseDates} />
+          </Stack>
+        )}
+      </QueryState>
+      {choosingDates && (
+        <RangeSheet
+          range={overview}
+          onChange={changeFilter}
+          onClose={() => setChoosingDates(false)}
+        />
+      )}
+    </Screen>
+  );
+}
