@@ -1,12 +1,38 @@
 import { Kysely, PostgresDialect } from "kysely";
+import { LRUCache } from "lru-cache";
 import pg from "pg";
 
 // Times and counts are bigint, sums numeric; all of them fit a JavaScript number.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-export function openPostgres({ url }) {
-  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 5000 });
+const MOST_PREPARED = 300;
+const LONGEST_PREPARED = 8000;
+
+/** Prepares a query that comes a second time: planning a short one takes longer than running it. */
+class PreparingClient extends pg.Client {
+  #seen = new LRUCache({ max: MOST_PREPARED });
+  #names = new Map();
+
+  query(text, values, ...rest) {
+    if (!values?.length || text.length > LONGEST_PREPARED)
+      return super.query(text, values, ...rest);
+    if (!this.#names.has(text) && this.#seen.has(text) && this.#names.size < MOST_PREPARED) {
+      this.#names.set(text, `q${this.#names.size}`);
+    }
+    this.#seen.set(text, true);
+    return super.query({ text, name: this.#names.get(text) }, values, ...rest);
+  }
+}
+
+export function openPostgres({ url, readonly }) {
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: 5000,
+    // A long read deserves a plan made for its own values.
+    Client: readonly ? pg.Client : PreparingClient,
+    maxLifetimeSeconds: 600,
+  });
   // A lost connection fails the query that uses it, and the pool replaces it. Unheard, its error
   // event would also end the process.
   const ignore = () => {};

@@ -8,18 +8,20 @@ const encode = (value) => (typeof value === "boolean" ? Number(value) : value);
 /** A statement that takes and gives booleans, and gives parsed JSON, as PostgreSQL's driver does. */
 function prepareTyped(connection, text) {
   const statement = connection.prepare(text);
-  const typed = (statement.reader ? statement.columns() : [])
-    .map(({ name, type }) => ({ name, decode: DECODERS[type?.toLowerCase()] }))
-    .filter(({ decode }) => decode);
-  const decodeRow = (row) => {
-    for (const { name, decode } of typed) if (row[name] !== null) row[name] = decode(row[name]);
+  if (!statement.reader) return { run: (values) => statement.run(values.map(encode)) };
+  const columns = statement.raw().columns();
+  const decoders = columns.map(({ type }) => DECODERS[type?.toLowerCase()]);
+  // Filling copies of one object takes half the time of the driver's own rows.
+  const blank = Object.fromEntries(columns.map(({ name }) => [name, null]));
+  const toRow = (values) => {
+    const row = { ...blank };
+    for (let at = 0; at < values.length; at++) {
+      const value = values[at];
+      row[columns[at].name] = value !== null && decoders[at] ? decoders[at](value) : value;
+    }
     return row;
   };
-  return {
-    reader: statement.reader,
-    run: (values) => statement.run(values.map(encode)),
-    all: (values) => statement.all(values.map(encode)).map(decodeRow),
-  };
+  return { reader: true, all: (values) => statement.all(values.map(encode)).map(toRow) };
 }
 
 // SQLite can roll back a schema change, but Kysely's own adapter does not ask it to.
