@@ -1,4 +1,4 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import dayjs from "dayjs";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -17,11 +17,19 @@ export function DateField({ value, onChange, min, max, ...box }) {
   const { t, i18n } = useTranslation();
   const [shown, setShown] = useState(null);
   const close = () => setShown(null);
-  const pick = (date) => {
+  const limits = { mode: "date", minimumDate: toDate(min), maximumDate: toDate(max) };
+
+  function open() {
+    const start = toDate(value) ?? new Date();
+    if (Platform.OS !== "android") return setShown(start);
+    const onValueChange = (_, date) => onChange(toDay(date));
+    DateTimePickerAndroid.open({ ...limits, value: start, onValueChange });
+  }
+
+  function confirm() {
     close();
-    onChange(toDay(date));
-  };
-  const picker = { mode: "date", value: shown, minimumDate: toDate(min), maximumDate: toDate(max) };
+    onChange(toDay(shown));
+  }
 
   return (
     <>
@@ -29,19 +37,17 @@ export function DateField({ value, onChange, min, max, ...box }) {
         {...box}
         icon="calendar-outline"
         text={value ? formatDay(value) : ""}
-        onPress={() => setShown(toDate(value) ?? new Date())}
+        onPress={open}
       />
-      {shown && Platform.OS === "android" && (
-        <DateTimePicker {...picker} onValueChange={(_, date) => pick(date)} onDismiss={close} />
-      )}
-      {shown && Platform.OS === "ios" && (
+      {shown && (
         <Sheet
           title={box.label}
           onClose={close}
-          footer={<Button grow label={t("done")} onPress={() => pick(shown)} />}
+          footer={<Button grow label={t("done")} onPress={confirm} />}
         >
           <DateTimePicker
-            {...picker}
+            {...limits}
+            value={shown}
             display="inline"
             locale={i18n.language}
             onValueChange={(_, date) => setShown(date)}

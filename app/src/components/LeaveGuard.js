@@ -1,13 +1,20 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import { Dialog } from "./Dialog";
 
-/** Asks before a screen with unsaved changes is left, by any way back. */
+/** Asks before a screen with unsaved changes is left, by any way back or by closing the page. */
 export function LeaveGuard({ when }) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState(null);
   usePreventRemove(when, ({ data }) => setLeaving(data.action));
+  useEffect(() => {
+    if (!when || Platform.OS !== "web") return;
+    const ask = (event) => event.preventDefault();
+    window.addEventListener("beforeunload", ask);
+    return () => window.removeEventListener("beforeunload", ask);
+  }, [when]);
   if (!leaving) return null;
   return (
     <DiscardDialog onStay={() => setLeaving(null)} onDiscard={() => navigation.dispatch(leaving)} />

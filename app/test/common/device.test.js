@@ -1,5 +1,5 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { printAsync } from "expo-print";
 import { Platform } from "react-native";
 import { DateField } from "../../src/components";
@@ -7,7 +7,6 @@ import { todayIn } from "../../src/helpers/dates";
 import { html, printDocument } from "../../src/helpers/print";
 
 jest.mock("expo-print", () => ({ printAsync: jest.fn(async () => {}) }));
-jest.mock("@react-native-community/datetimepicker", () => () => null);
 
 afterEach(() => jest.useRealTimers());
 
@@ -18,9 +17,12 @@ test.each([
   const onChange = jest.fn();
   render(<DateField label="Due" value="2027-03-01" onChange={onChange} />);
   fireEvent.press(screen.getByRole("button", { name: "Due: 1 Mar 2027" }));
-  const picker = screen.UNSAFE_getByType(DateTimePicker);
-  expect(picker.props.value.getDate()).toBe(1);
-  fireEvent(picker, "valueChange", {}, new Date(2027, 2, 28, hour, minute));
+  const picker =
+    Platform.OS === "ios"
+      ? screen.UNSAFE_getByType(DateTimePicker).props
+      : DateTimePickerAndroid.open.mock.lastCall[0];
+  expect(picker.value.getDate()).toBe(1);
+  act(() => picker.onValueChange({}, new Date(2027, 2, 28, hour, minute)));
   if (Platform.OS === "ios") fireEvent.press(screen.getByRole("button", { name: "Done" }));
   expect(onChange.mock.calls).toEqual([["2027-03-28"]]);
 });

@@ -31,18 +31,28 @@ test("both languages fill in the same values", () => {
 
 /** Keys that a file passes to `t`. One that is built from a variable counts up to that variable. */
 function keysIn(code) {
-  const named = [...code.matchAll(/useTranslation\((?:"(\w+)")?\)/g)].map(([, name]) => name);
+  const calls = [...code.matchAll(/(i18n\.)?\bt\(\s*["`]([\w.:]+)(\$\{)?/g)];
+  const prefixes = prefixesIn(code);
+  return calls.map(([, global, key, open]) => ({
+    open,
+    choices: key.includes(":")
+      ? [key]
+      : (global ? ["common:"] : prefixes).map((start) => start + key),
+  }));
+}
+
+/** What a file's own `t` may put before a key. */
+function prefixesIn(code) {
+  const hooks = [...code.matchAll(/useTranslation\((?:"(\w+)")?\)/g)];
+  const wrappers = [...code.matchAll(/const t = .*\.t\(`([\w.:]+)\$\{/g)];
+  const found = [
+    ...hooks.map(([, name = "common"]) => `${name}:`),
+    ...wrappers.map(([, start]) => start),
+  ];
   // A file that is handed its `t` does not say which namespace it has.
-  const handed = Object.keys(i18n.getDataByLanguage("en"));
-  const namespaces = named.length > 0 ? named.map((name) => name ?? "common") : handed;
-  return [...code.matchAll(/(i18n\.)?\bt\(\s*["`]([\w.:]+)(\$\{)?/g)].map(
-    ([, global, key, open]) => ({
-      open,
-      choices: key.includes(":")
-        ? [key]
-        : (global ? ["common"] : namespaces).map((name) => `${name}:${key}`),
-    }),
-  );
+  return found.length > 0
+    ? found
+    : Object.keys(i18n.getDataByLanguage("en")).map((name) => `${name}:`);
 }
 
 test("every key that the code asks for is defined", () => {

@@ -2,6 +2,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 import "react-native-gesture-handler/jestSetup";
+import { sessionEnded } from "../../src/redux/session";
+import { store } from "../../src/redux/store";
 import { device as mockDevice } from "./device";
 import { notifications as mockNotifications } from "./fakes/notifications";
 
@@ -16,6 +18,11 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("expo-notifications", () => mockNotifications);
@@ -65,6 +72,8 @@ console.error = (...parts) => {
 };
 
 beforeEach(async () => {
+  // Otherwise the last test's cache could still be saved, late, into this one's storage.
+  store.dispatch(sessionEnded());
   mockDevice.reset();
   await AsyncStorage.clear();
 });
