@@ -27,6 +27,7 @@ export function FormBuilder({ editor, openId, onOpen, openRef }) {
       <Card>
         <TextField required label={t("editor.title")} {...form.field("title")} />
         <TextField
+          multiline
           label={t("editor.description")}
           help={t("editor.descriptionHelp")}
           {...form.field("description")}

@@ -51,6 +51,7 @@ export function FormEditor({ base, latest, onUseLatest, onDone }) {
   });
   const { form } = editor;
   const overtaken = latest?.version > base?.version;
+  const marked = editor.questions.some((asked) => Object.keys(editor.errorsOf(asked)).length > 0);
   const untouched = !form.dirty && !form.busy;
 
   useEffect(() => {
@@ -66,7 +67,7 @@ export function FormEditor({ base, latest, onUseLatest, onDone }) {
 
   const footer = (
     <Stack grow gap={8}>
-      <FieldError message={form.failure} />
+      <FieldError message={form.failure ?? (marked && t("common:error.validation"))} />
       <Button icon="checkmark" label={t("editor.save")} busy={form.busy} onPress={save} />
     </Stack>
   );

@@ -40,7 +40,7 @@ export function KindSummary({ report }) {
     <Stack gap={10}>
       <Text selectable>{leadText(report, values, meanings)}</Text>
       {facts.length > 0 && (
-        <View role="list" style={styles.facts}>
+        <View role="list" aria-label={t("answers.facts")} style={styles.facts}>
           {facts.map(([meaning, icon]) => (
             <Inline key={meaning} role="listitem" align="flex-start" style={styles.fact}>
               <Icon name={icon} size={16} tone={categoryLook[category].tone} />

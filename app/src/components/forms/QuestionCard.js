@@ -40,7 +40,7 @@ export function QuestionCard({ questions, index, errors, open, onToggle, onChang
       ref={ref}
       role="group"
       aria-label={t("question.numbered", { number })}
-      tone={wrong ? "red" : open && "brand"}
+      tone={wrong && "red"}
       style={styles.card}
     >
       <Inline gap={0}>

@@ -36,7 +36,7 @@ export function QuestionFields({ question, questions, errors, onChange }) {
 
   return (
     <>
-      <TextField required autoFocus={question.label === ""} {...field("label")} />
+      <TextField multiline required autoFocus={question.label === ""} {...field("label")} />
       <SelectField options={kindsFor(questions, question).map(asKind)} {...field("kind")} />
       {question.kind === "choice" && (
         <OptionsEditor {...{ question, errors }} onChange={(options) => onChange({ options })} />
@@ -47,7 +47,7 @@ export function QuestionFields({ question, questions, errors, onChange }) {
         value={question.required}
         onChange={(required) => onChange({ required })}
       />
-      <TextField {...field("help")} />
+      <TextField multiline {...field("help")} />
       <ConditionEditor
         {...{ question, questions }}
         error={errors.showIf}

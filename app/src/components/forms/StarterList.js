@@ -1,7 +1,17 @@
 import { LANGUAGES } from "@osr/domain/model";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, CategoryTile, ChoiceChips, QueryState, Row, RowGroup, Section, toast } from "..";
+import {
+  CategoryTile,
+  ChoiceChips,
+  IconButton,
+  QueryState,
+  Row,
+  RowGroup,
+  Section,
+  toast,
+} from "..";
+import { makeStyles } from "../../assets/theme";
 import { useStarters } from "../../hooks/forms/useStarters";
 import { useAddStarter } from "../../hooks/forms/useTemplateChanges";
 
@@ -39,6 +49,7 @@ export function StarterList({ inUse }) {
 
 function StarterRow({ form: { starter, title, description, category }, language }) {
   const { t } = useTranslation("forms");
+  const styles = useStyles();
   const adding = useAddStarter();
   const add = () =>
     adding
@@ -50,10 +61,11 @@ function StarterRow({ form: { starter, title, description, category }, language 
       label={title}
       hint={description}
       right={
-        <Button
-          variant="secondary"
-          label={t("starters.add")}
-          aria-label={t("starters.addForm", { title })}
+        <IconButton
+          icon="add"
+          color="text"
+          style={styles.add}
+          label={t("starters.addForm", { title })}
           busy={adding.isPending}
           onPress={add}
         />
@@ -61,3 +73,5 @@ function StarterRow({ form: { starter, title, description, category }, language 
     />
   );
 }
+
+const useStyles = makeStyles(({ tones }) => ({ add: { backgroundColor: tones.brand.fill } }));

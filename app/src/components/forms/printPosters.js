@@ -11,8 +11,10 @@ export const posterLink = ({ server, templateId }, area) =>
   `${server}/app/report?areaId=${area.id}${templateId ? `&templateId=${templateId}` : ""}`;
 
 const { colors, tones } = printTheme;
+// A poster fits both Letter and A4; the code takes the room that the words leave.
 const CSS = `
-  section { text-align: center; break-after: page; }
+  section { display: flex; flex-direction: column; width: 178mm; height: 240mm; margin: 0 auto;
+    text-align: center; break-after: page; }
   section:last-child { break-after: auto; }
   header { padding: 9mm 8mm; border-radius: 8mm; color: ${colors.onGradient};
     background: linear-gradient(135deg, ${colors.gradient.join(", ")}); }
@@ -20,20 +22,20 @@ const CSS = `
   header p { margin: 0; font-size: 18pt; }
   h2 { margin: 6mm 0 0; font-size: 24pt; line-height: 1.2; }
   h2 + p { margin: 0; font-size: 13pt; }
-  svg { display: block; width: 95mm; height: 95mm; margin: 0 auto; }
-  ol { display: inline-block; margin: 0; font-size: 15pt; text-align: left; }
+  svg { flex: 1 1 0; min-height: 50mm; width: 100%; }
+  ol { margin: 0 auto; font-size: 15pt; text-align: left; }
   aside { margin-top: 4mm; padding: 3mm 6mm; border-radius: 4mm;
     color: ${tones.red.text}; background: ${tones.red.fill}; }
   aside strong { display: block; font-size: 14pt; }
   footer { margin-top: 3mm; font-size: 9pt; }
 `;
 
-const t = (key) => i18n.t(`forms:posters.${key}`);
+const words = (key) => i18n.t(`forms:posters.${key}`);
 
 function emergencyNote({ emergencyInstruction, emergencyPhone }) {
   if (!emergencyInstruction && !emergencyPhone) return null;
   return html`<aside>
-    <strong>${t("emergency")}</strong>${emergencyInstruction}<strong>${emergencyPhone}</strong>
+    <strong>${words("emergency")}</strong>${emergencyInstruction}<strong>${emergencyPhone}</strong>
   </aside>`;
 }
 
@@ -42,16 +44,16 @@ async function poster(target, org, area) {
   const code = await drawCode(link, { type: "svg", errorCorrectionLevel: ERROR_CORRECTION });
   return html`<section>
     <header>
-      <h1>${t("headline")}</h1>
-      <p>${t("call")}</p>
+      <h1>${words("headline")}</h1>
+      <p>${words("call")}</p>
     </header>
     <h2>${area.name}</h2>
     <p class="muted">${org.name}</p>
     ${trusted(code)}
     <ol>
-      <li>${t("scan")}</li>
-      <li>${t("describe")} ${t("hideName")}</li>
-      <li>${t("follow")}</li>
+      <li>${words("scan")}</li>
+      <li>${words("describe")} ${words("hideName")}</li>
+      <li>${words("follow")}</li>
     </ol>
     ${emergencyNote(org)}
     <footer class="muted">${link}</footer>
@@ -61,5 +63,5 @@ async function poster(target, org, area) {
 /** One page for each area. */
 export async function printPosters(target, org, areas) {
   const pages = await Promise.all(areas.map((area) => poster(target, org, area)));
-  return printDocument({ title: t("title"), body: pages, css: CSS });
+  return printDocument({ title: words("title"), body: pages, css: CSS });
 }
