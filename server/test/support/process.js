@@ -7,7 +7,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { fileURLToPath } from "node:url";
 import { createClient } from "./server.js";
 
-const OSR = fileURLToPath(new URL("../../bin/osr.js", import.meta.url));
+export const OSR = fileURLToPath(new URL("../../bin/osr.js", import.meta.url));
 const SETTINGS = /^(OSR_.*|DATABASE_URL|SMTP_URL|MAIL_FROM|PORT|NODE_TEST_CONTEXT)$/;
 
 /** A folder that is removed when this process ends, by which time no server uses it. */

@@ -1,0 +1,76 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { test } from "node:test";
+import { createInventor } from "../bench/invented.js";
+import { createPlant } from "../server/test/support/plant.js";
+import { startServer } from "../server/test/support/server.js";
+import { malformedRequests } from "./support/requests.js";
+
+const SEED = Number(process.env.SEED ?? 7);
+
+/** An organisation with real records, so that a request gets past "not found" to the database. */
+async function createWorld(server) {
+  const plant = await createPlant(server, { domain: `${randomUUID()}.example` });
+  const { admin, employee, form, warehouse } = plant;
+  const [report, other] = [await plant.report(admin), await plant.report(admin)];
+  const ownerId = employee.user.id;
+  const action = { title: "Mop it", ownerId, dueDate: "2026-07-01" };
+  const schedule = { templateId: form.id, rule: "daily", hourLocal: 9 };
+  const records = {
+    reports: report,
+    actions: await admin.post(`/reports/${other.id}/actions`, action),
+    schedules: await admin.post("/schedules", schedule),
+    templates: form,
+    areas: warehouse,
+    users: employee.user,
+  };
+  const named = {
+    ...{ ownerId, userId: ownerId, attendeeId: ownerId, areaId: warehouse.id, templateId: form.id },
+    ...{ reportId: report.id, originalId: other.id, followUpOfId: other.id, country: "CO" },
+    ...{ timezone: "America/Bogota", code: "000000", date: "2026-06-01" },
+    answers: plant.submission().answers,
+    refreshToken: employee.refreshToken,
+  };
+  const knownIn = (pattern) => (name) => {
+    if (name === "id") return records[pattern.split("/")[1]]?.id;
+    if (name === "clientId") return randomUUID();
+    return name === "email" ? `${randomUUID()}@north.example` : named[name];
+  };
+  return { admin, knownIn };
+}
+
+test("no malformed request to any route gives a 5xx", async (t) => {
+  const server = await startServer(t, { rateLimit: false });
+  const { paths } = await server.guest.get("/openapi.json");
+  const { random } = createInventor(SEED);
+  const failures = new Map();
+  const counts = { routes: 0, sent: 0, accepted: 0 };
+  let world;
+
+  for (const [pattern, operations] of Object.entries(paths)) {
+    for (const [verb, operation] of Object.entries(operations)) {
+      const method = verb.toUpperCase();
+      if (!world || method !== "GET") world = await createWorld(server);
+      const { token } =
+        pattern === "/orgs" ? await server.signIn("new@south.example") : world.admin;
+      const known = world.knownIn(pattern);
+      counts.routes += 1;
+      for (const { path, body } of malformedRequests(pattern, operation, { known, random })) {
+        const file = pattern.startsWith("/imports") && "2026-06-01,x\n2026-06-02,y";
+        const payload = method === "GET" ? undefined : (body ?? (file || undefined));
+        const type = payload !== undefined && { "content-type": "application/json" };
+        const headers = { authorization: `Bearer ${token}`, ...type };
+        const reply = await fetch(server.url + path, { method, headers, body: payload });
+        await reply.arrayBuffer();
+        counts.sent += 1;
+        if (reply.ok) counts.accepted += 1;
+        if (reply.status < 500) continue;
+        failures.set(`${method} ${pattern}`, `${path} ${payload ?? ""}`.slice(0, 400));
+      }
+      // Some routes end the session, or the account.
+      if (method !== "GET") world = null;
+    }
+  }
+  t.diagnostic(JSON.stringify(counts));
+  assert.deepEqual(failures, new Map());
+});
