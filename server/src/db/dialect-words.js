@@ -2,15 +2,24 @@ import { sql } from "kysely";
 
 /*
  * The index of reports' words. `matchReports` gives a query on `reports`, in Inbox order, of those
- * that hold every word of any one list in `anyOf`, with an `inboxKey` in `keys` and a place after
- * `after`. The caller adds its own conditions; `hints` repeats them, each as a list of ids or codes
- * of which a report has one, for an index that can use them.
+ * whose words fit `sought`, with an `inboxKey` in `keys` and a place after `after`. The caller adds
+ * its own conditions; `hints` repeats them, each as a list of ids or codes of which a report has
+ * one, for an index that can use them.
  */
+
+/** Writes out `sought`: a word, `{ startingWith }`, or `{ all }` or `{ any }` of more such. */
+function spell(sought, syntax) {
+  if (typeof sought === "string") return syntax.quote + sought + syntax.quote;
+  if (sought.startingWith) return spell(sought.startingWith, syntax) + syntax.startingWith;
+  const [[operator, parts]] = Object.entries(sought);
+  return `(${parts.map((part) => spell(part, syntax)).join(syntax[operator])})`;
+}
 
 /*
  * SQLite's index is keyed by Inbox order, so a search stops after one page however many reports
  * match. It holds the hints as tokens that no typed word can equal.
  */
+const FTS5 = { quote: '"', startingWith: "*", all: " AND ", any: " OR " };
 const SEQ_BITS = sql.lit(26);
 const HINTED = ["orgId", "areaId", "authorId", "status", "category", "severity"];
 const hintToken = (value) => `_${String(value).replaceAll("-", "")}`;
@@ -33,32 +42,32 @@ export const sqliteWords = {
     for (const statement of statements) await statement.execute(db);
   },
 
-  matchReports(db, { anyOf, prefix, hints, keys, after }) {
-    const term = (word) => `"${word}"${prefix ? "*" : ""}`;
-    const match = [
-      anyOf.map((words) => words.map(term).join(" AND ")),
-      ...hints.map((values) => values.map(hintToken)),
-    ].map((choices) => `(${choices.join(" OR ")})`);
+  matchReports(db, { sought, hints, keys, after }) {
+    const all = [sought, ...hints.map((values) => ({ any: values.map(hintToken) }))];
     return db
       .selectFrom("reportWords")
       .crossJoin("reports")
       .where("reports.seq", "=", sql`("reportWords".rowid & ((1 << ${SEQ_BITS}) - 1))`)
-      .where(sql`"reportWords" match ${match.join(" AND ")}`)
+      .where(sql`"reportWords" match ${spell({ all }, FTS5)}`)
       .where("reportWords.rowid", ">=", rowId(keys.from, 0))
       .where("reportWords.rowid", "<", rowId(...(after ?? [keys.to, 0])))
       .orderBy("reportWords.rowid", "desc");
   },
 };
 
+const TSQUERY = { quote: "'", startingWith: ":*", all: " & ", any: " | " };
 const VECTOR = sql`array_to_tsvector(string_to_array(words, ' '))`;
 
 export const postgresWords = {
-  createWordIndex: (db) =>
-    sql`create index "reportWords" on reports using gin (${VECTOR})`.execute(db),
+  async createWordIndex(db) {
+    // The planner finds rare words by the first, and walks the second until common ones fill a page.
+    await sql`create index "reportWords" on reports using gin (${VECTOR})`.execute(db);
+    await sql`create index "reportOrder" on reports ("inboxKey", seq)`.execute(db);
+  },
 
-  matchReports(db, { anyOf, prefix, keys, after }) {
-    const term = (word) => `'${word}'${prefix ? ":*" : ""}`;
-    const match = anyOf.map((words) => words.map(term).join(" & ")).join(" | ");
+  matchReports(db, { sought, keys, after }) {
+    // A literal, so that each search is planned for its own words.
+    const match = sql.lit(spell(sought, TSQUERY));
     const [key, seq] = after ?? [keys.to, 0];
     return db
       .selectFrom("reports")

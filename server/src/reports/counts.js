@@ -1,18 +1,19 @@
 import { SENT_STATUSES } from "@osr/domain/model";
-import { addsOwnReports, filteredAreas, passes } from "./filter.js";
+import { addsOwnReports, filteredAreas, passes, statusesOf } from "./filter.js";
 
-async function countOneByOne(db, viewer, filter, outside = []) {
-  const rows = await db
+const countOneByOne = (db, viewer, filter, outside = []) =>
+  db
     .selectFrom("reports")
-    .select((eb) => ["status", eb.fn.countAll().as("count")])
+    .select((eb) =>
+      statusesOf(filter).map((status) =>
+        eb.fn.countAll().filterWhere("status", "=", status).as(status),
+      ),
+    )
     .where(passes(viewer, filter))
     .$if(outside.length > 0, (query) =>
       query.where((eb) => eb("areaId", "is", null).or("areaId", "not in", outside)),
     )
-    .groupBy("status")
-    .execute();
-  return Object.fromEntries(rows.map(({ status, count }) => [status, count]));
-}
+    .executeTakeFirst();
 
 function countFromTotals(db, orgId, areas, { category, severity }) {
   if (areas?.length === 0) return {};

@@ -1,6 +1,14 @@
 import { handledAreas } from "@osr/domain/access";
+import { SENT_STATUSES } from "@osr/domain/model";
 import { NO_AREA } from "@osr/domain/reports";
 import { handledBy, seenBy } from "./scope.js";
+
+// Only a report in this status has open actions.
+const PLANNED = "action_planned";
+
+/** The statuses that a report which passes a filter can have. */
+export const statusesOf = ({ status = SENT_STATUSES, overdue }) =>
+  overdue ? status.filter((one) => one === PLANNED) : status;
 
 /** The condition that a report is in the viewer's scope and passes a `reportFilter`. */
 export const passes =
@@ -14,7 +22,7 @@ export const passes =
         areaId === NO_AREA && eb("reports.areaId", "is", null),
         areaId && areaId !== NO_AREA && eb("reports.areaId", "=", areaId),
         severity && eb("reports.severity", "=", severity),
-        overdue && eb("reports.orgId", "=", user.orgId).and("reports.nextDueDate", "<", today),
+        overdue && eb("reports.status", "=", PLANNED).and("reports.nextDueDate", "<", today),
       ].filter(Boolean),
     );
 
@@ -30,7 +38,8 @@ export const addsOwnReports = (user, { inbox }) => !inbox && handledAreas(user) 
 
 /** A filter as the word index's `hints`. */
 export function hintsFor(user, filter) {
-  const { status, category, areaId, severity } = filter;
+  const { category, areaId, severity } = filter;
+  const status = filter.overdue ? [PLANNED] : filter.status;
   const scope = handledAreas(user) ? [...handledAreas(user), user.id] : [user.orgId];
   return [scope, status, ...[category, areaId, severity].map((value) => value && [value])].filter(
     Boolean,

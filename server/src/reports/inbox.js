@@ -1,7 +1,6 @@
-import { SENT_STATUSES } from "@osr/domain/model";
 import { NO_AREA } from "@osr/domain/reports";
 import { expressionBuilder, sql } from "kysely";
-import { addsOwnReports, filteredAreas, passes } from "./filter.js";
+import { addsOwnReports, filteredAreas, passes, statusesOf } from "./filter.js";
 import { INBOX_KEYS, keyRanges } from "./order.js";
 import { withSummary } from "./present.js";
 
@@ -33,10 +32,11 @@ export function inboxPage(db, viewer, filter, { after, size }) {
   };
 
   const ofCategory = filter.category ? sql`and category = ${filter.category}` : sql``;
+  const late = filter.overdue ? sql`and "nextDueDate" < ${viewer.today}` : sql``;
   const walks = placesOf(user.orgId, filteredAreas(user, filter)).flatMap((place) =>
-    (filter.status ?? SENT_STATUSES).flatMap((status) =>
+    statusesOf(filter).flatMap((status) =>
       keyRanges(status, filter.severity).map((keys) =>
-        walk(sql`${place} and status = ${status} ${ofCategory}`, keys),
+        walk(sql`${place} and status = ${status} ${ofCategory} ${late}`, keys),
       ),
     ),
   );

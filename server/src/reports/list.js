@@ -7,27 +7,28 @@ import { hintsFor, passes } from "./filter.js";
 import { inboxPage } from "./inbox.js";
 import { INBOX_KEYS } from "./order.js";
 import { presentSummary, withSummary } from "./present.js";
+import { completionsOf } from "./vocabulary.js";
 
 const place = z.tuple([z.int().min(0), z.int().min(0)]);
 const REPORT_NUMBER = /^#?(\d{1,9})$/;
 const MOST_WORDS = 8;
 
-/** One person's reports and the overdue ones are few enough to go through one by one. */
-function shortListPage(db, viewer, filter, { words, column, after, size }) {
-  const order = sql.ref(`reports.${column}`);
+/** One person's reports are few enough to search one by one. */
+function ownPage(db, viewer, filter, { words, after, size }) {
   return withSummary(db.selectFrom("reports"))
     .where(passes(viewer, filter))
     .where((eb) => eb.and(words.map((word) => eb(sql`' ' || words`, "like", `% ${word}%`))))
-    .$if(Boolean(after), (query) => query.where(sql`(${order}, seq) < (${sql.join(after)})`))
-    .orderBy(order, "desc")
+    .$if(Boolean(after), (query) => query.where(sql`("submittedAt", seq) < (${sql.join(after)})`))
+    .orderBy("submittedAt", "desc")
     .orderBy("seq", "desc")
     .limit(sql.lit(size))
     .execute();
 }
 
-function searchPage(db, viewer, filter, { words, after, size }) {
+async function searchPage(db, viewer, filter, { words, after, size }) {
+  const all = await Promise.all(words.map((word) => completionsOf(db, viewer.user.orgId, word)));
   const hints = hintsFor(viewer.user, filter);
-  const search = { anyOf: [words], prefix: true, hints, keys: INBOX_KEYS, after };
+  const search = { sought: { all }, hints, keys: INBOX_KEYS, after };
   return withSummary(dialectOf(db).matchReports(db, search))
     .where(passes(viewer, filter))
     .limit(sql.lit(size))
@@ -51,10 +52,9 @@ export async function listReports(db, viewer, { limit, cursor, ...filter }) {
   if (filter.q && words.length === 0) return { items: [], nextCursor: null };
 
   const numbered = await findByNumber(db, viewer, filter);
-  const shortList = filter.mine || filter.overdue;
-  const findPage = shortList ? shortListPage : words.length > 0 ? searchPage : inboxPage;
+  const findPage = filter.mine ? ownPage : words.length > 0 ? searchPage : inboxPage;
   const size = limit + (numbered ? 2 : 1);
-  let rows = await findPage(db, viewer, filter, { words, column, after, size });
+  let rows = await findPage(db, viewer, filter, { words, after, size });
   // The report with the typed number leads the first page, from a place above all others.
   if (numbered)
     rows = [...(after ? [] : [numbered]), ...rows.filter(({ id }) => id !== numbered.id)];

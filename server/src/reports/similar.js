@@ -21,9 +21,11 @@ function likeness(report, stems, other) {
 export async function similarReports(db, viewer, report) {
   const words = keywordsOf(report.summary).slice(0, SOUGHT_WORDS);
   if (words.length === 0) return [];
-  const pairs = words.flatMap((word, at) => words.slice(at + 1).map((other) => [word, other]));
-  const candidates = (anyOf, filter) => {
-    const search = { anyOf, hints: hintsFor(viewer.user, filter), keys: ALL_KEYS };
+  const pairs = words
+    .slice(0, -1)
+    .map((word, at) => ({ all: [word, { any: words.slice(at + 1) }] }));
+  const candidates = (sought, filter) => {
+    const search = { sought, hints: hintsFor(viewer.user, filter), keys: ALL_KEYS };
     return withSummary(dialectOf(db).matchReports(db, search))
       .where(passes(viewer, filter))
       .limit(sql.lit(CANDIDATES))
@@ -31,8 +33,8 @@ export async function similarReports(db, viewer, report) {
   };
   // Two shared words make a candidate nearby; elsewhere it takes the first three.
   const found = [
-    ...(await candidates(pairs.length > 0 ? pairs : [words], { areaId: report.areaId })),
-    ...(await candidates([words.slice(0, 3)], {})),
+    ...(await candidates({ any: pairs.length > 0 ? pairs : words }, { areaId: report.areaId })),
+    ...(await candidates({ all: words.slice(0, 3) }, {})),
   ];
   const stems = stemsOf(report.summary);
   return [...new Map(found.map((row) => [row.id, row])).values()]

@@ -6,6 +6,7 @@ import { recordReportChanges } from "../analytics/facts.js";
 import { addToTotals, insertRows } from "../db/insert.js";
 import { notFound } from "../refusal.js";
 import { inboxKeyOf } from "./order.js";
+import { learnWords } from "./vocabulary.js";
 
 /* Every write to a report goes through here, which keeps its order and all totals in step. */
 
@@ -81,6 +82,7 @@ export async function insertReports(tx, given) {
   // SQLite's word index takes rising keys several times faster.
   const rows = reports.map(toColumns).sort((a, b) => a.inboxKey - b.inboxKey);
   await insertRows(tx.db, "reports", rows);
+  await learnWords(tx, reports);
   await recordChanges(
     tx,
     reports.map((after) => ({ before: null, after })),

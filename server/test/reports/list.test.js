@@ -149,6 +149,10 @@ test("search takes any typed text as words, and a forged cursor is a field error
   const search = (q) => everyPage(manager, { q });
   assert.deepEqual(await search(`near "boiler* ' & (valve:`), [id]);
   assert.deepEqual(await search("#1"), [id]);
+  const parts = await report(employee, {
+    text: Array.from({ length: 40 }, (_, at) => `px${at}`).join(" "),
+  });
+  for (const q of ["p", "px3", "px39"]) assert.deepEqual(await search(q), [parts.id]);
   for (const q of ["%", "_submitted", "oiler", "999999999999"])
     assert.deepEqual(await search(q), []);
   const { status, body } = await manager.send("GET", "/reports?cursor=abc");

@@ -46,12 +46,14 @@ export async function up(db) {
   await createIndex(db, "reports", ["authorId", "clientId"], { unique: true });
   await createIndex(db, "reports", ["authorId", "submittedAt", "seq", "status"]);
   await createIndex(db, "reports", ["orgId", "submittedAt", "seq"]);
-  await createIndex(db, "reports", ["orgId", "status", "inboxKey", "seq", "category"]);
-  await createIndex(db, "reports", ["areaId", "status", "inboxKey", "seq", "category"]);
-  for (const column of ["nextDueDate", "duplicateOfId", "followUpOfId"]) {
+  const inbox = ["status", "inboxKey", "seq", "category", "nextDueDate"];
+  await createIndex(db, "reports", ["orgId", ...inbox]);
+  await createIndex(db, "reports", ["areaId", ...inbox]);
+  for (const column of ["duplicateOfId", "followUpOfId"]) {
     await createIndex(db, "reports", ["orgId", column], { whereSet: column });
   }
   await dialectOf(db).createWordIndex(db);
+  await createTable(db, "vocabulary", { orgId: "key", word: "key" }, ["orgId", "word"]);
 
   await createTable(db, "reportEvents", {
     seq: "seq",
