@@ -60,6 +60,9 @@ export function meaningsOf(questions, values) {
   return meanings;
 }
 
+// A form that asks for the worst likely harm need not ask for a severity as well.
+const SEVERITY_OF_HARM = { death: 5, permanent_harm: 4, time_off: 3, no_time_off: 2 };
+
 // Short enough for a database index even when every character is a long emoji.
 const topicKey = (label) => [...fold(label)].slice(0, LIMITS.summary).join("");
 
@@ -75,7 +78,7 @@ export function factsOf({ title, questions }, answers) {
   const summary = meanings.summary?.value ?? topicLabel ?? firstOfKind("text") ?? title;
   return {
     summary: shorten(summary, LIMITS.summary),
-    severity: firstOfKind("severity") ?? null,
+    severity: firstOfKind("severity") ?? SEVERITY_OF_HARM[meanings.consequence?.code] ?? null,
     areaId: firstOfKind("area") ?? null,
     dangerNow: meanings.danger_now?.value === true,
     hazardClass: meanings.hazard_class?.code ?? null,

@@ -95,3 +95,15 @@ test("facts follow meanings, not wording", () => {
   assert.deepEqual(facts({ task: "Roof" }), ["Roof", null]);
   assert.deepEqual(facts({}), ["Training", null]);
 });
+
+test("the worst likely harm gives a severity only where none was chosen", () => {
+  const harm = ask("harm", "choice", {
+    meaning: "consequence",
+    options: ["Fatal"],
+    optionCodes: ["death"],
+  });
+  const form = { title: "Hazard", questions: [harm, ask("severity", "severity")] };
+  const answers = [{ questionId: "harm", value: "Fatal" }];
+  assert.equal(factsOf(form, answers).severity, 5);
+  assert.equal(factsOf(form, [...answers, { questionId: "severity", value: 2 }]).severity, 2);
+});
