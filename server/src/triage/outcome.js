@@ -1,3 +1,4 @@
+import { signalReport } from "../live/signals.js";
 import { insertEvents } from "../reports/store.js";
 
 export const duplicatesOf = (tx, report) =>
@@ -19,4 +20,5 @@ export async function tellOutcome(tx, duplicates, status, by) {
       data: { status },
     })),
   );
+  for (const duplicate of duplicates) signalReport(tx, duplicate, "reports");
 }
