@@ -17,6 +17,8 @@ export function createOffload(db, database) {
     return new Piscina({
       filename: new URL("reader.js", import.meta.url).href,
       workerData: database,
+      // A worker asleep in Atomics.wait would not notice that its connection has closed.
+      atomics: "disabled",
       minThreads: 0,
       maxThreads: 2,
       idleTimeout: 60_000,
