@@ -8,7 +8,7 @@ export async function eraseUser(tx, user) {
   for (const table of ["sessions", "signInCodes", "attempts", "passwords"]) {
     await tx.db.deleteFrom(table).where("subject", "=", user.authSubject).execute();
   }
-  for (const table of ["devices", "reminderAnswers", "notifications"]) {
+  for (const table of ["devices", "notifications"]) {
     await tx.db.deleteFrom(table).where("userId", "=", user.id).execute();
   }
   await dropMail(tx, user);
