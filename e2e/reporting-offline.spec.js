@@ -209,7 +209,7 @@ test.describe("installed", () => {
   }) => {
     await plant.report(plant.admin, { text: "Loose handrail" });
     await signIn(plant.admin);
-    await expectCached(page, "What did you see?", "Workshop", "Loose handrail");
+    await expectCached(page, "What did you see?", "Workshop", "Loose handrail", "events");
     await page.waitForFunction(() => navigator.serviceWorker.controller);
     await context.setOffline(true);
 
@@ -231,7 +231,8 @@ test.describe("installed", () => {
     ).toBeVisible();
     await page.goto("my-reports");
     await expect(shown(page, "Will send when online")).toHaveCount(3);
-    await expect(button(page, /^Loose handrail/)).toBeVisible();
+    await button(page, /^Loose handrail/).click();
+    await expect(page.getByRole("heading", { name: "Answers" })).toBeVisible();
 
     await context.setOffline(false);
     await expect.poll(() => storedReports(page)).toEqual([]);

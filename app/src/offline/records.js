@@ -42,11 +42,14 @@ export const withoutPhoto = (record, clientId) =>
     record.photos.filter((photo) => photo.clientId !== clientId),
   );
 
-/** The rule that reports and photos share: which errors use up a try, and which end the trying. */
+/**
+ * The rule that reports and photos share: which errors use up a try, and which end the trying.
+ * Besides the API's kinds, a photo's file can be "missing", or unreadable for an "unknown" reason.
+ */
 function afterError(item, { kind, reason }) {
   const failure = { kind, reason };
   if (["refused", "validation", "missing"].includes(kind)) return { ...item, failure };
-  if (!["timeout", "server", "malformed"].includes(kind)) return item;
+  if (!["timeout", "server", "malformed", "unknown"].includes(kind)) return item;
   const tries = (item.tries ?? 0) + 1;
   return tries < MOST_TRIES ? { ...item, tries } : { ...item, tries, failure };
 }

@@ -66,7 +66,9 @@ export function createSender({ outbox, api, onReportsSent, clock = () => perform
     return {
       async send() {
         if (!within(await reread(record.clientId))) return;
-        const bytes = await outbox.files.read(clientId);
+        const bytes = await outbox.files.read(clientId).catch((cause) => {
+          throw new ApiError("unknown", { cause });
+        });
         if (!bytes) throw new ApiError("missing");
         await api.sendPhoto(record.reportId, clientId, bytes);
         await changeRecord((stored) => withoutPhoto(stored, clientId));

@@ -90,6 +90,16 @@ test("a report with a camera photo is filled in offline, outlives a restart and 
   await screen.findByRole("heading", { name: "Photo 1 of 1" });
 });
 
+test("a photo that Android kept while it closed the app is added to the form", async () => {
+  const { original } = fakeCamera();
+  picker.getPendingResultAsync.mockResolvedValueOnce({ assets: [{ uri: original.uri }] });
+  renderApp({ link: `osr://report?templateId=${plant.form.id}` });
+  await press("Photo 1 of 1");
+  await press("Remove photo");
+  await screen.findByRole("button", { name: "Camera" });
+  expect(screen.queryByRole("button", { name: /^Photo/ })).toBeNull();
+});
+
 test("failure cases 6 and 13: a queue waits for its own user, even when a send outlives the session", async () => {
   let app = renderApp();
   await fillForm("First");

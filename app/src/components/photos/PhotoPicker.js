@@ -1,5 +1,5 @@
 import { LIMITS } from "@osr/domain/model";
-import { memo, useEffect, useRef } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking, View } from "react-native";
 import { Button, Field, Icon, Spinner, Text, Touchable } from "..";
@@ -7,16 +7,8 @@ import { makeStyles, radius } from "../../assets/theme";
 import { usePickPhotos } from "../../hooks/photos/usePickPhotos";
 import { PhotoStrip, TILE } from "./PhotoStrip";
 
-const SOURCES = { camera: "camera-outline", library: "images-outline" };
-
 /** `value` lists photos on the device. `onBusy` says when picked ones are still being prepared. */
-export const PhotoPicker = memo(function PhotoPicker({
-  value,
-  onChange,
-  onBusy,
-  label,
-  max = LIMITS.photos,
-}) {
+export function PhotoPicker({ value, onChange, onBusy, label, max = LIMITS.photos }) {
   const { t } = useTranslation("photos");
   const styles = useStyles();
   const { pick, busy, problem } = usePickPhotos();
@@ -29,20 +21,15 @@ export const PhotoPicker = memo(function PhotoPicker({
     const kept = await pick(source, max - value.length);
     if (kept.length > 0) onChange([...latest.current, ...kept].slice(0, max));
   }
+  const recover = useEffectEvent(() => add("interrupted"));
+  useEffect(() => void recover(), []);
 
-  const sources = Object.entries(SOURCES).map(([source, icon]) => (
-    <Touchable
-      key={source}
-      label={t(`source.${source}`)}
-      onPress={() => add(source)}
-      style={styles.tile}
-    >
-      <Icon name={icon} size={26} color="link" />
-      <Text variant="tag" color="link" center>
-        {t(`source.${source}`)}
-      </Text>
-    </Touchable>
-  ));
+  const sources = (
+    <>
+      <Source icon="camera-outline" label={t("source.camera")} onPress={() => add("camera")} />
+      <Source icon="images-outline" label={t("source.library")} onPress={() => add("library")} />
+    </>
+  );
   const progress = (
     <View style={styles.tile}>
       <Spinner label={t("preparing")} />
@@ -67,7 +54,18 @@ export const PhotoPicker = memo(function PhotoPicker({
       )}
     </Field>
   );
-});
+}
+
+function Source({ icon, label, onPress }) {
+  return (
+    <Touchable label={label} onPress={onPress} style={useStyles().tile}>
+      <Icon name={icon} size={26} color="link" />
+      <Text variant="tag" color="link" center>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
 
 const useStyles = makeStyles(({ colors }) => ({
   tile: {

@@ -1,6 +1,6 @@
 import { useAreas } from "../../hooks/admin/useAreas";
 import { useTemplates } from "../../hooks/forms/useTemplates";
-import { useOwnReports } from "../../hooks/reporting/useOwnReports";
+import { useOwnReportsAhead } from "../../hooks/reporting/useOwnReports";
 import { useSending } from "../../hooks/reporting/useSending";
 
 export function QueueSender() {
@@ -12,6 +12,6 @@ export function QueueSender() {
 export function OfflineSupplies() {
   useTemplates();
   useAreas();
-  useOwnReports();
+  useOwnReportsAhead();
   return null;
 }

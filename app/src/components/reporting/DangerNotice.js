@@ -15,15 +15,15 @@ export function DangerNotice({ held }) {
     );
   return (
     <Banner tone="red" icon="alert-circle" title={t("danger.title")}>
-      <Text tone="red">{emergencyInstruction || t("danger.instruction")}</Text>
+      {phone ? (
+        <Button variant="danger" icon="call" label={t("danger.call", { phone })} onPress={call} />
+      ) : null}
       {(held || !online) && (
         <Text variant="strong" tone="red">
           {online ? t("danger.notSent") : t("danger.offline")}
         </Text>
       )}
-      {phone ? (
-        <Button variant="danger" icon="call" label={t("danger.call", { phone })} onPress={call} />
-      ) : null}
+      <Text tone="red">{emergencyInstruction || t("danger.instruction")}</Text>
     </Banner>
   );
 }

@@ -35,7 +35,7 @@ export function HomeHeader({ action }) {
         end={{ x: 1, y: 1 }}
         style={[styles.gradient, { paddingTop: insets.top + 8 }, action && styles.underAction]}
       >
-        <View style={[columnStyle, styles.words]}>
+        <View style={styles.words}>
           <Inline>
             <Text variant="label" color="onGradient" style={styles.place}>
               {place}
@@ -49,7 +49,7 @@ export function HomeHeader({ action }) {
         </View>
       </LinearGradient>
       {action && (
-        <View style={[columnStyle, styles.actionRow]}>
+        <View style={styles.actionRow}>
           <Card {...action} style={styles.action}>
             <IconTile name="add" size={34} />
             <Text variant="title" color="link" style={styles.actionLabel}>
@@ -69,9 +69,9 @@ const useStyles = makeStyles(({ colors }) => ({
     borderBottomRightRadius: radius.banner,
   },
   underAction: { paddingBottom: OVERLAP + 18 },
-  words: { gap: 2, paddingVertical: 0, paddingLeft: 20, paddingRight: 8 },
+  words: { ...columnStyle, gap: 2, paddingVertical: 0, paddingLeft: 20, paddingRight: 8 },
   place: { flex: 1 },
-  actionRow: { marginTop: -OVERLAP, paddingVertical: 0 },
+  actionRow: { ...columnStyle, marginTop: -OVERLAP, paddingVertical: 0 },
   action: {
     minHeight: OVERLAP * 2,
     flexDirection: "row",

@@ -1,6 +1,18 @@
-import { useRef, useState, useEffect } from "react";
+import { memo, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Banner, Button, Card, IconButton, LeaveGuard, Row, Screen, SwitchRow, toast } from "..";
+import {
+  Banner,
+  Button,
+  Card,
+  IconButton,
+  LeaveGuard,
+  Row,
+  Screen,
+  Stack,
+  SwitchRow,
+  Text,
+  toast,
+} from "..";
 import { useAreas } from "../../hooks/admin/useAreas";
 import { useAnswerErrors } from "../../hooks/reporting/useAnswerErrors";
 import { useDraft } from "../../hooks/reporting/useDraft";
@@ -8,6 +20,8 @@ import { asksForArea } from "../../offline/records";
 import { PhotoPicker } from "../photos/PhotoPicker";
 import { DeleteDraftDialog } from "./DeleteDraftDialog";
 import { QuestionList } from "./QuestionList";
+
+const Photos = memo(PhotoPicker);
 
 /** One draft being filled in. `onStored` and `onQueued` get its clientId. */
 export function ReportForm({ start, onStored, onQueued, onLeave }) {
@@ -65,6 +79,7 @@ export function ReportForm({ start, onStored, onQueued, onLeave }) {
           <Button
             grow
             variant="secondary"
+            style={{ paddingHorizontal: 8 }}
             label={t("form.saveDraft")}
             disabled={preparingPhotos}
             onPress={saveDraft}
@@ -103,17 +118,10 @@ export function ReportForm({ start, onStored, onQueued, onLeave }) {
           questions={template.questions}
           onChange={draft.setAnswer}
           {...{ values, errors }}
-        />
-        <PhotoPicker value={draft.photos} onChange={draft.setPhotos} onBusy={setPreparingPhotos} />
-        <SwitchRow
-          flush
-          icon="eye-off"
-          tone="grey"
-          label={t("form.hideName")}
-          hint={confidential ? t("form.nameHidden") : t("form.nameShown")}
-          value={confidential}
-          onChange={draft.setConfidential}
-        />
+        >
+          <Photos value={draft.photos} onChange={draft.setPhotos} onBusy={setPreparingPhotos} />
+          <HideName value={confidential} onChange={draft.setConfidential} />
+        </QuestionList>
       </Card>
       <DeleteDraftDialog
         visible={deleting}
@@ -122,6 +130,18 @@ export function ReportForm({ start, onStored, onQueued, onLeave }) {
       />
       <LeaveGuard when={unsaved} />
     </Screen>
+  );
+}
+
+function HideName(toggle) {
+  const { t } = useTranslation("reporting");
+  return (
+    <Stack gap={0}>
+      <SwitchRow flush icon="eye-off" tone="grey" label={t("form.hideName")} {...toggle} />
+      <Text variant="caption" color="muted" aria-live="polite">
+        {toggle.value ? t("form.nameHidden") : t("form.nameShown")}
+      </Text>
+    </Stack>
   );
 }
 

@@ -1,49 +1,41 @@
 import { STATUSES } from "@osr/domain/model";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { IconButton, Inline, OptionSheet, Segments } from "..";
+import { IconButton, OptionSheet, Segments } from "..";
 import { statusLook } from "../../constants/appearance";
 
 const GROUP_TONES = { all: undefined, unsent: "grey", open: "amber", fixed: "green" };
 
-/** The groups that people ask for as segments, and each single status in a sheet. */
-export function StatusFilter({ value, onChange }) {
+const statusOptions = (t) =>
+  STATUSES.map((value) => ({ value, label: t(`domain:status.${value}`), ...statusLook[value] }));
+
+/** The groups that people ask for, or the single status that was chosen instead. */
+export function StatusSegments({ value, onChange }) {
   const { t } = useTranslation("reporting");
-  const [choosing, setChoosing] = useState(false);
   const groups = Object.entries(GROUP_TONES).map(([group, tone]) => ({
     value: group,
     label: t(`mine.filter.${group}`),
     tone,
   }));
-  const statuses = STATUSES.map((status) => ({
-    value: status,
-    label: t(`domain:status.${status}`),
-    ...statusLook[status],
-  }));
-  const status = statuses.find((option) => option.value === value);
+  const status = statusOptions(t).find((option) => option.value === value);
+  const options = status ? [groups[0], status] : groups;
+  return <Segments label={t("mine.show")} {...{ options, value, onChange }} />;
+}
+
+export function StatusButton({ value, onChange }) {
+  const { t } = useTranslation("reporting");
+  const [choosing, setChoosing] = useState(false);
+  const title = t("mine.byStatus");
   return (
-    <Inline gap={2}>
-      <View style={{ flex: 1 }}>
-        <Segments
-          label={t("mine.show")}
-          options={status ? [groups[0], status] : groups}
-          {...{ value, onChange }}
-        />
-      </View>
-      <IconButton
-        icon="options-outline"
-        label={t("mine.byStatus")}
-        onPress={() => setChoosing(true)}
-      />
+    <>
+      <IconButton icon="options-outline" label={title} onPress={() => setChoosing(true)} />
       {choosing && (
         <OptionSheet
-          title={t("mine.byStatus")}
-          options={statuses}
+          options={statusOptions(t)}
           onClose={() => setChoosing(false)}
-          {...{ value, onChange }}
+          {...{ title, value, onChange }}
         />
       )}
-    </Inline>
+    </>
   );
 }

@@ -6,7 +6,7 @@ import { hasFailed, isDraft } from "../../offline/records";
 
 const needsHelp = (record) => hasFailed(record) || Boolean(record.fieldErrors);
 
-/** The most pressing thing that is still on this device, if anything is. */
+/** The most pressing thing that is still on this device, or else that it is offline. */
 export function UnsentBanner({ onPress }) {
   const { t } = useTranslation("reporting");
   const { records } = useLocalReports();
@@ -24,6 +24,7 @@ export function UnsentBanner({ onPress }) {
     const message = online ? t("sync.sending") : t("sync.offline");
     return <Banner tone="amber" icon="cloud-upload" {...{ title, message, onPress }} />;
   }
+  if (!online) return <Banner tone="grey" icon="cloud-offline" message={t("home.offline")} />;
   if (drafts === 0) return null;
   return (
     <Banner

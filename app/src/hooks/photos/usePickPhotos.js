@@ -1,4 +1,5 @@
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -11,6 +12,8 @@ import { shrinkPhoto } from "../../offline/shrinkPhoto";
 const failing = (problem) => () => Promise.reject(Object.assign(new Error(problem), { problem }));
 
 async function launch(source, room) {
+  // Short of memory, Android closes the app behind the camera and keeps the photo for later.
+  if (source === "interrupted") return getPendingResultAsync();
   if (source === "library") {
     // The system's own picker hands over only what is chosen, so it needs no permission.
     return launchImageLibraryAsync({ allowsMultipleSelection: true, selectionLimit: room });
@@ -36,6 +39,7 @@ export function usePickPhotos() {
     const note = (error) => setProblem(error.problem ?? "unreadable");
     setProblem(null);
     const assets = (await launch(source, room).catch(note))?.assets ?? [];
+    if (assets.length === 0) return kept;
     if (assets.length > room) setProblem("tooMany");
     setBusy(true);
     // One at a time: each takes tens of megabytes while it is open.

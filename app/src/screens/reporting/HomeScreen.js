@@ -2,31 +2,18 @@ import { FIXED_STATUSES, OPEN_STATUSES } from "@osr/domain/model";
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
-import {
-  Banner,
-  columnStyle,
-  FigureCard,
-  Inline,
-  QueryState,
-  Section,
-  Stack,
-} from "../../components";
+import { FigureCard, Inline, QueryState, Section } from "../../components";
 import { ReminderList } from "../../components/reminders/ReminderList";
 import { FormList } from "../../components/reporting/FormList";
-import { HomeHeader } from "../../components/reporting/HomeHeader";
+import { HomeFrame } from "../../components/reporting/HomeFrame";
 import { UnsentBanner } from "../../components/reporting/UnsentBanner";
 import { useActionCounts } from "../../hooks/actions/useActionCounts";
 import { useTemplates } from "../../hooks/forms/useTemplates";
 import { useOwnCounts } from "../../hooks/reporting/useOwnReports";
-import { useOnline } from "../../hooks/useOnline";
-import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 
 export default function HomeScreen({ navigation }) {
   const { t } = useTranslation("reporting");
   const client = useQueryClient();
-  const refreshControl = usePullToRefresh(() => client.invalidateQueries());
-  const online = useOnline();
   const templates = useTemplates();
   const counts = useOwnCounts().data;
   const actions = useActionCounts().data?.mine;
@@ -38,44 +25,43 @@ export default function HomeScreen({ navigation }) {
   const main = templates.data?.find(({ category }) => category === "unsafe_condition");
 
   return (
-    <ScrollView refreshControl={refreshControl}>
-      <HomeHeader action={main && { label: t("home.main"), onPress: () => fill(main) }} />
-      <Stack style={columnStyle}>
-        {!online && <Banner tone="grey" icon="cloud-offline" message={t("home.offline")} />}
-        <UnsentBanner onPress={showMine("all")} />
-        <Inline wrap align="stretch">
-          <FigureCard
-            icon="time"
-            label={t("home.open")}
-            value={total(OPEN_STATUSES)}
-            onPress={showMine("open")}
-          />
-          <FigureCard
-            icon="checkmark-circle"
-            tone="green"
-            label={t("home.fixed")}
-            value={total(FIXED_STATUSES)}
-            onPress={showMine("fixed")}
-          />
-          <FigureCard
-            icon="construct"
-            tone={actions?.overdue ? "red" : "purple"}
-            label={
-              actions?.overdue
-                ? t("home.actionsOverdue", { count: actions.overdue })
-                : t("home.actions")
-            }
-            value={actions?.open}
-            onPress={() => navigation.navigate("Actions", { view: "mine" })}
-          />
-        </Inline>
-        <ReminderList />
-        <Section title={t("home.send")}>
-          <QueryState query={templates}>
-            {(forms) => <FormList templates={forms} onChoose={fill} />}
-          </QueryState>
-        </Section>
-      </Stack>
-    </ScrollView>
+    <HomeFrame
+      action={main && { label: t("home.main"), onPress: () => fill(main) }}
+      onRefresh={() => client.invalidateQueries()}
+    >
+      <UnsentBanner onPress={showMine("all")} />
+      <Inline wrap align="stretch">
+        <FigureCard
+          icon="time"
+          label={t("home.open")}
+          value={total(OPEN_STATUSES)}
+          onPress={showMine("open")}
+        />
+        <FigureCard
+          icon="checkmark-circle"
+          tone="green"
+          label={t("home.fixed")}
+          value={total(FIXED_STATUSES)}
+          onPress={showMine("fixed")}
+        />
+        <FigureCard
+          icon="construct"
+          tone={actions?.overdue ? "red" : "purple"}
+          label={
+            actions?.overdue
+              ? t("home.actionsOverdue", { count: actions.overdue })
+              : t("home.actions")
+          }
+          value={actions?.open}
+          onPress={() => navigation.navigate("Actions", { view: "mine" })}
+        />
+      </Inline>
+      <ReminderList />
+      <Section title={t("home.send")}>
+        <QueryState query={templates}>
+          {(forms) => <FormList templates={forms} onChoose={fill} />}
+        </QueryState>
+      </Section>
+    </HomeFrame>
   );
 }

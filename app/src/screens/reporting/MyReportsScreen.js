@@ -4,7 +4,7 @@ import { Banner, PagedList, Screen, toast } from "../../components";
 import { DeleteDraftDialog } from "../../components/reporting/DeleteDraftDialog";
 import { LocalReportCard } from "../../components/reporting/LocalReportCard";
 import { RetryButton } from "../../components/reporting/RetryButton";
-import { StatusFilter } from "../../components/reporting/StatusFilter";
+import { StatusButton, StatusSegments } from "../../components/reporting/StatusFilter";
 import { UnsentPhotos } from "../../components/reporting/UnsentPhotos";
 import { ReportCard } from "../../components/triage/ReportCard";
 import { useMyReports } from "../../hooks/reporting/useMyReports";
@@ -39,7 +39,7 @@ export default function MyReportsScreen({ route, navigation }) {
 
   const header = (
     <>
-      <StatusFilter value={filter} onChange={show} />
+      <StatusSegments value={filter} onChange={show} />
       {unreadable && <Banner tone="red" icon="alert-circle" message={t("mine.unreadable")} />}
       {records.filter(hasFailed).length > 1 && <RetryButton variant="secondary" />}
       {records
@@ -62,7 +62,11 @@ export default function MyReportsScreen({ route, navigation }) {
         };
 
   return (
-    <Screen title={t("mine.title")} scroll={false}>
+    <Screen
+      title={t("mine.title")}
+      right={<StatusButton value={filter} onChange={show} />}
+      scroll={false}
+    >
       <PagedList
         {...{ query, items, keyOf, header, empty }}
         renderItem={(item) =>
