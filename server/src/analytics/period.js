@@ -1,5 +1,5 @@
 import { RISK_LEVELS, SERIOUS, SEVERITIES } from "@osr/domain/model";
-import { mean, quantile } from "d3-array";
+import { mean, quantileSorted } from "d3-array";
 import { addDays, DAY, HOUR, startOfDay } from "../time.js";
 import { entry, inOrder, ranked, shareOf, sumOf } from "./counts.js";
 import { spanOf } from "./view.js";
@@ -31,7 +31,8 @@ const newCounter = () => ({ count: 0 });
 const newMap = () => new Map();
 
 function spreadOf(times, unit) {
-  const at = (share) => (times.length > 0 ? quantile(times, share) / unit : null);
+  const sorted = new Float64Array(times).sort();
+  const at = (share) => (times.length > 0 ? quantileSorted(sorted, share) / unit : null);
   return { count: times.length, median: at(0.5), p90: at(0.9) };
 }
 

@@ -26,7 +26,7 @@ async function areasInView(db, user, areaId) {
 export async function viewOf(db, { user, org, now, today }, query) {
   const to = query.to ?? today;
   const from = query.from ?? addDays(to, 1 - query.days);
-  const { error } = dayRange.safeParse({ from, to });
+  const { error } = dayRange.safeParse({ from: query.from ?? to, to });
   if (error) throw invalid(fieldProblems(error));
   const areas = await areasInView(db, user, query.areaId);
   const { areaId, category } = query;

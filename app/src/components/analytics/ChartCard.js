@@ -3,10 +3,10 @@ import { StyleSheet, View } from "react-native";
 import { Button, Card, Text } from "..";
 import { say } from "../../helpers/analytics/words";
 
-/** A titled card that shares a wrapping row with its neighbours; a `broad` one takes more of it. */
-export function ChartCard({ title, definition, broad, onWidth, children }) {
+/** A titled card that shares a wrapping row with its neighbours; `size` is "half" or "broad" for more of it. */
+export function ChartCard({ title, definition, size, onWidth, children }) {
   return (
-    <Card role="group" aria-label={title} style={[styles.card, broad && styles.broad]}>
+    <Card role="group" aria-label={title} style={[styles.card, styles[size]]}>
       <View
         style={styles.words}
         onLayout={onWidth && ((event) => onWidth(event.nativeEvent.layout.width))}
@@ -42,6 +42,7 @@ export function useShortList(items, few) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexShrink: 1, flexBasis: 340, gap: 6 },
+  half: { flexBasis: 420 },
   broad: { flexGrow: 2, flexBasis: 692 },
   words: { gap: 2 },
 });

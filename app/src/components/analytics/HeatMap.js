@@ -18,7 +18,7 @@ export function HeatMap({ chart, onOpen }) {
   const tile = ({ category }, size) => <CategoryTile category={category} size={size} />;
   return (
     <ChartCard
-      broad
+      size="broad"
       title={chart.title}
       definition={chart.definition}
       onWidth={(width) => setRoomy(width >= ROOM_FOR_NAMES)}

@@ -13,6 +13,9 @@ import { TrendChart } from "./TrendChart";
 
 const CHARTS = { trend: TrendChart, heat: HeatMap, rows: RowsChart };
 
+// A long figure moves its card to the next line rather than break in two.
+const roomFor = (value) => value.length > 5 && { flexBasis: 24 + 13 * value.length };
+
 export function Overview({ overview, onOpen, onChooseDates }) {
   const { t } = useTranslation("analytics");
   const headlines = headlinesOf(overview);
@@ -43,7 +46,9 @@ export function Overview({ overview, onOpen, onChooseDates }) {
           <Inline wrap gap={12} align="stretch">
             {charts.map((chart) => {
               const Chart = CHARTS[chart.type];
-              return <Chart key={chart.id} chart={chart} onOpen={onOpen} />;
+              // Two rows of two look better than three and one.
+              const size = charts.length === 4 ? "half" : undefined;
+              return <Chart key={chart.id} {...{ chart, size, onOpen }} />;
             })}
           </Inline>
         </Section>
@@ -57,7 +62,12 @@ function Figures({ figures, onOpen }) {
   return (
     <Inline wrap align="stretch">
       {figures.map((figure) => (
-        <FigureCard key={figure.label} {...figure} onPress={() => onOpen(figure.drill)} />
+        <FigureCard
+          key={figure.label}
+          {...figure}
+          onPress={() => onOpen(figure.drill)}
+          style={roomFor(figure.value)}
+        />
       ))}
     </Inline>
   );
@@ -70,7 +80,7 @@ function Meanings({ overview, figures }) {
   return (
     <Inline style={{ marginVertical: -10 }}>
       <Text variant="small" color="muted" style={{ flex: 1 }}>
-        {`${formatRange(overview)}. ${t("comparedWith", { dates: formatRange(overview.previous) })}`}
+        {`${formatRange(overview)}\n${t("comparedWith", { dates: formatRange(overview.previous) })}`}
       </Text>
       <IconButton
         icon="information-circle-outline"

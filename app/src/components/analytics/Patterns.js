@@ -13,8 +13,8 @@ export function Patterns({ patterns, onOpen }) {
   return (
     <Stack role="group" aria-label={say("section.patterns")} gap={0}>
       <Inline wrap align="stretch">
-        {shown.map(({ id, icon, tone, title, detail, drill }) => (
-          <Card key={id} filled tone={tone} style={styles.pattern}>
+        {shown.map(({ id, icon, tone, title, detail, drill }, index) => (
+          <Card key={id} {...(index === 0 && { filled: true, tone })} style={styles.pattern}>
             <Row {...{ icon, tone }} label={title} hint={detail} onPress={() => onOpen(drill)} />
           </Card>
         ))}

@@ -8,10 +8,10 @@ import { ChartCard, useShortList } from "./ChartCard";
 const FEW_ROWS = 5;
 const TRACK = { height: 6, rx: 3 };
 
-export function RowsChart({ chart, onOpen }) {
+export function RowsChart({ chart, size, onOpen }) {
   const [rows, showAll] = useShortList(chart.rows, FEW_ROWS);
   return (
-    <ChartCard title={chart.title} definition={chart.definition}>
+    <ChartCard title={chart.title} definition={chart.definition} size={size}>
       {rows.length > 0 ? (
         <Rows rows={rows} onOpen={onOpen} />
       ) : (

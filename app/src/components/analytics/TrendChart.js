@@ -24,7 +24,7 @@ export function TrendChart({ chart, onOpen }) {
   }));
   return (
     <ChartCard
-      broad
+      size="broad"
       title={layout.title}
       definition={`${chart.definition} ${layout.note}`}
       // A hidden screen measures as nothing.

@@ -13,7 +13,7 @@ const TREND = { width: 660, height: 180 };
 const LONG_LIST = 14;
 
 const CSS = `
-  body { font-size: 9.5pt; }
+  body { font-size: 9pt; line-height: 1.35; }
   p { margin: 0; }
   h2 { padding-bottom: 3pt; border-bottom: 1.5pt solid ${colors.accent}; }
   h3 { margin: 0; font-size: 10.5pt; break-after: avoid; }
@@ -35,7 +35,8 @@ const CSS = `
   .heat { table-layout: fixed; }
   .heat th, .heat td { padding: 3pt; border: 1.5pt solid ${colors.card}; text-align: center; font-size: 8.5pt; }
   .heat tr > :first-child { width: 28%; text-align: left; font-weight: normal; }
-  .method { margin-bottom: 4pt; break-inside: avoid; }
+  .methods { break-inside: avoid; font-size: 8pt; line-height: 1.3; }
+  .methods p { margin-bottom: 3pt; }
 `;
 
 const label = ({ x, y, text }, anchor = "middle") =>
@@ -124,14 +125,15 @@ const track = ({ share, tone }) =>
   </svg>`;
 
 function rowsChart({ title, definition, rows, empty }) {
-  const line = (row) =>
-    html`<div class="row">
-      <p>
-        <span>${row.label} <span class="muted">${row.hint && `· ${row.hint}`}</span></span
-        ><b>${row.value}</b>
-      </p>
-      ${row.share !== undefined && track(row)}${row.definition && html`<small>${row.definition}</small>`}
+  const line = (row) => {
+    const barred = row.share !== undefined;
+    const hint = barred && row.hint && html`<span class="muted"> · ${row.hint}</span>`;
+    return html`<div class="row">
+      <p><span>${row.label}${hint}</span><b>${row.value}</b></p>
+      ${barred && track(row)}
+      <small>${barred ? row.definition : row.hint}</small>
     </div>`;
+  };
   return html`<div class="chart ${rows.length > LONG_LIST && "long"}">
     <h3>${title}</h3>
     <small>${definition}</small>
@@ -170,7 +172,9 @@ export function printOverview({ overview, orgName, scope }) {
     ${patterns.length > 0 ? patterns.map(pattern) : html`<p>${say("noPatterns")}</p>`}
     ${overview.total === 0 && html`<h2>${say("notEnough")}</h2>`}
     ${sectionsOf(overview).map(section)}
-    <h2>${say("section.methods")}</h2>
-    ${patternMethods().map((each) => html`<p class="method"><b>${each.label}.</b> ${each.definition}</p>`)}`;
+    <div class="methods">
+      <h2>${say("section.methods")}</h2>
+      ${patternMethods().map((each) => html`<p><b>${each.label}.</b> ${each.definition}</p>`)}
+    </div>`;
   return printDocument({ title, body, css: CSS });
 }

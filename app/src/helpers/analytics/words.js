@@ -28,9 +28,11 @@ export function formatShare({ count, of }) {
   return `${Math.min(most, Math.max(least, Math.round((100 * count) / of)))}%`;
 }
 
+/** A long amount goes without the words, for which a phone's card has no room. */
 export function formatChange(now, before, format = formatNumber) {
   if (now === null || before === null) return say("change.unknown");
   const amount = format(Math.abs(now - before));
   if (amount === format(0)) return say("change.none");
-  return say(now > before ? "change.up" : "change.down", { amount });
+  const change = `${now > before ? "▲" : "▼"} ${amount}`;
+  return amount.length > 3 ? change : say("change.some", { change });
 }
