@@ -20,7 +20,10 @@ test("training", async (t) => {
     (await person.get("/training/needs")).items.map(({ topic, count }) => [topic, count]);
 
   const named = await ask(employee, "forklift");
-  const hidden = await ask(colleague, "forklift", { confidential: true, areaId: plant.warehouse.id });
+  const hidden = await ask(colleague, "forklift", {
+    confidential: true,
+    areaId: plant.warehouse.id,
+  });
   const elsewhere = await ask(otherEmployee, "forklift");
   const typed = [await ask(employee, "Izaje de Grúas"), await ask(colleague, "izaje de gruas")];
   await plant.newReport();

@@ -1,0 +1,45 @@
+import { addTrainingForm } from "../server/test/actions/support.js";
+import { button } from "./support/find.js";
+import { expect, expectAccessible, test } from "./support/test.js";
+
+test("one course answers a topic's requests and names no hidden author", async ({
+  page,
+  plant,
+  signIn,
+}) => {
+  const ask = await addTrainingForm(plant);
+  const areaId = plant.warehouse.id;
+  const reports = [
+    await ask(plant.employee, "forklift"),
+    await ask(plant.colleague, "forklift", { confidential: true, areaId }),
+    await ask(plant.otherEmployee, "forklift", { areaId }),
+  ];
+  await ask(plant.otherEmployee, "first_aid");
+  await signIn(plant.supervisor, "training");
+  const topic = page.getByRole("button", { name: "Forklifts and vehicles" });
+  await expect(topic).toContainText("3 requests");
+  await expect(page.getByText("First aid")).toHaveCount(0);
+  await expectAccessible(page);
+
+  await topic.click();
+  await expect(page.getByRole("switch", { name: "Name hidden" })).toBeChecked();
+  await page.getByRole("switch", { name: "Esteban Employee" }).click();
+  await expectAccessible(page);
+  await button(page, "Plan course").click();
+
+  await button(page, "Add the person who asked").click();
+  await expect(page.getByText("Carlos")).toHaveCount(0);
+  await page.getByRole("button", { name: "Who attended" }).click();
+  await page.getByRole("checkbox", { name: "Marta Manager" }).click();
+  await button(page, "Done").click();
+  await expectAccessible(page);
+  await button(page, "Complete course").click();
+  await expect(page.getByText("2 attended")).toBeVisible();
+
+  const after = await Promise.all(reports.map(({ id }) => plant.manager.get(`/reports/${id}`)));
+  expect(after.map((report) => report.status)).toEqual(["resolved", "resolved", "submitted"]);
+  await button(page, "Back").click();
+  await expect(topic).toContainText("1 request");
+  await page.getByRole("tab", { name: "Completed" }).click();
+  await expect(topic).toContainText("2 attended");
+});
