@@ -16,6 +16,8 @@ const CACHE_VERSION = "1";
 /** A query client and its saved copy, for one user on one server. */
 export function createUserCache(session) {
   const key = cacheKey(session);
+  // Saving is throttled, so a last save can fall due after its user has signed out.
+  const isCurrentMember = () => session.userId && key === cacheKey(currentSession());
   const client = new QueryClient({
     defaultOptions: {
       // "always": with no connection a request fails and says so, instead of pausing behind a spinner.
@@ -36,8 +38,7 @@ export function createUserCache(session) {
     storage: {
       getItem: () => AsyncStorage.getItem(key),
       removeItem: () => AsyncStorage.removeItem(key),
-      // Saving is throttled, so a last save can fall due after its user has signed out.
-      setItem: (_, value) => key === cacheKey(currentSession()) && AsyncStorage.setItem(key, value),
+      setItem: (_, value) => isCurrentMember() && AsyncStorage.setItem(key, value),
     },
   });
   const dehydrateOptions = {

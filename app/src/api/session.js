@@ -27,7 +27,13 @@ export async function restoreSession() {
 }
 
 /** Follows a sign-in or sign-out in another tab of the same browser. */
-export const watchSession = () => tokenStore.onChangedElsewhere(SESSION_KEY, restoreSession);
+export const watchSession = () =>
+  tokenStore.onChangedElsewhere(SESSION_KEY, async () => {
+    const before = cacheKey(currentSession());
+    await restoreSession();
+    // This tab may have saved its cache again after the other one removed it.
+    if (before !== cacheKey(currentSession())) await AsyncStorage.removeItem(before);
+  });
 
 export async function beginSession(server, { accessToken, refreshToken, user }) {
   const tokens = { accessToken, refreshToken };
