@@ -1,0 +1,32 @@
+/* Stores a database and a phone's queue as this version writes them. Run it once for each release. */
+import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { gzipSync } from "node:zlib";
+import { buildApp } from "../server/src/app.js";
+import { manifest } from "../server/src/cli/manifest.js";
+import { snapshot } from "../server/src/cli/sqlite-files.js";
+import { seedDemo } from "../server/src/demo/index.js";
+import { temporaryFolder } from "../server/test/support/process.js";
+import { startServer } from "../server/test/support/server.js";
+import { FIXTURES, recordOf } from "../server/test/upgrade/record.js";
+import { npm } from "./commands.js";
+
+const folder = new URL(`${manifest.version}/`, FIXTURES);
+const write = (name, content) => writeFileSync(new URL(name, folder), content);
+const scratch = temporaryFolder();
+const database = { file: join(scratch, "osr.sqlite") };
+mkdirSync(folder, { recursive: true });
+
+const app = await buildApp({ database, standIn: true });
+await seedDemo(app);
+await app.close();
+snapshot(database.file, join(scratch, "compact"));
+write("database.sqlite.gz", gzipSync(readFileSync(join(scratch, "compact")), { level: 9 }));
+
+const at = new Date().toISOString();
+const server = await startServer(null, { at, database });
+write("database.json", `${JSON.stringify({ at, record: await recordOf(server) }, null, 2)}\n`);
+await server.close();
+
+const writeQueue = ["--selectProjects", "android", "--testMatch", "**/upgrade/writeQueue.js"];
+npm(["test", "-w", "app", "--", ...writeQueue]);

@@ -1,0 +1,28 @@
+import assert from "node:assert/strict";
+import { readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { test } from "node:test";
+import { gunzipSync } from "node:zlib";
+import { osr, temporaryFolder } from "../support/process.js";
+import { emptyDatabase, startServer } from "../support/server.js";
+import { FIXTURES, recordOf } from "./record.js";
+
+for (const version of readdirSync(FIXTURES)) {
+  test(`a database stored by version ${version} opens whole`, async (t) => {
+    const read = (name) => readFileSync(new URL(`${version}/${name}`, FIXTURES));
+    const { at, record } = JSON.parse(read("database.json"));
+    const file = join(temporaryFolder(), "osr.sqlite");
+    writeFileSync(file, gunzipSync(read("database.sqlite.gz")));
+
+    const { database, drop } = await emptyDatabase();
+    if (database.url) {
+      const { code, output } = await osr(["restore", file], {
+        env: { DATABASE_URL: database.url },
+      });
+      assert.equal(code, 0, output);
+    }
+    const server = await startServer(t, { at, database: database.url ? database : { file } });
+    t.after(drop);
+    assert.deepEqual(await recordOf(server), record);
+  });
+}
