@@ -1,6 +1,12 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
-import { CATEGORIES, CONTROL_LEVELS, ROLES, SENT_STATUSES } from "@osr/domain/model";
+import {
+  ACTION_STATUSES,
+  CATEGORIES,
+  CONTROL_LEVELS,
+  ROLES,
+  SENT_STATUSES,
+} from "@osr/domain/model";
 import { seedDemo } from "../../src/demo/index.js";
 import { startServer } from "../support/server.js";
 
@@ -60,6 +66,8 @@ test("the demo has a year of every kind of report, flag and control", async () =
   );
   const actions = await everyItem("/actions");
   assert.deepEqual(missingFrom(actions, "controlLevel", CONTROL_LEVELS), []);
+  assert.deepEqual(missingFrom(actions, "status", ACTION_STATUSES), []);
+  assert.ok(actions.some(({ onTheSpot }) => onTheSpot));
   assert.ok(actions.some(({ courseId, status }) => courseId && status === "open"));
 });
 

@@ -5,6 +5,7 @@ import { Icon, Inline, Stack, Text } from "..";
 import { makeStyles, radius } from "../../assets/theme";
 import { categoryLook } from "../../constants/appearance";
 
+const SHORT_FACT = 40;
 const ON_THE_SPOT = { spot: "location", done_on_spot: "hand-left", suggested_fix: "bulb" };
 
 /** The meanings that a handler of each kind reads first, with their icons. */
@@ -42,7 +43,12 @@ export function KindSummary({ report }) {
       {facts.length > 0 && (
         <View role="list" aria-label={t("answers.facts")} style={styles.facts}>
           {facts.map(([meaning, icon]) => (
-            <Inline key={meaning} role="listitem" align="flex-start" style={styles.fact}>
+            <Inline
+              key={meaning}
+              role="listitem"
+              align="flex-start"
+              style={[styles.fact, meanings[meaning].value.length > SHORT_FACT && styles.long]}
+            >
               <Icon name={icon} size={16} tone={categoryLook[category].tone} />
               <Stack grow gap={1}>
                 <Text variant="small" color="muted">
@@ -68,4 +74,5 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.page,
   },
   fact: { flexGrow: 1, flexBasis: "40%", minWidth: 130 },
+  long: { flexBasis: "100%" },
 }));
