@@ -43,7 +43,7 @@ export const test = base.extend({
   },
 });
 
-async function openAs(page, server, { email }, path = "") {
+export async function openAs(page, server, { email }, path = "") {
   await page.goto(`${server.url}/health`);
   const reply = await page.request.post(`${server.url}/auth/verify`, {
     data: { email, code: "000000", cookie: true },
