@@ -13,7 +13,7 @@ import {
 import { LANGUAGES, ROLES } from "./model.js";
 
 export const PASSWORD_LENGTH = { min: 8, max: 200 };
-export const MOST_INVITATIONS = 500;
+const MOST_INVITATIONS = 500;
 
 function isTimeZone(name) {
   try {

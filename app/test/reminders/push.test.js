@@ -23,6 +23,8 @@ jest.useFakeTimers({ doNotFake, advanceTimers: true });
 
 const setPhoneClock = (time) => jest.setSystemTime(new Date(time));
 beforeEach(() => setPhoneClock(MONDAY));
+// The cache's last throttled save must be over before the date jumps back to the real one.
+afterAll(() => new Promise((resolve) => setTimeout(resolve, 1000)));
 
 const nextLiveEvent = (name) =>
   new Promise((resolve) => {

@@ -1,40 +1,46 @@
+import { organisation } from "@osr/domain/accounts";
 import { CompiledQuery } from "kysely";
 import { notSignedIn } from "../refusal.js";
 import { acceptInvitation } from "./joining.js";
 import { checkSession } from "./sessions.js";
 import { readAccessToken } from "./tokens.js";
 
+const columnsOf = (table, names) => names.map((name) => [`${table}_${name}`, [table, name]]);
+
+/** What is read beside the user's own columns, by alias. */
+const JOINED = new Map([
+  ...columnsOf("sessions", ["id", "subject", "email", "expiresAt"]),
+  ...columnsOf("orgs", Object.keys(organisation.shape)),
+]);
+
 const lookups = new WeakMap();
 
 /** Every request runs this query, so it is compiled once. */
-async function createLookup({ db, config }) {
-  const tables = await db.introspection.getTables();
-  const columnsOf = (table) =>
-    tables.find(({ name }) => name === table).columns.map(({ name }) => [name, `${table}_${name}`]);
-  const parts = ["sessions", "users", "orgs"].map((table) => [table, columnsOf(table)]);
-  const { sql } = db
+function lookupOf(ctx) {
+  if (lookups.has(ctx)) return lookups.get(ctx);
+  const { sql } = ctx.db
     .selectFrom("sessions")
     .leftJoin("users", "users.authSubject", "sessions.subject")
     .leftJoin("orgs", "orgs.id", "users.orgId")
-    .select(
-      parts.flatMap(([table, columns]) =>
-        columns.map(([name, alias]) => `${table}.${name} as ${alias}`),
-      ),
-    )
-    .where(config.standIn ? "sessions.subject" : "sessions.id", "=", "")
+    .selectAll("users")
+    .select([...JOINED].map(([alias, column]) => `${column.join(".")} as ${alias}`))
+    .where(ctx.config.standIn ? "sessions.subject" : "sessions.id", "=", "")
     .limit((eb) => eb.lit(1))
     .compile();
+  lookups.set(ctx, sql);
+  return sql;
+}
 
-  return async (key) => {
-    const [row] = (await db.executeQuery(CompiledQuery.raw(sql, [key]))).rows;
-    if (!row) throw notSignedIn();
-    return parts.map(([table, columns]) => {
-      if (row[`${table}_id`] === null) return null;
-      const record = {};
-      for (const [name, alias] of columns) record[name] = row[alias];
-      return record;
-    });
-  };
+async function lookUp(ctx, key) {
+  const [row] = (await ctx.db.executeQuery(CompiledQuery.raw(lookupOf(ctx), [key]))).rows;
+  if (!row) throw notSignedIn();
+  const parts = { sessions: {}, users: {}, orgs: {} };
+  for (const column in row) {
+    const [table, name] = JOINED.get(column) ?? ["users", column];
+    parts[table][name] = row[column];
+  }
+  const member = row.id !== null;
+  return [parts.sessions, member ? parts.users : null, member ? parts.orgs : null];
 }
 
 /** Who sent a request, read afresh so that a change of role or a sign-out bites at once. */
@@ -42,8 +48,7 @@ export async function authenticate(ctx, request) {
   const [, token] = /^Bearer (\S+)$/i.exec(request.headers.authorization) ?? [];
   if (!token) throw notSignedIn();
   const { sid, sub } = await readAccessToken(ctx, token);
-  if (!lookups.has(ctx)) lookups.set(ctx, await createLookup(ctx));
-  const [session, user, org] = await lookups.get(ctx)(sid ?? sub);
+  const [session, user, org] = await lookUp(ctx, sid ?? sub);
   checkSession(ctx, session, user);
   const identity = {
     sessionId: session.id,
