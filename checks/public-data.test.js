@@ -1,16 +1,11 @@
 import assert from "node:assert/strict";
-import { existsSync, readFileSync } from "node:fs";
 import { test } from "node:test";
 import { parse } from "csv-parse/sync";
 import { createPlant } from "../server/test/support/plant.js";
 import { startServer } from "../server/test/support/server.js";
 import { exported, upload } from "../server/test/transfer/register.js";
+import { publicDataMissing as skip, readPublicData as read } from "./support/public-data.js";
 
-/* Public safety records, with totals that were computed independently. They are not ours to ship. */
-
-const FOLDER = process.env.OSR_PUBLIC_DATA ?? `${import.meta.dirname}/../../shared/data`;
-const skip = !existsSync(`${FOLDER}/expected.json`) && `NOT RUN: there is no ${FOLDER}`;
-const read = (name) => readFileSync(`${FOLDER}/${name}`);
 const ROMAN = ["I", "II", "III", "IV", "V"];
 
 /** `full` maps every column, and `refused` says which rows that must leave out. */

@@ -55,7 +55,9 @@ test("identical rows stay separate, and a repeated or mended file adds only what
   assert.deepEqual(await counts(`${twins}ayer,Patio,Cable,3`), [2, 0, 1]);
   assert.deepEqual(await counts(`${twins}ayer,Patio,Cable,3`), [0, 2, 1]);
   assert.deepEqual(await counts(`${twins}2026-01-06,Patio,Cable,3`), [1, 2, 0]);
-  assert.equal((await exported(admin)).length, 3);
+  const savedByExcel = `${twins.replaceAll("2026-01-05", "5/01/2026")}16/01/2026,Patio,Goteo,1`;
+  assert.deepEqual(await counts(savedByExcel.replaceAll(",", ";")), [1, 2, 0]);
+  assert.equal((await exported(admin)).length, 4);
   assert.equal((await upload((await newPlant()).admin, twins, COLUMNS)).body.imported, 2);
 });
 

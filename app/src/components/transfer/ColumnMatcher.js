@@ -10,6 +10,12 @@ export function ColumnMatcher({ table, choices, problems, orderQuestion, onChoos
     hint: samples.join(" · "),
   }));
   const none = { value: "", label: t("noColumn") };
+  function helpFor(field) {
+    const samples = columns.find(({ value }) => value === choices[field])?.hint;
+    // Some scales make I the worst, so this one is explained even once it is matched.
+    const explained = (!samples || field === "severity") && t(`fieldHelp.${field}`);
+    return [samples, explained].filter(Boolean).join("\n");
+  }
   return (
     <>
       {orderQuestion && (
@@ -45,9 +51,7 @@ export function ColumnMatcher({ table, choices, problems, orderQuestion, onChoos
             options={field === "date" ? columns : [none, ...columns]}
             value={choices[field] ?? ""}
             onChange={(name) => onChoose(field, name)}
-            help={
-              columns.find(({ value }) => value === choices[field])?.hint || t(`fieldHelp.${field}`)
-            }
+            help={helpFor(field)}
             error={problems[field]}
           />
         ))}

@@ -94,7 +94,7 @@ export default function ImportScreen({ navigation }) {
       {failure ? <Banner tone="red" icon="alert-circle" message={errorText(failure)} /> : null}
       {problems.encoding && <EncodingQuestion flow={flow} />}
       {storing && <ImportProgress progress={flow.progress} />}
-      {step === "file" && <FileIntro />}
+      {!file && <FileIntro />}
       {step === "columns" && (
         <Section title={t("matchColumns")}>
           <ColumnMatcher

@@ -1,9 +1,8 @@
-import { createHash } from "node:crypto";
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { shorten } from "@osr/domain/text";
-import { v5 } from "uuid";
 import { nameKeyOf } from "../../organisation/by-name.js";
 import { dayOf } from "../../time.js";
+import { rowIds } from "./row-ids.js";
 import { rowReader, Skip } from "./row.js";
 import { areaIdsByKey, recordProgress, storeRows, unstored } from "./store.js";
 import { survey } from "./survey.js";
@@ -11,24 +10,6 @@ import { survey } from "./survey.js";
 // A submission waits for at most one chunk.
 const CHUNK_ROWS = 200;
 const PREVIEW_ROWS = 5;
-
-/**
- * A row's id follows from all its cells and from how many identical rows came before it. So twins
- * stay separate, and a file imported again, mended or grown, adds only what is new.
- */
-function rowIds(scratch, orgId) {
-  scratch.exec("create table seen (digest text primary key, copies integer) without rowid");
-  const count = scratch
-    .prepare(
-      "insert into seen values (?, 1) on conflict do update set copies = copies + 1 returning copies",
-    )
-    .pluck();
-  return (cells) => {
-    const filled = cells.slice(0, cells.findLastIndex(Boolean) + 1);
-    const digest = createHash("sha256").update(JSON.stringify(filled)).digest("base64");
-    return v5(Buffer.from(`${orgId} ${digest} ${count.get(digest)}`), v5.URL);
-  };
-}
 
 async function* chunksOf(rows) {
   let chunk = [];
@@ -49,7 +30,7 @@ function createTally(knownAreas, zone) {
     const key = row.area && nameKeyOf(row.area);
     if (row.area && !knownAreas.has(key) && !newAreas.has(key)) newAreas.set(key, row.area);
     if (tally.preview.length === PREVIEW_ROWS) return;
-    const text = row.text && shorten(row.text, 200);
+    const text = row.text && shorten(row.text, 100);
     tally.preview.push({ ...row, day: dayOf(row.submittedAt, zone), text });
   }
   return {
@@ -68,7 +49,7 @@ export async function importTable(ctx, { org, t, now }, { table, scratch, query 
   const { columns, rows, order } = await survey(table, query, knownAreas);
   const width = table.sheet === null ? table.names.length : Infinity;
   const read = rowReader({ columns, width, order, zone: org.timezone, now });
-  const idOf = rowIds(scratch, org.id);
+  const idOf = rowIds(scratch, org.id, order);
   const tally = createTally(knownAreas, org.timezone);
   let done = 0;
 
