@@ -27,6 +27,8 @@ test("one course answers a topic's requests and names no hidden author", async (
   await expectAccessible(page);
   await button(page, "Plan course").click();
 
+  await button(page, "Complete course").click();
+  await expect(page.getByText("Choose who attended")).toBeVisible();
   await button(page, "Add the person who asked").click();
   await expect(page.getByText("Carlos")).toHaveCount(0);
   await page.getByRole("button", { name: "Who attended" }).click();

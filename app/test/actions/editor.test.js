@@ -1,12 +1,25 @@
 /** @jest-environment ./test/actions/zonedEnvironment.js */
-import DateTimePicker from "@react-native-community/datetimepicker";
-import { fireEvent, screen } from "@testing-library/react-native";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AxiosError } from "axios";
 import { Platform } from "react-native";
 import { interceptRequests, press, renderApp, signInAs, type } from "../support/app";
 import { startServer } from "../support/server";
 
-jest.mock("@react-native-community/datetimepicker", () => () => null);
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+async function pickDate(date) {
+  await press(/^Due date/);
+  if (Platform.OS === "android") {
+    return act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date));
+  }
+  fireEvent(screen.UNSAFE_getByType(DateTimePicker), "valueChange", {}, date);
+  await press("Done");
+}
 
 async function openReport() {
   const server = await startServer({ at: "2027-03-10T15:00:00Z" });
@@ -26,10 +39,9 @@ test.each([
   for (const time of ["00:15", "23:45"]) {
     await press("Add action");
     await type("What must be done?", `Picked at ${time}`);
-    await press(/^Due date/);
     const picked = new Date(`2027-03-20T${time}:00${offset}`);
-    fireEvent(screen.UNSAFE_getByType(DateTimePicker), "valueChange", {}, picked);
-    if (Platform.OS === "ios") await press("Done");
+    expect(picked.toTimeString()).toMatch(new RegExp(`^${time}`));
+    await pickDate(picked);
     await screen.findByRole("button", { name: "Due date: 20 Mar 2027" });
     await press("Assign action");
     await screen.findByText(`Picked at ${time}`);

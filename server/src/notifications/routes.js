@@ -36,8 +36,9 @@ export default async function notificationRoutes(app) {
         response: { 200: unreadCount },
       },
     },
-    async ({ org, user, body }) => {
-      await ctx.write(org.id, (tx) => markRead(tx, user, body));
+    async ({ user, body }) => {
+      // Nobody else writes these rows, so it need not wait for the organisation's turn.
+      await ctx.write(null, (tx) => markRead(tx, user, body));
       return countUnread(ctx.db, user);
     },
   );

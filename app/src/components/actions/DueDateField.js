@@ -3,7 +3,7 @@ import { ChoiceChips, DateField, Stack } from "..";
 import { addDays, todayIn } from "../../helpers/dates";
 import { useMe } from "../../hooks/account/useMe";
 
-const SHORTCUTS = { today: 0, tomorrow: 1, week: 7, month: 30 };
+const SHORTCUTS = { today: 0, tomorrow: 1, week: 7 };
 
 export function DueDateField(field) {
   const { t } = useTranslation("actions");

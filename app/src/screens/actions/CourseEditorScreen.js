@@ -6,6 +6,7 @@ import {
   EmptyState,
   FieldError,
   RowGroup,
+  Screen,
   Section,
   SwitchRow,
   Text,
@@ -57,13 +58,6 @@ function NewCourse({ topic, requests, navigation }) {
   });
   const leftOut = form.values.reportIds;
   const chosen = chosenOf(leftOut);
-  if (requests.length === 0 && !form.busy) {
-    return (
-      <FormScreen title={t("training.plan")} form={form}>
-        <EmptyState icon="school" tone="blue" title={t("course.allAnswered")} />
-      </FormScreen>
-    );
-  }
   return (
     <FormScreen title={t("training.plan")} form={form} submitLabel={t("course.plan")}>
       <Card style={{ gap: 14 }}>
@@ -115,11 +109,32 @@ function EditCourse({ course, navigation }) {
   );
 }
 
+function AllAnswered({ navigation }) {
+  const { t } = useTranslation("actions");
+  const showPlanned = () => navigation.popTo("Training", { view: "open" });
+  return (
+    <Screen title={t("training.plan")}>
+      <EmptyState
+        icon="school"
+        tone="blue"
+        title={t("course.allAnswered")}
+        action={{ label: t("course.seePlanned"), onPress: showPlanned }}
+      />
+    </Screen>
+  );
+}
+
 function ForTopic({ topic = "", navigation }) {
   const { t } = useTranslation("actions");
   return (
     <WhenLoaded title={t("training.plan")} query={useRequests(topic)}>
-      {(requests) => <NewCourse {...{ topic, requests, navigation }} />}
+      {(requests) =>
+        requests.length > 0 ? (
+          <NewCourse {...{ topic, requests, navigation }} />
+        ) : (
+          <AllAnswered navigation={navigation} />
+        )
+      }
     </WhenLoaded>
   );
 }

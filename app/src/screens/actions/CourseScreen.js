@@ -1,14 +1,29 @@
 import { courseChange } from "@osr/domain/training";
 import { useTranslation } from "react-i18next";
-import { Button, Card, IconButton, Section, TextField, toast } from "../../components";
-import { ActionCard } from "../../components/actions/ActionCard";
+import {
+  Button,
+  Card,
+  IconButton,
+  Row,
+  RowGroup,
+  Section,
+  TextField,
+  toast,
+} from "../../components";
+import { StateChip } from "../../components/actions/ActionState";
 import { CancelButton } from "../../components/actions/CancelButton";
 import { Facts } from "../../components/actions/Facts";
 import { FormScreen, WhenLoaded } from "../../components/actions/FormScreen";
 import { AttendeesField } from "../../components/actions/PeopleField";
+import { placeText } from "../../components/actions/wording";
 import { formatDay } from "../../helpers/dates";
 import { useChangeCourse, useCourse } from "../../hooks/actions/useTraining";
 import { useForm } from "../../hooks/useForm";
+
+const attendance = courseChange.refine(({ attendeeIds }) => attendeeIds.length > 0, {
+  path: ["attendeeIds"],
+  params: { key: "actions:course.nobody" },
+});
 
 const factsOf = (t, course) => [
   {
@@ -38,6 +53,7 @@ function Attendance({ course, form }) {
     <Section title={t("course.afterwards")}>
       <Card style={{ gap: 14 }}>
         <AttendeesField
+          required
           label={t("course.attendees")}
           help={t("course.attendeesHelp")}
           suggested={course.requesters}
@@ -66,7 +82,7 @@ function Course({ course, navigation, onRefresh }) {
   const { t } = useTranslation("actions");
   const change = useChangeCourse(course.id);
   const form = useForm({
-    schema: courseChange,
+    schema: attendance,
     initial: { attendeeIds: course.attendees.filter((person) => person.id), doneNote: "" },
     toInput: (values) => ({ ...values, attendeeIds: values.attendeeIds.map(({ id }) => id) }),
     async onSubmit(body) {
@@ -91,9 +107,16 @@ function Course({ course, navigation, onRefresh }) {
       <Facts of={course} training facts={factsOf(t, course)} />
       {course.canFinish && <Attendance course={course} form={form} />}
       <Section title={t("course.answers", { count: course.actions.length })}>
-        {course.actions.map((action) => (
-          <ActionCard key={action.id} action={action} />
-        ))}
+        <RowGroup>
+          {course.actions.map((action) => (
+            <Row
+              key={action.id}
+              label={placeText(t, action)}
+              right={<StateChip of={action} />}
+              onPress={() => navigation.navigate("ActionDetail", { id: action.id })}
+            />
+          ))}
+        </RowGroup>
       </Section>
       {course.canEdit && <CancelButton kind="course" change={change} />}
     </FormScreen>
