@@ -1,4 +1,5 @@
 import { fold } from "@osr/domain/text";
+import { LRUCache } from "lru-cache";
 import { DateTime } from "luxon";
 import { DAY } from "../../time.js";
 
@@ -93,9 +94,17 @@ export function readDate(written) {
   return (days?.dmy || days?.mdy) && (time || !clock) ? { ...days, time } : null;
 }
 
+// Asking Intl for an offset is slow, and most files have many rows to a day.
+const moments = new LRUCache({
+  max: 10_000,
+  memoMethod(key) {
+    const [iso, zone] = key.split(" ");
+    return DateTime.fromISO(iso, { zone }).toMillis();
+  },
+});
+
 /** A day with no time counts from noon, which keeps it the same day on a phone in another zone. */
-export const momentOf = (day, time, zone) =>
-  DateTime.fromISO(`${day}T${time ?? "12:00"}`, { zone }).toMillis();
+export const momentOf = (day, time, zone) => moments.memo(`${day}T${time ?? "12:00"} ${zone}`);
 
 /** Watches a file's dates, to learn whether they put the day or the month first. */
 export function createOrderWitness() {
