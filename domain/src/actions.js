@@ -80,7 +80,10 @@ export const action = z.object({
 export const actionDetail = action.extend({ photos: z.array(photo) });
 
 const tally = z.object({ open: z.number(), overdue: z.number() });
-export const actionCounts = z.object({ mine: tally, all: tally.extend({ ownerLeft: z.number() }) });
+export const actionCounts = z.object({
+  mine: tally,
+  all: tally.extend({ ownerLeft: z.number() }).nullable(),
+});
 
 /** An action carries its report's `orgId` and `areaId`, so whoever handles one handles the other. */
 export const worksOn = (user, action) => action.ownerId === user.id || handlesReport(user, action);

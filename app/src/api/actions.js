@@ -6,7 +6,7 @@ import { api } from "./client";
 export const fetchActions = (params, signal) =>
   api.get("/actions", pageOf(action), { params, signal });
 
-export const fetchActionCounts = () => api.get("/actions/counts", actionCounts);
+export const fetchActionCounts = (params) => api.get("/actions/counts", actionCounts, { params });
 
 export const fetchAction = (id) => api.get(`/actions/${id}`, actionDetail);
 

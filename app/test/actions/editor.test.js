@@ -6,12 +6,6 @@ import { Platform } from "react-native";
 import { interceptRequests, press, renderApp, signInAs, type } from "../support/app";
 import { startServer } from "../support/server";
 
-jest.mock("@react-native-community/datetimepicker", () => ({
-  __esModule: true,
-  default: () => null,
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 async function pickDate(date) {
   await press(/^Due date/);
   if (Platform.OS === "android") {

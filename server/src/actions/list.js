@@ -13,7 +13,11 @@ const ownerLeft = (orgId) => (eb) =>
   eb(
     "ownerId",
     "in",
-    eb.selectFrom("users").select("id").where("orgId", "=", orgId).where("active", "=", false),
+    eb
+      .selectFrom("users")
+      .select("id")
+      .where("orgId", "=", orgId)
+      .where(sql`not active`),
   );
 
 /** The parts of a user's scope as `[column, value]`, each the start of an index in list order. */
@@ -70,21 +74,20 @@ export async function listActions(db, viewer, { limit, cursor, ...filter }) {
   return { ...page, items: ids.map((each) => byId.get(each)) };
 }
 
-export async function countActions(db, { user, today }) {
-  const count = (parts) =>
-    db
-      .selectFrom("actions")
-      .select(({ fn }) => [
-        fn.countAll().as("open"),
-        fn.countAll().filterWhere("dueDate", "<", today).as("overdue"),
-        fn.countAll().filterWhere(ownerLeft(user.orgId)).as("ownerLeft"),
-      ])
-      .where("status", "=", "open")
-      .where((eb) => eb.or(parts.map(([column, value]) => eb(column, "=", value))))
-      .executeTakeFirst();
-  const handled = handledParts(user);
-  return {
-    mine: await count(partsOf(user, { mine: true })),
-    all: handled.length > 0 ? await count(handled) : { open: 0, overdue: 0, ownerLeft: 0 },
-  };
+/** Home asks only for `mine`, which stays small however many actions the organisation has. */
+export async function countActions(db, { user, today }, { handled }) {
+  const open = db
+    .selectFrom("actions")
+    .select(({ fn }) => [
+      fn.countAll().as("open"),
+      fn.countAll().filterWhere("dueDate", "<", today).as("overdue"),
+    ])
+    .where("status", "=", "open");
+  const mine = await open.where("ownerId", "=", user.id).executeTakeFirst();
+  if (!handled) return { mine, all: null };
+  const all = await open
+    .select(({ fn }) => fn.countAll().filterWhere(ownerLeft(user.orgId)).as("ownerLeft"))
+    .where((eb) => eb.or(handledParts(user).map(([column, value]) => eb(column, "=", value))))
+    .executeTakeFirst();
+  return { mine, all };
 }

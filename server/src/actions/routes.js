@@ -62,11 +62,12 @@ export default async function actionRoutes(app) {
     "/actions/counts",
     {
       schema: {
-        summary: "How many open actions one owns, and how many one handles",
+        summary: "How many open actions one owns and, if asked, how many one handles",
+        querystring: actionQuery.pick({ handled: true }),
         response: { 200: actionCounts },
       },
     },
-    (request) => countActions(ctx.db, viewerOf(ctx, request)),
+    (request) => countActions(ctx.db, viewerOf(ctx, request), request.query),
   );
 
   app.get(

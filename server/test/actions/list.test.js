@@ -96,7 +96,10 @@ test("every list and count of actions equals a plain recount", async (t) => {
     });
     const { ownerLeft, ...mine } = tally({ mine: true });
     assert.equal(ownerLeft, 0);
-    assert.deepEqual(await reader.get("/actions/counts"), { mine, all: tally({ handled: true }) });
+    assert.deepEqual(await reader.get("/actions/counts?handled=true"), {
+      mine,
+      all: tally({ handled: true }),
+    });
   }
 
   const [orphan] = (await manager.get("/actions?ownerLeft=true")).items;

@@ -18,7 +18,7 @@ export function useUnreadCount() {
   return query.data?.count ?? 0;
 }
 
-/** Takes `{ id }`, `{ reportId }`, `{ actionId }`, or `{}` for all. */
+/** Takes `{ id }`, `{ reportId }`, `{ reportId, actionId }`, or `{}` for all. */
 export function useMarkRead() {
   const client = useQueryClient();
   return useMutation({

@@ -85,6 +85,7 @@ function Links({ action, navigation }) {
 function Action({ action, navigation, onRefresh }) {
   const { t } = useTranslation("actions");
   const { org } = useMe();
+  useMarkSeen({ reportId: action.reportId, actionId: action.id });
   const change = useChangeAction(action.id);
   const { photos, setPhotos, upload } = useActionPhotos();
   const [preparing, setPreparing] = useState(false);
@@ -151,7 +152,6 @@ export default function ActionDetailScreen({ route, navigation }) {
   const { t } = useTranslation("actions");
   const { id } = route.params;
   const query = useAction(id);
-  useMarkSeen({ actionId: id });
   return (
     <WhenLoaded title={t("detail.title")} query={query}>
       {(action) => (

@@ -21,7 +21,7 @@ export default function ActionsScreen({ route, navigation }) {
   const handler = can(useMe().user, "triage");
   const view = handler && route.params?.view === "all" ? "all" : "mine";
   const [chosen, setChosen] = useState("open");
-  const counts = useActionCounts().data;
+  const counts = useActionCounts({ handled: handler }).data;
   const offered = Object.keys(FILTERS).filter(
     (name) => name !== "ownerLeft" || counts?.[view].ownerLeft > 0,
   );

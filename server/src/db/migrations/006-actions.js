@@ -33,6 +33,13 @@ export async function up(db) {
   await createIndex(db, "actions", ["orgId", "alertOn"], { whereSet: "alertOn" });
   await createIndex(db, "actions", ["courseId"], { whereSet: "courseId" });
 
+  await db.schema
+    .createIndex("users_former")
+    .on("users")
+    .columns(["orgId", "id"])
+    .where(sql`not active`)
+    .execute();
+
   await createTable(db, "courses", {
     id: "id",
     orgId: "key",
