@@ -44,7 +44,8 @@ test("no malformed request to any route gives a 5xx", async (t) => {
   const { paths } = await server.guest.get("/openapi.json");
   const { random } = createInventor(SEED);
   const failures = new Map();
-  const counts = { routes: 0, sent: 0, accepted: 0 };
+  const accepted = new Set();
+  const counts = { routes: 0, requests: 0 };
   let world;
 
   for (const [pattern, operations] of Object.entries(paths)) {
@@ -62,8 +63,8 @@ test("no malformed request to any route gives a 5xx", async (t) => {
         const headers = { authorization: `Bearer ${token}`, ...type };
         const reply = await fetch(server.url + path, { method, headers, body: payload });
         await reply.arrayBuffer();
-        counts.sent += 1;
-        if (reply.ok) counts.accepted += 1;
+        counts.requests += 1;
+        if (reply.ok) accepted.add(`${method} ${pattern}`);
         if (reply.status < 500) continue;
         failures.set(`${method} ${pattern}`, `${path} ${payload ?? ""}`.slice(0, 400));
       }
@@ -71,6 +72,6 @@ test("no malformed request to any route gives a 5xx", async (t) => {
       if (method !== "GET") world = null;
     }
   }
-  t.diagnostic(JSON.stringify(counts));
+  t.diagnostic(JSON.stringify({ ...counts, routesThatAcceptedSome: accepted.size }));
   assert.deepEqual(failures, new Map());
 });

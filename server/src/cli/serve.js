@@ -1,8 +1,10 @@
 import { describe, explained, Failure } from "./failure.js";
 import { logger, logRequests } from "./logging.js";
+import { manifest } from "./manifest.js";
 import { checkedUrl, memoryDatabase, writableDatabase } from "./storage.js";
 
 const DRAIN_MS = 20_000;
+const FIRST_PARENT = process.ppid;
 
 async function build(options) {
   const database = options.standIn ? memoryDatabase(options) : writableDatabase(options);
@@ -52,7 +54,13 @@ function drainOnSignal(app) {
     return app.close().then(() => process.exit());
   }
   // Under npm, one Ctrl-C arrives twice: from the terminal and from npm.
-  for (const signal of ["SIGTERM", "SIGINT"]) process.on(signal, () => (draining ??= drain()));
+  const drainOnce = () => (draining ??= drain());
+  process.on("SIGTERM", drainOnce).on("SIGINT", drainOnce);
+  // npm hands a SIGTERM to its shell, and Debian's dies of it without passing it on.
+  const { npm_package_name: npmPackage, npm_lifecycle_event: script } = process.env;
+  if (npmPackage === manifest.name && ["start", "demo"].includes(script)) {
+    setInterval(() => process.ppid !== FIRST_PARENT && drainOnce(), 200).unref();
+  }
 }
 
 async function start(app, options, notes) {

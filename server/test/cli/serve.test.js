@@ -85,3 +85,12 @@ test("what an operator can put right is said in one line", async (t) => {
     assertFails(["serve"], /needs Node 20.19/, { env: { NODE_OPTIONS: `--import=${old}` } }),
   ]);
 });
+
+const underNpm = { skip: !process.env.npm_execpath && "needs to be run by npm" };
+
+test("ending npm start ends the server", underNpm, async (t) => {
+  const command = [process.execPath, process.env.npm_execpath, "--ignore-scripts", "start", "--"];
+  const { url, stop } = await spawnServer(t, ["--stand-in"], { command });
+  await stop("SIGTERM");
+  await assert.rejects(fetch(`${url}/health`));
+});

@@ -179,6 +179,12 @@ test("a file that cannot be read is refused whole, with the cause", async () => 
     [HEADER + manyAreas, 422, "too_many_areas"],
     [sheet.subarray(0, 200), 422, "not_a_workbook"],
     [workbook({ a: [] }, { parts: { "xl/sheet0.xml": "<row><c" } }), 422, "not_a_workbook"],
+    [
+      workbook({ a: [] }, { parts: { "xl/sheet0.xml": "<row><c/>".repeat(9) } }),
+      422,
+      "not_a_workbook",
+    ],
+    [`${HEADER}2026-01-05${",".repeat(5000)}`, 413, "too_many_columns"],
     [claimingMore, 413, "unpacks_too_large"],
   ];
   for (const [file, status, code] of cases) {

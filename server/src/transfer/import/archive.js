@@ -6,6 +6,9 @@ import { Refusal } from "../../refusal.js";
 import { overLimit, unreadable } from "./refusals.js";
 
 const MOST_PARTS = 2000;
+// A cell lies in a row, and Excel lets it hold 32,767 characters.
+const DEEPEST = 2;
+const LONGEST_TEXT = MEGABYTE;
 
 export const damaged = () => unreadable("not_a_workbook");
 
@@ -37,16 +40,17 @@ async function* elementsOf(stream, wanted) {
   const closed = [];
   let inValue = false;
   let inPhonetics = false;
-  let sinceLast = 0;
+  let sinceTag = 0;
   parser.on("openTag", (tag, getAttributes, decode) => {
     const name = localName(tag);
+    sinceTag = 0;
     inPhonetics ||= name === "rPh";
     inValue = !inPhonetics && (name === "t" || name === "v");
     if (!wanted.includes(name)) return;
     const attributes = {};
     const given = getAttributes() || {};
     for (const key in given) attributes[localName(key)] = decode(given[key]);
-    open.push({ name, attributes, text: "" });
+    if (open.push({ name, attributes, text: "" }) > DEEPEST) throw damaged();
   });
   const addText = (text) => inValue && open.length > 0 && (open.at(-1).text += text);
   parser.on("text", (text, decode) => addText(decode(text)));
@@ -59,8 +63,9 @@ async function* elementsOf(stream, wanted) {
   });
   for await (const chunk of stream.setEncoding("utf8")) {
     parser.write(chunk);
-    sinceLast = closed.length > 0 ? 0 : sinceLast + chunk.length;
-    if (sinceLast > 4 * MEGABYTE) throw damaged();
+    sinceTag += chunk.length;
+    const held = open.reduce((sum, { text }) => sum + text.length, sinceTag);
+    if (held > LONGEST_TEXT) throw damaged();
     yield closed.splice(0);
   }
   if (parser.end()) throw damaged();

@@ -1,6 +1,6 @@
 import { createReadStream } from "node:fs";
 import { pipeline } from "node:stream";
-import { MEGABYTE } from "@osr/domain/transfer";
+import { IMPORT_LIMITS, MEGABYTE } from "@osr/domain/transfer";
 import { CsvError, parse } from "csv-parse";
 import { askFor, unreadable } from "./refusals.js";
 
@@ -20,6 +20,8 @@ async function* rowsOf(path, encoding, delimiter) {
       relax_column_count: true,
       relax_quotes: true,
       max_record_size: MEGABYTE,
+      // Empty cells do not count toward that size, so their number needs a bound of its own.
+      ignore_last_delimiters: IMPORT_LIMITS.columns + 1,
     }),
     () => {},
   );

@@ -10,6 +10,8 @@ import { withUpload } from "./upload.js";
 import { xlsxReadings } from "./xlsx.js";
 
 const SAMPLE_ROWS = 60;
+// Excel can save every one of its rows, empty or not.
+const ROWS_OF_A_SHEET = 2 ** 20;
 const LONGEST_NAME = 200;
 const SIGNATURES = { zip: "504b0304", oldOffice: "d0cf11e0" };
 
@@ -27,7 +29,9 @@ export function findColumn(names, name) {
 
 /** A reading's rows that hold anything, with their cells trimmed. */
 async function* filledRows(reading) {
+  let seen = 0;
   for await (const { number, cells } of reading.rows()) {
+    if ((seen += 1) > ROWS_OF_A_SHEET) throw overLimit("too_many_rows", IMPORT_LIMITS.rows);
     const trimmed = cells.map((cell) => cell.trim());
     if (trimmed.some(Boolean)) yield { number, cells: trimmed };
   }
