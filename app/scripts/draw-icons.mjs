@@ -17,7 +17,9 @@ function draw(path, size, { scale, corner = 0, ground = true }) {
   </svg>`;
   const image = sharp(Buffer.from(svg));
   // The App Store refuses an icon with an alpha channel.
-  return (ground && corner === 0 ? image.removeAlpha() : image).png().toFile(inApp(path));
+  return (ground && corner === 0 ? image.removeAlpha() : image)
+    .png({ palette: size < 256 })
+    .toFile(inApp(path));
 }
 
 await draw("assets/icon.png", 1024, { scale: 95 });

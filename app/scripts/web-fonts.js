@@ -15,7 +15,10 @@ const LATIN = `${between(0x20, 0x7e)}${between(0xa0, 0xff)}–—‘’“”…
 /** Where the small copy of a font file is. */
 const webFontFor = (file) => join(FOLDER, `${basename(file, ".ttf")}.woff2`);
 
-/** The glyph of every icon that the source names, and of its outline twin. */
+const WEB_GLYPH_MAP = join(FOLDER, "Ionicons.json");
+const SUBSET = { targetFormat: "woff2", keepFeatures: ["kern"], noHinting: true };
+
+/** The code point of every icon that the source names, and of its outline twin. */
 function iconsInUse() {
   const glyphs = require(`${ICON_SET}/glyphmaps/Ionicons.json`);
   const names = readdirSync(SOURCE, { recursive: true })
@@ -23,21 +26,23 @@ function iconsInUse() {
     .flatMap((file) => [...readFileSync(join(SOURCE, file), "utf8").matchAll(/"([a-z-]+)"/g)])
     .flatMap(([, name]) => [name, `${name}-outline`])
     .filter((name) => Object.hasOwn(glyphs, name));
-  return String.fromCodePoint(...new Set(names.map((name) => glyphs[name])));
+  return Object.fromEntries(names.sort().map((name) => [name, glyphs[name]]));
 }
 
 /** Cuts the 1.4 MB of fonts down to what a browser needs. metro.config.js swaps them in. */
 async function writeWebFonts() {
   const subsetFont = require("subset-font");
+  const icons = iconsInUse();
   const fonts = [
-    [`${ICON_SET}/Fonts/Ionicons.ttf`, iconsInUse()],
+    [`${ICON_SET}/Fonts/Ionicons.ttf`, String.fromCodePoint(...Object.values(icons))],
     ...WEIGHTS.map((weight) => [`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`, LATIN]),
   ];
   mkdirSync(FOLDER, { recursive: true });
+  writeFileSync(WEB_GLYPH_MAP, JSON.stringify(icons));
   for (const [file, characters] of fonts) {
     const whole = readFileSync(require.resolve(file));
-    writeFileSync(webFontFor(file), await subsetFont(whole, characters, { targetFormat: "woff2" }));
+    writeFileSync(webFontFor(file), await subsetFont(whole, characters, SUBSET));
   }
 }
 
-module.exports = { webFontFor, writeWebFonts };
+module.exports = { WEB_GLYPH_MAP, webFontFor, writeWebFonts };

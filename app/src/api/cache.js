@@ -1,5 +1,4 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { QueryClient } from "@tanstack/react-query";
 import { cacheKey } from "../helpers/storage";
 import { currentSession } from "../redux/store";
@@ -8,6 +7,7 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 // Android reads about 2 MB a value and keeps 6 MB in all, most of which is for unsent reports.
 const MOST_CHARACTERS = 500_000;
 const MOST_PAGES = 2;
+const SAVE_AFTER_MS = 250;
 // What reporting offline depends on, so the last to be dropped.
 const ESSENTIAL = ["me", "templates", "areas"];
 // Change it when a cached reply changes shape.
@@ -15,9 +15,6 @@ const CACHE_VERSION = "1";
 
 /** A query client and its saved copy, for one user on one server. */
 export function createUserCache(session) {
-  const key = cacheKey(session);
-  // Saving is throttled, so a last save can fall due after its user has signed out.
-  const isCurrentMember = () => session.userId && key === cacheKey(currentSession());
   const client = new QueryClient({
     defaultOptions: {
       // "always": with no connection a request fails and says so, instead of pausing behind a spinner.
@@ -31,16 +28,7 @@ export function createUserCache(session) {
       hydrate: { queries: { gcTime: DAY_MS } },
     },
   });
-  const persister = createAsyncStoragePersister({
-    key,
-    throttleTime: 250,
-    serialize: serializeBounded,
-    storage: {
-      getItem: () => AsyncStorage.getItem(key),
-      removeItem: () => AsyncStorage.removeItem(key),
-      setItem: (_, value) => isCurrentMember() && AsyncStorage.setItem(key, value),
-    },
-  });
+  const persister = createPersister(session);
   const dehydrateOptions = {
     shouldDehydrateMutation: () => false,
     shouldDehydrateQuery: ({ state, meta }) =>
@@ -49,6 +37,31 @@ export function createUserCache(session) {
   return {
     client,
     persistOptions: { persister, dehydrateOptions, maxAge: Infinity, buster: CACHE_VERSION },
+  };
+}
+
+// react-query's own persister throttles by the date, so it stops saving when the clock is set back.
+function createPersister(session) {
+  const key = cacheKey(session);
+  let latest;
+  let saving = null;
+
+  async function saveSoon() {
+    await new Promise((resolve) => setTimeout(resolve, SAVE_AFTER_MS));
+    saving = null;
+    // The user may have signed out meanwhile.
+    if (!session.userId || key !== cacheKey(currentSession())) return;
+    // A full disk costs only the offline copy.
+    await AsyncStorage.setItem(key, serializeBounded(latest)).catch(() => {});
+  }
+
+  return {
+    persistClient(saved) {
+      latest = saved;
+      return (saving ??= saveSoon());
+    },
+    restoreClient: async () => JSON.parse(await AsyncStorage.getItem(key)),
+    removeClient: () => AsyncStorage.removeItem(key),
   };
 }
 

@@ -2,7 +2,6 @@ import {
   area,
   createdOrganisation,
   invitationResults,
-  member,
   organisation,
   user,
 } from "@osr/domain/accounts";
@@ -16,8 +15,6 @@ export const changeOrganisation = (changes) => api.patch("/org", changes, organi
 export const fetchAreas = () => fetchEveryPage("/areas", pageOf(area));
 export const saveArea = ({ id, ...fields }) =>
   id ? api.patch(`/areas/${id}`, fields, area) : api.post("/areas", fields, area);
-
-export const fetchMembers = () => fetchEveryPage("/members", pageOf(member));
 
 export const fetchUsers = (params) => api.get("/users", pageOf(user), { params });
 export const changeUser = ({ id, ...changes }) => api.patch(`/users/${id}`, changes, user);

@@ -32,7 +32,7 @@ export function LoadingState() {
   );
 }
 
-export function FailedState({ error, onRetry, busy }) {
+function FailedState({ error, onRetry, busy }) {
   const { t } = useTranslation();
   const offline = error?.kind === "offline";
   return (

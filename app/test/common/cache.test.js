@@ -13,8 +13,9 @@ const ana = { server: "https://north.example", userId: "ana" };
 async function saved(fill) {
   await beginSession(ana.server, { user: { id: ana.userId } });
   const { client, persistOptions } = createUserCache(ana);
-  await fill(client);
-  await persistQueryClientSave({ queryClient: client, ...persistOptions });
+  const save = () => persistQueryClientSave({ queryClient: client, ...persistOptions });
+  await fill(client, save);
+  await save();
 }
 
 async function restored(session) {
@@ -58,4 +59,13 @@ test("failure case 13: a cache belongs to one user on one server", async () => {
   for (const other of [{ userId: "luis" }, { server: "https://south.example" }]) {
     expect((await restored({ ...ana, ...other })).getQueryData(["me"])).toBeUndefined();
   }
+});
+
+test("the cache is still saved after the phone's clock is set back", async () => {
+  await saved(async (client, save) => {
+    await save();
+    jest.spyOn(Date, "now").mockReturnValue(1000);
+    client.setQueryData(["me"], "Ana");
+  }).finally(() => Date.now.mockRestore());
+  expect((await restored(ana)).getQueryData(["me"])).toBe("Ana");
 });

@@ -1,13 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { QueryState, SelectField } from "..";
-import { useModule } from "../../hooks/useModule";
-
-const loadPlaces = () => import("../../constants/places");
+import { usePlaces } from "../../hooks/admin/usePlaces";
 
 /** The `country` and `timezone` fields of a form. */
 export function PlaceFields({ form }) {
   const { t, i18n } = useTranslation("admin");
-  const places = useModule("places", loadPlaces);
+  const places = usePlaces();
   return (
     <QueryState query={places}>
       {({ countryOptions, zoneOptions }) => (
