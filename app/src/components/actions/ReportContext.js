@@ -21,8 +21,8 @@ export function ReportContext({ report, meaning, onUse }) {
         </Stack>
       </Inline>
       {said ? (
-        <Inline>
-          <Stack grow gap={0}>
+        <Inline wrap>
+          <Stack gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 180 }}>
             <Text variant="label" color="muted">
               {t(`said.${meaning}`)}
             </Text>

@@ -100,7 +100,9 @@ function Action({ action, navigation, onRefresh }) {
     },
   });
   const edit = () => navigation.navigate("ActionEditor", { actionId: action.id });
-  const overtaken = !action.canFinish && form.dirty;
+  // After a lost reply the action turns done by itself, with this very note.
+  const stored = form.values.doneNote.trim() === action.doneNote;
+  const overtaken = !action.canFinish && form.dirty && !stored;
   return (
     <FormScreen
       title={t("detail.title")}
