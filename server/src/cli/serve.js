@@ -57,8 +57,8 @@ function drainOnSignal(app) {
   const drainOnce = () => (draining ??= drain());
   process.on("SIGTERM", drainOnce).on("SIGINT", drainOnce);
   // npm hands a SIGTERM to its shell, and Debian's dies of it without passing it on.
-  const { npm_package_name: npmPackage, npm_lifecycle_event: script } = process.env;
-  if (npmPackage === manifest.name && ["start", "demo"].includes(script)) {
+  const ours = process.env.npm_package_name === manifest.name;
+  if (ours && ["start", "demo"].includes(process.env.npm_lifecycle_event)) {
     setInterval(() => process.ppid !== FIRST_PARENT && drainOnce(), 200).unref();
   }
 }
