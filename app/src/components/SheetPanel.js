@@ -18,7 +18,11 @@ export function SheetPanel({ header, footer, tall, held, onClose, children }) {
         snapPoints={tall ? TALL : undefined}
         topInset={insets.top + 16}
         onClose={onClose}
-        backgroundStyle={{ backgroundColor: colors.card, borderRadius: radius.banner }}
+        backgroundStyle={{
+          backgroundColor: colors.card,
+          borderTopLeftRadius: radius.banner,
+          borderTopRightRadius: radius.banner,
+        }}
         handleIndicatorStyle={{ backgroundColor: colors.outline }}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
