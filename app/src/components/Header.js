@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { makeStyles, TOUCH_TARGET } from "../assets/theme";
+import { useCramped } from "../hooks/useWide";
 import { IconButton } from "./Button";
 import { Text } from "./Text";
 
@@ -12,6 +13,7 @@ export function Header({ title, left, right, onBack }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const cramped = useCramped();
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
   const pushed = route && navigation.getState().type === "stack";
@@ -27,7 +29,9 @@ export function Header({ title, left, right, onBack }) {
       <Text role="heading" variant="title" color="primary" center style={styles.title}>
         {title}
       </Text>
-      <View style={[styles.side, styles.end]}>{right}</View>
+      {(Boolean(right) || !cramped || !back) && (
+        <View style={[styles.side, styles.end]}>{right}</View>
+      )}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { Children } from "react";
 import { View } from "react-native";
 import { makeStyles, radius } from "../assets/theme";
+import { useCramped } from "../hooks/useWide";
 import { Card } from "./Card";
 import { Icon, IconTile } from "./Icon";
 import { Text } from "./Text";
@@ -22,6 +23,9 @@ export function RowGroup({ children }) {
 
 export function Row({ icon, tone, left, label, hint, right, onPress, danger, flush, ...rest }) {
   const styles = useStyles();
+  const cramped = useCramped();
+  const mark = rest.role === "radio" || rest.role === "checkbox";
+  const rightGoesBelow = cramped && !mark;
   const style = [styles.row, flush && styles.flush];
   const content = (
     <>
@@ -35,9 +39,10 @@ export function Row({ icon, tone, left, label, hint, right, onPress, danger, flu
             {hint}
           </Text>
         ) : null}
+        {rightGoesBelow && right ? <View style={styles.below}>{right}</View> : null}
       </View>
-      {right}
-      {onPress && !rest.role && <Icon name="chevron-forward" size={18} color="muted" />}
+      {!rightGoesBelow && right}
+      {onPress && !rest.role && !cramped && <Icon name="chevron-forward" size={18} color="muted" />}
     </>
   );
   if (!onPress) return <View style={style}>{content}</View>;
@@ -80,6 +85,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   flush: { paddingHorizontal: 0 },
   words: { flex: 1 },
+  below: { alignItems: "flex-start", marginTop: 6 },
   track: { width: 48, padding: 3, borderRadius: radius.pill, backgroundColor: colors.outline },
   trackOn: { backgroundColor: colors.primary, alignItems: "flex-end" },
   knob: { width: 22, height: 22, borderRadius: radius.pill, backgroundColor: colors.card },

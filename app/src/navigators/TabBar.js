@@ -6,6 +6,7 @@ import { makeStyles, radius } from "../assets/theme";
 import { Icon, Text, Touchable } from "../components";
 import { CountBadge } from "../components/CountBadge";
 
+const LABEL_WIDTH = 60;
 const SPRING = { damping: 20, stiffness: 200, useNativeDriver: Platform.OS !== "web" };
 
 export function TabBar({ state, navigation, tabs }) {
@@ -35,6 +36,7 @@ export function TabBar({ state, navigation, tabs }) {
           <Tab
             key={route.key}
             {...tabs[index].tab}
+            iconOnly={width > 0 && width < LABEL_WIDTH}
             active={index === state.index}
             onPress={() => open(route)}
           />
@@ -56,7 +58,7 @@ function useSpringTo(toValue) {
 
 const useNoBadge = () => 0;
 
-function Tab({ label: labelKey, icon, useBadge = useNoBadge, active, onPress }) {
+function Tab({ label: labelKey, icon, useBadge = useNoBadge, active, iconOnly, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const badge = useBadge();
@@ -74,9 +76,11 @@ function Tab({ label: labelKey, icon, useBadge = useNoBadge, active, onPress }) 
         <Icon name={active ? icon : `${icon}-outline`} size={22} color={color} />
         <CountBadge count={badge} />
       </View>
-      <Text variant="tag" color={color} center>
-        {label}
-      </Text>
+      {!iconOnly && (
+        <Text variant="tag" color={color} center maxFontSizeMultiplier={1.4}>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }

@@ -19,7 +19,6 @@ export function SignOutDialog({ onClose }) {
       onClose={onClose}
     >
       <UnsentWarning message={t("signOut.unsent")} />
-      <UnsentWarning message={t("deletion.unsent")} />
     </Dialog>
   );
 }
@@ -38,7 +37,9 @@ export function DeletionDialog({ onClose }) {
       busy={deletion.isPending}
       onConfirm={deletion.mutate}
       onClose={onClose}
-    ></Dialog>
+    >
+      <UnsentWarning message={t("deletion.unsent")} />
+    </Dialog>
   );
 }
 
