@@ -13,7 +13,7 @@ export function describe({ url, file }) {
 
 // A fault of a driver or the system, as against a bug, whose stack is worth showing.
 const isFault = (error) =>
-  error.code ? !/^(ERR|FST)_/.test(error.code) : error.constructor === Error;
+  error.code ? !/^(ERR|FST|MODULE)_/.test(error.code) : error.constructor === Error;
 
 /** Awaits `work`, and turns what is wrong with `database` or the disk into a Failure. */
 export const explained = (database, work, opening = `Cannot use ${describe(database)}`) =>
