@@ -12,8 +12,10 @@ import { ROOT } from "../scripts/commands.js";
 import { createPlant } from "../server/test/support/plant.js";
 import { osr, spawnServer, temporaryFolder } from "../server/test/support/process.js";
 
+// SQLite compiles in seconds instead of minutes when it is not optimised.
+const env = { ...process.env, CFLAGS: "-O0", CXXFLAGS: "-O0" };
 const npm = (cwd, ...args) =>
-  execFileSync("npm", [...args, "--no-audit", "--no-fund"], { cwd, stdio: "pipe" });
+  execFileSync("npm", [...args, "--no-audit", "--no-fund"], { cwd, env, stdio: "pipe" });
 
 function packed() {
   const folder = temporaryFolder();
@@ -25,8 +27,8 @@ const SOURCES = { "npm pack": packed, "a git URL": () => `git+${pathToFileURL(RO
 
 async function assertServesWebApp({ guest }) {
   const page = String(await guest.get("/"));
-  const [, script] = /<script src="([^"]+)"/.exec(page);
-  assert.ok((await guest.get(script)).length > 10_000);
+  const scripts = [...page.matchAll(/<script src="([^"]+)"/g)].map(([, path]) => guest.get(path));
+  assert.ok(Buffer.concat(await Promise.all(scripts)).length > 500_000);
 }
 
 for (const [name, source] of Object.entries(SOURCES)) {
