@@ -202,10 +202,10 @@ test("leaving warns of an unsent report, which deletion offers to send first", a
   await field(page, "What did you see?").fill("Oil by dock 2");
   await page.getByRole("radio", { name: /^3/ }).click();
   await page.route(reports, (route) =>
-    route.fulfill({ status: 429, headers: { "retry-after": "600" } }),
+    route.fulfill({ status: 409, json: { error: { code: "conflict", message: "Not now" } } }),
   );
   await button(page, "Submit").click();
-  await expect(button(page, "Done")).toBeVisible();
+  await expect(button(page, "Retry")).toBeVisible();
 
   await page.goto("settings");
   await button(page, "Sign out").click();
