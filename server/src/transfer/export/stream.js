@@ -31,7 +31,10 @@ const viewerFor = ({ user, org, today, language }) => ({
   t: translatorFor(language),
 });
 
-/** One page of CSV and the place after it. It runs off the main thread. */
+/**
+ * One page of CSV and the place after it.
+ * @public A worker thread calls it by name.
+ */
 export async function csvPage(db, { kind, asker, layout, after }) {
   const sheet = SHEETS[kind];
   const reports = await sheet.select(reportsAfter(db, asker, after)).execute();
