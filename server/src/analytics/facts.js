@@ -1,4 +1,7 @@
+import { setImmediate } from "node:timers/promises";
+import { CATEGORIES, SENT_STATUSES } from "@osr/domain/model";
 import { insertRows } from "../db/insert.js";
+import { entry } from "./counts.js";
 
 /*
  * What analytics needs of a report fits in 35 bytes. `reportFacts` keeps those bytes for each run of
@@ -7,7 +10,7 @@ import { insertRows } from "../db/insert.js";
  * The layout is stored data: changing it takes a migration.
  */
 const BLOCK = 512;
-const BLOCKS_A_READ = 128;
+const BLOCKS_A_READ = 64;
 
 const since = (report, column) =>
   report[column] === null ? NaN : report[column] - report.submittedAt;
@@ -147,10 +150,19 @@ export async function eachFact(db, view, span, visit) {
       .orderBy("block")
       .limit(BLOCKS_A_READ)
       .execute();
+  // One copy of each text, so that millions of comparisons need not read its letters.
+  const texts = new Map([...CATEGORIES, ...SENT_STATUSES].map((text) => [text, text]));
+  const shared = (values) => values.map((value) => entry(texts, value, () => value));
+  async function visitBlocks(blocks) {
+    // Lets the next read go out first, so that PostgreSQL works on it meanwhile.
+    await setImmediate();
+    for (const block of blocks) {
+      visitBlock({ ...block, codes: block.codes.map(shared) }, filter, span, visit);
+    }
+  }
   let blocks = await readAfter(-1);
   while (blocks.length > 0) {
     const next = blocks.length < BLOCKS_A_READ ? [] : readAfter(blocks.at(-1).block);
-    for (const block of blocks) visitBlock(block, filter, span, visit);
-    blocks = await next;
+    [blocks] = await Promise.all([next, visitBlocks(blocks)]);
   }
 }
