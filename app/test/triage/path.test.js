@@ -1,9 +1,11 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { printAsync } from "expo-print";
 import { press, renderApp, type } from "../support/app";
 import { startServer } from "../support/server";
 
 jest.mock("expo-print", () => ({ printAsync: jest.fn(async () => {}) }));
+
+const pressInDialog = (name) => fireEvent.press(screen.getAllByRole("button", { name }).at(-1));
 
 async function signIn({ email }) {
   await type("Email", email);
@@ -26,6 +28,8 @@ test("on a phone, a worker signs in and reports, and a supervisor triages it to 
   await press("Back");
   await press("Settings", "tab");
   await press("Sign out");
+  await screen.findByText("Sign out?");
+  pressInDialog("Sign out");
 
   await signIn(supervisor);
   await press(/^Inbox/, "tab");
@@ -50,7 +54,7 @@ test("on a phone, a worker signs in and reports, and a supervisor triages it to 
   await press("Mark done");
   await press("Close report");
   await press(/^No, the problem remains/, "radio");
-  await press("Close report");
+  pressInDialog("Close report");
   await screen.findByText("Continues in #2 · Submitted");
 
   await press("Print case file");
