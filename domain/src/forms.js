@@ -25,7 +25,7 @@ export const answerValue = z.union([z.string(), z.number(), z.boolean()]);
 const meaning = z.enum(Object.keys(MEANINGS));
 
 /** A question keeps its id from version to version. `optionCodes` and `optionHints` run beside `options`. */
-export const question = z.object({
+const question = z.object({
   id,
   templateId: id,
   order: z.number(),
