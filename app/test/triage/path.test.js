@@ -1,11 +1,16 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { printAsync } from "expo-print";
+import { Modal } from "react-native";
 import { press, renderApp, type } from "../support/app";
 import { startServer } from "../support/server";
 
 jest.mock("expo-print", () => ({ printAsync: jest.fn(async () => {}) }));
 
-const pressInDialog = (name) => fireEvent.press(screen.getAllByRole("button", { name }).at(-1));
+/** A dialog's button has the same name as the one that opened it. */
+async function pressInDialog(name) {
+  const dialog = await waitFor(() => screen.UNSAFE_getByType(Modal));
+  fireEvent.press(within(dialog).getByRole("button", { name }));
+}
 
 async function signIn({ email }) {
   await type("Email", email);
@@ -28,8 +33,7 @@ test("on a phone, a worker signs in and reports, and a supervisor triages it to 
   await press("Back");
   await press("Settings", "tab");
   await press("Sign out");
-  await screen.findByText("Sign out?");
-  pressInDialog("Sign out");
+  await pressInDialog("Sign out");
 
   await signIn(supervisor);
   await press(/^Inbox/, "tab");
@@ -54,7 +58,7 @@ test("on a phone, a worker signs in and reports, and a supervisor triages it to 
   await press("Mark done");
   await press("Close report");
   await press(/^No, the problem remains/, "radio");
-  pressInDialog("Close report");
+  await pressInDialog("Close report");
   await screen.findByText("Continues in #2 · Submitted");
 
   await press("Print case file");

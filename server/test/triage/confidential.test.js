@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
-import { FIGURES } from "@osr/domain/analytics";
+import { recordQueries } from "@osr/domain/analytics";
 import sharp from "sharp";
 import { DAY, HOUR } from "../../src/time.js";
 import { startPlant } from "./support.js";
@@ -86,7 +86,10 @@ async function addressesOf({ server }, records) {
   const readable = Object.keys(paths).filter((path) => paths[path].get);
   return readable.flatMap((path) => {
     const [, figures] = /^\/analytics\/(\w+)$/.exec(path) ?? [];
-    if (figures) return FIGURES[figures].map((figure) => `${path}?figure=${figure}`);
+    if (figures)
+      return recordQueries[figures].shape.figure.options.map(
+        (figure) => `${path}?figure=${figure}`,
+      );
     const [, resource] = /(\w+)\/\{id\}/.exec(path) ?? [];
     if (!resource) return path === "/reports" ? [path, `${path}?q=Elena`, `${path}?q=oil`] : [path];
     assert.ok(records[resource], `the story needs a record for ${path}`);
