@@ -19,6 +19,7 @@ const project = (platform) => {
     displayName: platform,
     testMatch: ["<rootDir>/test/**/*.test.js"],
     setupFilesAfterEnv: ["<rootDir>/test/support/setup.js"],
+    transform: { "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED.join("|")})`,
       ...preset.transformIgnorePatterns.slice(1),

@@ -34,7 +34,7 @@ export const DEFICIENCIES = ["very_high", "high", "medium", "low"];
 export const EXPOSURES = ["continuous", "frequent", "occasional", "sporadic"];
 export const CONSEQUENCES = ["death", "permanent_harm", "time_off", "no_time_off"];
 export const RISK_LEVELS = ["I", "II", "III", "IV"];
-export const URGENCIES = ["before_task", "this_month", "when_possible"];
+const URGENCIES = ["before_task", "this_month", "when_possible"];
 export const TOPICS = [
   "heights",
   "forklift",

@@ -5,7 +5,7 @@ const DISPUTE_DAYS = 14;
  * Every move there is. `by` is who makes it: the report's author, someone who handles its area, or
  * its corrective actions, which move it by themselves.
  */
-export const MOVES = [
+const MOVES = [
   { from: "draft", to: "submitted", by: "author" },
   { from: "submitted", to: "in_review", by: "handler" },
   { from: "submitted", to: "rejected", by: "handler", needsNote: true },

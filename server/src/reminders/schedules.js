@@ -15,7 +15,7 @@ export const startingAt = (schedule, now) => ({
   deliveredTo: "",
 });
 
-export async function findSchedule({ db, org }, id) {
+async function findSchedule({ db, org }, id) {
   const found = await schedulesOf(db, org.id).where("schedules.id", "=", id).executeTakeFirst();
   if (!found) throw notFound();
   return found;

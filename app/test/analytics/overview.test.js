@@ -1,0 +1,48 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { printAsync } from "expo-print";
+import fc from "fast-check";
+import { layOutTrend } from "../../src/helpers/analytics/geometry";
+import { addDays } from "../../src/helpers/dates";
+import { press, renderApp, signInAs } from "../support/app";
+import { startServer } from "../support/server";
+
+jest.mock("expo-print", () => ({ printAsync: jest.fn(async () => {}) }));
+
+test("on a phone the overview draws one report, prints, and opens what a cell counts", async () => {
+  const server = await startServer();
+  const plant = await server.createPlant();
+  await plant.report(plant.employee);
+  await signInAs(server, plant.manager);
+  renderApp({ link: "osr://analytics" });
+  await press("Export");
+  await press(/Overview \(PDF\)/);
+  await waitFor(() => expect(printAsync).toHaveBeenCalled());
+  expect(printAsync.mock.calls[0][0].html).toContain("Reports per week");
+  await press("Warehouse, Unsafe condition: 1");
+  expect(await screen.findByText("Oil on the floor")).toBeTruthy();
+});
+
+test("at any width the trend's bars cover the range once, keep its total and fit the box", () => {
+  const counts = fc.array(fc.nat(5000), { minLength: 2, maxLength: 600, size: "max" });
+  const covers = (weekly, width) => {
+    const perWeek = weekly.map((count, week) => ({
+      count,
+      weekStart: addDays("2020-01-06", 7 * week),
+    }));
+    const range = { from: "2020-01-08", to: addDays(perWeek.at(-1).weekStart, 3) };
+    const { bars } = layOutTrend({ perWeek, ...range }, width, 160);
+    const sum = (list) => list.reduce((total, { count }) => total + count, 0);
+    expect(sum(bars)).toBe(sum(perWeek));
+    expect([...bars.map((bar) => bar.range.from), addDays(range.to, 1)]).toEqual([
+      range.from,
+      ...bars.map((bar) => addDays(bar.range.to, 1)),
+    ]);
+    expect(bars.every(({ box }) => box.width > 8 && box.y >= 0 && box.x + box.width <= width)).toBe(
+      true,
+    );
+  };
+  fc.assert(fc.property(counts, fc.integer({ min: 260, max: 1200 }), covers), {
+    seed: 1,
+    numRuns: 40,
+  });
+});
