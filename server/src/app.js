@@ -1,5 +1,5 @@
 import { fileURLToPath } from "node:url";
-import autoload from "@fastify/autoload";
+import { fastifyAutoload } from "@fastify/autoload";
 import cookie from "@fastify/cookie";
 import rateLimit from "@fastify/rate-limit";
 import Fastify from "fastify";
@@ -60,7 +60,7 @@ export async function buildApp(options = {}) {
   }
 
   await describeApi(app);
-  await app.register(autoload, {
+  await app.register(fastifyAutoload, {
     dir: fileURLToPath(new URL(".", import.meta.url)),
     matchFilter: /routes\.js$/,
     dirNameRoutePrefix: false,

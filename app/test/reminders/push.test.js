@@ -86,8 +86,9 @@ test("acceptance 9: the phone rings once on Friday at 09:00, and the report clea
   await submitForm();
   await waitFor(async () => expect((await plant.employee.get("/reminders")).items).toEqual([]));
   await waitFor(() => expect(tray.showing()).toEqual([]));
-  expect(screen.queryByText(REMINDER, { includeHiddenElements: true })).toBeNull();
-  expect([tray.prompts, tray.alarms().length]).toEqual([1, 60]);
+  const onHome = () => screen.queryAllByText(REMINDER, { includeHiddenElements: true }).length;
+  await waitFor(() => expect(onHome()).toBe(0));
+  await waitFor(() => expect([tray.prompts, tray.alarms().length]).toEqual([1, 60]));
 });
 
 test("acceptance 10: with permission denied there is no push, but a banner and the reminder", async () => {

@@ -1,8 +1,8 @@
 import { fold } from "@osr/domain/text";
-import stopword from "stopword";
+import { eng, spa } from "stopword";
 import { searchWordsOf } from "./content.js";
 
-const FILLER = new Set([...stopword.eng, ...stopword.spa].map(fold));
+const FILLER = new Set([...eng, ...spa].map(fold));
 
 export const keywordsOf = (text) =>
   searchWordsOf(text).filter((word) => word.length > 2 && !FILLER.has(word));
