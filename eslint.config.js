@@ -5,15 +5,27 @@ import globals from "globals";
 
 const app = (...folders) => folders.map((folder) => `./app/src/${folder}`);
 
+const TOOLING = ["./bench", "./checks", "./e2e", "./scripts"];
+
 /** Each `target` may not import `from`. */
 const IMPORT_DIRECTIONS = [
-  { target: "./domain/src", from: ["./app", "./server"] },
+  { target: "./domain/src", from: ["./app", "./server", "./domain/test", ...TOOLING] },
   { target: "./server", from: "./app" },
-  { target: "./app/src", from: "./server" },
+  { target: "./server/src", from: ["./server/test", ...TOOLING] },
+  {
+    target: "./server/src",
+    from: "./server/src/**/*routes.js",
+    message: "A route calls a service, never the other way round.",
+  },
+  {
+    target: ["./app/src", "./app/App.js", "./app/index.js"],
+    from: ["./server", "./app/test", ...TOOLING],
+  },
   {
     target: app("api", "redux", "helpers", "constants", "locales", "assets"),
-    from: app("hooks", "components", "screens", "navigators"),
+    from: app("offline", "push", "hooks", "components", "screens", "navigators"),
   },
+  { target: app("offline"), from: app("push", "hooks", "components") },
   { target: app("hooks", "components", "offline", "push"), from: app("screens", "navigators") },
   { target: app("screens"), from: app("navigators") },
   {
@@ -23,6 +35,11 @@ const IMPORT_DIRECTIONS = [
     message: "Requests go through a hook.",
   },
 ];
+
+const NETWORK = ["axios", "socket.io-client"].map((name) => ({
+  name,
+  message: "Only the modules in api/ make requests.",
+}));
 
 const COLOUR = String.raw`/^#[0-9a-f]{3,8}$|:\s*#[0-9a-f]{3,8}\b|(rgb|hsl)a?\(/i`;
 const colourLiterals = [`Literal[value=${COLOUR}]`, `TemplateElement[value.raw=${COLOUR}]`].map(
@@ -60,8 +77,21 @@ export default defineConfig([
     languageOptions: { globals: withoutBrowser() },
   },
   {
-    files: ["domain/src/**"],
+    // The workspace hoists every library, so a wrong one would be missed only once installed.
+    files: ["domain/src/**", "server/{bin,src}/**", "app/src/**", "app/{App,index}.js"],
+    rules: {
+      "import/no-extraneous-dependencies": ["error", { devDependencies: false }],
+      "import/no-relative-packages": "error",
+    },
+  },
+  {
+    files: ["domain/src/**", "app/src/**"],
     rules: { "import/no-nodejs-modules": "error" },
+  },
+  {
+    files: ["app/src/**", "app/App.js"],
+    ignores: ["app/src/api/**"],
+    rules: { "no-restricted-imports": ["error", ...NETWORK] },
   },
   {
     files: ["app/src/**", "app/App.js"],
