@@ -10,6 +10,7 @@ const NOTIFICATION_KINDS = [
   "status",
   "comment",
   "dispute",
+  "confirmation",
   "original_resolved",
   "report_escalated",
   "assignment",

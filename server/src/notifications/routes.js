@@ -1,13 +1,15 @@
 import { pageOf, pageQuery } from "@osr/domain/fields";
 import { notification, readMark, responseTimes, unreadCount } from "@osr/domain/notifications";
-import { MINUTE } from "../time.js";
+import { HOUR, MINUTE } from "../time.js";
 import { watchDeadlines } from "./deadlines.js";
 import { countUnread, listNotifications, markRead } from "./list.js";
+import { pruneNotifications } from "./prune.js";
 import { responseHoursOf, saveResponseHours } from "./response-times.js";
 
 export default async function notificationRoutes(app) {
   const { ctx } = app;
   ctx.jobs.add("deadlines", MINUTE, () => watchDeadlines(ctx));
+  ctx.jobs.add("old notifications", HOUR, () => pruneNotifications(ctx));
 
   app.get(
     "/notifications",

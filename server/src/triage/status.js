@@ -1,5 +1,6 @@
 import { findMove } from "@osr/domain/status";
 import { ownsStep, STEP_NAMES, STEPS } from "@osr/domain/steps";
+import { notifyConfirmed } from "../notifications/confirmation.js";
 import { invalid, notAllowed } from "../refusal.js";
 import { changeReport, insertEvents } from "../reports/store.js";
 import { openFollowUp } from "./follow-up.js";
@@ -36,4 +37,5 @@ export async function confirmFix(tx, user, report) {
   await insertEvents(tx, [
     { reportId: report.id, kind: "confirmed", byUserId: user.id, asAuthor: true },
   ]);
+  await notifyConfirmed(tx, report);
 }

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { DAY } from "../../src/time.js";
 import { kindsOf, openPlant } from "../actions/support.js";
 
 const unread = async (person) => (await person.get("/notifications/unread")).count;
@@ -55,6 +56,28 @@ test("each step tells the people it concerns, and never the one who took it", as
 
   await supervisor.patch(path, { areaId: plant.workshop.id });
   assert.deepEqual(await kindsOf(otherSupervisor), ["rerouted"]);
+});
+
+test("confirming a fix tells those in charge, once", async (t) => {
+  const plant = await openPlant(t);
+  const { supervisor, employee, manager } = plant;
+  const path = `/reports/${(await plant.newReport()).id}`;
+  await supervisor.post(`${path}/spot-fix`, { title: "Mopped" });
+  await employee.post(`${path}/confirmation`);
+  await employee.post(`${path}/confirmation`);
+  assert.deepEqual(await kindsOf(supervisor), ["new_report", "confirmation"]);
+  assert.deepEqual(await kindsOf(manager), []);
+});
+
+test("notifications are removed after 180 days, read or not", async (t) => {
+  const plant = await openPlant(t);
+  const { server, supervisor, employee } = plant;
+  await plant.newReport();
+  server.clock.advance(2 * DAY);
+  await plant.report(await server.signIn(employee.email), { danger: true });
+  server.clock.advance(179 * DAY);
+  await server.runJobs();
+  assert.deepEqual(await kindsOf(await server.signIn(supervisor.email)), ["urgent_report"]);
 });
 
 test("what a person can no longer see leaves their list and count", async (t) => {

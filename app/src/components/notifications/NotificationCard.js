@@ -15,6 +15,7 @@ const LOOKS = {
   rerouted: { tone: "blue", icon: "swap-horizontal" },
   comment: { tone: "teal", icon: "chatbubble" },
   dispute: { tone: "red", icon: "arrow-undo" },
+  confirmation: { tone: "green", icon: "thumbs-up" },
   original_resolved: statusLook.resolved,
   report_escalated: { tone: "red", icon: "hourglass" },
   assignment: statusLook.action_planned,
