@@ -57,6 +57,21 @@ test("figures follow a report through a fix, a dispute and a new area, from a wo
   assert.deepEqual([left.total, left.actionsOnTime.of, left.openSerious], [0, 0, []]);
 });
 
+test("a follow-up counts as taking part only when its author sent it", async (t) => {
+  const { server, plant } = await start(t);
+  const { id } = await plant.report(plant.employee);
+  server.clock.set("2026-11-07T15:00:00Z");
+  await plant.supervisor.post(`/reports/${id}/spot-fix`, { title: "Mopped up" });
+  await plant.supervisor.post(`/reports/${id}/status`, { to: "closed", fixWorked: false });
+  async function today() {
+    const { total, participation } = await plant.supervisor.get("/analytics?days=1");
+    return [total, participation[0].reporters.count];
+  }
+  assert.deepEqual(await today(), [1, 0]);
+  await plant.report(plant.employee, { followUpOfId: id });
+  assert.deepEqual(await today(), [2, 1]);
+});
+
 test("areas outside one's scope are absent, and bad filters get a field error", async (t) => {
   const { server, plant } = await start(t, { allowNewOrgs: true });
   const other = await createPlant(server, { domain: "south.example" });

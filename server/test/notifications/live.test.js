@@ -2,25 +2,12 @@ import assert from "node:assert/strict";
 import { once } from "node:events";
 import { test } from "node:test";
 import { sql } from "kysely";
-import { io } from "socket.io-client";
 import { createCoalescer } from "../../src/live/coalesce.js";
 import { sendEvent, signal, signalMembers } from "../../src/live/signals.js";
 import { openPlant } from "../actions/support.js";
 import { eventually } from "../support/process.js";
 import { startServer } from "../support/server.js";
-
-/** A connected socket, with the resources it has been told of in `heard`. */
-function listen(t, server, { token }) {
-  const options = { transports: ["websocket"], auth: { token }, reconnection: false };
-  const socket = io(server.url, { ...options, forceNew: true });
-  t.after(() => socket.disconnect());
-  const heard = [];
-  socket.on("changed", (...payload) => heard.push(...payload));
-  const hears = (resource) => eventually(() => heard.includes(resource), 20);
-  return new Promise((resolve, reject) => {
-    socket.on("connect", () => resolve({ socket, heard, hears })).on("connect_error", reject);
-  });
-}
+import { listen } from "./listen.js";
 
 test("signals reach only those in scope, and say only what kind of thing changed", async (t) => {
   const plant = await openPlant(t);

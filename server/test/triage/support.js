@@ -5,8 +5,8 @@ import { startServer } from "../support/server.js";
 export const START = "2027-03-01T15:00:00.000Z";
 
 /** A plant on a stopped clock, with shorthands for walking a report along. */
-export async function startPlant(test) {
-  const server = await startServer(test, { at: START });
+export async function startPlant(test, options) {
+  const server = await startServer(test, { at: START, ...options });
   const plant = await createPlant(server);
   const addAction = (report, owner = plant.colleague, by = plant.supervisor) =>
     by.post(`/reports/${report.id}/actions`, {
