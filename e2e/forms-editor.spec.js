@@ -24,6 +24,15 @@ async function save(page) {
   await expect(page.getByText("Form saved")).toBeVisible();
 }
 
+async function saveButLoseReply(page) {
+  await page.route("**/templates{,/*}", (route) =>
+    route.request().method() === "GET" ? route.continue() : route.fetch().then(() => route.abort()),
+  );
+  await button(page, "Save form").click();
+  await expect(page.getByText("This needs a connection. Connect and try again.")).toBeVisible();
+  await page.unrouteAll({ behavior: "wait" });
+}
+
 test("acceptance 2: a form built from scratch demands its required severity", async ({
   page,
   plant,
@@ -42,8 +51,9 @@ test("acceptance 2: a form built from scratch demands its required severity", as
   await addQuestion(page, "What is wrong?");
   await button(page, "Move question 2 up").click();
   await expectAccessible(page);
+  await saveButLoseReply(page);
   await save(page);
-  await expect(page.getByRole("button", { name: /Unsafe condition.*2 questions/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /Unsafe condition.*2 questions/ })).toHaveCount(1);
 
   const form = await savedForm(plant);
   expect(form.questions.map(({ kind }) => kind)).toEqual(["text", "severity"]);
@@ -123,22 +133,24 @@ test("a past report keeps its questions as they were asked", async ({ page, plan
   await expect(page.getByText("Describe it")).toBeHidden();
 });
 
-test("typed changes survive a failed save, and leaving asks first", async ({
+test("typed changes survive a lost reply, and leaving or reloading asks first", async ({
   page,
   plant,
   signIn,
-  context,
 }) => {
   await signIn(plant.admin, editorOf(plant.form));
   await field(page, "Title").fill("Floor round");
-  await context.setOffline(true);
-  await button(page, "Save form").click();
-  await expect(page.getByText("This needs a connection. Connect and try again.")).toBeVisible();
+  await saveButLoseReply(page);
   await button(page, "Back").click();
   await button(page, "Keep editing").click();
-  await context.setOffline(false);
+  const warning = page.waitForEvent("dialog");
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await warning).dismiss();
+
+  await expect(page.getByText("Saving makes version 3")).toBeVisible();
+  await expect(page.getByText("Someone else saved this form")).toBeHidden();
   await save(page);
-  expect((await savedForm(plant)).title).toBe("Floor round");
+  expect(await savedForm(plant)).toMatchObject({ title: "Floor round", version: 2 });
 });
 
 for (const [choice, title] of [

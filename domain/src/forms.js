@@ -130,6 +130,10 @@ export const templateInput = z.object({
     }),
 });
 
+export const newTemplate = templateInput.extend({
+  clientId: id.optional().describe("Sent again, it names the form that it first added"),
+});
+
 export const templateEdit = templateInput.extend({
   baseVersion: z.int32().optional().describe("Gives 409 if the form is no longer at this version"),
 });

@@ -1,26 +1,32 @@
 import { can } from "@osr/domain/access";
 import { id, pageOf } from "@osr/domain/fields";
 import {
+  newTemplate,
   starterChoice,
   starterLanguage,
   STARTERS,
   starterSummary,
   template,
   templateEdit,
-  templateInput,
   templateQuery,
 } from "@osr/domain/forms";
 import { z } from "zod";
 import { readCursor, toPage } from "../http/paging.js";
 import { idParams } from "../http/schemas.js";
 import { currentTemplates } from "./queries.js";
-import { addStarter, createTemplate, editTemplate, setTemplateActive } from "./service.js";
+import { addStarter, addTemplate, editTemplate, setTemplateActive } from "./service.js";
 import { starterForm } from "./starters.js";
 
 const config = { access: "manageForms" };
 
 export default async function templateRoutes(app) {
   const { ctx } = app;
+  const adding =
+    (add) =>
+    async ({ org, body }, reply) => {
+      const { added, form } = await ctx.write(org.id, (tx) => add(tx, body));
+      return reply.code(added ? 201 : 200).send(form);
+    };
 
   app.get(
     "/templates",
@@ -45,11 +51,15 @@ export default async function templateRoutes(app) {
 
   app.post(
     "/templates",
-    { config, schema: { summary: "Add a form", body: templateInput, response: { 201: template } } },
-    ({ org, body }, reply) => {
-      reply.code(201);
-      return ctx.write(org.id, (tx) => createTemplate(tx, body));
+    {
+      config,
+      schema: {
+        summary: "Add a form; 200 if its clientId has been sent before",
+        body: newTemplate,
+        response: { 200: template, 201: template },
+      },
     },
+    adding(addTemplate),
   );
 
   app.get(
@@ -78,10 +88,7 @@ export default async function templateRoutes(app) {
         response: { 200: template, 201: template },
       },
     },
-    async ({ org, body }, reply) => {
-      const { added, form } = await ctx.write(org.id, (tx) => addStarter(tx, body));
-      return reply.code(added ? 201 : 200).send(form);
-    },
+    adding(addStarter),
   );
 
   const ofOneForm = (summary, more) => ({

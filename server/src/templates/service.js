@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import { v7 as newId } from "uuid";
 import { signalMembers } from "../live/signals.js";
 import { notFound, Refusal } from "../refusal.js";
@@ -14,13 +15,18 @@ async function requireTemplate(tx, id) {
 const updateTemplate = (tx, id, columns) =>
   tx.db.updateTable("templates").set(columns).where("id", "=", id).execute();
 
+const contentOf = (template, input) => ({
+  title: input.title,
+  description: input.description || null,
+  category: input.category,
+  questions: storedQuestions(template.id, input.questions, template.questions),
+});
+
+const holdsAlready = (template, input) =>
+  isDeepStrictEqual(template, { ...template, ...contentOf(template, input) });
+
 async function addVersion(tx, template, input) {
-  const content = {
-    title: input.title,
-    description: input.description || null,
-    category: input.category,
-    questions: storedQuestions(template.id, input.questions, template.questions),
-  };
+  const content = contentOf(template, input);
   await tx.db
     .insertInto("templateVersions")
     .values({
@@ -35,14 +41,32 @@ async function addVersion(tx, template, input) {
   return { ...template, ...content };
 }
 
+async function supersede(tx, current, input) {
+  const version = current.version + 1;
+  await updateTemplate(tx, current.id, { version });
+  return addVersion(tx, { ...current, version }, input);
+}
+
 /** `input` has passed `templateInput`. */
 export async function createTemplate(tx, input, starter = null) {
   const template = { id: newId(), orgId: tx.org.id, version: 1, active: true, starter };
   await tx.db
     .insertInto("templates")
-    .values({ ...template, createdAt: tx.now })
+    .values({ ...template, clientId: input.clientId, createdAt: tx.now })
     .execute();
   return addVersion(tx, template, input);
+}
+
+/** After a lost reply the same form comes again, perhaps with more typed into it. */
+export async function addTemplate(tx, input) {
+  const existing =
+    input.clientId &&
+    (await currentTemplates(tx.db, tx.org.id)
+      .where("clientId", "=", input.clientId)
+      .executeTakeFirst());
+  if (!existing) return { added: true, form: await createTemplate(tx, input) };
+  const form = holdsAlready(existing, input) ? existing : await supersede(tx, existing, input);
+  return { added: false, form };
 }
 
 /** A second tap finds the form that the first one added. */
@@ -58,12 +82,12 @@ export async function addStarter(tx, { starter, language }) {
 
 export async function editTemplate(tx, id, { baseVersion, ...input }) {
   const current = await requireTemplate(tx, id);
-  if (baseVersion !== undefined && baseVersion !== current.version) {
-    throw new Refusal(409, "forms:form_changed");
+  if (baseVersion === undefined || baseVersion === current.version) {
+    return supersede(tx, current, input);
   }
-  const version = current.version + 1;
-  await updateTemplate(tx, id, { version });
-  return addVersion(tx, { ...current, version }, input);
+  // The newer version may be this very edit, whose reply was lost.
+  if (holdsAlready(current, input)) return current;
+  throw new Refusal(409, "forms:form_changed");
 }
 
 /** Even a form without reports is only retired: some phone may hold one that is yet to be sent. */

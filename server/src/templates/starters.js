@@ -13,6 +13,7 @@ const check = (name) => [
  * A question's `name` is its key in locales/starters.json and, if there is one so named, its
  * meaning. `after` lists the answers that show it: a boolean, an option's code, or null for an
  * option without one. Required questions come early, so that a short report needs little scrolling.
+ * The area follows them: it is filled in beforehand, and must be seen to be corrected or left out.
  */
 const OUTLINES = {
   unsafe_condition: {
@@ -49,10 +50,10 @@ const OUTLINES = {
       { name: "topic", required },
       { name: "own_topic", required, after: ["topic", [null]] },
       { name: "urgency", required },
+      { name: "area", kind: "area" },
       { name: "task" },
       { name: "why_now" },
       { name: "audience" },
-      { name: "area", kind: "area" },
     ],
   },
   incident: {
@@ -61,8 +62,8 @@ const OUTLINES = {
       { name: "summary", required },
       { name: "severity", kind: "severity", required },
       { name: "danger_now", required },
-      { name: "hurt", kind: "yes_no" },
       { name: "area", kind: "area" },
+      { name: "hurt", kind: "yes_no" },
       { name: "spot" },
       { name: "done_on_spot" },
     ],

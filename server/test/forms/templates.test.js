@@ -99,6 +99,21 @@ test("of two edits of one version, one is saved and the other gets 409", async (
   assert.deepEqual((await listed(admin)).at(-1), won.body);
 });
 
+test("a save that is sent again after a lost reply makes no second form and no conflict", async () => {
+  const given = { ...formOf(text(), choice()), clientId: randomUUID() };
+  const replies = await Promise.all([1, 2].map(() => admin.send("POST", "/templates", given)));
+  assert.deepEqual(replies.map(({ status }) => status).sort(), [200, 201]);
+  assert.deepEqual(replies[0].body, replies[1].body);
+
+  const typedOn = await admin.post("/templates", { ...given, title: "Night round" });
+  assert.deepEqual(typedOn, { ...replies[0].body, title: "Night round", version: 2 });
+
+  const edit = { ...typedOn, title: "Day round", baseVersion: 2 };
+  const edited = await admin.put(pathOf(typedOn), edit);
+  assert.deepEqual(await admin.put(pathOf(typedOn), edit), edited);
+  assert.deepEqual((await listed(admin)).at(-1), edited);
+});
+
 test("failure case 5: a retired form is hidden, takes a waiting report, and can be restored", async () => {
   const template = await plant.addForm("Old round", "general");
   const isOffered = async () => (await listed(plant.employee)).some(({ id }) => id === template.id);

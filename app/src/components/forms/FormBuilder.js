@@ -1,7 +1,7 @@
 import { newQuestion } from "@osr/domain/form-draft";
 import { CATEGORIES, LIMITS } from "@osr/domain/model";
 import { useTranslation } from "react-i18next";
-import { Button, Card, FieldError, SelectField, TextField } from "..";
+import { Button, Card, FieldError, SelectField, Text, TextField } from "..";
 import { categoryLook } from "../../constants/appearance";
 import { newId } from "../../helpers/newId";
 import { QuestionCard } from "./QuestionCard";
@@ -38,6 +38,11 @@ export function FormBuilder({ editor, openId, onOpen, openRef }) {
           {...form.field("category")}
         />
       </Card>
+      {questions.length > 0 && (
+        <Text variant="caption" color="muted">
+          {t("editor.tapQuestion")}
+        </Text>
+      )}
       {questions.map((question, index) => {
         const open = question.id === openId;
         return (

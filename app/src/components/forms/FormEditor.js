@@ -74,7 +74,7 @@ export function FormEditor({ base, latest, onUseLatest, onDone }) {
   return (
     <Screen title={t(base ? "editor.editTitle" : "list.new")} {...{ scrollRef, footer }}>
       <LeaveGuard when={form.dirty} />
-      {overtaken && form.dirty && (
+      {overtaken && form.dirty && !editor.matches(latest) && (
         <Banner
           tone="amber"
           icon="git-compare"

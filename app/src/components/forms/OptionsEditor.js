@@ -32,7 +32,6 @@ export function OptionsEditor({ question, errors, onChange }) {
               hideLabel
               label={t("option.numbered", { number })}
               placeholder={t("option.numbered", { number })}
-              icon="radio-button-off"
               autoFocus={option.key === addedKey}
               value={option.label}
               error={errors[`options.${index}`]}

@@ -3,6 +3,7 @@ import { toDraft, toInput } from "@osr/domain/form-draft";
 import { templateInput } from "@osr/domain/forms";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { newId } from "../../helpers/newId";
 import { useForm } from "../useForm";
 import { useSaveTemplate } from "./useTemplateChanges";
 
@@ -22,6 +23,7 @@ export function useFormEditor({ base, onSaved, onConflict }) {
   const { t } = useTranslation();
   const saving = useSaveTemplate();
   const replaces = useRef();
+  const [clientId] = useState(newId);
   // A question added since the last try is not marked wrong before it has been written.
   const [checkedIds, setCheckedIds] = useState([]);
   const form = useForm({
@@ -29,8 +31,8 @@ export function useFormEditor({ base, onSaved, onConflict }) {
     initial: toDraft(base),
     toInput,
     async onSubmit(input) {
-      const edit = base && { id: base.id, baseVersion: replaces.current };
-      await saving.mutateAsync({ ...input, ...edit }).catch((error) => {
+      const which = base ? { id: base.id, baseVersion: replaces.current } : { clientId };
+      await saving.mutateAsync({ ...input, ...which }).catch((error) => {
         if (error.status === 409) onConflict();
         throw error;
       });
@@ -54,5 +56,20 @@ export function useFormEditor({ base, onSaved, onConflict }) {
     return questions.find(({ id }) => id in found)?.id;
   }
 
-  return { form, questions, setQuestions: (next) => form.set("questions", next), errorsOf, save };
+  /** Whether a stored version is what the editor shows, as after a save whose reply was lost. */
+  function matches(template) {
+    const [stored, typed] = [toDraft(template), form.values].map((draft) =>
+      JSON.stringify(templateInput.safeParse(toInput(draft)).data),
+    );
+    return stored === typed;
+  }
+
+  return {
+    form,
+    matches,
+    questions,
+    setQuestions: (next) => form.set("questions", next),
+    errorsOf,
+    save,
+  };
 }

@@ -1,11 +1,11 @@
 import { IMPORT_LIMITS, MEGABYTE } from "@osr/domain/transfer";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
-import { randomUUID } from "expo-crypto";
 import { getDocumentAsync } from "expo-document-picker";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ApiError } from "../../api/errors";
 import { fetchImportProgress, importReports, readColumns } from "../../api/transfer";
+import { newId } from "../../helpers/newId";
 import { readPickedFile } from "../../helpers/readPickedFile";
 
 const CHANGED_BY_IMPORT = ["analytics", "areas", "reports"];
@@ -96,7 +96,7 @@ export function useImport() {
     preview: () => start(preview),
     back: () => edit({ step: "columns" }),
     confirm() {
-      const id = randomUUID();
+      const id = newId();
       start(() => store(id), id);
     },
   };

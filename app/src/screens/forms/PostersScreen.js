@@ -23,7 +23,7 @@ import { useTemplates } from "../../hooks/forms/useTemplates";
 
 const THIS_DEVICE_ONLY = /^https?:\/\/(localhost|127(\.\d+){3}|\[::1\])(:|\/|$)/;
 
-export default function PostersScreen() {
+export default function PostersScreen({ navigation }) {
   const { t } = useTranslation("forms");
   const { server } = useSession();
   const { org } = useMe();
@@ -60,6 +60,7 @@ export default function PostersScreen() {
               icon="qr-code"
               title={t("posters.empty")}
               message={t("posters.emptyHelp")}
+              action={{ label: t("posters.addArea"), onPress: () => navigation.navigate("Areas") }}
             />
           ) : (
             <RowGroup>

@@ -82,6 +82,7 @@ export default function ImportScreen({ navigation }) {
   return (
     <Screen
       title={t("title")}
+      onBack={step === "preview" && !storing ? flow.back : undefined}
       scrollRef={scroller}
       offlineMessage={t("offline")}
       footer={<Actions {...{ flow, navigation }} />}
@@ -109,6 +110,9 @@ export default function ImportScreen({ navigation }) {
       )}
       {step === "preview" && !storing && (
         <Section title={t(result.imported > 0 ? "checkFirst" : "nothingNew")}>
+          {result.imported > 0 && !flow.choices.text && (
+            <Banner tone="amber" icon="warning" title={t("noText")} message={t("noTextHint")} />
+          )}
           <ImportOutcome result={result} />
         </Section>
       )}
