@@ -39,7 +39,7 @@ async function createWorld(server) {
   return { admin, knownIn };
 }
 
-test("no malformed request to any route gives a 5xx", async (t) => {
+test("no malformed request gives a 5xx, or a success that the API does not describe", async (t) => {
   const server = await startServer(t, { rateLimit: false });
   const { paths } = await server.guest.get("/openapi.json");
   const { random } = createInventor(SEED);
@@ -55,18 +55,19 @@ test("no malformed request to any route gives a 5xx", async (t) => {
       const { token } =
         pattern === "/orgs" ? await server.signIn("new@south.example") : world.admin;
       const known = world.knownIn(pattern);
+      const file = pattern.startsWith("/imports") ? "2026-06-01,x\n2026-06-02,y" : undefined;
       counts.routes += 1;
       for (const { path, body } of malformedRequests(pattern, operation, { known, random })) {
-        const file = pattern.startsWith("/imports") && "2026-06-01,x\n2026-06-02,y";
-        const payload = method === "GET" ? undefined : (body ?? (file || undefined));
+        const payload = method === "GET" ? undefined : (body ?? file);
         const type = payload !== undefined && { "content-type": "application/json" };
         const headers = { authorization: `Bearer ${token}`, ...type };
         const reply = await fetch(server.url + path, { method, headers, body: payload });
         await reply.arrayBuffer();
         counts.requests += 1;
         if (reply.ok) accepted.add(`${method} ${pattern}`);
-        if (reply.status < 500) continue;
-        failures.set(`${method} ${pattern}`, `${path} ${payload ?? ""}`.slice(0, 400));
+        if (reply.ok ? reply.status in operation.responses : reply.status < 500) continue;
+        const request = `${path} ${payload ?? ""}`.slice(0, 400);
+        failures.set(`${method} ${pattern}`, `${reply.status} for ${request}`);
       }
       // Some routes end the session, or the account.
       if (method !== "GET") world = null;
