@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createPlant } from "../server/test/support/plant.js";
-import { eventually, spawnServer } from "../server/test/support/process.js";
+import { eventually, lastingDatabase, spawnServer } from "../server/test/support/process.js";
 import { createClient } from "../server/test/support/server.js";
-import { assertStoredOnce, lastingDatabase } from "./support/installation.js";
+import { assertStoredOnce } from "./support/stored.js";
 
 const KILLS = 50;
 const SENDERS = 16;

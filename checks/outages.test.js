@@ -7,8 +7,15 @@ import { join } from "node:path";
 import { test } from "node:test";
 import { startMailServer } from "../server/test/mail/smtp.js";
 import { createPlant } from "../server/test/support/plant.js";
-import { eventually, OSR, spawnServer, temporaryFolder } from "../server/test/support/process.js";
-import { assertStoredOnce, lastingDatabase, onPostgres } from "./support/installation.js";
+import {
+  eventually,
+  lastingDatabase,
+  OSR,
+  spawnServer,
+  temporaryFolder,
+} from "../server/test/support/process.js";
+import { onPostgres } from "../server/test/support/server.js";
+import { assertStoredOnce } from "./support/stored.js";
 
 const canMount = spawnSync("unshare", ["-rm", "mount", "-t", "tmpfs", "none", temporaryFolder()]);
 const onSmallDisk = { skip: canMount.status !== 0 && "NOT RUN: it needs Linux's user namespaces" };

@@ -3,12 +3,13 @@ import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { test } from "node:test";
 import { io } from "socket.io-client";
+import { withDatabase } from "../server/src/cli/storage.js";
 import { DAY } from "../server/src/time.js";
 import { startMailServer } from "../server/test/mail/smtp.js";
 import { createPlant } from "../server/test/support/plant.js";
-import { eventually, spawnServer } from "../server/test/support/process.js";
-import { createClient } from "../server/test/support/server.js";
-import { assertStoredOnce, inspect, lastingDatabase, onPostgres } from "./support/installation.js";
+import { eventually, lastingDatabase, spawnServer } from "../server/test/support/process.js";
+import { createClient, onPostgres, signInWith } from "../server/test/support/server.js";
+import { assertStoredOnce } from "./support/stored.js";
 
 async function listenAs(t, { url }, { token }) {
   const socket = io(url, { transports: ["websocket"], auth: { token }, forceNew: true });
@@ -30,7 +31,7 @@ test("two processes share one PostgreSQL database", onPostgres, async (t) => {
   const on = (server, { token }) => createClient(server.url, token);
   const alternately = (times, work) =>
     Promise.all(Array.from({ length: times }, (_, at) => work(servers[at % 2], at)));
-  const query = (build) => inspect(database, (db) => build(db).execute());
+  const query = (build) => withDatabase(database, (db) => build(db).execute());
   const mailSent = () =>
     eventually(
       async () => (await query((db) => db.selectFrom("outbox").select("id"))).length === 0,
@@ -44,8 +45,8 @@ test("two processes share one PostgreSQL database", onPostgres, async (t) => {
   }
 
   async function signIn(email) {
-    const tokens = await second.guest.post("/auth/verify", { email, code: await codeFor(email) });
-    return { ...createClient(first.url, tokens.accessToken), ...tokens, email };
+    const person = await signInWith(second.url, email, await codeFor(email));
+    return { ...person, ...on(first, person) };
   }
 
   const plant = await createPlant({ signIn });

@@ -2,19 +2,19 @@ import { existsSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { dirname, resolve } from "node:path";
 import { sql } from "kysely";
-import { connect } from "../db/connect.js";
 import { migrate } from "../db/migrate.js";
 import { describe, explained, Failure } from "./failure.js";
 import { copyFromPostgres, copyToPostgres } from "./postgres-copy.js";
 import { putInPlace, requireUnused, snapshot, withScratchFile } from "./sqlite-files.js";
-import { chosenDatabase, databaseFile, postgresUrl, writableDatabase } from "./storage.js";
+import {
+  chosenDatabase,
+  databaseFile,
+  postgresUrl,
+  withDatabase,
+  writableDatabase,
+} from "./storage.js";
 
 /* A backup is one SQLite file whichever database it came from, so it restores into either. */
-
-async function using(database, work) {
-  const db = await connect(database);
-  return work(db).finally(() => db.destroy());
-}
 
 async function migrationsOf(db) {
   const rows = await db.selectFrom("kysely_migration").select("name").orderBy("name").execute();
@@ -23,8 +23,8 @@ async function migrationsOf(db) {
 
 async function snapshotPostgres(database, target) {
   const file = `${target}.rows`;
-  const expected = await using({ file }, (db) => migrate(db).then(() => migrationsOf(db)));
-  await using(database, async (db) => {
+  const expected = await withDatabase({ file }, (db) => migrate(db).then(() => migrationsOf(db)));
+  await withDatabase(database, async (db) => {
     if ((await migrationsOf(db)) !== expected) {
       throw new Failure(`${describe(database)} is from another version. Back it up with that one.`);
     }
@@ -57,7 +57,7 @@ function withUpgradedCopy(source, folder, work) {
   return withScratchFile(folder, async (file) => {
     const upgrade = async () => {
       snapshot(source, file);
-      await using({ file }, migrate);
+      await withDatabase({ file }, migrate);
     };
     await explained({ file: source }, upgrade());
     await work(file);
@@ -71,7 +71,7 @@ async function restoreSqlite(source, database, { force }) {
 }
 
 const restorePostgres = (source, database, { force }) =>
-  using(database, async (db) => {
+  withDatabase(database, async (db) => {
     const others = await sql`select 1 from pg_stat_activity where datname = current_database()
       and backend_type = 'client backend' and pid <> pg_backend_pid()`.execute(db);
     if (others.rows.length > 0) {

@@ -1,5 +1,6 @@
 import { accessSync, constants, mkdirSync } from "node:fs";
 import { join, resolve } from "node:path";
+import { connect } from "../db/connect.js";
 import { Failure } from "./failure.js";
 
 export const DEFAULT_FOLDER = "data";
@@ -36,6 +37,12 @@ export function writableDatabase(options) {
     );
   }
   return database;
+}
+
+/** Opens a database for as long as `work(db)` takes. */
+export async function withDatabase(database, work) {
+  const db = await connect(database);
+  return work(db).finally(() => db.destroy());
 }
 
 export function memoryDatabase({ data }) {

@@ -5,22 +5,15 @@ import { join } from "node:path";
 import { test } from "node:test";
 import sharp from "sharp";
 import { createPlant } from "../support/plant.js";
-import { osr, spawnServer, temporaryFolder } from "../support/process.js";
-import { createClient, emptyDatabase } from "../support/server.js";
+import {
+  inFolder,
+  lastingDatabase,
+  osr,
+  spawnServer,
+  temporaryFolder,
+} from "../support/process.js";
+import { createClient, onPostgres } from "../support/server.js";
 import { contentsOf } from "./contents.js";
-
-const postgres = { skip: !process.env.TEST_DATABASE_URL && "needs TEST_DATABASE_URL" };
-
-function inFolder() {
-  const data = temporaryFolder();
-  return { database: { file: join(data, "osr.sqlite") }, env: { OSR_DATA: data } };
-}
-
-async function inPostgres(t) {
-  const { database, drop } = await emptyDatabase();
-  t.after(drop);
-  return { database, env: { DATABASE_URL: database.url } };
-}
 
 async function succeeds(args, place) {
   const { code, output } = await osr(args, place);
@@ -90,27 +83,31 @@ test("a backup made while serving restores everything, and overwrites nothing un
   assert.deepEqual(await contentsOf(home.database), restored);
 });
 
-test("everything moves to PostgreSQL, and its backup restores into either", postgres, async (t) => {
-  const [home, moved, back] = [inFolder(), await inPostgres(t), inFolder()];
-  const { server, assertServedFrom } = await installation(t, home);
-  const both = { env: { ...home.env, ...moved.env } };
-  await refuses(["move-to-postgres"], both, /Stop it first/);
-  await server.stop();
-  await succeeds(["move-to-postgres"], both);
-  const contents = await contentsOf(home.database);
-  assert.deepEqual(await contentsOf(moved.database), contents);
-  await refuses(["move-to-postgres"], both, /already holds data/);
+test(
+  "everything moves to PostgreSQL, and its backup restores into either",
+  onPostgres,
+  async (t) => {
+    const [home, moved, back] = [inFolder(), await lastingDatabase(t), inFolder()];
+    const { server, assertServedFrom } = await installation(t, home);
+    const both = { env: { ...home.env, ...moved.env } };
+    await refuses(["move-to-postgres"], both, /Stop it first/);
+    await server.stop();
+    await succeeds(["move-to-postgres"], both);
+    const contents = await contentsOf(home.database);
+    assert.deepEqual(await contentsOf(moved.database), contents);
+    await refuses(["move-to-postgres"], both, /already holds data/);
 
-  const file = join(temporaryFolder(), "backup");
-  const serving = await spawnServer(t, ["serve"], moved);
-  await succeeds(["backup", file], moved);
-  await refuses(["restore", file, "--force"], moved, /Stop it first/);
-  await serving.stop();
-  await assertServedFrom(moved);
+    const file = join(temporaryFolder(), "backup");
+    const serving = await spawnServer(t, ["serve"], moved);
+    await succeeds(["backup", file], moved);
+    await refuses(["restore", file, "--force"], moved, /Stop it first/);
+    await serving.stop();
+    await assertServedFrom(moved);
 
-  await succeeds(["restore", file], back);
-  await succeeds(["restore", file, "--force"], moved);
-  assert.deepEqual(await contentsOf(back.database), contents);
-  assert.deepEqual(await contentsOf(moved.database), contents);
-  await assertServedFrom(back);
-});
+    await succeeds(["restore", file], back);
+    await succeeds(["restore", file, "--force"], moved);
+    assert.deepEqual(await contentsOf(back.database), contents);
+    assert.deepEqual(await contentsOf(moved.database), contents);
+    await assertServedFrom(back);
+  },
+);

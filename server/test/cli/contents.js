@@ -1,11 +1,10 @@
-import { connect } from "../../src/db/connect.js";
+import { withDatabase } from "../../src/cli/storage.js";
 
 const NOT_DATA = /^(kysely_|reportWords|sqlite_)/;
 
 /** Every row of every table, in a form that is the same on both databases. */
-export async function contentsOf(database) {
-  const db = await connect(database);
-  try {
+export const contentsOf = (database) =>
+  withDatabase(database, async (db) => {
     const contents = {};
     for (const { name } of await db.introspection.getTables()) {
       if (NOT_DATA.test(name)) continue;
@@ -13,7 +12,4 @@ export async function contentsOf(database) {
       contents[name] = rows.map((row) => JSON.stringify(row)).sort();
     }
     return contents;
-  } finally {
-    await db.destroy();
-  }
-}
+  });

@@ -5,7 +5,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { fileURLToPath } from "node:url";
-import { createClient } from "./server.js";
+import { createClient, emptyDatabase, signInWith } from "./server.js";
 
 export const OSR = fileURLToPath(new URL("../../bin/osr.js", import.meta.url));
 const SETTINGS = /^(OSR_.*|DATABASE_URL|SMTP_URL|MAIL_FROM|PORT|NODE_TEST_CONTEXT)$/;
@@ -16,6 +16,19 @@ export function temporaryFolder() {
   process.setMaxListeners(process.getMaxListeners() + 1);
   process.on("exit", () => rmSync(folder, { recursive: true, force: true }));
   return folder;
+}
+
+/** An empty data folder's database, and the variables that point `osr` to it. */
+export function inFolder() {
+  const folder = temporaryFolder();
+  return { database: { file: join(folder, "osr.sqlite") }, env: { OSR_DATA: folder } };
+}
+
+/** Like `inFolder`, but on PostgreSQL when the tests run on it. */
+export async function lastingDatabase(test) {
+  const { database, drop } = await emptyDatabase();
+  test.after(drop);
+  return database.url ? { database, env: { DATABASE_URL: database.url } } : inFolder();
 }
 
 /** Gives what `look` finds, once it finds something. */
@@ -64,8 +77,7 @@ export async function spawnServer(test, args, options) {
     await guest.post("/auth/code", { email });
     const printed = () => output().slice(seen).split(`Sign-in code for ${email}: `)[1]?.slice(0, 6);
     const code = (await guest.get("/health")).standIn ? "000000" : await eventually(printed);
-    const { accessToken, refreshToken, user } = await guest.post("/auth/verify", { email, code });
-    return { ...createClient(url, accessToken), refreshToken, user, email };
+    return signInWith(url, email, code);
   }
 
   return { url, guest, signIn, output, stop, pid: child.pid };

@@ -2,20 +2,26 @@ import { randomUUID } from "node:crypto";
 import pg from "pg";
 import { buildApp } from "../../src/app.js";
 
-async function onPostgres(statement) {
+/** The options of a test that needs PostgreSQL. */
+export const onPostgres = {
+  skip: !process.env.TEST_DATABASE_URL && "NOT RUN: it needs TEST_DATABASE_URL",
+};
+
+/** Runs one statement on the PostgreSQL that TEST_DATABASE_URL names. */
+export async function administer(statement) {
   const client = new pg.Client(process.env.TEST_DATABASE_URL);
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  return client.query(statement).finally(() => client.end());
 }
 
 /** An empty database: in memory, or a new one on the PostgreSQL that TEST_DATABASE_URL names. */
 export async function emptyDatabase() {
   if (!process.env.TEST_DATABASE_URL) return { database: {}, drop: async () => {} };
   const name = `osr_test_${randomUUID().replaceAll("-", "")}`;
-  await onPostgres(`create database ${name}`);
-  await onPostgres(`alter database ${name} set synchronous_commit = off`);
+  await administer(`create database ${name}`);
+  await administer(`alter database ${name} set synchronous_commit = off`);
   const url = Object.assign(new URL(process.env.TEST_DATABASE_URL), { pathname: name }).href;
-  return { database: { url }, drop: () => onPostgres(`drop database ${name} with (force)`) };
+  return { database: { url }, drop: () => administer(`drop database ${name} with (force)`) };
 }
 
 /** A clock that runs with the real one until it is set; then it stands still between moves. */
@@ -68,6 +74,13 @@ export function createClient(url, token, defaultHeaders = {}) {
   };
 }
 
+/** A client for whoever has this address and code, with their `user`, `email` and `refreshToken`. */
+export async function signInWith(url, email, code) {
+  const signedIn = await createClient(url).post("/auth/verify", { email, code });
+  const { accessToken, refreshToken, user } = signedIn;
+  return { ...createClient(url, accessToken), refreshToken, user, email };
+}
+
 /**
  * A real server on a free port: the stand-in unless `options` say otherwise. `at` sets its clock.
  * Jobs run only on `runJobs()`. Given a node:test context, it closes when that test ends.
@@ -88,13 +101,10 @@ export async function startServer(test, { at, port = 0, ...options } = {}) {
   app.ctx.config.publicUrl ??= url;
   const guest = createClient(url);
 
-  /** A client for an address, with `user` and `email`. Without the stand-in it reads the printed code. */
   async function signIn(email) {
     await guest.post("/auth/code", { email });
     const line = printed.findLast((text) => text.startsWith(`Sign-in code for ${email}:`));
-    const code = app.ctx.config.standIn ? "000000" : line.slice(-6);
-    const { accessToken, refreshToken, user } = await guest.post("/auth/verify", { email, code });
-    return { ...createClient(url, accessToken), refreshToken, user, email };
+    return signInWith(url, email, app.ctx.config.standIn ? "000000" : line.slice(-6));
   }
 
   let closed;
