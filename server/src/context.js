@@ -3,6 +3,7 @@ import { connect } from "./db/connect.js";
 import { dialectOf } from "./db/dialect.js";
 import { migrate } from "./db/migrate.js";
 import { createOffload } from "./db/offload.js";
+import { prepared } from "./db/prepared.js";
 import { createJobs } from "./jobs.js";
 
 const DEFAULTS = {
@@ -28,6 +29,10 @@ export const withDefaults = (options) => ({
   ...Object.fromEntries(Object.entries(options).filter(([, value]) => value !== undefined)),
 });
 
+const lockOrg = prepared((db, id) =>
+  dialectOf(db).lockRows(db.selectFrom("orgs").selectAll().where("id", "=", id)),
+);
+
 /** What every feature works with: the database, the clock, the settings and background jobs. */
 export async function createContext(config, log) {
   const db = await connect(config.database);
@@ -45,8 +50,7 @@ export async function createContext(config, log) {
   async function write(orgId, work) {
     const committed = [];
     const result = await db.transaction().execute(async (transaction) => {
-      const orgRow = transaction.selectFrom("orgs").selectAll().where("id", "=", orgId);
-      const org = orgId && (await dialectOf(db).lockRows(orgRow).executeTakeFirstOrThrow());
+      const org = orgId && (await lockOrg(transaction, orgId))[0];
       const afterCommit = (step) => committed.push(step);
       return work({ ctx, db: transaction, org, now: ctx.now(), afterCommit });
     });

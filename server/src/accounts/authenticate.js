@@ -1,5 +1,5 @@
 import { organisation } from "@osr/domain/accounts";
-import { CompiledQuery } from "kysely";
+import { prepared } from "../db/prepared.js";
 import { notSignedIn } from "../refusal.js";
 import { acceptInvitation } from "./joining.js";
 import { checkSession } from "./sessions.js";
@@ -13,26 +13,19 @@ const JOINED = new Map([
   ...columnsOf("orgs", Object.keys(organisation.shape)),
 ]);
 
-const lookups = new WeakMap();
-
-/** Every request runs this query, so it is compiled once. */
-function lookupOf(ctx) {
-  if (lookups.has(ctx)) return lookups.get(ctx);
-  const { sql } = ctx.db
+const findSession = prepared((db, column, key) =>
+  db
     .selectFrom("sessions")
     .leftJoin("users", "users.authSubject", "sessions.subject")
     .leftJoin("orgs", "orgs.id", "users.orgId")
     .selectAll("users")
-    .select([...JOINED].map(([alias, column]) => `${column.join(".")} as ${alias}`))
-    .where(ctx.config.standIn ? "sessions.subject" : "sessions.id", "=", "")
-    .limit((eb) => eb.lit(1))
-    .compile();
-  lookups.set(ctx, sql);
-  return sql;
-}
+    .select([...JOINED].map(([alias, joined]) => `${joined.join(".")} as ${alias}`))
+    .where(`sessions.${column}`, "=", key)
+    .limit((eb) => eb.lit(1)),
+);
 
 async function lookUp(ctx, key) {
-  const [row] = (await ctx.db.executeQuery(CompiledQuery.raw(lookupOf(ctx), [key]))).rows;
+  const [row] = await findSession(ctx.db, ctx.config.standIn ? "subject" : "id", key);
   if (!row) throw notSignedIn();
   const parts = { sessions: {}, users: {}, orgs: {} };
   for (const column in row) {

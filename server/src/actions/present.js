@@ -1,6 +1,7 @@
 import { handlesReport, seesReport } from "@osr/domain/access";
 import { worksOn } from "@osr/domain/actions";
 import { isOverdue } from "@osr/domain/status";
+import { prepared } from "../db/prepared.js";
 import { presentPerson } from "../reports/present.js";
 import { toIso } from "../time.js";
 
@@ -52,8 +53,11 @@ export function presentAction(viewer, row) {
   };
 }
 
+const rowsOfReport = prepared((db, reportId) =>
+  selectActions(db).where("actions.reportId", "=", reportId).orderBy("actions.id"),
+);
+
 /** The actions of a report that the viewer can see, oldest first. */
 export async function actionsOfReport(db, viewer, report) {
-  const query = selectActions(db).where("actions.reportId", "=", report.id).orderBy("actions.id");
-  return (await query.execute()).map((row) => presentAction(viewer, row));
+  return (await rowsOfReport(db, report.id)).map((row) => presentAction(viewer, row));
 }

@@ -45,7 +45,7 @@ const blockOf = (report) => Math.floor(report.number / BLOCK);
 
 function encode(block, report) {
   const start = (report.number % BLOCK) * ROW;
-  const values = { ...report, disputed: report.round > 1 };
+  const values = { disputed: report.round > 1, ...report };
   Object.values(TIMES).forEach((time, field) => {
     block.bytes.writeDoubleLE(time(report), start + 8 * field);
   });

@@ -13,10 +13,11 @@ export async function insertRows(db, table, rows, suffix = "") {
   if (rows.length === 0) return [];
   const columns = Object.keys(rows[0]);
   const head = `insert into "${table}" (${columns.map((column) => `"${column}"`)}) values`;
-  const { placeholder } = dialectOf(db);
-  const size = Math.floor(MOST_VALUES / columns.length);
+  const { placeholder, rowsAtOnce } = dialectOf(db);
+  const mostRows = Math.floor(MOST_VALUES / columns.length);
   const returned = [];
-  for (let start = 0; start < rows.length; start += size) {
+  for (let start = 0, size; start < rows.length; start += size) {
+    size = rowsAtOnce(Math.min(rows.length - start, mostRows));
     const values = [];
     const tuples = rows
       .slice(start, start + size)
@@ -27,20 +28,23 @@ export async function insertRows(db, table, rows, suffix = "") {
   return returned;
 }
 
-/** Adds the other columns of `rows` to the totals that `key`, the table's primary key, names. */
-export function addToTotals(db, table, key, rows) {
+/**
+ * Adds to a table that has only a primary key and these `amounts`. Each step is
+ * `{ key, column, amount }`, where `key` holds the columns of the primary key.
+ */
+export async function addToTotals(db, table, amounts, steps) {
+  if (steps.length === 0) return;
+  const zeros = Object.fromEntries(amounts.map((column) => [column, 0]));
   const totals = new Map();
-  const amounts = Object.keys(rows[0] ?? {}).filter((column) => !key.includes(column));
-  for (const row of rows) {
-    const name = key.map((column) => row[column]).join("\n");
-    const total = totals.get(name);
-    if (total) for (const column of amounts) total[column] += row[column];
-    else totals.set(name, { ...row });
+  for (const { key, column, amount } of steps) {
+    const name = Object.values(key).join("\n");
+    if (!totals.has(name)) totals.set(name, Object.assign({}, key, zeros));
+    totals.get(name)[column] += amount;
   }
   const changed = [...totals.values()].filter((row) => amounts.some((column) => row[column]));
   const sums = amounts.map(
     (column) => `"${column}" = "${table}"."${column}" + excluded."${column}"`,
   );
-  const conflict = `on conflict (${key.map((column) => `"${column}"`)}) do update set ${sums}`;
-  return insertRows(db, table, changed, conflict);
+  const key = Object.keys(steps[0].key).map((column) => `"${column}"`);
+  await insertRows(db, table, changed, `on conflict (${key}) do update set ${sums}`);
 }

@@ -4,10 +4,18 @@ import { invalid, notFound } from "../refusal.js";
 
 export const idParams = z.object({ id });
 
+const compiled = new WeakMap();
+
+/** At first use, since most routes share a few schemas and some are never called. */
+function fast(schema) {
+  if (!compiled.has(schema)) compiled.set(schema, z.compile(schema));
+  return compiled.get(schema);
+}
+
 export const validatorCompiler =
   ({ schema, httpPart }) =>
   (data) => {
-    const result = schema.safeParse(data ?? {});
+    const result = fast(schema).safeParse(data ?? {});
     if (result.success) return { value: result.data };
     return { error: httpPart === "params" ? notFound() : invalid(fieldProblems(result.error)) };
   };
@@ -16,4 +24,4 @@ export const validatorCompiler =
 export const serializerCompiler =
   ({ schema }) =>
   (data) =>
-    JSON.stringify(schema.parse(data));
+    JSON.stringify(fast(schema).parse(data));

@@ -1,19 +1,23 @@
 import { can } from "@osr/domain/access";
 import { ROLES } from "@osr/domain/model";
+import { prepared } from "../db/prepared.js";
 
 const TRIAGE_ROLES = ROLES.filter((role) => can({ role }, "triage"));
 
 export const idsOf = (users) => users.map((user) => user.id);
 
-/** The organisation's active managers, and who is in charge of each area, from one query. */
-export async function loadStaff(tx) {
-  const staff = await tx.db
+const staffOf = prepared((db, orgId) =>
+  db
     .selectFrom("users")
     .select(["id", "role", "areaIds"])
-    .where("orgId", "=", tx.org.id)
+    .where("orgId", "=", orgId)
     .where("role", "in", TRIAGE_ROLES)
-    .where("active", "=", true)
-    .execute();
+    .where("active", "=", true),
+);
+
+/** The organisation's active managers, and who is in charge of each area, from one query. */
+export async function loadStaff(tx) {
+  const staff = await staffOf(tx.db, tx.org.id);
   const managers = staff.filter((user) => can(user, "seeAllAreas"));
   const byArea = new Map();
 

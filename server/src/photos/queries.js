@@ -1,3 +1,4 @@
+import { prepared } from "../db/prepared.js";
 import { toIso } from "../time.js";
 
 export const presentPhoto = ({ id, reportId, actionId, width, height, at }) => ({
@@ -17,9 +18,8 @@ export const selectPhotos = (db) =>
     .orderBy("at")
     .orderBy("id");
 
-/** The photos of one report or of several, their actions' photos included. */
-export async function photosOf(db, reportIds) {
-  const ids = [reportIds].flat();
-  if (ids.length === 0) return [];
-  return (await selectPhotos(db).where("reportId", "in", ids).execute()).map(presentPhoto);
-}
+const rowsOfReport = prepared((db, reportId) => selectPhotos(db).where("reportId", "=", reportId));
+
+/** The photos of a report, its actions' photos included. */
+export const photosOf = async (db, reportId) =>
+  (await rowsOfReport(db, reportId)).map(presentPhoto);

@@ -1,7 +1,8 @@
 import { SENT_STATUSES } from "@osr/domain/model";
-import { addsOwnReports, filteredAreas, passes, statusesOf } from "./filter.js";
+import { prepared } from "../db/prepared.js";
+import { addsOwnReports, filteredAreas, passes, scopeOf, statusesOf } from "./filter.js";
 
-const countOneByOne = (db, viewer, filter, outside = []) =>
+const countOneByOne = prepared((db, scope, filter, outside = []) =>
   db
     .selectFrom("reports")
     .select((eb) =>
@@ -9,34 +10,48 @@ const countOneByOne = (db, viewer, filter, outside = []) =>
         eb.fn.countAll().filterWhere("status", "=", status).as(status),
       ),
     )
-    .where(passes(viewer, filter))
+    .where(passes(scope, filter))
     .$if(outside.length > 0, (query) =>
       query.where((eb) => eb("areaId", "is", null).or("areaId", "not in", outside)),
-    )
-    .executeTakeFirst();
+    ),
+);
 
-function countFromTotals(db, orgId, areas, { category, severity }) {
-  if (areas?.length === 0) return {};
-  return db
+const totalsOfAreas = prepared((db, orgId, areas, { category, severity }) =>
+  db
     .selectFrom("reportCounts")
     .select((eb) => SENT_STATUSES.map((status) => eb.fn.sum(status).as(status)))
     .where((eb) => eb.and({ orgId, category, severity }))
-    .$if(areas !== null, (query) => query.where("areaKey", "in", areas))
-    .executeTakeFirst();
+    .$if(areas !== null, (query) => query.where("areaKey", "in", areas)),
+);
+
+const totalsOfAuthor = prepared((db, authorId) =>
+  db.selectFrom("authorCounts").selectAll().where("authorId", "=", authorId),
+);
+
+/** Rows of counts by status that add up to the answer. */
+async function partsOf(db, scope, filter) {
+  const { user } = scope;
+  const { mine, overdue, areaId, category, severity } = filter;
+  if (mine && !(overdue || areaId || category || severity)) return totalsOfAuthor(db, user.id);
+  if (mine) return countOneByOne(db, scope, filter);
+
+  const areas = filteredAreas(user, filter);
+  const parts = [];
+  if (areas?.length !== 0) {
+    const handled = overdue
+      ? countOneByOne(db, scope, { ...filter, inbox: true })
+      : totalsOfAreas(db, user.orgId, areas, { category, severity });
+    parts.push(...(await handled));
+  }
+  if (addsOwnReports(user, filter)) {
+    parts.push(...(await countOneByOne(db, scope, { ...filter, mine: true }, areas)));
+  }
+  return parts;
 }
 
 /** How many reports of each status pass a filter. */
 export async function countReports(db, viewer, filter) {
-  const { user } = viewer;
-  const areas = filteredAreas(user, filter);
-  const parts =
-    filter.mine || filter.overdue
-      ? [await countOneByOne(db, viewer, filter)]
-      : [
-          await countFromTotals(db, user.orgId, areas, filter),
-          addsOwnReports(user, filter) &&
-            (await countOneByOne(db, viewer, { ...filter, mine: true }, areas)),
-        ];
+  const parts = await partsOf(db, scopeOf(viewer), filter);
   const total = (status) => parts.reduce((sum, part) => sum + (part[status] ?? 0), 0);
   return Object.fromEntries(SENT_STATUSES.map((status) => [status, total(status)]));
 }

@@ -6,6 +6,12 @@ import { handledBy, seenBy } from "./scope.js";
 // Only a report in this status has open actions.
 const PLANNED = "action_planned";
 
+/** All that a query needs of a viewer, as the input of a prepared one. */
+export const scopeOf = ({ user: { id, orgId, role, areaIds }, today }) => ({
+  user: { id, orgId, role, areaIds },
+  today,
+});
+
 /** The statuses that a report which passes a filter can have. */
 export const statusesOf = ({ status = SENT_STATUSES, overdue }) =>
   overdue ? status.filter((one) => one === PLANNED) : status;

@@ -1,5 +1,6 @@
 import { NO_AREA } from "@osr/domain/reports";
 import { expressionBuilder, sql } from "kysely";
+import { prepared } from "../db/prepared.js";
 import { addsOwnReports, filteredAreas, passes, statusesOf } from "./filter.js";
 import { INBOX_KEYS, keyRanges } from "./order.js";
 import { withSummary } from "./present.js";
@@ -22,7 +23,7 @@ function placesOf(orgId, areas) {
  * A page in Inbox order. An index holds each place and status in that order, so the page is merged
  * from the first few entries of each: the same work on any page of any number of reports.
  */
-export function inboxPage(db, viewer, filter, { after, size }) {
+export const inboxPage = prepared((db, viewer, filter, { after, size }) => {
   const { user } = viewer;
   const inOrder = sql`order by "inboxKey" desc, seq desc limit ${sql.lit(size)}`;
   const walk = (condition, { from, to }) => {
@@ -44,13 +45,12 @@ export function inboxPage(db, viewer, filter, { after, size }) {
     const own = passes(viewer, { ...filter, mine: true })(expressionBuilder());
     walks.push(walk(own, INBOX_KEYS));
   }
-  if (walks.length === 0) return [];
+  if (walks.length === 0) walks.push(walk(sql`false`, INBOX_KEYS));
 
   const page = sql`(${sql.join(walks, sql` union `)} ${inOrder})`.as("page");
   return withSummary(db.selectFrom(page).crossJoin("reports"))
     .whereRef("reports.seq", "=", "page.seq")
     .where("reports.orgId", "=", user.orgId)
     .orderBy("page.inboxKey", "desc")
-    .orderBy("page.seq", "desc")
-    .execute();
-}
+    .orderBy("page.seq", "desc");
+});

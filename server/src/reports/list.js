@@ -1,9 +1,10 @@
 import { sql } from "kysely";
 import { z } from "zod";
 import { dialectOf } from "../db/dialect.js";
+import { prepared } from "../db/prepared.js";
 import { readCursor, toPage } from "../http/paging.js";
 import { searchWordsOf } from "./content.js";
-import { hintsFor, passes } from "./filter.js";
+import { hintsFor, passes, scopeOf } from "./filter.js";
 import { inboxPage } from "./inbox.js";
 import { INBOX_KEYS } from "./order.js";
 import { presentSummary, withSummary } from "./present.js";
@@ -14,16 +15,15 @@ const REPORT_NUMBER = /^#?(\d{1,9})$/;
 const MOST_WORDS = 8;
 
 /** One person's reports are few enough to search one by one. */
-function ownPage(db, viewer, filter, { words, after, size }) {
-  return withSummary(db.selectFrom("reports"))
+const ownPage = prepared((db, viewer, filter, { words, after, size }) =>
+  withSummary(db.selectFrom("reports"))
     .where(passes(viewer, filter))
     .where((eb) => eb.and(words.map((word) => eb(sql`' ' || words`, "like", `% ${word}%`))))
     .$if(Boolean(after), (query) => query.where(sql`("submittedAt", seq) < (${sql.join(after)})`))
     .orderBy("submittedAt", "desc")
     .orderBy("seq", "desc")
-    .limit(sql.lit(size))
-    .execute();
-}
+    .limit(sql.lit(size)),
+);
 
 async function searchPage(db, viewer, filter, { words, after, size }) {
   const all = await Promise.all(words.map((word) => completionsOf(db, viewer.user.orgId, word)));
@@ -54,7 +54,7 @@ export async function listReports(db, viewer, { limit, cursor, ...filter }) {
   const numbered = await findByNumber(db, viewer, filter);
   const findPage = filter.mine ? ownPage : words.length > 0 ? searchPage : inboxPage;
   const size = limit + (numbered ? 2 : 1);
-  let rows = await findPage(db, viewer, filter, { words, after, size });
+  let rows = await findPage(db, scopeOf(viewer), filter, { words, after, size });
   // The report with the typed number leads the first page, from a place above all others.
   if (numbered)
     rows = [...(after ? [] : [numbered]), ...rows.filter(({ id }) => id !== numbered.id)];

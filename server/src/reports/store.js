@@ -4,6 +4,7 @@ import { NO_AREA } from "@osr/domain/reports";
 import { v7 as newId } from "uuid";
 import { recordReportChanges } from "../analytics/facts.js";
 import { addToTotals, insertRows } from "../db/insert.js";
+import { prepared } from "../db/prepared.js";
 import { notFound } from "../refusal.js";
 import { inboxKeyOf } from "./order.js";
 import { learnWords } from "./vocabulary.js";
@@ -18,21 +19,30 @@ function toColumns(report) {
   return row;
 }
 
-function countRow(report, amount) {
-  const { orgId, areaId, category, severity } = report;
-  const row = { orgId, areaKey: areaId ?? NO_AREA, category, severity: severity ?? 0 };
-  for (const status of SENT_STATUSES) row[status] = status === report.status ? amount : 0;
-  return row;
-}
+/** The tables that count reports by status, and the row of each in which a report counts. */
+const TOTALS = {
+  reportCounts: ({ orgId, areaId, category, severity }) => ({
+    orgId,
+    areaKey: areaId ?? NO_AREA,
+    category,
+    severity: severity ?? 0,
+  }),
+  authorCounts: ({ authorId }) => authorId && { authorId },
+};
 
 async function recordChanges(tx, changes) {
-  const counts = changes
-    .filter(({ after }) => !after.imported)
-    .flatMap(({ before, after }) => [
-      ...(before ? [countRow(before, -1)] : []),
-      countRow(after, 1),
-    ]);
-  await addToTotals(tx.db, "reportCounts", ["orgId", "areaKey", "category", "severity"], counts);
+  const counted = changes.filter(({ after }) => !after.imported);
+  for (const [table, keyOf] of Object.entries(TOTALS)) {
+    const step = (report, amount) =>
+      report && { key: keyOf(report), column: report.status, amount };
+    const steps = counted.flatMap(({ before, after }) => [step(before, -1), step(after, 1)]);
+    await addToTotals(
+      tx.db,
+      table,
+      SENT_STATUSES,
+      steps.filter((one) => one?.key),
+    );
+  }
   await recordReportChanges(tx, changes);
   tx.afterCommit(() => tx.ctx.events.emit("reportsChanged", changes));
 }
@@ -69,14 +79,17 @@ const newReport = (tx, number, given) => ({
   ...given,
 });
 
+const lastNumber = prepared((db, orgId) =>
+  db
+    .selectFrom("reports")
+    .select((eb) => eb.fn.max("number").as("last"))
+    .where("orgId", "=", orgId),
+);
+
 /** Numbers and stores reports, each `contentOf` a form plus `submittedAt` and any other columns. */
 export async function insertReports(tx, given) {
   if (given.length === 0) return [];
-  const { last } = await tx.db
-    .selectFrom("reports")
-    .select((eb) => eb.fn.max("number").as("last"))
-    .where("orgId", "=", tx.org.id)
-    .executeTakeFirst();
+  const [{ last }] = await lastNumber(tx.db, tx.org.id);
   const reports = given.map((report, index) => newReport(tx, last + index + 1, report));
   for (const report of reports) report.inboxKey = inboxKeyOf(report);
   // SQLite's word index takes rising keys several times faster.
@@ -129,8 +142,11 @@ export async function insertEvents(tx, given) {
   return events;
 }
 
-export const findReport = (db, id) =>
-  db.selectFrom("reports").selectAll().where("id", "=", id).executeTakeFirst();
+const reportsWithId = prepared((db, id) =>
+  db.selectFrom("reports").selectAll().where("id", "=", id),
+);
+
+export const findReport = async (db, id) => (await reportsWithId(db, id))[0];
 
 /** The report, or a 404 if it is absent or outside the user's scope. */
 export async function findVisibleReport(db, user, id) {

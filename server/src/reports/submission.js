@@ -36,8 +36,7 @@ export function reportFrom({ user, body, template, seesEarlier }, { areaNames, n
   const content = contentOf(template, answers);
   // An area that the author did not choose would narrow down who a hidden author is.
   const homeArea = !body.confidential && user.areaIds.length === 1 ? user.areaIds[0] : null;
-  return {
-    ...content,
+  return Object.assign(content, {
     areaId: content.areaId ?? body.areaId ?? homeArea,
     clientId: body.clientId,
     authorId: user.id,
@@ -45,5 +44,5 @@ export function reportFrom({ user, body, template, seesEarlier }, { areaNames, n
     submittedAt: submissionTime(body, now),
     // Losing sight of the earlier report while this one waited is no reason to refuse it.
     followUpOfId: seesEarlier ? body.followUpOfId : null,
-  };
+  });
 }

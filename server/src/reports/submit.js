@@ -97,7 +97,7 @@ export function createSubmit(ctx) {
     const submission = { authorId: user.id, clientId, user, body, template, seesEarlier };
     const { id, report, event, areaName } = await store(user.orgId, submission);
     if (!report) return { created: false, detail: await loadDetail(ctx.db, viewer, id) };
-    Object.assign(report, { authorName: user.displayName, authorActive: true, areaName });
-    return { created: true, detail: detailOfNew(viewer, { report, template, event }) };
+    const named = { authorName: user.displayName, authorActive: true, areaName, ...report };
+    return { created: true, detail: detailOfNew(viewer, { report: named, template, event }) };
   };
 }

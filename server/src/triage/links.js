@@ -1,4 +1,5 @@
 import { seesReport, wroteReport } from "@osr/domain/access";
+import { prepared } from "../db/prepared.js";
 
 const MOST_LINKS = 50;
 const COLUMNS = ["id", "orgId", "number", "status", "summary", "areaId", "authorId"];
@@ -17,18 +18,20 @@ function mayShow(user, report, other) {
   return report.confidential === other.confidential || wroteReport(user, followUp);
 }
 
-/** The reports tied to this one, as far as the user may know of them. */
-export async function linksOf(db, user, report) {
+const tiedTo = prepared((db, orgId, id, pointedAt) => {
   const linked = db
     .selectFrom("reports")
     .select([...COLUMNS, "confidential", "duplicateOfId", "followUpOfId"]);
-  const pointingHere = (column) =>
-    linked.where("orgId", "=", report.orgId).where(column, "=", report.id);
-  const pointedAt = [report.duplicateOfId, report.followUpOfId].filter(Boolean);
-  const rows = await pointingHere("duplicateOfId")
+  const pointingHere = (column) => linked.where("orgId", "=", orgId).where(column, "=", id);
+  return pointingHere("duplicateOfId")
     .union(pointingHere("followUpOfId"))
-    .$if(pointedAt.length > 0, (query) => query.union(linked.where("id", "in", pointedAt)))
-    .execute();
+    .$if(pointedAt.length > 0, (query) => query.union(linked.where("id", "in", pointedAt)));
+});
+
+/** The reports tied to this one, as far as the user may know of them. */
+export async function linksOf(db, user, report) {
+  const pointedAt = [report.duplicateOfId, report.followUpOfId].filter(Boolean);
+  const rows = await tiedTo(db, report.orgId, report.id, pointedAt);
   return rows
     .map((other) => ({ ...other, relation: relationOf(report, other) }))
     .filter((other) => mayShow(user, report, other))

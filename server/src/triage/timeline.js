@@ -1,3 +1,4 @@
+import { prepared } from "../db/prepared.js";
 import { presentPerson } from "../reports/present.js";
 import { toIso } from "../time.js";
 
@@ -14,15 +15,15 @@ const personOf = (viewer, report, row, id) =>
     { hidden: isHidden(report, row) },
   );
 
-const rowsWithPeople = (db, table, personColumn, reportId) =>
+const rowsWithPeople = prepared((db, table, personColumn, reportId) =>
   db
     .selectFrom(table)
     .leftJoin("users", "users.id", `${table}.${personColumn}`)
     .selectAll(table)
     .select(["users.displayName", "users.active"])
     .where(`${table}.reportId`, "=", reportId)
-    .orderBy(`${table}.seq`)
-    .execute();
+    .orderBy(`${table}.seq`),
+);
 
 /** Events of corrective actions name an owner by id; such rows get the user as `owner`. */
 export async function eventRows(db, reportId) {

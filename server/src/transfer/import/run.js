@@ -55,7 +55,7 @@ export async function importTable(ctx, { org, t, now }, { table, scratch, query 
 
   function readOrSkip({ number, cells }) {
     try {
-      return { ...read(cells), row: number, id: idOf(cells) };
+      return Object.assign(read(cells), { row: number, id: idOf(cells) });
     } catch (error) {
       if (!(error instanceof Skip)) throw error;
       tally.skip(number, t(error.key, { replace: error.values }));

@@ -61,7 +61,7 @@ export async function storeRows(tx, given, t) {
       .filter(({ value }) => value !== null);
     const { id, category, submittedAt, resolvedAt } = row;
     const history = { id, category, submittedAt, resolvedAt, imported: true, status: "closed" };
-    reports.push({ ...contentOf(form, answers), ...history });
+    reports.push(Object.assign(contentOf(form, answers), history));
   }
   await insertReports(tx, reports);
   return rows;
