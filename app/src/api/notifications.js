@@ -2,8 +2,8 @@ import { pageOf } from "@osr/domain/fields";
 import { notification, responseTimes, unreadCount } from "@osr/domain/notifications";
 import { api } from "./client";
 
-export const fetchNotifications = (cursor) =>
-  api.get("/notifications", pageOf(notification), { params: { cursor } });
+export const fetchNotifications = (params) =>
+  api.get("/notifications", pageOf(notification), { params });
 
 export const fetchUnread = () => api.get("/notifications/unread", unreadCount);
 

@@ -1,6 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { errorText } from "../api/errors";
+import { useOnline } from "../hooks/useOnline";
+import { usePagedRows } from "../hooks/usePagedRows";
 import { usePullToRefresh } from "../hooks/usePullToRefresh";
 import { Banner } from "./Banner";
 import { Button } from "./Button";
@@ -12,20 +14,12 @@ import { Text } from "./Text";
 const idOf = (item) => item.id;
 
 /**
- * The list of an infinite query whose pages are `{items}`, inside `<Screen scroll={false}>`.
+ * The list of a `pagedBy` query, inside `<Screen scroll={false}>`.
  * `items` replaces the query's rows, and `empty` takes an EmptyState's props.
  */
-export function PagedList({
-  query,
-  items = query.data?.pages.flatMap((page) => page.items) ?? [],
-  renderItem,
-  keyOf = idOf,
-  header,
-  empty,
-}) {
+export function PagedList({ query, items, renderItem, keyOf = idOf, header, empty }) {
   const refreshControl = usePullToRefresh(query.refetch);
-  // A row that moved between two requests can arrive on two pages.
-  const rows = [...new Map(items.map((item) => [keyOf(item), item])).values()];
+  const { rows, onViewableItemsChanged } = usePagedRows(query, items, keyOf);
   const loadMore = () => query.hasNextPage && !query.isFetching && query.fetchNextPage();
   return (
     <FlatList
@@ -38,6 +32,9 @@ export function PagedList({
         rows.length > 0 ? <ListEnd query={query} count={rows.length} onMore={loadMore} /> : null
       }
       onEndReached={() => !query.isError && loadMore()}
+      onViewableItemsChanged={onViewableItemsChanged}
+      windowSize={9}
+      maxToRenderPerBatch={3}
       onEndReachedThreshold={0.6}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
@@ -48,7 +45,9 @@ export function PagedList({
 
 function ListEnd({ query, count, onMore }) {
   const { t } = useTranslation();
-  if (query.isError) {
+  const online = useOnline();
+  // Offline, the screen's strip already says that a whole list may be out of date.
+  if (query.isError && (query.hasNextPage || online)) {
     return (
       <Banner
         tone="grey"

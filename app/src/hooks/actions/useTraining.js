@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
-import { cursorPaging } from "../../api/paging";
+import { pagedBy } from "../../api/paging";
 import {
   changeCourse,
   fetchCourse,
@@ -15,7 +15,7 @@ import { useFollowUpStep } from "./useFollowUpStep";
 const courseKey = (id) => ["training", "course", id];
 
 export const useNeeds = () =>
-  useInfiniteQuery({ queryKey: ["training", "needs"], queryFn: fetchNeeds, ...cursorPaging });
+  useInfiniteQuery({ queryKey: ["training", "needs"], ...pagedBy(fetchNeeds) });
 
 export const useRequests = (topic) =>
   useQuery({ queryKey: ["training", "requests", topic], queryFn: () => fetchRequests(topic) });
@@ -23,8 +23,7 @@ export const useRequests = (topic) =>
 export const useCourses = (status) =>
   useInfiniteQuery({
     queryKey: ["training", "courses", status],
-    queryFn: ({ pageParam }) => fetchCourses({ status, cursor: pageParam }),
-    ...cursorPaging,
+    ...pagedBy((page) => fetchCourses({ status, ...page })),
   });
 
 export const useCourse = (id) =>

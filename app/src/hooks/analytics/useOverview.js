@@ -1,6 +1,6 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { fetchOverview, fetchRecords } from "../../api/analytics";
-import { cursorPaging } from "../../api/paging";
+import { pagedBy } from "../../api/paging";
 
 export const useOverview = (filter) =>
   useQuery({
@@ -12,7 +12,6 @@ export const useOverview = (filter) =>
 export const useRecords = (kind, query) =>
   useInfiniteQuery({
     queryKey: ["analytics", kind, query],
-    queryFn: ({ pageParam, signal }) => fetchRecords(kind, { ...query, cursor: pageParam }, signal),
     meta: { persist: false },
-    ...cursorPaging,
+    ...pagedBy((page, signal) => fetchRecords(kind, { ...query, ...page }, signal)),
   });

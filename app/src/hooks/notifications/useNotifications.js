@@ -1,13 +1,9 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { fetchNotifications, fetchUnread, markRead } from "../../api/notifications";
-import { cursorPaging } from "../../api/paging";
+import { pagedBy } from "../../api/paging";
 
 export const useNotifications = () =>
-  useInfiniteQuery({
-    queryKey: ["notifications", "list"],
-    queryFn: ({ pageParam }) => fetchNotifications(pageParam),
-    ...cursorPaging,
-  });
+  useInfiniteQuery({ queryKey: ["notifications", "list"], ...pagedBy(fetchNotifications) });
 
 export function useUnreadCount() {
   const query = useQuery({
