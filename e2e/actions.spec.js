@@ -165,12 +165,25 @@ test("offline an action still opens, and a note waits for the connection", async
   await button(page, "Mark done").click();
   await expect(shown(page, "This needs a connection")).toBeVisible();
   await button(page, "Back").click();
-  await button(page, "Keep editing").click();
+  await card(page, "Replace the seal").click();
+  await expect(field(page, "What was done")).toHaveValue("New seal fitted");
 
   await context.setOffline(false);
   await button(page, "Mark done").click();
   await expect(shown(page, "No open actions")).toBeVisible();
   expect((await plant.manager.get("/actions")).items[0].doneNote).toBe("New seal fitted");
+});
+
+test("a note outlasts its action's going to someone else", async ({ page, plant, signIn }) => {
+  const report = await plant.report(plant.employee);
+  const { id } = await assign(plant, report, { ownerId: plant.otherEmployee.user.id });
+  await signIn(plant.otherEmployee, `actions/${id}`);
+  await field(page, "What was done").fill("New seal fitted");
+  await plant.supervisor.patch(`/actions/${id}`, { ownerId: plant.colleague.user.id });
+  await expect(shown(page, "Your note was not saved")).toBeVisible();
+  await expect(shown(page, "New seal fitted")).toBeVisible();
+  await button(page, "Discard the note").click();
+  await expect(shown(page, "New seal fitted")).toBeHidden();
 });
 
 for (const [timezoneId, offset] of [

@@ -1,13 +1,14 @@
 import { CATEGORIES } from "@osr/domain/model";
 import { addReports } from "../server/test/analytics/history.js";
+import { DAY } from "../server/src/time.js";
+import { button } from "./support/reporting.js";
 import { DESKTOP, expect, expectAccessible, test } from "./support/test.js";
+import { dialog, radio, tab } from "./support/triage.js";
 
 const NOW = Date.parse("2026-11-06T20:00:00Z");
-const DAY = 86_400_000;
 
 test.use({ serverOptions: { at: NOW } });
 
-const button = (within, name) => within.getByRole("button", { name });
 const chart = (page, name) => page.getByRole("group", { name, exact: true });
 
 /** Taps something, expects that many records, and comes back. */
@@ -21,7 +22,7 @@ async function expectOpens(page, control, heading, texts = []) {
 }
 
 /** Three reports in two categories. Two were resolved, after 2 and 5 days; one has an overdue action. */
-async function liveThreeReports(server, plant) {
+async function liveThreeReports({ server, plant }, use) {
   // Tokens are short-lived, so after each jump of the clock people sign in anew.
   const daysAgo = (days, person) => {
     server.clock.set(NOW - days * DAY);
@@ -43,78 +44,77 @@ async function liveThreeReports(server, plant) {
   };
   await act(9, exit, "actions", action);
   server.clock.set(NOW);
+  await use(plant);
 }
 
-test("acceptance 11: three reports in two categories give the right counts and days to close", async ({
-  page,
-  server,
-  plant,
-  signIn,
-}) => {
-  await liveThreeReports(server, plant);
-  await signIn(plant.manager);
-  await page.getByRole("tab", { name: "Analytics" }).click();
-  await expect(page.getByRole("radio", { name: "90 days" })).toBeChecked();
-  await expect(chart(page, "By category").getByRole("button")).toHaveText([
-    "Unsafe condition2",
-    "Hazard1",
-  ]);
-  await expect(button(page, /^Reports: 3,/)).toBeVisible();
-  await expect(button(page, /^Days to close: 3\.5,/)).toBeVisible();
-  await expect(button(page, "Overdue actions: 1, of 1 open")).toBeVisible();
-  await expectAccessible(page);
-});
+const withHistory = test.extend({ history: liveThreeReports });
 
-test("a figure, a row, a cell and a bar each open the records they count", async ({
-  page,
-  server,
-  plant,
-  signIn,
-}) => {
-  await liveThreeReports(server, plant);
-  await signIn(plant.manager, "analytics");
-  await expectOpens(page, button(page, /^Days to close/), "2 reports", [/Oil on/, /Exposed cable/]);
-  await expectOpens(page, button(page, /^Overdue actions/), "1 action", [/Clear the exit/]);
-  await expectOpens(page, button(chart(page, "By area"), "Warehouse: 2"), "2 reports");
-  await expectOpens(page, button(page, "Workshop, Hazard: 1"), "1 report", [/Exposed cable/]);
-  await expectOpens(page, button(chart(page, "Staff who reported"), /^Warehouse/), "1 person");
-  await expectOpens(page, page.getByLabel("26 Oct – 1 Nov 2026: 1"), "1 report", [/Blocked exit/]);
+withHistory(
+  "acceptance 11: three reports in two categories give the right counts and days to close",
+  async ({ page, history, signIn }) => {
+    await signIn(history.manager);
+    await tab(page, "Analytics").click();
+    await expect(radio(page, "90 days")).toBeChecked();
+    await expect(chart(page, "By category").getByRole("button")).toHaveText([
+      "Unsafe condition2",
+      "Hazard1",
+    ]);
+    await expect(button(page, /^Reports: 3,/)).toBeVisible();
+    await expect(button(page, /^Days to close: 3\.5,/)).toBeVisible();
+    await expect(button(page, "Overdue actions: 1, of 1 open")).toBeVisible();
+    await expectAccessible(page);
+  },
+);
 
-  await button(page, "Show as list").press("Enter");
-  await button(page, "17 Aug – 23 Aug 2026: 1").press("Enter");
-  await page.reload();
-  await button(page, /Oil on the floor/).click();
-  await expect(page.getByRole("heading", { name: "Report #1" })).toBeVisible();
-});
+withHistory(
+  "a figure, a row, a cell and a bar each open the records they count",
+  async ({ page, history, signIn }) => {
+    await signIn(history.manager, "analytics");
+    await expectOpens(page, button(page, /^Days to close/), "2 reports", [
+      /Oil on/,
+      /Exposed cable/,
+    ]);
+    await expectOpens(page, button(page, /^Overdue actions/), "1 action", [/Clear the exit/]);
+    await expectOpens(page, button(chart(page, "By area"), "Warehouse: 2"), "2 reports");
+    await expectOpens(page, button(page, "Workshop, Hazard: 1"), "1 report", [/Exposed cable/]);
+    await expectOpens(page, button(chart(page, "Staff who reported"), /^Warehouse/), "1 person");
+    await expectOpens(page, page.getByLabel("26 Oct – 1 Nov 2026: 1"), "1 report", [
+      /Blocked exit/,
+    ]);
 
-test("filters narrow the figures and survive a reload; an empty range still shows overdue actions", async ({
-  page,
-  server,
-  plant,
-  signIn,
-}) => {
-  await liveThreeReports(server, plant);
-  await signIn(plant.supervisor, "analytics");
-  await expect(button(page, /^Reports: 2,/)).toBeVisible();
-  await button(page, "Area: All my areas").click();
-  await expect(page.getByRole("dialog").getByRole("radio")).toHaveCount(2);
-  await page.getByRole("radio", { name: "Warehouse" }).click();
-  await page.getByRole("radio", { name: "30 days" }).click();
-  await page.reload();
-  await expect(button(page, /^Reports: 1,/)).toBeVisible();
-  await expect(button(page, "Area: Warehouse")).toBeVisible();
+    await button(page, "Show as list").press("Enter");
+    await button(page, "17 Aug – 23 Aug 2026: 1").press("Enter");
+    await page.reload();
+    await button(page, /Oil on the floor/).click();
+    await expect(page.getByRole("heading", { name: "Report #1" })).toBeVisible();
+  },
+);
 
-  await page.getByRole("radio", { name: "Custom" }).click();
-  await page.getByLabel("To", { exact: true }).fill("2026-01-31");
-  await button(page.getByRole("dialog"), "Show").click();
-  await expect(page.getByText("The start must not be after the end")).toBeVisible();
-  await expectAccessible(page);
-  await page.getByLabel("From", { exact: true }).fill("2026-01-01");
-  await button(page.getByRole("dialog"), "Show").click();
-  await expect(page.getByText("Not enough data yet")).toBeVisible();
-  await expect(button(page, /^Overdue actions: 1/)).toBeVisible();
-  await expectAccessible(page);
-});
+withHistory(
+  "filters narrow the figures and survive a reload; an empty range still shows overdue actions",
+  async ({ page, history, signIn }) => {
+    await signIn(history.supervisor, "analytics");
+    await expect(button(page, /^Reports: 2,/)).toBeVisible();
+    await button(page, "Area: All my areas").click();
+    await expect(dialog(page).getByRole("radio")).toHaveCount(2);
+    await radio(page, "Warehouse").click();
+    await radio(page, "30 days").click();
+    await page.reload();
+    await expect(button(page, /^Reports: 1,/)).toBeVisible();
+    await expect(button(page, "Area: Warehouse")).toBeVisible();
+
+    await radio(page, "Custom").click();
+    await page.getByLabel("To", { exact: true }).fill("2026-01-31");
+    await button(dialog(page), "Show").click();
+    await expect(page.getByText("The start must not be after the end")).toBeVisible();
+    await expectAccessible(page);
+    await page.getByLabel("From", { exact: true }).fill("2026-01-01");
+    await button(dialog(page), "Show").click();
+    await expect(page.getByText("Not enough data yet")).toBeVisible();
+    await expect(button(page, /^Overdue actions: 1/)).toBeVisible();
+    await expectAccessible(page);
+  },
+);
 
 test("five years of 60 areas stay readable, lead with their pattern, and print", async ({
   page,

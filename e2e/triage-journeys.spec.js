@@ -1,11 +1,8 @@
 import { button, shown } from "./support/reporting.js";
 import { countTaps, expect, expectAccessible, test } from "./support/test.js";
+import { dialog, pick, radio, tab, textbox, timeline } from "./support/triage.js";
 
 /* Each kind from report to closed. Everyone keeps their own browser open, and never reloads it. */
-
-const radio = (page, name) => page.getByRole("radio", { name });
-const timeline = (page) => page.getByRole("list", { name: "Timeline" });
-const dialog = (page) => page.getByRole("dialog");
 
 async function startForm({ plant, signIn }, starter) {
   await plant.admin.delete(`/templates/${plant.form.id}`);
@@ -15,9 +12,8 @@ async function startForm({ plant, signIn }, starter) {
 
 async function assign(page, title) {
   await button(page, "Add action").click();
-  await page.getByRole("textbox", { name: "What must be done?" }).fill(title);
-  await button(page, /^Responsible person/).click();
-  await radio(page, /Carlos Colleague/).click();
+  await textbox(page, "What must be done?").fill(title);
+  await pick(page, "Responsible person", /Carlos Colleague/);
   await button(page, "Assign action").click();
   await expect(shown(page, "Waiting for Carlos Colleague")).toBeVisible();
 }
@@ -43,7 +39,7 @@ test("an unsafe condition is assigned in five taps, disputed, fixed again and cl
   const supervisor = await pageFor(plant.supervisor, "inbox");
   const owner = await pageFor(plant.colleague, "actions");
   const author = await startForm({ plant, signIn }, "unsafe_condition");
-  await author.getByRole("textbox", { name: "What did you see?" }).fill("Oil leaks by dock 2");
+  await textbox(author, "What did you see?").fill("Oil leaks by dock 2");
   await radio(author, /^4 Serious/).click();
   await radio(author, /^No$/).click();
   await button(author, "Submit").click();
@@ -58,7 +54,7 @@ test("an unsafe condition is assigned in five taps, disputed, fixed again and cl
   await expect(shown(author, "You have 14 days left to answer")).toBeVisible();
   await expectAccessible(author);
   await button(author, "Not fixed").click();
-  await author.getByRole("textbox", { name: "What is still wrong?" }).fill("It drips again");
+  await textbox(author, "What is still wrong?").fill("It drips again");
   await button(author, "Send back").click();
 
   await expect(shown(supervisor, "The fix was disputed: “It drips again”")).toBeVisible();
@@ -88,9 +84,8 @@ test("a hazard gets its risk from its answers, a cause, a fix and a remaining ri
   pageFor,
 }) => {
   const author = await startForm({ plant, signIn }, "hazard");
-  await button(author, /^What kind of hazard/).click();
-  await radio(author, /^Machines and tools/).click();
-  await author.getByRole("textbox", { name: "What could harm people?" }).fill("Unguarded belt");
+  await pick(author, "What kind of hazard", /^Machines and tools/);
+  await textbox(author, "What could harm people?").fill("Unguarded belt");
   for (const answer of [
     "Several times a shift",
     /^An injury with time off/,
@@ -113,9 +108,7 @@ test("a hazard gets its risk from its answers, a cause, a fix and a remaining ri
 
   await button(supervisor, "Record cause").click();
   await radio(supervisor, "Missed maintenance").click();
-  await supervisor
-    .getByRole("textbox", { name: /Why did it happen/ })
-    .fill("The guard was removed");
+  await textbox(supervisor, /Why did it happen/).fill("The guard was removed");
   await button(supervisor, "Ask why again").click();
   await supervisor.keyboard.type("Nobody signs off repairs");
   await expectAccessible(supervisor);
@@ -139,8 +132,7 @@ test("a training need is answered by a course, and closed by a manager after a w
   pageFor,
 }) => {
   const author = await startForm({ plant, signIn }, "training_need");
-  await button(author, /^What do you need training in/).click();
-  await radio(author, /^First aid/).click();
+  await pick(author, "What do you need training in", /^First aid/);
   await radio(author, "This month").click();
   await button(author, "Submit").click();
 
@@ -155,7 +147,7 @@ test("a training need is answered by a course, and closed by a manager after a w
   await button(supervisor, "Complete course").click();
 
   const manager = await pageFor(plant.manager, "inbox");
-  await manager.getByRole("tab", { name: "Resolved 1" }).click();
+  await tab(manager, "Resolved 1").click();
   await button(manager, /^First aid/).click();
   await button(manager, "Close report").click();
   await expect(dialog(manager)).toContainText("The author has 14 days left to dispute");

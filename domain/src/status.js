@@ -1,4 +1,4 @@
-const DAY = 86_400_000;
+export const DAY = 86_400_000;
 const DISPUTE_DAYS = 14;
 
 /**

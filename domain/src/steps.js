@@ -1,8 +1,7 @@
 import { handlesReport, wroteReport } from "./access.js";
 import { FIXED_STATUSES, OPEN_STATUSES } from "./model.js";
-import { disputeDeadline, findMove } from "./status.js";
+import { DAY, disputeDeadline, findMove } from "./status.js";
 
-const DAY = 86_400_000;
 const UNFINISHED = [...OPEN_STATUSES, "resolved"];
 
 function moveStep(from, to) {

@@ -1,11 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { Button, FieldError, LeaveGuard, QueryState, Screen, Stack } from "..";
 
-/** Gives `children(data)` the whole screen once the query has something to show. */
-export function WhenLoaded({ title, query, children }) {
+/** Gives `children(data)` the whole screen once the query has something to show. Until then, `aside` shows. */
+export function WhenLoaded({ title, query, aside, children }) {
   if (query.data !== undefined && query.error?.kind !== "refused") return children(query.data);
   return (
     <Screen title={title}>
+      {aside}
       <QueryState query={query} />
     </Screen>
   );

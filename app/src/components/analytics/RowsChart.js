@@ -3,6 +3,7 @@ import Svg, { Rect } from "react-native-svg";
 import { Icon, Inline, Text, Touchable } from "..";
 import { TOUCH_TARGET, useTheme } from "../../assets/theme";
 import { trackWidth } from "../../helpers/analytics/geometry";
+import { useCramped } from "../../hooks/useWide";
 import { ChartCard, useShortList } from "./ChartCard";
 
 const FEW_ROWS = 5;
@@ -26,6 +27,8 @@ export function RowsChart({ chart, size, onOpen }) {
 
 /** Each row reads as its own text equivalent, and opens what it counts. */
 export function Rows({ rows, onOpen }) {
+  const cramped = useCramped();
+  const hintBeside = (row) => row.share !== undefined && !cramped;
   return (
     <View>
       {rows.map((row, index) => (
@@ -38,9 +41,9 @@ export function Rows({ rows, onOpen }) {
           <Inline>
             <View style={styles.words}>
               <Text>{row.label}</Text>
-              {row.share === undefined && <Note>{row.hint}</Note>}
+              {!hintBeside(row) && <Note>{row.hint}</Note>}
             </View>
-            {row.share !== undefined && <Note>{row.hint}</Note>}
+            {hintBeside(row) && <Note>{row.hint}</Note>}
             <Text variant="heading">{row.value}</Text>
             {row.share === undefined && <Icon name="chevron-forward" size={16} color="muted" />}
           </Inline>

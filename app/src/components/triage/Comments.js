@@ -4,6 +4,7 @@ import { Avatar, IconButton, Inline, Section, Stack, SwitchRow, Text, TextField 
 import { makeStyles, radius } from "../../assets/theme";
 import { formatInstant } from "../../helpers/dates";
 import { useComposer } from "../../hooks/triage/useComposer";
+import { nameOnScreen } from "./wording";
 
 export function Comments({ report }) {
   const { t } = useTranslation("triage");
@@ -24,15 +25,13 @@ export function Comments({ report }) {
 function Comment({ comment }) {
   const { t } = useTranslation("triage");
   const styles = useStyles();
-  const { author, mine, nameHidden, text, at } = comment;
+  const { author, nameHidden, text, at } = comment;
   return (
     <Inline role="listitem" align="flex-start">
       <Avatar size={36} name={author.id && !nameHidden ? author.displayName : undefined} />
       <Stack grow gap={2}>
         <View style={styles.bubble}>
-          <Text variant="label">
-            {mine && nameHidden ? t("comments.youHidden") : author.displayName}
-          </Text>
+          <Text variant="label">{nameOnScreen(t, author, nameHidden)}</Text>
           <Text selectable>{text}</Text>
         </View>
         <Text variant="small" color="muted" style={styles.time}>

@@ -1,6 +1,7 @@
 import { can } from "@osr/domain/access";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { IconButton, PagedList, Screen, SearchField, Segments } from "..";
 import { statusLook } from "../../constants/appearance";
 import { useMe } from "../../hooks/account/useMe";
@@ -10,6 +11,8 @@ import { ActiveFilters, FilterSheet } from "./InboxFilters";
 import { ReportCard } from "./ReportCard";
 
 const LONGEST_SEARCH = 200;
+const AROUND_WORDS = 128;
+const LETTER_WIDTH = 7;
 
 function emptyState(t, inbox, user) {
   const words = (name) => ({ title: t(`empty.${name}`), message: t(`empty.${name}Hint`) });
@@ -25,17 +28,27 @@ function emptyState(t, inbox, user) {
   return { icon: "checkmark-done", tone: "green", ...words(inbox.segment) };
 }
 
+/** The dots give way where they would push a segment onto a second line. */
+function useSegments(inbox) {
+  const { t } = useTranslation("triage");
+  const { width, fontScale } = useWindowDimensions();
+  const segments = Object.keys(SEGMENTS).map((value) => ({
+    value,
+    label: t(`segment.${value}`),
+    count: inbox.countOf(value) || undefined,
+  }));
+  const words = segments.flatMap(({ label, count }) => [label, count ?? []].flat()).join(" ");
+  if (width < AROUND_WORDS + words.length * LETTER_WIDTH * fontScale) return segments;
+  const toneOf = ({ value }) => statusLook[SEGMENTS[value]?.[0]]?.tone ?? "grey";
+  return segments.map((segment) => ({ ...segment, tone: toneOf(segment) }));
+}
+
 export function InboxList({ openId, onOpen }) {
   const { t } = useTranslation("triage");
   const { user } = useMe();
   const inbox = useInbox();
   const [filtering, setFiltering] = useState(false);
-  const segments = Object.entries(SEGMENTS).map(([value, statuses]) => ({
-    value,
-    label: t(`segment.${value}`),
-    count: inbox.countOf(value) || undefined,
-    tone: statuses ? statusLook[statuses[0]].tone : "grey",
-  }));
+  const segments = useSegments(inbox);
   const filterButton = (
     <IconButton
       icon="options-outline"

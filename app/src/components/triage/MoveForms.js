@@ -1,32 +1,28 @@
 import { closing, moveReason } from "@osr/domain/triage";
 import { useTranslation } from "react-i18next";
 import { Banner, ChoiceButtons, Dialog, TextField } from "..";
-import { useKeptText } from "../../hooks/triage/useKeptText";
+import { keptField, useKeptText } from "../../hooks/triage/useKeptText";
 import { useForm } from "../../hooks/useForm";
 import { StepSheet } from "./StepSheet";
 
 /** Rejecting and disputing: both need a reason, which outlasts Cancel. */
 export function NoteDialog({ report, step, onSend, onClose }) {
   const { t } = useTranslation("triage");
-  const [note, keepNote] = useKeptText(`${report.id}:${step}`);
+  const kept = useKeptText(`${report.id}:${step}`);
+  const [note, keepNote] = kept;
   const form = useForm({
     schema: moveReason,
     initial: { note: "" },
     toInput: () => ({ note }),
     onSubmit: (body) => onSend(body).then(() => keepNote("")),
   });
-  const { onChange, ...field } = form.field("note");
-  const type = (text) => {
-    keepNote(text);
-    onChange(text);
-  };
   return (
     <Dialog
       icon={step === "reject" ? "close-circle" : "arrow-undo"}
       tone={step === "reject" ? "red" : "amber"}
       title={t(`${step}.title`)}
       message={t(`${step}.message`)}
-      note={{ ...field, label: t(`${step}.note`), required: true, value: note, onChange: type }}
+      note={{ ...keptField(form, "note", kept), label: t(`${step}.note`), required: true }}
       error={form.failure}
       confirmLabel={t(`${step}.confirm`)}
       busy={form.busy}

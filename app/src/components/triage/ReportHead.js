@@ -6,12 +6,13 @@ import { KindSummary } from "../forms/KindSummary";
 import { PhotoStrip } from "../photos/PhotoStrip";
 import { UnsentPhotos } from "../reporting/UnsentPhotos";
 import { ReportFlags, ReportStatusChip } from "./ReportFlags";
-import { areaText, asSentText } from "./wording";
+import { areaText, asSentText, nameOnScreen } from "./wording";
 
 export function ReportHead({ report }) {
   const { t } = useTranslation("triage");
   const asSent = asSentText(t, report);
-  const source = report.author?.displayName ?? formatDay(report.submittedAt);
+  const source =
+    nameOnScreen(t, report.author, report.confidential) ?? formatDay(report.submittedAt);
   return (
     <Card>
       <Inline gap={10}>

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button, Card, Icon, Inline, Section, Text } from "..";
+import { useCramped } from "../../hooks/useWide";
 
 const ICONS = {
   assess_risk: "speedometer-outline",
@@ -41,7 +42,6 @@ export function MainSteps({ report, steps }) {
       key={name}
       grow
       variant={PRIMARY.includes(name) ? "primary" : "secondary"}
-      icon={name === "add_action" ? "add" : undefined}
       label={t(`step.${name}`)}
       busy={steps.isBusy(name)}
       onPress={() => steps.take(name)}
@@ -51,6 +51,7 @@ export function MainSteps({ report, steps }) {
 
 export function OtherSteps({ report, steps }) {
   const { t } = useTranslation("triage");
+  const width = { flexBasis: useCramped() ? "100%" : "48%" };
   const main = mainStepsOf(report);
   const others = Object.keys(ICONS).filter(
     (name) => report.steps.includes(name) && !main.includes(name),
@@ -60,7 +61,7 @@ export function OtherSteps({ report, steps }) {
     <Section title={t("detail.triage")}>
       <Inline wrap align="stretch">
         {others.map((name) => (
-          <Card key={name} onPress={() => steps.take(name)} style={styles.step}>
+          <Card key={name} onPress={() => steps.take(name)} style={[styles.step, width]}>
             <Icon name={ICONS[name]} color={name === "reject" ? "danger" : "link"} />
             <Text variant="label" style={styles.label}>
               {t(report[FINDINGS[name]] ? `again.${name}` : `step.${name}`)}
@@ -75,8 +76,6 @@ export function OtherSteps({ report, steps }) {
 const styles = StyleSheet.create({
   step: {
     flexGrow: 1,
-    minWidth: "48%",
-    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
     gap: 8,

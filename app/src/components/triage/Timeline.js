@@ -4,6 +4,7 @@ import { Card, Inline, Section, Stack, Text } from "..";
 import { makeStyles, radius, useTheme } from "../../assets/theme";
 import { formatInstant } from "../../helpers/dates";
 import { timelineItems } from "./timelineItems";
+import { nameOnScreen } from "./wording";
 
 export function Timeline({ report }) {
   const { t } = useTranslation("triage");
@@ -22,9 +23,10 @@ export function Timeline({ report }) {
 }
 
 function Item({ item, last }) {
+  const { t } = useTranslation("triage");
   const styles = useStyles();
   const { tones } = useTheme();
-  const { title, detail, note, by, at, tone } = item;
+  const { title, detail, note, by, nameHidden, at, tone } = item;
   const filled = tone && { backgroundColor: tones[tone].solid, borderColor: tones[tone].solid };
   return (
     <Inline role="listitem" align="stretch" gap={10}>
@@ -36,7 +38,7 @@ function Item({ item, last }) {
         <Text variant={tone ? "strong" : "label"}>{title}</Text>
         {detail ? <Text variant="caption">{detail}</Text> : null}
         <Text variant="caption" color="muted">
-          {[formatInstant(at), by?.displayName].filter(Boolean).join(" · ")}
+          {[formatInstant(at), nameOnScreen(t, by, nameHidden)].filter(Boolean).join(" · ")}
         </Text>
         {note ? (
           <Text selectable style={styles.note}>

@@ -64,7 +64,7 @@ function actionRow(t, report, action) {
   return [
     title,
     joined(
-      overdue ? t("flag.overdue") : t(`domain:actionStatus.${status}`),
+      overdue ? t("actions:overdue") : t(`domain:actionStatus.${status}`),
       doneAt && moment(doneAt),
       controlLevel && t(`domain:controlLevel.${controlLevel}`),
     ),

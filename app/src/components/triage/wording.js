@@ -8,6 +8,10 @@ export const statusText = (t, report) =>
 
 export const areaText = (t, { areaName }) => areaName ?? t("domain:noArea");
 
+/** Only its owner is sent a hidden name, and even their screen leaves it out: others may be looking. */
+export const nameOnScreen = (t, person, hidden) =>
+  hidden && person?.id ? t("youHidden") : person?.displayName;
+
 /** "#214 · Resolved · Warehouse · 6 Jan 2027" */
 export const referenceLine = (t, report) =>
   [

@@ -1,5 +1,8 @@
+import { reportFilter } from "@osr/domain/reports";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { useState } from "react";
 import { useDebounced } from "../useDebounced";
+import { useReportsAhead } from "./useReport";
 import { useReportCounts, useReports } from "./useReports";
 
 /** The statuses under each segment; "all" does not narrow them. */
@@ -10,37 +13,51 @@ export const SEGMENTS = {
   all: undefined,
 };
 
+const FILTERS = ["areaId", "category", "severity", "status", "overdue"];
+const eachFilter = (valueOf) => Object.fromEntries(FILTERS.map((name) => [name, valueOf(name)]));
+
+/** What a mistyped address holds is ignored, since no chip could show it or take it off. */
+const filtersIn = (params) =>
+  eachFilter((name) => [reportFilter.shape[name].safeParse(params[name]).data].flat()[0]);
+
 export const useNewReportCount = () => useReportCounts({ inbox: true }).data?.submitted ?? 0;
 
-/** The Inbox's segment, search and filters, and the reports and counts that they give. */
+/**
+ * The Inbox's segment, search and filters, and the reports and counts that they give. All but the
+ * search, whose words should stay out of the browser's history, live in the address.
+ */
 export function useInbox() {
-  const [segment, setSegment] = useState("new");
+  const { setParams } = useNavigation();
+  const { params = {} } = useRoute();
   const [segmentOfSearch, setSegmentOfSearch] = useState("all");
   const [search, setSearch] = useState("");
-  const [filters, setFilters] = useState({});
   const typed = useDebounced(search.trim());
   const q = search.trim() && typed;
+  const filters = filtersIn(params);
+  const chosen = Object.hasOwn(SEGMENTS, params.segment) ? params.segment : "new";
 
   // A search looks in every status at first, and leaves the segment as it was for afterwards.
-  const [shown, show] = q ? [segmentOfSearch, setSegmentOfSearch] : [segment, setSegment];
+  const segment = q ? segmentOfSearch : chosen;
+  const show = q ? setSegmentOfSearch : (name) => setParams({ segment: name });
   const { status, ...narrowing } = filters;
   const counts = useReportCounts({ inbox: true, ...narrowing }).data;
   const list = useReports({
     inbox: true,
     ...narrowing,
-    status: status ? [status] : SEGMENTS[shown],
+    status: status ? [status] : SEGMENTS[segment],
     q,
   });
+  useReportsAhead(segment === "new" && !q ? list.data?.pages[0].items : undefined);
 
   function setFilter(name, value) {
-    setFilters((old) => ({ ...old, [name]: value || undefined }));
+    setParams({ [name]: value ? String(value) : undefined });
     if (value && name === "status") show("all");
     if (value && name === "overdue" && !status) show("open");
   }
 
   return {
     list,
-    segment: shown,
+    segment,
     search,
     filters,
     filterCount: Object.values(filters).filter(Boolean).length,
@@ -48,7 +65,7 @@ export function useInbox() {
     countOf: (name) =>
       counts && !q ? SEGMENTS[name]?.reduce((sum, each) => sum + counts[each], 0) : undefined,
     setFilter,
-    clearFilters: () => setFilters({}),
+    clearFilters: () => setParams(eachFilter(() => undefined)),
     setSegment(name) {
       setFilter("status", undefined);
       show(name);

@@ -20,3 +20,13 @@ export function useKeptText(name) {
   }
   return [text, keep];
 }
+
+/** A `useForm` field whose text is the kept one. */
+export function keptField(form, name, [value, keep]) {
+  const { onChange, ...field } = form.field(name);
+  function type(text) {
+    keep(text);
+    onChange(text);
+  }
+  return { ...field, value, onChange: type };
+}

@@ -1,10 +1,24 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
 import { addComment, fetchReport, fetchSimilar, sendStep } from "../../api/reports";
+
+const LOADED_AHEAD = 10;
 
 export const reportKey = (id) => ["reports", "detail", id];
 
-export const useReport = (id) =>
-  useQuery({ queryKey: reportKey(id), queryFn: () => fetchReport(id) });
+const reportQuery = (id) => ({ queryKey: reportKey(id), queryFn: () => fetchReport(id) });
+
+export const useReport = (id) => useQuery(reportQuery(id));
+
+/** Loads the first reports of a list in full, so that they open at once, and offline. */
+export function useReportsAhead(reports) {
+  const client = useQueryClient();
+  useEffect(() => {
+    for (const { id } of reports?.slice(0, LOADED_AHEAD) ?? []) {
+      if (!client.getQueryData(reportKey(id))) client.prefetchQuery(reportQuery(id));
+    }
+  }, [client, reports]);
+}
 
 export const useSimilarReports = (id) =>
   useQuery({ queryKey: ["reports", "similar", id], queryFn: () => fetchSimilar(id) });

@@ -23,6 +23,7 @@ import { useMe } from "../../hooks/account/useMe";
 import { useAction, useChangeAction } from "../../hooks/actions/useAction";
 import { useMarkSeen } from "../../hooks/notifications/useMarkSeen";
 import { useActionPhotos } from "../../hooks/photos/useActionPhotos";
+import { keptField, useKeptText } from "../../hooks/triage/useKeptText";
 import { useForm } from "../../hooks/useForm";
 
 function factsOf(t, action, timezone) {
@@ -82,27 +83,45 @@ function Links({ action, navigation }) {
   );
 }
 
-function Action({ action, navigation, onRefresh }) {
+/** A note that can no longer be saved, since the action has ended or gone to someone else. */
+function UnsavedNote({ kept: [note, keepNote] }) {
+  const { t } = useTranslation("actions");
+  if (!note.trim()) return null;
+  return (
+    <Banner
+      tone="amber"
+      title={t("detail.overtaken")}
+      message={t("detail.overtakenHint")}
+      action={{ label: t("detail.discardNote"), onPress: () => keepNote("") }}
+    >
+      <Text selectable>{note}</Text>
+    </Banner>
+  );
+}
+
+function Action({ action, kept, navigation, onRefresh }) {
   const { t } = useTranslation("actions");
   const { org } = useMe();
   useMarkSeen({ reportId: action.reportId, actionId: action.id });
   const change = useChangeAction(action.id);
   const { photos, setPhotos, upload } = useActionPhotos();
   const [preparing, setPreparing] = useState(false);
+  const [note, keepNote] = kept;
   const form = useForm({
     schema: actionChange,
     initial: { doneNote: "" },
+    toInput: () => ({ doneNote: note }),
     async onSubmit({ doneNote }) {
       await upload(action.id);
       await change({ status: "done", doneNote });
+      keepNote("");
       toast.success(t("detail.finished"));
       navigation.goBack();
     },
   });
   const edit = () => navigation.navigate("ActionEditor", { actionId: action.id });
   // After a lost reply the action turns done by itself, with this very note.
-  const stored = form.values.doneNote.trim() === action.doneNote;
-  const overtaken = !action.canFinish && form.dirty && !stored;
+  const overtaken = !action.canFinish && note.trim() !== action.doneNote;
   return (
     <FormScreen
       title={t("detail.title")}
@@ -113,16 +132,14 @@ function Action({ action, navigation, onRefresh }) {
       }
       onRefresh={onRefresh}
       form={{ ...form, busy: form.busy || preparing }}
-      unsaved={form.dirty || (photos.length > 0 && !form.busy)}
+      unsaved={photos.length > 0 && !form.busy}
       icon="checkmark"
       submitLabel={action.canFinish ? t("detail.finish") : undefined}
     >
       {action.canEdit && !action.ownerId && (
         <Banner tone="amber" title={t("ownerLeft")} message={t("detail.reassign")} onPress={edit} />
       )}
-      {overtaken && (
-        <Banner tone="amber" title={t("detail.overtaken")} message={form.values.doneNote} />
-      )}
+      {overtaken && <UnsavedNote kept={kept} />}
       <Facts
         of={action}
         training={Boolean(action.courseId)}
@@ -135,7 +152,7 @@ function Action({ action, navigation, onRefresh }) {
       {action.canFinish && (
         <Section title={t("detail.whenDone")}>
           <Card style={{ gap: 14 }}>
-            <TextField multiline label={t("detail.note")} {...form.field("doneNote")} />
+            <TextField multiline label={t("detail.note")} {...keptField(form, "doneNote", kept)} />
             <PhotoPicker
               label={t("detail.photos")}
               value={photos}
@@ -150,15 +167,23 @@ function Action({ action, navigation, onRefresh }) {
   );
 }
 
-export default function ActionDetailScreen({ route, navigation }) {
+function ActionOrNote({ id, navigation }) {
   const { t } = useTranslation("actions");
-  const { id } = route.params;
   const query = useAction(id);
+  const kept = useKeptText(`${id}:done`);
+  const withdrawn = query.error?.kind === "refused";
   return (
-    <WhenLoaded title={t("detail.title")} query={query}>
-      {(action) => (
-        <Action key={id} action={action} navigation={navigation} onRefresh={query.refetch} />
-      )}
+    <WhenLoaded
+      title={t("detail.title")}
+      query={query}
+      aside={withdrawn && <UnsavedNote kept={kept} />}
+    >
+      {(action) => <Action {...{ action, kept, navigation }} onRefresh={query.refetch} />}
     </WhenLoaded>
   );
+}
+
+export default function ActionDetailScreen({ route, navigation }) {
+  const { id } = route.params;
+  return <ActionOrNote key={id} id={id} navigation={navigation} />;
 }

@@ -1,5 +1,4 @@
 import { can } from "@osr/domain/access";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ChoiceChips, IconButton, PagedList, Screen, Segments } from "../../components";
 import { ActionCard } from "../../components/actions/ActionCard";
@@ -20,12 +19,11 @@ export default function ActionsScreen({ route, navigation }) {
   const { t } = useTranslation("actions");
   const handler = can(useMe().user, "triage");
   const view = handler && route.params?.view === "all" ? "all" : "mine";
-  const [chosen, setChosen] = useState("open");
   const counts = useActionCounts({ handled: handler }).data;
   const offered = Object.keys(FILTERS).filter(
     (name) => name !== "ownerLeft" || counts?.[view].ownerLeft > 0,
   );
-  const filter = offered.includes(chosen) ? chosen : "open";
+  const filter = offered.find((name) => name === route.params?.filter) ?? "open";
   const query = useActions({ ...SCOPES[view], ...FILTERS[filter] });
 
   const header = (
@@ -49,7 +47,7 @@ export default function ActionsScreen({ route, navigation }) {
           label: `${t(`filter.${value}`)} ${counts?.[view][value] || ""}`.trim(),
         }))}
         value={filter}
-        onChange={setChosen}
+        onChange={(value) => navigation.setParams({ filter: value })}
       />
     </>
   );
