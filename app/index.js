@@ -1,4 +1,6 @@
 import { registerRootComponent } from "expo";
 import App from "./App";
+import { manageFocus } from "./src/helpers/manageFocus";
 
+manageFocus();
 registerRootComponent(App);

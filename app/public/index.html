@@ -8,6 +8,7 @@
     />
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#F16733" />
+    <link rel="icon" href="/app/favicon.png" />
     <link rel="apple-touch-icon" href="/app/icon-192.png" />
     <link rel="manifest" href="/app/manifest.webmanifest" />
     <script src="/app/install.js" defer></script>
@@ -24,6 +25,18 @@
       }
       #root {
         display: flex;
+      }
+      [role]:focus-visible {
+        outline-offset: 2px;
+      }
+      /* Grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+        max-height: 50vh;
+      }
+      /* A title takes the focus when its screen opens, but is not a control. */
+      h1:focus {
+        outline: none;
       }
       /* The splash screen, until the app has drawn something. */
       #root:empty {

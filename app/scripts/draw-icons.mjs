@@ -26,7 +26,7 @@ await draw("assets/icon.png", 1024, { scale: 95 });
 await draw("assets/adaptive-icon.png", 1024, { scale: 66, ground: false });
 await draw("assets/notification-icon.png", 96, { scale: 130, ground: false });
 await draw("assets/splash.png", 512, { scale: 95, corner: 24 });
-await draw("assets/favicon.png", 48, { scale: 115, corner: 22 });
+await draw("public/favicon.png", 48, { scale: 115, corner: 22 });
 await draw("src/assets/images/mark.png", 216, { scale: 95, corner: 24 });
 await draw("public/icon-192.png", 192, { scale: 90 });
 await draw("public/icon-512.png", 512, { scale: 90 });

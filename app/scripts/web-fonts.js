@@ -18,14 +18,19 @@ const webFontFor = (file) => join(FOLDER, `${basename(file, ".ttf")}.woff2`);
 const WEB_GLYPH_MAP = join(FOLDER, "Ionicons.json");
 const SUBSET = { targetFormat: "woff2", keepFeatures: ["kern"], noHinting: true };
 
-/** The code point of every icon that the source names, and of its outline twin. */
+const wordsQuotedIn = (folder) =>
+  readdirSync(folder, { recursive: true })
+    .filter((file) => file.endsWith(".js"))
+    .flatMap((file) => [...readFileSync(join(folder, file), "utf8").matchAll(/"([a-z-]+)"/g)])
+    .map(([, word]) => word);
+
+/** The code point of every icon that the source names, and of the outline twin of each tab's. */
 function iconsInUse() {
   const glyphs = require(`${ICON_SET}/glyphmaps/Ionicons.json`);
-  const names = readdirSync(SOURCE, { recursive: true })
-    .filter((file) => file.endsWith(".js"))
-    .flatMap((file) => [...readFileSync(join(SOURCE, file), "utf8").matchAll(/"([a-z-]+)"/g)])
-    .flatMap(([, name]) => [name, `${name}-outline`])
-    .filter((name) => Object.hasOwn(glyphs, name));
+  const outlines = wordsQuotedIn(join(SOURCE, "navigators")).map((name) => `${name}-outline`);
+  const names = [...wordsQuotedIn(SOURCE), ...outlines].filter((name) =>
+    Object.hasOwn(glyphs, name),
+  );
   return Object.fromEntries(names.sort().map((name) => [name, glyphs[name]]));
 }
 

@@ -25,7 +25,7 @@ export function Avatar({ name, size = 40 }) {
   return (
     <View aria-hidden style={circle}>
       {words.length > 0 ? (
-        <Text variant={size > 48 ? "title" : "label"} tone={tone} allowFontScaling={false}>
+        <Text variant={size > 48 ? "title" : "label"} tone={tone} maxFontSizeMultiplier={1}>
           {initials.join("")}
         </Text>
       ) : (

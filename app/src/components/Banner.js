@@ -1,4 +1,6 @@
 import { View } from "react-native";
+import { useAnnounced } from "../hooks/useAnnounced";
+import { useCramped } from "../hooks/useWide";
 import { Button } from "./Button";
 import { Card } from "./Card";
 import { Icon } from "./Icon";
@@ -16,10 +18,12 @@ export function Banner({
   children,
 }) {
   const announced = tone === "red" && !onPress && { role: "alert", "aria-live": "polite" };
+  useAnnounced(announced && [title, message].filter(Boolean).join(". "));
+  const cramped = useCramped();
   return (
     <Card filled tone={tone} onPress={onPress} {...announced}>
       <Inline gap={10}>
-        <Icon name={icon} tone={tone} size={22} />
+        {!cramped && <Icon name={icon} tone={tone} size={22} />}
         <View style={{ flex: 1 }}>
           {title ? (
             <Text variant="strong" tone={tone}>

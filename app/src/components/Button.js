@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { makeStyles, radius, TOUCH_TARGET } from "../assets/theme";
+import { useCramped, useTextScale } from "../hooks/useWide";
 import { CountBadge } from "./CountBadge";
 import { Icon } from "./Icon";
 import { Spinner } from "./Spinner";
@@ -17,15 +18,21 @@ const labelColor = {
 export function Button({ label, onPress, variant = "primary", icon, busy, grow, style, ...rest }) {
   const styles = useStyles();
   const color = labelColor[variant];
+  const share = { flexGrow: 1, flexShrink: 1, flexBasis: 120 * useTextScale() };
+  const shownIcon = !useCramped() && icon;
   return (
     <Touchable
       label={label}
       aria-busy={busy}
       onPress={() => !busy && onPress()}
-      style={[styles.button, styles[variant], grow && styles.grow, style]}
+      style={[styles.button, styles[variant], grow && share, style]}
       {...rest}
     >
-      {busy ? <Spinner color={color} /> : icon && <Icon name={icon} size={18} color={color} />}
+      {busy ? (
+        <Spinner color={color} />
+      ) : (
+        shownIcon && <Icon name={shownIcon} size={18} color={color} />
+      )}
       <Text variant="strong" color={color} center style={styles.label}>
         {label}
       </Text>
@@ -48,6 +55,7 @@ export function IconButton({ icon, label, color = "text", badge, busy, style, ..
 const useStyles = makeStyles(({ colors }) => ({
   button: {
     minHeight: TOUCH_TARGET,
+    maxWidth: "100%",
     paddingHorizontal: 16,
     paddingVertical: 8,
     borderRadius: radius.banner,
@@ -59,7 +67,6 @@ const useStyles = makeStyles(({ colors }) => ({
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.primary },
   danger: { backgroundColor: colors.danger },
-  grow: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   label: { flexShrink: 1 },
   iconButton: {
     width: TOUCH_TARGET,

@@ -82,6 +82,7 @@ const useStyles = makeStyles(({ colors }) => ({
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
     maxWidth: "100%",
+    paddingVertical: 3,
     justifyContent: "center",
     borderRadius: radius.pill,
   },

@@ -1,5 +1,6 @@
 import { makeStyles, radius } from "../assets/theme";
-import { Field } from "./Field";
+import { useCramped } from "../hooks/useWide";
+import { Field, useNotes } from "./Field";
 import { Inline } from "./Layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -7,9 +8,18 @@ import { Touchable } from "./Touchable";
 /** A few choices, all in view. An option's `name` is what a screen reader says, if not its label. */
 export function ChoiceButtons({ options, value, onChange, stacked, disabled, ref, ...field }) {
   const styles = useStyles();
+  const notes = useNotes(field);
+  const halves = !useCramped() && options.length === 2;
   return (
-    <Field {...field}>
-      <Inline wrap align="stretch" role="radiogroup" aria-label={field.label}>
+    <Field {...field} notesId={notes.id}>
+      <Inline
+        wrap
+        align="stretch"
+        role="radiogroup"
+        aria-label={field.label}
+        aria-required={field.required}
+        {...notes.control}
+      >
         {options.map((option, index) => {
           const chosen = option.value === value;
           return (
@@ -23,7 +33,7 @@ export function ChoiceButtons({ options, value, onChange, stacked, disabled, ref
               onPress={() => onChange(option.value)}
               style={[
                 styles.choice,
-                stacked ? styles.stacked : options.length === 2 && styles.half,
+                stacked ? styles.stacked : halves && styles.half,
                 field.error && styles.invalid,
                 chosen && styles.chosen,
               ]}

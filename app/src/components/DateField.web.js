@@ -1,11 +1,13 @@
 import { useColorScheme, View } from "react-native";
 import { typography, useTheme } from "../assets/theme";
-import { Field, useFieldStyles } from "./Field";
+import { scaledText } from "../helpers/textScale";
+import { Field, useFieldStyles, useNotes } from "./Field";
 
 /** `value`, `min` and `max` are calendar days, as YYYY-MM-DD. */
 export function DateField({ value, onChange, min, max = "9999-12-31", disabled, ref, ...field }) {
   const styles = useFieldStyles();
   const { colors } = useTheme();
+  const notes = useNotes(field);
   const input = {
     flex: 1,
     minWidth: 0,
@@ -18,7 +20,7 @@ export function DateField({ value, onChange, min, max = "9999-12-31", disabled, 
     fontSize: 16,
   };
   return (
-    <Field {...field}>
+    <Field {...field} notesId={notes.id}>
       <View style={[styles.box, field.error && styles.invalid]}>
         <input
           type="date"
@@ -26,7 +28,8 @@ export function DateField({ value, onChange, min, max = "9999-12-31", disabled, 
           aria-invalid={Boolean(field.error)}
           value={value ?? ""}
           onChange={(event) => onChange(event.target.value)}
-          style={input}
+          style={scaledText(input)}
+          {...notes.control}
           {...{ ref, min, max, disabled }}
         />
       </View>

@@ -1,26 +1,42 @@
-import { View } from "react-native";
+import { useId } from "react";
+import { Platform, View } from "react-native";
 import { makeStyles, radius, typography } from "../assets/theme";
+import { useAnnounced } from "../hooks/useAnnounced";
 import { Icon } from "./Icon";
 import { Inline } from "./Layout";
 import { Text } from "./Text";
 
+/** Has a screen reader say a field's help and error with its control. `id` is the Field's `notesId`. */
+export function useNotes({ help, error }) {
+  const id = useId();
+  if (!help && !error) return { id };
+  const words = [error, help].filter((note) => note && typeof note === "string").join(" ");
+  const control = Platform.OS === "web" ? { "aria-describedby": id } : { accessibilityHint: words };
+  return { id, control };
+}
+
 /** A label above, and help or an error below, any control. */
-export function Field({ label, required, help, error, children, style }) {
+export function Field({ label, required, help, error, notesId, children, style }) {
   return (
     <View style={[{ gap: 6 }, style]}>
       {label ? <Text variant="label">{required ? `${label}\u00a0*` : label}</Text> : null}
       {children}
-      {help ? (
-        <Text variant="caption" color="muted">
-          {help}
-        </Text>
+      {help || error ? (
+        <View id={notesId} style={{ gap: 6 }}>
+          {help ? (
+            <Text variant="caption" color="muted">
+              {help}
+            </Text>
+          ) : null}
+          <FieldError message={error} />
+        </View>
       ) : null}
-      <FieldError message={error} />
     </View>
   );
 }
 
 export function FieldError({ message }) {
+  useAnnounced(message);
   if (!message) return null;
   return (
     <Inline gap={5} align="flex-start" role="alert" aria-live="polite" style={{ width: "100%" }}>

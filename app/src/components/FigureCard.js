@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { useTextScale } from "../hooks/useWide";
 import { Card } from "./Card";
 import { IconTile } from "./Icon";
 import { Text } from "./Text";
@@ -7,8 +8,9 @@ import { Text } from "./Text";
 export function FigureCard({ icon, tone, label, value, hint, onPress, style }) {
   const figure = value ?? "–";
   const name = [`${label}: ${figure}`, hint].filter(Boolean).join(", ");
+  const flexBasis = 96 * useTextScale();
   return (
-    <Card onPress={onPress} label={onPress && name} style={[styles.card, style]}>
+    <Card onPress={onPress} label={onPress && name} style={[styles.card, { flexBasis }, style]}>
       {icon && <IconTile name={icon} tone={tone} size={30} />}
       <Text variant="small" color="muted" style={styles.label}>
         {label}
@@ -24,6 +26,6 @@ export function FigureCard({ icon, tone, label, value, hint, onPress, style }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexShrink: 1, flexBasis: 96, padding: 11, gap: 3 },
+  card: { flexGrow: 1, flexShrink: 1, padding: 11, gap: 3 },
   label: { flexGrow: 1, marginTop: 3 },
 });

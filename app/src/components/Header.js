@@ -26,7 +26,13 @@ export function Header({ title, left, right, onBack }) {
       <View style={styles.side}>
         {back ? <IconButton icon="chevron-back" label={t("back")} onPress={back} /> : left}
       </View>
-      <Text role="heading" variant="title" color="primary" center style={styles.title}>
+      <Text
+        role="heading"
+        variant={cramped ? "heading" : "title"}
+        color="primary"
+        center
+        style={styles.title}
+      >
         {title}
       </Text>
       {(Boolean(right) || !cramped || !back) && (

@@ -49,9 +49,7 @@ export function OptionSheet({
       title={title}
       onClose={close}
       tall={searchable}
-      pinned={
-        searchable && <SearchField label={t("search")} value={search} onChange={changeSearch} />
-      }
+      pinned={searchable && <Search onChange={changeSearch} />}
       footer={multiple && <Button grow label={t("done")} onPress={close} />}
     >
       <View role={multiple ? "group" : "radiogroup"} aria-label={title}>
@@ -72,6 +70,18 @@ export function OptionSheet({
       )}
     </Sheet>
   );
+}
+
+// It holds its own text. On a phone a sheet over a sheet gets its props one render late, and an
+// input whose value lags behind loses its cursor and half-typed accents.
+function Search({ onChange }) {
+  const { t } = useTranslation();
+  const [text, setText] = useState("");
+  const change = (typed) => {
+    setText(typed);
+    onChange(typed);
+  };
+  return <SearchField label={t("search")} value={text} onChange={change} />;
 }
 
 function Option({ option: { label, hint, icon, tone, left }, multiple, chosen, onPress }) {

@@ -29,7 +29,9 @@ function Base({ onClose, children }) {
     >
       <AddLayer value={addLayer}>
         <PortalProvider>
-          <Backdrop aria-hidden={closers.length > 0}>{children}</Backdrop>
+          <Backdrop onClose={onClose} aria-hidden={closers.length > 0}>
+            {children}
+          </Backdrop>
         </PortalProvider>
       </AddLayer>
     </Modal>
@@ -42,7 +44,7 @@ function Layer({ onClose, children }) {
   useEffect(() => addLayer(() => close()), [addLayer]);
   return (
     <Portal>
-      <Backdrop>{children}</Backdrop>
+      <Backdrop onClose={onClose}>{children}</Backdrop>
     </Portal>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { Field, useFieldStyles } from "./Field";
+import { Keyboard } from "react-native";
+import { Field, useFieldStyles, useNotes } from "./Field";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -9,12 +10,19 @@ export function PickerBox({ text, placeholder, icon, onPress, disabled, ref, ...
   const { t } = useTranslation();
   const styles = useFieldStyles();
   const shown = text || (placeholder ?? t("choose"));
+  const notes = useNotes(field);
+  const open = () => {
+    Keyboard.dismiss();
+    onPress();
+  };
   return (
-    <Field {...field}>
+    <Field {...field} notesId={notes.id}>
       <Touchable
         label={`${field.label}: ${shown}`}
         style={[styles.box, field.error && styles.invalid]}
-        {...{ ref, onPress, disabled }}
+        onPress={open}
+        {...{ ref, disabled }}
+        {...notes.control}
       >
         <Text color={text ? "text" : "muted"} style={styles.value}>
           {shown}

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { Keyboard } from "react-native";
 import { OptionSheet } from "./OptionSheet";
 import { PickerBox } from "./PickerBox";
 
@@ -18,17 +17,13 @@ export function SelectField({
   const chosen = options.filter((option) =>
     multiple ? value.includes(option.value) : option.value === value,
   );
-  const show = () => {
-    Keyboard.dismiss();
-    setOpen(true);
-  };
   return (
     <>
       <PickerBox
         {...box}
         icon="chevron-down"
         text={chosen.map((option) => option.label).join(", ") || valueLabel}
-        onPress={show}
+        onPress={() => setOpen(true)}
       />
       {open && (
         <OptionSheet

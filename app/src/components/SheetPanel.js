@@ -2,11 +2,11 @@ import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { radius, useTheme } from "../assets/theme";
+import { makeStyles, radius } from "../assets/theme";
 import { DismissArea } from "./Backdrop";
 
 export function SheetPanel({ header, footer, tall, held, onClose, children }) {
-  const { colors } = useTheme();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     // A Modal is a window of its own, outside any gesture root of the app.
@@ -18,15 +18,11 @@ export function SheetPanel({ header, footer, tall, held, onClose, children }) {
         snapPoints={tall ? TALL : undefined}
         topInset={insets.top + 16}
         onClose={onClose}
-        backgroundStyle={{
-          backgroundColor: colors.card,
-          borderTopLeftRadius: radius.banner,
-          borderTopRightRadius: radius.banner,
-        }}
-        handleIndicatorStyle={{ backgroundColor: colors.outline }}
+        backgroundComponent={Background}
+        handleComponent={Handle}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
-          <View style={{ backgroundColor: colors.card }}>{header}</View>
+          <View style={styles.header}>{header}</View>
           {children}
           <View style={{ paddingBottom: insets.bottom }}>{footer}</View>
         </BottomSheetScrollView>
@@ -37,3 +33,29 @@ export function SheetPanel({ header, footer, tall, held, onClose, children }) {
 }
 
 const TALL = ["90%"];
+
+// The library's own two are sliders to a screen reader, named in English, that do nothing.
+function Background({ style, pointerEvents }) {
+  return <View pointerEvents={pointerEvents} style={[style, useStyles().background]} />;
+}
+
+function Handle() {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  background: {
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radius.banner,
+    borderTopRightRadius: radius.banner,
+  },
+  handle: {
+    alignSelf: "center",
+    width: 32,
+    height: 4,
+    margin: 10,
+    borderRadius: radius.pill,
+    backgroundColor: colors.outline,
+  },
+  header: { backgroundColor: colors.card },
+}));

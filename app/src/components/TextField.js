@@ -2,8 +2,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 import { useTheme } from "../assets/theme";
+import { MAX_TEXT_SCALE, scaledText } from "../helpers/textScale";
+import { useCramped } from "../hooks/useWide";
 import { IconButton } from "./Button";
-import { Field, useFieldStyles } from "./Field";
+import { Field, useFieldStyles, useNotes } from "./Field";
 import { Icon } from "./Icon";
 
 /** Props that it does not know go to the TextInput. `hideLabel` keeps the label for screen readers. */
@@ -15,6 +17,7 @@ export function TextField({
   error,
   value,
   onChange,
+  placeholder,
   icon,
   right,
   pill,
@@ -25,13 +28,20 @@ export function TextField({
 }) {
   const styles = useFieldStyles();
   const { colors } = useTheme();
+  const notes = useNotes({ help, error });
+  // Under a label it is only an example, which is better gone than cut off.
+  const example = useCramped() && !hideLabel ? undefined : placeholder;
   const [focused, setFocused] = useState(false);
   const track = (isFocused, handler) => (event) => {
     setFocused(isFocused);
     handler?.(event);
   };
   return (
-    <Field label={hideLabel ? null : label} {...{ required, help, error, style }}>
+    <Field
+      label={hideLabel ? null : label}
+      notesId={notes.id}
+      {...{ required, help, error, style }}
+    >
       <View
         style={[
           styles.box,
@@ -49,9 +59,11 @@ export function TextField({
           onChangeText={onChange}
           onFocus={track(true, onFocus)}
           onBlur={track(false, onBlur)}
+          placeholder={example}
           placeholderTextColor={colors.muted}
-          maxFontSizeMultiplier={2}
-          style={[styles.input, input.multiline && !pill && styles.multiline]}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          style={scaledText([styles.input, input.multiline && !pill && styles.multiline])}
+          {...notes.control}
           {...input}
         />
         {right ? <View style={styles.trailing}>{right}</View> : null}
@@ -62,6 +74,7 @@ export function TextField({
 
 export function SearchField({ label, value, onChange, ...rest }) {
   const { t } = useTranslation();
+  const cramped = useCramped();
   const clear = (
     <IconButton icon="close-circle" color="muted" label={t("clear")} onPress={() => onChange("")} />
   );
@@ -69,7 +82,7 @@ export function SearchField({ label, value, onChange, ...rest }) {
     <TextField
       hideLabel
       icon="search"
-      placeholder={label}
+      placeholder={cramped ? t("search") : label}
       inputMode="search"
       autoCapitalize="none"
       autoCorrect={false}

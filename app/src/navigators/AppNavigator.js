@@ -9,7 +9,7 @@ import { useTheme } from "../assets/theme";
 import { navigationRef } from "../helpers/openScreen";
 import { linkingFor } from "./linking";
 import { ScreenHost } from "./ScreenHost";
-import { TabBar } from "./TabBar";
+import { TAB_BAR_POSITION, TabBar } from "./TabBar";
 import { background, screens } from "./table";
 
 const Stack = createNativeStackNavigator();
@@ -21,6 +21,12 @@ function planFor(user) {
   const tabs = allowed.filter(isTab).sort((a, b) => a.tab.order - b.tab.order);
   const pushed = allowed.filter((screen) => !isTab(screen));
   return { tabs, pushed, linking: linkingFor(tabs, pushed) };
+}
+
+/** A screen is a tab for one role and pushed for another, so callers name only the screen. */
+function openTab(tabs, { type, payload }) {
+  if (type !== "NAVIGATE" || !tabs.some(({ name }) => name === payload.name)) return;
+  navigationRef.navigate("Tabs", { screen: payload.name, params: payload.params }, { pop: true });
 }
 
 const routesOf = (Navigator, list) =>
@@ -46,15 +52,14 @@ export function AppNavigator({ user }) {
         documentTitle={{
           formatter: (options) => [options?.title, t("appName")].filter(Boolean).join(" · "),
         }}
-        // A screen is a tab for one role and pushed for another, so callers name only the screen.
-        navigationInChildEnabled
+        onUnhandledAction={(action) => openTab(tabs, action)}
         onReady={() => setReady(true)}
       >
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs">
             {() => (
               <Tabs.Navigator
-                screenOptions={{ headerShown: false }}
+                screenOptions={{ headerShown: false, tabBarPosition: TAB_BAR_POSITION }}
                 tabBar={(props) => <TabBar {...props} tabs={tabs} />}
               >
                 {routesOf(Tabs, tabs)}

@@ -2,12 +2,21 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Animated, Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { makeStyles, radius } from "../assets/theme";
+import { makeStyles, radius, TOUCH_TARGET } from "../assets/theme";
 import { Icon, Text, Touchable } from "../components";
 import { CountBadge } from "../components/CountBadge";
+import { useTextScale } from "../hooks/useWide";
 
 const LABEL_WIDTH = 60;
-const SPRING = { damping: 20, stiffness: 200, useNativeDriver: Platform.OS !== "web" };
+const WEB = Platform.OS === "web";
+
+/**
+ * In a browser the bar comes first in the page and is only drawn last. After a list that keeps
+ * growing, a keyboard would never reach it.
+ */
+export const TAB_BAR_POSITION = WEB ? "top" : "bottom";
+
+const SPRING = { damping: 20, stiffness: 200, useNativeDriver: !WEB };
 
 export function TabBar({ state, navigation, tabs }) {
   const styles = useStyles();
@@ -15,6 +24,10 @@ export function TabBar({ state, navigation, tabs }) {
   const [barWidth, setBarWidth] = useState(0);
   const position = useSpringTo(state.index);
   const width = barWidth / tabs.length;
+  const scale = useTextScale();
+  const iconOnly = width > 0 && width < LABEL_WIDTH;
+  // Large labels do not fit side by side under their icons, so the tabs take two lines.
+  const wrapped = width >= LABEL_WIDTH && width < LABEL_WIDTH * scale;
   const pill = { width, transform: [{ translateX: Animated.multiply(position, width) }] };
 
   const open = (route) => {
@@ -26,17 +39,17 @@ export function TabBar({ state, navigation, tabs }) {
     <View role="navigation" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 6) }]}>
       <View
         role="tablist"
-        style={styles.tabs}
+        style={[styles.tabs, wrapped && styles.wrapped]}
         onLayout={({ nativeEvent }) =>
           nativeEvent.layout.width && setBarWidth(nativeEvent.layout.width)
         }
       >
-        <Animated.View style={[styles.pill, pill]} />
+        {!wrapped && <Animated.View style={[styles.pill, pill]} />}
         {state.routes.map((route, index) => (
           <Tab
             key={route.key}
             {...tabs[index].tab}
-            iconOnly={width > 0 && width < LABEL_WIDTH}
+            {...{ iconOnly, wrapped }}
             active={index === state.index}
             onPress={() => open(route)}
           />
@@ -58,7 +71,7 @@ function useSpringTo(toValue) {
 
 const useNoBadge = () => 0;
 
-function Tab({ label: labelKey, icon, useBadge = useNoBadge, active, iconOnly, onPress }) {
+function Tab({ label: labelKey, icon, useBadge = useNoBadge, active, iconOnly, wrapped, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const badge = useBadge();
@@ -70,14 +83,18 @@ function Tab({ label: labelKey, icon, useBadge = useNoBadge, active, iconOnly, o
       label={badge ? t("tabWithBadge", { label, badge }) : label}
       aria-selected={active}
       onPress={onPress}
-      style={styles.tab}
+      style={[
+        styles.tab,
+        wrapped ? styles.inLine : styles.inColumn,
+        wrapped && active && styles.tinted,
+      ]}
     >
       <View>
         <Icon name={active ? icon : `${icon}-outline`} size={22} color={color} />
         <CountBadge count={badge} />
       </View>
       {!iconOnly && (
-        <Text variant="tag" color={color} center maxFontSizeMultiplier={1.4}>
+        <Text variant="tag" color={color} center>
           {label}
         </Text>
       )}
@@ -87,6 +104,7 @@ function Tab({ label: labelKey, icon, useBadge = useNoBadge, active, iconOnly, o
 
 const useStyles = makeStyles(({ colors }) => ({
   bar: {
+    ...(WEB && { order: 1 }),
     alignItems: "center",
     paddingTop: 6,
     paddingHorizontal: 6,
@@ -102,12 +120,16 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.banner,
     backgroundColor: colors.tint,
   },
-  tab: {
-    flex: 1,
-    minHeight: 54,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: 2,
-    borderRadius: radius.banner,
+  wrapped: { flexWrap: "wrap" },
+  tab: { alignItems: "center", justifyContent: "center", borderRadius: radius.banner },
+  inColumn: { flex: 1, minHeight: 54, gap: 2 },
+  inLine: {
+    flexGrow: 1,
+    flexDirection: "row",
+    minWidth: "34%",
+    minHeight: TOUCH_TARGET,
+    gap: 14,
+    paddingHorizontal: 6,
   },
+  tinted: { backgroundColor: colors.tint },
 }));

@@ -3,7 +3,7 @@ export default {
     {
       name: "Analytics",
       path: "analytics",
-      load: () => import("../../screens/analytics/AnalyticsScreen"),
+      load: async () => ({ default: (await import("../drawnScreens")).Analytics }),
       needs: "viewAnalytics",
       tab: { label: "analytics:title", icon: "stats-chart", order: 3 },
     },

@@ -18,7 +18,7 @@ export default {
       name: "Posters",
       path: "admin/posters",
       needs,
-      load: () => import("../../screens/forms/PostersScreen"),
+      load: async () => ({ default: (await import("../drawnScreens")).Posters }),
     },
   ],
 };
