@@ -168,6 +168,58 @@ test("signing out ends the session in every tab and for good", async ({
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain("Elena");
 });
 
+test("a sign-out with no connection leaves nothing usable, and is finished when one returns", async ({
+  page,
+  context,
+  server,
+  plant,
+  signIn,
+}) => {
+  const cookie = async () =>
+    (await context.cookies()).map(({ name, value }) => `${name}=${value}`).join("; ");
+  const sessions = async () =>
+    (await server.ctx.db.selectFrom("sessions").select("id").execute()).length;
+  const others = await sessions();
+  for (const nextPersonTries of [true, false]) {
+    await signIn(plant.employee, "settings");
+    await context.setOffline(true);
+    await signOut(page);
+    expect(await sessions()).toBe(others + 1);
+    if (nextPersonTries) {
+      const reply = await server.guest.send(
+        "POST",
+        "/auth/refresh",
+        {},
+        { cookie: await cookie() },
+      );
+      expect(reply.status).toBe(401);
+    }
+    await context.setOffline(false);
+    await expect.poll(cookie).toBe("");
+    expect(await sessions()).toBe(others);
+  }
+});
+
+test.describe("on a real server with no mail", () => {
+  test.use({ serverOptions: { standIn: false } });
+
+  test("sign-in says where the code is, and takes it when someone else has used up the requests", async ({
+    page,
+    server,
+  }) => {
+    const email = "founder@north.example";
+    for (let turn = 0; turn < 5; turn += 1) await server.guest.post("/auth/code", { email });
+    await page.goto("");
+    await field(page, "Email").fill(email);
+    await button(page, "Send code").click();
+    await expect(page.getByText("its code is in the terminal")).toBeVisible();
+    await expect(page.getByText("Enter the newest one")).toBeVisible();
+    await field(page, "Code").fill(server.printed.at(-1).split(": ")[1]);
+    await button(page, "Sign in").click();
+    await expect(page.getByRole("heading", { name: "Create organisation" })).toBeVisible();
+  });
+});
+
 test("a deactivated person is signed out and told why", async ({ page, plant, signIn }) => {
   await signIn(plant.employee, "settings");
   await plant.admin.patch(`/users/${plant.employee.user.id}`, { active: false });

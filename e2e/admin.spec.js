@@ -1,39 +1,62 @@
+import { startMailServer } from "../server/test/mail/smtp.js";
 import { button, field } from "./support/find.js";
 import { expect, expectAccessible, test } from "./support/test.js";
 
 const card = (page, name) => page.getByRole("button", { name: new RegExp(name) });
 
-test("an admin invites a supervisor for an area, then withdraws the invitation", async ({
-  page,
-  plant,
-  signIn,
-}) => {
-  await signIn(plant.admin, "admin/users");
-  await button(page, "Invite people").click();
-  await field(page, "Email").fill(plant.employee.email);
-  await field(page, "Name").fill("Nora Nueva");
-  await button(page, "Role: Employee").click();
-  await page.getByRole("radio", { name: /^Supervisor/ }).click();
-  await button(page, "Work areas: None").click();
-  await page.getByRole("checkbox", { name: "Workshop" }).click();
-  await expectAccessible(page);
-  await button(page, "Done").click();
-  await button(page, "Invite").click();
-  await expect(page.getByText("already has an account")).toBeVisible();
-  await expectAccessible(page);
-
-  await field(page, "Email").fill("Nora@North.example ");
-  await button(page, "Invite").click();
-  await page.getByRole("tab", { name: "Invited" }).click();
-  await expect(card(page, "Nora Nueva nora@north.example · Workshop Supervisor")).toBeVisible();
-  await expect(card(page, "Elena")).toBeHidden();
-  await expectAccessible(page);
-
-  await card(page, "Nora").click();
-  await button(page, "Withdraw invitation").click();
-  await button(page, "Withdraw").click();
-  await expect(page.getByText("Nobody is in this list.")).toBeVisible();
+const testWithMail = test.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from the pattern
+  async mail({}, use) {
+    const mail = await startMailServer();
+    await use(mail);
+    await mail.stop();
+  },
+  serverOptions: ({ mail }, use) => use({ smtpUrl: mail.url }),
 });
+
+testWithMail(
+  "an admin invites a supervisor for an area, resends the invitation and withdraws it",
+  async ({ page, server, mail, plant, signIn }) => {
+    async function mailsToNora() {
+      await server.runJobs();
+      return mail.inbox
+        .filter(({ to }) => to === "nora@north.example")
+        .map(({ subject }) => subject);
+    }
+    await signIn(plant.admin, "admin/users");
+    await button(page, "Invite people").click();
+    await field(page, "Email").fill(plant.employee.email);
+    await field(page, "Name").fill("Nora Nueva");
+    await button(page, "Role: Employee").click();
+    await page.getByRole("radio", { name: /^Supervisor/ }).click();
+    await button(page, "Work areas: None").click();
+    await page.getByRole("checkbox", { name: "Workshop" }).click();
+    await expectAccessible(page);
+    await button(page, "Done").click();
+    await button(page, "Invite").click();
+    await expect(page.getByText("already has an account")).toBeVisible();
+    await expectAccessible(page);
+
+    await field(page, "Email").fill("Nora@North.example ");
+    await button(page, "Invite").click();
+    await page.getByRole("tab", { name: "Invited" }).click();
+    await expect(card(page, "Nora Nueva nora@north.example · Workshop Supervisor")).toBeVisible();
+    await expect(card(page, "Elena")).toBeHidden();
+    await expectAccessible(page);
+
+    const [invitation] = await mailsToNora();
+    expect(invitation).toContain("Plant North invites you");
+    await card(page, "Nora").click();
+    await button(page, "Resend invitation").click();
+    await expect(page.getByText("Invitation sent again to Nora Nueva")).toBeVisible();
+    expect(await mailsToNora()).toEqual([invitation, invitation]);
+
+    await card(page, "Nora").click();
+    await button(page, "Withdraw invitation").click();
+    await button(page, "Withdraw").click();
+    await expect(page.getByText("Nobody is in this list.")).toBeVisible();
+  },
+);
 
 test("pasted addresses are invited, and the bad ones stay in the field with their reasons", async ({
   page,

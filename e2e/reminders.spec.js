@@ -122,7 +122,7 @@ test("a report queued offline clears its reminder", async ({ server, page, signI
   await expect.poll(() => dueOnHome(plant.employee)).toEqual([]);
 });
 
-test("a manager adds, changes and pauses a schedule", async ({ page, plant, signIn }) => {
+test("a manager adds, changes, pauses and deletes a schedule", async ({ page, plant, signIn }) => {
   async function choose(field, option, role = "radio") {
     await button(page, new RegExp(`^${field}`)).click();
     await page.getByRole("dialog").getByRole(role, { name: option, exact: true }).click();
@@ -152,4 +152,9 @@ test("a manager adds, changes and pauses a schedule", async ({ page, plant, sign
   expect((await plant.manager.get("/schedules")).items).toMatchObject([
     { weekday: null, dayOfMonth: 31, hourLocal: 7, areaIds: [plant.warehouse.id], active: false },
   ]);
+
+  await card.click();
+  await button(page, "Delete schedule").click();
+  await button(page.getByRole("dialog"), "Delete").click();
+  await expect(shown(page, "No reminders are scheduled")).toBeVisible();
 });

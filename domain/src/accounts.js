@@ -13,6 +13,8 @@ import {
 import { LANGUAGES, ROLES } from "./model.js";
 
 export const PASSWORD_LENGTH = { min: 8, max: 200 };
+/** The one of a browser's two session cookies that the app can destroy. */
+export const PASS_COOKIE = "osr_pass";
 const MOST_INVITATIONS = 500;
 
 function isTimeZone(name) {
@@ -52,7 +54,11 @@ export const codeRequest = z.object({ email });
 export const signInRequest = z
   .object({
     email,
-    code: z.string().trim().max(20).optional(),
+    code: z
+      .string()
+      .overwrite((typed) => typed.replace(/\s/g, ""))
+      .max(20)
+      .optional(),
     password: typedPassword.optional(),
     newPassword: newPassword.optional().describe("With a code: sets or resets the password"),
     cookie: z.boolean().default(false).describe("Keep the refresh token in an HttpOnly cookie"),

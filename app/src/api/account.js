@@ -7,7 +7,7 @@ import { beginSession, currentGrant, endSession, identify } from "./session";
 import { tokenStore } from "./tokenStore";
 import { send } from "./transport";
 
-const health = z.object({ standIn: z.boolean() });
+const health = z.object({ standIn: z.boolean(), sendsMail: z.boolean().default(true) });
 const SIGN_OUT_WAIT_MS = 4000;
 
 export const fetchHealth = (server) => send({ server, url: "/health", schema: health });
@@ -21,20 +21,26 @@ export async function signIn({ server, ...credentials }) {
   await beginSession(server, reply);
 }
 
+const revoke = (server, refreshToken) =>
+  send({
+    server,
+    method: "post",
+    url: "/auth/sign-out",
+    data: { refreshToken },
+    schema: null,
+    timeout: SIGN_OUT_WAIT_MS,
+  });
+
 /** Works offline too: the device forgets the session whether or not the server hears of it. */
 export async function signOut() {
   const held = currentGrant();
   if (!held) return;
-  await send({
-    server: held.server,
-    method: "post",
-    url: "/auth/sign-out",
-    data: { refreshToken: held.tokens.refreshToken },
-    schema: null,
-    timeout: SIGN_OUT_WAIT_MS,
-  }).catch(() => {});
+  await revoke(held.server, held.tokens.refreshToken).catch(() => {});
   await endSession();
 }
+
+/** Tells the server of a sign-out in this browser that it did not hear of. */
+export const finishSignOut = async (server) => (tokenStore.hasRemains() ? revoke(server) : null);
 
 /** Moves the session on if the person has become a member, or stopped being one, meanwhile. */
 export async function fetchMe() {

@@ -1,23 +1,50 @@
 import { pageOf } from "@osr/domain/fields";
 import { reminder, schedule } from "@osr/domain/reminders";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { storagePrefix } from "../helpers/storage";
+import { currentSession } from "../redux/store";
 import { api } from "./client";
 import { fetchEveryPage } from "./paging";
 
 const reminderPage = pageOf(reminder);
 
+const answerKey = (session, id) => `${storagePrefix(session)}nothing-to-report:${id}`;
+
+const answerKeys = async (session) =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(answerKey(session, "")));
+
+/** Like a report, it is stored first. It goes out before reminders are next fetched. */
+export const keepNothingToReport = (id) =>
+  AsyncStorage.setItem(answerKey(currentSession(), id), id);
+
+export const forgetAnswers = async (session) => AsyncStorage.multiRemove(await answerKeys(session));
+
+async function sendAnswers() {
+  for (const key of await answerKeys(currentSession())) {
+    await api
+      .post(`/reminders/${key.split(":").at(-1)}/nothing-to-report`, {}, null)
+      .catch((error) => {
+        // Refused means that the reminder has lapsed meanwhile.
+        if (error.kind !== "refused") throw error;
+      });
+    await AsyncStorage.removeItem(key);
+  }
+}
+
 export async function fetchReminders() {
+  await sendAnswers();
   // In this order, one that falls due between the two requests is in both lists, not in neither.
   const coming = await api.get("/reminders/coming", reminderPage);
   const shown = await api.get("/reminders", reminderPage);
   return { coming: coming.items, shown: shown.items };
 }
 
-export const sendNothingToReport = (id) => api.post(`/reminders/${id}/nothing-to-report`, {}, null);
-
 export const fetchSchedules = () => fetchEveryPage("/schedules", pageOf(schedule));
 
 export const saveSchedule = ({ id, ...fields }) =>
   id ? api.patch(`/schedules/${id}`, fields, schedule) : api.post("/schedules", fields, schedule);
+
+export const deleteSchedule = (id) => api.delete(`/schedules/${id}`, null);
 
 export const registerDevice = (token) => api.put(`/me/devices/${token}`, {}, null);
 

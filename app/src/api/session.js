@@ -52,12 +52,13 @@ export async function identify(userId) {
 export async function endSession(reason) {
   const session = currentSession();
   grant = null;
-  store.dispatch(sessionEnded(reason));
-  await Promise.allSettled([
+  const forgetting = Promise.allSettled([
     tokenStore.clear(),
     remember({ server: session.server }),
     AsyncStorage.removeItem(cacheKey(session)),
   ]);
+  store.dispatch(sessionEnded(reason));
+  await forgetting;
 }
 
 /** However many requests find `stale` refused, they share one refresh. */

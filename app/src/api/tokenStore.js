@@ -14,5 +14,7 @@ export const tokenStore = {
   load: async () => JSON.parse(await getItemAsync(KEY, OPTIONS)) ?? {},
   save: (tokens) => setItemAsync(KEY, JSON.stringify(tokens), OPTIONS),
   clear: () => deleteItemAsync(KEY, OPTIONS),
+  /** Whether `clear` left something behind that only the server can remove. */
+  hasRemains: () => false,
   onChangedElsewhere: () => {},
 };

@@ -32,3 +32,9 @@ export function applyUnsent({ shown, coming }, unsent, { loadedAt, now }) {
     open: lastBy("id", [...waiting, ...unanswered]),
   };
 }
+
+/** The server's lists without this reminder, and without the earlier ones that it had replaced. */
+export function withoutAnswered({ shown, coming }, { scheduleId, dueAt }) {
+  const remains = (one) => one.scheduleId !== scheduleId || time(one.dueAt) > time(dueAt);
+  return { shown: shown.filter(remains), coming: coming.filter(remains) };
+}

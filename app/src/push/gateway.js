@@ -41,6 +41,7 @@ export const pushGateway = {
     return granted ? deviceToken() : null;
   },
 
+  available: true,
   canAsk: async () => (await getPermissionsAsync()).canAskAgain,
   openSettings: () => Linking.openSettings(),
   plan,

@@ -41,6 +41,8 @@ export const pushGateway = {
     return permission() === "granted" ? deviceToken() : null;
   },
 
+  // Not over plain HTTP, nor in Safari on an iPhone until the app is on its home screen.
+  available: window.isSecureContext && "Notification" in window,
   canAsk: async () => permission() === "default",
   openSettings: null,
 

@@ -133,6 +133,31 @@ test("a report queued offline ahead of time cancels that alarm", async () => {
   await expectFirstAlarm(A_WEEK_LATER);
 });
 
+test("Nothing to report works offline, outlasts a restart and reaches the server", async () => {
+  const { plant, app, serverReaches } = await openPhone();
+  const cached = () => AsyncStorage.getItem(cacheKey(currentSession()));
+  await phoneReaches("2027-03-04T14:00:00Z");
+  await serverReaches("2027-03-04T14:00:00Z");
+  await setOffline(true);
+  await setOffline(false);
+  await screen.findByText(REMINDER);
+  await waitFor(async () => expect(await cached()).toContain(FRIDAY_AT_NINE));
+
+  await setOffline(true);
+  await press(/^Nothing to report/);
+  await expectFirstAlarm(A_WEEK_LATER);
+  await waitFor(async () => expect(await cached()).not.toContain(FRIDAY_AT_NINE));
+  app.unmount();
+  renderApp();
+  await screen.findByText(TITLE);
+  expect(screen.queryByText(REMINDER)).toBeNull();
+
+  const owed = async () => (await plant.employee.get("/reminders")).items.length;
+  expect(await owed()).toBe(1);
+  await setOffline(false);
+  await waitFor(async () => expect(await owed()).toBe(0));
+});
+
 test("failure case 13: switching off or signing out cancels every alarm", async () => {
   const { server, plant, app } = await openPhone();
   await press("Settings", "tab");

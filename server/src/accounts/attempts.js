@@ -1,4 +1,4 @@
-import { tooFast } from "../refusal.js";
+import { Refusal } from "../refusal.js";
 import { DAY, MINUTE } from "../time.js";
 
 /*
@@ -7,13 +7,16 @@ import { DAY, MINUTE } from "../time.js";
  */
 const LIMITS = {
   codeRequest: { most: 5, window: 15 * MINUTE },
-  codeGuess: { most: 50, window: DAY },
+  codeGuess: { most: 20, window: DAY },
   passwordGuess: { most: 10, window: 15 * MINUTE },
 };
 
-/** Counts before the guess is checked, so that guesses sent side by side all count. */
+/**
+ * Gives the milliseconds to wait, which is 0 within the limit. Call it before a guess is checked,
+ * so that guesses sent side by side all count.
+ */
 export async function countAttempt(ctx, subject, kind) {
-  if (ctx.config.standIn) return;
+  if (ctx.config.standIn) return 0;
   const now = ctx.now();
   const { most, window } = LIMITS[kind];
   const unlessLapsed = (eb, current, fresh) =>
@@ -29,8 +32,20 @@ export async function countAttempt(ctx, subject, kind) {
     )
     .returning(["count", "expiresAt"])
     .executeTakeFirstOrThrow();
-  if (count > most) throw tooFast((expiresAt - now) / 1000);
+  return count > most ? expiresAt - now : 0;
 }
+
+export const isUsedUp = ({ db, now }, subject, kind) =>
+  db
+    .selectFrom("attempts")
+    .select("count")
+    .where((eb) => eb.and({ subject, kind }))
+    .where("count", ">=", LIMITS[kind].most)
+    .where("expiresAt", ">", now)
+    .executeTakeFirst();
+
+export const mustWait = (key, wait) =>
+  new Refusal(429, key, { retryAfter: wait / 1000, values: { minutes: Math.ceil(wait / MINUTE) } });
 
 export const clearAttempts = (db, subject) =>
   db.deleteFrom("attempts").where("subject", "=", subject).execute();

@@ -9,19 +9,15 @@ import { presentUser } from "../organisation/present.js";
 import { languageOf } from "../texts.js";
 import { DAY, HOUR } from "../time.js";
 import { sendCode } from "./codes.js";
+import { clearCookies, intoCookies, readCookies } from "./cookies.js";
 import { endSession, renewSession } from "./sessions.js";
 import { signIn } from "./sign-in.js";
+import { readRefreshToken } from "./tokens.js";
 
-const COOKIE = "osr_refresh";
-const COOKIE_OPTIONS = { path: "/auth", httpOnly: true, sameSite: "strict", secure: "auto" };
-const COOKIE_SECONDS = (400 * DAY) / 1000;
-
-function intoCookie(reply, tokens) {
-  reply.setCookie(COOKIE, tokens.refreshToken, { ...COOKIE_OPTIONS, maxAge: COOKIE_SECONDS });
-  return { ...tokens, refreshToken: null };
-}
-
-const refreshTokenOf = ({ body, cookies }) => body.refreshToken ?? cookies[COOKIE] ?? "";
+const claimOf = (ctx, request) =>
+  request.body.refreshToken
+    ? readRefreshToken(ctx, request.body.refreshToken)
+    : readCookies(ctx, request);
 
 async function removeLapsed(ctx) {
   const tables = ctx.config.standIn ? [] : ["sessions", "signInCodes", "attempts"];
@@ -57,10 +53,11 @@ export default async function authRoutes(app) {
     }),
     async (request, reply) => {
       const { user, ...tokens } = await signIn(ctx, request.body);
-      return {
-        ...(request.body.cookie ? intoCookie(reply, tokens) : tokens),
-        user: user ? presentUser(user) : null,
-      };
+      const answer = { ...tokens, user: user ? presentUser(user) : null };
+      if (!request.body.cookie) return answer;
+      // Once its cookies are replaced, nothing could end the browser's last session.
+      await endSession(ctx, await readCookies(ctx, request));
+      return intoCookies(ctx, reply, answer);
     },
   );
 
@@ -72,8 +69,8 @@ export default async function authRoutes(app) {
       response: { 200: tokenPair },
     }),
     async (request, reply) => {
-      const tokens = await renewSession(ctx, refreshTokenOf(request));
-      return request.body.refreshToken ? tokens : intoCookie(reply, tokens);
+      const tokens = await renewSession(ctx, await claimOf(ctx, request));
+      return request.body.refreshToken ? tokens : intoCookies(ctx, reply, tokens);
     },
   );
 
@@ -81,8 +78,8 @@ export default async function authRoutes(app) {
     "/auth/sign-out",
     open({ summary: "End the session of a refresh token", body: sessionRequest }),
     async (request, reply) => {
-      await endSession(ctx, refreshTokenOf(request));
-      return reply.clearCookie(COOKIE, COOKIE_OPTIONS).code(204).send();
+      await endSession(ctx, await claimOf(ctx, request));
+      return clearCookies(reply).code(204).send();
     },
   );
 }

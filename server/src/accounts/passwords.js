@@ -1,6 +1,6 @@
 import { randomBytes, scrypt } from "node:crypto";
 import { promisify } from "node:util";
-import { countAttempt } from "./attempts.js";
+import { countAttempt, mustWait } from "./attempts.js";
 import { sameSecret } from "./keys.js";
 import { expireSessions } from "./sessions.js";
 
@@ -21,7 +21,8 @@ export const storedPassword = (db, subject) =>
 
 /** Takes as long for an address with no password as for one with. */
 export async function checkPassword(ctx, subject, password) {
-  await countAttempt(ctx, subject, "passwordGuess");
+  const wait = await countAttempt(ctx, subject, "passwordGuess");
+  if (wait) throw mustWait("accounts:password.too_fast", wait);
   const { hash = freshSetting() } = (await storedPassword(ctx.db, subject)) ?? {};
   return sameSecret(await hashWith(hash, password), hash);
 }

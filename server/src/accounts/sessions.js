@@ -2,7 +2,7 @@ import { v7 } from "uuid";
 import { announceUser } from "../organisation/announce.js";
 import { notSignedIn, Refusal } from "../refusal.js";
 import { DAY } from "../time.js";
-import { issueTokens, readRefreshToken } from "./tokens.js";
+import { issueTokens } from "./tokens.js";
 
 const IDLE_LIFE = 90 * DAY;
 
@@ -25,19 +25,16 @@ export async function startSession(ctx, { subject, email }, user) {
   return { ...(await issueTokens(ctx, session)), userId: user?.id ?? null };
 }
 
-async function findSession(ctx, refreshToken) {
-  const claimed = await readRefreshToken(ctx, refreshToken);
-  const row =
-    claimed &&
-    (await ctx.db
-      .selectFrom("sessions")
-      .leftJoin("users", "users.authSubject", "sessions.subject")
-      .selectAll("sessions")
-      .select(["users.id as userId", "users.active"])
-      .where("sessions.id", "=", claimed.id)
-      .executeTakeFirst());
-  return row && { ...row, presented: claimed.generation };
-}
+/** A claim is what a refresh token or a browser's cookies prove, or null. */
+const findSession = (ctx, claim) =>
+  claim &&
+  ctx.db
+    .selectFrom("sessions")
+    .leftJoin("users", "users.authSubject", "sessions.subject")
+    .selectAll("sessions")
+    .select(["users.id as userId", "users.active"])
+    .where("sessions.id", "=", claim.id)
+    .executeTakeFirst();
 
 const removeSession = (ctx, { id, userId }) =>
   ctx.write(null, async (tx) => {
@@ -49,12 +46,12 @@ const removeSession = (ctx, { id, userId }) =>
  * A refresh token gives its successor, and goes on giving the same one until that has been used,
  * so a lost reply can be asked for again. After that only a stolen copy would present it.
  */
-export async function renewSession(ctx, refreshToken) {
-  const session = await findSession(ctx, refreshToken);
+export async function renewSession(ctx, claim) {
+  const session = await findSession(ctx, claim);
   if (!session) throw notSignedIn();
   checkSession(ctx, session, session.userId && { active: session.active });
-  const generation = session.presented + 1;
-  if (generation < session.generation) {
+  const generation = claim.generation + 1;
+  if (claim.signedOut || generation < session.generation) {
     await removeSession(ctx, session);
     throw notSignedIn();
   }
@@ -68,8 +65,8 @@ export async function renewSession(ctx, refreshToken) {
   return { ...(await issueTokens(ctx, { ...session, generation })), userId: session.userId };
 }
 
-export async function endSession(ctx, refreshToken) {
-  const session = await findSession(ctx, refreshToken);
+export async function endSession(ctx, claim) {
+  const session = await findSession(ctx, claim);
   if (session) await removeSession(ctx, session);
 }
 

@@ -8,12 +8,15 @@ export default async function healthRoutes(app) {
       config: { access: "public" },
       schema: {
         summary: "Whether the server and its database answer",
-        response: { 200: z.object({ ok: z.literal(true), standIn: z.boolean() }) },
+        response: {
+          200: z.object({ ok: z.literal(true), standIn: z.boolean(), sendsMail: z.boolean() }),
+        },
       },
     },
     async () => {
       await sql`select 1`.execute(app.ctx.db);
-      return { ok: true, standIn: app.ctx.config.standIn };
+      const { standIn, smtpUrl } = app.ctx.config;
+      return { ok: true, standIn, sendsMail: Boolean(smtpUrl) };
     },
   );
 }

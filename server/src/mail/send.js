@@ -8,9 +8,8 @@ const MOST_A_RUN = 50;
 
 const waitAfter = (tries) => Math.min(5000 * 2 ** tries, HOUR);
 
-// A 5xx to this recipient or message is final. One to the login or sender is the operator's to mend.
-const refusedForGood = ({ responseCode, command }) =>
-  responseCode >= 500 && ["RCPT TO", "DATA"].includes(command);
+// A refusal of the login or the sender is the operator's to mend, and would meet every other mail too.
+const ABOUT_ONE_MAIL = ["RCPT TO", "DATA"];
 
 /** Takes the next due mail for this process alone; null if another was quicker. */
 async function claimNext({ db, now }) {
@@ -63,13 +62,14 @@ async function send(ctx, transport, mail) {
   } catch (error) {
     // Not the error's message, which can quote the address.
     const { code, responseCode, command } = error;
-    const final = refusedForGood(error);
+    const aboutThisMail = Boolean(responseCode) && ABOUT_ONE_MAIL.includes(command);
+    const final = aboutThisMail && responseCode >= 500;
     const outcome = final ? "refused a mail" : "did not take a mail; it will be tried again";
     ctx.log.warn({ code, responseCode, command }, `The mail server ${outcome}`);
     if (!final) {
       const sendAt = ctx.now() + waitAfter(mail.tries);
       await ctx.db.updateTable("outbox").set({ sendAt }).where("id", "=", mail.id).execute();
-      return Boolean(responseCode);
+      return aboutThisMail;
     }
   }
   await ctx.db.deleteFrom("outbox").where("id", "=", mail.id).execute();

@@ -56,22 +56,25 @@ export function listUsers(db, orgId, { q = "", role, areaId, active, invited, ..
   return pageByName(query, page);
 }
 
-export const hasOtherMember = ({ db }, user, role) =>
+const othersThan = ({ db }, user) =>
   usersOf(db, user.orgId)
     .select("id")
     .where("id", "!=", user.id)
     .where("active", "=", true)
-    .$if(Boolean(role), (query) => query.where("role", "=", role))
-    .limit(1)
-    .executeTakeFirst();
+    .limit(1);
 
-const isActiveAdmin = ({ role, active }) => role === "admin" && active;
+/** Invited people count, since they would join an organisation that nobody runs. */
+export const hasOtherMember = (tx, user) => othersThan(tx, user).executeTakeFirst();
+
+// An invitation may have gone to a mistyped address, and then nobody could ever manage users again.
+const isActiveAdmin = ({ role, active, joinedAt }) =>
+  role === "admin" && active && joinedAt !== null;
 
 /** Refuses to let the last active admin go. */
 export async function keepAnAdmin(tx, user) {
-  if (isActiveAdmin(user) && !(await hasOtherMember(tx, user, "admin"))) {
-    throw new Refusal(409, "accounts:last_admin");
-  }
+  if (!isActiveAdmin(user)) return;
+  const admins = othersThan(tx, user).where("role", "=", "admin").where("joinedAt", "is not", null);
+  if (!(await admins.executeTakeFirst())) throw new Refusal(409, "accounts:last_admin");
 }
 
 export async function changeUser(tx, id, change) {

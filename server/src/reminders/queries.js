@@ -12,7 +12,8 @@ export const schedulesOf = (db, orgId) =>
     )
     .selectAll("schedules")
     .select(["form.title as templateTitle", "templates.active as formActive"])
-    .where("schedules.orgId", "=", orgId);
+    .where("schedules.orgId", "=", orgId)
+    .where("schedules.deletedAt", "is", null);
 
 export const runningSchedules = (db, orgId) =>
   schedulesOf(db, orgId).where("schedules.active", "=", true).where("templates.active", "=", true);

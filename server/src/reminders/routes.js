@@ -8,7 +8,7 @@ import { deliverDueReminders } from "./due.js";
 import { answerNothingToReport, comingReminders, pendingReminders } from "./pending.js";
 import { presentSchedule } from "./present.js";
 import { schedulesOf } from "./queries.js";
-import { addSchedule, changeSchedule } from "./schedules.js";
+import { addSchedule, changeSchedule, deleteSchedule } from "./schedules.js";
 
 export default async function reminderRoutes(app) {
   const { ctx } = app;
@@ -51,6 +51,15 @@ export default async function reminderRoutes(app) {
     }),
     async ({ org, params, body }) =>
       present(await ctx.write(org.id, (tx) => changeSchedule(tx, params.id, body))),
+  );
+
+  app.delete(
+    "/schedules/:id",
+    forManagers({ summary: "Delete a schedule; its past reminders still count", params: idParams }),
+    async ({ org, params }, reply) => {
+      await ctx.write(org.id, (tx) => deleteSchedule(tx, params.id));
+      return reply.code(204).send();
+    },
   );
 
   for (const [path, summary, list] of [

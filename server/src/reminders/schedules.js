@@ -27,8 +27,10 @@ async function checkForm({ db, org }, templateId) {
   if (!form.active) throw invalid({ templateId: { key: "reminders:form_retired" } });
 }
 
+const announce = (tx) => signalMembers(tx, "schedules", "reminders");
+
 function saved(tx, id) {
-  signalMembers(tx, "schedules", "reminders");
+  announce(tx);
   return findSchedule(tx, id);
 }
 
@@ -48,6 +50,13 @@ export async function addSchedule(tx, given) {
   return saved(tx, schedule.id);
 }
 
+/** For when the occurrences that they answered will never come. */
+async function dropEarlyAnswers({ db, now }, id) {
+  for (const table of ["reminderDues", "reminderAnswers"]) {
+    await db.deleteFrom(table).where("scheduleId", "=", id).where("dueAt", ">", now).execute();
+  }
+}
+
 export async function changeSchedule(tx, id, change) {
   const before = await findSchedule(tx, id);
   const { data: after, error } = newSchedule.safeParse({ ...before, ...change });
@@ -57,14 +66,7 @@ export async function changeSchedule(tx, id, change) {
   await checkAreaIds(tx, change.areaIds);
 
   const reshaped = [...TIMING, "templateId"].some(differs);
-  // Early answers were to occurrences that will now never come.
-  for (const table of reshaped ? ["reminderDues", "reminderAnswers"] : []) {
-    await tx.db
-      .deleteFrom(table)
-      .where("scheduleId", "=", id)
-      .where("dueAt", ">", tx.now)
-      .execute();
-  }
+  if (reshaped) await dropEarlyAnswers(tx, id);
   await tx.db
     .updateTable("schedules")
     .set({
@@ -75,6 +77,18 @@ export async function changeSchedule(tx, id, change) {
     .where("id", "=", id)
     .execute();
   return saved(tx, id);
+}
+
+/** The row stays, since past reminders go on counting in Analytics under its form's name. */
+export async function deleteSchedule(tx, id) {
+  await findSchedule(tx, id);
+  await dropEarlyAnswers(tx, id);
+  await tx.db
+    .updateTable("schedules")
+    .set({ active: false, deletedAt: tx.now })
+    .where("id", "=", id)
+    .execute();
+  announce(tx);
 }
 
 /** Schedules on the organisation's time zone move with it. */

@@ -11,7 +11,7 @@ export async function realPlant(t, options) {
 
 export async function askForCode(server, email) {
   await server.guest.post("/auth/code", { email });
-  return server.printed.at(-1).slice(-6);
+  return server.printed.at(-1).split(": ")[1];
 }
 
 export const otherThan = (code) => (code === "111111" ? "222222" : "111111");

@@ -75,9 +75,10 @@ test("a name that grows when folded can still be stored and paged past", async (
   assert.equal((await admin.get(`/users?invited=true&cursor=${nextCursor}`)).items.length, 1);
 });
 
-test("the last admin cannot step down, be deactivated or leave before naming another", async (t) => {
+test("the last admin cannot step down, be deactivated or leave until another has joined", async (t) => {
   const { admin, manager } = await setUp(t);
   const self = `/users/${admin.user.id}`;
+  const neverCame = await admin.post("/users", { email: "typo@north.example", role: "admin" });
   for (const request of [
     ["PATCH", self, { role: "manager" }],
     ["PATCH", self, { active: false }],
@@ -87,6 +88,7 @@ test("the last admin cannot step down, be deactivated or leave before naming ano
     assert.deepEqual([status, body.error.code], [409, "last_admin"]);
   }
 
+  await admin.delete(`/users/${neverCame.id}/invitation`);
   await admin.patch(`/users/${manager.user.id}`, { role: "admin" });
   const stepDown = (person) =>
     person.send("PATCH", `/users/${person.user.id}`, { role: "manager" });

@@ -66,24 +66,62 @@ test("signing out ends that session at once, and no other", async (t) => {
   assert.equal(await statusOfMe(server, otherPhone.token), 200);
 });
 
-test("a browser's refresh token is only ever in an HttpOnly cookie", async (t) => {
-  const { server, plant } = await realPlant(t);
-  const { email } = plant.employee;
-  const signedIn = await verify(server, {
-    email,
-    code: await askForCode(server, email),
-    cookie: true,
-  });
-  assert.match(signedIn.headers.get("set-cookie"), /Path=\/auth; HttpOnly; SameSite=Strict/);
-  const withCookieOf = ({ headers }, path) =>
-    server.guest.send("POST", path, {}, { cookie: headers.get("set-cookie").split(";")[0] });
+/** A browser's cookies, and `post`, which sends them and keeps those of the reply. */
+function browserAt(server) {
+  const jar = {};
+  async function post(path, body = {}) {
+    const cookie = Object.entries(jar).map((pair) => pair.join("="));
+    const reply = await server.guest.send("POST", path, body, { cookie: cookie.join("; ") });
+    for (const [name, value] of reply.headers.getSetCookie().map((line) => line.split(/[=;]/))) {
+      jar[name] = value;
+    }
+    return reply;
+  }
+  const signIn = async ({ email }) =>
+    post("/auth/verify", { email, code: await askForCode(server, email), cookie: true });
+  return { jar, post, signIn };
+}
 
-  const renewed = await withCookieOf(signedIn, "/auth/refresh");
+test("a browser's session is in cookies, of which scripts cannot read the one that matters", async (t) => {
+  const { server, plant } = await realPlant(t);
+  const { jar, post, signIn } = browserAt(server);
+  const signedIn = await signIn(plant.employee);
+  assert.match(
+    signedIn.headers.getSetCookie()[0],
+    /^osr_refresh=.*Path=\/auth; HttpOnly; SameSite=Strict/,
+  );
+  const renewed = await post("/auth/refresh");
   assert.deepEqual([signedIn.body.refreshToken, renewed.body.refreshToken], [null, null]);
   assert.equal(renewed.body.userId, plant.employee.user.id);
-  const signedOut = await withCookieOf(renewed, "/auth/sign-out");
-  assert.match(signedOut.headers.get("set-cookie"), /^osr_refresh=;/);
+  for (const value of Object.values(jar)) assert.equal((await refresh(server, value)).status, 401);
+
+  await post("/auth/sign-out");
+  assert.deepEqual(jar, { osr_refresh: "", osr_pass: "" });
   assert.equal(await statusOfMe(server, renewed.body.accessToken), 401);
+});
+
+test("what an offline sign-out leaves in a browser only ends the session, at any next use", async (t) => {
+  const { server, plant } = await realPlant(t);
+  for (const [use, status] of [
+    [({ post }) => post("/auth/refresh"), 401],
+    [({ post }) => post("/auth/sign-out"), 204],
+    [({ signIn }) => signIn(plant.colleague), 200],
+  ]) {
+    const browser = browserAt(server);
+    const { accessToken } = (await browser.signIn(plant.employee)).body;
+    delete browser.jar.osr_pass;
+    assert.equal((await use(browser)).status, status);
+    assert.equal(await statusOfMe(server, accessToken), 401);
+  }
+});
+
+test("a browser that signed in to version 1.0.0 stays signed in, and gets a pass", async (t) => {
+  const { server, plant } = await realPlant(t);
+  const { jar, post } = browserAt(server);
+  jar.osr_refresh = plant.employee.refreshToken;
+  assert.equal((await post("/auth/refresh")).status, 200);
+  assert.ok(jar.osr_pass);
+  assert.equal((await post("/auth/refresh")).status, 200);
 });
 
 test("deactivation bites on the next request, and old sessions stay ended", async (t) => {

@@ -63,18 +63,38 @@ test("known and unknown addresses get the same replies, limits included", async 
   assert.ok(!server.printed.join().includes("stranger"));
 });
 
-test("asking for code after code does not give endless guesses", async (t) => {
+test("guessing at an address gets few tries at short codes, and never locks its owner out", async (t) => {
   const { server, plant } = await realPlant(t);
   const { email } = plant.employee;
-  for (let round = 0; round < 10; round += 1) {
+  const guessAt = (code) => times(5, () => verify(server, { email, code: otherThan(code) }));
+  for (let round = 0; round < 4; round += 1) {
     const code = await askForCode(server, email);
-    await times(5, () => verify(server, { email, code: otherThan(code) }));
-    server.clock.advance(15 * MINUTE);
+    assert.match(code, /^\d{6}$/);
+    await guessAt(code);
   }
-  const signIn = async () => verify(server, { email, code: await askForCode(server, email) });
-  assert.equal((await signIn()).status, 429);
-  server.clock.advance(DAY);
-  assert.equal((await signIn()).status, 200);
+  const long = await askForCode(server, email);
+  assert.match(long, /^(\d{4} ){3}\d{4}$/);
+  for (let round = 0; round < 4; round += 1) await guessAt(long);
+  assert.equal((await verify(server, { email, code: long })).status, 200);
+  assert.match(await askForCode(server, email), /^\d{6}$/);
+});
+
+test("asking for code after code is refused only while the newest one still works", async (t) => {
+  const { server, plant } = await realPlant(t);
+  const { email } = plant.employee;
+  const ask = () => server.guest.send("POST", "/auth/code", { email });
+  await times(4, ask);
+  const usedUp = await askForCode(server, email);
+  const { status, body } = await ask();
+  assert.deepEqual([status, body.error.code], [429, "code_already_sent"]);
+  assert.match(body.error.message, /in 15 min/);
+
+  await times(5, () => verify(server, { email, code: otherThan(usedUp) }));
+  assert.deepEqual(statuses([await ask(), await ask()]), [204, 429]);
+  server.clock.advance(10 * MINUTE);
+  const code = await askForCode(server, email);
+  assert.equal((await ask()).status, 429);
+  assert.equal((await verify(server, { email, code })).status, 200);
 });
 
 test("a whole shift signs in from one network address, each after a typo", async (t) => {

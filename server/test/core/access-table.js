@@ -132,6 +132,7 @@ export const TABLE = [
     (scene) => scene.newSchedule,
   ],
   ["PATCH /schedules/{id}", ownManagers, "schedule", { hourLocal: 8 }],
+  ["DELETE /schedules/{id}", ownManagers, "schedule"],
   ["GET /reminders", members],
   ["GET /reminders/coming", members],
   [

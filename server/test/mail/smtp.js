@@ -5,9 +5,9 @@ import { SMTPServer } from "smtp-server";
 
 /**
  * A real SMTP server on loopback. `refusals` maps an address to the reply code it is turned away
- * with, and `stop` and `start` make an outage.
+ * with, and `stop` and `start` make an outage. `options` are smtp-server's.
  */
-export async function startMailServer(test) {
+export async function startMailServer(test, options) {
   const inbox = [];
   const refusals = new Map();
   let smtp;
@@ -26,13 +26,16 @@ export async function startMailServer(test) {
         inbox.push({ to: envelope.rcptTo.map(({ address }) => address).join(), subject, text });
         done();
       },
+      ...options,
     });
+    // A client that distrusts the certificate hangs up.
+    smtp.on("error", () => {});
     await once(smtp.listen(port, "127.0.0.1"), "listening");
     ({ port } = smtp.server.address());
   }
   const stop = () => new Promise((resolve) => smtp.close(resolve));
 
   await start();
-  test.after(stop);
+  test?.after(stop);
   return { url: `smtp://127.0.0.1:${port}`, inbox, refusals, start, stop };
 }

@@ -117,3 +117,23 @@ test("a retired form pauses its schedules", async (t) => {
   assert.deepEqual([formRetired, nextDueAt], [true, null]);
   assert.equal((await manager.send("POST", "/schedules", fridays)).status, 422);
 });
+
+test("a deleted schedule stops and leaves Home, and its past reminders still count", async (t) => {
+  const server = await startServer(t, { at: MONDAY });
+  const { manager, employee, colleague, schedule, check } = await withFridayCheck(server);
+  await runAt(server, march(5));
+  await check(employee);
+  await runAt(server, march(10));
+  await check(employee);
+  await manager.delete(`/schedules/${schedule.id}`);
+  await runAt(server, march(12));
+
+  assert.deepEqual([await dueOnHome(colleague), (await manager.get("/schedules")).items], [[], []]);
+  const revived = await manager.send("PATCH", `/schedules/${schedule.id}`, { active: true });
+  assert.equal(revived.status, 404);
+  const { items } = await manager.get("/analytics/reminders?figure=answered");
+  assert.deepEqual(
+    items.map(({ due, answered }) => [due, answered]),
+    [[3, 1]],
+  );
+});

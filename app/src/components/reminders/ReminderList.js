@@ -5,13 +5,14 @@ import { addDays, formatDay, formatInstant, todayIn } from "../../helpers/dates"
 import { useMe } from "../../hooks/account/useMe";
 import { usePushPermission } from "../../hooks/reminders/usePushPermission";
 import { useNothingToReport, useReminders } from "../../hooks/reminders/useReminders";
+import { useOnline } from "../../hooks/useOnline";
 
 /** Home's section. It takes no room when there is nothing to say. */
 export function ReminderList() {
   const { t } = useTranslation("reminders");
   const { user } = useMe();
   const { query, shown = [] } = useReminders();
-  const { denied, allow } = usePushPermission();
+  const { denied, allow, remedy } = usePushPermission();
   const silenced = denied && user.pushEnabled;
   const failed = query.isLoadingError && query.error.kind !== "offline";
   if (shown.length === 0 && !silenced && !failed) return null;
@@ -28,7 +29,7 @@ export function ReminderList() {
           tone="grey"
           icon="notifications-off"
           title={t("denied.title")}
-          message={t(allow ? "denied.allow" : "denied.browser")}
+          message={t(`denied.${remedy}`)}
           onPress={allow}
         />
       )}
@@ -41,11 +42,14 @@ function ReminderCard({ reminder }) {
   const { org } = useMe();
   const navigation = useNavigation();
   const nothingToReport = useNothingToReport();
-  const { id, templateId, templateTitle: title, dueAt, dueDay, isDue } = reminder;
+  const online = useOnline();
+  const { templateId, templateTitle: title, dueAt, dueDay, isDue } = reminder;
   const thisWeek = dueDay > addDays(todayIn(org.timezone), -7);
   const day = formatDay(dueDay, thisWeek ? "dddd" : t("dayPattern"));
   const answer = () =>
-    nothingToReport.mutateAsync(id).then(() => toast.success(t("thanks")), toast.error);
+    nothingToReport
+      .mutateAsync(reminder)
+      .then(() => toast.success(online ? t("thanks") : t("thanksOffline")), toast.error);
   return (
     <RowGroup>
       <Row

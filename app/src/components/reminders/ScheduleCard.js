@@ -2,15 +2,14 @@ import { useTranslation } from "react-i18next";
 import { Card, Chip, Icon, IconTile, Inline, Stack, Text } from "..";
 import { formatInstant } from "../../helpers/dates";
 import { useMe } from "../../hooks/account/useMe";
-import { useAreas } from "../../hooks/admin/useAreas";
+import { useAreaNames } from "../../hooks/admin/useAreas";
 import { timingText } from "./scheduleWords";
 
 export function ScheduleCard({ schedule, onPress }) {
   const { t } = useTranslation("reminders");
   const { org } = useMe();
-  const { data: areas = [] } = useAreas();
+  const areaNames = useAreaNames();
   const { templateTitle, areaIds, nextDueAt, formRetired } = schedule;
-  const areaNames = areas.filter(({ id }) => areaIds.includes(id)).map(({ name }) => name);
   return (
     <Card onPress={onPress}>
       <Inline gap={12}>
@@ -21,7 +20,7 @@ export function ScheduleCard({ schedule, onPress }) {
             {timingText(t, schedule, org)}
           </Text>
           <Text variant="caption" color="muted">
-            {areaIds.length > 0 ? areaNames.join(", ") : t("schedules.everyone")}
+            {areaIds.length > 0 ? areaNames(areaIds).join(", ") : t("schedules.everyone")}
           </Text>
         </Stack>
         <Icon name="chevron-forward" size={18} color="muted" />

@@ -1,9 +1,14 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { changePassword, changeProfile, deleteAccount, signOut } from "../../api/account";
+import { forgetAnswers } from "../../api/reminders";
 import { endSession } from "../../api/session";
 import { forgetLink } from "../../helpers/incomingLink";
+import { currentSession } from "../../redux/store";
 import { holdSignOutTasks } from "./useBeforeSignOut";
 import { meQuery } from "./useMe";
+
+// On a line that hangs, whoever pressed Sign out will not stay to see that it happened.
+const TASKS_WAIT_MS = 2000;
 
 export function useChangeProfile() {
   const client = useQueryClient();
@@ -24,7 +29,8 @@ export function useChangePassword() {
 export const useSignOut = () =>
   useMutation({
     mutationFn: async () => {
-      await holdSignOutTasks()({ deleting: false });
+      const patience = new Promise((resolve) => setTimeout(resolve, TASKS_WAIT_MS));
+      await Promise.race([holdSignOutTasks()({ deleting: false }), patience]);
       await signOut();
       forgetLink();
     },
@@ -36,8 +42,13 @@ export const useDeleteAccount = (eraseLocal) =>
     mutationFn: async () => {
       // Taken first: the server can refuse, and once it agrees the session may end at any moment.
       const runTasks = holdSignOutTasks();
+      const session = currentSession();
       await deleteAccount();
-      await Promise.allSettled([runTasks({ deleting: true }), eraseLocal()]);
+      await Promise.allSettled([
+        runTasks({ deleting: true }),
+        eraseLocal(),
+        forgetAnswers(session),
+      ]);
       await endSession("deleted");
       forgetLink();
     },

@@ -1,13 +1,15 @@
 import { codeRequest, signInRequest } from "@osr/domain/accounts";
-import { useMutation } from "@tanstack/react-query";
+import { useMutation, useQuery } from "@tanstack/react-query";
 import { useLinkingURL } from "expo-linking";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { requestCode, signIn } from "../../api/account";
+import { finishSignOut, requestCode, signIn } from "../../api/account";
 import { ApiError } from "../../api/errors";
 import { fixedServer, invitationIn, serverAddress } from "../../helpers/server";
 import { useForm } from "../useForm";
 import { useSession } from "./useSession";
+
+const RETRY_MS = 10_000;
 
 const withServer = { server: serverAddress };
 const askForCode = codeRequest.extend(withServer);
@@ -44,8 +46,15 @@ export function useSignIn() {
     toInput: (values) =>
       Object.fromEntries(["server", "email", ...fields].map((name) => [name, values[name]])),
     onSubmit: async (input) => {
-      await (next ? requestCode : signIn)(input).catch(explain);
-      if (next) goTo(next);
+      if (!next) return signIn(input).catch(explain);
+      try {
+        await requestCode(input);
+        goTo(next);
+      } catch (error) {
+        // Someone else may have used up the requests, and the code that they caused works as well.
+        if (error.code === "code_already_sent") goTo(next);
+        explain(error);
+      }
     },
   });
 
@@ -64,6 +73,13 @@ export function useSignIn() {
 
   const resend = useMutation({
     mutationFn: () => requestCode(askForCode.parse(form.values)).catch(explain),
+  });
+
+  useQuery({
+    queryKey: ["signOut"],
+    queryFn: () => finishSignOut(session.server),
+    refetchInterval: ({ state }) => state.status === "error" && RETRY_MS,
+    refetchIntervalInBackground: true,
   });
 
   return { step, goTo, form, resend, endedBecause: session.endedBecause };

@@ -16,6 +16,7 @@ async function checkPermission(needed) {
 /**
  * Whether this device may ring. The system's prompt comes up by itself once, when there is first
  * something to remind of; after that only through `allow`, which is null where nothing can be done.
+ * `remedy` names the text that says what to do about a refusal.
  */
 export function usePushPermission() {
   const { user } = useMe();
@@ -33,5 +34,7 @@ export function usePushPermission() {
     await refetch();
   }
 
-  return { ...data, settled: Boolean(data), allow: data?.canAsk ? ask : pushGateway.openSettings };
+  const allow = data?.canAsk ? ask : pushGateway.openSettings;
+  const byHand = pushGateway.available ? "browser" : "unavailable";
+  return { ...data, settled: Boolean(data), allow, remedy: allow ? "allow" : byHand };
 }

@@ -8,7 +8,7 @@ import { usePushPermission } from "./usePushPermission";
 export function usePushToggle() {
   const { t } = useTranslation("reminders");
   const { user } = useMe();
-  const { token, denied, canAsk, allow } = usePushPermission();
+  const { token, denied, canAsk, allow, remedy } = usePushPermission();
   const save = useChangeProfile();
   const value = (save.isPending ? save.variables : user).pushEnabled;
 
@@ -17,6 +17,6 @@ export function usePushToggle() {
     if (enabled && !token && canAsk) allow();
   }
 
-  const state = denied ? "denied" : "on";
-  return { value, onChange, hint: t(`toggle.${value ? state : "off"}`) };
+  const whileOn = denied ? t(`denied.${remedy}`) : t("toggle.on");
+  return { value, onChange, hint: value ? whileOn : t("toggle.off") };
 }

@@ -1,16 +1,17 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useMemo } from "react";
-import { fetchReminders, sendNothingToReport } from "../../api/reminders";
-import { applyUnsent } from "../../helpers/reminders";
+import { fetchReminders, keepNothingToReport } from "../../api/reminders";
+import { applyUnsent, withoutAnswered } from "../../helpers/reminders";
 import { useSentLocally } from "../reporting/useSentLocally";
 
 // Nothing announces the start of a lead time.
 const REFRESH_EVERY_MS = 15 * 60 * 1000;
+const queryKey = ["reminders"];
 
 /** `shown` is for Home and `open` for the PushGateway; both are undefined until first loaded. */
 export function useReminders() {
   const query = useQuery({
-    queryKey: ["reminders"],
+    queryKey,
     queryFn: fetchReminders,
     refetchInterval: REFRESH_EVERY_MS,
   });
@@ -26,7 +27,12 @@ export function useReminders() {
 export function useNothingToReport() {
   const client = useQueryClient();
   return useMutation({
-    mutationFn: sendNothingToReport,
-    onSettled: () => client.invalidateQueries({ queryKey: ["reminders"] }),
+    async mutationFn(reminder) {
+      await keepNothingToReport(reminder.id);
+      await client.cancelQueries({ queryKey });
+      const { data, dataUpdatedAt } = client.getQueryState(queryKey);
+      client.setQueryData(queryKey, withoutAnswered(data, reminder), { updatedAt: dataUpdatedAt });
+      client.invalidateQueries({ queryKey });
+    },
   });
 }

@@ -1,14 +1,17 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
-import { fetchSchedules, saveSchedule } from "../../api/reminders";
+import { deleteSchedule, fetchSchedules, saveSchedule } from "../../api/reminders";
 
 export const useSchedules = () => useQuery({ queryKey: ["schedules"], queryFn: fetchSchedules });
 
-/** Adds a schedule, or changes the one whose `id` is given. */
-export function useSaveSchedule() {
+function useScheduleMutation(mutationFn) {
   const client = useQueryClient();
-  const refresh = (resource) => client.invalidateQueries({ queryKey: [resource] });
+  const stale = ({ queryKey }) => ["schedules", "reminders"].includes(queryKey[0]);
   return useMutation({
-    mutationFn: saveSchedule,
-    onSuccess: () => Promise.all([refresh("schedules"), refresh("reminders")]),
+    mutationFn,
+    onSuccess: () => client.invalidateQueries({ predicate: stale }),
   });
 }
+
+/** Adds a schedule, or changes the one whose `id` is given. */
+export const useSaveSchedule = () => useScheduleMutation(saveSchedule);
+export const useDeleteSchedule = () => useScheduleMutation(deleteSchedule);

@@ -4,6 +4,7 @@ import { PasswordField } from "../../components/account/PasswordField";
 import { StandInNotice } from "../../components/account/StandInNotice";
 import { WelcomeFrame } from "../../components/account/WelcomeFrame";
 import { fixedServer, serverAddress } from "../../helpers/server";
+import { useServerFacts } from "../../hooks/account/useServerFacts";
 import { useSignIn } from "../../hooks/account/useSignIn";
 import { useOnline } from "../../hooks/useOnline";
 import { chooseLanguage } from "../../locales/preference";
@@ -20,6 +21,8 @@ export default function SignInScreen() {
   const { step, goTo, form, resend, endedBecause } = useSignIn();
   const awaitsCode = step === "code" || step === "reset";
   const otherLanguage = i18n.language === "en" ? "es" : "en";
+  // On a phone, only an address that has answered: not each one that is half typed.
+  const server = fixedServer() ?? (awaitsCode && serverAddress.safeParse(form.values.server).data);
   const input = (name) => ({ ...form.field(name), pill: true, onSubmitEditing: form.submit });
   const sendAgain = () =>
     resend.mutate(undefined, {
@@ -31,7 +34,12 @@ export default function SignInScreen() {
     <WelcomeFrame title={t("common:appName")} subtitle={t("signIn.tagline")}>
       {endedBecause && <Banner tone="blue" message={t(`ended.${endedBecause}`)} />}
       {awaitsCode ? (
-        <CodeFields email={form.values.email.trim()} input={input} resetting={step === "reset"} />
+        <CodeFields
+          server={server}
+          email={form.values.email.trim()}
+          input={input}
+          resetting={step === "reset"}
+        />
       ) : (
         <AddressFields input={input} step={step} />
       )}
@@ -53,10 +61,7 @@ export default function SignInScreen() {
           </>
         )}
       </Inline>
-      {/* On a phone, only an address that has answered: not each one that is half typed. */}
-      <StandInNotice
-        server={fixedServer() ?? (awaitsCode && serverAddress.safeParse(form.values.server).data)}
-      />
+      <StandInNotice server={server} />
       <Button
         variant="plain"
         icon="language"
@@ -94,11 +99,15 @@ function AddressFields({ input, step }) {
   );
 }
 
-function CodeFields({ email, input, resetting }) {
+function CodeFields({ server, email, input, resetting }) {
   const { t } = useTranslation("account");
+  const { standIn, sendsMail } = useServerFacts(server);
+  const whereabouts = sendsMail
+    ? t("signIn.codeSent", { email })
+    : t("signIn.codeInTerminal", { email });
   return (
     <>
-      <Text center>{t("signIn.codeSent", { email })}</Text>
+      <Text center>{standIn ? email : whereabouts}</Text>
       <TextField
         autoFocus
         label={t("signIn.code")}

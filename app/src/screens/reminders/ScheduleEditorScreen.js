@@ -15,6 +15,7 @@ import {
   SwitchRow,
   toast,
 } from "../../components";
+import { DeleteScheduleButton } from "../../components/reminders/DeleteScheduleButton";
 import { hourName, weekdayName } from "../../components/reminders/scheduleWords";
 import { useMe } from "../../hooks/account/useMe";
 import { useAreas } from "../../hooks/admin/useAreas";
@@ -34,26 +35,44 @@ const numbered = (first, last, labelOf) =>
 
 export default function ScheduleEditorScreen({ route, navigation }) {
   const { t } = useTranslation("reminders");
-  const schedules = useSchedules();
   const id = route.params?.id;
-  const schedule = id ? schedules.data?.find((one) => one.id === id) : BLANK;
-  if (schedule) return <Editor schedule={schedule} navigation={navigation} />;
+  const schedules = useSchedules();
+  const templates = useTemplates();
+  const areas = useAreas();
+  const found = id ? schedules.data?.find((one) => one.id === id) : BLANK;
+  // Kept once found, so that the editor stays open while its schedule is being deleted.
+  const [lastFound, setLastFound] = useState(found);
+  if (found && found !== lastFound) setLastFound(found);
+  const awaited = [templates, areas].find(({ data }) => !data);
+  if (lastFound && !awaited) {
+    return (
+      <Editor
+        schedule={lastFound}
+        templates={templates.data}
+        areas={areas.data}
+        navigation={navigation}
+      />
+    );
+  }
+  const toList = { label: t("schedules.title"), onPress: () => navigation.popTo("Schedules") };
   return (
-    <Screen title={t("editor.edit")}>
-      <QueryState query={schedules}>
-        {() => <EmptyState icon="alarm" title={t("editor.missing")} />}
+    <Screen title={t(id ? "editor.edit" : "editor.add")}>
+      <QueryState query={awaited ?? schedules}>
+        {() => <EmptyState icon="alarm" title={t("editor.missing")} action={toList} />}
       </QueryState>
     </Screen>
   );
 }
 
-function Editor({ schedule, navigation }) {
+function Editor({ schedule, templates, areas, navigation }) {
   const { t } = useTranslation("reminders");
   const { org } = useMe();
-  const { data: templates = [] } = useTemplates();
-  const { data: areas = [] } = useAreas();
   const save = useSaveSchedule();
   const [done, setDone] = useState(false);
+  function finish(message) {
+    toast.success(message);
+    setDone(true);
+  }
   const form = useForm({
     schema: newSchedule,
     initial: {
@@ -63,8 +82,7 @@ function Editor({ schedule, navigation }) {
     },
     async onSubmit(fields) {
       await save.mutateAsync({ ...fields, id: schedule.id });
-      toast.success(t("common:saved"));
-      setDone(true);
+      finish(t("common:saved"));
     },
   });
   useEffect(() => {
@@ -75,7 +93,12 @@ function Editor({ schedule, navigation }) {
   return (
     <Screen
       title={t(schedule.id ? "editor.edit" : "editor.add")}
-      footer={<Button grow label={t("common:save")} busy={form.busy} onPress={form.submit} />}
+      footer={
+        <>
+          <FieldError message={form.failure} />
+          <Button grow label={t("common:save")} busy={form.busy} onPress={form.submit} />
+        </>
+      }
     >
       <LeaveGuard when={form.dirty && !done} />
       <Card style={{ gap: 16 }}>
@@ -137,7 +160,9 @@ function Editor({ schedule, navigation }) {
           />
         </RowGroup>
       )}
-      <FieldError message={form.failure} />
+      {schedule.id && (
+        <DeleteScheduleButton id={schedule.id} onDeleted={() => finish(t("removal.done"))} />
+      )}
     </Screen>
   );
 }

@@ -1,8 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
 import { fetchHealth } from "../../api/account";
 
-/** Whether `server` is the stand-in, which keeps nothing and takes any address. */
-export function useStandIn(server) {
+const UNTIL_KNOWN = { standIn: false, sendsMail: true };
+
+/** Whether `server` is the stand-in, which keeps nothing and takes any address, and whether it mails. */
+export function useServerFacts(server) {
   const { data } = useQuery({
     queryKey: ["health", server],
     queryFn: () => fetchHealth(server),
@@ -10,5 +12,5 @@ export function useStandIn(server) {
     staleTime: Infinity,
     meta: { persist: false },
   });
-  return data?.standIn ?? false;
+  return data ?? UNTIL_KNOWN;
 }

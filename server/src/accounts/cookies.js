@@ -1,0 +1,44 @@
+import { PASS_COOKIE } from "@osr/domain/accounts";
+import { DAY } from "../time.js";
+import { keysOf, sameSecret } from "./keys.js";
+import { readRefreshToken } from "./tokens.js";
+
+/*
+ * A browser holds its session in two cookies, and needs both to renew it. Scripts cannot read the
+ * first, so they cannot carry a session off. They can destroy the second, the pass, so a sign-out
+ * with no connection leaves the next person nothing to use. The first alone can end its session.
+ */
+const SESSION_COOKIE = "osr_refresh";
+const COMMON = { sameSite: "strict", secure: "auto", maxAge: (400 * DAY) / 1000 };
+const OPTIONS = {
+  [SESSION_COOKIE]: { ...COMMON, path: "/auth", httpOnly: true },
+  [PASS_COOKIE]: { ...COMMON, path: "/" },
+};
+
+const cookiesOf = ({ digest }, { id, generation }) => ({
+  [SESSION_COOKIE]: `${id}.${generation}.${digest("cookie", id, generation)}`,
+  [PASS_COOKIE]: digest("pass", id),
+});
+
+/** Gives `tokens` without the refresh token, for which the reply's cookies now stand. */
+export async function intoCookies(ctx, reply, tokens) {
+  const cookies = cookiesOf(await keysOf(ctx), await readRefreshToken(ctx, tokens.refreshToken));
+  for (const name in OPTIONS) reply.setCookie(name, cookies[name], OPTIONS[name]);
+  return { ...tokens, refreshToken: null };
+}
+
+export function clearCookies(reply) {
+  for (const name in OPTIONS) reply.clearCookie(name, OPTIONS[name]);
+  return reply;
+}
+
+/** The session that a request's cookies name, as `readRefreshToken` gives it, or null. */
+export async function readCookies(ctx, { cookies }) {
+  const held = cookies[SESSION_COOKIE] ?? "";
+  const [id, generation] = held.split(".");
+  const genuine = cookiesOf(await keysOf(ctx), { id, generation });
+  // Version 1.0.0 put the refresh token itself in the cookie.
+  if (!sameSecret(held, genuine[SESSION_COOKIE])) return readRefreshToken(ctx, held);
+  const signedOut = !sameSecret(cookies[PASS_COOKIE] ?? "", genuine[PASS_COOKIE]);
+  return { id, generation: Number(generation), signedOut };
+}
