@@ -182,6 +182,7 @@ test("a sign-out with no connection leaves nothing usable, and is finished when 
   const others = await sessions();
   for (const nextPersonTries of [true, false]) {
     await signIn(plant.employee, "settings");
+    await expect(settingsTab(page)).toBeVisible();
     await context.setOffline(true);
     await signOut(page);
     expect(await sessions()).toBe(others + 1);
