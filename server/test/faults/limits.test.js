@@ -67,7 +67,7 @@ test("only a trusted proxy can say that the connection is HTTPS", async () => {
       headers: { "x-forwarded-proto": "https" },
       payload: { email: plant.admin.email, code: "000000", cookie: true },
     });
-    return headers["set-cookie"];
+    return headers["set-cookie"].join();
   }
   assert.match(await cookieVia("127.0.0.1"), /; Secure/);
   assert.doesNotMatch(await cookieVia("192.0.2.3"), /; Secure/);
