@@ -5,7 +5,7 @@ import { sql } from "kysely";
 import { migrate } from "../db/migrate.js";
 import { describe, explained, Failure } from "./failure.js";
 import { copyFromPostgres, copyToPostgres } from "./postgres-copy.js";
-import { putInPlace, requireUnused, snapshot, withScratchFile } from "./sqlite-files.js";
+import { keepOwner, putInPlace, requireUnused, snapshot, withScratchFile } from "./sqlite-files.js";
 import {
   chosenDatabase,
   databaseFile,
@@ -67,7 +67,10 @@ function withUpgradedCopy(source, folder, work) {
 async function restoreSqlite(source, database, { force }) {
   if (existsSync(database.file) && !force) throw occupied(database);
   requireUnused(database.file);
-  await withUpgradedCopy(source, dirname(database.file), (file) => putInPlace(file, database.file));
+  await withUpgradedCopy(source, dirname(database.file), (file) => {
+    keepOwner(file, database.file);
+    putInPlace(file, database.file);
+  });
 }
 
 const restorePostgres = (source, database, { force }) =>

@@ -1,4 +1,5 @@
 import { isIP } from "node:net";
+import { LANGUAGES } from "@osr/domain/model";
 import { Command, InvalidArgumentError, Option } from "commander";
 import { backup, moveToPostgres, restore } from "./backup.js";
 import { Failure } from "./failure.js";
@@ -49,7 +50,10 @@ const COMMANDS = [
   {
     usage: "demo",
     description: "run the stand-in with a sample organisation",
-    options: serverOptions(),
+    options: [
+      ...serverOptions(),
+      new Option("--language <code>", "of its forms and reports").choices(LANGUAGES).default("en"),
+    ],
     action: demo,
   },
   {

@@ -1,4 +1,5 @@
 import {
+  chownSync,
   closeSync,
   existsSync,
   fsyncSync,
@@ -6,6 +7,7 @@ import {
   openSync,
   renameSync,
   rmSync,
+  statSync,
 } from "node:fs";
 import { dirname, join } from "node:path";
 import Database from "better-sqlite3";
@@ -52,6 +54,13 @@ export function putInPlace(file, target) {
   for (const suffix of ["-wal", "-shm"]) rmSync(target + suffix, { force: true });
   renameSync(file, target);
   if (process.platform !== "win32") flush(dirname(target), "r");
+}
+
+/** What root puts in place of `target` must stay open to the service's own user. */
+export function keepOwner(file, target) {
+  if (process.getuid?.() !== 0) return;
+  const { uid, gid } = statSync(existsSync(target) ? target : dirname(target));
+  chownSync(file, uid, gid);
 }
 
 export function requireUnused(file) {

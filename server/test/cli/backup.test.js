@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
-import { readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
+import { chownSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
 import sharp from "sharp";
@@ -14,6 +14,8 @@ import {
 } from "../support/process.js";
 import { createClient, onPostgres } from "../support/server.js";
 import { contentsOf } from "./contents.js";
+
+const SERVICE_USER = 65534;
 
 async function succeeds(args, place) {
   const { code, output } = await osr(args, place);
@@ -64,6 +66,7 @@ test("a backup made while serving restores everything, and overwrites nothing un
   const [cut, junk] = [join(folder, "cut"), join(folder, "junk")];
   writeFileSync(cut, readFileSync(file).subarray(0, 100_000));
   writeFileSync(junk, "not a database at all");
+  if (process.getuid?.() === 0) chownSync(elsewhere.env.OSR_DATA, SERVICE_USER, SERVICE_USER);
   await Promise.all([
     refuses(["backup", file], home, /exists/),
     refuses(["backup", join(folder, "none")], inFolder(), /does not exist/),
@@ -71,6 +74,7 @@ test("a backup made while serving restores everything, and overwrites nothing un
     refuses(["restore", file, "--force"], home, /Stop it first/),
     succeeds(["restore", file], elsewhere),
   ]);
+  assert.equal(statSync(elsewhere.database.file).uid, statSync(elsewhere.env.OSR_DATA).uid);
   const restored = await contentsOf(elsewhere.database);
   assert.equal(restored.reports.length, restored.reportEvents.length);
   await refuses(["restore", cut, "--force"], elsewhere, /malformed/);
