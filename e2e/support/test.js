@@ -53,7 +53,11 @@ export async function openAs(page, server, { email }, path = "") {
   const session = JSON.stringify({ signedIn: true, userId: user?.id ?? null });
   await page.evaluate((value) => localStorage.setItem("osr:session", value), session);
   await page.goto(`${server.url}/app/${path}`);
-  await page.getByRole("heading").first().waitFor();
+  // The app's name is the title only while the profile or a screen's code is loading.
+  await page
+    .getByRole("heading", { name: /^(?!Safety Reports$|Reportes SST$)/ })
+    .first()
+    .waitFor();
   return page;
 }
 

@@ -2,24 +2,40 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "./Button";
 import { FieldError } from "./Field";
+import { Stack } from "./Layout";
 import { DiscardDialog } from "./LeaveGuard";
 import { Sheet } from "./Sheet";
 
-/** A sheet around a `useForm`: one button, the form's failure, and a question before typing is lost. */
-export function FormSheet({ title, form, submitLabel, onClose, children }) {
+/**
+ * A sheet around a `useForm`: one button with `above` and the form's failure over it, and a question
+ * before closing while `dirty`. Other props go to the Sheet.
+ */
+export function FormSheet({
+  form,
+  submitLabel,
+  dirty = form.dirty,
+  above,
+  onClose,
+  children,
+  ...sheet
+}) {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
+  const footer = (
+    <Stack grow gap={8}>
+      {above}
+      <FieldError message={form.failure} />
+      <Button label={submitLabel ?? t("save")} busy={form.busy} onPress={form.submit} />
+    </Stack>
+  );
   return (
     <Sheet
-      title={title}
-      onClose={() => (form.dirty ? setAsking(true) : onClose())}
-      held={form.dirty}
-      footer={
-        <Button grow label={submitLabel ?? t("save")} busy={form.busy} onPress={form.submit} />
-      }
+      {...sheet}
+      footer={footer}
+      held={dirty}
+      onClose={dirty ? () => setAsking(true) : onClose}
     >
       {children}
-      <FieldError message={form.failure} />
       {asking && <DiscardDialog onStay={() => setAsking(false)} onDiscard={onClose} />}
     </Sheet>
   );

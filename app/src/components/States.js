@@ -18,7 +18,7 @@ export function EmptyState({ icon = "file-tray", tone, title, message, action })
           {message}
         </Text>
       ) : null}
-      {action && <Button variant="secondary" {...action} />}
+      {action && <Button variant="secondary" style={styles.action} {...action} />}
     </View>
   );
 }
@@ -35,13 +35,14 @@ export function LoadingState() {
 function FailedState({ error, onRetry, busy }) {
   const { t } = useTranslation();
   const offline = error?.kind === "offline";
+  const retry = { label: t("tryAgain"), icon: "refresh", onPress: onRetry, busy };
   return (
     <EmptyState
       icon={offline ? "cloud-offline" : "alert-circle"}
       tone={offline ? "grey" : "red"}
       title={t("loadFailed")}
       message={offline ? t("connectToLoad") : errorText(error)}
-      action={onRetry && { label: t("tryAgain"), icon: "refresh", onPress: onRetry, busy }}
+      action={onRetry && retry}
     />
   );
 }
@@ -51,9 +52,16 @@ export function QueryState({ query, children }) {
   const withdrawn = query.error?.kind === "refused";
   if (query.data !== undefined && !withdrawn) return children(query.data);
   if (!query.isError) return <LoadingState />;
-  return <FailedState error={query.error} onRetry={query.refetch} busy={query.isFetching} />;
+  return (
+    <FailedState
+      error={query.error}
+      onRetry={withdrawn ? undefined : query.refetch}
+      busy={query.isFetching}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   state: { alignItems: "center", gap: 10, paddingHorizontal: 24, paddingVertical: 40 },
+  action: { marginTop: 6 },
 });

@@ -5,11 +5,18 @@ import { SelectField, Sheet } from "../../src/components";
 
 const options = ["Warehouse", "Workshop"].map((label) => ({ value: label, label }));
 
-function Filters({ onClose }) {
+function Filters({ onClose, searchable }) {
   const [areas, setAreas] = useState([]);
   return (
     <Sheet title="Filters" onClose={onClose}>
-      <SelectField multiple label="Areas" options={options} value={areas} onChange={setAreas} />
+      <SelectField
+        multiple
+        searchable={searchable}
+        label="Areas"
+        options={options}
+        value={areas}
+        onChange={setAreas}
+      />
     </Sheet>
   );
 }
@@ -27,4 +34,12 @@ test("a sheet opened from a sheet shares its window, and Android's back closes t
   expect(onClose).not.toHaveBeenCalled();
   goBack();
   expect(onClose).toHaveBeenCalled();
+});
+
+test("a sheet over a sheet can be searched", () => {
+  render(<Filters searchable />);
+  fireEvent.press(screen.getByRole("button", { name: "Areas: Choose" }));
+  fireEvent.changeText(screen.getByLabelText("Search"), "shop");
+  expect(screen.getByLabelText("Search")).toHaveDisplayValue("shop");
+  expect(screen.getByRole("checkbox")).toHaveAccessibleName(/Workshop/);
 });
