@@ -22,10 +22,10 @@ before(async () => {
 });
 after(() => server.close());
 
-async function everyItem(path) {
+async function everyItem(path, manager = people.manager) {
   const items = [];
   for (let cursor = ""; cursor !== null;) {
-    const page = await people.manager.get(`${path}?limit=100&cursor=${cursor}`);
+    const page = await manager.get(`${path}?limit=100&cursor=${cursor}`);
     items.push(...page.items);
     cursor = page.nextCursor;
   }
@@ -71,9 +71,13 @@ test("the demo has a year of every kind of report, flag and control", async () =
   assert.ok(actions.some(({ courseId, status }) => courseId && status === "open"));
 });
 
+async function patternsFor(manager) {
+  const { patterns } = await manager.get("/analytics");
+  return patterns.map(({ kind, name }) => `${kind} ${name}`).sort();
+}
+
 test("the demo's overview shows one of each pattern", async () => {
-  const { patterns } = await people.manager.get("/analytics");
-  assert.deepEqual(patterns.map(({ kind, name }) => `${kind} ${name}`).sort(), [
+  assert.deepEqual(await patternsFor(people.manager), [
     "recurring Warehouse",
     "rising Workshop",
     "silent Paint shop",
@@ -84,4 +88,24 @@ test("the demo's overview shows one of each pattern", async () => {
 test("a reminder and an action wait on the demo employee's Home", async () => {
   assert.equal((await people.employee.get("/reminders")).items.length, 1);
   assert.ok((await people.employee.get("/actions/counts")).mine.open > 0);
+});
+
+test("in Spanish the demo has the same reports and patterns, and none of the English texts", async (t) => {
+  const spanish = await startServer(t, { at: NOW });
+  const manager = await spanish.signIn((await seedDemo(spanish.app, "es")).manager);
+  assert.deepEqual(await patternsFor(manager), [
+    "recurring Bodega",
+    "rising Taller",
+    "silent Pintura",
+    "stalled Muelle de carga",
+  ]);
+  for (const [path, field] of Object.entries({ "/reports": "summary", "/actions": "title" })) {
+    const english = (await everyItem(path)).map((item) => item[field]);
+    const texts = (await everyItem(path, manager)).map((item) => item[field]);
+    assert.equal(texts.length, english.length);
+    assert.deepEqual(
+      texts.filter((text) => english.includes(text)),
+      [],
+    );
+  }
 });
