@@ -1,6 +1,6 @@
 import sharp from "sharp";
 import { button, field } from "./support/find.js";
-import { choosePhotos } from "./support/reporting.js";
+import { choosePhotos, expectNothingStored } from "./support/reporting.js";
 import { countTaps, expect, expectAccessible, test } from "./support/test.js";
 
 // 10:00 in Bogotá, for the server and the browser alike.
@@ -107,6 +107,7 @@ test("from the Inbox, five taps assign an action, and its owner finishes it", as
   await expect(shown(owner, "No open actions")).toBeVisible();
 
   await expect(card(page, "Replace the seal")).toContainText("New seal fitted");
+  await expectNothingStored(owner);
   const { status, photos, actions } = await plant.manager.get(`/reports/${report.id}`);
   expect([status, photos[0].actionId]).toEqual(["resolved", actions[0].id]);
 });

@@ -1,3 +1,4 @@
+import { addStarter } from "./support/reporting.js";
 import { expect, expectAccessible, test } from "./support/test.js";
 
 const button = (scope, name) => scope.getByRole("button", { name, exact: true });
@@ -5,7 +6,6 @@ const field = (scope, name) => scope.getByRole("textbox", { name, exact: true })
 const card = (page, number) => page.getByRole("group", { name: `Question ${number}`, exact: true });
 const editorOf = ({ id }) => `admin/forms/edit?id=${id}`;
 const savedForm = async ({ admin }) => (await admin.get("/templates")).items.at(-1);
-const addStarter = ({ admin }, starter) => admin.post("/templates/starters", { starter });
 
 async function choose(page, label, option) {
   await page.getByRole("button", { name: `${label}:` }).click();

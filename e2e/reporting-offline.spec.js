@@ -1,17 +1,16 @@
 import {
+  addPhoto,
   button,
-  cameraPhoto,
-  choosePhotos,
   expectCached,
+  expectNothingStored,
+  expectSent,
   fillPlantForm,
+  formPath,
   reportsOf,
   shown,
-  storedReports,
+  submitPlantForm,
 } from "./support/reporting.js";
 import { expect, expectAccessible, test } from "./support/test.js";
-
-const formPath = (plant) => `report?templateId=${plant.form.id}`;
-const expectSent = (page) => expect(page.getByRole("heading", { name: "Report #1" })).toBeVisible();
 
 /** Hands each POST /reports to `handle(route, nth)`. Returns a function that counts them. */
 async function onSubmissions(page, handle) {
@@ -43,7 +42,7 @@ test("acceptance 3: submitted offline it waits, and on reconnecting it arrives o
   await expectSent(page);
   await expect(shown(page, /^Submitted$/).first()).toBeVisible();
   expect(await reportsOf(plant.employee)).toMatchObject([{ status: "submitted", severity: 4 }]);
-  expect(await storedReports(page)).toEqual([]);
+  await expectNothingStored(page);
 });
 
 test("acceptance 4, failure case 10: retried after two timeouts, frozen meanwhile, stored once", async ({
@@ -63,8 +62,7 @@ test("acceptance 4, failure case 10: retried after two timeouts, frozen meanwhil
   const posts = await onSubmissions(page, (route, nth) =>
     nth > 2 ? route.continue() : route.fetch(),
   );
-  await fillPlantForm(page);
-  await button(page, "Submit").click();
+  await submitPlantForm(page);
 
   await expect(shown(page, "Trying again…")).toBeVisible();
   await expect(page.getByRole("textbox")).toHaveCount(0);
@@ -80,17 +78,66 @@ test("after five server errors a report waits for Retry", async ({ page, plant, 
   const posts = await onSubmissions(page, (route, nth) =>
     nth > 5 ? route.continue() : route.fulfill({ status: 503 }),
   );
-  await fillPlantForm(page);
-  await button(page, "Submit").click();
+  await submitPlantForm(page);
   await runTimersUntil(page, () => button(page, "Retry").count(), 1);
 
   await page.goto("home");
-  await button(page, /1 report was not fully sent/).click();
+  await button(page, /1 report could not be sent/).click();
   await expect(button(page, /^Oil on the floor/)).toContainText("Could not be sent");
   await expectAccessible(page);
   expect(posts()).toBe(5);
   await button(page, "Retry").click();
   await expect(button(page, /^Oil on the floor/)).toContainText("Submitted");
+});
+
+test("a report that failed by losing five replies sends its photo once the list shows it", async ({
+  page,
+  plant,
+  signIn,
+}) => {
+  await page.clock.install();
+  await signIn(plant.employee, formPath(plant));
+  await page.route(/\/reports\?/, (route) => route.fulfill({ status: 503 }));
+  await onSubmissions(page, (route) => route.fetch().then(() => route.fulfill({ status: 504 })));
+  await addPhoto(page);
+  await submitPlantForm(page);
+  await runTimersUntil(page, () => button(page, "Retry").count(), 1);
+
+  await page.unrouteAll({ behavior: "wait" });
+  await page.goto("my-reports");
+  await expectNothingStored(page);
+  const [{ id }] = await reportsOf(plant.employee);
+  expect((await plant.employee.get(`/reports/${id}`)).photos).toHaveLength(1);
+});
+
+test("an action's photo outlives a reload, waits for Mark done, and goes once there is a signal", async ({
+  page,
+  context,
+  plant,
+  signIn,
+}) => {
+  const report = await plant.report(plant.colleague);
+  const { id } = await plant.supervisor.post(`/reports/${report.id}/actions`, {
+    title: "Replace the seal",
+    ownerId: plant.employee.user.id,
+    dueDate: "2040-01-01",
+  });
+  const photosOnServer = async () => (await plant.supervisor.get(`/actions/${id}`)).photos.length;
+  await signIn(plant.employee, `actions/${id}`);
+  await addPhoto(page);
+  await page.goto("home");
+  await button(page, "1 photo is still to be sent").click();
+  await expect(shown(page, "Photos go when you mark the action done")).toBeVisible();
+
+  await page.goto(`actions/${id}`);
+  await expect(button(page, "Photo 1 of 1")).toBeVisible();
+  expect(await photosOnServer()).toBe(0);
+  await context.setOffline(true);
+  await button(page, "Mark done").click();
+  await expect(shown(page, "Will send when online")).toBeVisible();
+  await context.setOffline(false);
+  await expectNothingStored(page);
+  expect(await photosOnServer()).toBe(1);
 });
 
 test("failure case 3: when the server is back, the report goes with no tap", async ({
@@ -121,7 +168,7 @@ test("failure case 9: five fast taps on Submit make one report", async ({
     for (let tap = 0; tap < 5; tap++) submit.click();
   });
   await expectSent(page);
-  expect(await storedReports(page)).toEqual([]);
+  await expectNothingStored(page);
   expect(await reportsOf(plant.employee)).toHaveLength(1);
 });
 
@@ -141,8 +188,7 @@ test("failure case 4: with storage full the user is told, and the form stays fil
       }
     }
   });
-  await fillPlantForm(page);
-  await button(page, "Submit").click();
+  await submitPlantForm(page);
   await expect(shown(page, "Storage may be full")).toBeVisible();
   await expect(page.getByRole("textbox")).toHaveValue("Oil on the floor");
   expect(await reportsOf(plant.employee)).toEqual([]);
@@ -163,8 +209,7 @@ test("a refused answer brings the report back as a draft with the error at its f
     if (nth === 1) body.answers[1].value = 9;
     return route.continue({ postData: body });
   });
-  await fillPlantForm(page);
-  await button(page, "Submit").click();
+  await submitPlantForm(page);
   await expect(shown(page, "This report was not accepted")).toBeVisible();
   await expect(page.getByRole("alert")).toHaveText(/Choose a severity from 1 to 5/);
   await expect(page.getByRole("textbox")).toHaveValue("Oil on the floor");
@@ -183,16 +228,15 @@ test("two tabs see one queue, and send each report and photo once", async ({
   await other.goto(formPath(plant));
   await fillPlantForm(page, "From the first tab");
   await fillPlantForm(other, "From the second tab");
-  await choosePhotos(other, "Gallery", await cameraPhoto());
-  await expect(button(other, "Photo 1 of 1")).toBeVisible();
+  await addPhoto(other, "Gallery");
   await context.setOffline(true);
   for (const tab of [page, other]) await button(tab, "Submit").click();
   await button(page, "Done").click();
   await expect(button(page, /2 reports are waiting/)).toBeVisible();
 
   await context.setOffline(false);
-  await expect(other.getByRole("heading", { name: /Report #\d/ })).toBeVisible();
-  await expect.poll(() => storedReports(page)).toEqual([]);
+  await expectSent(other);
+  await expectNothingStored(page);
   const [second, ...rest] = await reportsOf(plant.employee);
   expect(rest).toMatchObject([{ summary: "From the first tab" }]);
   expect((await plant.employee.get(`/reports/${second.id}`)).photos).toHaveLength(1);
@@ -219,8 +263,7 @@ test.describe("installed", () => {
       await fillPlantForm(page, `Spill ${start}`);
       await button(page, /^Work area/).click();
       await page.getByRole("radio", { name: "Workshop" }).click();
-      await choosePhotos(page, "Camera", await cameraPhoto());
-      await expect(button(page, "Photo 1 of 1")).toBeVisible();
+      await addPhoto(page);
       await button(page, "Submit").click();
       await expect(shown(page, "Will send when online")).toBeVisible();
     }
@@ -235,7 +278,7 @@ test.describe("installed", () => {
     await expect(page.getByRole("heading", { name: "Answers" })).toBeVisible();
 
     await context.setOffline(false);
-    await expect.poll(() => storedReports(page)).toEqual([]);
+    await expectNothingStored(page);
     const reports = await reportsOf(plant.admin);
     const details = await Promise.all(reports.map(({ id }) => plant.admin.get(`/reports/${id}`)));
     expect(details.map(({ summary, photos }) => [summary, photos.length])).toEqual([

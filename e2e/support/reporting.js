@@ -3,6 +3,10 @@ import { expect } from "./test.js";
 
 export const button = (page, name) => page.getByRole("button", { name });
 export const shown = (page, text) => page.getByText(text).filter({ visible: true });
+export const radio = (page, name) => page.getByRole("radio", { name });
+
+export const addStarter = (plant, starter, language = "en") =>
+  plant.admin.post("/templates/starters", { starter, language });
 
 export const reportsOf = async (person) => (await person.get("/reports?mine=true")).items;
 
@@ -11,6 +15,18 @@ export async function fillPlantForm(page, text = "Oil on the floor") {
   await page.getByRole("textbox", { name: "What did you see?" }).fill(text);
   await page.getByRole("radio", { name: /^4 Serious/ }).click();
 }
+
+export const formPath = (plant) => `report?templateId=${plant.form.id}`;
+
+export async function submitPlantForm(page, text) {
+  await fillPlantForm(page, text);
+  await button(page, "Submit").click();
+}
+
+export const expectSent = (page) =>
+  expect(page.getByRole("heading", { name: /^Report #\d/ })).toBeVisible();
+
+export const expectNothingStored = (page) => expect.poll(() => storedReports(page)).toEqual([]);
 
 export const storedReports = (page) =>
   page.evaluate(() =>
@@ -44,4 +60,9 @@ export async function choosePhotos(page, source, files) {
   const chooser = page.waitForEvent("filechooser");
   await button(page, source).click();
   await (await chooser).setFiles(files);
+}
+
+export async function addPhoto(page, source = "Camera") {
+  await choosePhotos(page, source, await cameraPhoto());
+  await expect(button(page, /^(Photo 1 of|Foto 1 de) 1/)).toBeVisible();
 }

@@ -6,14 +6,21 @@ import { z } from "zod";
  *   pending  queued and frozen: a draft's fields, with `submittedAt` and `tries`
  *   failed   the same, with a `failure`, waiting for Retry
  *   synced   on the server but for its photos: { reportId, number, photos }
+ * The photos of an action's result are a synced record too: { actionId, title, photos }.
  * `content` is { template, values, areaId, confidential, followUpOfId }. It holds the whole form, so
- * that an edit of the form changes nothing here. A photo is { clientId, tries?, failure? }.
+ * that an edit of the form changes nothing here. A photo is { clientId, tries?, failure?, held? },
+ * and is `held` back while its action has yet to be marked done.
  */
 const storedRecord = z.looseObject({
   clientId: z.string(),
   syncState: z.enum(["local", "pending", "failed", "synced"]),
   photos: z.array(z.looseObject({ clientId: z.string() })),
 });
+
+const RECORD = "report:";
+
+/** Whoever's it is. */
+export const isRecordKey = (key) => key.includes(`:${RECORD}`);
 
 /** A function that runs the work given to it one at a time, in order. */
 export function takingTurns() {
@@ -26,7 +33,7 @@ export function takingTurns() {
  * memory is only for showing them and for choosing what to send next.
  */
 export function createOutbox({ storage, prefix, files }) {
-  const keyPrefix = `${prefix}report:`;
+  const keyPrefix = prefix + RECORD;
   const known = new Map();
   const listeners = new Set();
   const inTurn = takingTurns();

@@ -16,6 +16,7 @@ export const photoFiles = {
     const file = fileOf(clientId);
     return file.exists ? file.arrayBuffer() : null;
   },
+  list: async () => (folder().exists ? folder().list() : []).map(({ name }) => name.split(".")[0]),
   uriOf: async (clientId) => fileOf(clientId).uri,
   remove: async (clientId) => fileOf(clientId).delete(),
 };

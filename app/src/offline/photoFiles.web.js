@@ -1,4 +1,4 @@
-import { createStore, del, get, set } from "idb-keyval";
+import { createStore, del, get, keys, set } from "idb-keyval";
 import { jpegDataUri } from "../helpers/jpegDataUri";
 
 const store = createStore("osr-photos", "photos");
@@ -8,6 +8,7 @@ const read = async (clientId) => (await get(clientId, store)) ?? null;
 export const photoFiles = {
   keep: async (clientId, blob) => set(clientId, await blob.arrayBuffer(), store),
   read,
+  list: () => keys(store),
   uriOf: async (clientId) => jpegDataUri(new Uint8Array(await read(clientId))),
   remove: (clientId) => del(clientId, store),
 };

@@ -8,6 +8,11 @@ export const isDraft = (record) => record?.syncState === "local";
 export const isQueued = (record) => ["pending", "failed"].includes(record?.syncState);
 export const hasFailed = (record) =>
   record.syncState === "failed" || record.photos.some((photo) => photo.failure);
+export const isSynced = (record) => record.syncState === "synced";
+export const queuedPhotos = (record) =>
+  isSynced(record) ? record.photos.filter(({ held }) => !held) : [];
+/** Whether its owner has asked for something in it to be sent. */
+export const isUnsent = (record) => isQueued(record) || queuedPhotos(record).length > 0;
 
 // Whether an area exists is the server's to say.
 export const checkContent = ({ template, values }) =>
@@ -35,6 +40,15 @@ const withPhotos = (record, photos) => (photos.length > 0 ? { ...record, photos 
 
 export const afterReportSent = ({ clientId, photos }, { id, number }) =>
   withPhotos({ clientId, syncState: "synced", reportId: id, number }, photos);
+
+export const withHeldPhotos = (record, { id, title }, photos) =>
+  withPhotos({ clientId: id, syncState: "synced", actionId: id, title }, [
+    ...(record ? queuedPhotos(record) : []),
+    ...photos.map(({ clientId }) => ({ clientId, held: true })),
+  ]);
+
+export const released = (record) =>
+  record && { ...record, photos: record.photos.map(({ held, ...photo }) => photo) };
 
 export const withoutPhoto = (record, clientId) =>
   withPhotos(
@@ -76,7 +90,7 @@ function asDraft({ clientId, photos, revision, savedAt, ...record }, { fields, r
 
 export function retried(record) {
   if (!record || !hasFailed(record)) return record;
-  const photos = record.photos.map(({ clientId }) => ({ clientId }));
-  if (record.syncState === "synced") return { ...record, photos };
+  const photos = record.photos.map(({ clientId, held }) => ({ clientId, held }));
+  if (isSynced(record)) return { ...record, photos };
   return { ...record, syncState: "pending", tries: 0, failure: undefined };
 }

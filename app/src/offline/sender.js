@@ -4,6 +4,7 @@ import {
   afterPhotoError,
   afterReportError,
   afterReportSent,
+  queuedPhotos,
   submissionOf,
   withoutPhoto,
 } from "./records";
@@ -54,8 +55,7 @@ export function createSender({ outbox, api, onReportsSent, clock = () => perform
 
   function nextPhoto() {
     const [photo] = records()
-      .filter(({ syncState }) => syncState === "synced")
-      .flatMap((record) => record.photos.map((each) => ({ ...each, record })))
+      .flatMap((record) => queuedPhotos(record).map((each) => ({ ...each, record })))
       .filter(({ failure }) => !failure)
       .sort(byTries);
     if (!photo) return null;
@@ -70,7 +70,7 @@ export function createSender({ outbox, api, onReportsSent, clock = () => perform
           throw new ApiError("unknown", { cause });
         });
         if (!bytes) throw new ApiError("missing");
-        await api.sendPhoto(record.reportId, clientId, bytes);
+        await api.sendPhoto(record, clientId, bytes);
         await changeRecord((stored) => withoutPhoto(stored, clientId));
       },
       async fail(error) {

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { crc32, deflateSync } from "node:zlib";
 import { AxiosError } from "axios";
-import { uploadReportPhoto } from "../../src/api/photos";
+import { uploadPhoto } from "../../src/api/photos";
 import { submitReport } from "../../src/api/submissions";
 import { createDraftWriter } from "../../src/offline/draftWriter";
 import { createOutbox } from "../../src/offline/outbox";
@@ -91,7 +91,7 @@ export function createPhone(template) {
       read: (id) => phone.pictures.get(id) ?? null,
       remove: (id) => phone.pictures.delete(id),
     });
-    const api = mortal({ sendReport: submitReport, sendPhoto: uploadReportPhoto });
+    const api = mortal({ sendReport: submitReport, sendPhoto: uploadPhoto });
     const outbox = createOutbox({ storage, files, prefix: "me:" });
     const lanes = createSender({ outbox, api, clock: () => phone.time });
     return {

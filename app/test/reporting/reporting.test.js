@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { Directory, File, Paths } from "expo-file-system";
@@ -5,6 +6,8 @@ import { ImageManipulator } from "expo-image-manipulator";
 import * as picker from "expo-image-picker";
 import { endSession } from "../../src/api/session";
 import * as fieldModule from "../../src/components/Field";
+import { photoFiles } from "../../src/offline/photoFiles";
+import { sweepPhotos } from "../../src/offline/sweepPhotos";
 import { interceptRequests, press, renderApp, setOffline, signInAs, type } from "../support/app";
 import { startServer } from "../support/server";
 import { pngOfWidth } from "./phone";
@@ -98,6 +101,37 @@ test("a photo that Android kept while it closed the app is added to the form", a
   await press("Remove photo");
   await screen.findByRole("button", { name: "Camera" });
   expect(screen.queryByRole("button", { name: /^Photo/ })).toBeNull();
+});
+
+test("a photo that Android kept for one user is dropped when they leave", async () => {
+  const app = renderApp();
+  await screen.findByText("Report an unsafe condition");
+  picker.getPendingResultAsync.mockClear();
+  await act(() => endSession());
+  expect(picker.getPendingResultAsync).toHaveBeenCalledTimes(1);
+  app.unmount();
+});
+
+test("photo files that no user's record names are removed, a day after they are first seen", async () => {
+  const [orphan, anothers, damaged] = [1, 2, 3].map(() => randomUUID());
+  for (const id of [orphan, anothers, damaged]) await photoFiles.keep(id, cacheFile(id, 1).uri);
+  const record = JSON.stringify({ photos: [{ clientId: anothers }] });
+  await AsyncStorage.setItem("osr:elsewhere:someone:report:1", record);
+  await AsyncStorage.setItem(
+    "osr:elsewhere:someone:report:2",
+    `{"photos":[{"clientId":"${damaged}`,
+  );
+  const sweepAfter = async (hours, storage = AsyncStorage) => {
+    await sweepPhotos({ storage, files: photoFiles, now: Date.now() + hours * 3_600_000 });
+    return (await photoFiles.list()).sort();
+  };
+
+  renderApp();
+  await waitFor(async () => expect(await storedKeys("unused-photos")).toHaveLength(1));
+  const unreadable = { ...AsyncStorage, getItem: () => Promise.reject(new Error("Cannot read")) };
+  await expect(sweepAfter(25, unreadable)).rejects.toThrow("Cannot read");
+  expect(await sweepAfter(23)).toContain(orphan);
+  expect(await sweepAfter(25)).toEqual([anothers, damaged].sort());
 });
 
 test("failure cases 6 and 13: a queue waits for its own user, even when a send outlives the session", async () => {

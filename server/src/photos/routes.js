@@ -13,6 +13,7 @@ export default async function photoRoutes(app) {
       summary,
       description: "The body is a JPEG, PNG or WebP. A repeated clientId gives the stored photo.",
       params: photoUploadParams,
+      consumes: UPLOAD_TYPES,
       response: { 200: photo, 201: photo },
     };
     app.put(path, { bodyLimit: PHOTO_LIMITS.bytes, schema }, async (request, reply) => {
@@ -31,7 +32,14 @@ export default async function photoRoutes(app) {
 
   app.get(
     "/photos/:id",
-    { schema: { summary: "A photo as a JPEG", params: idParams, querystring: photoQuery } },
+    {
+      schema: {
+        summary: "A photo as a JPEG",
+        params: idParams,
+        querystring: photoQuery,
+        produces: ["image/jpeg"],
+      },
+    },
     async ({ user, params, query }, reply) => {
       const picture = await readPicture(ctx.db, user, params.id, query.size);
       // A browser's cache would outlive a sign-out or a change of area.

@@ -4,12 +4,14 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button, Card, Chip, Dialog, IconButton, Inline, Stack, Text, Touchable } from "..";
 import { makeStyles, radius, TOUCH_TARGET } from "../../assets/theme";
+import { useCramped } from "../../hooks/useWide";
 import { QuestionFields } from "./QuestionFields";
 
 /** One question of the editor: a line that opens into its fields. `onChange` takes the whole list. */
 export function QuestionCard({ questions, index, errors, open, onToggle, onChange, ref }) {
   const { t } = useTranslation("forms");
   const styles = useStyles();
+  const cramped = useCramped();
   const [removing, setRemoving] = useState(false);
   const question = questions[index];
   const number = index + 1;
@@ -35,6 +37,12 @@ export function QuestionCard({ questions, index, errors, open, onToggle, onChang
       onPress={() => onChange(swapped(questions, at))}
     />
   );
+  const arrows = (
+    <Inline gap={0} style={styles.arrows}>
+      {arrow("arrow-up", "question.moveUp", index - 1)}
+      {arrow("arrow-down", "question.moveDown", index)}
+    </Inline>
+  );
   return (
     <Card
       ref={ref}
@@ -58,9 +66,9 @@ export function QuestionCard({ questions, index, errors, open, onToggle, onChang
             {wrong && !open && <Chip tone="red" label={t("question.needsFixing")} />}
           </Stack>
         </Touchable>
-        {arrow("arrow-up", "question.moveUp", index - 1)}
-        {arrow("arrow-down", "question.moveDown", index)}
+        {!cramped && arrows}
       </Inline>
+      {cramped && arrows}
       {open && (
         <Stack style={styles.fields}>
           <QuestionFields {...{ question, questions, errors }} onChange={change} />
@@ -114,6 +122,7 @@ const useStyles = makeStyles(({ colors, tones }) => ({
     borderRadius: radius.pill,
     backgroundColor: tones.brand.fill,
   },
+  arrows: { justifyContent: "flex-end" },
   words: { alignItems: "flex-start" },
   fields: { padding: 14, borderTopWidth: 1, borderTopColor: colors.border },
 }));

@@ -1,10 +1,12 @@
 import { useAreas } from "../../hooks/admin/useAreas";
 import { useTemplates } from "../../hooks/forms/useTemplates";
+import { usePhotoCleanup } from "../../hooks/photos/usePhotoCleanup";
 import { useOwnReportsAhead } from "../../hooks/reporting/useOwnReports";
 import { useSending } from "../../hooks/reporting/useSending";
 
 export function QueueSender() {
   useSending();
+  usePhotoCleanup();
   return null;
 }
 

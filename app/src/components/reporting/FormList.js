@@ -11,13 +11,12 @@ export function FormList({ templates, onChoose }) {
   const { user } = useMe();
   if (templates.length === 0) {
     const add = { label: t("home.addForms"), onPress: () => navigation.navigate("Templates") };
+    const words = can(user, "manageForms")
+      ? { title: t("forms:list.empty"), message: t("home.addFormsHint"), action: add }
+      : { title: t("home.noForms") };
     return (
       <Card>
-        <EmptyState
-          icon="clipboard"
-          title={t("home.noForms")}
-          action={can(user, "manageForms") && add}
-        />
+        <EmptyState icon="clipboard" {...words} />
       </Card>
     );
   }

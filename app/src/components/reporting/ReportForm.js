@@ -6,19 +6,18 @@ import {
   Card,
   IconButton,
   LeaveGuard,
-  Row,
   Screen,
   Stack,
   SwitchRow,
   Text,
   toast,
 } from "..";
-import { useAreas } from "../../hooks/admin/useAreas";
 import { useAnswerErrors } from "../../hooks/reporting/useAnswerErrors";
 import { useDraft } from "../../hooks/reporting/useDraft";
 import { asksForArea } from "../../offline/records";
 import { PhotoPicker } from "../photos/PhotoPicker";
 import { DeleteDraftDialog } from "./DeleteDraftDialog";
+import { GivenArea } from "./GivenArea";
 import { QuestionList } from "./QuestionList";
 
 const Photos = memo(PhotoPicker);
@@ -128,7 +127,7 @@ export function ReportForm({ start, onStored, onQueued, onLeave }) {
         onConfirm={discard}
         onClose={() => setDeleting(false)}
       />
-      <LeaveGuard when={unsaved} />
+      <LeaveGuard when={unsaved || (preparingPhotos && !done)} />
     </Screen>
   );
 }
@@ -143,11 +142,4 @@ function HideName(toggle) {
       </Text>
     </Stack>
   );
-}
-
-/** The area that a poster set, on a form that does not ask for one. */
-function GivenArea({ id }) {
-  const { t } = useTranslation("reporting");
-  const name = useAreas().data?.find((area) => area.id === id)?.name;
-  return name ? <Row flush icon="location" label={name} hint={t("form.area")} /> : null;
 }

@@ -2,36 +2,43 @@ import { useTranslation } from "react-i18next";
 import { Banner } from "..";
 import { useLocalReports } from "../../hooks/reporting/useOutbox";
 import { useOnline } from "../../hooks/useOnline";
-import { hasFailed, isDraft } from "../../offline/records";
+import { isDraft, isQueued, isSynced } from "../../offline/records";
 
-const needsHelp = (record) => hasFailed(record) || Boolean(record.fieldErrors);
+const needsHelp = ({ syncState, fieldErrors }) => syncState === "failed" || Boolean(fieldErrors);
 
-/** The most pressing thing that is still on this device, or else that it is offline. */
-export function UnsentBanner({ onPress }) {
+/**
+ * The most pressing thing that is still on this device, or else that it is offline.
+ * `onOpenDraft` gets the clientId of a draft that is the only one.
+ */
+export function UnsentBanner({ onShowAll, onOpenDraft }) {
   const { t } = useTranslation("reporting");
   const { records } = useLocalReports();
   const online = useOnline();
-  const stuck = records.filter(needsHelp).length;
-  const drafts = records.filter(isDraft).length;
-  const waiting = records.length - drafts;
+  const stuck = records.filter(needsHelp);
+  const waiting = records.filter(isQueued);
+  const photos = records.filter(isSynced).flatMap((record) => record.photos);
+  const drafts = records.filter(isDraft);
+  const about = (name, items) => ({
+    title: t(`home.${name}`, { count: items.length }),
+    onPress:
+      items.length === 1 && isDraft(items[0]) ? () => onOpenDraft(items[0].clientId) : onShowAll,
+  });
+  const alarming = { tone: "red", icon: "alert-circle", message: t("home.stuckHint") };
 
-  if (stuck > 0) {
-    const words = { title: t("home.stuck", { count: stuck }), message: t("home.stuckHint") };
-    return <Banner tone="red" icon="alert-circle" {...words} onPress={onPress} />;
+  if (stuck.length > 0) return <Banner {...alarming} {...about("stuck", stuck)} />;
+  if (photos.some(({ failure }) => failure)) {
+    return <Banner {...alarming} {...about("photos", photos)} />;
   }
-  if (waiting > 0) {
-    const title = t("home.waiting", { count: waiting });
-    const message = online ? t("sync.sending") : t("sync.offline");
-    return <Banner tone="amber" icon="cloud-upload" {...{ title, message, onPress }} />;
+  if (waiting.length > 0) {
+    const message = t(online ? "sync.sending" : "sync.offline");
+    return (
+      <Banner tone="amber" icon="cloud-upload" message={message} {...about("waiting", waiting)} />
+    );
   }
-  if (!online) return <Banner tone="grey" icon="cloud-offline" message={t("home.offline")} />;
-  if (drafts === 0) return null;
-  return (
-    <Banner
-      tone="grey"
-      icon="create"
-      title={t("home.drafts", { count: drafts })}
-      onPress={onPress}
-    />
-  );
+  if (photos.length > 0) return <Banner tone="amber" icon="images" {...about("photos", photos)} />;
+  const offline = online ? null : t("home.offline");
+  if (drafts.length > 0) {
+    return <Banner tone="grey" icon="create" message={offline} {...about("drafts", drafts)} />;
+  }
+  return offline && <Banner tone="grey" icon="cloud-offline" message={offline} />;
 }

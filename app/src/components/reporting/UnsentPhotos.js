@@ -2,34 +2,46 @@ import { useTranslation } from "react-i18next";
 import { Banner, toast } from "..";
 import { useLocalReports, useOutbox } from "../../hooks/reporting/useOutbox";
 import { useOnline } from "../../hooks/useOnline";
-import { withoutPhoto } from "../../offline/records";
+import { isSynced, queuedPhotos } from "../../offline/records";
 import { PhotoStrip } from "../photos/PhotoStrip";
 import { RetryButton } from "./RetryButton";
 import { failureText } from "./syncLook";
 
-/** The photos of a sent report that are still on this device, if there are any. */
-export function UnsentPhotos({ reportId }) {
+/**
+ * The photos of a sent report, or of an action, that are still on this device, if there are any.
+ * `onlyQueued` leaves out those that the action's own picker is showing.
+ */
+export function UnsentPhotos({ reportId, actionId, onlyQueued }) {
   const { t } = useTranslation("reporting");
-  const { outbox } = useOutbox();
+  const { removePhoto, releasePhotos } = useOutbox();
   const online = useOnline();
-  const record = useLocalReports().records.find((each) => each.reportId === reportId);
-  if (!record) return null;
+  const record = useLocalReports().records.find(
+    (each) => isSynced(each) && each.reportId === reportId && each.actionId === actionId,
+  );
+  const photos = (record && (onlyQueued ? queuedPhotos(record) : record.photos)) ?? [];
+  if (photos.length === 0) return null;
 
-  const { clientId, number, photos } = record;
+  const { clientId, number, title } = record;
   const { failure } = photos.find((photo) => photo.failure) ?? {};
-  const remove = (photo) =>
-    outbox
-      .change(clientId, (stored) => stored && withoutPhoto(stored, photo.clientId))
-      .catch(toast.error);
-  const progress = online ? t("sync.sending") : t("sync.offline");
+  const held = !failure && photos.some((photo) => photo.held);
+  const remove = (photo) => removePhoto(clientId, photo).catch(toast.error);
+  const send = {
+    label: t("photos.send"),
+    onPress: () => releasePhotos(clientId).catch(toast.error),
+  };
+  const progress = held ? t("photos.held") : t(online ? "sync.sending" : "sync.offline");
+  const count = photos.length;
   return (
     <Banner
       tone={failure ? "red" : "amber"}
       icon="images"
-      title={t("unsentPhotos", { count: photos.length, number })}
+      title={
+        actionId ? t("photos.ofAction", { count, title }) : t("photos.ofReport", { count, number })
+      }
       message={failure ? failureText(failure) : progress}
+      action={held && send}
     >
-      <PhotoStrip photos={photos} onRemove={failure && remove} />
+      <PhotoStrip photos={photos} onRemove={failure || held ? remove : undefined} />
       {failure && <RetryButton variant="secondary" clientId={clientId} />}
     </Banner>
   );

@@ -1,24 +1,26 @@
-import { useEffect, useState } from "react";
-import { uploadActionPhoto } from "../../api/photos";
-import { photoFiles } from "../../offline/photoFiles";
+import { LIMITS } from "@osr/domain/model";
+import { useTranslation } from "react-i18next";
+import { toast } from "../../components";
+import { withHeldPhotos } from "../../offline/records";
+import { useLocalReports, useOutbox } from "../reporting/useOutbox";
 
-/** Photos of an action's result. They stay on the device only while their form is open. */
-export function useActionPhotos() {
-  const [photos, setShown] = useState([]);
-  const [picked] = useState(() => new Set());
-  useEffect(() => () => void Promise.allSettled([...picked].map(photoFiles.remove)), [picked]);
-
+/**
+ * Photos of an action's result, kept on the device from the moment that they are picked.
+ * `picker` is a PhotoPicker's props, and `send()` hands its photos to the queue.
+ */
+export function useActionPhotos(action) {
+  const { t } = useTranslation("photos");
+  const { outbox, releasePhotos } = useOutbox();
+  const record = useLocalReports().records.find(({ actionId }) => actionId === action.id);
+  const onDevice = record?.photos ?? [];
+  const held = onDevice.filter((photo) => photo.held);
+  const taken = action.photos.length + onDevice.length - held.length;
+  const hold = (photos) =>
+    outbox
+      .change(action.id, (stored) => withHeldPhotos(stored, action, photos))
+      .catch(() => toast.error(t("problem.noRoom")));
   return {
-    photos,
-    setPhotos(next) {
-      for (const { clientId } of next) picked.add(clientId);
-      setShown(next);
-    },
-    /** Safe to call again after a failure. */
-    async upload(actionId) {
-      for (const { clientId } of photos) {
-        await uploadActionPhoto(actionId, clientId, await photoFiles.read(clientId));
-      }
-    },
+    picker: { value: held, onChange: hold, max: LIMITS.photos - taken },
+    send: () => releasePhotos(action.id),
   };
 }

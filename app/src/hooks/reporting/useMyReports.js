@@ -4,14 +4,14 @@ import { useReports } from "../triage/useReports";
 import { useLocalReports } from "./useOutbox";
 import { useOwnReports } from "./useOwnReports";
 
-const isUnsent = (record) => isDraft(record) || isQueued(record);
+const isOnDevice = (record) => isDraft(record) || isQueued(record);
 
 /** What each filter shows of the server's reports, and of those on the device. */
 const FILTERS = {
-  all: { local: isUnsent },
+  all: { local: isOnDevice },
   open: { statuses: OPEN_STATUSES, local: isQueued },
   fixed: { statuses: FIXED_STATUSES },
-  unsent: { statuses: [], local: isUnsent },
+  unsent: { statuses: [], local: isOnDevice },
   draft: { statuses: [], local: isDraft },
   ...Object.fromEntries(SENT_STATUSES.map((status) => [status, { statuses: [status] }])),
 };

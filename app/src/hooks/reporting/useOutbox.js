@@ -2,12 +2,13 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useQueryClient } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
 import { ApiError } from "../../api/errors";
-import { uploadReportPhoto } from "../../api/photos";
+import { uploadPhoto } from "../../api/photos";
 import { submitReport } from "../../api/submissions";
 import { storagePrefix } from "../../helpers/storage";
+import { deleteDraft } from "../../offline/draftWriter";
 import { createOutbox } from "../../offline/outbox";
 import { photoFiles } from "../../offline/photoFiles";
-import { hasFailed, retried } from "../../offline/records";
+import { hasFailed, released, retried, withoutPhoto } from "../../offline/records";
 import { createSender } from "../../offline/sender";
 import { currentSession } from "../../redux/store";
 import { useStoragePrefix } from "../account/useSession";
@@ -30,10 +31,11 @@ function connect(client, prefix) {
         cacheSentReport(client, report);
         return report;
       },
-      async sendPhoto(reportId, clientId, bytes) {
+      async sendPhoto(record, clientId, bytes) {
         requireOwner();
-        await uploadReportPhoto(reportId, clientId, bytes);
+        const { reportId } = await uploadPhoto(record, clientId, bytes);
         client.invalidateQueries({ queryKey: reportKey(reportId) });
+        if (record.actionId) client.invalidateQueries({ queryKey: ["actions"] });
       },
     },
     onReportsSent() {
@@ -57,7 +59,20 @@ function connect(client, prefix) {
     await sendNow();
   }
 
-  return { outbox, lanes, sendNow, retry };
+  return {
+    outbox,
+    lanes,
+    sendNow,
+    retry,
+    deleteDraft: (clientId) => deleteDraft(outbox, clientId),
+    removePhoto: (clientId, photo) =>
+      outbox.change(clientId, (stored) => stored && withoutPhoto(stored, photo.clientId)),
+    /** Queues the photos that a record holds back. Resolves once that is stored. */
+    async releasePhotos(clientId) {
+      await outbox.change(clientId, released);
+      sendNow();
+    },
+  };
 }
 
 // Each sign-in has a query client of its own, and so an outbox of its own.

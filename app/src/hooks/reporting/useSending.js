@@ -1,7 +1,9 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
+import { afterReportSent, queuedPhotos } from "../../offline/records";
 import { watchOtherTabs } from "../../offline/watchOtherTabs";
 import { useLocalReports, useOutbox } from "./useOutbox";
+import { useOwnReports } from "./useOwnReports";
 
 const REREAD_EVERY_MS = 10_000;
 const IN_BACKGROUND = { refetchIntervalInBackground: true, meta: { persist: false } };
@@ -20,11 +22,24 @@ const useLane = (name, lane, enabled) =>
     refetchInterval: ({ state }) => state.data,
   });
 
+/** A report can fail by losing five replies. Once one's own list shows it, it needs no Retry. */
+function useSettleArrived(outbox, records) {
+  const pages = useOwnReports().data?.pages;
+  useEffect(() => {
+    const failed = (record) => record?.syncState === "failed";
+    const listed = pages?.flatMap(({ items }) => items) ?? [];
+    for (const { clientId } of records.filter(failed)) {
+      const report = listed.find((each) => each.clientId === clientId);
+      const settle = (stored) => (failed(stored) ? afterReportSent(stored, report) : stored);
+      if (report) outbox.change(clientId, settle).catch(() => {});
+    }
+  }, [outbox, records, pages]);
+}
+
 /** Reads the outbox and keeps emptying it. */
 export function useSending() {
   const { outbox, lanes } = useOutbox();
   const { records, unreadable } = useLocalReports();
-  const has = (state) => records.some(({ syncState }) => syncState === state);
 
   useEffect(() => watchOtherTabs(outbox.noticeKey), [outbox]);
   useQuery({
@@ -33,6 +48,11 @@ export function useSending() {
     queryFn: () => outbox.load().then(() => null),
     refetchInterval: unreadable && REREAD_EVERY_MS,
   });
-  useLane("reports", lanes.reports, has("pending"));
-  useLane("photos", lanes.photos, has("synced"));
+  useLane(
+    "reports",
+    lanes.reports,
+    records.some(({ syncState }) => syncState === "pending"),
+  );
+  useLane("photos", lanes.photos, records.flatMap(queuedPhotos).length > 0);
+  useSettleArrived(outbox, records);
 }

@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { isDraft } from "../../offline/records";
+import { isUnsent } from "../../offline/records";
 import { useLocalReports, useOutbox } from "./useOutbox";
 
 /**
@@ -9,7 +9,7 @@ import { useLocalReports, useOutbox } from "./useOutbox";
 export function useUnsent() {
   const { outbox, retry } = useOutbox();
   const { records } = useLocalReports();
-  const countUnsent = (list) => list.filter((record) => !isDraft(record)).length;
+  const countUnsent = (list) => list.filter(isUnsent).length;
   const sending = useMutation({
     mutationFn: () => retry().then(() => countUnsent(outbox.getState().records)),
   });

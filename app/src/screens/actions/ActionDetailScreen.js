@@ -18,6 +18,7 @@ import { FormScreen, WhenLoaded } from "../../components/actions/FormScreen";
 import { dueText, placeText } from "../../components/actions/wording";
 import { PhotoPicker } from "../../components/photos/PhotoPicker";
 import { PhotoStrip } from "../../components/photos/PhotoStrip";
+import { UnsentPhotos } from "../../components/reporting/UnsentPhotos";
 import { formatDay, formatInstant } from "../../helpers/dates";
 import { useMe } from "../../hooks/account/useMe";
 import { useAction, useChangeAction } from "../../hooks/actions/useAction";
@@ -104,7 +105,7 @@ function Action({ action, kept, navigation, onRefresh }) {
   const { org } = useMe();
   useMarkSeen({ reportId: action.reportId, actionId: action.id });
   const change = useChangeAction(action.id);
-  const { photos, setPhotos, upload } = useActionPhotos();
+  const photos = useActionPhotos(action);
   const [preparing, setPreparing] = useState(false);
   const [note, keepNote] = kept;
   const form = useForm({
@@ -112,7 +113,7 @@ function Action({ action, kept, navigation, onRefresh }) {
     initial: { doneNote: "" },
     toInput: () => ({ doneNote: note }),
     async onSubmit({ doneNote }) {
-      await upload(action.id);
+      await photos.send();
       await change({ status: "done", doneNote });
       keepNote("");
       toast.success(t("detail.finished"));
@@ -132,7 +133,7 @@ function Action({ action, kept, navigation, onRefresh }) {
       }
       onRefresh={onRefresh}
       form={{ ...form, busy: form.busy || preparing }}
-      unsaved={photos.length > 0 && !form.busy}
+      unsaved={false}
       icon="checkmark"
       submitLabel={action.canFinish ? t("detail.finish") : undefined}
     >
@@ -148,17 +149,13 @@ function Action({ action, kept, navigation, onRefresh }) {
         {action.description ? <Text selectable>{action.description}</Text> : null}
       </Facts>
       <PhotoStrip photos={action.photos} />
+      <UnsentPhotos actionId={action.id} onlyQueued={action.canFinish} />
       <Links action={action} navigation={navigation} />
       {action.canFinish && (
         <Section title={t("detail.whenDone")}>
           <Card style={{ gap: 14 }}>
             <TextField multiline label={t("detail.note")} {...keptField(form, "doneNote", kept)} />
-            <PhotoPicker
-              label={t("detail.photos")}
-              value={photos}
-              onChange={setPhotos}
-              onBusy={setPreparing}
-            />
+            <PhotoPicker label={t("detail.photos")} {...photos.picker} onBusy={setPreparing} />
           </Card>
         </Section>
       )}

@@ -2,6 +2,7 @@ import { useCallback, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, LoadingState, QueryState, Screen } from "../../components";
 import { FormList } from "../../components/reporting/FormList";
+import { GivenArea } from "../../components/reporting/GivenArea";
 import { ReportForm } from "../../components/reporting/ReportForm";
 import { useFormStart } from "../../hooks/reporting/useFormStart";
 import { isDraft } from "../../offline/records";
@@ -12,6 +13,12 @@ export default function FillFormScreen({ route: { params = {} }, navigation }) {
   return <FillForm key={key} {...{ params, navigation }} />;
 }
 
+/** Leaves the form, and with it the list that it was chosen from. */
+function close(navigation) {
+  const { routes } = navigation.getState();
+  navigation.pop(routes.length - 1 - routes.findLastIndex(({ name }) => name !== "FillForm"));
+}
+
 function FillForm({ params, navigation }) {
   const { t } = useTranslation("reporting");
   const { start, templates, waiting } = useFormStart(params);
@@ -20,7 +27,10 @@ function FillForm({ params, navigation }) {
   // With the draft in the address, a reload comes back to it.
   const noteDraft = useCallback((clientId) => navigation.setParams({ clientId }), [navigation]);
   const showQueued = useCallback(
-    (clientId) => navigation.replace("QueuedReport", { clientId }),
+    (clientId) => {
+      close(navigation);
+      navigation.navigate("QueuedReport", { clientId });
+    },
     [navigation],
   );
   useEffect(() => void (frozenId && showQueued(frozenId)), [frozenId, showQueued]);
@@ -31,11 +41,13 @@ function FillForm({ params, navigation }) {
         start={start}
         onStored={noteDraft}
         onQueued={showQueued}
-        onLeave={navigation.goBack}
+        onLeave={() => close(navigation)}
       />
     );
   }
-  const choose = ({ id }) => navigation.setParams({ templateId: id, clientId: undefined });
+  // Pushed, so that going back from the wrong form keeps a poster's area.
+  const choose = ({ id }) =>
+    navigation.push("FillForm", { ...params, templateId: id, clientId: undefined });
   const notice = params.templateId ? t("form.retired") : params.clientId && t("draft.gone");
   return (
     <Screen title={t("home.send")}>
@@ -46,6 +58,7 @@ function FillForm({ params, navigation }) {
           {(forms) => (
             <>
               {notice && !templates.isFetching && <Banner tone="amber" message={notice} />}
+              <GivenArea id={params.areaId} />
               <FormList templates={forms} onChoose={choose} />
             </>
           )}

@@ -1,5 +1,4 @@
 import { FIXED_STATUSES, OPEN_STATUSES } from "@osr/domain/model";
-import { useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { FigureCard, Inline, QueryState, Section } from "../../components";
@@ -10,10 +9,11 @@ import { UnsentBanner } from "../../components/reporting/UnsentBanner";
 import { useActionCounts } from "../../hooks/actions/useActionCounts";
 import { useTemplates } from "../../hooks/forms/useTemplates";
 import { useOwnCounts } from "../../hooks/reporting/useOwnReports";
+import { useRefreshAll } from "../../hooks/reporting/useRefreshAll";
 
 export default function HomeScreen({ navigation }) {
   const { t } = useTranslation("reporting");
-  const client = useQueryClient();
+  const refresh = useRefreshAll();
   const templates = useTemplates();
   const counts = useOwnCounts().data;
   const actions = useActionCounts().data?.mine;
@@ -27,9 +27,12 @@ export default function HomeScreen({ navigation }) {
   return (
     <HomeFrame
       action={main && { label: t("home.main"), onPress: () => fill(main) }}
-      onRefresh={() => client.invalidateQueries()}
+      onRefresh={refresh}
     >
-      <UnsentBanner onPress={showMine("all")} />
+      <UnsentBanner
+        onShowAll={showMine("all")}
+        onOpenDraft={(clientId) => navigation.navigate("FillForm", { clientId })}
+      />
       <Inline wrap align="stretch">
         <FigureCard
           icon="time"

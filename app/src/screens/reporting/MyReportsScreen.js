@@ -9,14 +9,13 @@ import { UnsentPhotos } from "../../components/reporting/UnsentPhotos";
 import { ReportCard } from "../../components/triage/ReportCard";
 import { useMyReports } from "../../hooks/reporting/useMyReports";
 import { useLocalReports, useOutbox } from "../../hooks/reporting/useOutbox";
-import { deleteDraft } from "../../offline/draftWriter";
-import { hasFailed, isDraft } from "../../offline/records";
+import { hasFailed, isDraft, isSynced } from "../../offline/records";
 
 const keyOf = (item) => item.clientId ?? item.id;
 
 export default function MyReportsScreen({ route, navigation }) {
   const { t } = useTranslation("reporting");
-  const { outbox } = useOutbox();
+  const { deleteDraft } = useOutbox();
   const { records, unreadable } = useLocalReports();
   const { filter, query, items } = useMyReports(route.params?.show);
   const [deleting, setDeleting] = useState(null);
@@ -31,10 +30,7 @@ export default function MyReportsScreen({ route, navigation }) {
   );
   function confirmDelete() {
     setDeleting(null);
-    deleteDraft(outbox, deleting.clientId).then(
-      () => toast.success(t("draft.deleted")),
-      toast.error,
-    );
+    deleteDraft(deleting.clientId).then(() => toast.success(t("draft.deleted")), toast.error);
   }
 
   const header = (
@@ -42,11 +38,9 @@ export default function MyReportsScreen({ route, navigation }) {
       <StatusSegments value={filter} onChange={show} />
       {unreadable && <Banner tone="red" icon="alert-circle" message={t("mine.unreadable")} />}
       {records.filter(hasFailed).length > 1 && <RetryButton variant="secondary" />}
-      {records
-        .filter((record) => record.reportId && hasFailed(record))
-        .map(({ reportId }) => (
-          <UnsentPhotos key={reportId} reportId={reportId} />
-        ))}
+      {records.filter(isSynced).map(({ clientId, reportId, actionId }) => (
+        <UnsentPhotos key={clientId} {...{ reportId, actionId }} />
+      ))}
     </>
   );
   const empty =

@@ -34,12 +34,21 @@ export default function QueuedReportScreen({ route: { params }, navigation }) {
   }, [focused, returned, id, clientId, navigation, t]);
 
   if (isQueued(record)) return <Queued record={record} onDone={navigation.goBack} />;
+  const showMine = {
+    label: t("mine.title"),
+    onPress: () => navigation.navigate("MyReports", {}, { pop: true }),
+  };
   return (
     <Screen title={t("queued.title")}>
       {id || returned || receipt.isPending ? (
         <LoadingState />
       ) : (
-        <EmptyState icon="paper-plane" title={t("queued.gone")} message={t("queued.goneHint")} />
+        <EmptyState
+          icon="paper-plane"
+          title={t("queued.gone")}
+          message={t("queued.goneHint")}
+          action={showMine}
+        />
       )}
     </Screen>
   );

@@ -1,0 +1,6 @@
+import { useQueryClient } from "@tanstack/react-query";
+
+export function useRefreshAll() {
+  const client = useQueryClient();
+  return () => client.invalidateQueries();
+}
