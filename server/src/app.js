@@ -46,9 +46,11 @@ export async function buildApp(options = {}) {
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound(), request, reply));
 
-  app.addHook("onRequest", (request, reply, done) =>
-    setSecurityHeaders(request.raw, reply.raw, done),
-  );
+  app.addHook("onRequest", (request, reply, done) => {
+    // A browser's disk cache would keep reports after sign-out. The web app's files set their own.
+    reply.header("cache-control", "no-store");
+    setSecurityHeaders(request.raw, reply.raw, done);
+  });
   await app.register(cookie);
   app.addHook("onRequest", guard(ctx));
   if (config.rateLimit) {

@@ -3,8 +3,8 @@ import { sql } from "kysely";
 /*
  * The index of reports' words. `matchReports` gives a query on `reports`, in Inbox order, of those
  * whose words fit `sought`, with an `inboxKey` in `keys` and a place after `after`. The caller adds
- * its own conditions; `hints` repeats them, each as a list of ids or codes of which a report has
- * one, for an index that can use them.
+ * its own conditions; `orgId` and `hints` repeat them for an index that can use them. A hint is a
+ * list of ids or codes of which a report has one.
  */
 
 /** Writes out `sought`: a word, `{ startingWith }`, or `{ all }` or `{ any }` of more such. */
@@ -42,13 +42,16 @@ export const sqliteWords = {
     for (const statement of statements) await statement.execute(db);
   },
 
-  matchReports(db, { sought, hints, keys, after }) {
+  matchReports(db, { sought, orgId, hints, keys, after }) {
     const all = [sought, ...hints.map((values) => ({ any: values.map(hintToken) }))];
+    // A hint that every report has rules out none, and makes a search eight times slower.
+    const match = sql`iif((select count(*) from (select 1 from orgs limit 2)) = 1,
+      ${spell({ all }, FTS5)}, ${spell({ all: [...all, hintToken(orgId)] }, FTS5)})`;
     return db
       .selectFrom("reportWords")
       .crossJoin("reports")
       .where("reports.seq", "=", sql`("reportWords".rowid & ((1 << ${SEQ_BITS}) - 1))`)
-      .where(sql`"reportWords" match ${spell({ all }, FTS5)}`)
+      .where(sql`"reportWords" match ${match}`)
       .where("reportWords.rowid", ">=", rowId(keys.from, 0))
       .where("reportWords.rowid", "<", rowId(...(after ?? [keys.to, 0])))
       .orderBy("reportWords.rowid", "desc");

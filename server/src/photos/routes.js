@@ -43,7 +43,7 @@ export default async function photoRoutes(app) {
     async ({ user, params, query }, reply) => {
       const picture = await readPicture(ctx.db, user, params.id, query.size);
       // A browser's cache would outlive a sign-out or a change of area.
-      return reply.type("image/jpeg").header("cache-control", "no-store").send(picture);
+      return reply.type("image/jpeg").send(picture);
     },
   );
 }

@@ -42,12 +42,11 @@ export function filteredAreas(user, { areaId }) {
 /** Whether a list holds the user's own reports from areas that they do not handle. */
 export const addsOwnReports = (user, { inbox }) => !inbox && handledAreas(user) !== null;
 
-/** A filter as the word index's `hints`. */
+/** A filter as the word index's `orgId` and `hints`. */
 export function hintsFor(user, filter) {
   const { category, areaId, severity } = filter;
   const status = filter.overdue ? [PLANNED] : filter.status;
-  const scope = handledAreas(user) ? [...handledAreas(user), user.id] : [user.orgId];
-  return [scope, status, ...[category, areaId, severity].map((value) => value && [value])].filter(
-    Boolean,
-  );
+  const scope = handledAreas(user) && [...handledAreas(user), user.id];
+  const hints = [scope, status, ...[category, areaId, severity].map((value) => value && [value])];
+  return { orgId: user.orgId, hints: hints.filter(Boolean) };
 }

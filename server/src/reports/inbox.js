@@ -3,7 +3,7 @@ import { expressionBuilder, sql } from "kysely";
 import { prepared } from "../db/prepared.js";
 import { addsOwnReports, filteredAreas, passes, statusesOf } from "./filter.js";
 import { INBOX_KEYS, keyRanges } from "./order.js";
-import { withSummary } from "./present.js";
+import { summariesOf } from "./present.js";
 
 // Past this many areas, one walk through the organisation's reports beats one for each area.
 const MOST_AREA_WALKS = 8;
@@ -47,10 +47,6 @@ export const inboxPage = prepared((db, viewer, filter, { after, size }) => {
   }
   if (walks.length === 0) walks.push(walk(sql`false`, INBOX_KEYS));
 
-  const page = sql`(${sql.join(walks, sql` union `)} ${inOrder})`.as("page");
-  return withSummary(db.selectFrom(page).crossJoin("reports"))
-    .whereRef("reports.seq", "=", "page.seq")
-    .where("reports.orgId", "=", user.orgId)
-    .orderBy("page.inboxKey", "desc")
-    .orderBy("page.seq", "desc");
+  const page = sql`(${sql.join(walks, sql` union `)} ${inOrder})`;
+  return summariesOf(db, page).where("reports.orgId", "=", user.orgId);
 });

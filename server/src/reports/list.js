@@ -7,7 +7,7 @@ import { searchWordsOf } from "./content.js";
 import { hintsFor, passes, scopeOf } from "./filter.js";
 import { inboxPage } from "./inbox.js";
 import { INBOX_KEYS } from "./order.js";
-import { presentSummary, withSummary } from "./present.js";
+import { presentSummary, summariesOf, withSummary } from "./present.js";
 import { completionsOf } from "./vocabulary.js";
 
 const place = z.tuple([z.int().min(0), z.int().min(0)]);
@@ -27,12 +27,13 @@ const ownPage = prepared((db, viewer, filter, { words, after, size }) =>
 
 async function searchPage(db, viewer, filter, { words, after, size }) {
   const all = await Promise.all(words.map((word) => completionsOf(db, viewer.user.orgId, word)));
-  const hints = hintsFor(viewer.user, filter);
-  const search = { sought: { all }, hints, keys: INBOX_KEYS, after };
-  return withSummary(dialectOf(db).matchReports(db, search))
+  const search = { sought: { all }, keys: INBOX_KEYS, after, ...hintsFor(viewer.user, filter) };
+  const page = dialectOf(db)
+    .matchReports(db, search)
+    .select(["reports.seq", "inboxKey"])
     .where(passes(viewer, filter))
-    .limit(sql.lit(size))
-    .execute();
+    .limit(sql.lit(size));
+  return summariesOf(db, page).execute();
 }
 
 async function findByNumber(db, viewer, filter) {

@@ -37,6 +37,13 @@ export const withNames = (query) =>
 /** Makes a query on `reports` give the rows that `presentSummary` takes. */
 export const withSummary = (query) => withNames(query).select(SUMMARY_COLUMNS);
 
+/** Those rows, in Inbox order, for a subquery `page` that gives `seq` and `inboxKey`. */
+export const summariesOf = (db, page) =>
+  withSummary(db.selectFrom(page.as("page")).crossJoin("reports"))
+    .whereRef("reports.seq", "=", "page.seq")
+    .orderBy("page.inboxKey", "desc")
+    .orderBy("page.seq", "desc");
+
 export function presentSummary(viewer, row) {
   const mine = wroteReport(viewer.user, row);
   const writer = { id: row.authorId, displayName: row.authorName, active: row.authorActive };

@@ -1,14 +1,20 @@
 import { sql } from "kysely";
 import { dialectOf } from "../db/dialect.js";
+import { prepared } from "../db/prepared.js";
 import { hintsFor, passes } from "./filter.js";
 import { ALL_KEYS } from "./order.js";
 import { presentSummary, withSummary } from "./present.js";
 import { keywordsOf, stemsOf, wordingLikeness } from "./wording.js";
 
 const SOUGHT_WORDS = 5;
-const CANDIDATES = 30;
+const MOST_NEARBY = 30;
+const MOST_ELSEWHERE = 10;
 const SHOWN = 5;
 const LEAST_SCORE = 0.5;
+
+const summariesWithIds = prepared((db, ids) =>
+  withSummary(db.selectFrom("reports")).where("reports.id", "in", ids),
+);
 
 /** How alike two summaries are, plus a little for each thing that the reports share. */
 function likeness(report, stems, other) {
@@ -24,24 +30,28 @@ export async function similarReports(db, viewer, report) {
   const pairs = words
     .slice(0, -1)
     .map((word, at) => ({ all: [word, { any: words.slice(at + 1) }] }));
-  const candidates = (sought, filter) => {
-    const search = { sought, hints: hintsFor(viewer.user, filter), keys: ALL_KEYS };
-    return withSummary(dialectOf(db).matchReports(db, search))
+  const candidates = (sought, filter, most) =>
+    dialectOf(db)
+      .matchReports(db, { sought, keys: ALL_KEYS, ...hintsFor(viewer.user, filter) })
+      .select(["id", "summary", "areaId", "category", "hazardClass", "submittedAt"])
       .where(passes(viewer, filter))
-      .limit(sql.lit(CANDIDATES))
+      .limit(sql.lit(most))
       .execute();
-  };
   // Two shared words make a candidate nearby; elsewhere it takes the first three.
-  const found = [
-    ...(await candidates({ any: pairs.length > 0 ? pairs : words }, { areaId: report.areaId })),
-    ...(await candidates({ all: words.slice(0, 3) }, {})),
-  ];
+  const found = await Promise.all([
+    candidates({ any: pairs.length > 0 ? pairs : words }, { areaId: report.areaId }, MOST_NEARBY),
+    candidates({ all: words.slice(0, 3) }, {}, MOST_ELSEWHERE),
+  ]);
   const stems = stemsOf(report.summary);
-  return [...new Map(found.map((row) => [row.id, row])).values()]
+  const best = [...new Map(found.flat().map((row) => [row.id, row])).values()]
     .filter(({ id }) => id !== report.id)
     .map((row) => ({ row, score: likeness(report, stems, row) }))
     .filter(({ score }) => score >= LEAST_SCORE)
     .sort((a, b) => b.score - a.score || b.row.submittedAt - a.row.submittedAt)
     .slice(0, SHOWN)
-    .map(({ row }) => presentSummary(viewer, row));
+    .map(({ row }) => row.id);
+  const rows = best.length > 0 ? await summariesWithIds(db, best) : [];
+  return rows
+    .sort((a, b) => best.indexOf(a.id) - best.indexOf(b.id))
+    .map((row) => presentSummary(viewer, row));
 }

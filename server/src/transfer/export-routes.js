@@ -31,7 +31,6 @@ export default async function exportRoutes(app) {
         return reply
           .type("text/csv; charset=utf-8")
           .header("content-disposition", `attachment; filename="${kind}-${today}.csv"`)
-          .header("cache-control", "no-store")
           .send(Readable.from(chunks, { highWaterMark: 2 }));
       },
     );
