@@ -15,7 +15,10 @@ import { findProgress } from "./import/store.js";
 import { withTable } from "./import/table.js";
 
 const config = { access: "importReports" };
-const description = "The body is a CSV or xlsx file's bytes, as application/octet-stream.";
+const takesFile = {
+  description: "The body is a CSV or xlsx file's bytes.",
+  consumes: ["application/octet-stream"],
+};
 
 export default async function importRoutes(app) {
   const { ctx } = app;
@@ -30,7 +33,7 @@ export default async function importRoutes(app) {
       config,
       schema: {
         summary: "List a file's columns, and suggest what each stands for",
-        description,
+        ...takesFile,
         querystring: fileQuery,
         response: { 200: fileColumns },
       },
@@ -44,7 +47,7 @@ export default async function importRoutes(app) {
       config,
       schema: {
         summary: "Import past reports",
-        description,
+        ...takesFile,
         querystring: importQuery,
         response: { 200: importResult },
       },
