@@ -5,6 +5,8 @@ import { rmSync } from "node:fs";
 import { connect, createServer } from "node:net";
 import { join } from "node:path";
 import { test } from "node:test";
+import { sql } from "kysely";
+import { withDatabase } from "../server/src/cli/storage.js";
 import { startMailServer } from "../server/test/mail/smtp.js";
 import { createPlant } from "../server/test/support/plant.js";
 import {
@@ -48,10 +50,16 @@ test(
   },
 );
 
-/** A way to the database that can be cut, so that the database itself is left running. */
+const LAST_WORDS = "Sent into silence";
+
+/**
+ * A way to the database that can be cut, so that the database itself is left running. When
+ * LAST_WORDS pass, the connections of that moment go silent and neither end is told.
+ */
 async function startCable(t, url) {
   const { hostname, port } = new URL(url);
   const sockets = new Set();
+  const silent = new Set();
   let whole = true;
   const cable = createServer((near) => {
     if (!whole) return near.destroy();
@@ -60,12 +68,15 @@ async function startCable(t, url) {
       [near, far],
       [far, near],
     ]) {
-      sockets.add(from.on("error", () => {}).on("close", () => to.destroy()));
-      from.pipe(to);
+      sockets.add(from.on("error", () => {}).on("close", () => silent.has(from) || to.destroy()));
+      from.on("data", (bytes) => {
+        if (silent.size === 0 && bytes.includes(LAST_WORDS)) sockets.forEach(silent.add, silent);
+        if (!silent.has(from)) to.write(bytes);
+      });
     }
   });
   await once(cable.listen(0, "127.0.0.1"), "listening");
-  t.after(() => cable.close());
+  t.after(() => cable.close() && sockets.forEach((socket) => socket.destroy()));
   return {
     url: Object.assign(new URL(url), { host: `127.0.0.1:${cable.address().port}` }).href,
     mend: () => (whole = true),
@@ -120,6 +131,21 @@ test(
     assert.equal(await server.stop(), 0);
   },
 );
+
+test("a connection that goes silent is given up, and a slow one is not", onPostgres, async (t) => {
+  const { database } = await lastingDatabase(t);
+  const cable = await startCable(t, database.url);
+  const server = await spawnServer(t, ["serve"], { env: { DATABASE_URL: cable.url } });
+  const plant = await createPlant(server);
+  const slow = withDatabase(database, (db) => sql`select pg_sleep(15)`.execute(db));
+
+  const submission = plant.submission({ text: LAST_WORDS });
+  const send = async () => (await plant.employee.send("POST", "/reports", submission)).status;
+  assert.equal(await send(), 500);
+  await eventually(async () => (await send()) === 201);
+  assert.equal(await assertStoredOnce(database, [submission]), 1);
+  await slow;
+});
 
 test("a dead mail server is logged, and its mail goes out once when it is back", async (t) => {
   const smtp = await startMailServer(t);

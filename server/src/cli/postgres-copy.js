@@ -41,12 +41,12 @@ async function withFile(file, work) {
 
 /** Replaces the rows of `file` with those that PostgreSQL holds at one moment. */
 export const copyFromPostgres = (db, file) =>
-  withFile(file, (sqlite) =>
-    db
+  withFile(file, async (sqlite) => {
+    sqlite.exec("pragma journal_mode = off; begin");
+    await db
       .transaction()
       .setIsolationLevel("repeatable read")
       .execute(async (postgres) => {
-        sqlite.exec("pragma journal_mode = off; begin");
         for (const table of await sharedTables(postgres, sqlite)) {
           const names = table.columns.map(({ name }) => name);
           sqlite.exec(`delete from "${table.name}"`);
@@ -56,9 +56,9 @@ export const copyFromPostgres = (db, file) =>
           );
           await readTable(postgres, table, (row) => insert.run(row));
         }
-        sqlite.exec("commit");
-      }),
-  );
+      });
+    sqlite.exec("commit");
+  });
 
 async function writeTable(postgres, table, rows) {
   const name = sql.id(table.name);

@@ -1,6 +1,7 @@
 import { Kysely, PostgresDialect } from "kysely";
 import { LRUCache } from "lru-cache";
 import pg from "pg";
+import { watchForSilence } from "./postgres-silence.js";
 
 // Times and counts are bigint, sums numeric; all of them fit a JavaScript number.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -26,16 +27,16 @@ class PreparingClient extends pg.Client {
 }
 
 export function openPostgres({ url, readonly }) {
-  const pool = new pg.Pool({
-    connectionString: url,
-    connectionTimeoutMillis: 5000,
-    // A long read deserves a plan made for its own values.
-    Client: readonly ? pg.Client : PreparingClient,
-    maxLifetimeSeconds: 600,
-  });
+  const settings = { connectionString: url, connectionTimeoutMillis: 5000 };
   // A lost connection fails the query that uses it, and the pool replaces it. Unheard, its error
   // event would also end the process.
   const ignore = () => {};
-  pool.on("error", ignore).on("connect", (client) => client.on("error", ignore));
+  const pool = new pg.Pool({
+    ...settings,
+    // A long read deserves a plan made for its own values.
+    Client: readonly ? pg.Client : PreparingClient,
+    maxLifetimeSeconds: 600,
+    onConnect: (client) => watchForSilence(client.on("error", ignore), settings),
+  }).on("error", ignore);
   return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }
