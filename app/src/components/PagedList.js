@@ -1,5 +1,6 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, Platform, StyleSheet, View } from "react-native";
 import { errorText } from "../api/errors";
 import { useOnline } from "../hooks/useOnline";
 import { usePagedRows } from "../hooks/usePagedRows";
@@ -13,6 +14,11 @@ import { Text } from "./Text";
 
 const idOf = (item) => item.id;
 
+// FlatList draws all its rows again whenever scrolling adds one.
+const ListRow = memo(function ListRow({ item, render }) {
+  return <View style={styles.row}>{render(item)}</View>;
+});
+
 /**
  * The list of a `pagedBy` query, inside `<Screen scroll={false}>`.
  * `items` replaces the query's rows, and `empty` takes an EmptyState's props.
@@ -25,7 +31,7 @@ export function PagedList({ query, items, renderItem, keyOf = idOf, header, empt
     <FlatList
       data={rows}
       keyExtractor={keyOf}
-      renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
+      renderItem={({ item }) => <ListRow item={item} render={renderItem} />}
       ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
       ListEmptyComponent={<QueryState query={query}>{() => <EmptyState {...empty} />}</QueryState>}
       ListFooterComponent={
@@ -33,12 +39,14 @@ export function PagedList({ query, items, renderItem, keyOf = idOf, header, empt
       }
       onEndReached={() => !query.isError && loadMore()}
       onViewableItemsChanged={onViewableItemsChanged}
-      windowSize={9}
-      maxToRenderPerBatch={3}
+      // Few rows at a time and often, since on a slow phone each takes about a frame to draw.
+      windowSize={7}
+      maxToRenderPerBatch={1}
+      updateCellsBatchingPeriod={16}
       onEndReachedThreshold={0.6}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={columnStyle}
+      contentContainerStyle={[columnStyle, styles.rows]}
     />
   );
 }
@@ -70,6 +78,8 @@ function ListEnd({ query, count, onMore }) {
 }
 
 const styles = StyleSheet.create({
+  // A browser lays a flex column out anew for each added row, which takes four times as long.
+  rows: Platform.select({ web: { display: "block", marginHorizontal: "auto" }, default: {} }),
   header: { marginBottom: 12 },
   row: { marginBottom: 10 },
   end: { paddingVertical: 6 },

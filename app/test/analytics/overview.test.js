@@ -3,6 +3,9 @@ import { printAsync } from "expo-print";
 import fc from "fast-check";
 import { layOutTrend } from "../../src/helpers/analytics/geometry";
 import { addDays } from "../../src/helpers/dates";
+// Compiled here, since with a cold cache it would outlast a wait.
+import "../../src/screens/analytics/AnalyticsScreen";
+import "../../src/screens/analytics/DrilldownScreen";
 import { press, renderApp, signInAs } from "../support/app";
 import { startServer } from "../support/server";
 

@@ -21,6 +21,7 @@ export function linkProcesses(ctx) {
       connectionString: ctx.config.database.url,
       connectionTimeoutMillis: 5000,
       keepAlive: true,
+      keepAliveInitialDelayMillis: 10_000,
     });
     const client = Object.assign(listener, { release() {} }).on("error", () => {});
     await client.connect();

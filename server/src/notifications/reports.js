@@ -27,6 +27,10 @@ const mailsFor = (report, notes) =>
     urgent: true,
   }));
 
+/** Whoever wrote an urgent report, managers hear of it too: its author may be the only one in charge. */
+const alerted = (staff, report) =>
+  idsOf([...staff.inChargeOf(report.areaId).users, ...(isUrgent(report) ? staff.managers : [])]);
+
 /** Tells whoever is in charge of each new report, and starts its response time. */
 export async function notifySubmitted(tx, reports) {
   if (reports.length === 0) return;
@@ -34,9 +38,9 @@ export async function notifySubmitted(tx, reports) {
   const notes = [];
   const mails = [];
   for (const report of reports) {
-    const { users, attended } = staff.inChargeOf(report.areaId);
+    const { attended } = staff.inChargeOf(report.areaId);
     const note = { kind: arrivalKind(report, attended), reportId: report.id };
-    const own = notesFor(idsOf(users), report.authorId, note);
+    const own = notesFor(alerted(staff, report), report.authorId, note);
     notes.push(...own);
     if (isUrgent(report)) mails.push(...mailsFor(report, own));
   }
@@ -98,10 +102,12 @@ export async function notifyCorrected(tx, before, after, by) {
   }
   const rerouted = before.areaId !== after.areaId;
   const urgent = isUrgent(after) && OPEN_STATUSES.includes(after.status);
-  if (!rerouted && (!urgent || isUrgent(before))) return;
-  const { users } = (await loadStaff(tx)).inChargeOf(after.areaId);
-  const kind = rerouted ? "rerouted" : "urgent_report";
-  const notes = notesFor(idsOf(users), by.id, { kind, reportId: after.id });
+  const raised = urgent && !isUrgent(before);
+  if (!rerouted && !raised) return;
+  const staff = await loadStaff(tx);
+  const readers = raised ? alerted(staff, after) : idsOf(staff.inChargeOf(after.areaId).users);
+  const kind = raised ? "urgent_report" : "rerouted";
+  const notes = notesFor(readers, by.id, { kind, reportId: after.id });
   await notify(tx, notes);
   if (urgent) await queueMail(tx, mailsFor(after, notes));
 }

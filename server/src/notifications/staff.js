@@ -9,7 +9,7 @@ export const idsOf = (users) => users.map((user) => user.id);
 const staffOf = prepared((db, orgId) =>
   db
     .selectFrom("users")
-    .select(["id", "role", "areaIds"])
+    .select(["id", "role", "areaIds", "joinedAt"])
     .where("orgId", "=", orgId)
     .where("role", "in", TRIAGE_ROLES)
     .where("active", "=", true),
@@ -21,12 +21,14 @@ export async function loadStaff(tx) {
   const managers = staff.filter((user) => can(user, "seeAllAreas"));
   const byArea = new Map();
 
-  /** Those assigned to the area; with no supervisor among them, it falls to every manager. */
+  /** Those assigned to the area; until a supervisor among them has signed in, every manager too. */
   function inChargeOf(areaId) {
     if (!byArea.has(areaId)) {
       const assigned = staff.filter((user) => user.areaIds.includes(areaId));
-      const attended = assigned.some((user) => user.role === "supervisor");
-      byArea.set(areaId, { attended, users: attended ? assigned : managers });
+      const attended = assigned.some(
+        (user) => user.role === "supervisor" && user.joinedAt !== null,
+      );
+      byArea.set(areaId, { attended, users: attended ? assigned : [...assigned, ...managers] });
     }
     return byArea.get(areaId);
   }

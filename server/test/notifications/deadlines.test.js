@@ -104,6 +104,9 @@ test("urgent mail and deadlines outlive an outage and a restart, once each", asy
   await runAll(10 * MINUTE);
 
   assert.deepEqual(smtp.inbox.map(({ to, subject }) => `${to} ${subject}`).sort(), [
+    "admin@north.example Critical: report #2",
+    "admin@north.example Danger now: report #1",
+    "manager@north.example Danger now: report #1",
     "supervisor@north.example Critical: report #2",
     "supervisor@north.example Danger now: report #1",
   ]);
@@ -114,5 +117,6 @@ test("urgent mail and deadlines outlive an outage and a restart, once each", asy
     "action_escalated",
     "report_escalated",
     "report_escalated",
+    "urgent_report",
   ]);
 });
