@@ -204,7 +204,7 @@ test("a sign-out with no connection leaves nothing usable, and is finished when 
 test.describe("on a real server with no mail", () => {
   test.use({ serverOptions: { standIn: false } });
 
-  test("sign-in says where the code is, and takes it when someone else has used up the requests", async ({
+  test("sign-in says where the code is, and takes it after used-up requests and a reload", async ({
     page,
     server,
   }) => {
@@ -215,6 +215,10 @@ test.describe("on a real server with no mail", () => {
     await button(page, "Send code").click();
     await expect(page.getByText("its code is in the terminal")).toBeVisible();
     await expect(page.getByText("Enter the newest one")).toBeVisible();
+
+    await page.reload();
+    await button(page, "I have a code").click();
+    await field(page, "Email").fill(email);
     await field(page, "Code").fill(server.printed.at(-1).split(": ")[1]);
     await button(page, "Sign in").click();
     await expect(page.getByRole("heading", { name: "Create organisation" })).toBeVisible();

@@ -76,6 +76,8 @@ test("pasted addresses are invited, and the bad ones stay in the field with thei
   await expectAccessible(page);
   const { items } = await plant.admin.get("/users?invited=true");
   expect(items.map(({ email }) => email)).toEqual(["ana@north.example", "luis@north.example"]);
+  await button(page, "Back").click();
+  await expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
 });
 
 test("a user is found, promoted, deactivated and reactivated", async ({ page, plant, signIn }) => {
@@ -123,6 +125,9 @@ test("the emergency contact keeps its text through a failed save and a slip of B
   await signIn(plant.admin, "admin");
   await card(page, "Say what to do in an emergency").click();
   await field(page, "Emergency instruction").fill("Leave by the north gate.");
+  await field(page, "Emergency number").fill("call Ana");
+  await button(page, "Save").click();
+  await expect(page.getByText("Enter only the number to dial")).toBeVisible();
   await field(page, "Emergency number").fill("123");
   await expect(button(page, "Country: Colombia")).toBeVisible();
   await expectAccessible(page);

@@ -96,7 +96,7 @@ export const organisationChange = z
     timezone: timeZone,
     emergencyInstruction: text(0, 300).nullable(),
     emergencyPhone: text(0, 30)
-      .regex(/^[\d\s+()#*.,-]*$/)
+      .refine((typed) => /^[\d\s+()#*.,-]*$/.test(typed), { params: problem("phone") })
       .nullable(),
   })
   .partial();

@@ -53,10 +53,3 @@ export const pagedBy = (fetchPage) => ({
   structuralSharing: false,
   placeholderData: keepPreviousData,
 });
-
-/** Spread into useInfiniteQuery; `pageParam` is then the cursor. Old rows stay while a filter loads. */
-export const cursorPaging = {
-  initialPageParam: undefined,
-  getNextPageParam: (page) => page.nextCursor,
-  placeholderData: keepPreviousData,
-};

@@ -5,6 +5,7 @@ export default {
     invalid: "This value is not valid",
     choose: "Choose one of the options",
     email: "Enter an email address such as name@company.com",
+    phone: "Enter only the number to dial, such as 123 or +57 601 555 0100",
     date: "Choose a valid date",
     unreadable: "Remove the characters that cannot be shown",
     too_short: "Use at least {{min}} characters",

@@ -5,6 +5,7 @@ export default {
     invalid: "Este valor no es válido",
     choose: "Elija una de las opciones",
     email: "Escriba un correo como nombre@empresa.com",
+    phone: "Escriba solo el número para llamar, como 123 o +57 601 555 0100",
     date: "Elija una fecha válida",
     unreadable: "Quite los caracteres que no se pueden mostrar",
     too_short: "Use al menos {{min}} caracteres",

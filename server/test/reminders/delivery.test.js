@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import test from "node:test";
 import { lastingDatabase } from "../accounts/helpers.js";
+import { createPlant } from "../support/plant.js";
 import { startServer } from "../support/server.js";
 import { dueOnHome, march, MONDAY, storedDues, withFridayCheck } from "./friday.js";
 
@@ -136,4 +137,30 @@ test("a deleted schedule stops and leaves Home, and its past reminders still cou
     items.map(({ due, answered }) => [due, answered]),
     [[3, 1]],
   );
+});
+
+test("failure cases 18 and 19: a day-31 reminder is pushed at 09:00 on each month's last day in Madrid", async (t) => {
+  const server = await startServer(t, { at: "2027-01-15T12:00Z" });
+  const { manager, employee, form } = await createPlant(server, { timezone: "Europe/Madrid" });
+  await manager.post("/schedules", {
+    templateId: form.id,
+    rule: "monthly",
+    dayOfMonth: 31,
+    hourLocal: 9,
+  });
+  await register(employee);
+  const pushes = watchPushes(server);
+  for (const time of [
+    "2027-01-31T09:00+01:00",
+    "2027-02-28T09:00+01:00",
+    "2027-03-31T09:00+02:00",
+  ]) {
+    await runAt(server, Date.parse(time) - 1);
+    assert.deepEqual(pushes, []);
+    await runAt(server, time);
+    assert.deepEqual(
+      pushes.splice(0).map(({ dueAt }) => Date.parse(dueAt)),
+      [Date.parse(time)],
+    );
+  }
 });

@@ -3,6 +3,8 @@ import { Banner, Text } from "..";
 import { useMe } from "../../hooks/account/useMe";
 import { useSession } from "../../hooks/account/useSession";
 
+const LOOPBACK = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])(:|$)/;
+
 export function NoMailNotice() {
   const { t } = useTranslation("admin");
   const { server } = useSession();
@@ -12,6 +14,11 @@ export function NoMailNotice() {
       <Text selectable variant="strong" tone="amber" center>
         {`${server}/app/`}
       </Text>
+      {LOOPBACK.test(server) && (
+        <Text variant="caption" tone="amber">
+          {t("invite.onlyHere")}
+        </Text>
+      )}
     </Banner>
   );
 }

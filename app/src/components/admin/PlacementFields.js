@@ -1,14 +1,14 @@
 import { ROLES } from "@osr/domain/model";
 import { useTranslation } from "react-i18next";
-import { SelectField } from "..";
+import { QueryState, SelectField } from "..";
+import { areaOptions } from "../../helpers/areaOptions";
 import { useAreas } from "../../hooks/admin/useAreas";
 
 /** The `role` and `areaIds` fields of a form. */
 export function PlacementFields({ form }) {
   const { t } = useTranslation("admin");
-  const { data: areas = [] } = useAreas();
+  const areas = useAreas();
   const { role, areaIds } = form.values;
-  const offered = areas.filter(({ id, active }) => active || areaIds.includes(id));
   const supervisesNothing = role === "supervisor" && areaIds.length === 0;
   return (
     <>
@@ -22,14 +22,18 @@ export function PlacementFields({ form }) {
         }))}
         {...form.field("role")}
       />
-      <SelectField
-        multiple
-        label={t("link.Areas.label")}
-        placeholder={t("users.noAreas")}
-        help={supervisesNothing && t("users.supervisorNeedsArea")}
-        options={offered.map(({ id, name }) => ({ value: id, label: name }))}
-        {...form.field("areaIds")}
-      />
+      <QueryState query={areas}>
+        {(list) => (
+          <SelectField
+            multiple
+            label={t("link.Areas.label")}
+            placeholder={t("users.noAreas")}
+            help={supervisesNothing && t("users.supervisorNeedsArea")}
+            options={areaOptions(list, areaIds)}
+            {...form.field("areaIds")}
+          />
+        )}
+      </QueryState>
     </>
   );
 }

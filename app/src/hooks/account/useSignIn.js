@@ -19,6 +19,8 @@ const verify = signInRequest.safeExtend(withServer);
 const STEPS = {
   email: { next: "code", fields: [] },
   code: { fields: ["code"] },
+  // A phone may close the app while its owner reads the mail.
+  received: { fields: ["code"] },
   password: { fields: ["password"] },
   forgot: { next: "reset", fields: [] },
   reset: { fields: ["code", "newPassword"] },

@@ -7,14 +7,13 @@ import {
   resendInvitation,
   withdrawInvitation,
 } from "../../api/organisation";
-import { cursorPaging } from "../../api/paging";
+import { pagedBy } from "../../api/paging";
 
 export const useUsers = (filter) =>
   useInfiniteQuery({
     queryKey: ["users", filter],
-    queryFn: ({ pageParam }) => fetchUsers({ ...filter, cursor: pageParam }),
     meta: { persist: !filter.q },
-    ...cursorPaging,
+    ...pagedBy((page) => fetchUsers({ ...filter, ...page })),
   });
 
 function useUserMutation(mutationFn) {

@@ -11,7 +11,8 @@ import { chooseLanguage } from "../../locales/preference";
 
 /** The steps that each step's links lead to. */
 const LINKS = {
-  email: ["password"],
+  email: ["password", "received"],
+  received: ["email"],
   password: ["email", "forgot"],
   forgot: ["password"],
 };
@@ -95,6 +96,7 @@ function AddressFields({ input, step }) {
         {...input("email")}
       />
       {step === "password" && <PasswordField label={t("password.label")} {...input("password")} />}
+      {step === "received" && <CodeField {...input("code")} />}
     </>
   );
 }
@@ -108,15 +110,21 @@ function CodeFields({ server, email, input, resetting }) {
   return (
     <>
       <Text center>{standIn ? email : whereabouts}</Text>
-      <TextField
-        autoFocus
-        label={t("signIn.code")}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        {...input("code")}
-      />
+      <CodeField autoFocus {...input("code")} />
       {resetting && <PasswordField isNew label={t("password.new")} {...input("newPassword")} />}
     </>
+  );
+}
+
+function CodeField(field) {
+  const { t } = useTranslation("account");
+  return (
+    <TextField
+      label={t("signIn.code")}
+      inputMode="numeric"
+      autoComplete="one-time-code"
+      {...field}
+    />
   );
 }
 

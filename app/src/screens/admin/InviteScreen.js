@@ -21,6 +21,8 @@ import { useForm } from "../../hooks/useForm";
 
 const ADDRESS_INPUT = { autoCapitalize: "none", autoCorrect: false, autoComplete: "off" };
 
+const linesOf = (skipped) => skipped.map(({ email }) => email).join("\n");
+
 export default function InviteScreen({ navigation }) {
   const { t } = useTranslation("admin");
   const [mode, setMode] = useState("one");
@@ -39,12 +41,14 @@ export default function InviteScreen({ navigation }) {
     toInput: (values) => ({ ...values, emails: addressesIn(values.emails) }),
     onSubmit: async (input) => {
       if (!many) return inviteOne.mutateAsync(input).then(() => finish(1));
-      const { invited, skipped } = await inviteMany.mutateAsync(input);
-      if (skipped.length === 0) return finish(invited.length);
+      const outcome = await inviteMany.mutateAsync(input);
+      if (outcome.skipped.length === 0) return finish(outcome.invited.length);
       // What is left in the field is what still needs mending.
-      form.set("emails", skipped.map(({ email }) => email).join("\n"));
+      form.set("emails", linesOf(outcome.skipped));
     },
   });
+  const skipped = many ? (inviteMany.data?.skipped ?? []) : [];
+  const onlySkippedRemain = skipped.length > 0 && form.values.emails === linesOf(skipped);
 
   return (
     <Screen
@@ -62,7 +66,7 @@ export default function InviteScreen({ navigation }) {
         value={mode}
         onChange={setMode}
       />
-      {many && inviteMany.data?.skipped.length > 0 && <Outcome {...inviteMany.data} />}
+      {skipped.length > 0 && <Outcome {...inviteMany.data} />}
       <Card style={{ gap: 14 }}>
         {many ? (
           <TextField
@@ -88,7 +92,7 @@ export default function InviteScreen({ navigation }) {
         <PlacementFields form={form} />
       </Card>
       <NoMailNotice />
-      <LeaveGuard when={form.dirty} />
+      <LeaveGuard when={form.dirty && !onlySkippedRemain} />
     </Screen>
   );
 }

@@ -17,6 +17,7 @@ import {
 } from "../../components";
 import { DeleteScheduleButton } from "../../components/reminders/DeleteScheduleButton";
 import { hourName, weekdayName } from "../../components/reminders/scheduleWords";
+import { areaOptions } from "../../helpers/areaOptions";
 import { useMe } from "../../hooks/account/useMe";
 import { useAreas } from "../../hooks/admin/useAreas";
 import { useTemplates } from "../../hooks/forms/useTemplates";
@@ -26,6 +27,8 @@ import { useForm } from "../../hooks/useForm";
 const BLANK = { templateId: null, areaIds: [], rule: "weekly", hourLocal: 9, active: true };
 const FRIDAY = 5;
 const SHORTEST_MONTH = 28;
+
+const capitalised = (word) => word[0].toUpperCase() + word.slice(1);
 
 const numbered = (first, last, labelOf) =>
   Array.from({ length: last - first + 1 }, (_, index) => first + index).map((value) => ({
@@ -117,7 +120,7 @@ function Editor({ schedule, templates, areas, navigation }) {
         {rule === "weekly" && (
           <SelectField
             label={t("editor.weekday")}
-            options={numbered(1, 7, weekdayName)}
+            options={numbered(1, 7, (day) => capitalised(weekdayName(day)))}
             {...form.field("weekday")}
           />
         )}
@@ -144,9 +147,7 @@ function Editor({ schedule, templates, areas, navigation }) {
           label={t("editor.areas")}
           help={t("editor.areasHelp")}
           valueLabel={areaIds.length === 0 ? t("schedules.everyone") : undefined}
-          options={areas
-            .filter(({ id, active }) => active || schedule.areaIds.includes(id))
-            .map(({ id, name }) => ({ value: id, label: name }))}
+          options={areaOptions(areas, schedule.areaIds)}
           {...form.field("areaIds")}
         />
       </Card>
