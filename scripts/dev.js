@@ -6,12 +6,17 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { createServer } from "node:http";
 import { join } from "node:path";
+import { fileURLToPath } from "node:url";
 import { createProxyServer } from "http-proxy-3";
 import { ROOT } from "./commands.js";
 
 const port = Number(process.env.PORT ?? 3000);
 const [apiPort, expoPort] = [port + 1, port + 2];
 const FOR_EXPO = /^\/(app|_expo|assets|hot|message|symbolicate)\b|^[^?]*\.(bundle|map)\b/;
+
+// Node's own --watch misses texts, and on Linux loses a file that an editor saves by renaming.
+const NODEMON = fileURLToPath(import.meta.resolve("nodemon/bin/nodemon.js"));
+const WATCH = "--watch server/src --watch domain/src --signal SIGTERM --no-stdin".split(" ");
 
 const proxy = createProxyServer().on("error", (error, request, reply) => {
   if (!reply.writeHead || reply.headersSent) reply.destroy();
@@ -29,13 +34,7 @@ const serve = ["serve", "--host", "localhost", "--port", apiPort, "--public-url"
 const start = (folder, args) =>
   spawn(process.execPath, args, { cwd: join(ROOT, folder), stdio: "inherit" }).on("exit", stop);
 const children = [
-  start(".", [
-    "--watch",
-    "--watch-preserve-output",
-    "server/bin/osr.js",
-    ...serve,
-    ...process.argv.slice(2),
-  ]),
+  start(".", [NODEMON, ...WATCH, "server/bin/osr.js", ...serve, ...process.argv.slice(2)]),
   start("app", ["scripts/expo.js", "start", "--port", expoPort]),
 ];
 
