@@ -88,7 +88,7 @@ export async function demo(options) {
   const app = await build({ ...options, standIn: true });
   console.log("Making up a sample organisation. This takes a few seconds.");
   const { seedDemo } = await import("../demo/index.js");
-  const addresses = Object.entries(await seedDemo(app));
+  const addresses = Object.entries(await seedDemo(app, options.language));
   await start(app, options, [
     STAND_IN_NOTE,
     "All its people and reports are invented. Open the address above and sign in as:",

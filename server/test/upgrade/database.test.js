@@ -5,7 +5,22 @@ import { test } from "node:test";
 import { gunzipSync } from "node:zlib";
 import { osr, temporaryFolder } from "../support/process.js";
 import { emptyDatabase, startServer } from "../support/server.js";
-import { FIXTURES, recordOf } from "./record.js";
+import { everyItem, FIXTURES, recordOf } from "./record.js";
+
+/** Stored totals, which a migration may have had to fill, against the lists that they count. */
+async function assertCountsAgree(server) {
+  for (const role of ["employee", "supervisor", "manager"]) {
+    const person = await server.signIn(`${role}@demo.example`);
+    for (const query of ["", "mine=true"]) {
+      const reports = await everyItem(person, "/reports", query);
+      const counts = Object.entries(await person.get(`/reports/counts?${query}`));
+      for (const [status, count] of counts) {
+        const listed = reports.filter((report) => report.status === status).length;
+        assert.equal(count, listed, `${role} ${query} ${status}`);
+      }
+    }
+  }
+}
 
 for (const version of readdirSync(FIXTURES)) {
   test(`a database stored by version ${version} opens whole`, async (t) => {
@@ -24,5 +39,6 @@ for (const version of readdirSync(FIXTURES)) {
     const server = await startServer(t, { at, database: database.url ? database : { file } });
     t.after(drop);
     assert.deepEqual(await recordOf(server), record);
+    await assertCountsAgree(server);
   });
 }

@@ -4,11 +4,11 @@ export const FIXTURES = new URL("../../../upgrade-fixtures/", import.meta.url);
 
 const digestOf = (value) => createHash("sha256").update(value).digest("hex");
 
-async function everyItem(client, path) {
+export async function everyItem(client, path, query = "") {
   const items = [];
   let cursor = "";
   do {
-    const page = await client.get(`${path}?limit=100&cursor=${cursor}`);
+    const page = await client.get(`${path}?limit=100&cursor=${cursor}&${query}`);
     items.push(...page.items);
     cursor = page.nextCursor;
   } while (cursor);
