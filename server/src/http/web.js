@@ -20,6 +20,7 @@ export async function webApp(app) {
     const path = request.params["*"];
     if (path.includes("\0")) throw notFound();
     const caching = HAS_CONTENT_HASH.test(path) ? { maxAge: "1y", immutable: true } : {};
+    reply.header("vary", "accept-encoding");
     return reply.sendFile(/\.\w+$/.test(path) ? path : "index.html", caching);
   });
 }

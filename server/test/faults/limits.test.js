@@ -10,11 +10,15 @@ const server = await startServer(null, { trustProxy: ["loopback"] });
 test.after(server.close);
 const plant = await createPlant(server);
 
-/** The status given to a request that announces a body and never sends it. */
-async function statusOnAnnouncing(path, type, bytes) {
+function announce(path, type, bytes) {
   const authorization = `Bearer ${plant.admin.token}`;
   const headers = { authorization, "content-type": type, "content-length": bytes };
-  const sent = request(server.url + path, { method: "POST", headers }).on("error", () => {});
+  return request(server.url + path, { method: "POST", headers });
+}
+
+/** The status given to a request that announces a body and never sends it. */
+async function statusOnAnnouncing(...announced) {
+  const sent = announce(...announced).on("error", () => {});
   sent.flushHeaders();
   const [{ statusCode }] = await once(sent, "response");
   sent.destroy();
@@ -25,6 +29,13 @@ test("a body or a file over its limit is refused before it is read", async () =>
   assert.equal(await statusOnAnnouncing("/reports", "application/json", MEGABYTE + 1), 413);
   const tooMany = IMPORT_LIMITS.megabytes * MEGABYTE + 1;
   assert.equal(await statusOnAnnouncing("/imports/reports?date=d", "text/csv", tooMany), 413);
+});
+
+test("a sender that goes on with a body over the limit is not cut off", async () => {
+  const body = Buffer.alloc(30 * MEGABYTE, " ");
+  const sent = announce("/reports", "application/json", body.length);
+  const [[reply]] = await Promise.all([once(sent, "response"), once(sent.end(body), "finish")]);
+  assert.deepEqual([reply.resume().statusCode, reply.headers.connection], [413, undefined]);
 });
 
 test("nesting that no schema has is refused, however deep", async () => {
@@ -44,6 +55,14 @@ test("the API, its errors and the web app all carry the security headers", async
     assert.equal(headers.get("x-frame-options"), "SAMEORIGIN");
     assert.equal(headers.get("referrer-policy"), "no-referrer");
   }
+});
+
+test("no cache keeps a reply of the API, or gives Brotli to a browser that did not ask", async () => {
+  const headerOf = async (path, name) => (await plant.admin.send("GET", path)).headers.get(name);
+  for (const path of ["/me", "/reports", "/exports/reports.csv"]) {
+    assert.equal(await headerOf(path, "cache-control"), "no-store");
+  }
+  assert.match(await headerOf("/app/", "vary"), /accept-encoding/i);
 });
 
 test("behind a trusted proxy each visitor has a rate limit of their own", async () => {
