@@ -45,3 +45,24 @@ test("one course answers a topic's requests and names no hidden author", async (
   await page.getByRole("tab", { name: "Completed" }).click();
   await expect(topic).toContainText("2 attended");
 });
+
+test("a supervisor who handles only part of a course is told who can complete it", async ({
+  page,
+  plant,
+  signIn,
+}) => {
+  const ask = await addTrainingForm(plant);
+  const reports = [
+    await ask(plant.employee, "forklift"),
+    await ask(plant.otherEmployee, "forklift"),
+  ];
+  const { id } = await plant.manager.post("/training/courses", {
+    title: "Forklift refresher",
+    ownerId: plant.manager.user.id,
+    date: "2040-01-01",
+    reportIds: reports.map((report) => report.id),
+  });
+  await signIn(plant.supervisor, `training/${id}`);
+  await expect(page.getByText("or a manager records who attended")).toBeVisible();
+  await expect(button(page, "Complete course")).toBeHidden();
+});

@@ -101,6 +101,7 @@ test("on a desktop the report opens beside the list, and is triaged by keyboard 
   page,
   plant,
   signIn,
+  pageFor,
 }) => {
   await page.setViewportSize(DESKTOP);
   await plant.report(plant.employee);
@@ -119,6 +120,13 @@ test("on a desktop the report opens beside the list, and is triaged by keyboard 
   await page.reload();
   await expect(timeline(page)).toContainText("Review started");
   await expectAccessible(page);
+
+  const phone = await pageFor(plant.manager, page.url().split("/app/")[1], {
+    viewport: { width: 360, height: 740 },
+  });
+  await expect(timeline(phone)).toContainText("Review started");
+  await button(phone, "Back").click();
+  await expect(tab(phone, "Open 1")).toBeVisible();
 });
 
 test("re-routing hands a report over, with what the worker sent still shown", async ({

@@ -1,8 +1,9 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
-import { CategoryTile, Inline, Text, Touchable } from "..";
+import { Icon, Inline, Text, Touchable } from "..";
 import { TOUCH_TARGET, useTheme } from "../../assets/theme";
+import { categoryLook } from "../../constants/appearance";
 import { heatOf } from "../../helpers/analytics/geometry";
 import { formatNumber } from "../../helpers/numbers";
 import { ChartCard, useShortList } from "./ChartCard";
@@ -15,7 +16,9 @@ export function HeatMap({ chart, onOpen }) {
   const [roomy, setRoomy] = useState(false);
   const [rows, showAll] = useShortList(chart.rows, FEW_AREAS);
   const line = roomy ? styles.beside : styles.above;
-  const tile = ({ category }, size) => <CategoryTile category={category} size={size} />;
+  const icon = ({ category }, size) => (
+    <Icon name={categoryLook[category].icon} tone={categoryLook[category].tone} size={size} />
+  );
   return (
     <ChartCard
       size="broad"
@@ -28,7 +31,7 @@ export function HeatMap({ chart, onOpen }) {
         <Inline gap={4} align="flex-start" style={roomy && styles.cells}>
           {chart.categories.map((column) => (
             <View key={column.category} style={styles.column}>
-              {tile(column, 30)}
+              {icon(column, 20)}
               {roomy && (
                 <Text variant="small" color="muted" center>
                   {column.label}
@@ -54,7 +57,7 @@ export function HeatMap({ chart, onOpen }) {
         <Inline aria-hidden wrap style={styles.legend}>
           {chart.categories.map((column) => (
             <Inline key={column.category} gap={4}>
-              {tile(column, 22)}
+              {icon(column, 16)}
               <Text variant="small" color="muted">
                 {column.label}
               </Text>

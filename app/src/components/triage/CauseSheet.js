@@ -1,10 +1,9 @@
 import { CAUSES } from "@osr/domain/model";
 import { causeAnalysis, MOST_WHYS } from "@osr/domain/triage";
 import { useTranslation } from "react-i18next";
-import { Button, ChoiceChips, Field, TextField } from "..";
+import { Button, ChoiceChips, Field, FormSheet, TextField } from "..";
 import { useForm } from "../../hooks/useForm";
 import { optionsOf } from "./options";
-import { StepSheet } from "./StepSheet";
 
 export function CauseSheet({ report, onSend, onClose }) {
   const { t } = useTranslation("triage");
@@ -19,9 +18,8 @@ export function CauseSheet({ report, onSend, onClose }) {
       "whys",
       whys.map((why, index) => (index === place ? text : why)),
     );
-  const typed = whys.join("") !== report.whys.join("");
   return (
-    <StepSheet title={t("step.find_cause")} {...{ form, typed, onClose }}>
+    <FormSheet title={t("step.find_cause")} {...{ form, onClose }}>
       <Field required label={t("cause.question")} error={form.errors.cause}>
         <ChoiceChips
           label={t("cause.question")}
@@ -49,6 +47,6 @@ export function CauseSheet({ report, onSend, onClose }) {
           onPress={() => form.set("whys", [...whys, ""])}
         />
       )}
-    </StepSheet>
+    </FormSheet>
   );
 }

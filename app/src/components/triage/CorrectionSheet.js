@@ -2,11 +2,10 @@ import { CATEGORIES } from "@osr/domain/model";
 import { correction } from "@osr/domain/triage";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { SelectField, Text, TextField } from "..";
+import { FormSheet, SelectField, Text, TextField } from "..";
 import { useAreas } from "../../hooks/admin/useAreas";
 import { useForm } from "../../hooks/useForm";
 import { areaOptions, optionsOf, severityOptions } from "./options";
-import { StepSheet } from "./StepSheet";
 
 export function CorrectionSheet({ report, onSend, onClose }) {
   const { t } = useTranslation("triage");
@@ -22,7 +21,7 @@ export function CorrectionSheet({ report, onSend, onClose }) {
     onSubmit: onSend,
   });
   return (
-    <StepSheet title={t("step.correct")} typed={Boolean(form.values.note)} {...{ form, onClose }}>
+    <FormSheet title={t("step.correct")} {...{ form, onClose }}>
       <Text color="muted">{t("correct.message")}</Text>
       <SelectField
         label={t("filter.areaId")}
@@ -42,6 +41,6 @@ export function CorrectionSheet({ report, onSend, onClose }) {
         {...form.field("severity")}
       />
       <TextField multiline label={t("correct.note")} {...form.field("note")} />
-    </StepSheet>
+    </FormSheet>
   );
 }

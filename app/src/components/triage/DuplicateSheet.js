@@ -2,12 +2,11 @@ import { OPEN_STATUSES } from "@osr/domain/model";
 import { canBeOriginal, duplicateMark } from "@osr/domain/triage";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ChoiceButtons, FieldError, QueryState, SearchField, Text } from "..";
+import { ChoiceButtons, FieldError, FormSheet, QueryState, SearchField, Text } from "..";
 import { useSimilarReports } from "../../hooks/triage/useReport";
 import { useReports } from "../../hooks/triage/useReports";
 import { useDebounced } from "../../hooks/useDebounced";
 import { useForm } from "../../hooks/useForm";
-import { StepSheet } from "./StepSheet";
 import { referenceLine } from "./wording";
 
 export function DuplicateSheet({ report, onSend, onClose }) {
@@ -36,8 +35,9 @@ export function DuplicateSheet({ report, onSend, onClose }) {
   }
 
   return (
-    <StepSheet
+    <FormSheet
       tall
+      dirty={false}
       title={t("step.duplicate")}
       submitLabel={t("step.duplicate")}
       pinned={<SearchField label={t("inbox.search")} value={search} onChange={searchFor} />}
@@ -54,6 +54,6 @@ export function DuplicateSheet({ report, onSend, onClose }) {
           );
         }}
       </QueryState>
-    </StepSheet>
+    </FormSheet>
   );
 }

@@ -1,9 +1,8 @@
 import { closing, moveReason } from "@osr/domain/triage";
 import { useTranslation } from "react-i18next";
-import { Banner, ChoiceButtons, Dialog, TextField } from "..";
+import { Banner, ChoiceButtons, Dialog, FormSheet, TextField } from "..";
 import { keptField, useKeptText } from "../../hooks/triage/useKeptText";
 import { useForm } from "../../hooks/useForm";
-import { StepSheet } from "./StepSheet";
 
 /** Rejecting and disputing: both need a reason, which outlasts Cancel. */
 export function NoteDialog({ report, step, onSend, onClose }) {
@@ -60,10 +59,10 @@ export function CloseSheet({ report, onSend, onClose }) {
     { value: false, label: t("close.failed"), hint: t("close.failedHint") },
   ];
   return (
-    <StepSheet
+    <FormSheet
       title={t("close.title")}
       submitLabel={t("step.close")}
-      typed={Boolean(form.values.note)}
+      dirty={Boolean(form.values.note)}
       {...{ form, onClose }}
     >
       <AuthorsSay report={report} />
@@ -75,6 +74,6 @@ export function CloseSheet({ report, onSend, onClose }) {
         {...form.field("fixWorked")}
       />
       <TextField multiline label={t("close.note")} {...form.field("note")} />
-    </StepSheet>
+    </FormSheet>
   );
 }

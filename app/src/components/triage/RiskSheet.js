@@ -4,11 +4,10 @@ import { assessRisk, suggestedFactors } from "@osr/domain/risk";
 import { riskFactors } from "@osr/domain/triage";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Banner, ChoiceButtons, Text } from "..";
+import { Banner, ChoiceButtons, FormSheet, Text } from "..";
 import { useForm } from "../../hooks/useForm";
 import { optionsOf } from "./options";
 import { riskTone } from "./ReportFlags";
-import { StepSheet } from "./StepSheet";
 import { riskTitle } from "./wording";
 
 const FACTORS = { deficiency: DEFICIENCIES, exposure: EXPOSURES, consequence: CONSEQUENCES };
@@ -49,7 +48,7 @@ export function RiskSheet({ report, step, onSend, onClose }) {
     </View>
   );
   return (
-    <StepSheet tall title={t(`step.${step}`)} above={result} {...{ form, onClose }}>
+    <FormSheet tall title={t(`step.${step}`)} above={result} {...{ form, onClose }}>
       <Text color="muted">{t(`risk.${hint}`)}</Text>
       {Object.entries(FACTORS).map(([name, codes]) => (
         <ChoiceButtons
@@ -60,6 +59,6 @@ export function RiskSheet({ report, step, onSend, onClose }) {
           {...form.field(name)}
         />
       ))}
-    </StepSheet>
+    </FormSheet>
   );
 }

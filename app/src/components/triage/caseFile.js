@@ -70,7 +70,9 @@ function actionRow(t, report, action) {
     ),
     joined(
       owner.displayName,
-      t("timeline.due", { day: formatDay(dueDate) }),
+      action.onTheSpot
+        ? t("timeline.fixed_on_the_spot")
+        : t("timeline.due", { day: formatDay(dueDate) }),
       firstDueDate !== dueDate && t("caseFile.firstDue", { day: formatDay(firstDueDate) }),
     ),
     action.description,

@@ -30,6 +30,7 @@ const CSS = `
   .long .rows { columns: 2; column-gap: 4%; }
   .row { padding: 2pt 0; break-inside: avoid; }
   .row p { display: flex; justify-content: space-between; gap: 8pt; }
+  .row svg + small { margin-top: 2pt; }
   .row b { white-space: nowrap; }
   svg { display: block; }
   .heat { table-layout: fixed; }

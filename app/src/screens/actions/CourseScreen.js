@@ -1,6 +1,7 @@
 import { courseChange } from "@osr/domain/training";
 import { useTranslation } from "react-i18next";
 import {
+  Banner,
   Button,
   Card,
   IconButton,
@@ -106,6 +107,9 @@ function Course({ course, navigation, onRefresh }) {
     >
       <Facts of={course} training facts={factsOf(t, course)} />
       {course.canFinish && <Attendance course={course} form={form} />}
+      {course.status === "open" && !course.canFinish && (
+        <Banner tone="grey" message={t("course.shared")} />
+      )}
       <Section title={t("course.answers", { count: course.actions.length })}>
         <RowGroup>
           {course.actions.map((action) => (

@@ -1,4 +1,5 @@
-import { useCallback } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useCallback, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { makeStyles } from "../../assets/theme";
@@ -12,12 +13,20 @@ export default function InboxScreen({ route, navigation }) {
   const { t } = useTranslation("triage");
   const styles = useStyles();
   const wide = useWide();
-  const openId = wide ? route.params?.report : undefined;
+  const focused = useIsFocused();
+  const linkedId = route.params?.report;
+  const openId = wide ? linkedId : undefined;
   const open = useCallback(
     ({ id }) =>
       wide ? navigation.setParams({ report: id }) : navigation.navigate("ReportDetail", { id }),
     [navigation, wide],
   );
+  // An address copied on a desktop still leads to its report on a phone.
+  useEffect(() => {
+    if (wide || !linkedId || !focused) return;
+    navigation.setParams({ report: undefined });
+    open({ id: linkedId });
+  }, [wide, linkedId, focused, navigation, open]);
   function close() {
     navigation.setParams({ report: undefined });
     navigation.setOptions({ title: t("inbox.title") });
