@@ -45,6 +45,15 @@ test("imported reports count in analytics, notify nobody and stay out of the Inb
   assert.equal((await admin.get("/templates")).items.length, 1);
 });
 
+test("a severity can be a word of the app's, or a grade of a risk matrix", async () => {
+  const { admin } = await newPlant();
+  const levels = { "Muy bajo": 1, Leve: 1, BAJA: 2, Medium: 3, Alta: 4, Grave: 4, Crítico: 5 };
+  const rows = Object.keys(levels).map((word) => `2026-01-05,Patio,${word},${word}`);
+  await upload(admin, HEADER + rows.join("\n"), COLUMNS);
+  const read = (await exported(admin)).map((row) => [row.Description, Number(row.Severity)]);
+  assert.deepEqual(Object.fromEntries(read), levels);
+});
+
 test("identical rows stay separate, and a repeated or mended file adds only what is new", async () => {
   const { admin } = await newPlant();
   const twins = `${HEADER}2026-01-05,Patio,Hueco,2\n2026-01-05,Patio,Hueco,2\n`;
@@ -161,6 +170,11 @@ test("a file's columns come with samples and a suggested meaning", async () => {
   assert.deepEqual(columns[1], { name: "Fecha", samples: ["2026-03-14 12:00:00"] });
   assert.deepEqual(columns[3], { name: "Nota (2)", samples: ["b"] });
   assert.deepEqual(sheets, ["2026", "Vacía"]);
+
+  for (const text of ["Novedad", "Descripción"]) {
+    const csv = Buffer.from(`Fecha,Tipo de novedad,Novedad,${text}\n2026-01-05,a,b,c`);
+    assert.equal((await admin.post("/imports/columns", csv)).suggested.text, text);
+  }
 });
 
 test("a file that cannot be read is refused whole, with the cause", async () => {

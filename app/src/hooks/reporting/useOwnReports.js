@@ -1,27 +1,15 @@
-import { useQuery, useQueryClient } from "@tanstack/react-query";
-import { useEffect } from "react";
-import { fetchReport, fetchReports } from "../../api/reports";
-import { reportKey } from "../triage/useReport";
+import { useQuery } from "@tanstack/react-query";
+import { fetchReports } from "../../api/reports";
+import { reportKey, useReportsAhead } from "../triage/useReport";
 import { useReportCounts, useReports } from "../triage/useReports";
 
 const MINE = { mine: true };
-const KEPT_IN_FULL = 10;
 const receiptKey = (clientId) => ["receipt", clientId];
 
 export const useOwnReports = () => useReports(MINE);
 
 /** Loads one's own list and its newest reports in full, so that they open offline. */
-export function useOwnReportsAhead() {
-  const client = useQueryClient();
-  const newest = useOwnReports().data?.pages[0].items;
-  useEffect(() => {
-    for (const { id } of newest?.slice(0, KEPT_IN_FULL) ?? []) {
-      const queryKey = reportKey(id);
-      if (!client.getQueryData(queryKey))
-        client.prefetchQuery({ queryKey, queryFn: () => fetchReport(id) });
-    }
-  }, [client, newest]);
-}
+export const useOwnReportsAhead = () => useReportsAhead(useOwnReports().data?.pages[0].items);
 
 export const useOwnCounts = () => useReportCounts(MINE);
 

@@ -11,6 +11,10 @@ const NAMES = {
   category: /\b(category|type|kind|categoria|tipo|clase)\b/,
   text: /\b(text|description|narrative|summary|details?|texto|descripcion|resumen|detalles?|hallazgo|observacion(es)?)\b/,
 };
+// These head the description only in a sheet that has no plainer one.
+const VAGUER_NAMES = {
+  text: /\b(novedad(es)?|condicion|situacion|que (paso|vio)|what happened)\b/,
+};
 
 /** A table's named columns with a few values each, and a guess at what each stands for. */
 export function describeColumns({ names, sample, sheet, sheets }) {
@@ -24,8 +28,10 @@ export function describeColumns({ names, sample, sheet, sheets }) {
     const fitting = [...free].filter((column) =>
       field === "date" || field === "resolved" ? holdsDates(column) : true,
     );
+    const named = (words) => fitting.find(({ name }) => words?.test(plain(name)));
     const column =
-      fitting.find(({ name }) => pattern.test(plain(name))) ??
+      named(pattern) ??
+      named(VAGUER_NAMES[field]) ??
       fitting.find(({ values }) => field === "date" && values.length > 0);
     if (free.delete(column)) suggested[field] = column.name;
   }

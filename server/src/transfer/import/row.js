@@ -12,8 +12,17 @@ const lookup = (values, wordsFor) =>
   new Map(values.flatMap((value) => wordsFor(value).map((word) => [word, value])));
 
 const ROMAN = ["i", "ii", "iii", "iv", "v"];
+// The three- and five-step scales of a risk matrix, with both genders in Spanish.
+const GRADES = {
+  1: ["very low", "muy baja", "muy bajo"],
+  2: ["low", "baja", "bajo"],
+  3: ["medium", "media", "medio", "moderado"],
+  4: ["high", "alta", "alto"],
+  5: ["very high", "muy alta", "muy alto", "muy grave", "critico"],
+};
 const SEVERITY_WORDS = lookup(SEVERITIES, (severity) => [
   ROMAN[severity - 1],
+  ...GRADES[severity],
   ...inEveryLanguage(`domain:severity.${severity}`),
 ]);
 const CATEGORY_WORDS = lookup(CATEGORIES, (category) => [
