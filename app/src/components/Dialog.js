@@ -43,7 +43,7 @@ export function Dialog({
               </Text>
             ) : null}
           </View>
-          {note && <TextField multiline {...note} />}
+          {note && <TextField multiline autoFocus {...note} />}
           {children}
           <FieldError message={error} />
           <Inline wrap align="stretch">

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { makeStyles, TOUCH_TARGET } from "../assets/theme";
-import { useCramped } from "../hooks/useWide";
+import { useCramped, useZoomed } from "../hooks/useWide";
 import { IconButton } from "./Button";
 import { Text } from "./Text";
 
@@ -14,6 +14,7 @@ export function Header({ title, left, right, onBack }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const cramped = useCramped();
+  const titleBelow = useZoomed() && Boolean(right);
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
   const pushed = route && navigation.getState().type === "stack";
@@ -22,7 +23,7 @@ export function Header({ title, left, right, onBack }) {
     if (route?.key) navigation.setOptions({ title });
   }, [navigation, route?.key, title]);
   return (
-    <View style={[styles.header, { paddingTop: insets.top + 4 }]}>
+    <View style={[styles.header, titleBelow && styles.twoLines, { paddingTop: insets.top + 4 }]}>
       <View style={styles.side}>
         {back ? <IconButton icon="chevron-back" label={t("back")} onPress={back} /> : left}
       </View>
@@ -31,7 +32,7 @@ export function Header({ title, left, right, onBack }) {
         variant={cramped ? "heading" : "title"}
         color="primary"
         center
-        style={styles.title}
+        style={titleBelow ? styles.below : styles.title}
       >
         {title}
       </Text>
@@ -52,4 +53,6 @@ const useStyles = makeStyles(({ colors }) => ({
   side: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, flexDirection: "row" },
   end: { justifyContent: "flex-end" },
   title: { flex: 1 },
+  twoLines: { flexWrap: "wrap", justifyContent: "space-between" },
+  below: { width: "100%", order: 1 },
 }));

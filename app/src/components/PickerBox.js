@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
+import { useZoomed } from "../hooks/useWide";
 import { Field, useFieldStyles, useNotes } from "./Field";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -11,6 +12,7 @@ export function PickerBox({ text, placeholder, icon, onPress, disabled, ref, ...
   const styles = useFieldStyles();
   const shown = text || (placeholder ?? t("choose"));
   const notes = useNotes(field);
+  const zoomed = useZoomed();
   const open = () => {
     Keyboard.dismiss();
     onPress();
@@ -27,7 +29,7 @@ export function PickerBox({ text, placeholder, icon, onPress, disabled, ref, ...
         <Text color={text ? "text" : "muted"} style={styles.value}>
           {shown}
         </Text>
-        <Icon name={icon} size={18} color="muted" />
+        {!zoomed && <Icon name={icon} size={18} color="muted" />}
       </Touchable>
     </Field>
   );

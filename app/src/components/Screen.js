@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { useContext } from "react";
+import { useContext, useState } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CONTENT_WIDTH, makeStyles } from "../assets/theme";
@@ -15,6 +15,9 @@ export const columnStyle = {
   alignSelf: "center",
   padding: 16,
 };
+
+// With less, as over a keyboard in landscape, a pinned footer would hide the field being typed in.
+const LEAST_HEIGHT_FOR_FOOTER = 200;
 
 /**
  * The frame of every screen. `header` and `offlineMessage` replace the usual ones (`null` for none);
@@ -40,16 +43,28 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const refreshControl = usePullToRefresh(onRefresh);
+  const [short, setShort] = useState(false);
   const edges = {
     paddingLeft: insets.left,
     paddingRight: insets.right,
     paddingBottom: aboveTabs || footer ? 0 : insets.bottom,
   };
+  const buttons = footer ? (
+    <View style={[styles.footer, { paddingBottom: aboveTabs ? 0 : insets.bottom }]}>
+      <Inline wrap align="stretch" gap={10} style={[columnStyle, styles.buttons, { maxWidth }]}>
+        {footer}
+      </Inline>
+    </View>
+  ) : null;
+  // A hidden screen measures as nothing.
+  const measure = ({ nativeEvent: { layout } }) =>
+    layout.height > 0 && setShort(layout.height < LEAST_HEIGHT_FOR_FOOTER);
+  const pinned = !(short && scroll);
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, style]}>
       {header}
       {offlineMessage !== null && <OfflineStrip message={offlineMessage} />}
-      <View style={[styles.body, edges]}>
+      <View style={[styles.body, edges]} onLayout={measure}>
         {scroll ? (
           <ScrollView
             ref={scrollRef}
@@ -59,18 +74,17 @@ export function Screen({
             contentContainerStyle={[columnStyle, styles.content, { maxWidth }, contentStyle]}
           >
             {children}
+            {!pinned && footer ? (
+              <Inline wrap align="stretch" gap={10}>
+                {footer}
+              </Inline>
+            ) : null}
           </ScrollView>
         ) : (
-          children
+          <View style={styles.body}>{children}</View>
         )}
+        {pinned && buttons}
       </View>
-      {footer ? (
-        <View style={[styles.footer, { paddingBottom: aboveTabs ? 0 : insets.bottom }]}>
-          <Inline wrap align="stretch" gap={10} style={[columnStyle, styles.buttons, { maxWidth }]}>
-            {footer}
-          </Inline>
-        </View>
-      ) : null}
     </KeyboardAvoidingView>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useCramped } from "../hooks/useWide";
 import { IconButton } from "./Button";
 import { Inline, Stack } from "./Layout";
 import { Overlay } from "./Overlay";
@@ -12,11 +13,12 @@ import { Text } from "./Text";
  */
 export function Sheet({ visible = true, title, onClose, pinned, footer, tall, held, children }) {
   const { t } = useTranslation();
+  const cramped = useCramped();
   if (!visible) return null;
   const header = (
     <>
       <Inline style={styles.header}>
-        <Text role="heading" aria-level={2} variant="title" style={styles.title}>
+        <Text role="heading" aria-level={2} variant={cramped ? "heading" : "title"} style={styles.title}>
           {title}
         </Text>
         <IconButton icon="close" label={t("close")} onPress={onClose} />

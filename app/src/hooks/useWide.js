@@ -8,5 +8,10 @@ export const useWide = () => useWindowDimensions().width / useTextScale() >= 900
 export const useTextScale = () =>
   Math.min(useWindowDimensions().fontScale * BROWSER_TEXT_SCALE, MAX_TEXT_SCALE);
 
+const LEAST_ROOM = 250;
+
 /** Whether large text or zoom leaves so little room that decoration should give way to words. */
-export const useCramped = () => useWindowDimensions().width / useTextScale() < 250;
+export const useCramped = () => useWindowDimensions().width / useTextScale() < LEAST_ROOM;
+
+/** Cramped by a browser's zoom, which, unlike large text, enlarges icons and margins too. */
+export const useZoomed = () => useWindowDimensions().width < LEAST_ROOM;

@@ -1,0 +1,100 @@
+import { STARTERS } from "@osr/domain/forms";
+import { doubleTextSize, expectLegible, SMALL_PHONE } from "./support/legible.js";
+import { expect, expectAccessible, test } from "./support/test.js";
+import { VISITS } from "./support/visits.js";
+
+const PAST = "2020-01-15";
+
+/** Something for every screen to show. Gives the ids that VISITS names. */
+async function furnish(plant) {
+  const { admin, employee, supervisor, workshop } = plant;
+  const forms = [];
+  for (const starter of STARTERS) {
+    forms.push(await admin.post("/templates/starters", { starter, language: "es" }));
+  }
+  await admin.post("/schedules", { templateId: forms.at(-1).id, rule: "daily", hourLocal: 9 });
+
+  const send = (text, given) => plant.report(employee, { text, ...given });
+  const assign = ({ id }, owner) =>
+    supervisor.post(`/reports/${id}/actions`, {
+      title: "Cambiar la manguera",
+      ownerId: owner.user.id,
+      dueDate: PAST,
+    });
+  const report = await send("Aceite en el piso", { severity: 5, danger: true });
+  const action = await assign(report, employee);
+  await supervisor.post(`/reports/${report.id}/comments`, { text: "Ya pedimos el repuesto" });
+  const fix = await assign(await send("Aceite en la rampa"), employee);
+  await employee.patch(`/actions/${fix.id}`, { status: "done" });
+  await send("Aceite en el pasillo", { severity: 4, confidential: true });
+  await send("Cable pelado", { area: workshop, severity: 5, danger: true });
+
+  const template = await plant.addForm("Necesidad de capacitación", "training_need");
+  await send("Primeros auxilios", { template });
+  const course = await admin.post("/training/courses", {
+    title: "Trabajo en alturas",
+    ownerId: admin.user.id,
+    date: PAST,
+    reportIds: [(await send("Trabajo en alturas", { template })).id],
+  });
+  return { report: report.id, action: action.id, course: course.id, template: forms[1].id };
+}
+
+/** Opens each screen in turn, from Sign in onwards, and calls `check(name)` once it has loaded. */
+async function visitScreens(role, { page, server, plant, signIn }, check) {
+  async function checkLoaded(name) {
+    await page.waitForLoadState("networkidle");
+    await expect(page.getByRole("heading").first()).toBeVisible();
+    await expect(page.getByRole("progressbar")).toHaveCount(0);
+    await expect(page.getByRole("button", { name: /^(Try again|Intentar de nuevo)$/ })).toHaveCount(
+      0,
+    );
+    await test.step(name, () => check(name));
+  }
+
+  if (role === "admin") {
+    await page.goto("");
+    await checkLoaded("SignIn");
+    await signIn(await server.signIn("founder@south.example"));
+    await checkLoaded("CreateOrganisation");
+  }
+  const ids = await furnish(plant);
+  await signIn(plant[role]);
+  for (const [name, pattern] of Object.entries(VISITS[role])) {
+    const path = pattern.replace(/:(\w+)/g, (_, record) => ids[record]);
+    await page.goto(path);
+    await checkLoaded(name);
+    expect(page.url()).toContain(path.split("?")[0]);
+  }
+}
+
+test.use({ viewport: SMALL_PHONE, locale: "es-CO" });
+test.slow();
+
+for (const role of Object.keys(VISITS)) {
+  test(`axe passes each of the ${role}'s screens, light and dark`, async ({
+    page,
+    server,
+    plant,
+    signIn,
+  }) => {
+    await visitScreens(role, { page, server, plant, signIn }, async () => {
+      for (const colorScheme of ["dark", "light"]) {
+        await page.emulateMedia({ colorScheme });
+        await expectAccessible(page);
+      }
+    });
+  });
+
+  test(`each of the ${role}'s screens can be read at 200% text size`, async ({
+    page,
+    server,
+    plant,
+    signIn,
+  }) => {
+    await doubleTextSize(page);
+    await visitScreens(role, { page, server, plant, signIn }, async (name) => {
+      await expectLegible(page, name);
+    });
+  });
+}
