@@ -34,12 +34,19 @@ const IMPORT_DIRECTIONS = [
     except: ["./errors.js"],
     message: "Requests go through a hook.",
   },
+  {
+    target: app("screens", "components"),
+    from: "./app/src/offline",
+    except: ["./records.js"],
+    message: "The queue is reached through a hook.",
+  },
 ];
 
 const NETWORK = ["axios", "socket.io-client"].map((name) => ({
   name,
   message: "Only the modules in api/ make requests.",
 }));
+const QUERIES = { name: "@tanstack/react-query", message: "Hooks own queries and their keys." };
 
 const COLOUR = String.raw`/^#[0-9a-f]{3,8}$|:\s*#[0-9a-f]{3,8}\b|(rgb|hsl)a?\(/i`;
 const colourLiterals = [`Literal[value=${COLOUR}]`, `TemplateElement[value.raw=${COLOUR}]`].map(
@@ -92,6 +99,10 @@ export default defineConfig([
     files: ["app/src/**", "app/App.js"],
     ignores: ["app/src/api/**"],
     rules: { "no-restricted-imports": ["error", ...NETWORK] },
+  },
+  {
+    files: ["app/src/{screens,components}/**"],
+    rules: { "no-restricted-imports": ["error", ...NETWORK, QUERIES] },
   },
   {
     files: ["app/src/**", "app/App.js"],

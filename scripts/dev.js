@@ -16,7 +16,9 @@ const FOR_EXPO = /^\/(app|_expo|assets|hot|message|symbolicate)\b|^[^?]*\.(bundl
 
 // Node's own --watch misses texts, and on Linux loses a file that an editor saves by renaming.
 const NODEMON = fileURLToPath(import.meta.resolve("nodemon/bin/nodemon.js"));
-const WATCH = "--watch server/src --watch domain/src --signal SIGTERM --no-stdin".split(" ");
+const WATCH = "--watch server/src --watch domain/src --signal SIGTERM --no-stdin --quiet".split(
+  " ",
+);
 
 const proxy = createProxyServer().on("error", (error, request, reply) => {
   if (!reply.writeHead || reply.headersSent) reply.destroy();
