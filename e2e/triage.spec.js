@@ -204,6 +204,9 @@ test("offline, a new report opens unvisited; a comment keeps its text and later 
   await expectCached(page, "assess_risk");
   await context.setOffline(true);
   await cards(page).click();
+  await button(page, "Add action").click();
+  await expect(shown(page, "Some people could not be loaded")).toBeVisible();
+  await button(page, "Back").click();
   await textbox(page, "Add a comment").fill("Put a cone there");
   await button(page, "Send comment").click();
   await expect(shown(page, "This needs a connection")).toBeVisible();

@@ -14,6 +14,12 @@ import { Text } from "./Text";
 
 const idOf = (item) => item.id;
 
+// In a browser drawing shares a thread with scrolling, and a slow phone draws about a row a frame.
+const PACE = Platform.select({
+  web: { windowSize: 7, maxToRenderPerBatch: 1, updateCellsBatchingPeriod: 16 },
+  default: { windowSize: 11 },
+});
+
 // FlatList draws all its rows again whenever scrolling adds one.
 const ListRow = memo(function ListRow({ item, render }) {
   return <View style={styles.row}>{render(item)}</View>;
@@ -39,10 +45,7 @@ export function PagedList({ query, items, renderItem, keyOf = idOf, header, empt
       }
       onEndReached={() => !query.isError && loadMore()}
       onViewableItemsChanged={onViewableItemsChanged}
-      // Few rows at a time and often, since on a slow phone each takes about a frame to draw.
-      windowSize={7}
-      maxToRenderPerBatch={1}
-      updateCellsBatchingPeriod={16}
+      {...PACE}
       onEndReachedThreshold={0.6}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"

@@ -8,7 +8,7 @@ function usePeopleOptions(first, areaId) {
   const { t } = useTranslation("actions");
   const { user } = useMe();
   const areas = useAreas().data ?? [];
-  const { people, onSearch } = usePeopleSearch(first, areaId);
+  const { people, onSearch, incomplete } = usePeopleSearch(first, areaId);
   const options = people.map(({ id, displayName, role, areaIds = [] }) => {
     const places = areas.filter((area) => areaIds.includes(area.id)).map((area) => area.name);
     return {
@@ -22,7 +22,10 @@ function usePeopleOptions(first, areaId) {
     const { displayName } = [...first, ...people].find((person) => person.id === id);
     return { id, displayName };
   };
-  return { field: { options, onSearch }, personOf };
+  return {
+    field: { options, onSearch, ...(incomplete && { help: t("peopleMissing") }) },
+    personOf,
+  };
 }
 
 /** `value` is `{ id, displayName }`, with a null id for someone who has left. */

@@ -13,7 +13,7 @@ const useMatches = (filter, enabled = true) =>
     placeholderData: keepPreviousData,
     meta: { persist: !filter.q },
     enabled,
-  }).data ?? [];
+  });
 
 /**
  * People to choose from: those in `first`, then the area's, then the rest. The server searches,
@@ -22,15 +22,17 @@ const useMatches = (filter, enabled = true) =>
 export function usePeopleSearch(first, areaId) {
   const [search, setSearch] = useState("");
   const q = useDebounced(search.trim().slice(0, LONGEST_SEARCH));
-  const loaded = [
-    ...useMatches({ areaId }, Boolean(areaId)),
-    ...useMatches({}),
-    ...useMatches({ q }, Boolean(q)),
+  const queries = [
+    useMatches({ areaId }, Boolean(areaId)),
+    useMatches({}),
+    useMatches({ q }, Boolean(q)),
   ];
+  const loaded = queries.flatMap((query) => query.data ?? []);
   // A Map keeps a person's first place and last record, which is the one with their role.
   const people = new Map([...first, ...loaded].map((person) => [person.id, person]));
   return {
     people: [...people.values()].filter((person) => matchesSearch(person.displayName, search)),
     onSearch: setSearch,
+    incomplete: queries.some((query) => query.isLoadingError),
   };
 }
