@@ -25,24 +25,99 @@ const runTimersUntil = (page, read, expected) =>
     .poll(() => page.clock.fastForward(10_000).then(read), { intervals: [250] })
     .toEqual(expected);
 
-test("acceptance 3: submitted offline it waits, and on reconnecting it arrives once", async ({
-  page,
-  context,
-  plant,
-  signIn,
-}) => {
-  await signIn(plant.employee, formPath(plant));
-  await fillPlantForm(page);
-  await context.setOffline(true);
-  await button(page, "Submit").click();
-  await expect(shown(page, "Will send when online")).toBeVisible();
-  expect(await reportsOf(plant.employee)).toEqual([]);
+test.describe("with the form open", () => {
+  test.beforeEach(({ plant, signIn }) => signIn(plant.employee, formPath(plant)));
 
-  await context.setOffline(false);
-  await expectSent(page);
-  await expect(shown(page, /^Submitted$/).first()).toBeVisible();
-  expect(await reportsOf(plant.employee)).toMatchObject([{ status: "submitted", severity: 4 }]);
-  await expectNothingStored(page);
+  test("acceptance 3: submitted offline it waits, and on reconnecting it arrives once", async ({
+    page,
+    context,
+    plant,
+  }) => {
+    await fillPlantForm(page);
+    await context.setOffline(true);
+    await button(page, "Submit").click();
+    await expect(shown(page, "Will send when online")).toBeVisible();
+    expect(await reportsOf(plant.employee)).toEqual([]);
+
+    await context.setOffline(false);
+    await expectSent(page);
+    await expect(shown(page, /^Submitted$/).first()).toBeVisible();
+    expect(await reportsOf(plant.employee)).toMatchObject([{ status: "submitted", severity: 4 }]);
+    await expectNothingStored(page);
+  });
+
+  test("failure case 9: five fast taps on Submit make one report", async ({ page, plant }) => {
+    await fillPlantForm(page);
+    await button(page, "Submit").evaluate((submit) => {
+      for (let tap = 0; tap < 5; tap++) submit.click();
+    });
+    await expectSent(page);
+    await expectNothingStored(page);
+    expect(await reportsOf(plant.employee)).toHaveLength(1);
+  });
+
+  test("failure case 4: with storage full the user is told, and the form stays filled", async ({
+    page,
+    plant,
+  }) => {
+    await expectCached(page, "What did you see?");
+    await page.evaluate(() => {
+      for (let size = 2 ** 23, key = 0; size >= 1; key++) {
+        try {
+          localStorage.setItem(`filler${key}`, "x".repeat(size));
+        } catch {
+          size /= 2;
+        }
+      }
+    });
+    await submitPlantForm(page);
+    await expect(shown(page, "Storage may be full")).toBeVisible();
+    await expect(page.getByRole("textbox")).toHaveValue("Oil on the floor");
+    expect(await reportsOf(plant.employee)).toEqual([]);
+
+    await page.evaluate(() => localStorage.removeItem("filler1"));
+    await button(page, "Submit").click();
+    await expectSent(page);
+  });
+
+  test("a refused answer brings the report back as a draft with the error at its field", async ({
+    page,
+  }) => {
+    await onSubmissions(page, (route, nth) => {
+      const body = route.request().postDataJSON();
+      if (nth === 1) body.answers[1].value = 9;
+      return route.continue({ postData: body });
+    });
+    await submitPlantForm(page);
+    await expect(shown(page, "This report was not accepted")).toBeVisible();
+    await expect(page.getByRole("alert")).toHaveText(/Choose a severity from 1 to 5/);
+    await expect(page.getByRole("textbox")).toHaveValue("Oil on the floor");
+    await button(page, "Submit").click();
+    await expectSent(page);
+  });
+
+  test("two tabs see one queue, and send each report and photo once", async ({
+    page,
+    context,
+    plant,
+  }) => {
+    const other = await context.newPage();
+    await other.goto(formPath(plant));
+    await fillPlantForm(page, "From the first tab");
+    await fillPlantForm(other, "From the second tab");
+    await addPhoto(other, "Gallery");
+    await context.setOffline(true);
+    for (const tab of [page, other]) await button(tab, "Submit").click();
+    await button(page, "Done").click();
+    await expect(button(page, /2 reports are waiting/)).toBeVisible();
+
+    await context.setOffline(false);
+    await expectSent(other);
+    await expectNothingStored(page);
+    const [second, ...rest] = await reportsOf(plant.employee);
+    expect(rest).toMatchObject([{ summary: "From the first tab" }]);
+    expect((await plant.employee.get(`/reports/${second.id}`)).photos).toHaveLength(1);
+  });
 });
 
 test("acceptance 4, failure case 10: retried after two timeouts, frozen meanwhile, stored once", async ({
@@ -155,91 +230,6 @@ test("failure case 3: when the server is back, the report goes with no tap", asy
   await page.unrouteAll();
   await runTimersUntil(page, async () => (await reportsOf(plant.employee)).length, 1);
   await expectSent(page);
-});
-
-test("failure case 9: five fast taps on Submit make one report", async ({
-  page,
-  plant,
-  signIn,
-}) => {
-  await signIn(plant.employee, formPath(plant));
-  await fillPlantForm(page);
-  await button(page, "Submit").evaluate((submit) => {
-    for (let tap = 0; tap < 5; tap++) submit.click();
-  });
-  await expectSent(page);
-  await expectNothingStored(page);
-  expect(await reportsOf(plant.employee)).toHaveLength(1);
-});
-
-test("failure case 4: with storage full the user is told, and the form stays filled", async ({
-  page,
-  plant,
-  signIn,
-}) => {
-  await signIn(plant.employee, formPath(plant));
-  await expectCached(page, "What did you see?");
-  await page.evaluate(() => {
-    for (let size = 2 ** 23, key = 0; size >= 1; key++) {
-      try {
-        localStorage.setItem(`filler${key}`, "x".repeat(size));
-      } catch {
-        size /= 2;
-      }
-    }
-  });
-  await submitPlantForm(page);
-  await expect(shown(page, "Storage may be full")).toBeVisible();
-  await expect(page.getByRole("textbox")).toHaveValue("Oil on the floor");
-  expect(await reportsOf(plant.employee)).toEqual([]);
-
-  await page.evaluate(() => localStorage.removeItem("filler1"));
-  await button(page, "Submit").click();
-  await expectSent(page);
-});
-
-test("a refused answer brings the report back as a draft with the error at its field", async ({
-  page,
-  plant,
-  signIn,
-}) => {
-  await signIn(plant.employee, formPath(plant));
-  await onSubmissions(page, (route, nth) => {
-    const body = route.request().postDataJSON();
-    if (nth === 1) body.answers[1].value = 9;
-    return route.continue({ postData: body });
-  });
-  await submitPlantForm(page);
-  await expect(shown(page, "This report was not accepted")).toBeVisible();
-  await expect(page.getByRole("alert")).toHaveText(/Choose a severity from 1 to 5/);
-  await expect(page.getByRole("textbox")).toHaveValue("Oil on the floor");
-  await button(page, "Submit").click();
-  await expectSent(page);
-});
-
-test("two tabs see one queue, and send each report and photo once", async ({
-  page,
-  context,
-  plant,
-  signIn,
-}) => {
-  await signIn(plant.employee, formPath(plant));
-  const other = await context.newPage();
-  await other.goto(formPath(plant));
-  await fillPlantForm(page, "From the first tab");
-  await fillPlantForm(other, "From the second tab");
-  await addPhoto(other, "Gallery");
-  await context.setOffline(true);
-  for (const tab of [page, other]) await button(tab, "Submit").click();
-  await button(page, "Done").click();
-  await expect(button(page, /2 reports are waiting/)).toBeVisible();
-
-  await context.setOffline(false);
-  await expectSent(other);
-  await expectNothingStored(page);
-  const [second, ...rest] = await reportsOf(plant.employee);
-  expect(rest).toMatchObject([{ summary: "From the first tab" }]);
-  expect((await plant.employee.get(`/reports/${second.id}`)).photos).toHaveLength(1);
 });
 
 test.describe("installed", () => {
