@@ -15,27 +15,29 @@ export const fetchHealth = (server) => send({ server, url: "/health", schema: he
 export const requestCode = ({ server, email }) =>
   send({ server, method: "post", url: "/auth/code", data: { email }, schema: null });
 
+let revoking = null;
+
+function revoke(server, refreshToken) {
+  const request = { server, method: "post", url: "/auth/sign-out", data: { refreshToken } };
+  revoking ??= send({ ...request, schema: null, timeout: SIGN_OUT_WAIT_MS }).finally(() => {
+    revoking = null;
+  });
+  return revoking;
+}
+
 export async function signIn({ server, ...credentials }) {
+  // In a browser, a late reply to the last sign-out would clear the new cookies.
+  await revoking?.catch(() => {});
   const data = { ...credentials, ...tokenStore.delivery };
   const reply = await send({ server, method: "post", url: "/auth/verify", data, schema: signedIn });
   await beginSession(server, reply);
 }
 
-const revoke = (server, refreshToken) =>
-  send({
-    server,
-    method: "post",
-    url: "/auth/sign-out",
-    data: { refreshToken },
-    schema: null,
-    timeout: SIGN_OUT_WAIT_MS,
-  });
-
-/** Works offline too: the device forgets the session whether or not the server hears of it. */
+/** The device forgets the session at once, whether or not the server hears of it. */
 export async function signOut() {
   const held = currentGrant();
   if (!held) return;
-  await revoke(held.server, held.tokens.refreshToken).catch(() => {});
+  revoke(held.server, held.tokens.refreshToken).catch(() => {});
   await endSession();
 }
 

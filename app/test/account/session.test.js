@@ -1,6 +1,7 @@
 import { me } from "@osr/domain/accounts";
 import { AxiosError } from "axios";
 import { z } from "zod";
+import { signOut } from "../../src/api/account";
 import { api } from "../../src/api/client";
 import { currentSession } from "../../src/redux/store";
 import { interceptRequests, signInAs } from "../support/app";
@@ -78,6 +79,28 @@ test("failure case 13: a request is never repeated under the next user's token",
   await expect(getMe()).rejects.toMatchObject({ kind: "unauthorized" });
   expect(sent).toBe(1);
   expect(currentSession().userId).toBe(plant.colleague.user.id);
+});
+
+test("signing out does not wait for the server, whose late reply leaves the next user alone", async () => {
+  const { server, plant } = await signedIn();
+  const { refreshToken } = JSON.parse([...device.keychain.values()][0]);
+  let answer;
+  const heard = new Promise((resolve) =>
+    interceptRequests(async (config, pass) => {
+      const reply = await pass();
+      resolve();
+      return new Promise((deliver) => (answer = () => deliver(reply)));
+    }),
+  );
+  await signOut();
+  expect([currentSession().signedIn, device.keychain.size]).toEqual([false, 0]);
+  await heard;
+  await expect(server.guest.post("/auth/refresh", { refreshToken })).rejects.toThrow("401");
+
+  interceptRequests(null);
+  await signInAs(server, plant.colleague);
+  answer();
+  expect((await getMe()).user.displayName).toBe("Carlos Colleague");
 });
 
 test("each way that a request can fail has its own kind", async () => {
