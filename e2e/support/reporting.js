@@ -28,7 +28,7 @@ export const expectSent = (page) =>
 
 export const expectNothingStored = (page) => expect.poll(() => storedReports(page)).toEqual([]);
 
-export const storedReports = (page) =>
+const storedReports = (page) =>
   page.evaluate(() =>
     Object.entries(localStorage)
       .filter(([key]) => key.includes(":report:"))

@@ -11,12 +11,10 @@ export function FormList({ templates, onChoose }) {
   const { user } = useMe();
   if (templates.length === 0) {
     const add = { label: t("home.addForms"), onPress: () => navigation.navigate("Templates") };
-    const words = can(user, "manageForms")
-      ? { title: t("forms:list.empty"), message: t("home.addFormsHint"), action: add }
-      : { title: t("home.noForms") };
+    const forAdmin = can(user, "manageForms") && { message: t("home.addFormsHint"), action: add };
     return (
       <Card>
-        <EmptyState icon="clipboard" {...words} />
+        <EmptyState icon="clipboard" title={t("home.noForms")} {...forAdmin} />
       </Card>
     );
   }
