@@ -1,12 +1,17 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
+import sharp from "sharp";
 import { createInventor } from "../bench/invented.js";
 import { createPlant } from "../server/test/support/plant.js";
 import { startServer } from "../server/test/support/server.js";
 import { malformedRequests } from "./support/requests.js";
 
 const SEED = Number(process.env.SEED ?? 7);
+const create = { width: 8, height: 8, channels: 3, background: "red" };
+const PICTURE = await sharp({ create }).jpeg().toBuffer();
+// Its first column has the name that `date` is given below.
+const TABLE = "2026-06-01,x\n2026-05-02,y";
 
 /** An organisation with real records, so that a request gets past "not found" to the database. */
 async function createWorld(server) {
@@ -16,9 +21,11 @@ async function createWorld(server) {
   const ownerId = employee.user.id;
   const action = { title: "Mop it", ownerId, dueDate: "2026-07-01" };
   const schedule = { templateId: form.id, rule: "daily", hourLocal: 9 };
+  const course = { title: "Lifting", ownerId, date: "2026-07-01", reportIds: [other.id] };
   const records = {
     reports: report,
     actions: await admin.post(`/reports/${other.id}/actions`, action),
+    training: await admin.post("/training/courses", course),
     schedules: await admin.post("/schedules", schedule),
     templates: form,
     areas: warehouse,
@@ -44,7 +51,7 @@ test("no malformed request gives a 5xx, or a success that the API does not descr
   const { paths } = await server.guest.get("/openapi.json");
   const { random } = createInventor(SEED);
   const failures = new Map();
-  const accepted = new Set();
+  const neverAccepted = new Set();
   const counts = { routes: 0, requests: 0 };
   let world;
 
@@ -55,16 +62,19 @@ test("no malformed request gives a 5xx, or a success that the API does not descr
       const { token } =
         pattern === "/orgs" ? await server.signIn("new@south.example") : world.admin;
       const known = world.knownIn(pattern);
-      const file = pattern.startsWith("/imports") ? "2026-06-01,x\n2026-06-02,y" : undefined;
+      const [bodyType = "application/json"] = Object.keys(operation.requestBody?.content ?? {});
+      const file = pattern.startsWith("/imports") ? TABLE : PICTURE;
+      const usualBody = bodyType === "application/json" ? undefined : file;
       counts.routes += 1;
+      neverAccepted.add(`${method} ${pattern}`);
       for (const { path, body } of malformedRequests(pattern, operation, { known, random })) {
-        const payload = method === "GET" ? undefined : (body ?? file);
-        const type = payload !== undefined && { "content-type": "application/json" };
+        const payload = method === "GET" ? undefined : (body ?? usualBody);
+        const type = payload !== undefined && { "content-type": bodyType };
         const headers = { authorization: `Bearer ${token}`, ...type };
         const reply = await fetch(server.url + path, { method, headers, body: payload });
         await reply.arrayBuffer();
         counts.requests += 1;
-        if (reply.ok) accepted.add(`${method} ${pattern}`);
+        if (reply.ok) neverAccepted.delete(`${method} ${pattern}`);
         if (reply.ok ? reply.status in operation.responses : reply.status < 500) continue;
         const request = `${path} ${payload ?? ""}`.slice(0, 400);
         failures.set(`${method} ${pattern}`, `${reply.status} for ${request}`);
@@ -73,6 +83,6 @@ test("no malformed request gives a 5xx, or a success that the API does not descr
       if (method !== "GET") world = null;
     }
   }
-  t.diagnostic(JSON.stringify({ ...counts, routesThatAcceptedSome: accepted.size }));
+  t.diagnostic(JSON.stringify({ ...counts, neverAccepted: [...neverAccepted] }));
   assert.deepEqual(failures, new Map());
 });
