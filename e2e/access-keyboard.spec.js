@@ -175,3 +175,12 @@ test("over a phone's keyboard in landscape, the footer leaves room for the field
   await type(textbox(page, "What did you see?"), "Aceite");
   await reach(button(page, "Enviar"));
 });
+
+test("a refused field comes into view with its error", async ({ page, plant, signIn }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await signIn(plant.admin, "admin/organisation");
+  await type(textbox(page, "Número de emergencia"), "abc");
+  await press(button(page, "Guardar"));
+  await expect(textbox(page, "Número de emergencia")).toBeFocused();
+  await expect(page.getByRole("alert")).toBeInViewport({ ratio: 1 });
+});

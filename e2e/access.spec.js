@@ -98,3 +98,12 @@ for (const role of Object.keys(VISITS)) {
     });
   });
 }
+
+test("an address that is not for this role gives way to Home's", async ({
+  page,
+  plant,
+  signIn,
+}) => {
+  await signIn(plant.employee, "admin/users?email=ana@north.example");
+  await expect(page).toHaveURL(/\/app\/home$/);
+});

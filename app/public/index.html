@@ -29,6 +29,12 @@
       [role]:focus-visible {
         outline-offset: 2px;
       }
+      /* Brings a control's label and error into view with it. */
+      input,
+      textarea,
+      [role] {
+        scroll-margin: 32px 0 56px;
+      }
       /* Grows with its text, as on a phone. */
       textarea {
         field-sizing: content;

@@ -18,7 +18,12 @@ export function Sheet({ visible = true, title, onClose, pinned, footer, tall, he
   const header = (
     <>
       <Inline style={styles.header}>
-        <Text role="heading" aria-level={2} variant={cramped ? "heading" : "title"} style={styles.title}>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant={cramped ? "heading" : "title"}
+          style={styles.title}
+        >
           {title}
         </Text>
         <IconButton icon="close" label={t("close")} onPress={onClose} />
@@ -43,7 +48,7 @@ export function Sheet({ visible = true, title, onClose, pinned, footer, tall, he
 }
 
 const styles = StyleSheet.create({
-  header: { paddingLeft: 20, paddingRight: 8 },
+  header: { paddingLeft: 20, paddingRight: 8, paddingVertical: 4 },
   title: { flex: 1 },
   pinned: { paddingHorizontal: 20, paddingVertical: 6 },
   body: { paddingHorizontal: 20, paddingTop: 6, paddingBottom: 16 },

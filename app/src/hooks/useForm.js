@@ -1,5 +1,5 @@
 import { fieldProblems, problem } from "@osr/domain/fields";
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { errorText } from "../api/errors";
 
@@ -21,6 +21,10 @@ export function useForm({ schema, initial, toInput = (values) => values, onSubmi
   const sending = useRef(false);
   const [controls] = useState(() => new Map());
 
+  // The focus waits for the error to be drawn, so that both are scrolled into view.
+  const [firstWrong, setFirstWrong] = useState({});
+  useEffect(() => void controls.get(firstWrong.name)?.focus?.(), [controls, firstWrong]);
+
   function set(name, value) {
     setValues((old) => ({ ...old, [name]: value }));
     setErrors((old) =>
@@ -34,7 +38,7 @@ export function useForm({ schema, initial, toInput = (values) => values, onSubmi
     setErrors(fields);
     setFailure(paths.length > 0 ? (fields[homeless] ?? null) : otherwise);
     const first = Object.keys(values).find((name) => paths.some((path) => rootOf(path) === name));
-    controls.get(first)?.focus?.();
+    setFirstWrong({ name: first });
   }
 
   function word([path, found]) {

@@ -1,8 +1,13 @@
+import { getStateFromPath } from "@react-navigation/native";
 import { createURL } from "expo-linking";
 import { Platform } from "react-native";
 import { takeLink } from "../helpers/incomingLink";
 
 const pathsOf = (screens) => Object.fromEntries(screens.map(({ name, path }) => [name, path]));
+
+/** An address that is unknown, or not for this role, gives way to Home's. */
+const stateOrHome = (path, options) =>
+  getStateFromPath(path, options) ?? getStateFromPath("/app/home", options);
 
 export function linkingFor(tabs, pushed) {
   const config = {
@@ -10,6 +15,8 @@ export function linkingFor(tabs, pushed) {
     initialRouteName: "Tabs",
     screens: { Tabs: { screens: pathsOf(tabs) }, ...pathsOf(pushed) },
   };
-  if (Platform.OS === "web") return { prefixes: [], config: { ...config, path: "app" } };
+  if (Platform.OS === "web") {
+    return { prefixes: [], config: { ...config, path: "app" }, getStateFromPath: stateOrHome };
+  }
   return { prefixes: ["osr://", createURL("/")], config, getInitialURL: takeLink };
 }

@@ -49,7 +49,7 @@ const permissions = async () => ({
 export const notifications = {
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: "date" },
-  setNotificationHandler() {},
+  setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: async () => null,
   getPermissionsAsync: permissions,
   requestPermissionsAsync() {
