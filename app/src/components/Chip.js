@@ -36,12 +36,15 @@ export function CategoryTile({ category, size }) {
   return <IconTile name={icon} tone={tone} size={size} />;
 }
 
+// Outside the style sheet, where in a browser they would lose to Inline's own gap.
+const CHOICE_GAPS = { columnGap: 8, rowGap: 0 };
+
 /** Chips to choose from. With `multiple`, `value` is a list. */
 export function ChoiceChips({ label, options, value, onChange, multiple }) {
   const styles = useStyles();
   const isChosen = (option) => (multiple ? value.includes(option.value) : value === option.value);
   return (
-    <Inline wrap role={multiple ? "group" : "radiogroup"} aria-label={label} style={styles.group}>
+    <Inline wrap role={multiple ? "group" : "radiogroup"} aria-label={label} style={CHOICE_GAPS}>
       {options.map((option) => (
         <Touchable
           key={String(option.value)}
@@ -77,7 +80,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.pill,
   },
   label: { flexShrink: 1 },
-  group: { columnGap: 8, rowGap: 0 },
   target: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
@@ -90,7 +92,7 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: "center",
     paddingHorizontal: 13,
     paddingVertical: 10,
-    borderRadius: radius.pill,
+    borderRadius: radius.banner,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
