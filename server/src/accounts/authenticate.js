@@ -1,4 +1,5 @@
 import { organisation } from "@osr/domain/accounts";
+import { createBatches } from "../batches.js";
 import { prepared } from "../db/prepared.js";
 import { notSignedIn } from "../refusal.js";
 import { acceptInvitation } from "./joining.js";
@@ -13,19 +14,27 @@ const JOINED = new Map([
   ...columnsOf("orgs", Object.keys(organisation.shape)),
 ]);
 
-const findSession = prepared((db, column, key) =>
+const findSessions = prepared((db, column, keys) =>
   db
     .selectFrom("sessions")
     .leftJoin("users", "users.authSubject", "sessions.subject")
     .leftJoin("orgs", "orgs.id", "users.orgId")
     .selectAll("users")
     .select([...JOINED].map(([alias, joined]) => `${joined.join(".")} as ${alias}`))
-    .where(`sessions.${column}`, "=", key)
-    .limit((eb) => eb.lit(1)),
+    .where(`sessions.${column}`, "in", keys),
 );
 
+const LARGEST_BATCH = 32;
+
+/** Requests that arrive together share one query, which starts after each of them arrived. */
+const findSession = createBatches(async (ctx, keys) => {
+  const column = ctx.config.standIn ? "subject" : "id";
+  const rows = await findSessions(ctx.db, column, [...new Set(keys)]);
+  return keys.map((key) => rows.find((row) => row[`sessions_${column}`] === key));
+}, LARGEST_BATCH);
+
 async function lookUp(ctx, key) {
-  const [row] = await findSession(ctx.db, ctx.config.standIn ? "subject" : "id", key);
+  const row = await findSession(ctx, key);
   if (!row) throw notSignedIn();
   const parts = { sessions: {}, users: {}, orgs: {} };
   for (const column in row) {

@@ -1,6 +1,7 @@
 import { setImmediate } from "node:timers/promises";
 import { CATEGORIES, SENT_STATUSES } from "@osr/domain/model";
 import { insertRows } from "../db/insert.js";
+import { prepared } from "../db/prepared.js";
 import { entry } from "./counts.js";
 
 /*
@@ -72,16 +73,15 @@ const emptyBlock = (orgId, block) => ({
 const REPLACE = `on conflict ("orgId", block) do update set earliest = excluded.earliest,
   latest = excluded.latest, codes = excluded.codes, bytes = excluded.bytes`;
 
+const storedBlocks = prepared((db, orgId, blocks) =>
+  db.selectFrom("reportFacts").selectAll().where("orgId", "=", orgId).where("block", "in", blocks),
+);
+
 /** Brings the facts of new or changed reports up to date, in two statements. */
 export async function recordReportChanges({ db, org }, changes) {
   const groups = new Map(changes.map(({ after }) => [blockOf(after), []]));
   for (const { after } of changes) groups.get(blockOf(after)).push(after);
-  const stored = await db
-    .selectFrom("reportFacts")
-    .selectAll()
-    .where("orgId", "=", org.id)
-    .where("block", "in", [...groups.keys()])
-    .execute();
+  const stored = await storedBlocks(db, org.id, [...groups.keys()]);
   const rows = [...groups].map(([number, reports]) => {
     const block = stored.find((row) => row.block === number) ?? emptyBlock(org.id, number);
     const needed = Math.max(...reports.map((report) => (report.number % BLOCK) + 1)) * ROW;

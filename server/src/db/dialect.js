@@ -1,4 +1,5 @@
 import { PostgresAdapter, sql } from "kysely";
+import { postgresRows, sqliteRows } from "./dialect-rows.js";
 import { postgresWords, sqliteWords } from "./dialect-words.js";
 
 /* Everything that SQLite and PostgreSQL spell differently. */
@@ -6,9 +7,7 @@ import { postgresWords, sqliteWords } from "./dialect-words.js";
 const sqlite = {
   name: "sqlite",
   types: { key: "text", json: sql`json_text`, bytes: "blob", serial: "integer" },
-  placeholder: () => "?",
-  // Each number of rows is a statement of its own, kept in memory. Powers of two make few of them.
-  rowsAtOnce: (rows) => 2 ** Math.floor(Math.log2(rows)),
+  rowSources: sqliteRows,
   lockRows: (query) => query,
   ...sqliteWords,
 };
@@ -16,8 +15,7 @@ const sqlite = {
 const postgres = {
   name: "postgres",
   types: { key: sql`text collate "C"`, json: "json", bytes: "bytea", serial: "bigserial" },
-  placeholder: (position) => `$${position}`,
-  rowsAtOnce: (rows) => rows,
+  rowSources: postgresRows,
   lockRows: (query) => query.forNoKeyUpdate(),
   ...postgresWords,
 };

@@ -1,9 +1,6 @@
 import { CompiledQuery } from "kysely";
 import { dialectOf } from "./dialect.js";
 
-// Both databases limit a statement to some tens of thousands of values.
-const MOST_VALUES = 4000;
-
 /**
  * Inserts many rows that all have the first one's columns, followed by `suffix` (an `on conflict`
  * or `returning` clause). It writes the SQL itself: Kysely's builder takes longer over a large
@@ -12,17 +9,10 @@ const MOST_VALUES = 4000;
 export async function insertRows(db, table, rows, suffix = "") {
   if (rows.length === 0) return [];
   const columns = Object.keys(rows[0]);
-  const head = `insert into "${table}" (${columns.map((column) => `"${column}"`)}) values`;
-  const { placeholder, rowsAtOnce } = dialectOf(db);
-  const mostRows = Math.floor(MOST_VALUES / columns.length);
+  const head = `insert into "${table}" (${columns.map((column) => `"${column}"`)})`;
   const returned = [];
-  for (let start = 0, size; start < rows.length; start += size) {
-    size = rowsAtOnce(Math.min(rows.length - start, mostRows));
-    const values = [];
-    const tuples = rows
-      .slice(start, start + size)
-      .map((row) => `(${columns.map((column) => placeholder(values.push(row[column] ?? null)))})`);
-    const result = await db.executeQuery(CompiledQuery.raw(`${head} ${tuples} ${suffix}`, values));
+  for (const { source, values } of dialectOf(db).rowSources(table, columns, rows)) {
+    const result = await db.executeQuery(CompiledQuery.raw(`${head} ${source} ${suffix}`, values));
     returned.push(...result.rows);
   }
   return returned;

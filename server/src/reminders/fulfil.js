@@ -17,10 +17,12 @@ async function openLedger(db, table, answers) {
       rows.set(keyOf(row), row);
       changed.set(keyOf(row), row);
     },
-    save(...columns) {
+    async save(...columns) {
       const updates = columns.map((column) => `"${column}" = excluded."${column}"`);
       const upsert = `on conflict ("scheduleId", "dueAt", "userId") do update set ${updates}`;
-      return insertRows(db, table, [...changed.values()], `${upsert} returning "userId"`);
+      const saved = [...changed.values()];
+      await insertRows(db, table, saved, upsert);
+      return saved;
     },
   };
 }
@@ -65,21 +67,9 @@ export async function recordAnswers(tx, answers) {
   );
 }
 
-export async function fulfilReminders(tx, reports) {
-  const templateIds = [...new Set(reports.map(({ templateId }) => templateId))];
-  const schedules = await runningSchedules(tx.db, tx.org.id)
-    .where("schedules.templateId", "in", templateIds)
-    .execute();
-  if (schedules.length === 0) return;
-  const authors = await tx.db
-    .selectFrom("users")
-    .select(["id", "areaIds", "createdAt"])
-    .where(
-      "id",
-      "in",
-      reports.map(({ authorId }) => authorId),
-    )
-    .execute();
+/** `authors` are the users who sent these reports. */
+export async function fulfilReminders(tx, reports, authors) {
+  const schedules = await runningSchedules(tx.db, tx.org.id);
   const answers = reports.flatMap(({ id, authorId, templateId, submittedAt, confidential }) => {
     const author = authors.find((user) => user.id === authorId);
     return schedules

@@ -7,7 +7,7 @@ import { presentReminder, reminderId } from "./present.js";
 import { keyOf, rowsAbout, runningSchedules } from "./queries.js";
 
 async function schedulesFor(db, user) {
-  const schedules = await runningSchedules(db, user.orgId).orderBy("schedules.id").execute();
+  const schedules = await runningSchedules(db, user.orgId);
   return schedules.filter((schedule) => isFor(schedule, user));
 }
 

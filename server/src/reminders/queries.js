@@ -1,3 +1,5 @@
+import { prepared } from "../db/prepared.js";
+
 export const keyOf = ({ scheduleId, userId, dueAt }) => `${scheduleId} ${userId} ${dueAt}`;
 
 /** An organisation's schedules, each with its form's present title and state. */
@@ -15,8 +17,12 @@ export const schedulesOf = (db, orgId) =>
     .where("schedules.orgId", "=", orgId)
     .where("schedules.deletedAt", "is", null);
 
-export const runningSchedules = (db, orgId) =>
-  schedulesOf(db, orgId).where("schedules.active", "=", true).where("templates.active", "=", true);
+export const runningSchedules = prepared((db, orgId) =>
+  schedulesOf(db, orgId)
+    .where("schedules.active", "=", true)
+    .where("templates.active", "=", true)
+    .orderBy("schedules.id"),
+);
 
 /** What `table` holds about these occurrences, by `keyOf`. */
 export async function rowsAbout(db, table, occurrences) {

@@ -2,6 +2,7 @@ import { seesReport } from "@osr/domain/access";
 import { CompiledQuery } from "kysely";
 import { createBatches } from "../batches.js";
 import { dialectOf } from "../db/dialect.js";
+import { prepared } from "../db/prepared.js";
 import { notifySubmitted } from "../notifications/reports.js";
 import { fulfilReminders } from "../reminders/fulfil.js";
 import { findTemplateVersion } from "../templates/versions.js";
@@ -14,28 +15,24 @@ const LARGEST_BATCH = 64;
 const keyOf = ({ authorId, clientId }) => authorId + clientId;
 
 async function storedIds(db, submissions) {
-  const { placeholder } = dialectOf(db);
-  const values = submissions.flatMap(({ authorId, clientId }) => [authorId, clientId]);
-  const pairs = submissions.map(
-    (_, at) => `(${placeholder(2 * at + 1)}, ${placeholder(2 * at + 2)})`,
-  );
-  const { rows } = await db.executeQuery(
-    CompiledQuery.raw(
-      `select id, "authorId", "clientId" from (values ${pairs}) as sent
-        cross join reports where "authorId" = column1 and "clientId" = column2`,
-      values,
-    ),
-  );
-  return new Map(rows.map((row) => [keyOf(row), row.id]));
+  const key = ["authorId", "clientId"];
+  const stored = new Map();
+  for (const { source, values } of dialectOf(db).rowSources("reports", key, submissions)) {
+    const text = `with sent (author, client) as (${source}) select id, "authorId", "clientId"
+      from sent cross join reports where "authorId" = author and "clientId" = client`;
+    const { rows } = await db.executeQuery(CompiledQuery.raw(text, values));
+    for (const row of rows) stored.set(keyOf(row), row.id);
+  }
+  return stored;
 }
+
+const areasOf = prepared((db, orgId) =>
+  db.selectFrom("areas").select(["id", "name"]).where("orgId", "=", orgId),
+);
 
 async function storeBatch(tx, submissions) {
   const stored = await storedIds(tx.db, submissions);
-  const areas = await tx.db
-    .selectFrom("areas")
-    .select(["id", "name"])
-    .where("orgId", "=", tx.org.id)
-    .execute();
+  const areas = await areasOf(tx.db, tx.org.id);
   const areaNames = new Map(areas.map(({ id, name }) => [id, name]));
 
   const accepted = new Map();
@@ -66,7 +63,11 @@ async function storeBatch(tx, submissions) {
   );
   if (reports.length > 0) {
     await notifySubmitted(tx, reports);
-    await fulfilReminders(tx, reports);
+    await fulfilReminders(
+      tx,
+      reports,
+      submissions.map(({ user }) => user),
+    );
   }
 
   const created = new Map();

@@ -1,0 +1,33 @@
+/*
+ * Many rows as parameters. Each gives one or more `{ source, values }`, where `source` is SQL that
+ * yields the rows. Both keep the number of different statements small, since each is kept prepared.
+ */
+
+// SQLite limits a statement to some tens of thousands of values.
+const MOST_VALUES = 4000;
+
+export function* sqliteRows(table, columns, rows) {
+  const tuple = `(${columns.map(() => "?")})`;
+  for (let start = 0, size; start < rows.length; start += size) {
+    size = 2 ** Math.floor(Math.log2(Math.min(rows.length - start, MOST_VALUES / columns.length)));
+    const values = [];
+    for (const row of rows.slice(start, start + size)) {
+      for (const column of columns) values.push(row[column] ?? null);
+    }
+    yield { source: `values ${Array(size).fill(tuple)}`, values };
+  }
+}
+
+/** One array a column. `coalesce` lends each the type of its column in `table`. */
+export function* postgresRows(table, columns, rows) {
+  // An array would spell out a photo's bytes as text.
+  if (rows.length === 1) {
+    const values = columns.map((column) => rows[0][column]);
+    return yield { source: `values (${columns.map((_, at) => `$${at + 1}`)})`, values };
+  }
+  const arrays = columns.map(
+    (column, at) => `coalesce($${at + 1}, array[(null::"${table}")."${column}"])`,
+  );
+  const values = columns.map((column) => rows.map((row) => row[column]));
+  yield { source: `select * from unnest(${arrays})`, values };
+}
