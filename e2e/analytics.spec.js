@@ -103,7 +103,7 @@ withHistory(
     await expect(button(page, /^Reports: 1,/)).toBeVisible();
     await expect(button(page, "Area: Warehouse")).toBeVisible();
 
-    await radio(page, "Other").click();
+    await radio(page, "Custom").click();
     await page.getByLabel("To", { exact: true }).fill("2026-01-31");
     await button(dialog(page), "Show").click();
     await expect(page.getByText("The start must not be after the end")).toBeVisible();
