@@ -28,7 +28,13 @@ export function linkProcesses(ctx) {
     return client;
   }
 
-  const query = (text, values) => ctx.db.executeQuery(CompiledQuery.raw(text, values));
+  // One at a time, so that signals keep their order and a burst takes one connection of the pool.
+  let earlier = Promise.resolve();
+  function query(text, values) {
+    const result = earlier.then(() => ctx.db.executeQuery(CompiledQuery.raw(text, values)));
+    earlier = result.catch(() => {});
+    return result;
+  }
   const errorHandler = (error) => ctx.log.warn(`A live signal was lost: ${error.message}`);
   return {
     adapter: createAdapter({ connect, query }, { cleanupInterval: NEVER, errorHandler }),
