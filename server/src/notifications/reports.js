@@ -49,17 +49,11 @@ export async function notifySubmitted(tx, reports) {
   await insertRows(tx.db, "awaitedResponses", reports.map(awaitedRow));
 }
 
-async function notifyDuplicates(tx, original) {
-  const duplicates = await tx.db
-    .selectFrom("reports")
-    .select(["id", "authorId"])
-    .where("orgId", "=", original.orgId)
-    .where("duplicateOfId", "=", original.id)
-    .execute();
+export function notifyOriginalResolved(tx, duplicates) {
   const notes = duplicates.flatMap(({ id, authorId }) =>
     notesFor([authorId], null, { kind: "original_resolved", reportId: id }),
   );
-  await notify(tx, notes);
+  return notify(tx, notes);
 }
 
 /** After a status move that the user `by` made. */
@@ -79,7 +73,6 @@ export async function notifyMoved(tx, before, after, by) {
     .where("at", "=", tx.now)
     .execute();
   await notify(tx, notesFor([after.authorId], by.id, { kind: "status", ...about }));
-  if (after.status === "resolved") await notifyDuplicates(tx, after);
 }
 
 /** Tells the author, those in charge and anyone in `alsoIds`, such as earlier commenters. */

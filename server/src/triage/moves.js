@@ -1,5 +1,5 @@
 import { findMove } from "@osr/domain/status";
-import { notifyMoved } from "../notifications/reports.js";
+import { notifyMoved, notifyOriginalResolved } from "../notifications/reports.js";
 import { Refusal } from "../refusal.js";
 import { changeReport, insertEvents } from "../reports/store.js";
 import { duplicatesOf, tellOutcome } from "./outcome.js";
@@ -49,7 +49,9 @@ export async function moveReport(tx, report, to, { by, note, data = null, patch 
     },
   ]);
   if (to === "resolved" || to === "rejected") {
-    await tellOutcome(tx, await duplicatesOf(tx, report), to, by);
+    const duplicates = await duplicatesOf(tx, report);
+    await tellOutcome(tx, duplicates, to, by);
+    if (to === "resolved") await notifyOriginalResolved(tx, duplicates);
   }
   await notifyMoved(tx, report, moved, by);
   return moved;
