@@ -107,3 +107,18 @@ test("an address that is not for this role gives way to Home's", async ({
   await signIn(plant.employee, "admin/users?email=ana@north.example");
   await expect(page).toHaveURL(/\/app\/home$/);
 });
+
+test("the theme follows the system even while the app is drawing", async ({ page }) => {
+  await page.goto("");
+  const title = page.getByRole("heading");
+  await expect(title).toHaveCSS("color", "rgb(180, 60, 11)");
+  await page.evaluate(() =>
+    setInterval(() => {
+      const field = document.querySelector("input");
+      field.focus();
+      field.blur();
+    }),
+  );
+  await page.emulateMedia({ colorScheme: "dark" });
+  await expect(title).toHaveCSS("color", "rgb(255, 154, 107)");
+});

@@ -135,6 +135,7 @@ test("the emergency contact keeps its text through a failed save and a slip of B
   await button(page, "Keep editing").click();
 
   await context.setOffline(true);
+  await expect(page.getByText("Offline. Saving needs a connection")).toBeVisible();
   await button(page, "Save").click();
   await expect(page.getByText("This needs a connection.")).toBeVisible();
   await context.setOffline(false);

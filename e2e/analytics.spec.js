@@ -116,6 +116,12 @@ withHistory(
   },
 );
 
+test("a new organisation is shown no figure", async ({ page, plant, signIn }) => {
+  await signIn(plant.manager, "analytics");
+  await expect(page.getByText("Not enough data yet")).toBeVisible();
+  await expect(button(page, /^Overdue actions/)).toBeHidden();
+});
+
 test("five years of 60 areas stay readable, lead with their pattern, and print", async ({
   page,
   server,

@@ -106,7 +106,10 @@ test("rewording an option of a starter keeps its code and its follow-up", async 
   const before = await addStarter(plant, "hazard");
   await signIn(plant.admin, editorOf(before));
   await card(page, 4).getByText("What is the worst").click();
-  await field(page, "Option 1").fill("Someone dies");
+  await field(page, "Option 1").fill("Someone could die, or never be able to work again");
+  const hidden = (box) => box.scrollWidth - box.clientWidth + box.scrollHeight - box.clientHeight;
+  expect(await field(page, "Option 1").evaluate(hidden)).toBe(0);
+  await field(page, "Option 1").fill("Someone\ndies");
   await button(page, "More for option 1").click();
   await button(page, "Move option 1 down").click();
   await save(page);

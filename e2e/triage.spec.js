@@ -150,6 +150,8 @@ test("re-routing hands a report over, with what the worker sent still shown", as
   await expect(timeline(next)).toContainText("Work area: from Warehouse to Workshop");
   await page.goto(`reports/${id}`);
   await expect(shown(page, "This does not exist, or you cannot see it.")).toBeVisible();
+  await button(page, "Go to Home").click();
+  await expect(page).toHaveURL(/\/app\/home$/);
 });
 
 test("a similar report becomes the original, and the duplicate's author hears of its fix", async ({

@@ -8,7 +8,7 @@ export function CountBadge({ count }) {
   if (!count) return null;
   return (
     <View aria-hidden style={styles.badge}>
-      <Text variant="tag" color="onDanger" maxFontSizeMultiplier={1.3}>
+      <Text variant="tag" color="onBadge" maxFontSizeMultiplier={1.3}>
         {count > 99 ? "99+" : count}
       </Text>
     </View>
@@ -25,6 +25,6 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingVertical: 1,
     alignItems: "center",
     borderRadius: radius.pill,
-    backgroundColor: colors.danger,
+    backgroundColor: colors.badge,
   },
 }));

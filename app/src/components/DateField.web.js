@@ -1,4 +1,4 @@
-import { useColorScheme, View } from "react-native";
+import { View } from "react-native";
 import { typography, useTheme } from "../assets/theme";
 import { scaledText } from "../helpers/textScale";
 import { Field, useFieldStyles, useNotes } from "./Field";
@@ -6,7 +6,7 @@ import { Field, useFieldStyles, useNotes } from "./Field";
 /** `value`, `min` and `max` are calendar days, as YYYY-MM-DD. */
 export function DateField({ value, onChange, min, max = "9999-12-31", disabled, ref, ...field }) {
   const styles = useFieldStyles();
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const notes = useNotes(field);
   const input = {
     flex: 1,
@@ -15,7 +15,7 @@ export function DateField({ value, onChange, min, max = "9999-12-31", disabled, 
     border: 0,
     background: "none",
     color: colors.text,
-    colorScheme: useColorScheme(),
+    colorScheme: scheme,
     fontFamily: typography.body.fontFamily,
     fontSize: 16,
   };

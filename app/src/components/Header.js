@@ -9,7 +9,7 @@ import { IconButton } from "./Button";
 import { Text } from "./Text";
 
 /** Pushed screens get a back button. `onBack` replaces what it does; `null` removes it. */
-export function Header({ title, left, right, onBack }) {
+export function Header({ title, left, right, onBack, maxWidth }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -23,33 +23,31 @@ export function Header({ title, left, right, onBack }) {
     if (route?.key) navigation.setOptions({ title });
   }, [navigation, route?.key, title]);
   return (
-    <View style={[styles.header, titleBelow && styles.twoLines, { paddingTop: insets.top + 4 }]}>
-      <View style={styles.side}>
-        {back ? <IconButton icon="chevron-back" label={t("back")} onPress={back} /> : left}
+    <View style={[styles.header, { paddingTop: insets.top }]}>
+      <View style={[styles.row, titleBelow && styles.twoLines, { maxWidth }]}>
+        <View style={styles.side}>
+          {back ? <IconButton icon="chevron-back" label={t("back")} onPress={back} /> : left}
+        </View>
+        <Text
+          role="heading"
+          variant={cramped ? "heading" : "title"}
+          color="primary"
+          center
+          style={titleBelow ? styles.below : styles.title}
+        >
+          {title}
+        </Text>
+        {(Boolean(right) || !cramped || !back) && (
+          <View style={[styles.side, styles.end]}>{right}</View>
+        )}
       </View>
-      <Text
-        role="heading"
-        variant={cramped ? "heading" : "title"}
-        color="primary"
-        center
-        style={titleBelow ? styles.below : styles.title}
-      >
-        {title}
-      </Text>
-      {(Boolean(right) || !cramped || !back) && (
-        <View style={[styles.side, styles.end]}>{right}</View>
-      )}
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  header: {
-    flexDirection: "row",
-    alignItems: "center",
-    padding: 4,
-    backgroundColor: colors.card,
-  },
+  header: { alignItems: "center", backgroundColor: colors.card },
+  row: { width: "100%", flexDirection: "row", alignItems: "center", padding: 4 },
   side: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, flexDirection: "row" },
   end: { justifyContent: "flex-end" },
   title: { flex: 1 },

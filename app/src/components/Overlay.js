@@ -2,6 +2,7 @@ import { Portal, PortalProvider } from "@gorhom/portal";
 import { createContext, useCallback, useContext, useEffect, useEffectEvent, useState } from "react";
 import { Modal } from "react-native";
 import { Backdrop } from "./Backdrop";
+import { Toasts } from "./Toasts";
 
 const AddLayer = createContext(null);
 
@@ -34,6 +35,7 @@ function Base({ onClose, children }) {
           </Backdrop>
         </PortalProvider>
       </AddLayer>
+      <Toasts />
     </Modal>
   );
 }

@@ -1,3 +1,5 @@
+import { NavigationContext } from "@react-navigation/native";
+import { useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { errorText } from "../api/errors";
@@ -34,15 +36,17 @@ export function LoadingState() {
 
 function FailedState({ error, onRetry, busy }) {
   const { t } = useTranslation();
+  const navigation = useContext(NavigationContext);
   const offline = error?.kind === "offline";
   const retry = { label: t("tryAgain"), icon: "refresh", onPress: onRetry, busy };
+  const leave = navigation && { label: t("goHome"), onPress: () => navigation.navigate("Home") };
   return (
     <EmptyState
       icon={offline ? "cloud-offline" : "alert-circle"}
       tone={offline ? "grey" : "red"}
       title={t("loadFailed")}
       message={offline ? t("connectToLoad") : errorText(error)}
-      action={onRetry && retry}
+      action={onRetry ? retry : leave}
     />
   );
 }

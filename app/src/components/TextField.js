@@ -8,7 +8,13 @@ import { IconButton } from "./Button";
 import { Field, useFieldStyles, useNotes } from "./Field";
 import { Icon } from "./Icon";
 
-/** Props that it does not know go to the TextInput. `hideLabel` keeps the label for screen readers. */
+// A phone's multiline field grows by itself; a browser's has to be told.
+const GROWING = { fieldSizing: "content" };
+
+/**
+ * Props that it does not know go to the TextInput. `hideLabel` keeps the label for screen readers,
+ * and `wraps` shows a long single line in full.
+ */
 export function TextField({
   label,
   hideLabel,
@@ -21,6 +27,7 @@ export function TextField({
   icon,
   right,
   pill,
+  wraps,
   style,
   onFocus,
   onBlur,
@@ -35,6 +42,11 @@ export function TextField({
   const track = (isFocused, handler) => (event) => {
     setFocused(isFocused);
     handler?.(event);
+  };
+  const wrapping = wraps && {
+    multiline: true,
+    submitBehavior: "blurAndSubmit",
+    onChangeText: (text) => onChange(text.replace(/[\r\n]+/g, " ")),
   };
   return (
     <Field
@@ -62,7 +74,12 @@ export function TextField({
           placeholder={example}
           placeholderTextColor={colors.muted}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          style={scaledText([styles.input, input.multiline && !pill && styles.multiline])}
+          style={scaledText([
+            styles.input,
+            input.multiline && !pill && styles.multiline,
+            wraps && GROWING,
+          ])}
+          {...wrapping}
           {...notes.control}
           {...input}
         />

@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
@@ -8,14 +9,25 @@ import { Text } from "./Text";
 
 const ICONS = { success: "checkmark-circle", error: "alert-circle", info: "notifications" };
 
+let showing = null;
+
 function show(type, message, options) {
   AccessibilityInfo.announceForAccessibility(message);
-  Toast.show({
+  const shown = {
     type,
     text1: message,
     visibilityTime: type === "success" ? 3000 : 6000,
+    onHide() {
+      if (showing === shown) showing = null;
+    },
     ...options,
-  });
+  };
+  showing = shown;
+  Toast.show(shown);
+}
+
+function passDown() {
+  if (showing) Toast.show(showing);
 }
 
 export const toast = {
@@ -45,7 +57,9 @@ function Message({ type, text1, isVisible, hide, props: { onPress } }) {
 const render = (props) => <Message {...props} />;
 const config = { success: render, error: render, info: render };
 
+/** The last one mounted shows the toasts, and on closing passes its toast to the one beneath. */
 export function Toasts() {
+  useEffect(() => passDown, []);
   const insets = useSafeAreaInsets();
   return <Toast config={config} topOffset={insets.top + 60} />;
 }

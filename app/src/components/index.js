@@ -8,6 +8,7 @@ export { DateField } from "./DateField";
 export { Dialog } from "./Dialog";
 export { Field, FieldError } from "./Field";
 export { FigureCard } from "./FigureCard";
+export { FormScreen, WhenLoaded } from "./FormScreen";
 export { FormSheet } from "./FormSheet";
 export { Icon, IconTile } from "./Icon";
 export { Inline, Stack } from "./Layout";

@@ -4,7 +4,6 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useColorScheme } from "react-native";
 import { useTheme } from "../assets/theme";
 import { navigationRef } from "../helpers/openScreen";
 import { linkingFor } from "./linking";
@@ -39,8 +38,8 @@ const routesOf = (Navigator, list) =>
 /** A stack over the tabs of the user's role. Mount it anew when the role changes. */
 export function AppNavigator({ user }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const base = useColorScheme() === "dark" ? DarkTheme : DefaultTheme;
+  const { colors, scheme } = useTheme();
+  const base = scheme === "dark" ? DarkTheme : DefaultTheme;
   const [{ tabs, pushed, linking }] = useState(() => planFor(user));
   const [ready, setReady] = useState(false);
   return (

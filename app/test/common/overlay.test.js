@@ -1,7 +1,8 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, within } from "@testing-library/react-native";
 import { useState } from "react";
 import { Modal } from "react-native";
-import { SelectField, Sheet } from "../../src/components";
+import { SelectField, Sheet, toast } from "../../src/components";
+import { Toasts } from "../../src/components/Toasts";
 
 const options = ["Warehouse", "Workshop"].map((label) => ({ value: label, label }));
 
@@ -42,4 +43,18 @@ test("a sheet over a sheet can be searched", () => {
   fireEvent.changeText(screen.getByLabelText("Search"), "shop");
   expect(screen.getByLabelText("Search")).toHaveDisplayValue("shop");
   expect(screen.getByRole("checkbox")).toHaveAccessibleName(/Workshop/);
+});
+
+test("a toast shows over an open sheet, and outlasts it", () => {
+  const app = (visible) => (
+    <>
+      <Toasts />
+      <Sheet title="Filters" visible={visible} />
+    </>
+  );
+  render(app(true));
+  act(() => toast.error("Not saved"));
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText("Not saved")).toBeTruthy();
+  screen.rerender(app(false));
+  expect(screen.getByText("Not saved")).toBeTruthy();
 });

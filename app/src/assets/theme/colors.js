@@ -1,6 +1,13 @@
-const brand = { gradient: ["#F16733", "#FFA17D"], onGradient: "#111827" };
+// The same in both themes, since a badge also sits on the gradient.
+const brand = {
+  gradient: ["#F16733", "#FFA17D"],
+  onGradient: "#111827",
+  badge: "#C81E1E",
+  onBadge: "#FFFFFF",
+};
 
 export const light = {
+  scheme: "light",
   colors: {
     ...brand,
     primary: "#C2410C",
@@ -39,6 +46,7 @@ export const light = {
 };
 
 export const dark = {
+  scheme: "dark",
   colors: {
     ...brand,
     primary: "#FF9A6B",

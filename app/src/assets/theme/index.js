@@ -1,6 +1,7 @@
-import { StyleSheet, useColorScheme } from "react-native";
+import { StyleSheet } from "react-native";
 import { dark, light } from "./colors";
 import { fonts } from "./fonts";
+import { useScheme } from "./useScheme";
 
 export const radius = { field: 12, card: 18, banner: 28, pill: 999 };
 export const TOUCH_TARGET = 48;
@@ -23,7 +24,7 @@ export const typography = {
 };
 
 export function useTheme() {
-  return useColorScheme() === "dark" ? dark : light;
+  return useScheme() === "dark" ? dark : light;
 }
 
 /** Turns `(theme) => styles` into a hook. Each theme's sheet is built once. */

@@ -22,11 +22,12 @@ export function Overview({ overview, onOpen, onChooseDates }) {
   const figures = Object.values(headlines);
   const patterns = patternsOf(overview);
   const empty = overview.total === 0;
+  const stillOwed = overview.openActions > 0 ? [headlines.overdue] : [];
   // A phone shows three figures above the patterns, so that both fit its first screen.
   const leading = useWide() ? figures.length : 3;
   return (
     <>
-      <Figures figures={empty ? [headlines.overdue] : figures.slice(0, leading)} onOpen={onOpen} />
+      <Figures figures={empty ? stillOwed : figures.slice(0, leading)} onOpen={onOpen} />
       {(!empty || patterns.length > 0) && <Patterns patterns={patterns} onOpen={onOpen} />}
       {empty ? (
         <Card>

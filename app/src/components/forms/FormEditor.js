@@ -72,7 +72,11 @@ export function FormEditor({ base, latest, onUseLatest, onDone }) {
     </Stack>
   );
   return (
-    <Screen title={t(base ? "editor.editTitle" : "list.new")} {...{ scrollRef, footer }}>
+    <Screen
+      title={t(base ? "editor.editTitle" : "list.new")}
+      offlineMessage={t("common:offlineForm")}
+      {...{ scrollRef, footer }}
+    >
       <LeaveGuard when={form.dirty} />
       {overtaken && form.dirty && !editor.matches(latest) && (
         <Banner

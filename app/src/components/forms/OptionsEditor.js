@@ -29,6 +29,7 @@ export function OptionsEditor({ question, errors, onChange }) {
         return (
           <Stack key={option.key} gap={6}>
             <TextField
+              wraps
               hideLabel
               label={t("option.numbered", { number })}
               placeholder={t("option.numbered", { number })}
@@ -72,6 +73,7 @@ function OptionDetails({ question, index, hintError, change, onChange }) {
   return (
     <Stack gap={8} style={styles.details}>
       <TextField
+        wraps
         label={t("option.hint")}
         value={option.hint}
         error={hintError}

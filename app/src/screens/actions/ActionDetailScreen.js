@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import {
   Banner,
   Card,
+  FormScreen,
   IconButton,
   Row,
   RowGroup,
@@ -11,10 +12,10 @@ import {
   Text,
   TextField,
   toast,
+  WhenLoaded,
 } from "../../components";
 import { CancelButton } from "../../components/actions/CancelButton";
 import { Facts } from "../../components/actions/Facts";
-import { FormScreen, WhenLoaded } from "../../components/actions/FormScreen";
 import { dueText, placeText } from "../../components/actions/wording";
 import { PhotoPicker } from "../../components/photos/PhotoPicker";
 import { PhotoStrip } from "../../components/photos/PhotoStrip";

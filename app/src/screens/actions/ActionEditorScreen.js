@@ -1,9 +1,8 @@
 import { actionChange, newAction, suggestedDays, titleFrom } from "@osr/domain/actions";
 import { useTranslation } from "react-i18next";
-import { Card, TextField, toast } from "../../components";
+import { Card, FormScreen, TextField, toast, WhenLoaded } from "../../components";
 import { ControlField } from "../../components/actions/ControlField";
 import { DueDateField } from "../../components/actions/DueDateField";
-import { FormScreen, WhenLoaded } from "../../components/actions/FormScreen";
 import { OwnerField } from "../../components/actions/PeopleField";
 import { ReportContext } from "../../components/actions/ReportContext";
 import { addDays, formatDay, todayIn } from "../../helpers/dates";

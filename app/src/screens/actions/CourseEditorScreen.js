@@ -5,6 +5,7 @@ import {
   Card,
   EmptyState,
   FieldError,
+  FormScreen,
   RowGroup,
   Screen,
   Section,
@@ -12,9 +13,9 @@ import {
   Text,
   TextField,
   toast,
+  WhenLoaded,
 } from "../../components";
 import { DueDateField } from "../../components/actions/DueDateField";
-import { FormScreen, WhenLoaded } from "../../components/actions/FormScreen";
 import { OwnerField } from "../../components/actions/PeopleField";
 import { placeText, topicText } from "../../components/actions/wording";
 import { toggled } from "../../components/Chip";

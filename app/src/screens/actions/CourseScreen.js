@@ -4,17 +4,18 @@ import {
   Banner,
   Button,
   Card,
+  FormScreen,
   IconButton,
   Row,
   RowGroup,
   Section,
   TextField,
   toast,
+  WhenLoaded,
 } from "../../components";
 import { StateChip } from "../../components/actions/ActionState";
 import { CancelButton } from "../../components/actions/CancelButton";
 import { Facts } from "../../components/actions/Facts";
-import { FormScreen, WhenLoaded } from "../../components/actions/FormScreen";
 import { AttendeesField } from "../../components/actions/PeopleField";
 import { placeText } from "../../components/actions/wording";
 import { formatDay } from "../../helpers/dates";

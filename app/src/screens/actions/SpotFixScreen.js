@@ -1,8 +1,7 @@
 import { spotFix, titleFrom } from "@osr/domain/actions";
 import { useTranslation } from "react-i18next";
-import { Card, Text, TextField, toast } from "../../components";
+import { Card, FormScreen, Text, TextField, toast, WhenLoaded } from "../../components";
 import { ControlField } from "../../components/actions/ControlField";
-import { FormScreen, WhenLoaded } from "../../components/actions/FormScreen";
 import { ReportContext } from "../../components/actions/ReportContext";
 import { useAddSpotFix } from "../../hooks/actions/useAction";
 import { useReport } from "../../hooks/triage/useReport";

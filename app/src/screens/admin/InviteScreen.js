@@ -1,18 +1,7 @@
 import { invitation, invitations } from "@osr/domain/accounts";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  Banner,
-  Button,
-  Card,
-  FieldError,
-  LeaveGuard,
-  Screen,
-  Segments,
-  Text,
-  TextField,
-  toast,
-} from "../../components";
+import { Banner, Card, FormScreen, Segments, Text, TextField, toast } from "../../components";
 import { NoMailNotice } from "../../components/admin/NoMailNotice";
 import { PlacementFields } from "../../components/admin/PlacementFields";
 import { addressesIn } from "../../helpers/addresses";
@@ -51,14 +40,11 @@ export default function InviteScreen({ navigation }) {
   const onlySkippedRemain = skipped.length > 0 && form.values.emails === linesOf(skipped);
 
   return (
-    <Screen
+    <FormScreen
       title={t("invite.title")}
-      footer={
-        <>
-          <FieldError message={form.failure} />
-          <Button grow label={t("invite.submit")} busy={form.busy} onPress={form.submit} />
-        </>
-      }
+      form={form}
+      submitLabel={t("invite.submit")}
+      unsaved={form.dirty && !onlySkippedRemain}
     >
       <Segments
         label={t("invite.howMany")}
@@ -92,8 +78,7 @@ export default function InviteScreen({ navigation }) {
         <PlacementFields form={form} />
       </Card>
       <NoMailNotice />
-      <LeaveGuard when={form.dirty && !onlySkippedRemain} />
-    </Screen>
+    </FormScreen>
   );
 }
 

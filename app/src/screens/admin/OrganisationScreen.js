@@ -1,16 +1,6 @@
 import { organisationChange } from "@osr/domain/accounts";
 import { useTranslation } from "react-i18next";
-import {
-  Button,
-  Card,
-  FieldError,
-  LeaveGuard,
-  Screen,
-  Section,
-  Text,
-  TextField,
-  toast,
-} from "../../components";
+import { Card, FormScreen, Section, Text, TextField, toast } from "../../components";
 import { PlaceFields } from "../../components/admin/PlaceFields";
 import { useMe } from "../../hooks/account/useMe";
 import { useChangeOrganisation } from "../../hooks/admin/useOrganisation";
@@ -30,15 +20,7 @@ export default function OrganisationScreen({ navigation }) {
     },
   });
   return (
-    <Screen
-      title={t("organisation.title")}
-      footer={
-        <>
-          <FieldError message={form.failure} />
-          <Button grow label={t("common:save")} busy={form.busy} onPress={form.submit} />
-        </>
-      }
-    >
+    <FormScreen title={t("organisation.title")} form={form} submitLabel={t("common:save")}>
       <Card style={{ gap: 14 }}>
         <TextField required label={t("organisation.name")} {...form.field("name")} />
         <PlaceFields form={form} />
@@ -61,7 +43,6 @@ export default function OrganisationScreen({ navigation }) {
           />
         </Card>
       </Section>
-      <LeaveGuard when={form.dirty} />
-    </Screen>
+    </FormScreen>
   );
 }

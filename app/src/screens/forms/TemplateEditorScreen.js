@@ -11,11 +11,16 @@ export default function TemplateEditorScreen({ route, navigation }) {
   const latest = templates.data?.find((template) => template.id === id);
   if (!id) return <FormEditor onDone={navigation.goBack} />;
   if (latest) return <SavedFormEditor key={id} latest={latest} onDone={navigation.goBack} />;
+  const toList = { label: t("list.title"), onPress: () => navigation.popTo("Templates") };
   return (
     <Screen title={t("editor.editTitle")}>
       <QueryState query={templates}>
         {() =>
-          templates.isFetching ? <LoadingState /> : <EmptyState title={t("editor.missing")} />
+          templates.isFetching ? (
+            <LoadingState />
+          ) : (
+            <EmptyState title={t("editor.missing")} action={toList} />
+          )
         }
       </QueryState>
     </Screen>

@@ -1,8 +1,16 @@
 import { SEVERITIES } from "@osr/domain/model";
 import { DEFAULT_RESPONSE_HOURS, responseTimes } from "@osr/domain/notifications";
 import { useTranslation } from "react-i18next";
-import { Banner, Button, Card, SelectField, Text, toast } from "../../components";
-import { FormScreen, WhenLoaded } from "../../components/actions/FormScreen";
+import {
+  Banner,
+  Button,
+  Card,
+  FormScreen,
+  SelectField,
+  Text,
+  toast,
+  WhenLoaded,
+} from "../../components";
 import { useResponseTimes, useSaveResponseTimes } from "../../hooks/notifications/useResponseTimes";
 import { useForm } from "../../hooks/useForm";
 

@@ -2,12 +2,10 @@ import { newSchedule, RULES } from "@osr/domain/reminders";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
-  Button,
   Card,
   ChoiceButtons,
   EmptyState,
-  FieldError,
-  LeaveGuard,
+  FormScreen,
   QueryState,
   RowGroup,
   Screen,
@@ -94,16 +92,12 @@ function Editor({ schedule, templates, areas, navigation }) {
 
   const { rule, dayOfMonth, areaIds } = form.values;
   return (
-    <Screen
+    <FormScreen
       title={t(schedule.id ? "editor.edit" : "editor.add")}
-      footer={
-        <>
-          <FieldError message={form.failure} />
-          <Button grow label={t("common:save")} busy={form.busy} onPress={form.submit} />
-        </>
-      }
+      form={form}
+      submitLabel={t("common:save")}
+      unsaved={form.dirty && !done}
     >
-      <LeaveGuard when={form.dirty && !done} />
       <Card style={{ gap: 16 }}>
         <SelectField
           required
@@ -164,6 +158,6 @@ function Editor({ schedule, templates, areas, navigation }) {
       {schedule.id && (
         <DeleteScheduleButton id={schedule.id} onDeleted={() => finish(t("removal.done"))} />
       )}
-    </Screen>
+    </FormScreen>
   );
 }

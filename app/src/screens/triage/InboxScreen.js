@@ -41,7 +41,7 @@ export default function InboxScreen({ route, navigation }) {
           {openId ? (
             <ReportView key={openId} id={openId} onOpen={open} onLeave={close} inPane />
           ) : (
-            <Screen header={null} contentStyle={styles.unchosen}>
+            <Screen header={null} offlineMessage={null} contentStyle={styles.unchosen}>
               <EmptyState icon="reader" title={t("inbox.choose")} message={t("inbox.chooseHint")} />
             </Screen>
           )}

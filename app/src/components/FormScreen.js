@@ -1,5 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { Button, FieldError, LeaveGuard, QueryState, Screen, Stack } from "..";
+import { Button } from "./Button";
+import { FieldError } from "./Field";
+import { Stack } from "./Layout";
+import { LeaveGuard } from "./LeaveGuard";
+import { Screen } from "./Screen";
+import { QueryState } from "./States";
 
 /** Gives `children(data)` the whole screen once the query has something to show. Until then, `aside` shows. */
 export function WhenLoaded({ title, query, aside, children }) {
@@ -14,7 +19,7 @@ export function WhenLoaded({ title, query, aside, children }) {
 
 /** A screen with one form: its button and any failure stay in view, and leaving asks first. */
 export function FormScreen({ form, submitLabel, icon, unsaved = form.dirty, children, ...screen }) {
-  const { t } = useTranslation("actions");
+  const { t } = useTranslation();
   const footer = submitLabel && (
     <Stack grow gap={8}>
       <FieldError message={form.failure} />
@@ -22,7 +27,7 @@ export function FormScreen({ form, submitLabel, icon, unsaved = form.dirty, chil
     </Stack>
   );
   return (
-    <Screen offlineMessage={submitLabel && t("offline")} footer={footer} {...screen}>
+    <Screen offlineMessage={submitLabel && t("offlineForm")} footer={footer} {...screen}>
       {children}
       <LeaveGuard when={Boolean(submitLabel) && unsaved} />
     </Screen>

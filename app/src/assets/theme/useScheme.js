@@ -1,0 +1,1 @@
+export { useColorScheme as useScheme } from "react-native";
