@@ -52,14 +52,13 @@ export async function buildApp(options = {}) {
     setSecurityHeaders(request.raw, reply.raw, done);
   });
   await app.register(cookie);
-  app.addHook("onRequest", guard(ctx));
-  if (config.rateLimit) {
-    await app.register(rateLimit, {
-      max: REQUESTS_A_MINUTE,
-      keyGenerator: (request) => request.user?.id ?? request.ip,
-      errorResponseBuilder: (request, { ttl }) => tooFast(ttl / 1000),
-    });
-  }
+  await app.register(rateLimit, {
+    global: false,
+    max: REQUESTS_A_MINUTE,
+    keyGenerator: (request) => request.user?.id ?? request.ip,
+    errorResponseBuilder: (request, { ttl }) => tooFast(ttl / 1000),
+  });
+  app.addHook("onRequest", guard(ctx, config.rateLimit && app.rateLimit()));
 
   await describeApi(app);
   await app.register(fastifyAutoload, {
