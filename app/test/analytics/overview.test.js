@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { printAsync } from "expo-print";
 import fc from "fast-check";
-import { layOutTrend } from "../../src/helpers/analytics/geometry";
+import { AXIS_FONT, layOutTrend } from "../../src/helpers/analytics/geometry";
 import { addDays } from "../../src/helpers/dates";
 // Compiled here, since with a cold cache it would outlast a wait.
 import "../../src/screens/analytics/AnalyticsScreen";
@@ -25,26 +25,32 @@ test("on a phone the overview draws one report, prints, and opens what a cell co
   expect(await screen.findByText("Oil on the floor")).toBeTruthy();
 });
 
-test("at any width the trend's bars cover the range once, keep its total and fit the box", () => {
+test("at any width and text size the trend's bars cover the range once, keep its total and fit the box", () => {
   const counts = fc.array(fc.nat(5000), { minLength: 2, maxLength: 600, size: "max" });
-  const covers = (weekly, width) => {
+  const covers = (weekly, width, scale) => {
     const perWeek = weekly.map((count, week) => ({
       count,
       weekStart: addDays("2020-01-06", 7 * week),
     }));
     const range = { from: "2020-01-08", to: addDays(perWeek.at(-1).weekStart, 3) };
-    const { bars } = layOutTrend({ perWeek, ...range }, width, 160);
+    const { bars } = layOutTrend({ perWeek, ...range }, width, 160 * scale, scale);
     const sum = (list) => list.reduce((total, { count }) => total + count, 0);
     expect(sum(bars)).toBe(sum(perWeek));
     expect([...bars.map((bar) => bar.range.from), addDays(range.to, 1)]).toEqual([
       range.from,
       ...bars.map((bar) => addDays(bar.range.to, 1)),
     ]);
+    const dates = bars.map(({ date }) => date).filter(Boolean);
+    const half = ({ text }) => (text.length * AXIS_FONT * scale * 0.55) / 2;
+    dates.slice(1).forEach((date, before) => {
+      expect(date.x - half(date)).toBeGreaterThan(dates[before].x + half(dates[before]));
+    });
     expect(bars.every(({ box }) => box.width > 8 && box.y >= 0 && box.x + box.width <= width)).toBe(
       true,
     );
   };
-  fc.assert(fc.property(counts, fc.integer({ min: 260, max: 1200 }), covers), {
+  const widths = fc.integer({ min: 260, max: 1200 });
+  fc.assert(fc.property(counts, widths, fc.constantFrom(1, 1.5, 2), covers), {
     seed: 1,
     numRuns: 40,
   });

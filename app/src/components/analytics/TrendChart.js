@@ -6,6 +6,7 @@ import { typography, useTheme } from "../../assets/theme";
 import { countRows } from "../../helpers/analytics/charts";
 import { AXIS_FONT, layOutTrend, trendPaint } from "../../helpers/analytics/geometry";
 import { say } from "../../helpers/analytics/words";
+import { useTextScale } from "../../hooks/useWide";
 import { ChartCard } from "./ChartCard";
 import { Rows } from "./RowsChart";
 
@@ -16,8 +17,9 @@ const POINTER_ONLY = { "aria-hidden": true, tabIndex: -1 };
 export function TrendChart({ chart, onOpen }) {
   const [width, setWidth] = useState(300);
   const [listed, setListed] = useState(false);
-  const height = width > 520 ? 210 : 164;
-  const layout = layOutTrend(chart.overview, width, height);
+  const scale = useTextScale();
+  const height = (width > 520 ? 210 : 164) * scale;
+  const layout = layOutTrend(chart.overview, width, height, scale);
   const rows = countRows(layout.bars, ({ label, range }) => ({
     label,
     drill: { figure: "total", ...range },
@@ -31,7 +33,7 @@ export function TrendChart({ chart, onOpen }) {
       onWidth={(measured) => measured > 0 && setWidth(measured)}
     >
       <View style={{ height }}>
-        <Plot {...{ layout, width, height }} />
+        <Plot {...{ layout, width, height, scale }} />
         {layout.bars.map(({ label, slot }, index) => (
           <Touchable
             key={label}
@@ -59,13 +61,13 @@ export function TrendChart({ chart, onOpen }) {
   );
 }
 
-function Plot({ layout: { bars, grid, left }, width, height }) {
+function Plot({ layout: { bars, grid, left }, width, height, scale }) {
   const { colors } = useTheme();
   const label = ({ x, y, text }, textAnchor = "middle", variant = "small") => (
     <SvgText
       {...{ x, y, textAnchor }}
       fontFamily={typography[variant].fontFamily}
-      fontSize={AXIS_FONT}
+      fontSize={AXIS_FONT * scale}
       fill={colors.muted}
     >
       {text}
@@ -77,7 +79,7 @@ function Plot({ layout: { bars, grid, left }, width, height }) {
         {grid.map(({ y, text }) => (
           <G key={text}>
             <Line x1={left} x2={width} y1={y} y2={y} stroke={colors.border} />
-            {label({ x: left - 8, y: y + 4, text }, "end")}
+            {label({ x: left - 8, y: y + 4 * scale, text }, "end")}
           </G>
         ))}
         {bars.map((bar) => (

@@ -10,7 +10,6 @@ const MARGIN = { top: 18, bottom: 24 };
 const NARROWEST_BAR = 17;
 const WEEKS_A_BAR = [1, 2, 4, 13, 26, 52];
 const DATE_WIDTH = 84;
-const textWidth = (text) => text.length * AXIS_FONT * 0.62;
 
 /** Whole weeks gathered into at most `most` bars, counted back from the last week. */
 function gatherWeeks({ perWeek, from, to }, most) {
@@ -31,12 +30,13 @@ function gatherWeeks({ perWeek, from, to }, most) {
   return { size, bars };
 }
 
-/** Bars, grid lines and date labels of the trend, in a box of that size. */
-export function layOutTrend(overview, width, height) {
+/** Bars, grid lines and date labels of the trend, in a box of that size, with text `scale` times its usual size. */
+export function layOutTrend(overview, width, height, scale = 1) {
+  const textWidth = (text) => text.length * AXIS_FONT * scale * 0.62;
   const { size, bars } = gatherWeeks(overview, Math.max(1, (width - 36) / NARROWEST_BAR));
   const peak = Math.max(...bars.map((bar) => bar.count));
-  const base = height - MARGIN.bottom;
-  const y = scaleLinear([0, Math.max(peak, 1)], [base, MARGIN.top]).nice(3);
+  const base = height - MARGIN.bottom * scale;
+  const y = scaleLinear([0, Math.max(peak, 1)], [base, MARGIN.top * scale]).nice(3);
   const grid = y
     .ticks(3)
     .filter(Number.isInteger)
@@ -48,7 +48,7 @@ export function layOutTrend(overview, width, height) {
   const labelsFit = textWidth(formatNumber(peak)) < slot;
   const within = (middle, text) =>
     Math.min(width - textWidth(text) / 2, Math.max(textWidth(text) / 2, middle));
-  const every = Math.ceil(DATE_WIDTH / slot);
+  const every = Math.ceil((DATE_WIDTH * scale) / slot);
   const pattern = overview.perWeek.length > 30 && size > 1 ? "MMM YYYY" : "D MMM";
   const highest = bars.findLast((bar) => bar.count === peak);
   const placed = bars.map((bar, index) => {
@@ -73,7 +73,7 @@ export function layOutTrend(overview, width, height) {
         },
       date: (bars.length - 1 - index) % every === 0 && {
         x: within(middle, date),
-        y: height - 5,
+        y: height - 5 * scale,
         text: date,
       },
     };
