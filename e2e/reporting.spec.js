@@ -254,6 +254,9 @@ test("with no forms, Home says whom to ask, and leads the admin to them", async 
   await plant.admin.delete(`/templates/${plant.form.id}`);
   await signIn(plant.employee);
   await expect(shown(page, "No forms yet — ask your administrator.")).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(shown(page, "Offline. Connect to see the latest.")).toBeVisible();
+  await page.context().setOffline(false);
   await signIn(plant.admin);
   await expect(button(page, "Add forms")).toBeVisible();
   await expect(shown(page, "No forms yet — ask your administrator.")).toBeVisible();

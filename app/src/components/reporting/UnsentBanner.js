@@ -10,7 +10,7 @@ const needsHelp = ({ syncState, fieldErrors }) => syncState === "failed" || Bool
  * The most pressing thing that is still on this device, or else that it is offline.
  * `onOpenDraft` gets the clientId of a draft that is the only one.
  */
-export function UnsentBanner({ onShowAll, onOpenDraft }) {
+export function UnsentBanner({ canReport, onShowAll, onOpenDraft }) {
   const { t } = useTranslation("reporting");
   const { records } = useLocalReports();
   const online = useOnline();
@@ -36,7 +36,7 @@ export function UnsentBanner({ onShowAll, onOpenDraft }) {
     );
   }
   if (photos.length > 0) return <Banner tone="amber" icon="images" {...about("photos", photos)} />;
-  const offline = online ? null : t("home.offline");
+  const offline = online ? null : t(canReport ? "home.offline" : "common:offlineStrip");
   if (drafts.length > 0) {
     return <Banner tone="grey" icon="create" message={offline} {...about("drafts", drafts)} />;
   }

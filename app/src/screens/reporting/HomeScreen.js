@@ -30,6 +30,7 @@ export default function HomeScreen({ navigation }) {
       onRefresh={refresh}
     >
       <UnsentBanner
+        canReport={templates.data?.length > 0}
         onShowAll={showMine("all")}
         onOpenDraft={(clientId) => navigation.navigate("FillForm", { clientId })}
       />
