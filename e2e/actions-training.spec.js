@@ -15,7 +15,9 @@ test("one course answers a topic's requests and names no hidden author", async (
     await ask(plant.otherEmployee, "forklift", { areaId }),
   ];
   await ask(plant.otherEmployee, "first_aid");
-  await signIn(plant.supervisor, "training");
+  await signIn(plant.supervisor, "inbox");
+  await expect(button(page, /3 asked for this/)).toHaveCount(3);
+  await page.goto("training");
   const topic = page.getByRole("button", { name: "Forklifts and vehicles" });
   await expect(topic).toContainText("3 requests");
   await expect(page.getByText("First aid")).toHaveCount(0);

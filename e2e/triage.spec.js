@@ -33,6 +33,20 @@ test("acceptance 5: a supervisor's Inbox holds their own area's reports, the pre
   await expectAccessible(page);
 });
 
+test("a new report's card counts the similar reports in the viewer's scope", async ({
+  page,
+  plant,
+  signIn,
+}) => {
+  const text = "Oil leaking from the forklift charger";
+  for (const author of [plant.employee, plant.colleague, plant.otherEmployee]) {
+    await plant.report(author, { text });
+  }
+  await plant.report(plant.employee, { text: "Dim light", severity: 5 });
+  await signIn(plant.supervisor, "inbox");
+  await expect(cards(page)).toHaveText([/^(?!.*similar).*Dim light/, /1 similar/, /1 similar/]);
+});
+
 test("acceptance 6: rejecting is blocked without a note, and the author reads the note", async ({
   page,
   plant,
@@ -104,8 +118,11 @@ test("on a desktop the report opens beside the list, and is triaged by keyboard 
   pageFor,
 }) => {
   await page.setViewportSize(DESKTOP);
-  await plant.report(plant.employee);
   await signIn(plant.supervisor, "inbox");
+  await expect(shown(page, "No new reports")).toBeVisible();
+  await expect(shown(page, "Choose a report")).toBeHidden();
+  await plant.report(plant.employee);
+  await expect(shown(page, "Choose a report")).toBeVisible();
   async function tabTo(control) {
     await control.waitFor();
     await expect(async () => {

@@ -18,6 +18,7 @@ export const submission = z.object({
 });
 
 export const NO_AREA = "none";
+export const MOST_SIMILAR = 5;
 
 export const reportFilter = z.object({
   status: listOf(z.enum(SENT_STATUSES)).optional(),

@@ -1,3 +1,4 @@
+import { MOST_SIMILAR } from "@osr/domain/reports";
 import { sql } from "kysely";
 import { dialectOf } from "../db/dialect.js";
 import { prepared } from "../db/prepared.js";
@@ -9,7 +10,6 @@ import { keywordsOf, stemsOf, wordingLikeness } from "./wording.js";
 const SOUGHT_WORDS = 5;
 const MOST_NEARBY = 30;
 const MOST_ELSEWHERE = 10;
-const SHOWN = 5;
 const LEAST_SCORE = 0.5;
 
 const summariesWithIds = prepared((db, ids) =>
@@ -48,7 +48,7 @@ export async function similarReports(db, viewer, report) {
     .map((row) => ({ row, score: likeness(report, stems, row) }))
     .filter(({ score }) => score >= LEAST_SCORE)
     .sort((a, b) => b.score - a.score || b.row.submittedAt - a.row.submittedAt)
-    .slice(0, SHOWN)
+    .slice(0, MOST_SIMILAR)
     .map(({ row }) => row.id);
   const rows = best.length > 0 ? await summariesWithIds(db, best) : [];
   return rows

@@ -5,8 +5,9 @@ import { useWindowDimensions } from "react-native";
 import { IconButton, PagedList, Screen, SearchField, Segments } from "..";
 import { statusLook } from "../../constants/appearance";
 import { useMe } from "../../hooks/account/useMe";
-import { SEGMENTS, useInbox } from "../../hooks/triage/useInbox";
+import { SEGMENTS } from "../../hooks/triage/useInbox";
 import { BellButton } from "../notifications/BellButton";
+import { EchoChip } from "./EchoChip";
 import { ActiveFilters, FilterSheet } from "./InboxFilters";
 import { ReportCard } from "./ReportCard";
 
@@ -43,10 +44,9 @@ function useSegments(inbox) {
   return segments.map((segment) => ({ ...segment, tone: toneOf(segment) }));
 }
 
-export function InboxList({ openId, onOpen }) {
+export function InboxList({ inbox, openId, onOpen }) {
   const { t } = useTranslation("triage");
   const { user } = useMe();
-  const inbox = useInbox();
   const [filtering, setFiltering] = useState(false);
   const segments = useSegments(inbox);
   const filterButton = (
@@ -81,7 +81,12 @@ export function InboxList({ openId, onOpen }) {
         header={header}
         empty={emptyState(t, inbox, user)}
         renderItem={(report) => (
-          <ReportCard report={report} onPress={onOpen} selected={report.id === openId} />
+          <ReportCard
+            report={report}
+            onPress={onOpen}
+            selected={report.id === openId}
+            Extra={EchoChip}
+          />
         )}
       />
       {filtering && <FilterSheet inbox={inbox} onClose={() => setFiltering(false)} />}

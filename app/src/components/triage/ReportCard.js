@@ -23,8 +23,11 @@ function Waited({ since }) {
   return formatElapsed(since);
 }
 
-/** A row of GET /reports. `onPress` gets the report, so that one function can serve a whole list. */
-export const ReportCard = memo(function ReportCard({ report, onPress, selected }) {
+/**
+ * A row of GET /reports. `onPress` gets the report, so that one function can serve a whole list,
+ * and so does `Extra`, a component that adds a chip.
+ */
+export const ReportCard = memo(function ReportCard({ report, onPress, selected, Extra }) {
   const { t } = useTranslation("triage");
   const { number, category, status, submittedAt } = report;
   const kind = kindLabel(t, report);
@@ -52,6 +55,7 @@ export const ReportCard = memo(function ReportCard({ report, onPress, selected }
           <ReportStatusChip report={report} />
           <ReportFlags report={report} />
           {kind ? <Chip label={kind} /> : null}
+          {Extra && <Extra report={report} />}
         </Inline>
         <Text variant="caption" color="muted" style={styles.time}>
           {OPEN_STATUSES.includes(status) ? <Waited since={submittedAt} /> : formatDay(submittedAt)}

@@ -14,8 +14,8 @@ import { useFollowUpStep } from "./useFollowUpStep";
 
 const courseKey = (id) => ["training", "course", id];
 
-export const useNeeds = () =>
-  useInfiniteQuery({ queryKey: ["training", "needs"], ...pagedBy(fetchNeeds) });
+export const useNeeds = (options) =>
+  useInfiniteQuery({ queryKey: ["training", "needs"], ...pagedBy(fetchNeeds), ...options });
 
 export const useRequests = (topic) =>
   useQuery({ queryKey: ["training", "requests", topic], queryFn: () => fetchRequests(topic) });

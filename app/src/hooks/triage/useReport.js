@@ -23,6 +23,14 @@ export function useReportsAhead(reports) {
 export const useSimilarReports = (id) =>
   useQuery({ queryKey: ["reports", "similar", id], queryFn: () => fetchSimilar(id) });
 
+/** Not under "reports", or every live update would ask once for each card in view. */
+export const useSimilarCount = (id) =>
+  useQuery({
+    queryKey: ["similarCount", id],
+    queryFn: async () => (await fetchSimilar(id)).length,
+    meta: { persist: false },
+  }).data;
+
 /** Takes the step of that name. After a refusal the report is read afresh. */
 export function useReportStep(id, name) {
   const client = useQueryClient();
