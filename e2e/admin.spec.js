@@ -75,7 +75,10 @@ test("pasted addresses are invited, and the bad ones stay in the field with thei
   );
   await expectAccessible(page);
   const { items } = await plant.admin.get("/users?invited=true");
-  expect(items.map(({ email }) => email)).toEqual(["ana@north.example", "luis@north.example"]);
+  expect(items.map(({ displayName, email }) => `${displayName} ${email}`)).toEqual([
+    "Ana Ruiz ana@north.example",
+    "luis luis@north.example",
+  ]);
   await button(page, "Back").click();
   await expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
 });
@@ -108,7 +111,7 @@ test("work areas are added, kept distinct and retired", async ({ page, plant, si
   await field(page, "Name").fill("Loading dock");
   await field(page, "Name").press("Enter");
 
-  await button(page, "Loading dock").click();
+  await button(page, /^Loading dock/).click();
   await page.getByRole("switch", { name: /In use/ }).press("Space");
   await expectAccessible(page);
   await button(page, "Save").click();

@@ -1,3 +1,4 @@
+import { invitation } from "@osr/domain/accounts";
 import { email as emailAddress, problem } from "@osr/domain/fields";
 import { eraseUser } from "../accounts/deletion.js";
 import { insertRows } from "../db/insert.js";
@@ -16,10 +17,10 @@ function mailInvitations(tx, users, language) {
   return queueMail(tx, mails);
 }
 
-/** Adds those of `emails` that no organisation has yet, and gives their users. */
-async function addUsers(tx, emails, details, language) {
+/** Adds those of `people` whose address no organisation has yet, and gives their users. */
+async function addUsers(tx, people, details, language) {
   await checkAreaIds(tx, details.areaIds);
-  const rows = emails.map((email) => newUserRow(tx.org.id, tx.now, { ...details, email }));
+  const rows = people.map((person) => newUserRow(tx.org.id, tx.now, { ...details, ...person }));
   const users = await insertRows(tx.db, "users", rows, "on conflict do nothing returning *");
   await mailInvitations(tx, users, language);
   announcePeople(tx);
@@ -27,16 +28,29 @@ async function addUsers(tx, emails, details, language) {
 }
 
 export async function inviteOne(tx, { email, ...details }, language) {
-  const [user] = await addUsers(tx, [email], details, language);
+  const [user] = await addUsers(tx, [{ email }], details, language);
   if (!user) throw new Refusal(409, ADDRESS_TAKEN, { fields: { email: { key: ADDRESS_TAKEN } } });
   return user;
 }
 
+function readPerson(typed) {
+  const [, name, address = typed] = /^"?([^"<>]*)"? *<([^<>]*)>$/.exec(typed.trim()) ?? [];
+  const { displayName } = invitation.shape;
+  return {
+    email: emailAddress.safeParse(address).data,
+    displayName: displayName.safeParse(name).data,
+  };
+}
+
 /** One bad address does not hold up the rest: each skipped one comes back with a message's key. */
 export async function inviteMany(tx, { emails, ...details }, language) {
-  const read = emails.map((typed) => ({ typed, email: emailAddress.safeParse(typed).data }));
-  const valid = new Set(read.map(({ email }) => email).filter(Boolean));
-  const invited = await addUsers(tx, [...valid], details, language);
+  const read = emails.map((typed) => ({ typed, ...readPerson(typed) }));
+  const invited = await addUsers(
+    tx,
+    read.filter(({ email }) => email),
+    details,
+    language,
+  );
   const added = new Set(invited.map(({ email }) => email));
   const skipped = read
     .filter(({ email }) => !added.has(email))

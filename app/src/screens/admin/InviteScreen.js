@@ -32,6 +32,8 @@ export default function InviteScreen({ navigation }) {
       if (!many) return inviteOne.mutateAsync(input).then(() => finish(1));
       const outcome = await inviteMany.mutateAsync(input);
       if (outcome.skipped.length === 0) return finish(outcome.invited.length);
+      if (outcome.invited.length > 0)
+        toast.success(t("invite.done", { count: outcome.invited.length }));
       // What is left in the field is what still needs mending.
       form.set("emails", linesOf(outcome.skipped));
     },

@@ -1,0 +1,14 @@
+import { addressesIn } from "../../src/helpers/addresses";
+
+test.each([
+  ["a@x.co, b@x.co", ["a@x.co", "b@x.co"]],
+  ['"Díaz, Marta" <m@x.co>; Luis <l@x.co>', ['"Díaz, Marta" <m@x.co>', '"Luis" <l@x.co>']],
+  ["7\tElena\tGómez\te@x.co\tBodega", ['"Elena Gómez" <e@x.co>']],
+  ["e@x.co;Elena Gómez;Bodega", ['"Elena Gómez" <e@x.co>']],
+  ['"Elena Gómez","e@x.co"', ['"Elena Gómez" <e@x.co>']],
+  ['"e@x.co" <e@x.co>', ["e@x.co", "e@x.co"]],
+  ["Nombre\tCorreo\r\n\r\n", ["Nombre\tCorreo"]],
+])("pasted people keep their names: %j", (pasted, people) => {
+  expect(addressesIn(pasted)).toEqual(people);
+  expect(addressesIn(people.join("\n"))).toEqual(people);
+});
