@@ -1,5 +1,14 @@
 import { dueOnHome, march, MONDAY, withFridayCheck } from "../server/test/reminders/friday.js";
-import { button, expectCached, fillPlantForm, shown } from "./support/reporting.js";
+import {
+  addStarter,
+  button,
+  expectCached,
+  expectNothingStored,
+  fillPlantForm,
+  radio,
+  reportsOf,
+  shown,
+} from "./support/reporting.js";
 import { expect, expectAccessible, test } from "./support/test.js";
 
 const REMINDER = /^Weekly condition check due Friday/;
@@ -120,6 +129,30 @@ test("a report queued offline clears its reminder", async ({ server, page, signI
 
   await context.setOffline(false);
   await expect.poll(() => dueOnHome(plant.employee)).toEqual([]);
+});
+
+test("a check that finds nothing answers its reminder without a report", async ({
+  server,
+  page,
+  signIn,
+}) => {
+  const plant = await openHome({ server, page, signIn });
+  const { id } = await addStarter(plant, "weekly_check");
+  await plant.manager.delete(`/schedules/${plant.schedule.id}`);
+  await plant.manager.post("/schedules", { ...plant.fridays, templateId: id });
+  await travel({ server, page }, march(5));
+  await button(page, REMINDER).click();
+  for (const at of [0, 1, 2]) await radio(page, "Yes").nth(at).click();
+  await radio(page, "No").last().click();
+  await expect(button(page, /^Nothing to report$/)).toHaveCount(0);
+  await radio(page, "Yes").last().click();
+  await expect(button(page, "Submit")).toBeVisible();
+  await button(page, /^Nothing to report$/).click();
+
+  await expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
+  await expect.poll(() => dueOnHome(plant.employee)).toEqual([]);
+  await expectNothingStored(page);
+  expect(await reportsOf(plant.employee)).toEqual([]);
 });
 
 test("a manager adds, changes, pauses and deletes a schedule", async ({ page, plant, signIn }) => {

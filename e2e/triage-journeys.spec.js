@@ -94,6 +94,7 @@ test("a hazard gets its risk from its answers, a cause, a fix and a remaining ri
     await radio(author, answer).click();
   }
   await author.getByRole("switch", { name: /Hide my name/ }).click();
+  await pick(author, "Work area", "Warehouse");
   await button(author, "Submit").click();
 
   const supervisor = await pageFor(plant.supervisor, "inbox");

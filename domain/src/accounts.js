@@ -113,7 +113,11 @@ export const invitation = z.object({
   active: z.boolean().default(true),
 });
 export const invitations = z.object({
-  emails: z.array(z.string().max(1000)).min(1).max(MOST_INVITATIONS),
+  emails: z
+    .array(z.string().max(1000))
+    .min(1)
+    .max(MOST_INVITATIONS)
+    .describe("Each an address, or `Name <address>`"),
   ...placement,
 });
 export const userChange = z
@@ -141,7 +145,16 @@ export const organisation = z.object({
   createdAt: instant,
 });
 
-export const area = z.object({ id, orgId: id, name: z.string(), active: z.boolean() });
+export const area = z.object({
+  id,
+  orgId: id,
+  name: z.string(),
+  active: z.boolean(),
+  supervised: z
+    .boolean()
+    .optional()
+    .describe("In lists: whether an active supervisor of it has signed in"),
+});
 
 export const member = z.object({ id, displayName: z.string(), role, areaIds: z.array(id) });
 

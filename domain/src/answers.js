@@ -49,6 +49,20 @@ export function checkAnswers(questions, values, isArea) {
   return { answers, problems };
 }
 
+/** Whether a checklist was answered in full and found nothing: no check called up its follow-up. */
+export function isAllClear(questions, values) {
+  const passed = ({ id, kind, showIf }) =>
+    kind === "yes_no" &&
+    !showIf &&
+    values[id] != null &&
+    questions.some((other) => other.showIf?.questionId === id);
+  const checks = visibleQuestions(questions, values).filter(
+    ({ id, kind, required, showIf }) =>
+      kind === "yes_no" || showIf || (kind !== "area" && (required || values[id])),
+  );
+  return checks.length > 0 && checks.every(passed);
+}
+
 /** Each answered meaning as `{ value, code }`, where `code` is what a chosen option stands for. */
 export function meaningsOf(questions, values) {
   const meanings = {};
@@ -75,7 +89,11 @@ export function factsOf({ title, questions }, answers) {
   const { topic, own_topic: ownTopic } = meanings;
   const topicText = topic?.code ? topic.value : (ownTopic ?? topic)?.value;
   const topicLabel = topicText ? shorten(topicText, LIMITS.summary) : null;
-  const summary = meanings.summary?.value ?? topicLabel ?? firstOfKind("text") ?? title;
+  const texts = questions.filter(({ id, kind }) => kind === "text" && id in values);
+  // In a checklist each follow-up tells of another fault.
+  const telling = texts[0]?.showIf ? texts.filter(({ showIf }) => showIf) : texts.slice(0, 1);
+  const typed = telling.map(({ id }) => values[id]).join(" · ");
+  const summary = meanings.summary?.value ?? topicLabel ?? (typed || title);
   return {
     summary: shorten(summary, LIMITS.summary),
     severity: firstOfKind("severity") ?? SEVERITY_OF_HARM[meanings.consequence?.code] ?? null,

@@ -11,7 +11,10 @@ const NOTIFICATION_KINDS = [
   "comment",
   "dispute",
   "confirmation",
+  "fix_failed",
+  "duplicate",
   "original_resolved",
+  "original_reopened",
   "report_escalated",
   "assignment",
   "action_changed",
@@ -50,6 +53,10 @@ export const isUrgent = (report) => report.dangerNow || report.severity === 5;
 export const responseLevel = (report) => (isUrgent(report) ? 5 : (report.severity ?? 2));
 
 export const DEFAULT_RESPONSE_HOURS = { 1: 168, 2: 72, 3: 48, 4: 24, 5: 2 };
+
+export const isPastResponseTime = (report, hours, now) =>
+  report.status === "submitted" &&
+  now - Date.parse(report.receivedAt) >= hours[responseLevel(report)] * 3_600_000;
 
 const hours = z.int().min(1).max(720);
 export const responseTimes = z.object({

@@ -64,11 +64,17 @@ export const reportSummary = z.object({
   needsAction: z.boolean(),
   duplicate: z.boolean(),
   disputed: z.boolean(),
+  fixFailed: z.boolean().default(false).describe("Closed with a fix that did not work"),
   submittedAt: instant,
   receivedAt: instant,
   resolvedAt: instant.nullable(),
 });
 
-export const reportCounts = z.object(
-  Object.fromEntries(SENT_STATUSES.map((status) => [status, z.number()])),
-);
+export const reportCounts = z
+  .object(Object.fromEntries(SENT_STATUSES.map((status) => [status, z.number()])))
+  .extend({
+    fixFailed: z
+      .number()
+      .optional()
+      .describe("With `mine` alone: the closed ones whose fix did not work"),
+  });

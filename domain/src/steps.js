@@ -35,7 +35,8 @@ export const STEPS = {
     when: (report, now) => inTime(report, now) && report.confirmedAt === null,
   },
   dispute: { ...moveStep("resolved", "in_review"), when: inTime },
-  report_again: { by: "author", during: ["closed"] },
+  // A fix that failed already has its new report.
+  report_again: { by: "author", during: ["closed"], when: (report) => report.fixWorked !== false },
 };
 
 export const STEP_NAMES = Object.keys(STEPS);

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "./Button";
 import { FieldError } from "./Field";
 import { Stack } from "./Layout";
-import { DiscardDialog } from "./LeaveGuard";
+import { DiscardDialog, LeaveGuard } from "./LeaveGuard";
 import { Sheet } from "./Sheet";
 
 /**
@@ -29,14 +29,17 @@ export function FormSheet({
     </Stack>
   );
   return (
-    <Sheet
-      {...sheet}
-      footer={footer}
-      held={dirty}
-      onClose={dirty ? () => setAsking(true) : onClose}
-    >
-      {children}
-      {asking && <DiscardDialog onStay={() => setAsking(false)} onDiscard={onClose} />}
-    </Sheet>
+    <>
+      <Sheet
+        {...sheet}
+        footer={footer}
+        held={dirty}
+        onClose={dirty ? () => setAsking(true) : onClose}
+      >
+        {children}
+        {asking && <DiscardDialog onStay={() => setAsking(false)} onDiscard={onClose} />}
+      </Sheet>
+      <LeaveGuard when={dirty && !form.busy} />
+    </>
   );
 }

@@ -7,9 +7,9 @@ import { z } from "zod";
  *   failed   the same, with a `failure`, waiting for Retry
  *   synced   on the server but for its photos: { reportId, number, photos }
  * The photos of an action's result are a synced record too: { actionId, title, photos }.
- * `content` is { template, values, areaId, confidential, followUpOfId }. It holds the whole form, so
- * that an edit of the form changes nothing here. A photo is { clientId, tries?, failure?, held? },
- * and is `held` back while its action has yet to be marked done.
+ * `content` is { template, values, areaId, homeArea?, confidential, followUpOfId }. It holds the
+ * whole form, so that an edit of the form changes nothing here. A photo is
+ * { clientId, tries?, failure?, held? }, and is `held` back until its action is marked done.
  */
 const storedRecord = z.looseObject({
   clientId: z.string(),

@@ -23,6 +23,22 @@ export const factsOfContent = (content) => factsOf(content.template, checkConten
 export const asksForArea = ({ template, values }) =>
   visibleQuestions(template.questions, values).some(({ kind }) => kind === "area");
 
+/*
+ * `homeArea` is the answer that the form suggests for its area question, until the author gives
+ * one. An area that they did not choose would narrow down who a hidden author is.
+ */
+export function withNameHidden(content, confidential) {
+  const chosen = Object.entries(content.values).filter(([id]) => !content.homeArea?.[id]);
+  const values = { ...Object.fromEntries(chosen), ...(!confidential && content.homeArea) };
+  return { ...content, values, confidential };
+}
+
+export const withAnswer = (content, id, value) => ({
+  ...content,
+  values: { ...content.values, [id]: value },
+  homeArea: content.homeArea?.[id] ? null : content.homeArea,
+});
+
 /** The body of POST /reports. Both times are by the device's clock, whose error thus cancels out. */
 export const submissionOf = ({ clientId, content, submittedAt }) => ({
   clientId,

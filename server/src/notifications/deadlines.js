@@ -42,7 +42,7 @@ async function lapsedWaits(db, org, now) {
     const waits = await db
       .selectFrom("awaitedResponses as wait")
       .leftJoin("reports", "reports.id", "wait.reportId")
-      .select(["level", "since", "reportId", "status"])
+      .select(["level", "since", "reportId", "status", "receivedAt"])
       .where("wait.orgId", "=", org.id)
       .where("level", "=", level)
       .where("since", "<=", now - hours[level] * HOUR)
@@ -54,10 +54,14 @@ async function lapsedWaits(db, org, now) {
   return [];
 }
 
+/** A wait that began after the report was received is that of a dispute, for a new action. */
+const isUnanswered = ({ since, receivedAt, status }) =>
+  status === (since > receivedAt ? "in_review" : "submitted");
+
 async function escalateReports(tx, waits) {
   const managers = idsOf((await loadStaff(tx)).managers);
   const notes = waits
-    .filter(({ status }) => status === "submitted")
+    .filter(isUnanswered)
     .flatMap(({ reportId }) => notesFor(managers, null, { kind: "report_escalated", reportId }));
   await notify(tx, notes);
   const reportIds = waits.map((wait) => wait.reportId);

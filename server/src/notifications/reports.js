@@ -49,11 +49,16 @@ export async function notifySubmitted(tx, reports) {
   await insertRows(tx.db, "awaitedResponses", reports.map(awaitedRow));
 }
 
-export function notifyOriginalResolved(tx, duplicates) {
-  const notes = duplicates.flatMap(({ id, authorId }) =>
-    notesFor([authorId], null, { kind: "original_resolved", reportId: id }),
+export function notifyAuthors(tx, reports, kind) {
+  const notes = reports.flatMap(({ id, authorId }) =>
+    notesFor([authorId], null, { kind, reportId: id }),
   );
   return notify(tx, notes);
+}
+
+function newsKind({ duplicateOfId, fixWorked }) {
+  if (duplicateOfId) return "duplicate";
+  return fixWorked === false ? "fix_failed" : "status";
 }
 
 /** After a status move that the user `by` made. */
@@ -61,6 +66,12 @@ export async function notifyMoved(tx, before, after, by) {
   const about = { reportId: after.id, status: after.status };
   if (before.status === "resolved" && after.status === "in_review") {
     const { users } = (await loadStaff(tx)).inChargeOf(after.areaId);
+    await insertRows(
+      tx.db,
+      "awaitedResponses",
+      [{ ...awaitedRow(after), since: tx.now }],
+      "on conflict do nothing",
+    );
     return notify(tx, notesFor(idsOf(users), by.id, { kind: "dispute", ...about }));
   }
   // One step can make several moves, and only the last is news.
@@ -72,7 +83,7 @@ export async function notifyMoved(tx, before, after, by) {
     .where("kind", "=", "status")
     .where("at", "=", tx.now)
     .execute();
-  await notify(tx, notesFor([after.authorId], by.id, { kind: "status", ...about }));
+  await notify(tx, notesFor([after.authorId], by.id, { kind: newsKind(after), ...about }));
 }
 
 /** Tells the author, those in charge and anyone in `alsoIds`, such as earlier commenters. */
@@ -85,12 +96,13 @@ export async function notifyCommented(tx, report, by, alsoIds = []) {
 
 /** After a correction of area or severity. */
 export async function notifyCorrected(tx, before, after, by) {
-  const waited = awaitedRow(before);
+  const { since, ...waited } = awaitedRow(before);
   if (waited.level !== responseLevel(after)) {
     await tx.db
       .updateTable("awaitedResponses")
       .set({ level: responseLevel(after) })
       .where((eb) => eb.and(waited))
+      .where("since", ">=", since)
       .execute();
   }
   const rerouted = before.areaId !== after.areaId;

@@ -11,6 +11,7 @@ import {
 import { pageOf } from "@osr/domain/fields";
 import { idParams } from "../http/schemas.js";
 import { signalMembers } from "../live/signals.js";
+import { loadStaff } from "../notifications/staff.js";
 import { addArea, areasOf, changeArea } from "./areas.js";
 import { pageByName } from "./by-name.js";
 import { changeOrganisation, createOrganisation } from "./orgs.js";
@@ -64,7 +65,12 @@ export default async function organisationRoutes(app) {
         response: { 200: pageOf(area) },
       },
     },
-    ({ org, query }) => pageByName(areasOf(ctx.db, org.id), query),
+    async ({ org, query }) => {
+      const page = await pageByName(areasOf(ctx.db, org.id), query);
+      const { inChargeOf } = await loadStaff({ db: ctx.db, org });
+      for (const item of page.items) item.supervised = inChargeOf(item.id).attended;
+      return page;
+    },
   );
 
   app.post(

@@ -25,7 +25,18 @@ const totalsOfAreas = prepared((db, orgId, areas, { category, severity }) =>
 );
 
 const totalsOfAuthor = prepared((db, authorId) =>
-  db.selectFrom("authorCounts").selectAll().where("authorId", "=", authorId),
+  db
+    .selectFrom("authorCounts")
+    .selectAll()
+    .select(
+      db
+        .selectFrom("reports")
+        .select((eb) => eb.fn.countAll().as("count"))
+        .where("authorId", "=", authorId)
+        .where((eb) => eb("fixWorked", "=", eb.lit(false)))
+        .as("fixFailed"),
+    )
+    .where("authorId", "=", authorId),
 );
 
 /** Rows of counts by status that add up to the answer. */
@@ -53,5 +64,6 @@ async function partsOf(db, scope, filter) {
 export async function countReports(db, viewer, filter) {
   const parts = await partsOf(db, scopeOf(viewer), filter);
   const total = (status) => parts.reduce((sum, part) => sum + (part[status] ?? 0), 0);
-  return Object.fromEntries(SENT_STATUSES.map((status) => [status, total(status)]));
+  const counts = Object.fromEntries(SENT_STATUSES.map((status) => [status, total(status)]));
+  return Object.assign(counts, { fixFailed: parts[0]?.fixFailed });
 }

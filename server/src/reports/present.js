@@ -22,7 +22,8 @@ export function presentPerson(viewer, person, { hidden = false } = {}) {
 
 const SUMMARY_COLUMNS = `seq id orgId number clientId templateId templateVersion authorId
   confidential imported areaId category severity status inboxKey summary dangerNow hazardClass topic
-  topicLabel riskLevel nextDueDate needsAction duplicateOfId round submittedAt receivedAt resolvedAt`
+  topicLabel riskLevel nextDueDate needsAction duplicateOfId round fixWorked submittedAt receivedAt
+  resolvedAt`
   .split(/\s+/)
   .map((column) => `reports.${column}`);
 
@@ -76,6 +77,7 @@ export function presentSummary(viewer, row) {
     needsAction: row.needsAction,
     duplicate: row.duplicateOfId !== null,
     disputed: row.round > 1,
+    fixFailed: row.fixWorked === false,
     submittedAt: toIso(row.submittedAt),
     receivedAt: toIso(row.receivedAt),
     resolvedAt: toIso(row.resolvedAt),

@@ -1,5 +1,6 @@
 import { notifySubmitted } from "../notifications/reports.js";
 import { insertEvents, insertReports } from "../reports/store.js";
+import { handOverDuplicates, tellOutcome } from "./outcome.js";
 
 const CARRIED = `templateId templateVersion authorId confidential areaId category severity
   hazardClass topic topicLabel summary original words answers`.split(/\s+/);
@@ -24,4 +25,5 @@ export async function openFollowUp(tx, user, earlier, note) {
     },
   ]);
   await notifySubmitted(tx, reports);
+  await tellOutcome(tx, await handOverDuplicates(tx, earlier, reports[0]), "reopened", user);
 }

@@ -1,5 +1,5 @@
 import { findMove } from "@osr/domain/status";
-import { notifyMoved, notifyOriginalResolved } from "../notifications/reports.js";
+import { notifyMoved } from "../notifications/reports.js";
 import { Refusal } from "../refusal.js";
 import { changeReport, insertEvents } from "../reports/store.js";
 import { duplicatesOf, tellOutcome } from "./outcome.js";
@@ -48,10 +48,9 @@ export async function moveReport(tx, report, to, { by, note, data = null, patch 
       data,
     },
   ]);
-  if (to === "resolved" || to === "rejected") {
-    const duplicates = await duplicatesOf(tx, report);
-    await tellOutcome(tx, duplicates, to, by);
-    if (to === "resolved") await notifyOriginalResolved(tx, duplicates);
+  const outcome = moved.round > report.round ? "reopened" : to;
+  if (["resolved", "rejected", "reopened"].includes(outcome)) {
+    await tellOutcome(tx, await duplicatesOf(tx, report), outcome, by);
   }
   await notifyMoved(tx, report, moved, by);
   return moved;

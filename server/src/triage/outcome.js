@@ -1,5 +1,6 @@
 import { signalReport } from "../live/signals.js";
-import { insertEvents } from "../reports/store.js";
+import { notifyAuthors } from "../notifications/reports.js";
+import { changeReport, insertEvents } from "../reports/store.js";
 
 export const duplicatesOf = (tx, report) =>
   tx.db
@@ -9,7 +10,16 @@ export const duplicatesOf = (tx, report) =>
     .where("duplicateOfId", "=", report.id)
     .execute();
 
-/** Tells the authors of duplicates how the original ended, and nothing else about it. */
+/** Makes the duplicates of one report those of another, so that their authors hear its outcome. */
+export async function handOverDuplicates(tx, from, to) {
+  const moved = [];
+  for (const duplicate of await duplicatesOf(tx, from)) {
+    moved.push(await changeReport(tx, duplicate, { duplicateOfId: to.id }));
+  }
+  return moved;
+}
+
+/** Tells the authors of duplicates that the original was resolved, rejected or reopened, and no more. */
 export async function tellOutcome(tx, duplicates, status, by) {
   await insertEvents(
     tx,
@@ -21,4 +31,5 @@ export async function tellOutcome(tx, duplicates, status, by) {
     })),
   );
   for (const duplicate of duplicates) signalReport(tx, duplicate, "reports");
+  if (status !== "rejected") await notifyAuthors(tx, duplicates, `original_${status}`);
 }

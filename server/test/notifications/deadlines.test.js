@@ -49,6 +49,23 @@ test("an action is announced the day before, when late, and to managers at 3 day
   assert.deepEqual(await kindsOf(manager), ["assignment", "action_escalated"]);
 });
 
+test("a dispute that gets no new action goes to managers, counted from the dispute", async (t) => {
+  const plant = await openPlant(t);
+  const { server, manager, supervisor, employee } = plant;
+  const reports = [await plant.newReport({ severity: 4 }), await plant.newReport({ severity: 4 })];
+  await pass(server, HOUR);
+  for (const { id } of reports) {
+    await supervisor.post(`/reports/${id}/spot-fix`, { title: "Mopped" });
+    await employee.post(`/reports/${id}/status`, { to: "in_review", note: "It is back" });
+  }
+  await plant.assign(reports[1]);
+  await pass(server, DAY - 1);
+  assert.deepEqual(await escalatedNumbers(manager), []);
+  await pass(server, 1);
+  await pass(server, DAY);
+  assert.deepEqual(await escalatedNumbers(manager), [1]);
+});
+
 test("a report that waits past its response time goes to managers once", async (t) => {
   const plant = await openPlant(t);
   const { server, manager, supervisor } = plant;

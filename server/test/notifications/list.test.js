@@ -37,7 +37,10 @@ test("an area falls to the managers until its invited supervisor has signed in",
   const email = "invited@north.example";
   await admin.post("/users", { email, role: "supervisor", areaIds: [area.id] });
   await newReport({ area });
+  const supervised = async () => (await admin.get("/areas")).items.map((each) => each.supervised);
+  assert.deepEqual(await supervised(), [true, true, false]);
   const invited = await server.signIn(email);
+  assert.deepEqual(await supervised(), [true, true, true]);
   await newReport({ area });
   assert.deepEqual(await kindsOf(manager), ["unattended_report"]);
   assert.deepEqual(await kindsOf(invited), ["unattended_report", "new_report"]);
@@ -68,7 +71,10 @@ test("each step tells the people it concerns, and never the one who took it", as
     ["resolved", "comment", "action_planned"],
   );
   const told = await otherEmployee.get("/notifications");
-  assert.deepEqual([told.items[0].kind, told.items[0].subject], ["original_resolved", "Puddle"]);
+  assert.deepEqual(
+    told.items.map(({ kind, subject }) => `${kind} ${subject}`),
+    ["original_reopened Puddle", "original_resolved Puddle", "duplicate Puddle"],
+  );
   assert.doesNotMatch(JSON.stringify(told), new RegExp(report.id));
   const shown = JSON.stringify(await supervisor.get("/notifications"));
   assert.doesNotMatch(shown, new RegExp(`Elena|${employee.user.id}`));

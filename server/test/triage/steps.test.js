@@ -84,6 +84,47 @@ test("a duplicate's author hears of the original's fix, and learns nothing else 
   );
 });
 
+test("a duplicate's author hears each time the fix fails, and of the report that carries it on", async (t) => {
+  const plant = await startPlant(t);
+  const { employee, colleague, supervisor, report, read, move } = plant;
+  const [original, copy] = [await report(colleague), await report(employee)];
+  const mark = (one) =>
+    supervisor.send("POST", `/reports/${one.id}/duplicate`, { originalId: original.id });
+  await mark(copy);
+  await plant.resolve(original);
+  await move(colleague, original, { to: "in_review", note: "Still leaks" });
+  await plant.resolve(original);
+  const { body: closed } = await move(supervisor, original, { to: "closed", fixWorked: false });
+  await plant.resolve(closed.links.find(({ relation }) => relation === "follow_up"));
+
+  const { entries, links } = await read(employee, copy);
+  assert.deepEqual(
+    [entries.map(({ data }) => data.status), links],
+    [["resolved", "reopened", "resolved", "reopened", "resolved"], []],
+  );
+  assert.equal((await mark(await report(employee))).status, 422);
+});
+
+test("a fix that failed is no success to its author", async (t) => {
+  const { employee, supervisor, report, resolve, move, read, notified } = await startPlant(t);
+  const sent = [await report(employee), await report(employee)];
+  for (const [at, fixWorked] of [true, false].entries()) {
+    await resolve(sent[at]);
+    await move(supervisor, sent[at], { to: "closed", fixWorked });
+  }
+  const { closed, fixFailed } = await employee.get("/reports/counts?mine=true");
+  assert.deepEqual([closed, fixFailed], [2, 1]);
+  const seen = await Promise.all(sent.map((one) => read(employee, one)));
+  assert.deepEqual(
+    seen.map((one) => [one.fixFailed, one.steps]),
+    [
+      [false, ["report_again"]],
+      [true, []],
+    ],
+  );
+  assert.deepEqual(await notified(employee, sent[1]), ["fix_failed"]);
+});
+
 test("an original is another live report that the triager handles", async (t) => {
   const { employee, otherEmployee, supervisor, report, move } = await startPlant(t);
   const [sent, rejected] = [await report(employee), await report(employee)];

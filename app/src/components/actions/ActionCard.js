@@ -14,7 +14,7 @@ function whenText(t, action, timezone) {
 }
 
 /** Opens the action. `inReport` leaves out which report it belongs to, and shows how it ended. */
-export const ActionCard = memo(function ActionCard({ action, inReport }) {
+export const ActionCard = memo(function ActionCard({ action, inReport, photoCount }) {
   const { t } = useTranslation("actions");
   const navigation = useNavigation();
   const { org } = useMe();
@@ -33,7 +33,13 @@ export const ActionCard = memo(function ActionCard({ action, inReport }) {
         <Stack grow gap={0}>
           <Text variant="strong">{action.title}</Text>
           <Text variant="caption" color="muted">
-            {[context, action.owner.displayName].filter(Boolean).join(" · ")}
+            {[
+              context,
+              action.owner.displayName,
+              photoCount && t("photos:count", { count: photoCount }),
+            ]
+              .filter(Boolean)
+              .join(" · ")}
           </Text>
         </Stack>
       </Inline>

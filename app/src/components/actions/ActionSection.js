@@ -5,8 +5,15 @@ import { Banner, Button, Inline, Section, Text } from "..";
 import { ActionCard } from "./ActionCard";
 import { EquipmentNudge } from "./ControlField";
 
-const cardsOf = (actions) =>
-  actions.map((action) => <ActionCard key={action.id} action={action} inReport />);
+const cardsOf = (actions, { photos }) =>
+  actions.map((action) => (
+    <ActionCard
+      key={action.id}
+      action={action}
+      photoCount={photos.filter(({ actionId }) => actionId === action.id).length}
+      inReport
+    />
+  ));
 
 /** A report's corrective actions. "Add action" is the screen's own button; the other ways are here. */
 export function ActionSection({ report }) {
@@ -30,7 +37,7 @@ export function ActionSection({ report }) {
         />
       )}
       {report.actions.length === 0 && <Text color="muted">{t("section.none")}</Text>}
-      {cardsOf(current)}
+      {cardsOf(current, report)}
       {canAdd && reliesOnEquipment(current) && <EquipmentNudge />}
       {canAdd && (
         <Inline wrap align="stretch">
@@ -57,7 +64,7 @@ export function ActionSection({ report }) {
           {t("section.earlier")}
         </Text>
       )}
-      {cardsOf(earlier)}
+      {cardsOf(earlier, report)}
     </Section>
   );
 }

@@ -10,12 +10,14 @@ export function AnswerList({ report }) {
   return (
     <Section title={t("answers.title")}>
       <Card>
-        {answered.map(({ id, label, text }) => (
+        {answered.map(({ id, label, text, followedUp }) => (
           <Stack key={id} gap={2}>
             <Text variant="label" color="muted">
               {label}
             </Text>
-            <Text selectable>{text}</Text>
+            <Text selectable variant={followedUp ? "strong" : "body"}>
+              {text}
+            </Text>
           </Stack>
         ))}
         {blank.length > 0 && (

@@ -11,8 +11,15 @@ export function answerText(kind, value) {
 export function answerRows(report) {
   const values = valuesOf(report.answers);
   const areaName = report.original?.areaName ?? report.areaName;
-  return visibleQuestions(report.template.questions, values).map(({ id, kind, label }) => {
+  const asked = visibleQuestions(report.template.questions, values);
+  return asked.map(({ id, kind, label }) => {
     if (!(id in values)) return { id, label, text: null };
-    return { id, label, text: kind === "area" ? areaName : answerText(kind, values[id]) };
+    const followedUp = asked.some(({ showIf }) => showIf?.questionId === id);
+    return {
+      id,
+      label,
+      followedUp,
+      text: kind === "area" ? areaName : answerText(kind, values[id]),
+    };
   });
 }

@@ -1,11 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { Banner, Button, Row, RowGroup, Section, toast } from "..";
+import { Banner, Button, Row, RowGroup, Section } from "..";
 import { addDays, formatDay, formatInstant, todayIn } from "../../helpers/dates";
 import { useMe } from "../../hooks/account/useMe";
 import { usePushPermission } from "../../hooks/reminders/usePushPermission";
 import { useNothingToReport, useReminders } from "../../hooks/reminders/useReminders";
-import { useOnline } from "../../hooks/useOnline";
 
 /** Home's section. It takes no room when there is nothing to say. */
 export function ReminderList() {
@@ -42,14 +41,9 @@ function ReminderCard({ reminder }) {
   const { org } = useMe();
   const navigation = useNavigation();
   const nothingToReport = useNothingToReport();
-  const online = useOnline();
   const { templateId, templateTitle: title, dueAt, dueDay, isDue } = reminder;
   const thisWeek = dueDay > addDays(todayIn(org.timezone), -7);
   const day = formatDay(dueDay, thisWeek ? "dddd" : t("dayPattern"));
-  const answer = () =>
-    nothingToReport
-      .mutateAsync(reminder)
-      .then(() => toast.success(online ? t("thanks") : t("thanksOffline")), toast.error);
   return (
     <RowGroup>
       <Row
@@ -65,7 +59,7 @@ function ReminderCard({ reminder }) {
         label={t("nothingToReport")}
         aria-label={t("nothingToReportOn", { title })}
         busy={nothingToReport.isPending}
-        onPress={answer}
+        onPress={() => nothingToReport.mutate(reminder)}
       />
     </RowGroup>
   );

@@ -1,22 +1,12 @@
 import { memo, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  Banner,
-  Button,
-  Card,
-  IconButton,
-  LeaveGuard,
-  Screen,
-  Stack,
-  SwitchRow,
-  Text,
-  toast,
-} from "..";
+import { Banner, Card, IconButton, LeaveGuard, Screen, Stack, SwitchRow, Text, toast } from "..";
 import { useAnswerErrors } from "../../hooks/reporting/useAnswerErrors";
 import { useDraft } from "../../hooks/reporting/useDraft";
 import { asksForArea } from "../../offline/records";
 import { PhotoPicker } from "../photos/PhotoPicker";
 import { DeleteDraftDialog } from "./DeleteDraftDialog";
+import { FormButtons } from "./FormButtons";
 import { GivenArea } from "./GivenArea";
 import { QuestionList } from "./QuestionList";
 
@@ -74,23 +64,13 @@ export function ReportForm({ start, onStored, onQueued, onLeave }) {
       offlineMessage={unsaved ? t("form.offlineUnsaved") : t("form.offline")}
       scrollRef={scroll}
       footer={
-        <>
-          <Button
-            grow
-            variant="secondary"
-            style={{ paddingHorizontal: 8 }}
-            label={t("form.saveDraft")}
-            disabled={preparingPhotos}
-            onPress={saveDraft}
-          />
-          <Button
-            grow
-            icon="send"
-            label={t("form.submit")}
-            busy={preparingPhotos}
-            onPress={submit}
-          />
-        </>
+        <FormButtons
+          draft={draft}
+          busy={preparingPhotos}
+          onSave={saveDraft}
+          onSubmit={submit}
+          onNothingFound={() => finish(draft.discard(), onLeave)}
+        />
       }
     >
       {unsaved && (
@@ -119,7 +99,11 @@ export function ReportForm({ start, onStored, onQueued, onLeave }) {
           {...{ values, errors }}
         >
           <Photos value={draft.photos} onChange={draft.setPhotos} onBusy={setPreparingPhotos} />
-          <HideName value={confidential} onChange={draft.setConfidential} />
+          <HideName
+            areaTakenOff={Boolean(content.homeArea)}
+            value={confidential}
+            onChange={draft.setConfidential}
+          />
         </QuestionList>
       </Card>
       <DeleteDraftDialog
@@ -132,13 +116,14 @@ export function ReportForm({ start, onStored, onQueued, onLeave }) {
   );
 }
 
-function HideName(toggle) {
+function HideName({ areaTakenOff, ...toggle }) {
   const { t } = useTranslation("reporting");
+  const hidden = areaTakenOff ? "form.areaTakenOff" : "form.nameHidden";
   return (
     <Stack gap={0}>
       <SwitchRow flush icon="eye-off" tone="grey" label={t("form.hideName")} {...toggle} />
       <Text variant="caption" color="muted" aria-live="polite">
-        {toggle.value ? t("form.nameHidden") : t("form.nameShown")}
+        {t(toggle.value ? hidden : "form.nameShown")}
       </Text>
     </Stack>
   );

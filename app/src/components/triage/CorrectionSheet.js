@@ -3,7 +3,7 @@ import { correction } from "@osr/domain/triage";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FormSheet, SelectField, Text, TextField } from "..";
-import { useAreas } from "../../hooks/admin/useAreas";
+import { useAreas, useUnsupervised } from "../../hooks/admin/useAreas";
 import { useForm } from "../../hooks/useForm";
 import { areaOptions, optionsOf, severityOptions } from "./options";
 
@@ -20,6 +20,7 @@ export function CorrectionSheet({ report, onSend, onClose }) {
       Object.fromEntries(Object.entries(values).filter(([name, value]) => value !== initial[name])),
     onSubmit: onSend,
   });
+  const rerouting = useUnsupervised(form.values.areaId) ? "toManagers" : "rerouting";
   return (
     <FormSheet title={t("step.correct")} {...{ form, onClose }}>
       <Text color="muted">{t("correct.message")}</Text>
@@ -27,7 +28,7 @@ export function CorrectionSheet({ report, onSend, onClose }) {
         label={t("filter.areaId")}
         options={areaOptions(areas)}
         valueLabel={report.areaName ?? t("domain:noArea")}
-        help={form.values.areaId === initial.areaId ? undefined : t("correct.rerouting")}
+        help={form.values.areaId === initial.areaId ? undefined : t(`correct.${rerouting}`)}
         {...form.field("areaId")}
       />
       <SelectField

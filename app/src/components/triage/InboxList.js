@@ -7,8 +7,8 @@ import { statusLook } from "../../constants/appearance";
 import { useMe } from "../../hooks/account/useMe";
 import { SEGMENTS } from "../../hooks/triage/useInbox";
 import { BellButton } from "../notifications/BellButton";
-import { EchoChip } from "./EchoChip";
 import { ActiveFilters, FilterSheet } from "./InboxFilters";
+import { NewReportChips } from "./NewReportChips";
 import { ReportCard } from "./ReportCard";
 
 const LONGEST_SEARCH = 200;
@@ -85,7 +85,7 @@ export function InboxList({ inbox, openId, onOpen }) {
             report={report}
             onPress={onOpen}
             selected={report.id === openId}
-            Extra={EchoChip}
+            Extra={NewReportChips}
           />
         )}
       />

@@ -1,9 +1,10 @@
 import { OPEN_STATUSES } from "@osr/domain/model";
-import { memo, useEffect, useState } from "react";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Card, CategoryTile, Chip, Inline, Text } from "..";
 import { formatDay, formatElapsed } from "../../helpers/dates";
+import { useNow } from "../../hooks/useNow";
 import { ReportFlags, ReportStatusChip } from "./ReportFlags";
 import { areaText } from "./wording";
 
@@ -13,13 +14,8 @@ function kindLabel(t, { hazardClass, topicLabel, summary }) {
   return topicLabel === summary ? null : topicLabel;
 }
 
-/** Keeps counting on a screen that is left open all shift. */
 function Waited({ since }) {
-  const [, setMinutes] = useState(0);
-  useEffect(() => {
-    const timer = setInterval(() => setMinutes((minutes) => minutes + 1), 60_000);
-    return () => clearInterval(timer);
-  }, []);
+  useNow();
   return formatElapsed(since);
 }
 
@@ -36,8 +32,8 @@ export const ReportCard = memo(function ReportCard({ report, onPress, selected, 
     <Card
       onPress={() => onPress(report)}
       tone={selected ? "brand" : unanswered ? "red" : undefined}
+      filled={selected}
       aria-current={selected || undefined}
-      style={selected && styles.selected}
     >
       <Inline gap={10}>
         <CategoryTile category={category} />
@@ -68,5 +64,4 @@ export const ReportCard = memo(function ReportCard({ report, onPress, selected, 
 const styles = StyleSheet.create({
   grow: { flex: 1 },
   time: { maxWidth: "35%", marginBottom: 3, textAlign: "right" },
-  selected: { borderWidth: 2, padding: 13 },
 });

@@ -24,6 +24,7 @@ export function ReportFlags({ report }) {
       {level && <Chip label={riskLabel} tone={riskTone[level]} />}
       {report.overdue && <Chip label={t("flag.overdue")} tone="red" />}
       {open && report.disputed && <Chip label={t("flag.disputed")} tone="amber" />}
+      {report.fixFailed && <Chip label={t("flag.fixFailed")} tone="amber" />}
       {report.needsAction && <Chip label={t("flag.needsAction")} tone="amber" />}
       {report.imported && <Chip label={t("flag.imported")} />}
     </>

@@ -5,6 +5,7 @@ import { formatDay } from "../../helpers/dates";
 import { KindSummary } from "../forms/KindSummary";
 import { PhotoStrip } from "../photos/PhotoStrip";
 import { UnsentPhotos } from "../reporting/UnsentPhotos";
+import { LateChip } from "./NewReportChips";
 import { ReportFlags, ReportStatusChip } from "./ReportFlags";
 import { areaText, asSentText, nameOnScreen } from "./wording";
 
@@ -28,6 +29,7 @@ export function ReportHead({ report }) {
       <Inline wrap gap={6}>
         <ReportStatusChip report={report} />
         <ReportFlags report={report} />
+        {report.handled && <LateChip report={report} />}
         {report.mine && report.confidential && <Chip icon="eye-off" label={t("detail.hidden")} />}
       </Inline>
       {asSent && (

@@ -48,6 +48,7 @@ const factRows = (t, report) =>
       t(`filter.${name}`),
       filingText(t, name, report),
     ]),
+    [t("flag.dangerNow"), report.dangerNow && t("domain:yes")],
     [t("timeline.corrected"), asSentText(t, report)],
     [t("caseFile.author"), nameOf(t, report.author, report.confidential)],
     [t("caseFile.sent"), moment(report.submittedAt)],

@@ -11,6 +11,10 @@ export function useAreaNames() {
   return (ids) => areas.filter(({ id }) => ids.includes(id)).map(({ name }) => name);
 }
 
+/** Whether managers stand in for the area's supervisor, as far as is known. */
+export const useUnsupervised = (areaId) =>
+  useAreas().data?.find(({ id }) => id === areaId)?.supervised === false;
+
 export function useSaveArea() {
   const client = useQueryClient();
   return useMutation({

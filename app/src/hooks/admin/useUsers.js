@@ -18,7 +18,7 @@ export const useUsers = (filter) =>
 
 function useUserMutation(mutationFn) {
   const client = useQueryClient();
-  const stale = ({ queryKey }) => ["users", "members", "me"].includes(queryKey[0]);
+  const stale = ({ queryKey }) => ["users", "members", "me", "areas"].includes(queryKey[0]);
   return useMutation({
     mutationFn,
     onSuccess: () => client.invalidateQueries({ predicate: stale }),

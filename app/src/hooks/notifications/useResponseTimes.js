@@ -3,7 +3,8 @@ import { fetchResponseTimes, saveResponseTimes } from "../../api/notifications";
 
 const queryKey = ["responseTimes"];
 
-export const useResponseTimes = () => useQuery({ queryKey, queryFn: fetchResponseTimes });
+export const useResponseTimes = () =>
+  useQuery({ queryKey, queryFn: fetchResponseTimes, staleTime: 60_000 });
 
 export function useSaveResponseTimes() {
   const client = useQueryClient();

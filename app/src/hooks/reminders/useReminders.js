@@ -1,8 +1,11 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
 import { fetchReminders, keepNothingToReport } from "../../api/reminders";
+import { toast } from "../../components";
 import { applyUnsent, withoutAnswered } from "../../helpers/reminders";
 import { useSentLocally } from "../reporting/useSentLocally";
+import { useOnline } from "../useOnline";
 
 // Nothing announces the start of a lead time.
 const REFRESH_EVERY_MS = 15 * 60 * 1000;
@@ -24,7 +27,10 @@ export function useReminders() {
   return { query, ...lists };
 }
 
+/** Answers a reminder and thanks the user, also offline. */
 export function useNothingToReport() {
+  const { t } = useTranslation("reminders");
+  const online = useOnline();
   const client = useQueryClient();
   return useMutation({
     async mutationFn(reminder) {
@@ -34,5 +40,7 @@ export function useNothingToReport() {
       client.setQueryData(queryKey, withoutAnswered(data, reminder), { updatedAt: dataUpdatedAt });
       client.invalidateQueries({ queryKey });
     },
+    onSuccess: () => toast.success(online ? t("thanks") : t("thanksOffline")),
+    onError: (error) => toast.error(error),
   });
 }

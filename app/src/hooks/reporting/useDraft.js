@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { AppState } from "react-native";
 import { createDraftWriter } from "../../offline/draftWriter";
+import { withAnswer, withNameHidden } from "../../offline/records";
 import { useOutbox } from "./useOutbox";
 
 const SAVE_AFTER_MS = 400;
@@ -43,11 +44,10 @@ export function useDraft(start) {
   }, []);
 
   const [setters] = useState(() => {
-    const edit = (patchOf) =>
-      setDraft((old) => ({ ...old, content: { ...old.content, ...patchOf(old.content) } }));
+    const edit = (change) => setDraft((old) => ({ ...old, content: change(old.content) }));
     return {
-      setAnswer: (id, value) => edit(({ values }) => ({ values: { ...values, [id]: value } })),
-      setConfidential: (confidential) => edit(() => ({ confidential })),
+      setAnswer: (id, value) => edit((content) => withAnswer(content, id, value)),
+      setConfidential: (hidden) => edit((content) => withNameHidden(content, hidden)),
       setPhotos: (photos) => setDraft((old) => ({ ...old, photos })),
     };
   });

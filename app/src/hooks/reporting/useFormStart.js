@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { withNameHidden } from "../../offline/records";
 import { useMe } from "../account/useMe";
 import { useAreas } from "../admin/useAreas";
 import { useTemplates } from "../forms/useTemplates";
@@ -8,15 +9,16 @@ function blankDraft(template, params, user, areas) {
   const usable = (id) => id && (!areas || areas.some((area) => area.id === id && area.active));
   const areaId = usable(params.areaId) ? params.areaId : null;
   const own = user.areaIds.filter(usable);
-  const suggested = areaId ?? (own.length === 1 ? own[0] : null);
   const question = template.questions.find(({ kind }) => kind === "area");
-  const content = {
+  const suggests = question && !areaId && own.length === 1;
+  const blank = {
     template,
-    values: question && suggested ? { [question.id]: suggested } : {},
+    values: question && areaId ? { [question.id]: areaId } : {},
     areaId,
-    confidential: params.confidential === "true",
+    homeArea: suggests ? { [question.id]: own[0] } : null,
     followUpOfId: params.followUpOf ?? null,
   };
+  const content = withNameHidden(blank, params.confidential === "true");
   return { content, photos: [] };
 }
 

@@ -10,7 +10,7 @@ const isOnDevice = (record) => isDraft(record) || isQueued(record);
 const FILTERS = {
   all: { local: isOnDevice },
   open: { statuses: OPEN_STATUSES, local: isQueued },
-  fixed: { statuses: FIXED_STATUSES },
+  fixed: { statuses: FIXED_STATUSES, except: ({ fixFailed }) => fixFailed },
   unsent: { statuses: [], local: isOnDevice },
   draft: { statuses: [], local: isDraft },
   ...Object.fromEntries(SENT_STATUSES.map((status) => [status, { statuses: [status] }])),
@@ -22,7 +22,7 @@ const rowsOf = (query) => query.data?.pages.flatMap((page) => page.items) ?? [];
 /** One's own reports under a filter's name: those on the device first, newest first. */
 export function useMyReports(name) {
   const filter = Object.hasOwn(FILTERS, name) ? name : "all";
-  const { statuses, local = () => false } = FILTERS[filter];
+  const { statuses, except, local = () => false } = FILTERS[filter];
   const { records } = useLocalReports();
   const all = useOwnReports();
   // A list that is whole can be filtered here, which also works offline.
@@ -33,7 +33,9 @@ export function useMyReports(name) {
   );
   const source = askServer && narrowed.data ? narrowed : all;
 
-  const sent = rowsOf(source).filter(({ status }) => !statuses || statuses.includes(status));
+  const sent = rowsOf(source).filter(
+    (row) => (!statuses || statuses.includes(row.status)) && !except?.(row),
+  );
   const onDevice = records.filter(local).sort((a, b) => b.savedAt.localeCompare(a.savedAt));
   const query = statuses?.length === 0 ? NOTHING_TO_LOAD : askServer ? narrowed : all;
   return { filter, query, items: [...onDevice, ...sent] };

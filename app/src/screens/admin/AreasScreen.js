@@ -50,6 +50,7 @@ function AreaList({ areas, onOpen }) {
           icon="location"
           tone={tone}
           label={area.name}
+          hint={area.active && area.supervised === false ? t("areas.unsupervised") : undefined}
           onPress={() => onOpen(area)}
         />
       ))}

@@ -45,7 +45,7 @@ export default function HomeScreen({ navigation }) {
           icon="checkmark-circle"
           tone="green"
           label={t("home.fixed")}
-          value={total(FIXED_STATUSES)}
+          value={counts && total(FIXED_STATUSES) - (counts.fixFailed ?? 0)}
           onPress={showMine("fixed")}
         />
         <FigureCard

@@ -1,9 +1,12 @@
+import { isPastResponseTime } from "@osr/domain/notifications";
 import { MOST_SIMILAR } from "@osr/domain/reports";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Chip } from "..";
 import { useNeeds } from "../../hooks/actions/useTraining";
+import { useResponseTimes } from "../../hooks/notifications/useResponseTimes";
 import { useSimilarCount } from "../../hooks/triage/useReport";
+import { useNow } from "../../hooks/useNow";
 
 // A card that is only scrolled past asks the server nothing.
 const AT_REST_MS = 150;
@@ -23,15 +26,30 @@ function Asked({ topic }) {
   return count > 1 && <Chip label={t("flag.asked", { count })} />;
 }
 
-/** Tells a triager that others have said the same as a new report. */
-export function EchoChip({ report: { id, status, topic } }) {
+/** That others have said the same. */
+function Echo({ id, topic }) {
   const [atRest, setAtRest] = useState(false);
-  const isNew = status === "submitted";
   useEffect(() => {
-    if (!isNew) return undefined;
     const timer = setTimeout(() => setAtRest(true), AT_REST_MS);
     return () => clearTimeout(timer);
-  }, [isNew]);
-  if (!isNew || !atRest) return null;
-  return topic ? <Asked topic={topic} /> : <Similar id={id} />;
+  }, []);
+  return atRest && (topic ? <Asked topic={topic} /> : <Similar id={id} />);
 }
+
+export function LateChip({ report }) {
+  const { t } = useTranslation("triage");
+  const hours = useResponseTimes().data?.hours;
+  const now = useNow();
+  return (
+    hours && isPastResponseTime(report, hours, now) && <Chip label={t("flag.late")} tone="red" />
+  );
+}
+
+/** What the Inbox adds to a new report's card. */
+export const NewReportChips = ({ report }) =>
+  report.status === "submitted" && (
+    <>
+      <LateChip report={report} />
+      <Echo id={report.id} topic={report.topic} />
+    </>
+  );
