@@ -50,6 +50,7 @@ export const importResult = z.object({
   skipped: z.array(z.object({ row: z.number(), reason: z.string() })),
   alreadyImported: z.number().describe("Rows that an earlier import brought in"),
   otherCategories: z.number().describe("Reports filed as general, with their own wording kept"),
+  otherWordings: z.array(z.string()).default([]).describe("The first few of those wordings"),
   newAreas: z.array(z.string()),
   preview: z.array(
     z.object({

@@ -113,6 +113,33 @@ test("an export holds only the asker's areas, and the days asked for", async (t)
   assert.equal(await status(plant.employee, ""), 403);
 });
 
+test("the register gives a summary, and a duplicate's original to those who handle it", async (t) => {
+  const plant = await setUp(t);
+  const { manager, supervisor } = plant;
+  // The supervisor can open this one, but its number in their file would show who wrote it.
+  const hidden = { text: "Loose rail", area: plant.workshop, confidential: true };
+  for (const original of [
+    await plant.report(supervisor, hidden),
+    await plant.report(plant.colleague),
+  ]) {
+    const { id } = await plant.report(plant.employee, { text: "=Seen too" });
+    await manager.post(`/reports/${id}/duplicate`, { originalId: original.id });
+  }
+  const read = async (client) =>
+    (await exported(client)).map((row) => [row.Number, row["Report summary"], row["Duplicate of"]]);
+  assert.deepEqual(await read(manager), [
+    ["1", "Loose rail", ""],
+    ["2", "Oil on the floor", ""],
+    ["3", "'=Seen too", "1"],
+    ["4", "'=Seen too", "2"],
+  ]);
+  assert.deepEqual(await read(supervisor), [
+    ["2", "Oil on the floor", ""],
+    ["3", "'=Seen too", "A report of another area"],
+    ["4", "'=Seen too", "2"],
+  ]);
+});
+
 test("an export of several pages has each report once, also among equal times", async (t) => {
   const { admin } = await setUp(t);
   await upload(admin, `d\n${"2026-01-05\n2026-01-04\n".repeat(1000)}`, { date: "d" });

@@ -37,7 +37,7 @@ test("imported reports count in analytics, notify nobody and stay out of the Inb
     ["Hazard", "4", "Closed", "Yes", ""],
   );
   assert.deepEqual(
-    [second.Submitted, second.Category, second["Category in the file"]],
+    [second.Submitted, second.Category, second["Other category"]],
     ["2026-05-05 23:30", "General", "Near miss"],
   );
   assert.deepEqual((await supervisor.get("/reports?inbox=true")).items, []);
@@ -52,6 +52,77 @@ test("a severity can be a word of the app's, or a grade of a risk matrix", async
   await upload(admin, HEADER + rows.join("\n"), COLUMNS);
   const read = (await exported(admin)).map((row) => [row.Description, Number(row.Severity)]);
   assert.deepEqual(Object.fromEntries(read), levels);
+});
+
+test("no label claims that a converted value is what the file said", async () => {
+  const { admin } = await newPlant();
+  const query = { ...COLUMNS, category: "Tipo" };
+  await upload(admin, "Fecha,Área,Qué pasó,Nivel,Tipo\n2026-01-05,WORKSHOP,x,Low,Hazard", query);
+  const [row] = await exported(admin);
+  assert.deepEqual(Object.entries(row).slice(-3), [
+    ["Other category", ""],
+    ["Severity as imported", "2"],
+    ["Work area as imported", "Workshop"],
+  ]);
+});
+
+test("a category can be plural or short, and the preview names those that are unknown", async () => {
+  const { admin } = await newPlant();
+  const wordings = {
+    "Unsafe condition": ["unsafe conditions", "CONDICIONES INSEGURAS", "Condición"],
+    Hazard: ["Hazards", "Peligros"],
+    "Training need": ["Training", "Capacitaciones", "Necesidades de capacitación"],
+    Incident: ["incidents", "Incidentes"],
+    General: ["Generales", "Near miss", "near-miss", "Unsafe act"],
+  };
+  const fileOf = (words) => ["d,c", ...words.map((word) => `2026-01-05,${word}`)].join("\n");
+  const query = { date: "d", category: "c" };
+  const { body } = await upload(admin, fileOf(Object.values(wordings).flat()), query);
+  assert.deepEqual(
+    (await exported(admin)).map((row) => row.Category),
+    Object.entries(wordings).flatMap(([category, words]) => words.map(() => category)),
+  );
+  assert.deepEqual([body.otherCategories, body.otherWordings], [3, ["Near miss", "Unsafe act"]]);
+
+  const many = fileOf(Array.from({ length: 300 }, (_, at) => `Kind ${at} ${"x".repeat(99)}`));
+  const { body: preview } = await upload(admin, many, { ...query, dryRun: true });
+  assert.deepEqual(
+    [preview.otherCategories, preview.otherWordings.length, preview.otherWordings[0].length],
+    [300, 20, 40],
+  );
+});
+
+test("an area is matched despite spaces and hyphens, unless that would be a guess", async () => {
+  const { admin } = await newPlant();
+  for (const name of ["Línea 11", "Piso 1", "Car park", "Carpark"]) {
+    await admin.post("/areas", { name });
+  }
+  const filedUnder = {
+    "Work shop": "Workshop",
+    "ware-house": "Warehouse",
+    LINEA11: "Línea 11",
+    "Línea 1-1": "Línea 1-1",
+    "Piso-1": "Piso 1",
+    "Piso -1": "Piso -1",
+    carpark: "Carpark",
+    "Car-park": "Car-park",
+    "Paint shop": "Paint shop",
+    Paintshop: "Paint shop",
+  };
+  const file =
+    HEADER +
+    Object.keys(filedUnder)
+      .map((name) => `2026-01-05,${name},${name},1\n`)
+      .join("");
+  for (const dryRun of [true, false]) {
+    const { body } = await upload(admin, file, { ...COLUMNS, dryRun });
+    assert.deepEqual(body.newAreas, ["Línea 1-1", "Piso -1", "Car-park", "Paint shop"]);
+    assert.equal(body.preview[0].area, "Workshop");
+  }
+  const filed = (await exported(admin)).map((row) => [row.Description, row.Area]);
+  assert.deepEqual(Object.fromEntries(filed), filedUnder);
+  const { body: again } = await upload(admin, file, COLUMNS);
+  assert.deepEqual([again.imported, again.newAreas], [0, []]);
 });
 
 test("identical rows stay separate, and a repeated or mended file adds only what is new", async () => {

@@ -17,7 +17,10 @@ import { formatNumber } from "../../helpers/numbers";
 import { saveFile } from "../../helpers/saveFile";
 
 const ROWS_AT_A_TIME = 25;
-const AREAS_NAMED = 12;
+const MOST_NAMED = 12;
+
+const firstOf = (names) =>
+  names.slice(0, MOST_NAMED).join(" · ") + (names.length > MOST_NAMED ? " …" : "");
 
 function SkippedRows({ skipped }) {
   const { t } = useTranslation("transfer");
@@ -76,7 +79,6 @@ export function ImportOutcome({ result, done }) {
     ["skipped", skipped.length, "alert-circle", skipped.length > 0 ? "red" : "grey"],
     ["already", alreadyImported, "repeat", "blue"],
   ];
-  const areas = newAreas.slice(0, AREAS_NAMED).join(" · ");
   return (
     <>
       <Inline wrap align="stretch">
@@ -94,11 +96,15 @@ export function ImportOutcome({ result, done }) {
           tone="blue"
           icon="location"
           title={t("newAreas", { count: newAreas.length })}
-          message={newAreas.length > AREAS_NAMED ? `${areas} …` : areas}
+          message={firstOf(newAreas)}
         />
       )}
       {otherCategories > 0 && (
-        <Banner tone="amber" message={t("otherCategories", { count: otherCategories })} />
+        <Banner
+          tone="amber"
+          title={t("otherCategories", { count: otherCategories })}
+          message={t("otherWordings", { wordings: firstOf(result.otherWordings) })}
+        />
       )}
       {!done && preview.length > 0 && <FirstReports preview={preview} />}
       {skipped.length > 0 && <SkippedRows skipped={skipped} />}

@@ -1,5 +1,6 @@
 import { areasOf } from "../../organisation/areas.js";
 import { withNames } from "../../reports/present.js";
+import { handledBy } from "../../reports/scope.js";
 import { headingsOf, rowMaker, wordingFor } from "./cells.js";
 
 // A file gets passed on, so it hides a confidential report's author even from that author.
@@ -24,13 +25,27 @@ const COLUMNS = {
   resolved: (row, say) => say.moment(row.resolvedAt),
   fixWorked: (row, say) => say.flag(row.fixWorked),
   imported: (row, say) => say.flag(row.imported),
+  summary: (row) => row.summary,
+  duplicateOf: (row, say) =>
+    row.duplicateOfId && (row.originalNumber ?? say.t("transfer:original_elsewhere")),
 };
 const FIXED = Object.keys(COLUMNS).length;
 
 const SELECTED = `number category severity status confidential imported riskLevel cause
-  firstResponseAt resolvedAt fixWorked templateId templateVersion answers`
+  firstResponseAt resolvedAt fixWorked summary duplicateOfId templateId templateVersion answers`
   .split(/\s+/)
   .map((column) => `reports.${column}`);
+
+// Not `seenBy`: the number of an original that the asker sees only as its author would give them away.
+const originalNumber = (user) => (eb) =>
+  eb
+    .selectFrom("reports as original")
+    .select("original.number")
+    .whereRef("original.id", "=", "reports.duplicateOfId")
+    .where(handledBy(user, "original"))
+    .as("originalNumber");
+
+const select = (reports, user) => withNames(reports).select(SELECTED).select(originalNumber(user));
 
 /**
  * One column for each wording of a question, shared by the forms and versions that use it. `layout`
@@ -83,4 +98,4 @@ async function rows(db, viewer, reports, { forms, width }) {
   });
 }
 
-export const register = { plan, select: (reports) => withNames(reports).select(SELECTED), rows };
+export const register = { plan, select, rows };

@@ -37,7 +37,7 @@ const viewerFor = ({ user, org, today, language }) => ({
  */
 export async function csvPage(db, { kind, asker, layout, after }) {
   const sheet = SHEETS[kind];
-  const reports = await sheet.select(reportsAfter(db, asker, after)).execute();
+  const reports = await sheet.select(reportsAfter(db, asker, after), asker.user).execute();
   const rows = await sheet.rows(db, viewerFor(asker), reports, layout);
   const last = reports[PAGE_REPORTS - 1];
   return {

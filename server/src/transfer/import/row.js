@@ -25,10 +25,19 @@ const SEVERITY_WORDS = lookup(SEVERITIES, (severity) => [
   ...GRADES[severity],
   ...inEveryLanguage(`domain:severity.${severity}`),
 ]);
-const CATEGORY_WORDS = lookup(CATEGORIES, (category) => [
-  plain(category),
-  ...inEveryLanguage(`domain:category.${category}`),
-]);
+const SHORT_FORMS = {
+  unsafe_condition: ["unsafe", "condition", "condicion", "cond insegura"],
+  training_need: ["training", "capacitacion", "formacion", "entrenamiento"],
+};
+// Drops a last "e" too, so that "incidente" and "incidentes" meet.
+const stemsOf = (text) => plain(text).replace(/e?s?\b/g, "");
+const CATEGORY_WORDS = lookup(CATEGORIES, (category) =>
+  [
+    category,
+    ...inEveryLanguage(`domain:category.${category}`),
+    ...(SHORT_FORMS[category] ?? []),
+  ].map(stemsOf),
+);
 const NO_AREA_WORDS = inEveryLanguage("domain:noArea");
 const PLACEHOLDER = /^([-–—]+|#?n\/?a)$/i;
 
@@ -93,7 +102,7 @@ export function rowReader({ columns, width, order, zone, now }) {
     const submittedAt = optional("date", (written) => whenOf(written, "date"));
     if (submittedAt === null) throw new Skip("no_date");
     const wording = optional("category", textOf);
-    const category = wording ? CATEGORY_WORDS.get(plain(wording)) : "general";
+    const category = wording ? CATEGORY_WORDS.get(stemsOf(wording)) : "general";
     return {
       submittedAt,
       resolvedAt: optional("resolved", (written) => resolvedOf(written, submittedAt)),

@@ -1,15 +1,17 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { shorten } from "@osr/domain/text";
-import { nameKeyOf } from "../../organisation/by-name.js";
 import { dayOf } from "../../time.js";
+import { areaFinder, storedAreas } from "./areas.js";
 import { rowIds } from "./row-ids.js";
 import { rowReader, Skip } from "./row.js";
-import { areaIdsByKey, recordProgress, storeRows, unstored } from "./store.js";
+import { recordProgress, storeRows, unstored } from "./store.js";
 import { survey } from "./survey.js";
+import { plain } from "./table.js";
 
 // A submission waits for at most one chunk.
 const CHUNK_ROWS = 200;
 const PREVIEW_ROWS = 5;
+const MOST_WORDINGS = 20;
 
 async function* chunksOf(rows) {
   let chunk = [];
@@ -22,16 +24,26 @@ async function* chunksOf(rows) {
 }
 
 function createTally(knownAreas, zone) {
-  const newAreas = new Map();
+  const areas = areaFinder(knownAreas);
+  const newAreas = [];
+  const wordings = new Map();
   const tally = { imported: 0, alreadyImported: 0, otherCategories: 0, skipped: [], preview: [] };
+  function countOther(wording) {
+    tally.otherCategories += 1;
+    if (wordings.size === MOST_WORDINGS || wordings.has(plain(wording))) return;
+    wordings.set(plain(wording), shorten(wording, 40));
+  }
+  function addArea(name) {
+    newAreas.push(name);
+    return areas.add({ name });
+  }
   function countNew(row) {
     tally.imported += 1;
-    if (row.ownCategory) tally.otherCategories += 1;
-    const key = row.area && nameKeyOf(row.area);
-    if (row.area && !knownAreas.has(key) && !newAreas.has(key)) newAreas.set(key, row.area);
+    if (row.ownCategory) countOther(row.ownCategory);
+    const area = row.area && (areas.find(row.area) ?? addArea(row.area)).name;
     if (tally.preview.length === PREVIEW_ROWS) return;
     const text = row.text && shorten(row.text, 100);
-    tally.preview.push({ ...row, day: dayOf(row.submittedAt, zone), text });
+    tally.preview.push({ ...row, day: dayOf(row.submittedAt, zone), area, text });
   }
   return {
     skip: (row, reason) => tally.skipped.push({ row, reason }),
@@ -39,13 +51,13 @@ function createTally(knownAreas, zone) {
       tally.alreadyImported += readable.length - fresh.length;
       fresh.forEach(countNew);
     },
-    result: () => ({ ...tally, newAreas: [...newAreas.values()] }),
+    result: () => ({ ...tally, newAreas, otherWordings: [...wordings.values()] }),
   };
 }
 
 /** Imports a table, or with `dryRun` only says what that would do. */
 export async function importTable(ctx, { org, t, now }, { table, scratch, query }) {
-  const knownAreas = await areaIdsByKey(ctx.db, org.id);
+  const knownAreas = await storedAreas(ctx.db, org.id);
   const { columns, rows, order } = await survey(table, query, knownAreas);
   const width = table.sheet === null ? table.names.length : Infinity;
   const read = rowReader({ columns, width, order, zone: org.timezone, now });

@@ -1,9 +1,9 @@
-import { addArea, areasOf } from "../../organisation/areas.js";
-import { nameKeyOf } from "../../organisation/by-name.js";
+import { addArea } from "../../organisation/areas.js";
 import { contentOf } from "../../reports/content.js";
 import { insertReports } from "../../reports/store.js";
 import { createTemplate } from "../../templates/service.js";
 import { findTemplateVersion } from "../../templates/versions.js";
+import { areaFinder, storedAreas } from "./areas.js";
 
 const STARTER = "import";
 const QUESTION_KINDS = { text: "text", ownCategory: "text", severity: "severity", area: "area" };
@@ -29,11 +29,6 @@ async function importForm(tx, t) {
   return form;
 }
 
-export async function areaIdsByKey(db, orgId) {
-  const areas = await areasOf(db, orgId).select(["nameKey", "id"]).execute();
-  return new Map(areas.map(({ nameKey, id }) => [nameKey, id]));
-}
-
 /** Those of `rows` that no earlier import has stored. */
 export async function unstored(db, rows) {
   if (rows.length === 0) return rows;
@@ -48,14 +43,12 @@ export async function storeRows(tx, given, t) {
   const rows = await unstored(tx.db, given);
   if (rows.length === 0) return rows;
   const form = await importForm(tx, t);
-  const areaIds = await areaIdsByKey(tx.db, tx.org.id);
+  const areas = areaFinder(await storedAreas(tx.db, tx.org.id));
   const reports = [];
   for (const row of rows) {
-    const key = row.area && nameKeyOf(row.area);
-    if (row.area && !areaIds.has(key)) {
-      areaIds.set(key, (await addArea(tx.db, tx.org.id, { name: row.area })).id);
-    }
-    const values = { ...row, area: areaIds.get(key) ?? null };
+    const name = row.area;
+    const area = name && (areas.find(name) ?? areas.add(await addArea(tx.db, tx.org.id, { name })));
+    const values = { ...row, area: area?.id ?? null };
     const answers = form.questions
       .map(({ id }, at) => ({ questionId: id, value: values[ANSWERED[at]] }))
       .filter(({ value }) => value !== null);

@@ -1,5 +1,5 @@
 import { IMPORT_FIELDS, IMPORT_LIMITS } from "@osr/domain/transfer";
-import { nameKeyOf } from "../../organisation/by-name.js";
+import { areaFinder } from "./areas.js";
 import { createOrderWitness } from "./dates.js";
 import { askFor, overLimit } from "./refusals.js";
 import { findColumn } from "./table.js";
@@ -22,7 +22,8 @@ function columnsOf({ names }, query) {
 export async function survey(table, query, knownAreas) {
   const columns = columnsOf(table, query);
   const witness = createOrderWitness();
-  const newAreas = new Set();
+  const areas = areaFinder(knownAreas);
+  let newAreas = 0;
   let rows = 0;
   for await (const { cells } of table.rows()) {
     rows += 1;
@@ -31,12 +32,10 @@ export async function survey(table, query, knownAreas) {
       (column) => cells[column],
     );
     if (!query.dateOrder) [date, resolved].filter(Boolean).forEach(witness.see);
-    const areaKey = area && nameKeyOf(area);
-    if (
-      areaKey &&
-      !knownAreas.has(areaKey) &&
-      newAreas.add(areaKey).size > IMPORT_LIMITS.newAreas
-    ) {
+    if (!area || areas.find(area)) continue;
+    areas.add({ name: area });
+    newAreas += 1;
+    if (newAreas > IMPORT_LIMITS.newAreas) {
       throw askFor("area", "too_many_areas", { max: IMPORT_LIMITS.newAreas });
     }
   }
