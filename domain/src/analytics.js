@@ -45,6 +45,7 @@ const FIGURES = {
     "cause",
     "fixed",
     "responded",
+    "unanswered",
     "fixWorked",
     "disputed",
     "backlog",
@@ -104,6 +105,7 @@ const period = z.object({
   rejected: count,
   avgDaysToClose: amount,
   hoursToRespond: spread,
+  unanswered: count.default(0).describe("Still new and with no response, so not in hoursToRespond"),
 });
 
 export const overview = period.extend({

@@ -10,11 +10,20 @@ import { inAreas, inCategory, reportsInView, spanOf, submittedInRange } from "./
 
 const MOST_TOPICS = 20;
 
+/**
+ * A follow-up that a supervisor opened on closing keeps the first author, who did not send it.
+ * Those few are left out by number, so that the topics are still counted from their index alone.
+ */
+const sentByAuthor = ({ orgId }) =>
+  sql`number not in (select number from reports
+    where "orgId" = ${orgId} and "followUpOfId" is not null and "clientId" is null)`;
+
 /** One row for each topic and person asking, with their latest report. A hidden name counts by itself. */
 export const topicAskers = (db, view) =>
   reportsInView(db, view)
     .where(submittedInRange(view))
     .where("topic", "is not", null)
+    .where(sentByAuthor(view))
     .select(["topic", sql`max(number)`.as("number")])
     .groupBy([
       "topic",
@@ -60,8 +69,7 @@ export function staffWithReports(db, view, areas) {
     .where(inAreas(view, "reports"))
     .where(inCategory(view))
     .where(sql`not confidential`)
-    // A follow-up that a supervisor opened on closing keeps the first author, who did not send it.
-    .where(sql`("clientId" is not null or "followUpOfId" is null)`)
+    .where(sentByAuthor(view))
     .orderBy("submittedAt", "desc")
     .limit(sql.lit(1));
   return staffOf(db, view.orgId, areas)

@@ -19,6 +19,7 @@ export const PERIOD_FIGURES = {
   serious: (fact) => fact.severity >= SERIOUS || null,
   fixed: (fact) => isFixed(fact) || null,
   responded: (fact) => isAnswered(fact) || null,
+  unanswered: (fact) => (fact.status === "submitted" && !isAnswered(fact)) || null,
   severity: (fact) => fact.severity,
   hazardClass: (fact) => fact.hazardClass,
   riskLevel: (fact) => fact.riskLevel,
@@ -56,7 +57,7 @@ function createTally(names) {
 
 /** The figures that are compared with the period before. */
 export function createHeadlines({ from, to }) {
-  const tally = createTally(["total", "serious", "rejected"]);
+  const tally = createTally(["total", "serious", "rejected", "unanswered"]);
   const toClose = [];
   const toRespond = [];
   return {
@@ -72,6 +73,7 @@ export function createHeadlines({ from, to }) {
       total: sumOf(tally.rows("total")),
       serious: sumOf(tally.rows("serious")),
       rejected: sumOf(tally.rows("rejected")),
+      unanswered: sumOf(tally.rows("unanswered")),
       avgDaysToClose: toClose.length > 0 ? mean(toClose) / DAY : null,
       hoursToRespond: spreadOf(toRespond, HOUR),
     }),

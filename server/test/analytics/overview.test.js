@@ -72,6 +72,32 @@ test("a follow-up counts as taking part only when its author sent it", async (t)
   assert.deepEqual(await today(), [2, 1]);
 });
 
+test("reopening a training need adds nobody to those asking", async (t) => {
+  const { server, plant } = await start(t);
+  const asking = { submittedAt: server.clock.now(), category: "training_need", topic: "fire" };
+  const asked = await addReports(server, plant, [asking, { ...asking, confidential: true }]);
+  for (const { id } of asked) {
+    await plant.supervisor.post(`/reports/${id}/spot-fix`, { title: "Gave a talk" });
+    await plant.supervisor.post(`/reports/${id}/status`, { to: "closed", fixWorked: false });
+  }
+  const { total, topics } = await plant.manager.get("/analytics");
+  const { items } = await allRecords(plant.manager, "reports", { figure: "topic", key: "fire" });
+  assert.deepEqual([total, topics[0].count, items.map(({ number }) => number)], [4, 2, [2, 1]]);
+});
+
+test("a report is unanswered until someone else replies, or its status moves", async (t) => {
+  const { plant } = await start(t);
+  const { employee, supervisor } = plant;
+  const [waiting, answered] = [await plant.report(employee), await plant.report(employee)];
+  const own = await plant.report(supervisor);
+  await employee.post(`/reports/${waiting.id}/comments`, { text: "Anyone?" });
+  await supervisor.post(`/reports/${answered.id}/comments`, { text: "On my way" });
+  await supervisor.post(`/reports/${own.id}/status`, { to: "in_review" });
+  const { unanswered } = await supervisor.get("/analytics");
+  const { items } = await allRecords(supervisor, "reports", { figure: "unanswered" });
+  assert.deepEqual([unanswered, items.map(({ id }) => id)], [1, [waiting.id]]);
+});
+
 test("areas outside one's scope are absent, and bad filters get a field error", async (t) => {
   const { server, plant } = await start(t, { allowNewOrgs: true });
   const other = await createPlant(server, { domain: "south.example" });

@@ -62,6 +62,7 @@ export function recount(world, user, query) {
   plain("serious", ranged, (report) => report.severity >= 4);
   plain("fixed", ranged, (report) => report.resolvedAt !== null);
   plain("responded", ranged, (report) => !report.imported && report.firstResponseAt !== null);
+  plain("unanswered", ranged, (report) => report.status === "submitted" && !report.firstResponseAt);
   for (const column of ["severity", "hazardClass", "riskLevel", "cause", "fixWorked"]) {
     for (const value of distinct(ranged.map((report) => report[column]))) {
       plain(column, ranged, (report) => report[column] === value, String(value));
@@ -160,7 +161,7 @@ export function countsIn(overview) {
     [`${name} false`, of - count],
   ];
   return [
-    ...["total", "rejected", "serious"].map((name) => [name, overview[name]]),
+    ...["total", "rejected", "serious", "unanswered"].map((name) => [name, overview[name]]),
     ["fixed", overview.daysToClose.count],
     ["responded", overview.hoursToRespond.count],
     ["overdue", overview.overdueActions],
