@@ -71,8 +71,8 @@ withHistory(
   async ({ page, history, signIn }) => {
     await signIn(history.manager, "analytics");
     await expectOpens(page, button(page, /^Days to close/), "2 reports", [
-      /Oil on/,
-      /Exposed cable/,
+      /Oil on.*Took 2 days/,
+      /Exposed cable.*Took 5 days/,
     ]);
     await expectOpens(page, button(page, /^Overdue actions/), "1 action", [/Clear the exit/]);
     await expectOpens(page, button(chart(page, "By area"), "Warehouse: 2"), "2 reports");
@@ -113,6 +113,16 @@ withHistory(
     await expect(page.getByText("Not enough data yet")).toBeVisible();
     await expect(button(page, /^Overdue actions: 1/)).toBeVisible();
     await expectAccessible(page);
+  },
+);
+
+withHistory(
+  "first response says how many reports have had none",
+  async ({ page, history, server, signIn }) => {
+    await history.report(await server.signIn(history.employee.email), { text: "Loose rail" });
+    await signIn(history.manager, "analytics");
+    await expect(button(page, /^First response: 2 days, 1 waiting/)).toBeVisible();
+    await expectOpens(page, button(page, /^Still unanswered: 1/), "1 report", [/Loose rail/]);
   },
 );
 

@@ -1,7 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { printAsync } from "expo-print";
 import fc from "fast-check";
-import { AXIS_FONT, layOutTrend } from "../../src/helpers/analytics/geometry";
+import { dark } from "../../src/assets/theme/colors";
+import { AXIS_FONT, layOutTrend, trendPaint } from "../../src/helpers/analytics/geometry";
 import { addDays } from "../../src/helpers/dates";
 // Compiled here, since with a cold cache it would outlast a wait.
 import "../../src/screens/analytics/AnalyticsScreen";
@@ -23,6 +24,19 @@ test("on a phone the overview draws one report, prints, and opens what a cell co
   expect(printAsync.mock.calls[0][0].html).toContain("Reports per week");
   await press("Warehouse, Unsafe condition: 1");
   expect(await screen.findByText("Oil on the floor")).toBeTruthy();
+});
+
+test("only a short week's bar is hollow, and the caption speaks of it only when one is drawn", () => {
+  const trend = (...counts) => {
+    const perWeek = counts.map((count, week) => ({
+      count,
+      weekStart: addDays("2020-01-06", 7 * week),
+    }));
+    return layOutTrend({ perWeek, from: "2020-01-06", to: "2020-01-22" }, 600, 160);
+  };
+  const { bars, note } = trend(9, 2, 3);
+  expect(bars.map((bar) => trendPaint(bar, dark.colors).fillOpacity)).toEqual([1, 1, 0]);
+  expect([note, trend(9, 2, 0).note]).toEqual(["Hollow bars cover fewer days.", ""]);
 });
 
 test("at any width and text size the trend's bars cover the range once, keep its total and fit the box", () => {

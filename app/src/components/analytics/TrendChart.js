@@ -96,7 +96,13 @@ function Plot({ layout: { bars, grid, left }, width, height, scale }) {
 
 const styles = StyleSheet.create({
   bar: { position: "absolute", top: 0, bottom: 0 },
-  foot: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", marginBottom: -8 },
+  foot: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 16,
+    marginBottom: -8,
+  },
   summary: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   toggle: { paddingHorizontal: 4 },
 });

@@ -76,7 +76,7 @@ function heatMap(overview) {
   return { ...chart("heatMap", rows, "heat"), categories, peak };
 }
 
-function speed({ hoursToRespond, daysToClose, avgDaysToClose }) {
+function speed({ hoursToRespond, unanswered, daysToClose, avgDaysToClose }) {
   const row = (name, value, figure) => ({
     ...{ value, drill: { figure } },
     label: say(`speed.${name}`),
@@ -84,6 +84,7 @@ function speed({ hoursToRespond, daysToClose, avgDaysToClose }) {
   });
   return chart("speed", [
     row("response", formatHours(hoursToRespond.median), "responded"),
+    row("unanswered", formatNumber(unanswered), "unanswered"),
     row("mean", formatDays(avgDaysToClose), "fixed"),
     row("median", formatDays(daysToClose.median), "fixed"),
     row("p90", formatDays(daysToClose.p90), "fixed"),

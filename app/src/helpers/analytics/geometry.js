@@ -82,15 +82,15 @@ export function layOutTrend(overview, width, height, scale = 1) {
     ...{ left, grid },
     bars: placed,
     title: say("trend.title", { count: size }),
-    note: bars.some((bar) => bar.partial) ? say("trend.partial") : "",
+    note: bars.some((bar) => bar.partial && bar.count > 0) ? say("trend.partial") : "",
     summary: say("trend.summary", { count: peak, dates: highest.label }),
   };
 }
 
-/** How a bar of the trend is painted, in a theme's colours. */
+/** How a bar of the trend is painted, in a theme's colours. A partial one is hollow, since no shade is pale in both themes. */
 export const trendPaint = (bar, colors) => ({
   fill: bar.highest ? colors.primary : colors.accent,
-  fillOpacity: bar.partial ? 0.35 : 1,
+  fillOpacity: bar.partial ? 0 : 1,
   stroke: bar.highest ? colors.primary : colors.accent,
 });
 

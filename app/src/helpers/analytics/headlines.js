@@ -8,7 +8,7 @@ import { formatChange, formatHours, say } from "./words";
  */
 
 export function headlinesOf(overview) {
-  const { previous, hoursToRespond } = overview;
+  const { previous, hoursToRespond, unanswered } = overview;
   const headline = (figure, icon, tone, value, hint, kind) => ({
     ...{ icon, tone, value, hint },
     label: say(`figure.${figure}`),
@@ -24,6 +24,10 @@ export function headlinesOf(overview) {
       formatChange(overview[name], previous[name]),
     );
   const open = say("ofOpen", { count: overview.openActions });
+  const response = [
+    unanswered > 0 && say("unanswered", { count: unanswered }),
+    formatChange(hoursToRespond.median, previous.hoursToRespond.median, formatHours),
+  ];
   return {
     total: compared("total", "document-text", "brand"),
     fixed: compared("fixed", "timer", "blue", "avgDaysToClose"),
@@ -41,7 +45,7 @@ export function headlinesOf(overview) {
       "chatbubble-ellipses",
       "teal",
       formatHours(hoursToRespond.median),
-      formatChange(hoursToRespond.median, previous.hoursToRespond.median, formatHours),
+      response.filter(Boolean).join(", "),
     ),
     rejected: compared("rejected", "close-circle", "grey"),
   };

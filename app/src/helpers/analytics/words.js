@@ -33,6 +33,6 @@ export function formatChange(now, before, format = formatNumber) {
   if (now === null || before === null) return say("change.unknown");
   const amount = format(Math.abs(now - before));
   if (amount === format(0)) return say("change.none");
-  const change = `${now > before ? "▲" : "▼"} ${amount}`;
-  return amount.length > 3 ? change : say("change.some", { change });
+  const [arrow, words] = now > before ? ["▲", "change.up"] : ["▼", "change.down"];
+  return `${arrow}\u00A0${amount.length > 3 ? amount : say(words, { amount })}`;
 }

@@ -1,9 +1,10 @@
+import { DAY } from "@osr/domain/status";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, PagedList, Row, RowGroup, Screen, Segments, Text } from "../../components";
+import { Card, Chip, PagedList, Row, RowGroup, Screen, Segments, Text } from "../../components";
 import { ActionCard } from "../../components/actions/ActionCard";
 import { ReportCard } from "../../components/triage/ReportCard";
-import { formatRange, say } from "../../helpers/analytics/words";
+import { formatDays, formatRange, say } from "../../helpers/analytics/words";
 import { formatDay } from "../../helpers/dates";
 import { formatNumber } from "../../helpers/numbers";
 import { useFilterNames } from "../../hooks/analytics/useFilter";
@@ -28,7 +29,13 @@ export default function DrilldownScreen({ route, navigation }) {
     [navigation],
   );
   const renderItem = {
-    reports: (report) => <ReportCard report={report} onPress={openReport} />,
+    reports: (report) => (
+      <ReportCard
+        report={report}
+        onPress={openReport}
+        Extra={figure === "fixed" ? DaysTaken : undefined}
+      />
+    ),
     actions: (action) => <ActionCard action={action} />,
     reminders: (occurrence) => <Occurrence {...occurrence} />,
   }[kind];
@@ -71,6 +78,12 @@ export default function DrilldownScreen({ route, navigation }) {
       />
     </Screen>
   );
+}
+
+function DaysTaken({ report: { submittedAt, resolvedAt } }) {
+  if (!resolvedAt) return null;
+  const days = formatDays((Date.parse(resolvedAt) - Date.parse(submittedAt)) / DAY);
+  return <Chip tone="blue" icon="timer" label={say("took", { days })} />;
 }
 
 function Occurrence({ title, dueAt, answered, due }) {
