@@ -13,6 +13,9 @@ import { SearchField } from "./TextField";
 const SEARCH_FROM = 9;
 const MOST_SHOWN = 250;
 
+// Anywhere else, the focus would raise a keyboard over the options.
+const hasMouse = () => globalThis.matchMedia?.("(pointer: fine)").matches;
+
 /** Mount it to open it. `onSearch` hands the search to the caller, who then supplies the matches. */
 export function OptionSheet({
   title,
@@ -81,7 +84,7 @@ function Search({ onChange }) {
     setText(typed);
     onChange(typed);
   };
-  return <SearchField label={t("search")} value={text} onChange={change} />;
+  return <SearchField autoFocus={hasMouse()} label={t("search")} value={text} onChange={change} />;
 }
 
 function Option({ option: { label, hint, icon, tone, left }, multiple, chosen, onPress }) {

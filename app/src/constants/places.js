@@ -1,4 +1,4 @@
-import { getAllTimezones, getCountry } from "countries-and-timezones";
+import { getAllTimezones, getCountry, getTimezone } from "countries-and-timezones";
 import en from "i18n-iso-countries/langs/en.json";
 import es from "i18n-iso-countries/langs/es.json";
 
@@ -9,6 +9,13 @@ export const countryOptions = (language) =>
   Object.entries(NAMES[language])
     .map(([value, names]) => ({ value, label: [names].flat()[0] }))
     .sort((a, b) => a.label.localeCompare(b.label, language));
+
+/** A device's time zone says where it is. Its language's `region` only chooses among that zone's countries. */
+export function likelyCountry(zone, region) {
+  const countries = getTimezone(zone)?.countries ?? [];
+  // A region can also be a number, such as 419 for Latin America.
+  return countries.includes(region) ? region : (countries[0] ?? getCountry(region)?.id ?? "");
+}
 
 const zonesOf = (country) => getCountry(country)?.timezones ?? [];
 

@@ -1,32 +1,45 @@
 import { newOrganisation } from "@osr/domain/accounts";
 import { getCalendars, getLocales } from "expo-localization";
 import { useTranslation } from "react-i18next";
-import { Button, FieldError, Text, TextField } from "../../components";
+import { Button, FieldError, QueryState, Text, TextField } from "../../components";
 import { SignOutButton } from "../../components/account/SignOutButton";
 import { WelcomeFrame } from "../../components/account/WelcomeFrame";
 import { PlaceFields } from "../../components/admin/PlaceFields";
 import { useMe } from "../../hooks/account/useMe";
 import { useCreateOrganisation } from "../../hooks/admin/useOrganisation";
+import { usePlaces } from "../../hooks/admin/usePlaces";
 import { useForm } from "../../hooks/useForm";
 
-const fromDevice = () => ({
-  // A region can also be a number, such as 419 for Latin America.
-  country: getLocales()[0].regionCode?.match(/^[A-Z]{2}$/)?.[0] ?? "",
-  timezone: getCalendars()[0].timeZone ?? "UTC",
-});
+function fromDevice({ likelyCountry }) {
+  const timezone = getCalendars()[0].timeZone ?? "UTC";
+  return { country: likelyCountry(timezone, getLocales()[0].regionCode), timezone };
+}
 
 export default function CreateOrganisationScreen() {
   const { t } = useTranslation("admin");
   const { email } = useMe();
+  return (
+    <WelcomeFrame title={t("create.title")} subtitle={t("create.subtitle")}>
+      <QueryState query={usePlaces()}>{(places) => <Form places={places} />}</QueryState>
+      <Text variant="caption" color="muted" center>
+        {t("create.notInvited", { email })}
+      </Text>
+      <SignOutButton />
+    </WelcomeFrame>
+  );
+}
+
+function Form({ places }) {
+  const { t } = useTranslation("admin");
   const create = useCreateOrganisation();
   const form = useForm({
     schema: newOrganisation,
-    initial: { name: "", firstArea: "", ...fromDevice(), displayName: "" },
+    initial: { name: "", firstArea: "", ...fromDevice(places), displayName: "" },
     toInput: (values) => ({ ...values, displayName: values.displayName.trim() || undefined }),
     onSubmit: create.mutateAsync,
   });
   return (
-    <WelcomeFrame title={t("create.title")} subtitle={t("create.subtitle")}>
+    <>
       <TextField required label={t("organisation.name")} {...form.field("name")} />
       <TextField
         required
@@ -42,10 +55,6 @@ export default function CreateOrganisationScreen() {
       />
       <FieldError message={form.failure} />
       <Button label={t("create.submit")} busy={form.busy} onPress={form.submit} />
-      <Text variant="caption" color="muted" center>
-        {t("create.notInvited", { email })}
-      </Text>
-      <SignOutButton />
-    </WelcomeFrame>
+    </>
   );
 }
