@@ -6,7 +6,8 @@ export function AnswerList({ report }) {
   const { t } = useTranslation("forms");
   const rows = answerRows(report);
   const answered = rows.filter(({ text }) => text !== null);
-  const blank = rows.filter(({ text }) => text === null);
+  // Nobody was asked these of an imported report, so nobody left them blank.
+  const blank = report.imported ? [] : rows.filter(({ text }) => text === null);
   return (
     <Section title={t("answers.title")}>
       <Card>
