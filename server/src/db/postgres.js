@@ -36,7 +36,11 @@ export function openPostgres({ url, readonly }) {
     // A long read deserves a plan made for its own values.
     Client: readonly ? pg.Client : PreparingClient,
     maxLifetimeSeconds: 600,
-    onConnect: (client) => watchForSilence(client.on("error", ignore), settings),
+    async onConnect(client) {
+      await watchForSilence(client.on("error", ignore), settings);
+      // Starting a parallel worker takes 5 ms, several times as long as a request's whole query.
+      if (!readonly) await client.query("set max_parallel_workers_per_gather = 0");
+    },
   }).on("error", ignore);
   return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }
