@@ -1,4 +1,7 @@
-import { createIndex } from "../columns.js";
+import { sql } from "kysely";
 
+// A query must have this very condition: PostgreSQL would not infer "is not null" from it.
 export const up = (db) =>
-  createIndex(db, "reports", ["authorId", "fixWorked"], { whereSet: "fixWorked" });
+  sql`create index "reports_failedFixes" on reports ("authorId") where "fixWorked" = false`.execute(
+    db,
+  );
