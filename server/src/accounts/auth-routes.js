@@ -10,6 +10,7 @@ import { languageOf } from "../texts.js";
 import { DAY, HOUR } from "../time.js";
 import { sendCode } from "./codes.js";
 import { clearCookies, intoCookies, readCookies } from "./cookies.js";
+import { limitFlooding } from "./flooding.js";
 import { endSession, renewSession } from "./sessions.js";
 import { signIn } from "./sign-in.js";
 import { readRefreshToken } from "./tokens.js";
@@ -30,11 +31,13 @@ async function removeLapsed(ctx) {
 export default async function authRoutes(app) {
   const { ctx } = app;
   const open = (schema) => ({ config: { access: "public" }, schema });
+  const preHandler = ctx.config.rateLimit ? [limitFlooding(app)] : [];
+  const byEmail = (schema) => ({ ...open(schema), preHandler });
   ctx.jobs.add("lapsed sign-ins", HOUR, () => removeLapsed(ctx));
 
   app.post(
     "/auth/code",
-    open({
+    byEmail({
       summary: "Send a sign-in code; the reply is the same for any address",
       body: codeRequest,
     }),
@@ -46,7 +49,7 @@ export default async function authRoutes(app) {
 
   app.post(
     "/auth/verify",
-    open({
+    byEmail({
       summary: "Sign in with a code or a password",
       body: signInRequest,
       response: { 200: signedIn },

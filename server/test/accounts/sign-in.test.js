@@ -108,6 +108,23 @@ test("a whole shift signs in from one network address, each after a typo", async
   }
 });
 
+test("guessing at one account as fast as allowed does not shut out the shift", async (t) => {
+  const { server, plant } = await realPlant(t);
+  const guess = (email) =>
+    server.app.inject({ method: "POST", url: "/auth/verify", payload: { email, code: "1" } });
+  const { email } = plant.manager;
+  const allowed = Number((await server.app.inject("/health")).headers["x-ratelimit-limit"]);
+  for (let sent = 0; sent < allowed; sent += 1) await guess(email);
+  assert.equal((await guess(email.toUpperCase())).statusCode, 429);
+
+  const { refreshToken } = plant.employee;
+  assert.equal((await server.guest.send("POST", "/auth/refresh", { refreshToken })).status, 200);
+  assert.equal(await statusOfMe(server, (await server.signIn(plant.colleague.email)).token), 200);
+
+  for (let sent = 0; sent < allowed; sent += 1) await guess(`nobody${sent}@north.example`);
+  assert.equal((await guess("another@north.example")).statusCode, 429);
+});
+
 test("a password can be set, changed and reset by code, each ending the other sessions", async (t) => {
   const { server, plant } = await realPlant(t);
   const { employee } = plant;

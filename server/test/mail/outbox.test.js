@@ -97,6 +97,21 @@ test("mail outlasts an outage and a restart, but a code that has expired is drop
   assert.deepEqual(await restarted.ctx.db.selectFrom("outbox").selectAll().execute(), []);
 });
 
+test("of the codes asked for during an outage, only the one that works is mailed", async (t) => {
+  const { mail, server, recipients } = await setUp(t);
+  await mail.stop();
+  for (let turn = 0; turn < 3; turn += 1) {
+    await server.guest.post("/auth/code", { email: ANA });
+    await server.runJobs();
+    server.clock.advance(MINUTE);
+  }
+  await mail.start();
+  await server.runJobs();
+  assert.deepEqual(recipients(), [ANA]);
+  const [code] = /\d{6}/.exec(mail.inbox[0].text);
+  assert.equal((await server.guest.post("/auth/verify", { email: ANA, code })).user.email, ANA);
+});
+
 test("a full mailbox is tried again, an unknown one is not, and neither holds up others", async (t) => {
   const { mail, server, invite, recipients } = await setUp(t);
   mail.refusals.set("full@south.example", 452).set("unknown@south.example", 550);

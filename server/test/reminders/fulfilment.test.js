@@ -29,6 +29,18 @@ test("a reminder shows from three days ahead, to its areas, until its form is se
   assert.deepEqual(await dueOnHome(employee), []);
 });
 
+test("Home's reminders page like any list, also when two are due together", async (t) => {
+  const { clock, manager, employee, fridays } = await setUp(t);
+  await manager.post("/schedules", fridays);
+  await manager.post("/schedules", { ...fridays, weekday: 4 });
+  clock.set(march(3));
+  assert.deepEqual(await dueOnHome(employee), [march(4), march(5), march(5)]);
+  const first = await employee.get("/reminders?limit=2");
+  const second = await employee.get(`/reminders?limit=2&cursor=${first.nextCursor}`);
+  assert.deepEqual([first.items.length, second.nextCursor], [2, null]);
+  assert.deepEqual([...first.items, ...second.items], (await employee.get("/reminders")).items);
+});
+
 test("a report fulfils the coming occurrence only within its lead time", async (t) => {
   const { clock, employee, colleague, check } = await setUp(t);
   await check(employee);
