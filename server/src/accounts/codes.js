@@ -1,5 +1,5 @@
 import { randomInt } from "node:crypto";
-import { queueMail } from "../mail/outbox.js";
+import { dropMail, queueMail } from "../mail/outbox.js";
 import { MINUTE } from "../time.js";
 import { countAttempt, isUsedUp, mustWait } from "./attempts.js";
 import { admitsFounders, userByEmail } from "./joining.js";
@@ -53,6 +53,8 @@ export async function sendCode(ctx, email, language) {
     }
     const mail = { key: "mail:code", values: { code, minutes: CODE_MINUTES }, urgent: true };
     const recipient = user ? { userId: user.id } : { email };
+    // A replaced code that is waiting to be tried again could arrive after this one.
+    await dropMail(tx, { id: user?.id ?? null, email }, mail.key);
     await queueMail(tx, [{ ...mail, ...recipient, language, expiresAt }]);
   });
 }
