@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { areaIdList, timeZone } from "./accounts.js";
-import { addProblem, day, id, instant, problem } from "./fields.js";
+import { addProblem, day, id, instant, pageQuery, problem } from "./fields.js";
 
 export const RULES = ["daily", "weekly", "monthly"];
 
@@ -53,6 +53,8 @@ export const schedule = z.object({
   active: z.boolean(),
   nextDueAt: instant.nullable().describe("Null while paused"),
 });
+
+export const reminderQuery = pageQuery.extend({ limit: pageQuery.shape.limit.default(100) });
 
 /** One person's unfulfilled occurrence of a schedule. */
 export const reminder = z.object({

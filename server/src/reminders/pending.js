@@ -27,7 +27,6 @@ async function standings(db, user, now) {
 export async function pendingReminders(db, user, now) {
   return (await standings(db, user, now))
     .filter(({ shown }) => shown)
-    .sort((a, b) => a.shown.dueAt - b.shown.dueAt)
     .map(({ schedule, shown }) => presentReminder(schedule, shown, now));
 }
 

@@ -1,4 +1,7 @@
+import { sort } from "d3-array";
 import { v5 } from "uuid";
+import { z } from "zod";
+import { readCursor, toPage } from "../http/paging.js";
 import { dayOf, toIso } from "../time.js";
 import { nextOccurrence, opensAt } from "./occurrences.js";
 
@@ -17,6 +20,15 @@ export const presentReminder = (schedule, occurrence, now) => ({
   isDue: occurrence.dueAt <= now,
   fulfilledByReportId: null,
 });
+
+const placeOf = ({ dueAt, scheduleId }) => `${dueAt} ${scheduleId}`;
+
+/** One page of presented reminders, the earliest first. */
+export function pageOfReminders(reminders, { limit, cursor }) {
+  const [after = ""] = readCursor(cursor, z.tuple([z.string()])) ?? [];
+  const rest = sort(reminders, placeOf).filter((reminder) => placeOf(reminder) > after);
+  return toPage(rest, limit, (reminder) => [placeOf(reminder)]);
+}
 
 export const presentSchedule = (row, now) => ({
   ...row,

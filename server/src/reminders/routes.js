@@ -1,12 +1,18 @@
 import { id, pageOf, pageQuery } from "@osr/domain/fields";
-import { newSchedule, reminder, schedule, scheduleChange } from "@osr/domain/reminders";
+import {
+  newSchedule,
+  reminder,
+  reminderQuery,
+  schedule,
+  scheduleChange,
+} from "@osr/domain/reminders";
 import { z } from "zod";
 import { readCursor, toPage } from "../http/paging.js";
 import { idParams } from "../http/schemas.js";
 import { devicesToForget, registerDevice } from "./delivery.js";
 import { deliverDueReminders } from "./due.js";
 import { answerNothingToReport, comingReminders, pendingReminders } from "./pending.js";
-import { presentSchedule } from "./present.js";
+import { pageOfReminders, presentSchedule } from "./present.js";
 import { schedulesOf } from "./queries.js";
 import { addSchedule, changeSchedule, deleteSchedule } from "./schedules.js";
 
@@ -68,11 +74,8 @@ export default async function reminderRoutes(app) {
   ]) {
     app.get(
       path,
-      { schema: { summary, response: { 200: pageOf(reminder) } } },
-      async ({ user }) => ({
-        items: await list(ctx.db, user, ctx.now()),
-        nextCursor: null,
-      }),
+      { schema: { summary, querystring: reminderQuery, response: { 200: pageOf(reminder) } } },
+      async ({ user, query }) => pageOfReminders(await list(ctx.db, user, ctx.now()), query),
     );
   }
 
