@@ -39,8 +39,8 @@ test("a code goes by mail, in the person's language, and not to the terminal", a
   await server.guest.post("/auth/code", { email: "stranger@south.example" });
   await server.runJobs();
   assert.deepEqual(
-    mail.inbox.map(({ to, subject }) => [to, subject]),
-    [[ANA, "Su código de ingreso"]],
+    mail.inbox.map(({ sender, to, subject }) => [sender, to, subject]),
+    [["Reportes SST", ANA, "Su código de ingreso"]],
   );
   assert.deepEqual(server.printed, []);
 });

@@ -22,8 +22,9 @@ export async function startMailServer(test, options) {
         done(responseCode && Object.assign(new Error("Refused"), { responseCode }));
       },
       async onData(stream, { envelope }, done) {
-        const { subject, text } = await PostalMime.parse(await buffer(stream));
-        inbox.push({ to: envelope.rcptTo.map(({ address }) => address).join(), subject, text });
+        const { from, subject, text } = await PostalMime.parse(await buffer(stream));
+        const to = envelope.rcptTo.map(({ address }) => address).join();
+        inbox.push({ sender: from.name, to, subject, text });
         done();
       },
       ...options,
