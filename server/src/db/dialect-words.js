@@ -7,9 +7,13 @@ import { sql } from "kysely";
  * list of ids or codes of which a report has one.
  */
 
-/** Writes out `sought`: a word, `{ startingWith }`, or `{ all }` or `{ any }` of more such. */
+/**
+ * Writes out `sought`: a word; `{ startingWith }`, with every such word as `words` if they are
+ * known; or `{ all }` or `{ any }` of more such.
+ */
 function spell(sought, syntax) {
   if (typeof sought === "string") return syntax.quote + sought + syntax.quote;
+  if (sought.words) return spell({ any: sought.words }, syntax);
   if (sought.startingWith) return spell(sought.startingWith, syntax) + syntax.startingWith;
   const [[operator, parts]] = Object.entries(sought);
   return `(${parts.map((part) => spell(part, syntax)).join(syntax[operator])})`;
@@ -61,6 +65,16 @@ export const sqliteWords = {
 const TSQUERY = { quote: "'", startingWith: ":*", all: " & ", any: " | " };
 const VECTOR = sql`array_to_tsvector(string_to_array(words, ' '))`;
 
+/** The runs of letters that every match holds. */
+function lettersOf(sought) {
+  if (typeof sought === "string") return [sought];
+  return sought.startingWith ? [sought.startingWith] : (sought.all?.flatMap(lettersOf) ?? []);
+}
+
+// Rules out most rows of a walk at a quarter of the cost of splitting their words. Unlike `like`,
+// it leaves the planner's estimate of the matches as it was.
+const holds = (letters) => sql`strpos(words, ${sql.lit(letters)}) <> 0`;
+
 export const postgresWords = {
   async createWordIndex(db) {
     // The planner finds rare words by the first, and walks the second until common ones fill a page.
@@ -74,6 +88,7 @@ export const postgresWords = {
     const [key, seq] = after ?? [keys.to, 0];
     return db
       .selectFrom("reports")
+      .where((eb) => eb.and(lettersOf(sought).map(holds)))
       .where(sql`${VECTOR} @@ ${match}::tsquery`)
       .where("inboxKey", ">=", keys.from)
       .where(sql`("inboxKey", seq) < (${key}, ${seq})`)

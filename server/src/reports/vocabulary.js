@@ -25,5 +25,5 @@ export async function completionsOf(db, orgId, typed) {
     .limit(sql.lit(MOST_COMPLETIONS))
     .execute();
   if (found.length === MOST_COMPLETIONS) return { startingWith: typed };
-  return { any: [typed, ...found.map(({ word }) => word)] };
+  return { startingWith: typed, words: [typed, ...found.map(({ word }) => word)] };
 }
