@@ -9,6 +9,8 @@ const sqlite = {
   types: { key: "text", json: sql`json_text`, bytes: "blob", serial: "integer" },
   rowSources: sqliteRows,
   lockRows: (query) => query,
+  // It merges the ordered parts of a union row by row only if they have no limit of their own.
+  limitOfPart: () => sql``,
   ...sqliteWords,
 };
 
@@ -17,6 +19,8 @@ const postgres = {
   types: { key: sql`text collate "C"`, json: "json", bytes: "bytea", serial: "bigserial" },
   rowSources: postgresRows,
   lockRows: (query) => query.forNoKeyUpdate(),
+  // With none, it would plan each part of a union as if all of it were read.
+  limitOfPart: (size) => sql`limit ${sql.lit(size)}`,
   ...postgresWords,
 };
 

@@ -1,8 +1,8 @@
 import { SENT_STATUSES } from "@osr/domain/model";
 import { prepared } from "../db/prepared.js";
-import { addsOwnReports, filteredAreas, passes, scopeOf, statusesOf } from "./filter.js";
+import { addsOwnReports, filteredAreas, outside, passes, scopeOf, statusesOf } from "./filter.js";
 
-const countOneByOne = prepared((db, scope, filter, outside = []) =>
+const countOneByOne = prepared((db, scope, filter, counted = []) =>
   db
     .selectFrom("reports")
     .select((eb) =>
@@ -11,9 +11,7 @@ const countOneByOne = prepared((db, scope, filter, outside = []) =>
       ),
     )
     .where(passes(scope, filter))
-    .$if(outside.length > 0, (query) =>
-      query.where((eb) => eb("areaId", "is", null).or("areaId", "not in", outside)),
-    ),
+    .where(outside(counted)),
 );
 
 const totalsOfAreas = prepared((db, orgId, areas, { category, severity }) =>

@@ -42,6 +42,10 @@ export function filteredAreas(user, { areaId }) {
 /** Whether a list holds the user's own reports from areas that they do not handle. */
 export const addsOwnReports = (user, { inbox }) => !inbox && handledAreas(user) !== null;
 
+/** The condition that a report is in none of these areas. */
+export const outside = (areas) => (eb) =>
+  areas.length > 0 ? eb("areaId", "is", null).or("areaId", "not in", areas) : eb.lit(true);
+
 /** A filter as the word index's `orgId` and `hints`. */
 export function hintsFor(user, filter) {
   const { category, areaId, severity } = filter;

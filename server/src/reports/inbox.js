@@ -1,12 +1,14 @@
 import { NO_AREA } from "@osr/domain/reports";
 import { expressionBuilder, sql } from "kysely";
+import { dialectOf } from "../db/dialect.js";
 import { prepared } from "../db/prepared.js";
-import { addsOwnReports, filteredAreas, passes, statusesOf } from "./filter.js";
+import { addsOwnReports, filteredAreas, outside, passes, statusesOf } from "./filter.js";
 import { INBOX_KEYS, keyRanges } from "./order.js";
 import { summariesOf } from "./present.js";
 
 // Past this many areas, one walk through the organisation's reports beats one for each area.
 const MOST_AREA_WALKS = 8;
+const IN_ORDER = sql`order by "inboxKey" desc, seq desc`;
 
 function placesOf(orgId, areas) {
   const inOrg = sql`"orgId" = ${orgId}`;
@@ -25,16 +27,17 @@ function placesOf(orgId, areas) {
  */
 export const inboxPage = prepared((db, viewer, filter, { after, size }) => {
   const { user } = viewer;
-  const inOrder = sql`order by "inboxKey" desc, seq desc limit ${sql.lit(size)}`;
+  const areas = filteredAreas(user, filter);
   const walk = (condition, { from, to }) => {
     const [key, seq] = after?.[0] < to ? after : [to, 0];
     return sql`select * from (select seq, "inboxKey" from reports where ${condition}
-      and "inboxKey" >= ${from} and ("inboxKey", seq) < (${key}, ${seq}) ${inOrder}) as walk`;
+      and "inboxKey" >= ${from} and ("inboxKey", seq) < (${key}, ${seq})
+      ${IN_ORDER} ${dialectOf(db).limitOfPart(size)}) as walk`;
   };
 
   const ofCategory = filter.category ? sql`and category = ${filter.category}` : sql``;
   const late = filter.overdue ? sql`and "nextDueDate" < ${viewer.today}` : sql``;
-  const walks = placesOf(user.orgId, filteredAreas(user, filter)).flatMap((place) =>
+  const walks = placesOf(user.orgId, areas).flatMap((place) =>
     statusesOf(filter).flatMap((status) =>
       keyRanges(status, filter.severity).map((keys) =>
         walk(sql`${place} and status = ${status} ${ofCategory} ${late}`, keys),
@@ -42,11 +45,12 @@ export const inboxPage = prepared((db, viewer, filter, { after, size }) => {
     ),
   );
   if (addsOwnReports(user, filter)) {
-    const own = passes(viewer, { ...filter, mine: true })(expressionBuilder());
+    const eb = expressionBuilder();
+    const own = eb.and([passes(viewer, { ...filter, mine: true })(eb), outside(areas)(eb)]);
     walks.push(walk(own, INBOX_KEYS));
   }
   if (walks.length === 0) walks.push(walk(sql`false`, INBOX_KEYS));
 
-  const page = sql`(${sql.join(walks, sql` union `)} ${inOrder})`;
+  const page = sql`(${sql.join(walks, sql` union all `)} ${IN_ORDER} limit ${sql.lit(size)})`;
   return summariesOf(db, page).where("reports.orgId", "=", user.orgId);
 });
