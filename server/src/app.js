@@ -42,6 +42,11 @@ export async function buildApp(options = {}) {
   app.decorate("ctx", ctx).addHook("onClose", () => ctx.close());
   for (const name of ["identity", "user", "org"]) app.decorateRequest(name, null);
 
+  // Many clients name the JSON type on every request, also on one with no body.
+  const parseJson = app.getDefaultJsonParser("error", "error");
+  app.addContentTypeParser("application/json", { parseAs: "string" }, (request, body, done) =>
+    body ? parseJson(request, body, done) : done(null),
+  );
   app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound(), request, reply));

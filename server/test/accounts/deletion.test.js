@@ -97,3 +97,11 @@ test("someone invited again after deletion starts afresh", async (t) => {
   const byPassword = await verify(server, { email: member.email, password: "a long password" });
   assert.equal(byPassword.status, 401);
 });
+
+test("a request with no body may still name the JSON type", async (t) => {
+  const { employee } = await createPlant(await startServer(t));
+  const post = (path) =>
+    employee.send("POST", path, undefined, { "content-type": "application/json" });
+  assert.equal((await post("/reports")).status, 422);
+  assert.equal((await post("/me/deletion")).status, 204);
+});
