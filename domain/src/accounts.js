@@ -121,7 +121,13 @@ export const invitations = z.object({
   ...placement,
 });
 export const userChange = z
-  .object({ role, areaIds: areaIdList, displayName, active: z.boolean() })
+  .object({
+    email: email.describe("Cannot change"),
+    role,
+    areaIds: areaIdList,
+    displayName,
+    active: z.boolean(),
+  })
   .partial();
 
 export const memberQuery = pageQuery.extend({

@@ -38,7 +38,7 @@ export function openSqlite({ file = ":memory:", readonly = false }) {
     connection.pragma("synchronous = FULL");
     // A many-row insert keeps an undo log, which would otherwise go to a temporary file.
     connection.pragma("temp_store = MEMORY");
-    // Erased names must not linger in the file's free space.
+    // Overwrites erased rows. Copies left by earlier page splits go only with a VACUUM.
     connection.pragma("secure_delete = FAST");
   }
   const statements = new LRUCache({

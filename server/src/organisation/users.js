@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import { v7 } from "uuid";
 import { expireSessions } from "../accounts/sessions.js";
 import { signal } from "../live/signals.js";
-import { notFound, Refusal } from "../refusal.js";
+import { invalid, notFound, Refusal } from "../refusal.js";
 import { announcePeople, announceUser } from "./announce.js";
 import { checkAreaIds } from "./areas.js";
 import { nameKeyOf, pageByName } from "./by-name.js";
@@ -77,8 +77,12 @@ export async function keepAnAdmin(tx, user) {
   if (!(await admins.executeTakeFirst())) throw new Refusal(409, "accounts:last_admin");
 }
 
-export async function changeUser(tx, id, change) {
+export async function changeUser(tx, id, { email, ...change }) {
   const before = await findUser(tx, id);
+  // Whoever could change an address could sign in as its owner, and read their confidential reports.
+  if (email && email !== before.email) {
+    throw invalid({ email: { key: "accounts:problem.fixed_address" } });
+  }
   const user = { ...before, ...change };
   await checkAreaIds(tx, change.areaIds);
   if (!isActiveAdmin(user)) await keepAnAdmin(tx, before);

@@ -104,6 +104,16 @@ test("an admin who is the only member can delete the account", async (t) => {
   assert.equal(await statusOfMe(server, founder.token), 401);
 });
 
+test("an admin is told that a user's address cannot change", async (t) => {
+  const { admin, employee } = await createPlant(await startServer(t));
+  const promote = (email) =>
+    admin.send("PATCH", `/users/${employee.user.id}`, { email, role: "manager" });
+  const refused = await promote("other@north.example");
+  assert.deepEqual([refused.status, Object.keys(refused.body.error.fields)], [422, ["email"]]);
+  assert.equal((await employee.get("/me")).user.role, "employee");
+  assert.equal((await promote(employee.user.email.toUpperCase())).body.role, "manager");
+});
+
 test("a profile changes only in name, language and notifications", async (t) => {
   const { employee } = await setUp(t);
   const wanted = { displayName: "Elena Ruiz", language: "es", pushEnabled: false };
