@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { memo, useCallback, useEffect } from "react";
+import { memo, useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { makeStyles } from "../../assets/theme";
@@ -20,7 +20,10 @@ export default function InboxScreen({ route, navigation }) {
   const inbox = useInbox();
   const focused = useIsFocused();
   const linkedId = route.params?.report;
-  const openId = wide ? linkedId : undefined;
+  // Turning a tablet or zooming in keeps the pane, and with it what is being typed there.
+  const [paneId, setPaneId] = useState();
+  if (paneId !== linkedId && (wide || !linkedId)) setPaneId(linkedId);
+  const openId = paneId === linkedId ? linkedId : undefined;
   const open = useCallback(
     ({ id }) =>
       wide ? navigation.setParams({ report: id }) : navigation.navigate("ReportDetail", { id }),
@@ -28,10 +31,10 @@ export default function InboxScreen({ route, navigation }) {
   );
   // An address copied on a desktop still leads to its report on a phone.
   useEffect(() => {
-    if (wide || !linkedId || !focused) return;
+    if (openId || !linkedId || !focused) return;
     navigation.setParams({ report: undefined });
     open({ id: linkedId });
-  }, [wide, linkedId, focused, navigation, open]);
+  }, [openId, linkedId, focused, navigation, open]);
   const close = useCallback(() => {
     navigation.setParams({ report: undefined });
     navigation.setOptions({ title: t("inbox.title") });
@@ -39,10 +42,10 @@ export default function InboxScreen({ route, navigation }) {
   const hasRows = inbox.list.data?.pages[0].items.length > 0;
   return (
     <View style={styles.panes}>
-      <View style={wide ? styles.list : styles.rest}>
+      <View style={wide ? styles.list : openId ? styles.hidden : styles.rest}>
         <InboxList inbox={inbox} openId={openId} onOpen={open} />
       </View>
-      {wide && (
+      {(wide || Boolean(openId)) && (
         <View style={styles.rest}>
           {openId ? (
             <OpenReport key={openId} id={openId} onOpen={open} onLeave={close} inPane />
@@ -62,5 +65,6 @@ const useStyles = makeStyles(({ colors }) => ({
   panes: { flex: 1, flexDirection: "row", backgroundColor: colors.page },
   list: { width: 420, borderRightWidth: 1, borderRightColor: colors.border },
   rest: { flex: 1 },
+  hidden: { display: "none" },
   unchosen: { flexGrow: 1, justifyContent: "center" },
 }));
