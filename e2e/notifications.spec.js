@@ -28,6 +28,23 @@ test("the bell and the list are live, and opening a notification reads it", asyn
   await expect(button(page, "Notifications")).toBeVisible();
 });
 
+test("a comment's notification opens the report at that comment", async ({
+  page,
+  plant,
+  signIn,
+}) => {
+  await plant.report(plant.colleague);
+  const { id } = await plant.report(plant.employee);
+  for (const text of [...Array(12).fill("It is still there"), "Someone slipped on it"]) {
+    await plant.employee.post(`/reports/${id}/comments`, { text });
+  }
+  await signIn(plant.supervisor, "notifications");
+  await note(page, "New comment").first().click();
+  await expect(page.getByRole("heading", { name: "1 similar report" })).toBeVisible();
+  await expect(page.getByText("Someone slipped on it")).toBeInViewport();
+  await expect(page.getByRole("textbox", { name: "Add a comment" })).toBeInViewport();
+});
+
 test("an open app follows a change of areas, and catches up after being offline", async ({
   page,
   context,

@@ -41,7 +41,10 @@ export const NotificationCard = memo(function NotificationCard({ notification })
       ? t(`status.${status}`)
       : t(`kind.${kind}`, { day: dueDate && formatDay(dueDate, "D MMM") });
   const open = () =>
-    navigation.navigate(actionId ? "ActionDetail" : "ReportDetail", { id: actionId ?? reportId });
+    navigation.navigate(actionId ? "ActionDetail" : "ReportDetail", {
+      id: actionId ?? reportId,
+      ...(kind === "comment" && { show: "comments" }),
+    });
   return (
     <Card onPress={open}>
       <Inline gap={10} align="flex-start">

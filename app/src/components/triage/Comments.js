@@ -6,14 +6,18 @@ import { formatInstant } from "../../helpers/dates";
 import { useComposer } from "../../hooks/triage/useComposer";
 import { nameOnScreen } from "./wording";
 
-export function Comments({ report }) {
+export function Comments({ report, latestRef }) {
   const { t } = useTranslation("triage");
   return (
     <Section title={t("comments.title")}>
       {report.comments.length > 0 && (
         <Stack role="list" aria-label={t("comments.title")}>
           {report.comments.map((comment) => (
-            <Comment key={comment.id} comment={comment} />
+            <Comment
+              key={comment.id}
+              comment={comment}
+              ref={comment === report.comments.at(-1) ? latestRef : null}
+            />
           ))}
         </Stack>
       )}
@@ -22,12 +26,12 @@ export function Comments({ report }) {
   );
 }
 
-function Comment({ comment }) {
+function Comment({ comment, ref }) {
   const { t } = useTranslation("triage");
   const styles = useStyles();
   const { author, nameHidden, text, at } = comment;
   return (
-    <Inline role="listitem" align="flex-start">
+    <Inline ref={ref} collapsable={false} role="listitem" align="flex-start">
       <Avatar size={36} name={author.id && !nameHidden ? author.displayName : undefined} />
       <Stack grow gap={2}>
         <View style={styles.bubble}>

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { IconButton, QueryState, Screen } from "..";
 import { useMarkSeen } from "../../hooks/notifications/useMarkSeen";
 import { useCaseFile } from "../../hooks/triage/useCaseFile";
+import { useLatestComment } from "../../hooks/triage/useLatestComment";
 import { useReport } from "../../hooks/triage/useReport";
 import { useSteps } from "../../hooks/triage/useSteps";
 import { ActionSection } from "../actions/ActionSection";
@@ -28,12 +29,13 @@ const saysMoreThanHead = ({ template, answers }) =>
  * One report, as a screen or as the Inbox's second pane. `onOpen` shows another report, and
  * `onLeave` is called when a step has put this one out of the user's sight.
  */
-export function ReportView({ id, onOpen, onLeave, inPane }) {
+export function ReportView({ id, onOpen, onLeave, inPane, atComments }) {
   const { t } = useTranslation("triage");
   const query = useReport(id);
   const report = query.error?.kind === "refused" ? undefined : query.data;
   const steps = useSteps(id, report);
   const caseFile = useCaseFile();
+  const [scroll, latestComment] = useLatestComment(id, report, atComments);
   useMarkSeen({ reportId: id });
 
   const printButton = report && (
@@ -51,6 +53,7 @@ export function ReportView({ id, onOpen, onLeave, inPane }) {
       left={inPane && <IconButton icon="close" label={t("detail.close")} onPress={onLeave} />}
       right={printButton}
       offlineMessage={t("detail.offline")}
+      scrollRef={scroll}
       onRefresh={query.refetch}
       footer={hasFooter && <MainSteps report={report} steps={steps} />}
     >
@@ -68,7 +71,7 @@ export function ReportView({ id, onOpen, onLeave, inPane }) {
             )}
             <LinkedReports report={report} onOpen={onOpen} />
             <Timeline report={report} />
-            <Comments report={report} />
+            <Comments report={report} latestRef={latestComment} />
             {!saysMoreThanHead(report) && <AnswerList report={report} />}
             <StepForm report={report} step={steps.open} onClose={steps.close} onLeave={onLeave} />
           </>

@@ -1,11 +1,12 @@
 import { ReportView } from "../../components/triage/ReportView";
 
 export default function ReportDetailScreen({ route, navigation }) {
-  const { id } = route.params;
+  const { id, show } = route.params;
   return (
     <ReportView
       key={id}
       id={id}
+      atComments={show === "comments"}
       onOpen={(other) => navigation.push("ReportDetail", { id: other.id })}
       onLeave={navigation.goBack}
     />
