@@ -51,7 +51,9 @@ test("an admin imports a file from Excel on Windows, answering what it leaves op
   await button(page, "Import").click();
   await expect(page.getByText("The import is finished")).toBeVisible();
   await expectAccessible(page);
-  expect((await plant.admin.get("/analytics?from=2024-04-03&to=2024-04-04")).total).toBe(2);
+  await button(page, "See Analytics").click();
+  await expect(page.getByRole("button", { name: /^Reports: 2,/ })).toBeVisible();
+  await expect(page).toHaveURL(/analytics\?from=2024-04-03&to=2024-04-04$/);
 });
 
 test("a workbook's import shows progress, and can be repeated after its reply is lost", async ({

@@ -52,6 +52,11 @@ export const importResult = z.object({
   otherCategories: z.number().describe("Reports filed as general, with their own wording kept"),
   otherWordings: z.array(z.string()).default([]).describe("The first few of those wordings"),
   newAreas: z.array(z.string()),
+  range: z
+    .object({ from: day, to: day })
+    .nullable()
+    .default(null)
+    .describe("The days of the file's first and last report"),
   preview: z.array(
     z.object({
       row: z.number(),

@@ -41,7 +41,7 @@ function Actions({ flow, navigation }) {
     ],
     done: [
       aside("otherFile", flow.pick),
-      main("seeAnalytics", () => navigation.navigate("Analytics")),
+      main("seeAnalytics", () => navigation.navigate("Analytics", { ...flow.result.range })),
     ],
   }[step];
   return (
@@ -122,7 +122,7 @@ export default function ImportScreen({ navigation }) {
             tone="green"
             icon="checkmark-circle"
             title={t("done")}
-            message={t(result.skipped.length > 0 ? "doneMend" : "doneRange")}
+            message={result.skipped.length > 0 ? t("doneMend") : undefined}
           />
           <ImportOutcome done result={result} />
         </>

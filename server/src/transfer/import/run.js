@@ -28,6 +28,11 @@ function createTally(knownAreas, zone) {
   const newAreas = [];
   const wordings = new Map();
   const tally = { imported: 0, alreadyImported: 0, otherCategories: 0, skipped: [], preview: [] };
+  let [first, last] = [Infinity, -Infinity];
+  function widenRange({ submittedAt }) {
+    first = Math.min(first, submittedAt);
+    last = Math.max(last, submittedAt);
+  }
   function countOther(wording) {
     tally.otherCategories += 1;
     if (wordings.size === MOST_WORDINGS || wordings.has(plain(wording))) return;
@@ -49,9 +54,15 @@ function createTally(knownAreas, zone) {
     skip: (row, reason) => tally.skipped.push({ row, reason }),
     count(readable, fresh) {
       tally.alreadyImported += readable.length - fresh.length;
+      readable.forEach(widenRange);
       fresh.forEach(countNew);
     },
-    result: () => ({ ...tally, newAreas, otherWordings: [...wordings.values()] }),
+    result: () => ({
+      ...tally,
+      newAreas,
+      otherWordings: [...wordings.values()],
+      range: first <= last ? { from: dayOf(first, zone), to: dayOf(last, zone) } : null,
+    }),
   };
 }
 
