@@ -105,6 +105,7 @@ test("a hazard gets its risk from its answers, a cause, a fix and a remaining ri
   await expectAccessible(supervisor);
   await button(supervisor, "Save").click();
   await expect(shown(supervisor, "Risk II · 450")).toBeVisible();
+  await expect(shown(supervisor, /^Correct it now/)).toBeVisible();
   expect(await taps()).toBe(3);
 
   await button(supervisor, "Record cause").click();
@@ -118,6 +119,8 @@ test("a hazard gets its risk from its answers, a cause, a fix and a remaining ri
   await assign(supervisor, "Refit the guard");
   await finish(await pageFor(plant.colleague, "actions"), "Refit the guard");
 
+  await expect(shown(supervisor, "Risk before the fix: Level II")).toBeVisible();
+  await expect(shown(supervisor, /^Correct it now/)).toHaveCount(0);
   await button(supervisor, "Remaining risk").click();
   await radio(supervisor, "It is well controlled").click();
   await button(supervisor, "Save").click();

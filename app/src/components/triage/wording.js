@@ -28,17 +28,18 @@ const riskFinding = (t, name, risk) => ({
   level: risk.level,
   title: t(`findings.${name}`, { value: riskTitle(t, risk) }),
   lines: [
-    t(`domain:riskLevel.${risk.level}`),
+    // "Stop the work" would be a wrong order once the fix is in.
+    name !== "riskBefore" && t(`domain:riskLevel.${risk.level}`),
     ["deficiency", "exposure", "consequence"]
       .map((factor) => t(`domain:${factor}.${risk[factor]}`))
       .join(" · "),
-  ],
+  ].filter(Boolean),
 });
 
 /** Risk, cause and remaining risk as far as they are known, each a `title` over `lines`. */
-export const findingsOf = (t, { risk, remainingRisk, cause, whys }) =>
+export const findingsOf = (t, { risk, remainingRisk, cause, whys, resolvedAt, fixWorked }) =>
   [
-    risk && riskFinding(t, "risk", risk),
+    risk && riskFinding(t, resolvedAt && fixWorked !== false ? "riskBefore" : "risk", risk),
     cause && {
       title: t("findings.cause", { value: t(`domain:cause.${cause}`) }),
       lines: whys.map((why, index) => `${index + 1}. ${why}`),
