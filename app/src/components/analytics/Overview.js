@@ -60,12 +60,14 @@ export function Overview({ overview, onOpen, onChooseDates }) {
 
 function Figures({ figures, onOpen }) {
   if (figures.length === 0) return null;
+  const hintRoom = Math.max(...figures.map(({ hints }) => hints.length));
   return (
     <Inline wrap align="stretch">
       {figures.map((figure) => (
         <FigureCard
           key={figure.label}
           {...figure}
+          hintRoom={hintRoom}
           onPress={() => onOpen(figure.drill)}
           style={roomFor(figure.value)}
         />

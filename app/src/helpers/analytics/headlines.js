@@ -9,20 +9,16 @@ import { formatChange, formatHours, say } from "./words";
 
 export function headlinesOf(overview) {
   const { previous, hoursToRespond, unanswered } = overview;
-  const headline = (figure, icon, tone, value, hint, kind) => ({
-    ...{ icon, tone, value, hint },
+  const headline = (figure, icon, tone, value, hints, kind) => ({
+    ...{ icon, tone, value, hints },
     label: say(`figure.${figure}`),
     definition: say(`definition.${figure}`),
     drill: { figure, kind },
   });
   const compared = (figure, icon, tone, name = figure) =>
-    headline(
-      figure,
-      icon,
-      tone,
-      formatNumber(overview[name]),
+    headline(figure, icon, tone, formatNumber(overview[name]), [
       formatChange(overview[name], previous[name]),
-    );
+    ]);
   const open = say("ofOpen", { count: overview.openActions });
   const response = [
     unanswered > 0 && say("unanswered", { count: unanswered }),
@@ -36,7 +32,7 @@ export function headlinesOf(overview) {
       "alert-circle",
       "red",
       formatNumber(overview.overdueActions),
-      open,
+      [open],
       "actions",
     ),
     serious: compared("serious", "warning", "amber"),
@@ -45,7 +41,7 @@ export function headlinesOf(overview) {
       "chatbubble-ellipses",
       "teal",
       formatHours(hoursToRespond.median),
-      response.filter(Boolean).join(", "),
+      response.filter(Boolean),
     ),
     rejected: compared("rejected", "close-circle", "grey"),
   };

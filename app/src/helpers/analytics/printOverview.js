@@ -144,10 +144,10 @@ function rowsChart({ title, definition, rows, empty }) {
 
 const CHARTS = { trend: trendChart, heat: heatChart, rows: rowsChart };
 
-const figure = ({ label: name, value, hint, definition }) =>
+const figure = ({ label: name, value, hints, definition }) =>
   html`<div class="figure">
     <h3>${name}</h3>
-    <p><b>${value}</b> ${hint}</p>
+    <p><b>${value}</b> ${hints.join(" · ")}</p>
     <small>${definition}</small>
   </div>`;
 
