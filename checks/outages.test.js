@@ -27,8 +27,9 @@ test(
   onSmallDisk,
   async (t) => {
     // A real disk of 12 MB that only this server sees, most of it taken by a file of ballast.
+    // The log is on it too.
     const data = temporaryFolder();
-    const script = `mount -t tmpfs -o size=12m none "$0" && head -c 7M /dev/zero > "$0/ballast" && exec "$@"`;
+    const script = `mount -t tmpfs -o size=12m none "$0" && head -c 7M /dev/zero > "$0/ballast" && exec "$@" 2> "$0/log"`;
     const command = ["unshare", "-rm", "sh", "-c", script, data, process.execPath, OSR];
     const server = await spawnServer(t, ["serve", "--data", data], { command });
     const plant = await createPlant(server);

@@ -6,7 +6,8 @@ const routeOf = (request) => ({ method: request.method, route: request.routeOpti
 
 export const logger = {
   level: "warn",
-  stream: process.stderr,
+  // A line that cannot be written, as on a full disk, is lost. Unheard, that would end the process.
+  stream: process.stderr.on("error", () => {}),
   serializers: { req: routeOf, err: ({ name, stack }) => ({ type: name, stack }) },
 };
 
