@@ -10,7 +10,9 @@ export const databaseFile = (folder = DEFAULT_FOLDER) => join(resolve(folder), "
 export function checkedUrl(name, value, protocols) {
   if (!value) return undefined;
   if (URL.canParse(value) && protocols.includes(new URL(value).protocol.slice(0, -1))) return value;
-  throw new Failure(`${name} must be a URL that starts with ${protocols.join(":// or ")}://.`);
+  const starts = protocols.join(":// or ");
+  const hint = value.includes("@") ? " Percent-encode special characters in its password." : "";
+  throw new Failure(`${name} must be a URL that starts with ${starts}://.${hint}`);
 }
 
 export const postgresUrl = () =>

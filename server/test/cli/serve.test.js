@@ -75,15 +75,21 @@ test("what an operator can put right is said in one line", async (t) => {
   const old =
     "data:text/javascript,Object.defineProperty(process.versions,'node',{value:'20.9.0'})";
 
-  await Promise.all([
+  const refusals = [
     assertFails(["serve", "--stand-in", "--port", port], /Port \d+ is in use/),
     assertFails(["serve", "--port", "http"], /number from 0 to 65535/),
     assertFails(["serve", "--data", join(file, "data")], /Cannot write to the data folder/),
     assertFails(["serve"], /^Cannot use PostgreSQL at 127.0.0.1:\d+\/osr: /, { env }),
+    assertFails(["serve"], /^DATABASE_URL .* percent-encode/i, {
+      env: { DATABASE_URL: env.DATABASE_URL.replace("secret", "sec/ret") },
+    }),
     assertFails(["serve", "--stand-in", "--data", folder], /stand-in .* refuses/),
     assertFails(["demo"], /stand-in .* refuses/, { env }),
     assertFails(["serve"], /needs Node 20.19/, { env: { NODE_OPTIONS: `--import=${old}` } }),
-  ]);
+  ];
+  // If one failure ended the test early, a server would find the port free and never end.
+  await Promise.allSettled(refusals);
+  await Promise.all(refusals);
 });
 
 const underNpm = { skip: !process.env.npm_execpath && "needs to be run by npm" };
