@@ -42,7 +42,7 @@ async function withFile(file, work) {
 /** Replaces the rows of `file` with those that PostgreSQL holds at one moment. */
 export const copyFromPostgres = (db, file) =>
   withFile(file, async (sqlite) => {
-    sqlite.exec("pragma journal_mode = off; begin");
+    sqlite.exec("pragma journal_mode = memory; begin");
     await db
       .transaction()
       .setIsolationLevel("repeatable read")

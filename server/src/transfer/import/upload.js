@@ -29,7 +29,7 @@ async function save(body, path) {
 /** A throwaway database, for what would otherwise grow in memory with the file. */
 function openScratch(path) {
   const scratch = new Database(path);
-  scratch.exec(`pragma journal_mode = off; pragma synchronous = off;
+  scratch.exec(`pragma journal_mode = memory; pragma synchronous = off;
     pragma locking_mode = exclusive; pragma cache_size = -4000; begin`);
   return scratch;
 }
