@@ -85,4 +85,6 @@ test("no malformed request gives a 5xx, or a success that the API does not descr
   }
   t.diagnostic(JSON.stringify({ ...counts, neverAccepted: [...neverAccepted] }));
   assert.deepEqual(failures, new Map());
+  // Requests that all stopped at sign-in, or at "not found", would give no 5xx either.
+  assert.ok(neverAccepted.size < counts.routes / 4, `never accepted: ${[...neverAccepted]}`);
 });

@@ -270,6 +270,7 @@ test("a file that cannot be read is refused whole, with the cause", async () => 
       "not_a_workbook",
     ],
     [`${HEADER}2026-01-05${",".repeat(5000)}`, 413, "too_many_columns"],
+    [HEADER + ",,x,\n".repeat(IMPORT_LIMITS.rows + 1), 413, "too_many_rows"],
     [claimingMore, 413, "unpacks_too_large"],
   ];
   for (const [file, status, code] of cases) {
