@@ -1,7 +1,7 @@
 import { pageOf } from "@osr/domain/fields";
 import { reminder, schedule } from "@osr/domain/reminders";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { storagePrefix } from "../helpers/storage";
+import { keysStartingWith, storagePrefix } from "../helpers/storage";
 import { currentSession } from "../redux/store";
 import { api } from "./client";
 import { fetchEveryPage } from "./paging";
@@ -10,17 +10,12 @@ const reminderPage = pageOf(reminder);
 
 const answerKey = (session, id) => `${storagePrefix(session)}nothing-to-report:${id}`;
 
-const answerKeys = async (session) =>
-  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(answerKey(session, "")));
-
 /** Like a report, it is stored first. It goes out before reminders are next fetched. */
 export const keepNothingToReport = (id) =>
   AsyncStorage.setItem(answerKey(currentSession(), id), id);
 
-export const forgetAnswers = async (session) => AsyncStorage.multiRemove(await answerKeys(session));
-
 async function sendAnswers() {
-  for (const key of await answerKeys(currentSession())) {
+  for (const key of await keysStartingWith(answerKey(currentSession(), ""))) {
     await api
       .post(`/reminders/${key.split(":").at(-1)}/nothing-to-report`, {}, null)
       .catch((error) => {

@@ -1,8 +1,8 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { changePassword, changeProfile, deleteAccount, signOut } from "../../api/account";
-import { forgetAnswers } from "../../api/reminders";
 import { endSession } from "../../api/session";
 import { forgetLink } from "../../helpers/incomingLink";
+import { eraseStorage } from "../../helpers/storage";
 import { currentSession } from "../../redux/store";
 import { holdSignOutTasks } from "./useBeforeSignOut";
 import { meQuery } from "./useMe";
@@ -36,7 +36,7 @@ export const useSignOut = () =>
     },
   });
 
-/** `eraseLocal` removes what the person kept on this device. */
+/** `eraseLocal` removes the reports on this device, with the files of their photos. */
 export const useDeleteAccount = (eraseLocal) =>
   useMutation({
     mutationFn: async () => {
@@ -44,11 +44,7 @@ export const useDeleteAccount = (eraseLocal) =>
       const runTasks = holdSignOutTasks();
       const session = currentSession();
       await deleteAccount();
-      await Promise.allSettled([
-        runTasks({ deleting: true }),
-        eraseLocal(),
-        forgetAnswers(session),
-      ]);
+      await Promise.allSettled([runTasks({ deleting: true }), eraseLocal(), eraseStorage(session)]);
       await endSession("deleted");
       forgetLink();
     },
