@@ -12,7 +12,7 @@ import { Text } from "./Text";
 export function Header({ title, left, right, onBack, maxWidth }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const { top: paddingTop, left: paddingLeft, right: paddingRight } = useSafeAreaInsets();
   const cramped = useCramped();
   const titleBelow = useZoomed() && Boolean(right);
   const navigation = useContext(NavigationContext);
@@ -23,7 +23,7 @@ export function Header({ title, left, right, onBack, maxWidth }) {
     if (route?.key) navigation.setOptions({ title });
   }, [navigation, route?.key, title]);
   return (
-    <View style={[styles.header, { paddingTop: insets.top }]}>
+    <View style={[styles.header, { paddingTop, paddingLeft, paddingRight }]}>
       <View style={[styles.row, titleBelow && styles.twoLines, { maxWidth }]}>
         <View style={styles.side}>
           {back ? <IconButton icon="chevron-back" label={t("back")} onPress={back} /> : left}

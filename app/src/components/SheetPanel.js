@@ -21,7 +21,11 @@ export function SheetPanel({ header, footer, tall, held, onClose, children }) {
         backgroundComponent={Background}
         handleComponent={Handle}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          stickyHeaderIndices={[0]}
+          contentContainerStyle={{ paddingLeft: insets.left, paddingRight: insets.right }}
+        >
           <View style={styles.header}>{header}</View>
           {children}
           <View style={{ paddingBottom: insets.bottom }}>{footer}</View>

@@ -12,6 +12,12 @@ export function PhotoViewer({ photos, index, onMove, onRemove, onClose }) {
   const { t } = useTranslation("photos");
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const edges = {
+    paddingTop: insets.top,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
   const title = t("position", { number: index + 1, total: photos.length });
   const step = (icon, label, by) => (
     <IconButton
@@ -23,7 +29,7 @@ export function PhotoViewer({ photos, index, onMove, onRemove, onClose }) {
   return (
     <Overlay label={title} onClose={onClose}>
       <StatusBar style="light" />
-      <View style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <View style={[styles.viewer, edges]}>
         <Inline style={styles.bar}>
           <IconButton icon="close" color="onViewer" label={t("common:close")} onPress={onClose} />
           <Text
