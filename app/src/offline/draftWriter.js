@@ -1,5 +1,5 @@
 import { newId } from "../helpers/newId";
-import { takingTurns } from "./outbox";
+import { takingTurns } from "../helpers/takingTurns";
 import { isDraft } from "./records";
 
 /**

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { takingTurns } from "../helpers/takingTurns";
 
 /*
  * A record is one report that is on the device. By `syncState` it is:
@@ -21,12 +22,6 @@ const RECORD = "report:";
 
 /** Whoever's it is. */
 export const isRecordKey = (key) => key.includes(`:${RECORD}`);
-
-/** A function that runs the work given to it one at a time, in order. */
-export function takingTurns() {
-  let last = Promise.resolve();
-  return (work) => (last = last.then(work, work));
-}
 
 /**
  * One user's drafts and unsent reports. `storage` is the truth, with one key a report; the copy in

@@ -7,6 +7,7 @@ import {
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
 } from "expo-notifications";
+import { takingTurns } from "../helpers/takingTurns";
 
 export const CHANNEL = "reminders";
 
@@ -20,10 +21,10 @@ const MOST_REMEMBERED = 300;
 // Empty at each start, so every alarm is set again: a forced stop on Android drops them silently.
 const setSinceStart = new Map();
 
-let queue = Promise.resolve();
+const inTurn = takingTurns();
 
-function withAlarms(work) {
-  const done = queue.then(async () => {
+const withAlarms = (work) =>
+  inTurn(async () => {
     const scheduled = await getAllScheduledNotificationsAsync();
     const waiting = new Set(scheduled.map(({ identifier }) => identifier));
     const handed = new Set(JSON.parse(await AsyncStorage.getItem(HANDED_KEY)));
@@ -31,9 +32,6 @@ function withAlarms(work) {
     await work({ waiting, handed, hasRung });
     await AsyncStorage.setItem(HANDED_KEY, JSON.stringify([...handed].slice(-MOST_REMEMBERED)));
   });
-  queue = done.catch(() => {});
-  return done;
-}
 
 const handOver = ({ id, title, body, data }, trigger) =>
   scheduleNotificationAsync({
