@@ -92,7 +92,7 @@ test("a category can be plural or short, and the preview names those that are un
   );
 });
 
-test("an area is matched despite spaces and hyphens, unless that would be a guess", async () => {
+test("an area is matched despite spaces and punctuation, unless that would be a guess", async () => {
   const { admin } = await newPlant();
   for (const name of ["Línea 11", "Piso 1", "Car park", "Carpark"]) {
     await admin.post("/areas", { name });
@@ -100,6 +100,7 @@ test("an area is matched despite spaces and hyphens, unless that would be a gues
   const filedUnder = {
     "Work shop": "Workshop",
     "ware-house": "Warehouse",
+    "Warehouse.": "Warehouse",
     LINEA11: "Línea 11",
     "Línea 1-1": "Línea 1-1",
     "Piso-1": "Piso 1",

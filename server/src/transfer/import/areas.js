@@ -3,13 +3,13 @@ import { nameKeyOf } from "../../organisation/by-name.js";
 
 // Numbers stay whole and keep a minus sign: "Line 1-1" is not "Line 11", nor "Floor -1" "Floor 1".
 const PIECES = /(?<!\S)-\d+|\d+|[^\s\p{Pd}]/gu;
-const looseKeyOf = (nameKey) => nameKey.match(PIECES)?.join(" ");
+const looseKeyOf = (nameKey) => nameKey.replace(/\.$/, "").match(PIECES)?.join(" ");
 
 export const storedAreas = (db, orgId) => areasOf(db, orgId).select(["id", "name"]).execute();
 
 /**
  * Finds the area that a file's wording stands for: the one of that name, or else the only one that
- * differs from it in no more than spaces and hyphens.
+ * differs from it in no more than spaces, hyphens and a final full stop.
  */
 export function areaFinder(areas) {
   const exact = new Map();
