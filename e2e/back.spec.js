@@ -52,6 +52,26 @@ test("Back closes only the upper of two sheets", async ({ page, plant, signIn })
   await expect(page).toHaveURL(/\/inbox$/);
 });
 
+test("after a reload, an editor returns to its report and a report to its list", async ({
+  page,
+  plant,
+  signIn,
+  pageFor,
+}) => {
+  const { id } = await plant.report(plant.employee);
+  await signIn(plant.supervisor, `action-editor?reportId=${id}`);
+  await textbox(page, "What must be done?").fill("Replace the seal");
+  await button(page, "Assign action").click();
+  await expect(page.getByRole("heading", { name: "Report #1" })).toBeVisible();
+  await expect(button(page, "Replace the seal")).toBeVisible();
+  await button(page, "Back").click();
+  await expect(page).toHaveURL(/\/inbox$/);
+
+  const author = await pageFor(plant.employee, `reports/${id}`);
+  await button(author, "Back").click();
+  await expect(author).toHaveURL(/\/my-reports$/);
+});
+
 test.describe("on a desktop", () => {
   test.use({ viewport: DESKTOP });
 

@@ -19,7 +19,7 @@ function planFor(user) {
   const isTab = ({ tab }) => tab && (tab.when?.(user) ?? true);
   const tabs = allowed.filter(isTab).sort((a, b) => a.tab.order - b.tab.order);
   const pushed = allowed.filter((screen) => !isTab(screen));
-  return { tabs, pushed, linking: linkingFor(tabs, pushed) };
+  return { tabs, pushed, linking: linkingFor(user, tabs, pushed) };
 }
 
 /** A screen is a tab for one role and pushed for another, so callers name only the screen. */

@@ -5,11 +5,18 @@ import { takeLink } from "../helpers/incomingLink";
 
 const pathsOf = (screens) => Object.fromEntries(screens.map(({ name, path }) => [name, path]));
 
-/** An address that is unknown, or not for this role, gives way to Home's. */
-const stateOrHome = (path, options) =>
-  getStateFromPath(path, options) ?? getStateFromPath("/app/home", options);
+export function linkingFor(user, tabs, pushed) {
+  function stateWithParents(path, options) {
+    const state = getStateFromPath(path, options);
+    const top = state?.routes.at(-1);
+    const parent = pushed.find(({ name }) => name === top?.name)?.parent?.(top.params ?? {}, user);
+    const below = parent && stateWithParents(`/app/${parent}`, options)?.routes;
+    return below ? { index: below.length, routes: [...below, top] } : state;
+  }
+  // An address that is unknown, or not for this role, gives way to Home's.
+  const stateOrHome = (path, options) =>
+    stateWithParents(path, options) ?? getStateFromPath("/app/home", options);
 
-export function linkingFor(tabs, pushed) {
   const config = {
     // The tabs go under any linked screen, so that Back works after a reload.
     initialRouteName: "Tabs",

@@ -15,6 +15,7 @@ import triage from "./screens/triage";
  * someone is signed in. A screen is:
  *   name, path          its route, and its address under /app/
  *   component or load   `load: () => import(...)` keeps it out of the web app's first download
+ *   parent              (params, user) => where Back leads after a reload in a browser, if not Home
  *   needs               a capability of @osr/domain/access
  *   tab                 { label, icon, order, when(user), useBadge() }; pushed when `when` is false
  */

@@ -6,13 +6,26 @@ import SpotFixScreen from "../../screens/actions/SpotFixScreen";
 export default {
   screens: [
     { name: "Actions", path: "actions", component: ActionsScreen },
-    { name: "ActionDetail", path: "actions/:id", component: ActionDetailScreen },
-    { name: "ActionEditor", path: "action-editor", component: ActionEditorScreen, needs: "triage" },
+    {
+      name: "ActionDetail",
+      path: "actions/:id",
+      component: ActionDetailScreen,
+      parent: () => "actions",
+    },
+    {
+      name: "ActionEditor",
+      path: "action-editor",
+      component: ActionEditorScreen,
+      needs: "triage",
+      parent: ({ reportId, actionId }) =>
+        actionId ? `actions/${actionId}` : reportId && `reports/${reportId}`,
+    },
     {
       name: "SpotFix",
       path: "reports/:reportId/spot-fix",
       component: SpotFixScreen,
       needs: "triage",
+      parent: ({ reportId }) => `reports/${reportId}`,
     },
     {
       name: "Training",

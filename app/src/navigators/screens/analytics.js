@@ -12,6 +12,7 @@ export default {
       path: "analytics/records",
       load: () => import("../../screens/analytics/DrilldownScreen"),
       needs: "viewAnalytics",
+      parent: () => "analytics",
     },
   ],
   background: [],

@@ -1,3 +1,4 @@
+import { can } from "@osr/domain/access";
 import { useNewReportCount } from "../../hooks/triage/useInbox";
 import InboxScreen from "../../screens/triage/InboxScreen";
 import ReportDetailScreen from "../../screens/triage/ReportDetailScreen";
@@ -16,6 +17,11 @@ export default {
         useBadge: useNewReportCount,
       },
     },
-    { name: "ReportDetail", path: "reports/:id", component: ReportDetailScreen },
+    {
+      name: "ReportDetail",
+      path: "reports/:id",
+      component: ReportDetailScreen,
+      parent: (params, user) => (can(user, "triage") ? "inbox" : "my-reports"),
+    },
   ],
 };
