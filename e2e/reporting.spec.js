@@ -261,3 +261,16 @@ test("with no forms, Home says whom to ask, and leads the admin to them", async 
   await expect(button(page, "Add forms")).toBeVisible();
   await expect(shown(page, "No forms yet — ask your administrator.")).toBeVisible();
 });
+
+test("someone with two areas is told that a report with none reaches no supervisor", async ({
+  page,
+  plant,
+  signIn,
+}) => {
+  const driver = await plant.invite("driver", "employee", [plant.warehouse, plant.workshop]);
+  await signIn(driver, formPath(plant));
+  await expect(shown(page, "With no area, only management")).toBeVisible();
+  await button(page, /^Work area/).click();
+  await radio(page, "Workshop").click();
+  await expect(shown(page, "With no area, only management")).toHaveCount(0);
+});
