@@ -87,7 +87,7 @@ test("the app starts offline as the last user, in the phone's language", async (
   await setOffline(true);
   renderApp({ link: "osr://settings" });
   await screen.findByText("Sara Supervisor");
-  await screen.findByText("Sin conexión. Conéctese para ver lo más reciente.");
+  await screen.findByText("Sin conexión. Conéctese para actualizar.");
 });
 
 test("failure case 13: signing out, even offline, leaves no token or cache behind", async () => {
