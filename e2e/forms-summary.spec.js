@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { shown } from "./support/reporting.js";
 import { expect, expectAccessible, test } from "./support/test.js";
 
 const LONG = `Bare wires at the wash bay. ${"They hang lower every day. ".repeat(8)}The end.`;
@@ -54,7 +55,7 @@ test("each kind has its own summary, however its questions are reworded", async 
     await page.goto(`reports/${id}`);
     const listed = page.getByRole("list", { name: "Key facts" }).getByRole("listitem");
     await expect(listed).toContainText(facts);
-    await expect(page.getByText(answers.summary ?? answers.topic).first()).toBeVisible();
+    await expect(shown(page, answers.summary ?? answers.topic).first()).toBeVisible();
     await expectAccessible(page);
   }
 });
