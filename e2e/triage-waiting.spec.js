@@ -1,4 +1,4 @@
-import { HOUR } from "../server/src/time.js";
+import { DAY, HOUR } from "../server/src/time.js";
 import {
   button,
   expectSent,
@@ -77,4 +77,20 @@ test("a hidden report goes to no area that its author did not choose", async ({
     [1, null],
     [2, "Workshop"],
   ]);
+});
+
+test("too late to dispute a fix that nobody closed, the author can report it again", async ({
+  page,
+  server,
+  plant,
+  signIn,
+}) => {
+  const { id } = await plant.report(plant.employee);
+  await plant.supervisor.post(`/reports/${id}/spot-fix`, { title: "Mopped up" });
+  server.clock.advance(15 * DAY);
+  await signIn(plant.employee, `reports/${id}`);
+  await button(page, "The problem is back").click();
+  await fillPlantForm(page);
+  await button(page, "Submit").click();
+  await expect(button(page, "Follows #1 · Resolved")).toBeVisible();
 });

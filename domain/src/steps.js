@@ -35,8 +35,12 @@ export const STEPS = {
     when: (report, now) => inTime(report, now) && report.confirmedAt === null,
   },
   dispute: { ...moveStep("resolved", "in_review"), when: inTime },
-  // A fix that failed already has its new report.
-  report_again: { by: "author", during: ["closed"], when: (report) => report.fixWorked !== false },
+  report_again: {
+    by: "author",
+    during: FIXED_STATUSES,
+    // A fix that failed already has its new report.
+    when: (report, now) => !inTime(report, now) && report.fixWorked !== false,
+  },
 };
 
 export const STEP_NAMES = Object.keys(STEPS);

@@ -73,6 +73,7 @@ test("the author has 14 days to the millisecond, and can still dispute a confirm
     disputeDaysLeft(report, now),
   );
   assert.deepEqual(left, [14, 14, 13, 1, 1, null]);
-  assert.deepEqual(stepsFor(author, report, 14 * DAY + 1), []);
+  assert.deepEqual(stepsFor(author, report, 14 * DAY), ["confirm", "dispute"]);
+  assert.deepEqual(stepsFor(author, report, 14 * DAY + 1), ["report_again"]);
   assert.deepEqual(stepsFor(author, { ...report, confirmedAt: 5 }, DAY), ["dispute"]);
 });
