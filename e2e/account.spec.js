@@ -76,7 +76,7 @@ test("a link survives sign-in and reload, Back leads on, and no script can read 
     /osr_refresh|accessToken|refreshToken/,
   );
   await button(page, "Back").click();
-  await expect(settingsTab(page)).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Admin setup" })).toBeVisible();
 });
 
 test("an invitation link fills in the address, and an employee gets no admin screen", async ({

@@ -80,7 +80,7 @@ test("pasted addresses are invited, and the bad ones stay in the field with thei
     "luis luis@north.example",
   ]);
   await button(page, "Back").click();
-  await expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Users" })).toBeVisible();
 });
 
 test("a user is found, promoted, deactivated and reactivated", async ({ page, plant, signIn }) => {

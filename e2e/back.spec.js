@@ -72,6 +72,29 @@ test("after a reload, an editor returns to its report and a report to its list",
   await expect(author).toHaveURL(/\/my-reports$/);
 });
 
+test("after a reload, the setup screens lead back through their lists to Settings", async ({
+  page,
+  plant,
+  signIn,
+}) => {
+  await signIn(plant.admin, "admin/invite");
+  await textbox(page, "Email").fill("nuria@north.example");
+  await button(page, "Invite").click();
+  await expect(button(page, /nuria@north.example/)).toBeVisible();
+
+  for (const [start, ...way] of [
+    [`admin/forms/edit?id=${plant.form.id}`, "Forms", "Admin setup", "Settings"],
+    ["reminders/edit", "Reminder schedules", "Settings"],
+    ["course-editor?topic=heights", "Training", "Settings"],
+  ]) {
+    await page.goto(start);
+    for (const name of way) {
+      await button(page, "Back").click();
+      await expect(page.getByRole("heading", { name, exact: true })).toBeVisible();
+    }
+  }
+});
+
 test.describe("on a desktop", () => {
   test.use({ viewport: DESKTOP });
 

@@ -82,6 +82,7 @@ test("a manager shortens a response time and is told when it has passed", async 
   await page.getByRole("radio", { name: "4 hours" }).click();
   await expectAccessible(page);
   await button(page, "Save").click();
+  await page.getByRole("tab", { name: "Home" }).click();
   await expect(button(page, "Notifications")).toBeVisible();
 
   server.clock.advance(4 * HOUR);

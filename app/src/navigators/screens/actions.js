@@ -32,12 +32,14 @@ export default {
       path: "training",
       load: () => import("../../screens/actions/TrainingScreen"),
       needs: "triage",
+      parent: () => "settings",
     },
     {
       name: "CourseEditor",
       path: "course-editor",
       load: () => import("../../screens/actions/CourseEditorScreen"),
       needs: "triage",
+      parent: () => "training",
     },
     {
       name: "Course",

@@ -9,6 +9,7 @@ export default {
       path: "response-times",
       load: () => import("../../screens/notifications/ResponseTimesScreen"),
       needs: "setResponseTimes",
+      parent: () => "settings",
     },
   ],
   background: [LiveConnection],

@@ -5,6 +5,7 @@ export default {
       path: "admin/import",
       needs: "importReports",
       load: () => import("../../screens/transfer/ImportScreen"),
+      parent: () => "admin",
     },
   ],
   background: [],
