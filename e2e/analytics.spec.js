@@ -1,6 +1,6 @@
 import { CATEGORIES } from "@osr/domain/model";
 import { addReports } from "../server/test/analytics/history.js";
-import { DAY } from "../server/src/time.js";
+import { DAY, MINUTE } from "../server/src/time.js";
 import { button } from "./support/reporting.js";
 import { DESKTOP, expect, expectAccessible, test } from "./support/test.js";
 import { dialog, radio, tab } from "./support/triage.js";
@@ -178,4 +178,21 @@ test("five years of 60 areas stay readable, lead with their pattern, and print",
   const download = page.waitForEvent("download");
   await button(page, /Report register/).click();
   expect((await download).suggestedFilename()).toMatch(/\.csv$/);
+});
+
+test("a fix made within a day took minutes or hours", async ({ page, server, plant, signIn }) => {
+  const oil = await plant.report(plant.employee, { text: "Oil on the floor" });
+  const exit = await plant.report(plant.employee, { text: "Blocked exit" });
+  for (const [minutes, { id }] of [
+    [20, oil],
+    [200, exit],
+  ]) {
+    server.clock.set(NOW + minutes * MINUTE);
+    const manager = await server.signIn(plant.manager.email);
+    await manager.post(`/reports/${id}/spot-fix`, { title: "Cleared it" });
+  }
+  await signIn(plant.manager, "analytics");
+  await button(page, /^Days to close/).click();
+  await expect(button(page, /Oil on.*Took 20 min/)).toBeVisible();
+  await expect(button(page, /Blocked exit.*Took 3\.3 h/)).toBeVisible();
 });

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Card, Chip, PagedList, Row, RowGroup, Screen, Segments, Text } from "../../components";
 import { ActionCard } from "../../components/actions/ActionCard";
 import { ReportCard } from "../../components/triage/ReportCard";
-import { formatDays, formatRange, say } from "../../helpers/analytics/words";
+import { formatDays, formatHours, formatRange, say } from "../../helpers/analytics/words";
 import { formatDay } from "../../helpers/dates";
 import { formatNumber } from "../../helpers/numbers";
 import { useFilterNames } from "../../hooks/analytics/useFilter";
@@ -82,8 +82,9 @@ export default function DrilldownScreen({ route, navigation }) {
 
 function DaysTaken({ report: { submittedAt, resolvedAt } }) {
   if (!resolvedAt) return null;
-  const days = formatDays((Date.parse(resolvedAt) - Date.parse(submittedAt)) / DAY);
-  return <Chip tone="blue" icon="timer" label={say("took", { days })} />;
+  const days = (Date.parse(resolvedAt) - Date.parse(submittedAt)) / DAY;
+  const time = days < 1 ? formatHours(days * 24) : formatDays(days);
+  return <Chip tone="blue" icon="timer" label={say("took", { time })} />;
 }
 
 function Occurrence({ title, dueAt, answered, due }) {
