@@ -164,7 +164,7 @@ test("each row that cannot be taken is listed with its number and reason", async
     ['2026-01-05,Patio,"Two\nlines",1,', null],
     ["", null],
     [",Patio,x,1,", /no date/],
-    ["2026-02-30,Patio,x,1,", /“2026-02-30” is not a date/],
+    ["2026-02-30,Patio,x,1,", /“2026-02-30” is not a date.*Check that the day exists/],
     ["1969-05-01,Patio,x,1,", /from 1970/],
     ["2026-06-16,Patio,x,1,", /future/],
     ["2026-01-05,Patio,x,VI,", /“VI”/],
