@@ -64,6 +64,22 @@ test("acceptance 2: a form built from scratch demands its required severity", as
   expect((await plant.manager.get("/reports")).items).toEqual([]);
 });
 
+test("a problem too far down a question to be seen is named beside Save", async ({
+  page,
+  plant,
+  signIn,
+}) => {
+  await signIn(plant.admin, "admin/forms/edit");
+  await field(page, "Title").fill("Ladder check");
+  await addQuestion(page, "Is it sound?", "Yes or no");
+  await addQuestion(page, "What is wrong?");
+  await choose(page, "When to ask", "After: Is it sound?");
+  await button(page, "Save form").click();
+  await expect(page.getByText("Question 2: Choose the answers that show")).toBeInViewport();
+  await page.getByRole("checkbox", { name: "No" }).click();
+  await save(page);
+});
+
 test("options, a meaning and a follow-up can be built and tried in the preview", async ({
   page,
   plant,

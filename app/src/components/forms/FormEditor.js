@@ -51,7 +51,11 @@ export function FormEditor({ base, latest, onUseLatest, onDone }) {
   });
   const { form } = editor;
   const overtaken = latest?.version > base?.version;
-  const marked = editor.questions.some((asked) => Object.keys(editor.errorsOf(asked)).length > 0);
+  const [firstProblem] = editor.questions.flatMap((asked, index) =>
+    Object.values(editor.errorsOf(asked)).map((problem) =>
+      t("editor.problem", { number: index + 1, problem }),
+    ),
+  );
   const untouched = !form.dirty && !form.busy;
 
   useEffect(() => {
@@ -67,7 +71,7 @@ export function FormEditor({ base, latest, onUseLatest, onDone }) {
 
   const footer = (
     <Stack grow gap={8}>
-      <FieldError message={form.failure ?? (marked && t("common:error.validation"))} />
+      <FieldError message={form.failure ?? firstProblem} />
       <Button icon="checkmark" label={t("editor.save")} busy={form.busy} onPress={save} />
     </Stack>
   );
