@@ -45,3 +45,33 @@ test("deep in a list, a live update reloads only what is in view, and the rest o
   await expect(card(page, 109)).toBeVisible();
   await expect(card(page, 110)).toBeHidden();
 });
+
+test("a jump to the end of a list skips the rows between, loads one page, and is kept", async ({
+  page,
+  plant,
+  signIn,
+}) => {
+  test.slow();
+  const [all, firstPage, laterPage] = [340, 25, 100];
+  for (let sent = 0; sent < all; sent++) await plant.report(plant.employee);
+  await signIn(plant.supervisor, "inbox");
+  await expect(card(page, all)).toBeVisible();
+  const list = await card(page, all).evaluateHandle((element) => {
+    while (getComputedStyle(element).overflowY !== "auto") element = element.parentElement;
+    return element;
+  });
+
+  for (const loaded of [firstPage, firstPage + laterPage, firstPage + 2 * laterPage]) {
+    const height = await list.evaluate((element) => (element.scrollTop = element.scrollHeight));
+    await expect
+      .poll(() => list.evaluate((element) => element.scrollHeight))
+      .toBeGreaterThan(height * 1.2);
+    await expect(card(page, all - loaded + 1)).toBeVisible();
+    expect(await cards(page).count()).toBeLessThan(60);
+  }
+
+  const last = card(page, all - firstPage - 2 * laterPage + 1);
+  await last.click();
+  await button(page, "Back").click();
+  await expect(last).toBeInViewport();
+});

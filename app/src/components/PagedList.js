@@ -5,6 +5,7 @@ import { errorText } from "../api/errors";
 import { useOnline } from "../hooks/useOnline";
 import { usePagedRows } from "../hooks/usePagedRows";
 import { usePullToRefresh } from "../hooks/usePullToRefresh";
+import { useRowLayout } from "../hooks/useRowLayout";
 import { Banner } from "./Banner";
 import { Button } from "./Button";
 import { Stack } from "./Layout";
@@ -21,8 +22,12 @@ const PACE = Platform.select({
 });
 
 // FlatList draws all its rows again whenever scrolling adds one.
-const ListRow = memo(function ListRow({ item, render }) {
-  return <View style={styles.row}>{render(item)}</View>;
+const ListRow = memo(function ListRow({ id, item, render, onLayout }) {
+  return (
+    <View style={styles.row} onLayout={onLayout && ((event) => onLayout(id, event))}>
+      {render(item)}
+    </View>
+  );
 });
 
 /**
@@ -32,17 +37,29 @@ const ListRow = memo(function ListRow({ item, render }) {
 export function PagedList({ query, items, renderItem, keyOf = idOf, header, empty }) {
   const refreshControl = usePullToRefresh(query.refetch);
   const { rows, onViewableItemsChanged } = usePagedRows(query, items, keyOf);
+  const { getItemLayout, onListLayout, onRowLayout, onHeaderLayout } = useRowLayout(keyOf);
   const loadMore = () => query.hasNextPage && !query.isFetching && query.fetchNextPage();
   return (
     <FlatList
       data={rows}
       keyExtractor={keyOf}
-      renderItem={({ item }) => <ListRow item={item} render={renderItem} />}
-      ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
+      getItemLayout={getItemLayout}
+      onLayout={onListLayout}
+      renderItem={({ item }) => (
+        <ListRow id={keyOf(item)} item={item} render={renderItem} onLayout={onRowLayout} />
+      )}
+      ListHeaderComponent={
+        header ? (
+          <Stack style={styles.header} onLayout={onHeaderLayout}>
+            {header}
+          </Stack>
+        ) : null
+      }
       ListEmptyComponent={<QueryState query={query}>{() => <EmptyState {...empty} />}</QueryState>}
       ListFooterComponent={
         rows.length > 0 ? <ListEnd query={query} count={rows.length} onMore={loadMore} /> : null
       }
+      ListFooterComponentStyle={styles.footer}
       onEndReached={() => !query.isError && loadMore()}
       onViewableItemsChanged={onViewableItemsChanged}
       {...PACE}
@@ -83,7 +100,9 @@ function ListEnd({ query, count, onMore }) {
 const styles = StyleSheet.create({
   // A browser lays a flex column out anew for each added row, which takes four times as long.
   rows: Platform.select({ web: { display: "block", marginHorizontal: "auto" }, default: {} }),
-  header: { marginBottom: 12 },
-  row: { marginBottom: 10 },
+  header: { paddingBottom: 12 },
+  row: { paddingBottom: 10 },
+  // Else a browser that shows only the list's end stays with it, and so loads page after page.
+  footer: Platform.select({ web: { overflowAnchor: "none" }, default: {} }),
   end: { paddingVertical: 6 },
 });

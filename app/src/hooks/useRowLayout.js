@@ -1,0 +1,2 @@
+/** On a phone, FlatList keeps track of its rows' places itself. */
+export const useRowLayout = () => ({});
