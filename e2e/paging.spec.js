@@ -1,3 +1,4 @@
+import { scrollerOf } from "./support/find.js";
 import { button } from "./support/reporting.js";
 import { expect, test } from "./support/test.js";
 import { cards } from "./support/triage.js";
@@ -56,10 +57,7 @@ test("a jump to the end of a list skips the rows between, loads one page, and is
   for (let sent = 0; sent < all; sent++) await plant.report(plant.employee);
   await signIn(plant.supervisor, "inbox");
   await expect(card(page, all)).toBeVisible();
-  const list = await card(page, all).evaluateHandle((element) => {
-    while (getComputedStyle(element).overflowY !== "auto") element = element.parentElement;
-    return element;
-  });
+  const list = await scrollerOf(card(page, all));
 
   for (const loaded of [firstPage, firstPage + laterPage, firstPage + 2 * laterPage]) {
     const height = await list.evaluate((element) => (element.scrollTop = element.scrollHeight));
