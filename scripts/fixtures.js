@@ -3,7 +3,7 @@ import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { gzipSync } from "node:zlib";
 import { buildApp } from "../server/src/app.js";
-import { manifest } from "../server/src/cli/manifest.js";
+import { manifest } from "../server/src/manifest.js";
 import { snapshot } from "../server/src/cli/sqlite-files.js";
 import { seedDemo } from "../server/src/demo/index.js";
 import { temporaryFolder } from "../server/test/support/process.js";

@@ -5,7 +5,7 @@ import {
   signInRequest,
   tokenPair,
 } from "@osr/domain/accounts";
-import { presentUser } from "../organisation/present.js";
+import { presentUser } from "./present.js";
 import { languageOf } from "../texts.js";
 import { DAY, HOUR } from "../time.js";
 import { sendCode } from "./codes.js";

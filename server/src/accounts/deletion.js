@@ -1,6 +1,6 @@
 import { dropMail } from "../mail/outbox.js";
-import { announcePeople, announceUser } from "../organisation/announce.js";
-import { hasOtherMember, keepAnAdmin } from "../organisation/users.js";
+import { announcePeople, announceUser } from "./announce.js";
+import { hasOtherMember, keepAnAdmin } from "./users.js";
 
 /** Leaves a row with nothing personal in it, which the person's reports show as "Former member". */
 export async function eraseUser(tx, user) {

@@ -1,4 +1,4 @@
-import { announcePeople } from "../organisation/announce.js";
+import { announcePeople } from "./announce.js";
 
 export const userByEmail = (db, email) =>
   db.selectFrom("users").selectAll().where("email", "=", email).executeTakeFirst();

@@ -1,6 +1,6 @@
 import { me, passwordChange, profileChange } from "@osr/domain/accounts";
-import { presentOrganisation, presentUser } from "../organisation/present.js";
-import { changeUser, findUser } from "../organisation/users.js";
+import { presentOrganisation, presentUser } from "./present.js";
+import { changeUser, findUser } from "./users.js";
 import { invalid } from "../refusal.js";
 import { clearAttempts } from "./attempts.js";
 import { eraseUser } from "./deletion.js";

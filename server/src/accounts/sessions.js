@@ -1,5 +1,5 @@
 import { v7 } from "uuid";
-import { announceUser } from "../organisation/announce.js";
+import { announceUser } from "./announce.js";
 import { notSignedIn, Refusal } from "../refusal.js";
 import { DAY } from "../time.js";
 import { issueTokens } from "./tokens.js";

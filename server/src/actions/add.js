@@ -3,7 +3,7 @@ import { stepsFor } from "@osr/domain/steps";
 import { notifyOwner } from "../notifications/actions.js";
 import { notAllowed } from "../refusal.js";
 import { findVisibleReport } from "../reports/store.js";
-import { moveReport, notPossibleNow } from "../triage/moves.js";
+import { moveReport, notPossibleNow } from "../workflow/moves.js";
 import { applyChange } from "./change.js";
 import { checkOwner } from "./queries.js";
 import { settleReport } from "./settle.js";

@@ -9,7 +9,7 @@ import {
 } from "@osr/domain/actions";
 import { pageOf } from "@osr/domain/fields";
 import { idParams } from "../http/schemas.js";
-import { photosOf } from "../photos/queries.js";
+import { photosOf } from "../reports/photos.js";
 import { viewerOf } from "../reports/present.js";
 import { addAction, addSpotFix } from "./add.js";
 import { changeAction } from "./change.js";

@@ -1,6 +1,6 @@
 import { actionsResolve } from "@osr/domain/status";
 import { changeReport } from "../reports/store.js";
-import { moveReport } from "../triage/moves.js";
+import { moveReport } from "../workflow/moves.js";
 
 /** Brings a report's status and flags in line with the actions of its current round. */
 export async function settleReport(tx, report, by) {

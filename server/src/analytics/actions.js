@@ -1,6 +1,6 @@
 import { CONTROL_LEVELS } from "@osr/domain/model";
 import { sql } from "kysely";
-import { inOrder, sumOf } from "./counts.js";
+import { inOrder, sumOf } from "../facts/counts.js";
 import { inAreas, inCategory } from "./view.js";
 
 const actionsInView = (db, view) =>

@@ -1,8 +1,8 @@
 import { BACKLOG_AGES } from "@osr/domain/analytics";
 import { countActions } from "./actions.js";
 import { BACKLOG_FIGURES, countOpenReports, isWaiting } from "./backlog.js";
-import { inOrder, ranked, sumOf } from "./counts.js";
-import { eachFact } from "./facts.js";
+import { inOrder, ranked, sumOf } from "../facts/counts.js";
+import { eachFact } from "../facts/facts.js";
 import { countParticipation, countTopics } from "./people.js";
 import { createCharts, createHeadlines, isAccepted } from "./period.js";
 import { createRates, windowsOf } from "./rates.js";

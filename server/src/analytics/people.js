@@ -1,6 +1,6 @@
 import { sql } from "kysely";
-import { inArea } from "../organisation/users.js";
-import { entry } from "./counts.js";
+import { inArea } from "../accounts/users.js";
+import { entry } from "../facts/counts.js";
 import { inAreas, inCategory, reportsInView, spanOf, submittedInRange } from "./view.js";
 
 /*

@@ -1,7 +1,7 @@
 import { RISK_LEVELS, SERIOUS, SEVERITIES } from "@osr/domain/model";
 import { mean, quantileSorted } from "d3-array";
 import { addDays, DAY, HOUR, startOfDay } from "../time.js";
-import { entry, inOrder, ranked, shareOf, sumOf } from "./counts.js";
+import { entry, inOrder, ranked, shareOf, sumOf } from "../facts/counts.js";
 import { spanOf } from "./view.js";
 
 const isFixed = (fact) => !Number.isNaN(fact.timeToClose);

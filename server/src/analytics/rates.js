@@ -1,6 +1,6 @@
 import binomialCdf from "@stdlib/stats-base-dists-binomial-cdf";
 import { addDays, DAY, dayOf, startOfDay } from "../time.js";
-import { entry } from "./counts.js";
+import { entry } from "../facts/counts.js";
 import { queryOf, spanOf } from "./view.js";
 
 /* The two patterns that are statistical tests. docs/figures.md gives the method and its error rates. */

@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 import { ACTION_FIGURES } from "./actions.js";
 import { BACKLOG_FIGURES, openReports } from "./backlog.js";
-import { eachFact } from "./facts.js";
+import { eachFact } from "../facts/facts.js";
 import { ANSWER_COUNTS, remindersDue, staffWithReports, topicAskers } from "./people.js";
 import { isAccepted, PERIOD_FIGURES } from "./period.js";
 import { windowsOf } from "./rates.js";

@@ -1,6 +1,6 @@
 import { stemsOf, wordingLikeness } from "../reports/wording.js";
 import { DAY } from "../time.js";
-import { entry } from "./counts.js";
+import { entry } from "../facts/counts.js";
 import { queryOf } from "./view.js";
 
 const RECENT = 90 * DAY;

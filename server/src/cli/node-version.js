@@ -1,4 +1,4 @@
-import { manifest } from "./manifest.js";
+import { manifest } from "../manifest.js";
 
 export function requireSupportedNode() {
   const needed = manifest.engines.node.replace(">=", "");

@@ -3,7 +3,7 @@ import { LANGUAGES } from "@osr/domain/model";
 import { Command, InvalidArgumentError, Option } from "commander";
 import { backup, moveToPostgres, restore } from "./backup.js";
 import { Failure } from "./failure.js";
-import { manifest } from "./manifest.js";
+import { manifest } from "../manifest.js";
 import { demo, serve } from "./serve.js";
 import { DEFAULT_FOLDER } from "./storage.js";
 

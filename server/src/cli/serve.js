@@ -1,7 +1,7 @@
 import { setFlagsFromString } from "node:v8";
 import { describe, explained, Failure } from "./failure.js";
 import { logger, logRequests } from "./logging.js";
-import { manifest } from "./manifest.js";
+import { manifest } from "../manifest.js";
 import { checkedUrl, memoryDatabase, writableDatabase } from "./storage.js";
 
 const DRAIN_MS = 20_000;

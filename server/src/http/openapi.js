@@ -2,7 +2,7 @@ import swagger from "@fastify/swagger";
 import { can } from "@osr/domain/access";
 import { ROLES } from "@osr/domain/model";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
-import { manifest } from "../cli/manifest.js";
+import { manifest } from "../manifest.js";
 
 const TEXT = { type: "string" };
 const BYTES = { type: "string", format: "binary" };

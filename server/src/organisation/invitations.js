@@ -4,9 +4,9 @@ import { eraseUser } from "../accounts/deletion.js";
 import { insertRows } from "../db/insert.js";
 import { dropMail, queueMail } from "../mail/outbox.js";
 import { Refusal } from "../refusal.js";
-import { announcePeople } from "./announce.js";
-import { checkAreaIds } from "./areas.js";
-import { findUser, newUserRow } from "./users.js";
+import { announcePeople } from "../accounts/announce.js";
+import { checkAreaIds } from "../areas/areas.js";
+import { findUser, newUserRow } from "../accounts/users.js";
 
 const ADDRESS_TAKEN = "accounts:address_taken";
 

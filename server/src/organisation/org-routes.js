@@ -12,10 +12,10 @@ import { pageOf } from "@osr/domain/fields";
 import { idParams } from "../http/schemas.js";
 import { signalMembers } from "../live/signals.js";
 import { loadStaff } from "../notifications/staff.js";
-import { addArea, areasOf, changeArea } from "./areas.js";
-import { pageByName } from "./by-name.js";
+import { addArea, areasOf, changeArea } from "../areas/areas.js";
+import { pageByName } from "../areas/by-name.js";
 import { changeOrganisation, createOrganisation } from "./orgs.js";
-import { presentOrganisation } from "./present.js";
+import { presentOrganisation } from "../accounts/present.js";
 
 export default async function organisationRoutes(app) {
   const { ctx } = app;

@@ -6,8 +6,8 @@ import { insertRows } from "../db/insert.js";
 import { signalMembers } from "../live/signals.js";
 import { Refusal } from "../refusal.js";
 import { moveSchedulesTo } from "../reminders/schedules.js";
-import { addArea } from "./areas.js";
-import { newUserRow } from "./users.js";
+import { addArea } from "../areas/areas.js";
+import { newUserRow } from "../accounts/users.js";
 
 export async function createOrganisation({ ctx, db, now }, identity, details) {
   // There is no organisation to lock yet, and two first people must not both get to make one.

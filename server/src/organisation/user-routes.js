@@ -12,8 +12,8 @@ import { pageOf } from "@osr/domain/fields";
 import { idParams } from "../http/schemas.js";
 import { languageOf, translatorFor } from "../texts.js";
 import { inviteMany, inviteOne, resendInvitation, withdrawInvitation } from "./invitations.js";
-import { presentUser } from "./present.js";
-import { changeUser, listUsers } from "./users.js";
+import { presentUser } from "../accounts/present.js";
+import { changeUser, listUsers } from "../accounts/users.js";
 
 const languageIn = (headers) => languageOf(headers["accept-language"]);
 

@@ -7,7 +7,7 @@ import { signalReport } from "../live/signals.js";
 import { notAllowed, notFound, Refusal } from "../refusal.js";
 import { findReport, findVisibleReport } from "../reports/store.js";
 import { prepareImage } from "./image.js";
-import { presentPhoto, selectPhotos } from "./queries.js";
+import { presentPhoto, selectPhotos } from "../reports/photos.js";
 
 /* A place is where a photo goes: `{ report, actionId }`, found only for those who may add to it. */
 

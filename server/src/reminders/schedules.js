@@ -2,7 +2,7 @@ import { fieldProblems, problem } from "@osr/domain/fields";
 import { newSchedule } from "@osr/domain/reminders";
 import { v7 } from "uuid";
 import { signalMembers } from "../live/signals.js";
-import { checkAreaIds } from "../organisation/areas.js";
+import { checkAreaIds } from "../areas/areas.js";
 import { invalid, notFound } from "../refusal.js";
 import { findTemplate } from "../templates/queries.js";
 import { nextOccurrence, TIMING } from "./occurrences.js";

@@ -1,38 +1,14 @@
 import { pageOf } from "@osr/domain/fields";
-import {
-  reportCounts,
-  reportFilter,
-  reportQuery,
-  reportSummary,
-  submission,
-} from "@osr/domain/reports";
-import { reportDetail } from "@osr/domain/triage";
+import { reportCounts, reportFilter, reportQuery, reportSummary } from "@osr/domain/reports";
 import { idParams } from "../http/schemas.js";
 import { countReports } from "./counts.js";
 import { listReports } from "./list.js";
 import { viewerOf } from "./present.js";
 import { similarReports } from "./similar.js";
 import { findVisibleReport } from "./store.js";
-import { createSubmit } from "./submit.js";
 
 export default async function reportRoutes(app) {
   const { ctx } = app;
-  const submit = createSubmit(ctx);
-
-  app.post(
-    "/reports",
-    {
-      schema: {
-        summary: "Submit a report; a repeated clientId gives the stored one",
-        body: submission,
-        response: { 200: reportDetail, 201: reportDetail },
-      },
-    },
-    async (request, reply) => {
-      const { created, detail } = await submit(viewerOf(ctx, request), request.body);
-      return reply.code(created ? 201 : 200).send(detail);
-    },
-  );
 
   app.get(
     "/reports",

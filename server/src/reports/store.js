@@ -2,7 +2,7 @@ import { seesReport } from "@osr/domain/access";
 import { SENT_STATUSES } from "@osr/domain/model";
 import { NO_AREA } from "@osr/domain/reports";
 import { v7 as newId } from "uuid";
-import { recordReportChanges } from "../analytics/facts.js";
+import { recordReportChanges } from "../facts/facts.js";
 import { addToTotals, insertRows } from "../db/insert.js";
 import { prepared } from "../db/prepared.js";
 import { notFound } from "../refusal.js";

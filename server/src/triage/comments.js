@@ -2,7 +2,7 @@ import { handlesReport, wroteReport } from "@osr/domain/access";
 import { v7 as newId } from "uuid";
 import { notifyCommented } from "../notifications/reports.js";
 import { changeReport } from "../reports/store.js";
-import { firstResponseAfter } from "./moves.js";
+import { firstResponseAfter } from "../workflow/moves.js";
 import { commentRows } from "./timeline.js";
 
 /** Gives the comment, and whether it is new: a repeated `clientId` finds the first one. */

@@ -2,7 +2,7 @@ import { handlesReport, seesReport } from "@osr/domain/access";
 import { disputeDaysLeft, stepsFor } from "@osr/domain/steps";
 import { actionsOfReport } from "../actions/present.js";
 import { prepared } from "../db/prepared.js";
-import { photosOf } from "../photos/queries.js";
+import { photosOf } from "../reports/photos.js";
 import { notFound } from "../refusal.js";
 import { presentSummary, withNames } from "../reports/present.js";
 import { findTemplateVersion } from "../templates/versions.js";

@@ -4,8 +4,8 @@ import { canBeOriginal } from "@osr/domain/triage";
 import { invalid } from "../refusal.js";
 import { findReport } from "../reports/store.js";
 import { requireStep } from "./guard.js";
-import { moveReport } from "./moves.js";
-import { handOverDuplicates, tellOutcome } from "./outcome.js";
+import { moveReport } from "../workflow/moves.js";
+import { handOverDuplicates, tellOutcome } from "../workflow/outcome.js";
 
 export async function markDuplicate(tx, user, report, { originalId, note }) {
   requireStep(tx, user, report, "duplicate");

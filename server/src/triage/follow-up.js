@@ -1,6 +1,6 @@
 import { notifySubmitted } from "../notifications/reports.js";
 import { insertEvents, insertReports } from "../reports/store.js";
-import { handOverDuplicates, tellOutcome } from "./outcome.js";
+import { handOverDuplicates, tellOutcome } from "../workflow/outcome.js";
 
 const CARRIED = `templateId templateVersion authorId confidential areaId category severity
   hazardClass topic topicLabel summary original words answers`.split(/\s+/);

@@ -1,6 +1,6 @@
 import { ownsStep, stepsFor } from "@osr/domain/steps";
 import { notAllowed, Refusal } from "../refusal.js";
-import { notPossibleNow } from "./moves.js";
+import { notPossibleNow } from "../workflow/moves.js";
 
 /** Refuses a step that is not the user's (403), or not possible at present (409). */
 export function requireStep(tx, user, report, name) {

@@ -5,7 +5,7 @@ import { invalid, notAllowed } from "../refusal.js";
 import { changeReport, insertEvents } from "../reports/store.js";
 import { openFollowUp } from "./follow-up.js";
 import { requireStep } from "./guard.js";
-import { moveReport, notPossibleNow } from "./moves.js";
+import { moveReport, notPossibleNow } from "../workflow/moves.js";
 
 function stepTowards(user, report, { from = report.status, to }) {
   const leading = STEP_NAMES.filter((name) => STEPS[name].to === to);

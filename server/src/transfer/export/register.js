@@ -1,4 +1,4 @@
-import { areasOf } from "../../organisation/areas.js";
+import { areasOf } from "../../areas/areas.js";
 import { withNames } from "../../reports/present.js";
 import { handledBy } from "../../reports/scope.js";
 import { headingsOf, rowMaker, wordingFor } from "./cells.js";

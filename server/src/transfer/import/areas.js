@@ -1,5 +1,5 @@
-import { areasOf } from "../../organisation/areas.js";
-import { nameKeyOf } from "../../organisation/by-name.js";
+import { areasOf } from "../../areas/areas.js";
+import { nameKeyOf } from "../../areas/by-name.js";
 
 // Numbers stay whole and keep a minus sign: "Line 1-1" is not "Line 11", nor "Floor -1" "Floor 1".
 const PIECES = /(?<!\S)-\d+|\d+|[^\s\p{Pd}]/gu;

@@ -1,4 +1,4 @@
-import { addArea } from "../../organisation/areas.js";
+import { addArea } from "../../areas/areas.js";
 import { contentOf } from "../../reports/content.js";
 import { insertReports } from "../../reports/store.js";
 import { createTemplate } from "../../templates/service.js";

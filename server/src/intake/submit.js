@@ -7,7 +7,7 @@ import { notifySubmitted } from "../notifications/reports.js";
 import { fulfilReminders } from "../reminders/fulfil.js";
 import { findTemplateVersion } from "../templates/versions.js";
 import { detailOfNew, loadDetail } from "../triage/detail.js";
-import { findReport, insertEvents, insertReports } from "./store.js";
+import { findReport, insertEvents, insertReports } from "../reports/store.js";
 import { reportFrom } from "./submission.js";
 
 const LARGEST_BATCH = 64;

@@ -1,12 +1,12 @@
 import { shorten } from "@osr/domain/text";
 import { sql } from "kysely";
 import { v7 } from "uuid";
-import { expireSessions } from "../accounts/sessions.js";
+import { expireSessions } from "./sessions.js";
 import { signal } from "../live/signals.js";
 import { invalid, notFound, Refusal } from "../refusal.js";
 import { announcePeople, announceUser } from "./announce.js";
-import { checkAreaIds } from "./areas.js";
-import { nameKeyOf, pageByName } from "./by-name.js";
+import { checkAreaIds } from "../areas/areas.js";
+import { nameKeyOf, pageByName } from "../areas/by-name.js";
 
 const usersOf = (db, orgId) =>
   db.selectFrom("users").where("orgId", "=", orgId).where("deletedAt", "is", null);

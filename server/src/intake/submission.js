@@ -2,7 +2,7 @@ import { checkAnswers, valuesOf } from "@osr/domain/answers";
 import { problem } from "@osr/domain/fields";
 import { invalid } from "../refusal.js";
 import { DAY } from "../time.js";
-import { contentOf } from "./content.js";
+import { contentOf } from "../reports/content.js";
 
 const LONGEST_WAIT = 90 * DAY;
 

@@ -1,0 +1,24 @@
+import { submission } from "@osr/domain/reports";
+import { reportDetail } from "@osr/domain/triage";
+import { viewerOf } from "../reports/present.js";
+import { createSubmit } from "./submit.js";
+
+export default async function intakeRoutes(app) {
+  const { ctx } = app;
+  const submit = createSubmit(ctx);
+
+  app.post(
+    "/reports",
+    {
+      schema: {
+        summary: "Submit a report; a repeated clientId gives the stored one",
+        body: submission,
+        response: { 200: reportDetail, 201: reportDetail },
+      },
+    },
+    async (request, reply) => {
+      const { created, detail } = await submit(viewerOf(ctx, request), request.body);
+      return reply.code(created ? 201 : 200).send(detail);
+    },
+  );
+}
