@@ -4,6 +4,7 @@ import cookie from "@fastify/cookie";
 import rateLimit from "@fastify/rate-limit";
 import Fastify from "fastify";
 import helmet from "helmet";
+import { authenticate } from "./accounts/authenticate.js";
 import { createContext, withDefaults } from "./context.js";
 import { sendError } from "./http/errors.js";
 import { guard } from "./http/guard.js";
@@ -40,6 +41,8 @@ export async function buildApp(options = {}) {
   });
   const ctx = await createContext(config, app.log);
   app.decorate("ctx", ctx).addHook("onClose", () => ctx.close());
+  // The guard and the live connection lie below `accounts` in the stack, so they are handed this.
+  app.decorate("authenticate", (request) => authenticate(ctx, request));
   for (const name of ["identity", "user", "org"]) app.decorateRequest(name, null);
 
   // Many clients name the JSON type on every request, also on one with no body.
@@ -63,7 +66,7 @@ export async function buildApp(options = {}) {
     keyGenerator: (request) => request.user?.id ?? request.ip,
     errorResponseBuilder: (request, { ttl }) => tooFast(ttl / 1000),
   });
-  app.addHook("onRequest", guard(ctx, config.rateLimit && app.rateLimit()));
+  app.addHook("onRequest", guard(config.rateLimit && app.rateLimit()));
 
   await describeApi(app);
   await app.register(fastifyAutoload, {

@@ -1,5 +1,4 @@
 import { Server } from "socket.io";
-import { authenticate } from "../accounts/authenticate.js";
 import { notSignedIn, Refusal } from "../refusal.js";
 import { HOUR } from "../time.js";
 import { createCoalescer } from "./coalesce.js";
@@ -8,10 +7,10 @@ import { roomOfUser, roomsOfReport, roomsOfUser } from "./signals.js";
 // Between processes a message has 8,000 bytes.
 const ROOMS_A_MESSAGE = 100;
 
-async function admit(ctx, socket) {
+async function admit(app, socket) {
   const { token } = socket.handshake.auth;
   if (typeof token !== "string") throw notSignedIn();
-  const { user } = await authenticate(ctx, { headers: { authorization: `Bearer ${token}` } });
+  const { user } = await app.authenticate({ headers: { authorization: `Bearer ${token}` } });
   if (!user) throw notSignedIn();
   socket.data.rooms = roomsOfUser(user);
 }
@@ -51,7 +50,7 @@ export default async function liveRoutes(app) {
   });
 
   io.use((socket, next) =>
-    admit(ctx, socket).then(next, (error) => {
+    admit(app, socket).then(next, (error) => {
       if (!(error instanceof Refusal)) ctx.log.error(error.stack);
       next(new Error(error instanceof Refusal ? error.code : "server_error"));
     }),
