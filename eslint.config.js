@@ -2,6 +2,7 @@ import js from "@eslint/js";
 import expo from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
+import { NO_SERVER_CYCLES, SERVER_STACK } from "./server/stack.js";
 
 const app = (...folders) => folders.map((folder) => `./app/src/${folder}`);
 
@@ -11,6 +12,7 @@ const TOOLING = ["./bench", "./checks", "./e2e", "./scripts"];
 const IMPORT_DIRECTIONS = [
   { target: "./domain/src", from: ["./app", "./server", "./domain/test", ...TOOLING] },
   { target: "./server", from: "./app" },
+  ...SERVER_STACK,
   { target: "./server/src", from: ["./server/test", ...TOOLING] },
   {
     target: "./server/src",
@@ -57,6 +59,7 @@ export default defineConfig([
   globalIgnores(["**/dist", "**/.expo", "app/ios", "app/android", "data", "test-results"]),
   js.configs.recommended,
   expo,
+  NO_SERVER_CYCLES,
   {
     languageOptions: { ecmaVersion: "latest", parserOptions: { ecmaVersion: "latest" } },
     rules: {
