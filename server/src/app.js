@@ -6,6 +6,7 @@ import Fastify from "fastify";
 import helmet from "helmet";
 import { authenticate } from "./accounts/authenticate.js";
 import { createContext, withDefaults } from "./context.js";
+import { refuseOldApps } from "./http/app-version.js";
 import { sendError } from "./http/errors.js";
 import { guard } from "./http/guard.js";
 import { describeApi } from "./http/openapi.js";
@@ -59,6 +60,7 @@ export async function buildApp(options = {}) {
     reply.header("cache-control", "no-store");
     setSecurityHeaders(request.raw, reply.raw, done);
   });
+  app.addHook("onRequest", refuseOldApps(config.oldestApp));
   await app.register(cookie);
   await app.register(rateLimit, {
     global: false,

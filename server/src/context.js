@@ -12,6 +12,8 @@ const DEFAULTS = {
   standIn: false,
   allowNewOrgs: false,
   rateLimit: true,
+  /** Raise it in a release whose API earlier apps would misread. */
+  oldestApp: "1.1.0",
   smtpUrl: undefined,
   mailFrom: undefined,
   /** Where people reach the server, for links in mail. */

@@ -37,6 +37,8 @@ const checks = {
   },
 
   android({ android: { manifest } }) {
+    const [application] = manifest.manifest.application;
+    expect(application.$["android:networkSecurityConfig"]).toBe("@xml/network_security_config");
     const own = manifest.manifest["uses-permission"].map(({ $ }) => $);
     const names = (list) => list.map((permission) => permission["android:name"]);
     const removed = names(own.filter((permission) => permission["tools:node"] === "remove"));

@@ -21,6 +21,8 @@ export async function webApp(app) {
     if (path.includes("\0")) throw notFound();
     const caching = HAS_CONTENT_HASH.test(path) ? { maxAge: "1y", immutable: true } : {};
     reply.header("vary", "accept-encoding");
+    // A service worker can otherwise answer only for addresses in its own folder.
+    if (path === "bare-address.js") reply.header("service-worker-allowed", "/");
     return reply.sendFile(/\.\w+$/.test(path) ? path : "index.html", caching);
   });
 }
