@@ -1,9 +1,7 @@
 import { me, signedIn } from "@osr/domain/accounts";
 import { z } from "zod";
-import { currentSession } from "../redux/store";
 import { api } from "./client";
-import { ApiError } from "./errors";
-import { beginSession, currentGrant, endSession, identify } from "./session";
+import { beginSession, currentGrant, endSession } from "./session";
 import { tokenStore } from "./tokenStore";
 import { send } from "./transport";
 
@@ -43,16 +41,6 @@ export async function signOut() {
 
 /** Tells the server of a sign-out in this browser that it did not hear of. */
 export const finishSignOut = async (server) => (tokenStore.hasRemains() ? revoke(server) : null);
-
-/** Moves the session on if the person has become a member, or stopped being one, meanwhile. */
-export async function fetchMe() {
-  const asked = currentSession();
-  const reply = await api.get("/me", me);
-  const userId = reply.user?.id ?? null;
-  if (userId === asked.userId) return reply;
-  if (asked === currentSession()) await identify(userId);
-  throw new ApiError("unauthorized");
-}
 
 export const changeProfile = (changes) => api.patch("/me", changes, me);
 export const changePassword = (passwords) => api.put("/me/password", passwords, null);

@@ -1,10 +1,9 @@
 import { pageOf } from "@osr/domain/fields";
-import { reminder, schedule } from "@osr/domain/reminders";
+import { reminder } from "@osr/domain/reminders";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { keysStartingWith, storagePrefix } from "../helpers/storage";
 import { currentSession } from "../redux/store";
 import { api } from "./client";
-import { fetchEveryPage } from "./paging";
 
 const reminderPage = pageOf(reminder);
 
@@ -33,13 +32,6 @@ export async function fetchReminders() {
   const shown = await api.get("/reminders", reminderPage);
   return { coming: coming.items, shown: shown.items };
 }
-
-export const fetchSchedules = () => fetchEveryPage("/schedules", pageOf(schedule));
-
-export const saveSchedule = ({ id, ...fields }) =>
-  id ? api.patch(`/schedules/${id}`, fields, schedule) : api.post("/schedules", fields, schedule);
-
-export const deleteSchedule = (id) => api.delete(`/schedules/${id}`, null);
 
 export const registerDevice = (token) => api.put(`/me/devices/${token}`, {}, null);
 

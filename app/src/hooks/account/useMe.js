@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { fetchMe } from "../../api/account";
+import { fetchMe } from "../../api/me";
 
 export const meQuery = { queryKey: ["me"], queryFn: fetchMe, staleTime: 60_000 };
 

@@ -1,5 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
-import { fetchAreas, saveArea } from "../../api/organisation";
+import { fetchAreas, saveArea } from "../../api/areas";
 
 /** Every work area, retired ones included. */
 export const useAreas = () =>

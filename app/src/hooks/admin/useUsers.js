@@ -6,7 +6,7 @@ import {
   inviteOne,
   resendInvitation,
   withdrawInvitation,
-} from "../../api/organisation";
+} from "../../api/users";
 import { pagedBy } from "../../api/paging";
 
 export const useUsers = (filter) =>

@@ -1,5 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
-import { deleteSchedule, fetchSchedules, saveSchedule } from "../../api/reminders";
+import { deleteSchedule, fetchSchedules, saveSchedule } from "../../api/schedules";
 
 export const useSchedules = () => useQuery({ queryKey: ["schedules"], queryFn: fetchSchedules });
 
