@@ -1,4 +1,4 @@
-import { addressesIn } from "../../src/helpers/addresses";
+import { addressesIn } from "../../src/features/admin/lib/addresses";
 
 test.each([
   ["a@x.co, b@x.co", ["a@x.co", "b@x.co"]],

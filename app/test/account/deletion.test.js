@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
-import { keepNothingToReport } from "../../src/api/reminders";
+import { keepNothingToReport } from "../../src/features/reminders/api/reminders";
 import { press, renderApp, signInAs, type } from "../support/app";
 import { startServer } from "../support/server";
 

@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { printAsync } from "expo-print";
 import fc from "fast-check";
 import { dark } from "../../src/assets/theme/colors";
-import { AXIS_FONT, layOutTrend, trendPaint } from "../../src/helpers/analytics/geometry";
+import { AXIS_FONT, layOutTrend, trendPaint } from "../../src/features/analytics/lib/geometry";
 import { addDays } from "../../src/helpers/dates";
 // Compiled here, since with a cold cache it would outlast a wait.
 import "../../src/screens/analytics/AnalyticsScreen";

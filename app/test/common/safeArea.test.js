@@ -3,7 +3,7 @@ import { render, screen } from "@testing-library/react-native";
 import { StyleSheet } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Screen, Sheet } from "../../src/components";
-import { PhotoViewer } from "../../src/components/photos/PhotoViewer";
+import { PhotoViewer } from "../../src/features/photos/components/PhotoViewer";
 
 // A notch on one side, and Android's three buttons on the other.
 const insets = { top: 0, bottom: 0, left: 59, right: 48 };

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { setNotificationHandler } from "expo-notifications";
 import { AppState, Linking } from "react-native";
 import { watchConnection } from "../../src/api/connection";
-import { pushGateway } from "../../src/push/gateway";
+import { pushGateway } from "../../src/features/reminders/lib/gateway";
 import { press, renderApp, signInAs } from "../support/app";
 import { startServer } from "../support/server";
 

@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { onLiveEvent } from "../../src/api/live";
 import { cacheKey } from "../../src/helpers/storage";
-import { pushGateway } from "../../src/push/gateway";
+import { pushGateway } from "../../src/features/reminders/lib/gateway";
 import { currentSession } from "../../src/redux/store";
 import { press, renderApp, setOffline, signInAs, type } from "../support/app";
 import { tray } from "../support/fakes/notifications";

@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { crc32, deflateSync } from "node:zlib";
 import { AxiosError } from "axios";
-import { uploadPhoto } from "../../src/api/photos";
-import { submitReport } from "../../src/api/submissions";
-import { createDraftWriter } from "../../src/offline/draftWriter";
-import { createOutbox } from "../../src/offline/outbox";
-import { createSender } from "../../src/offline/sender";
+import { uploadPhoto } from "../../src/features/photos/api/photos";
+import { submitReport } from "../../src/features/queue/api/submissions";
+import { createDraftWriter } from "../../src/features/queue/lib/draftWriter";
+import { createOutbox } from "../../src/features/queue/lib/outbox";
+import { createSender } from "../../src/features/queue/lib/sender";
 
 const LARGEST_VALUE = 2 * 1024 * 1024;
 

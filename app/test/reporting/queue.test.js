@@ -1,6 +1,6 @@
 import fc from "fast-check";
-import { createDraftWriter, deleteDraft } from "../../src/offline/draftWriter";
-import { retried } from "../../src/offline/records";
+import { createDraftWriter, deleteDraft } from "../../src/features/queue/lib/draftWriter";
+import { retried } from "../../src/features/queue/lib/records";
 import { interceptRequests, signInAs } from "../support/app";
 import { startServer } from "../support/server";
 import { createPhone, NETWORK } from "./phone";

@@ -4,9 +4,9 @@ import { readFileSync, writeFileSync } from "node:fs";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { File, Paths } from "expo-file-system";
 import { storagePrefix } from "../../src/helpers/storage";
-import { createDraftWriter } from "../../src/offline/draftWriter";
-import { createOutbox } from "../../src/offline/outbox";
-import { photoFiles } from "../../src/offline/photoFiles";
+import { createDraftWriter } from "../../src/features/queue/lib/draftWriter";
+import { createOutbox } from "../../src/features/queue/lib/outbox";
+import { photoFiles } from "../../src/features/photos/lib/photoFiles";
 import { pngOfWidth } from "../reporting/phone";
 import { FIXTURES, SERVER, signInOnStored } from "./fixtures";
 

@@ -1,4 +1,4 @@
-import { LanguageSync } from "../../components/account/LanguageSync";
+import { LanguageSync } from "../../features/account/components/LanguageSync";
 import SettingsScreen from "../../screens/account/SettingsScreen";
 
 export default {

@@ -1,4 +1,4 @@
-import { LiveConnection } from "../../components/notifications/LiveConnection";
+import { LiveConnection } from "../../features/notifications/components/LiveConnection";
 import NotificationsScreen from "../../screens/notifications/NotificationsScreen";
 
 export default {

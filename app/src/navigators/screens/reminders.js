@@ -1,4 +1,4 @@
-import { PushDelivery } from "../../push/PushDelivery";
+import { PushDelivery } from "../../features/reminders/components/PushDelivery";
 
 export default {
   screens: [

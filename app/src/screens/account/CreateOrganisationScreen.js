@@ -2,12 +2,12 @@ import { newOrganisation } from "@osr/domain/accounts";
 import { getCalendars, getLocales } from "expo-localization";
 import { useTranslation } from "react-i18next";
 import { Button, FieldError, QueryState, Text, TextField } from "../../components";
-import { SignOutButton } from "../../components/account/SignOutButton";
-import { WelcomeFrame } from "../../components/account/WelcomeFrame";
-import { PlaceFields } from "../../components/admin/PlaceFields";
-import { useMe } from "../../hooks/account/useMe";
-import { useCreateOrganisation } from "../../hooks/admin/useOrganisation";
-import { usePlaces } from "../../hooks/admin/usePlaces";
+import { SignOutButton } from "../../features/account/components/SignOutButton";
+import { WelcomeFrame } from "../../features/account/components/WelcomeFrame";
+import { PlaceFields } from "../../features/organisation/components/PlaceFields";
+import { useMe } from "../../hooks/useMe";
+import { useCreateOrganisation } from "../../features/organisation/hooks/useOrganisation";
+import { usePlaces } from "../../features/organisation/hooks/usePlaces";
 import { useForm } from "../../hooks/useForm";
 
 function fromDevice({ likelyCountry }) {

@@ -1,14 +1,18 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Avatar, Row, RowGroup, Screen, Section, SwitchRow, Text } from "../../components";
-import { DeletionDialog, SignOutDialog } from "../../components/account/LeavingDialogs";
-import { LanguageSheet, PasswordSheet, ProfileSheet } from "../../components/account/ProfileSheets";
-import { StandInNotice } from "../../components/account/StandInNotice";
-import { LinkRows } from "../../components/admin/LinkRows";
-import { useMe } from "../../hooks/account/useMe";
-import { useSession } from "../../hooks/account/useSession";
-import { useAreaNames } from "../../hooks/admin/useAreas";
-import { usePushToggle } from "../../hooks/reminders/usePushToggle";
+import { DeletionDialog, SignOutDialog } from "../../features/account/components/LeavingDialogs";
+import {
+  LanguageSheet,
+  PasswordSheet,
+  ProfileSheet,
+} from "../../features/account/components/ProfileSheets";
+import { StandInNotice } from "../../features/account/components/StandInNotice";
+import { LinkRows } from "../../components/LinkRows";
+import { useMe } from "../../hooks/useMe";
+import { useSession } from "../../hooks/useSession";
+import { useAreaNames } from "../../features/areas/hooks/useAreas";
+import { usePushToggle } from "../../features/reminders/hooks/usePushToggle";
 
 const WORK_SCREENS = ["AdminSetup", "Actions", "Training", "Schedules", "ResponseTimes"];
 

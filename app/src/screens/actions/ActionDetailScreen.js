@@ -14,18 +14,18 @@ import {
   toast,
   WhenLoaded,
 } from "../../components";
-import { CancelButton } from "../../components/actions/CancelButton";
-import { Facts } from "../../components/actions/Facts";
-import { dueText, placeText } from "../../components/actions/wording";
-import { PhotoPicker } from "../../components/photos/PhotoPicker";
-import { PhotoStrip } from "../../components/photos/PhotoStrip";
-import { UnsentPhotos } from "../../components/reporting/UnsentPhotos";
+import { CancelButton } from "../../features/actions/components/CancelButton";
+import { Facts } from "../../features/actions/components/Facts";
+import { dueText, placeText } from "../../features/actions/lib/wording";
+import { PhotoPicker } from "../../features/photos/components/PhotoPicker";
+import { PhotoStrip } from "../../features/photos/components/PhotoStrip";
+import { UnsentPhotos } from "../../features/queue/components/UnsentPhotos";
 import { formatDay, formatInstant } from "../../helpers/dates";
-import { useMe } from "../../hooks/account/useMe";
-import { useAction, useChangeAction } from "../../hooks/actions/useAction";
-import { useMarkSeen } from "../../hooks/notifications/useMarkSeen";
-import { useActionPhotos } from "../../hooks/photos/useActionPhotos";
-import { keptField, useKeptText } from "../../hooks/triage/useKeptText";
+import { useMe } from "../../hooks/useMe";
+import { useAction, useChangeAction } from "../../features/actions/hooks/useAction";
+import { useMarkSeen } from "../../features/notifications/hooks/useMarkSeen";
+import { useActionPhotos } from "../../features/queue/hooks/useActionPhotos";
+import { keptField, useKeptText } from "../../hooks/useKeptText";
 import { useForm } from "../../hooks/useForm";
 
 function factsOf(t, action, timezone) {

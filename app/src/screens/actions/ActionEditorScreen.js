@@ -1,15 +1,15 @@
 import { actionChange, newAction, suggestedDays, titleFrom } from "@osr/domain/actions";
 import { useTranslation } from "react-i18next";
 import { Card, FormScreen, TextField, toast, WhenLoaded } from "../../components";
-import { ControlField } from "../../components/actions/ControlField";
-import { DueDateField } from "../../components/actions/DueDateField";
-import { OwnerField } from "../../components/actions/PeopleField";
-import { ReportContext } from "../../components/actions/ReportContext";
+import { ControlField } from "../../features/actions/components/ControlField";
+import { DueDateField } from "../../features/actions/components/DueDateField";
+import { OwnerField } from "../../features/actions/components/PeopleField";
+import { ReportContext } from "../../features/actions/components/ReportContext";
 import { addDays, formatDay, todayIn } from "../../helpers/dates";
-import { useMe } from "../../hooks/account/useMe";
-import { useAction, useAddAction, useChangeAction } from "../../hooks/actions/useAction";
-import { useEditForm } from "../../hooks/actions/useEditForm";
-import { useReport } from "../../hooks/triage/useReport";
+import { useMe } from "../../hooks/useMe";
+import { useAction, useAddAction, useChangeAction } from "../../features/actions/hooks/useAction";
+import { useEditForm } from "../../features/actions/hooks/useEditForm";
+import { useReport } from "../../features/reports/hooks/useReport";
 import { useForm } from "../../hooks/useForm";
 
 function Fields({ form, areaId, others, dueHelp, afterDate, autoFocus }) {

@@ -1,10 +1,10 @@
 import { can } from "@osr/domain/access";
 import { useTranslation } from "react-i18next";
 import { ChoiceChips, IconButton, PagedList, Screen, Segments } from "../../components";
-import { ActionCard } from "../../components/actions/ActionCard";
-import { useMe } from "../../hooks/account/useMe";
-import { useActionCounts } from "../../hooks/actions/useActionCounts";
-import { useActions } from "../../hooks/actions/useActions";
+import { ActionCard } from "../../features/actions/components/ActionCard";
+import { useMe } from "../../hooks/useMe";
+import { useActionCounts } from "../../features/actions/hooks/useActionCounts";
+import { useActions } from "../../features/actions/hooks/useActions";
 
 const SCOPES = { mine: { mine: true }, all: { handled: true } };
 const FILTERS = {

@@ -15,19 +15,19 @@ import {
   toast,
   WhenLoaded,
 } from "../../components";
-import { DueDateField } from "../../components/actions/DueDateField";
-import { OwnerField } from "../../components/actions/PeopleField";
-import { placeText, topicText } from "../../components/actions/wording";
+import { DueDateField } from "../../features/actions/components/DueDateField";
+import { OwnerField } from "../../features/actions/components/PeopleField";
+import { placeText, topicText } from "../../features/actions/lib/wording";
 import { toggled } from "../../components/Chip";
 import { addDays, formatDay, todayIn } from "../../helpers/dates";
-import { useMe } from "../../hooks/account/useMe";
-import { useEditForm } from "../../hooks/actions/useEditForm";
+import { useMe } from "../../hooks/useMe";
+import { useEditForm } from "../../features/actions/hooks/useEditForm";
 import {
   useChangeCourse,
   useCourse,
   usePlanCourse,
   useRequests,
-} from "../../hooks/actions/useTraining";
+} from "../../features/training/hooks/useTraining";
 import { useForm } from "../../hooks/useForm";
 
 const DAYS_AHEAD = 7;

@@ -13,13 +13,13 @@ import {
   toast,
   WhenLoaded,
 } from "../../components";
-import { StateChip } from "../../components/actions/ActionState";
-import { CancelButton } from "../../components/actions/CancelButton";
-import { Facts } from "../../components/actions/Facts";
-import { AttendeesField } from "../../components/actions/PeopleField";
-import { placeText } from "../../components/actions/wording";
+import { StateChip } from "../../features/actions/components/ActionState";
+import { CancelButton } from "../../features/actions/components/CancelButton";
+import { Facts } from "../../features/actions/components/Facts";
+import { AttendeesField } from "../../features/actions/components/PeopleField";
+import { placeText } from "../../features/actions/lib/wording";
 import { formatDay } from "../../helpers/dates";
-import { useChangeCourse, useCourse } from "../../hooks/actions/useTraining";
+import { useChangeCourse, useCourse } from "../../features/training/hooks/useTraining";
 import { useForm } from "../../hooks/useForm";
 
 const attendance = courseChange.refine(({ attendeeIds }) => attendeeIds.length > 0, {

@@ -1,10 +1,10 @@
 import { spotFix, titleFrom } from "@osr/domain/actions";
 import { useTranslation } from "react-i18next";
 import { Card, FormScreen, Text, TextField, toast, WhenLoaded } from "../../components";
-import { ControlField } from "../../components/actions/ControlField";
-import { ReportContext } from "../../components/actions/ReportContext";
-import { useAddSpotFix } from "../../hooks/actions/useAction";
-import { useReport } from "../../hooks/triage/useReport";
+import { ControlField } from "../../features/actions/components/ControlField";
+import { ReportContext } from "../../features/actions/components/ReportContext";
+import { useAddSpotFix } from "../../features/actions/hooks/useAction";
+import { useReport } from "../../features/reports/hooks/useReport";
 import { useForm } from "../../hooks/useForm";
 
 function SpotFix({ report, onSaved }) {

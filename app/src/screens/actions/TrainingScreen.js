@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { Card, CategoryTile, PagedList, Row, Screen, Segments } from "../../components";
-import { StateChip, StateTile } from "../../components/actions/ActionState";
-import { topicText } from "../../components/actions/wording";
+import { StateChip, StateTile } from "../../features/actions/components/ActionState";
+import { topicText } from "../../features/actions/lib/wording";
 import { formatDay } from "../../helpers/dates";
-import { useCourses, useNeeds } from "../../hooks/actions/useTraining";
+import { useCourses, useNeeds } from "../../features/training/hooks/useTraining";
 
 const VIEWS = ["needs", "open", "done"];
 

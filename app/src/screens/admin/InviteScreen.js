@@ -2,10 +2,10 @@ import { invitation, invitations } from "@osr/domain/accounts";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, Card, FormScreen, Segments, Text, TextField, toast } from "../../components";
-import { NoMailNotice } from "../../components/admin/NoMailNotice";
-import { PlacementFields } from "../../components/admin/PlacementFields";
-import { addressesIn } from "../../helpers/addresses";
-import { useInviteMany, useInviteOne } from "../../hooks/admin/useUsers";
+import { NoMailNotice } from "../../features/admin/components/NoMailNotice";
+import { PlacementFields } from "../../features/admin/components/PlacementFields";
+import { addressesIn } from "../../features/admin/lib/addresses";
+import { useInviteMany, useInviteOne } from "../../features/admin/hooks/useUsers";
 import { useForm } from "../../hooks/useForm";
 
 const ADDRESS_INPUT = { autoCapitalize: "none", autoCorrect: false, autoComplete: "off" };

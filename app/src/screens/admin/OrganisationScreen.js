@@ -1,9 +1,9 @@
 import { organisationChange } from "@osr/domain/accounts";
 import { useTranslation } from "react-i18next";
 import { Card, FormScreen, Section, Text, TextField, toast } from "../../components";
-import { PlaceFields } from "../../components/admin/PlaceFields";
-import { useMe } from "../../hooks/account/useMe";
-import { useChangeOrganisation } from "../../hooks/admin/useOrganisation";
+import { PlaceFields } from "../../features/organisation/components/PlaceFields";
+import { useMe } from "../../hooks/useMe";
+import { useChangeOrganisation } from "../../features/organisation/hooks/useOrganisation";
 import { useForm } from "../../hooks/useForm";
 
 export default function OrganisationScreen({ navigation }) {

@@ -14,9 +14,9 @@ import {
   Stack,
   Text,
 } from "../../components";
-import { UserSheet } from "../../components/admin/UserSheet";
-import { useAreaNames } from "../../hooks/admin/useAreas";
-import { useUsers } from "../../hooks/admin/useUsers";
+import { UserSheet } from "../../features/admin/components/UserSheet";
+import { useAreaNames } from "../../features/areas/hooks/useAreas";
+import { useUsers } from "../../features/admin/hooks/useUsers";
 import { useDebounced } from "../../hooks/useDebounced";
 
 const FILTERS = { all: {}, invited: { invited: true }, deactivated: { active: false } };

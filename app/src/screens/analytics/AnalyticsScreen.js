@@ -2,11 +2,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { errorText } from "../../api/errors";
 import { Banner, QueryState, Screen, Stack } from "../../components";
-import { ExportMenu } from "../../components/analytics/ExportMenu";
-import { Filters, RangeSheet } from "../../components/analytics/Filters";
-import { Overview } from "../../components/analytics/Overview";
-import { useFilter } from "../../hooks/analytics/useFilter";
-import { useOverview } from "../../hooks/analytics/useOverview";
+import { ExportMenu } from "../../features/analytics/components/ExportMenu";
+import { Filters, RangeSheet } from "../../features/analytics/components/Filters";
+import { Overview } from "../../features/analytics/components/Overview";
+import { useFilter } from "../../features/analytics/hooks/useFilter";
+import { useOverview } from "../../features/analytics/hooks/useOverview";
 
 const GRID_WIDTH = 1240;
 

@@ -15,11 +15,15 @@ import {
   Text,
   toast,
 } from "../../components";
-import { ERROR_CORRECTION, posterLink, printPosters } from "../../components/forms/printPosters";
-import { useMe } from "../../hooks/account/useMe";
-import { useSession } from "../../hooks/account/useSession";
-import { useAreas } from "../../hooks/admin/useAreas";
-import { useTemplates } from "../../hooks/forms/useTemplates";
+import {
+  ERROR_CORRECTION,
+  posterLink,
+  printPosters,
+} from "../../features/posters/lib/printPosters";
+import { useMe } from "../../hooks/useMe";
+import { useSession } from "../../hooks/useSession";
+import { useAreas } from "../../features/areas/hooks/useAreas";
+import { useTemplates } from "../../features/forms/hooks/useTemplates";
 
 const THIS_DEVICE_ONLY = /^https?:\/\/(localhost|127(\.\d+){3}|\[::1\])(:|\/|$)/;
 

@@ -11,9 +11,9 @@ import {
   Section,
   toast,
 } from "../../components";
-import { StarterList } from "../../components/forms/StarterList";
-import { useRestoreTemplate } from "../../hooks/forms/useTemplateChanges";
-import { useTemplates } from "../../hooks/forms/useTemplates";
+import { StarterList } from "../../features/formEditor/components/StarterList";
+import { useRestoreTemplate } from "../../features/formEditor/hooks/useTemplateChanges";
+import { useTemplates } from "../../features/forms/hooks/useTemplates";
 
 export default function TemplatesScreen({ navigation }) {
   const { t } = useTranslation("forms");

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { IconButton, PagedList, Screen, toast } from "../../components";
-import { NotificationCard } from "../../components/notifications/NotificationCard";
+import { NotificationCard } from "../../features/notifications/components/NotificationCard";
 import {
   useMarkRead,
   useNotifications,
   useUnreadCount,
-} from "../../hooks/notifications/useNotifications";
+} from "../../features/notifications/hooks/useNotifications";
 
 export default function NotificationsScreen() {
   const { t } = useTranslation("notifications");

@@ -13,13 +13,13 @@ import {
   SwitchRow,
   toast,
 } from "../../components";
-import { DeleteScheduleButton } from "../../components/reminders/DeleteScheduleButton";
-import { hourName, weekdayName } from "../../components/reminders/scheduleWords";
-import { areaOptions } from "../../helpers/areaOptions";
-import { useMe } from "../../hooks/account/useMe";
-import { useAreas } from "../../hooks/admin/useAreas";
-import { useTemplates } from "../../hooks/forms/useTemplates";
-import { useSaveSchedule, useSchedules } from "../../hooks/reminders/useSchedules";
+import { DeleteScheduleButton } from "../../features/schedules/components/DeleteScheduleButton";
+import { hourName, weekdayName } from "../../features/schedules/lib/scheduleWords";
+import { areaOptions } from "../../features/areas/lib/areaOptions";
+import { useMe } from "../../hooks/useMe";
+import { useAreas } from "../../features/areas/hooks/useAreas";
+import { useTemplates } from "../../features/forms/hooks/useTemplates";
+import { useSaveSchedule, useSchedules } from "../../features/schedules/hooks/useSchedules";
 import { useForm } from "../../hooks/useForm";
 
 const BLANK = { templateId: null, areaIds: [], rule: "weekly", hourLocal: 9, active: true };

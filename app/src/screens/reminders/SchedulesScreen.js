@@ -1,10 +1,10 @@
 import { can } from "@osr/domain/access";
 import { useTranslation } from "react-i18next";
 import { Button, EmptyState, QueryState, Screen } from "../../components";
-import { ScheduleCard } from "../../components/reminders/ScheduleCard";
-import { useMe } from "../../hooks/account/useMe";
-import { useTemplates } from "../../hooks/forms/useTemplates";
-import { useSchedules } from "../../hooks/reminders/useSchedules";
+import { ScheduleCard } from "../../features/schedules/components/ScheduleCard";
+import { useMe } from "../../hooks/useMe";
+import { useTemplates } from "../../features/forms/hooks/useTemplates";
+import { useSchedules } from "../../features/schedules/hooks/useSchedules";
 
 export default function SchedulesScreen({ navigation }) {
   const { t } = useTranslation("reminders");

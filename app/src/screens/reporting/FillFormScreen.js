@@ -1,11 +1,11 @@
 import { useCallback, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, LoadingState, QueryState, Screen } from "../../components";
-import { FormList } from "../../components/reporting/FormList";
-import { GivenArea } from "../../components/reporting/GivenArea";
-import { ReportForm } from "../../components/reporting/ReportForm";
-import { useFormStart } from "../../hooks/reporting/useFormStart";
-import { isDraft } from "../../offline/records";
+import { FormList } from "../../features/reporting/components/FormList";
+import { GivenArea } from "../../features/reporting/components/GivenArea";
+import { ReportForm } from "../../features/reporting/components/ReportForm";
+import { useFormStart } from "../../features/reporting/hooks/useFormStart";
+import { isDraft } from "../../features/queue/lib/records";
 
 export default function FillFormScreen({ route: { params = {} }, navigation }) {
   // A reminder or a link can lead here while another form is open.

@@ -2,14 +2,14 @@ import { FIXED_STATUSES, OPEN_STATUSES } from "@osr/domain/model";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { FigureCard, Inline, QueryState, Section } from "../../components";
-import { ReminderList } from "../../components/reminders/ReminderList";
-import { FormList } from "../../components/reporting/FormList";
-import { HomeFrame } from "../../components/reporting/HomeFrame";
-import { UnsentBanner } from "../../components/reporting/UnsentBanner";
-import { useActionCounts } from "../../hooks/actions/useActionCounts";
-import { useTemplates } from "../../hooks/forms/useTemplates";
-import { useOwnCounts } from "../../hooks/reporting/useOwnReports";
-import { useRefreshAll } from "../../hooks/reporting/useRefreshAll";
+import { ReminderList } from "../../features/reminders/components/ReminderList";
+import { FormList } from "../../features/reporting/components/FormList";
+import { HomeFrame } from "../../features/reporting/components/HomeFrame";
+import { UnsentBanner } from "../../features/queue/components/UnsentBanner";
+import { useActionCounts } from "../../features/actions/hooks/useActionCounts";
+import { useTemplates } from "../../features/forms/hooks/useTemplates";
+import { useOwnCounts } from "../../features/reports/hooks/useOwnReports";
+import { useRefreshAll } from "../../features/reporting/hooks/useRefreshAll";
 
 export default function HomeScreen({ navigation }) {
   const { t } = useTranslation("reporting");

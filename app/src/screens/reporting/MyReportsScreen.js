@@ -1,15 +1,15 @@
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, PagedList, Screen, toast } from "../../components";
-import { DeleteDraftDialog } from "../../components/reporting/DeleteDraftDialog";
-import { LocalReportCard } from "../../components/reporting/LocalReportCard";
-import { RetryButton } from "../../components/reporting/RetryButton";
-import { StatusButton, StatusSegments } from "../../components/reporting/StatusFilter";
-import { UnsentPhotos } from "../../components/reporting/UnsentPhotos";
-import { ReportCard } from "../../components/triage/ReportCard";
-import { useMyReports } from "../../hooks/reporting/useMyReports";
-import { useLocalReports, useOutbox } from "../../hooks/reporting/useOutbox";
-import { hasFailed, isDraft, isSynced } from "../../offline/records";
+import { DeleteDraftDialog } from "../../features/reporting/components/DeleteDraftDialog";
+import { LocalReportCard } from "../../features/reporting/components/LocalReportCard";
+import { RetryButton } from "../../features/queue/components/RetryButton";
+import { StatusButton, StatusSegments } from "../../features/reporting/components/StatusFilter";
+import { UnsentPhotos } from "../../features/queue/components/UnsentPhotos";
+import { ReportCard } from "../../features/reports/components/ReportCard";
+import { useMyReports } from "../../features/reporting/hooks/useMyReports";
+import { useLocalReports, useOutbox } from "../../features/queue/hooks/useOutbox";
+import { hasFailed, isDraft, isSynced } from "../../features/queue/lib/records";
 
 const keyOf = (item) => item.clientId ?? item.id;
 

@@ -12,11 +12,11 @@ import {
   Screen,
   Section,
 } from "../../components";
-import { ColumnMatcher } from "../../components/transfer/ColumnMatcher";
-import { FileIntro } from "../../components/transfer/FileIntro";
-import { ImportOutcome } from "../../components/transfer/ImportOutcome";
-import { ImportProgress } from "../../components/transfer/ImportProgress";
-import { useImport } from "../../hooks/transfer/useImport";
+import { ColumnMatcher } from "../../features/transfer/components/ColumnMatcher";
+import { FileIntro } from "../../features/transfer/components/FileIntro";
+import { ImportOutcome } from "../../features/transfer/components/ImportOutcome";
+import { ImportProgress } from "../../features/transfer/components/ImportProgress";
+import { useImport } from "../../features/transfer/hooks/useImport";
 
 const SHOWN_BY_THEIR_FIELD = [...IMPORT_FIELDS, "dateOrder", "encoding"];
 

@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { makeStyles } from "../../assets/theme";
 import { EmptyState, Screen } from "../../components";
-import { InboxList } from "../../components/triage/InboxList";
-import { ReportView } from "../../components/triage/ReportView";
-import { useInbox } from "../../hooks/triage/useInbox";
+import { InboxList } from "../../features/triage/components/InboxList";
+import { ReportView } from "../../features/triage/components/ReportView";
+import { useInbox } from "../../features/triage/hooks/useInbox";
 import { useWide } from "../../hooks/useWide";
 
 // Typing a search leaves the open report alone.

@@ -1,4 +1,4 @@
-import { ReportView } from "../../components/triage/ReportView";
+import { ReportView } from "../../features/triage/components/ReportView";
 
 export default function ReportDetailScreen({ route, navigation }) {
   const { id, show } = route.params;

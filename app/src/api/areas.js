@@ -1,8 +1,0 @@
-import { area } from "@osr/domain/accounts";
-import { pageOf } from "@osr/domain/fields";
-import { api } from "./client";
-import { fetchEveryPage } from "./paging";
-
-export const fetchAreas = () => fetchEveryPage("/areas", pageOf(area));
-export const saveArea = ({ id, ...fields }) =>
-  id ? api.patch(`/areas/${id}`, fields, area) : api.post("/areas", fields, area);

@@ -1,0 +1,43 @@
+import { can } from "@osr/domain/access";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Row, RowGroup, Section } from ".";
+import { useMe } from "../hooks/useMe";
+
+const LINKS = {
+  AdminSetup: { icon: "business", tone: "brand", needs: "manageOrganisation" },
+  Users: { icon: "people", tone: "blue", needs: "manageOrganisation" },
+  Areas: { icon: "location", tone: "green", needs: "manageOrganisation" },
+  Templates: { icon: "document-text", tone: "brand", needs: "manageForms" },
+  Posters: { icon: "qr-code", tone: "teal", needs: "manageForms" },
+  Schedules: { icon: "alarm", tone: "amber", needs: "manageSchedules" },
+  ResponseTimes: { icon: "timer", tone: "red", needs: "setResponseTimes" },
+  Import: { icon: "cloud-upload", tone: "grey", needs: "importReports" },
+  Actions: { icon: "construct", tone: "purple", needs: "triage", params: { view: "all" } },
+  Training: { icon: "school", tone: "blue", needs: "triage" },
+};
+
+/** A group of rows that lead to those of `screens` that the user's role may open. */
+export function LinkRows({ title, screens }) {
+  const { t } = useTranslation("admin");
+  const navigation = useNavigation();
+  const { user } = useMe();
+  const allowed = screens.filter((name) => can(user, LINKS[name].needs));
+  if (allowed.length === 0) return null;
+  return (
+    <Section quiet title={title}>
+      <RowGroup>
+        {allowed.map((name) => (
+          <Row
+            key={name}
+            icon={LINKS[name].icon}
+            tone={LINKS[name].tone}
+            label={t(`link.${name}.label`)}
+            hint={t(`link.${name}.hint`)}
+            onPress={() => navigation.navigate(name, LINKS[name].params)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,6 +1,0 @@
-import { useLanguageSync } from "../../hooks/account/useLanguageSync";
-
-export function LanguageSync() {
-  useLanguageSync();
-  return null;
-}

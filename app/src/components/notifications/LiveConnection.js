@@ -1,6 +1,0 @@
-import { useLiveUpdates } from "../../hooks/notifications/useLiveUpdates";
-
-export function LiveConnection() {
-  useLiveUpdates();
-  return null;
-}

@@ -1,0 +1,47 @@
+import { me, signedIn } from "@osr/domain/accounts";
+import { z } from "zod";
+import { api } from "../../../api/client";
+import { beginSession, currentGrant, endSession } from "../../../api/session";
+import { tokenStore } from "../../../api/tokenStore";
+import { send } from "../../../api/transport";
+
+const health = z.object({ standIn: z.boolean(), sendsMail: z.boolean().default(true) });
+const SIGN_OUT_WAIT_MS = 4000;
+
+export const fetchHealth = (server) => send({ server, url: "/health", schema: health });
+
+export const requestCode = ({ server, email }) =>
+  send({ server, method: "post", url: "/auth/code", data: { email }, schema: null });
+
+let revoking = null;
+
+function revoke(server, refreshToken) {
+  const request = { server, method: "post", url: "/auth/sign-out", data: { refreshToken } };
+  revoking ??= send({ ...request, schema: null, timeout: SIGN_OUT_WAIT_MS }).finally(() => {
+    revoking = null;
+  });
+  return revoking;
+}
+
+export async function signIn({ server, ...credentials }) {
+  // In a browser, a late reply to the last sign-out would clear the new cookies.
+  await revoking?.catch(() => {});
+  const data = { ...credentials, ...tokenStore.delivery };
+  const reply = await send({ server, method: "post", url: "/auth/verify", data, schema: signedIn });
+  await beginSession(server, reply);
+}
+
+/** The device forgets the session at once, whether or not the server hears of it. */
+export async function signOut() {
+  const held = currentGrant();
+  if (!held) return;
+  revoke(held.server, held.tokens.refreshToken).catch(() => {});
+  await endSession();
+}
+
+/** Tells the server of a sign-out in this browser that it did not hear of. */
+export const finishSignOut = async (server) => (tokenStore.hasRemains() ? revoke(server) : null);
+
+export const changeProfile = (changes) => api.patch("/me", changes, me);
+export const changePassword = (passwords) => api.put("/me/password", passwords, null);
+export const deleteAccount = () => api.post("/me/deletion", {}, null);

@@ -1,0 +1,6 @@
+import { useLanguageSync } from "../hooks/useLanguageSync";
+
+export function LanguageSync() {
+  useLanguageSync();
+  return null;
+}

@@ -1,0 +1,80 @@
+import { passwordChange, profileChange } from "@osr/domain/accounts";
+import { LANGUAGES } from "@osr/domain/model";
+import { useTranslation } from "react-i18next";
+import { FormSheet, OptionSheet, Text, TextField, toast } from "../../../components";
+import { useChangePassword, useChangeProfile } from "../hooks/useAccount";
+import { useMe } from "../../../hooks/useMe";
+import { useForm } from "../../../hooks/useForm";
+import { chooseLanguage, FOLLOW_DEVICE, languagePreference } from "../../../locales/preference";
+import { PasswordField } from "./PasswordField";
+
+export function ProfileSheet({ onClose }) {
+  const { t } = useTranslation("account");
+  const { user } = useMe();
+  const change = useChangeProfile();
+  const form = useForm({
+    schema: profileChange,
+    initial: { displayName: user.displayName },
+    onSubmit: (changes) => change.mutateAsync(changes).then(onClose),
+  });
+  return (
+    <FormSheet title={t("profile.title")} form={form} onClose={onClose}>
+      <TextField
+        label={t("profile.name")}
+        help={t("profile.nameHelp")}
+        autoComplete="name"
+        onSubmitEditing={form.submit}
+        {...form.field("displayName")}
+      />
+    </FormSheet>
+  );
+}
+
+export function PasswordSheet({ onClose }) {
+  const { t } = useTranslation("account");
+  const { hasPassword } = useMe();
+  const change = useChangePassword();
+  const form = useForm({
+    schema: passwordChange,
+    initial: { currentPassword: "", password: "" },
+    onSubmit: async (passwords) => {
+      await change.mutateAsync(passwords);
+      onClose();
+      toast.success(t("password.saved"));
+    },
+  });
+  return (
+    <FormSheet title={t("password.label")} form={form} onClose={onClose}>
+      {hasPassword && (
+        <PasswordField
+          label={t("password.current")}
+          help={t("password.currentHelp")}
+          {...form.field("currentPassword")}
+        />
+      )}
+      <PasswordField
+        isNew
+        label={t("password.new")}
+        onSubmitEditing={form.submit}
+        {...form.field("password")}
+      />
+      <Text variant="caption" color="muted">
+        {t("password.effect")}
+      </Text>
+    </FormSheet>
+  );
+}
+
+export function LanguageSheet({ onClose }) {
+  const { t } = useTranslation("account");
+  const choices = [FOLLOW_DEVICE, ...LANGUAGES];
+  return (
+    <OptionSheet
+      title={t("language.label")}
+      options={choices.map((value) => ({ value, label: t(`language.${value}`) }))}
+      value={languagePreference()}
+      onChange={chooseLanguage}
+      onClose={onClose}
+    />
+  );
+}

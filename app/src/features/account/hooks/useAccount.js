@@ -1,0 +1,51 @@
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { changePassword, changeProfile, deleteAccount, signOut } from "../api/account";
+import { endSession } from "../../../api/session";
+import { forgetLink } from "../../../helpers/incomingLink";
+import { eraseStorage } from "../../../helpers/storage";
+import { currentSession } from "../../../redux/store";
+import { holdSignOutTasks } from "../../../hooks/useBeforeSignOut";
+import { meQuery } from "../../../hooks/useMe";
+
+// On a line that hangs, whoever pressed Sign out will not stay to see that it happened.
+const TASKS_WAIT_MS = 2000;
+
+export function useChangeProfile() {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: changeProfile,
+    onSuccess: (me) => client.setQueryData(meQuery.queryKey, me),
+  });
+}
+
+export function useChangePassword() {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: changePassword,
+    onSuccess: () => client.invalidateQueries({ queryKey: meQuery.queryKey }),
+  });
+}
+
+export const useSignOut = () =>
+  useMutation({
+    mutationFn: async () => {
+      const patience = new Promise((resolve) => setTimeout(resolve, TASKS_WAIT_MS));
+      await Promise.race([holdSignOutTasks()({ deleting: false }), patience]);
+      await signOut();
+      forgetLink();
+    },
+  });
+
+/** `eraseLocal` removes the reports on this device, with the files of their photos. */
+export const useDeleteAccount = (eraseLocal) =>
+  useMutation({
+    mutationFn: async () => {
+      // Taken first: the server can refuse, and once it agrees the session may end at any moment.
+      const runTasks = holdSignOutTasks();
+      const session = currentSession();
+      await deleteAccount();
+      await Promise.allSettled([runTasks({ deleting: true }), eraseLocal(), eraseStorage(session)]);
+      await endSession("deleted");
+      forgetLink();
+    },
+  });

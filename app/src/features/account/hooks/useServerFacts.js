@@ -1,0 +1,16 @@
+import { useQuery } from "@tanstack/react-query";
+import { fetchHealth } from "../api/account";
+
+const UNTIL_KNOWN = { standIn: false, sendsMail: true };
+
+/** Whether `server` is the stand-in, which keeps nothing and takes any address, and whether it mails. */
+export function useServerFacts(server) {
+  const { data } = useQuery({
+    queryKey: ["health", server],
+    queryFn: () => fetchHealth(server),
+    enabled: Boolean(server),
+    staleTime: Infinity,
+    meta: { persist: false },
+  });
+  return data ?? UNTIL_KNOWN;
+}

@@ -1,0 +1,11 @@
+import { useInfiniteQuery } from "@tanstack/react-query";
+import { fetchActions } from "../api/actions";
+import { pagedBy } from "../../../api/paging";
+
+/** Pages of actions for any filter of GET /actions. */
+export const useActions = (filter, options) =>
+  useInfiniteQuery({
+    queryKey: ["actions", "list", filter],
+    ...pagedBy((page, signal) => fetchActions({ ...filter, ...page }, signal)),
+    ...options,
+  });

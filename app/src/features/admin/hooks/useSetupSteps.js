@@ -1,0 +1,25 @@
+import { useMe } from "../../../hooks/useMe";
+import { useTemplates } from "../../forms/hooks/useTemplates";
+import { useReports } from "../../reports/hooks/useReports";
+import { useUsers } from "./useUsers";
+
+const firstItems = (query) => query.data?.pages[0].items;
+
+/** The way from an empty organisation to its first report; null until all of it is known. */
+export function useSetupSteps() {
+  const { org } = useMe();
+  const forms = useTemplates().data;
+  const users = firstItems(useUsers({ limit: 2 }));
+  const reports = firstItems(useReports({ limit: 1 }));
+  if (!forms || !users || !reports) return null;
+  return [
+    { name: "form", screen: "Templates", done: forms.length > 0 },
+    { name: "people", screen: "Invite", done: users.length > 1 },
+    {
+      name: "emergency",
+      screen: "Organisation",
+      done: Boolean(org.emergencyPhone || org.emergencyInstruction),
+    },
+    { name: "report", screen: "Home", done: reports.length > 0 },
+  ];
+}

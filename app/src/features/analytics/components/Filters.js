@@ -1,0 +1,137 @@
+import { can, handledAreas } from "@osr/domain/access";
+import { dayRange, DEFAULT_RANGE_DAYS } from "@osr/domain/analytics";
+import { CATEGORIES } from "@osr/domain/model";
+import { NO_AREA } from "@osr/domain/reports";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import {
+  ChoiceChips,
+  DateField,
+  FormSheet,
+  Icon,
+  Inline,
+  OptionSheet,
+  Text,
+  Touchable,
+} from "../../../components";
+import { makeStyles, radius, TOUCH_TARGET } from "../../../assets/theme";
+import { categoryLook } from "../../../constants/appearance";
+import { useMe } from "../../../hooks/useMe";
+import { useAreas } from "../../areas/hooks/useAreas";
+import { useForm } from "../../../hooks/useForm";
+import { useWide } from "../../../hooks/useWide";
+
+const CUSTOM = "custom";
+const PRESETS = ["30", String(DEFAULT_RANGE_DAYS), "365"];
+// A fifth chip would not fit a phone's row; there it is a custom range.
+const FIVE_YEARS = "1826";
+
+export function Filters({ filter, onChange, onCustom }) {
+  const { t } = useTranslation("analytics");
+  const { user } = useMe();
+  const { data: areas = [] } = useAreas();
+  const presets = useWide() || filter.days === FIVE_YEARS ? [...PRESETS, FIVE_YEARS] : PRESETS;
+  const handled = handledAreas(user);
+  const areaOptions = [
+    { value: undefined, label: t(handled ? "filter.myAreas" : "filter.allAreas") },
+    ...areas
+      .filter(({ id }) => handled?.includes(id) ?? true)
+      .map(({ id, name }) => ({ value: id, label: name })),
+    ...(can(user, "seeAllAreas") ? [{ value: NO_AREA, label: t("domain:noArea") }] : []),
+  ];
+  const categoryOptions = [
+    { value: undefined, label: t("filter.allCategories") },
+    ...CATEGORIES.map((value) => ({
+      ...{ value, ...categoryLook[value] },
+      label: t(`domain:category.${value}`),
+    })),
+  ];
+  return (
+    <Inline wrap gap={0} style={{ justifyContent: "space-between", marginVertical: -6 }}>
+      <View style={{ flexShrink: 1 }}>
+        <ChoiceChips
+          label={t("filter.range")}
+          options={[...presets, CUSTOM].map((value) => ({ value, label: t(`range.${value}`) }))}
+          value={filter.days ?? CUSTOM}
+          onChange={(days) =>
+            days === CUSTOM ? onCustom() : onChange({ days, from: undefined, to: undefined })
+          }
+        />
+      </View>
+      <Inline wrap gap={0} style={{ columnGap: 6, flexShrink: 1 }}>
+        <FilterPill
+          title={t("filter.area")}
+          options={areaOptions}
+          value={filter.areaId}
+          onChange={(areaId) => onChange({ areaId })}
+        />
+        <FilterPill
+          title={t("filter.category")}
+          options={categoryOptions}
+          value={filter.category}
+          onChange={(category) => onChange({ category })}
+        />
+      </Inline>
+    </Inline>
+  );
+}
+
+function FilterPill({ title, options, value, onChange }) {
+  const styles = useStyles();
+  const [open, setOpen] = useState(false);
+  const label = options.find((option) => option.value === value)?.label ?? title;
+  const color = value ? "onTint" : "text";
+  return (
+    <>
+      <Touchable label={`${title}: ${label}`} onPress={() => setOpen(true)} style={styles.target}>
+        <Inline gap={4} style={[styles.pill, value && styles.narrowed]}>
+          <Text variant="label" color={color} style={styles.label}>
+            {label}
+          </Text>
+          <Icon name="chevron-down" size={14} color={color} />
+        </Inline>
+      </Touchable>
+      {open && (
+        <OptionSheet {...{ title, options, value, onChange }} onClose={() => setOpen(false)} />
+      )}
+    </>
+  );
+}
+
+export function RangeSheet({ range, onChange, onClose }) {
+  const { t } = useTranslation("analytics");
+  const form = useForm({
+    schema: dayRange,
+    initial: { from: range?.from ?? "", to: range?.to ?? "" },
+    onSubmit(chosen) {
+      onChange({ ...chosen, days: undefined });
+      onClose();
+    },
+  });
+  return (
+    <FormSheet title={t("filter.dates")} submitLabel={t("filter.apply")} {...{ form, onClose }}>
+      <DateField label={t("filter.from")} {...form.field("from")} />
+      <DateField label={t("filter.to")} {...form.field("to")} />
+    </FormSheet>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  target: {
+    minHeight: TOUCH_TARGET,
+    maxWidth: "100%",
+    justifyContent: "center",
+    borderRadius: radius.pill,
+  },
+  pill: {
+    paddingHorizontal: 12,
+    paddingVertical: 9,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  narrowed: { backgroundColor: colors.tint, borderColor: colors.tint },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,17 @@
+import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { fetchOverview, fetchRecords } from "../api/analytics";
+import { pagedBy } from "../../../api/paging";
+
+export const useOverview = (filter) =>
+  useQuery({
+    queryKey: ["analytics", "overview", filter],
+    queryFn: ({ signal }) => fetchOverview(filter, signal),
+    placeholderData: keepPreviousData,
+  });
+
+export const useRecords = (kind, query) =>
+  useInfiniteQuery({
+    queryKey: ["analytics", kind, query],
+    meta: { persist: false },
+    ...pagedBy((page, signal) => fetchRecords(kind, { ...query, ...page }, signal)),
+  });

@@ -1,0 +1,9 @@
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { fetchStarters } from "../../forms/api/templates";
+
+export const useStarters = (language) =>
+  useQuery({
+    queryKey: ["starters", language],
+    queryFn: () => fetchStarters(language),
+    placeholderData: keepPreviousData,
+  });

@@ -1,0 +1,33 @@
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+import {
+  addStarter,
+  restoreTemplate,
+  retireTemplate,
+  saveTemplate,
+} from "../../forms/api/templates";
+
+const queryKey = ["templates"];
+
+function withTemplate(templates, changed) {
+  const known = templates.some(({ id }) => id === changed.id);
+  if (!known) return [...templates, changed];
+  return templates.map((template) => (template.id === changed.id ? changed : template));
+}
+
+function useTemplateChange(mutationFn) {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess(changed) {
+      client.setQueryData(queryKey, (old) => old && withTemplate(old, changed));
+      client.invalidateQueries({ queryKey });
+    },
+    // Awaited, so that whoever handles the conflict has the version that caused it.
+    onError: (error) => error.status === 409 && client.invalidateQueries({ queryKey }),
+  });
+}
+
+export const useSaveTemplate = () => useTemplateChange(saveTemplate);
+export const useRetireTemplate = () => useTemplateChange(retireTemplate);
+export const useRestoreTemplate = () => useTemplateChange(restoreTemplate);
+export const useAddStarter = () => useTemplateChange(addStarter);

@@ -1,0 +1,110 @@
+import { LIMITS, SEVERITIES } from "@osr/domain/model";
+import { lengthOf } from "@osr/domain/text";
+import { useTranslation } from "react-i18next";
+import { ChoiceButtons, SelectField, Text, TextField } from "../../../components";
+import { useMe } from "../../../hooks/useMe";
+import { useAreas } from "../../areas/hooks/useAreas";
+
+const MOST_BUTTONS = 4;
+const SHORT_LABEL = 14;
+const ONE_LINE_MEANINGS = ["spot", "task", "own_topic"];
+
+/** A second tap takes back the answer to an optional question. */
+function Buttons({ onChange, ...field }) {
+  const choose = (value) => onChange(!field.required && value === field.value ? null : value);
+  return <ChoiceButtons {...field} onChange={choose} />;
+}
+
+function Select({ options, ...field }) {
+  const { t } = useTranslation("reporting");
+  const clearable = !field.required && field.value != null;
+  const blank = clearable ? [{ value: null, label: t("form.leaveBlank") }] : [];
+  return <SelectField {...field} options={[...options, ...blank]} />;
+}
+
+function YesNoField({ question, ...field }) {
+  const { t } = useTranslation("domain");
+  const options = [
+    { value: true, label: t("yes") },
+    { value: false, label: t("no") },
+  ];
+  return <Buttons {...field} options={options} />;
+}
+
+function ChoiceField({ question, ...field }) {
+  const options = question.options.map((label, index) => ({
+    value: label,
+    label,
+    hint: question.optionHints?.[index],
+  }));
+  if (options.length > MOST_BUTTONS) return <Select {...field} options={options} />;
+  const stacked = options.some(({ label, hint }) => hint || label.length > SHORT_LABEL);
+  return <Buttons {...field} options={options} stacked={stacked} />;
+}
+
+function SeverityField({ question, help, ...field }) {
+  const { t } = useTranslation("reporting");
+  const wordOf = (level) => t(`domain:severity.${level}`);
+  const meaningOf = (level) => t(`domain:severityMeaning.${level}`);
+  const options = SEVERITIES.map((level) => ({
+    value: level,
+    label: String(level),
+    name: `${level} ${wordOf(level)}: ${meaningOf(level)}`,
+  }));
+  const meaning = field.value ? (
+    <>
+      <Text variant="label">{`${wordOf(field.value)}: `}</Text>
+      {meaningOf(field.value)}
+    </>
+  ) : (
+    t("form.severityScale", { lowest: wordOf(1), highest: wordOf(5) })
+  );
+  const lines = (
+    <>
+      {meaning}
+      {help ? `\n${help}` : null}
+    </>
+  );
+  return <Buttons {...field} options={options} help={lines} />;
+}
+
+function AnswerField({ question, help, ...field }) {
+  const { t } = useTranslation("reporting");
+  const max = LIMITS.answer;
+  const long = field.value?.length > max * 0.9;
+  return (
+    <TextField
+      {...field}
+      multiline={!ONE_LINE_MEANINGS.includes(question.meaning)}
+      help={long ? t("form.length", { length: lengthOf(field.value), max }) : help}
+    />
+  );
+}
+
+function AreaField({ question, help, ...field }) {
+  const { t } = useTranslation("reporting");
+  const { areaIds } = useMe().user;
+  const isOwn = ({ id }) => Number(areaIds.includes(id));
+  const options = (useAreas().data ?? [])
+    .filter(({ id, active }) => active || id === field.value)
+    .sort((a, b) => isOwn(b) - isOwn(a))
+    .map(({ id, name }) => ({ value: id, label: name }));
+  const unrouted = !field.value && !field.required && areaIds.length !== 1;
+  return (
+    <Select
+      {...field}
+      help={unrouted ? [help, t("form.noArea")].filter(Boolean).join(" ") : help}
+      options={options}
+      valueLabel={field.value && t("form.areaChosen")}
+    />
+  );
+}
+
+/** The field for each kind of question. */
+export const QUESTION_FIELDS = {
+  yes_no: YesNoField,
+  choice: ChoiceField,
+  text: AnswerField,
+  severity: SeverityField,
+  area: AreaField,
+};

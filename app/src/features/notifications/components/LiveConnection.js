@@ -1,0 +1,6 @@
+import { useLiveUpdates } from "../hooks/useLiveUpdates";
+
+export function LiveConnection() {
+  useLiveUpdates();
+  return null;
+}

@@ -1,0 +1,75 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Card, IconTile, Inline, Stack, Text } from "../../../components";
+import { makeStyles, radius } from "../../../assets/theme";
+import { statusLook } from "../../../constants/appearance";
+import { formatDay, formatInstant } from "../../../helpers/dates";
+import { placeText } from "../../actions/lib/wording";
+
+const LOOKS = {
+  new_report: statusLook.submitted,
+  urgent_report: { tone: "red", icon: "warning" },
+  unattended_report: { tone: "amber", icon: "help-circle" },
+  rerouted: { tone: "blue", icon: "swap-horizontal" },
+  comment: { tone: "teal", icon: "chatbubble" },
+  dispute: { tone: "red", icon: "arrow-undo" },
+  confirmation: { tone: "green", icon: "thumbs-up" },
+  fix_failed: { tone: "amber", icon: "refresh-circle" },
+  duplicate: { tone: "teal", icon: "copy" },
+  original_resolved: statusLook.resolved,
+  original_reopened: { tone: "amber", icon: "refresh-circle" },
+  report_escalated: { tone: "red", icon: "hourglass" },
+  assignment: statusLook.action_planned,
+  action_changed: { tone: "purple", icon: "create" },
+  action_cancelled: { tone: "grey", icon: "close" },
+  due_soon: { tone: "amber", icon: "alarm" },
+  overdue: { tone: "red", icon: "alarm" },
+  action_escalated: { tone: "red", icon: "hourglass" },
+};
+
+/** Opens what it is about, which also marks it as read. */
+export const NotificationCard = memo(function NotificationCard({ notification }) {
+  const { t } = useTranslation("notifications");
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { kind, status, actionId, reportId, dueDate, read } = notification;
+  const { icon, tone } = LOOKS[kind] ?? statusLook[status];
+  const title =
+    kind === "status"
+      ? t(`status.${status}`)
+      : t(`kind.${kind}`, { day: dueDate && formatDay(dueDate, "D MMM") });
+  const open = () =>
+    navigation.navigate(actionId ? "ActionDetail" : "ReportDetail", {
+      id: actionId ?? reportId,
+      ...(kind === "comment" && { show: "comments" }),
+    });
+  return (
+    <Card onPress={open}>
+      <Inline gap={10} align="flex-start">
+        <IconTile name={icon} tone={read ? "grey" : tone} />
+        <Stack grow gap={2}>
+          <Text variant={read ? "body" : "strong"}>{title}</Text>
+          <Text variant="caption" numberOfLines={2}>
+            {notification.subject}
+          </Text>
+          <Text variant="caption" color="muted">
+            {`${placeText(t, notification)} · ${formatInstant(notification.at)}`}
+          </Text>
+        </Stack>
+        {!read && <View accessible role="img" aria-label={t("unread")} style={styles.dot} />}
+      </Inline>
+    </Card>
+  );
+});
+
+const useStyles = makeStyles(({ colors }) => ({
+  dot: {
+    width: 10,
+    height: 10,
+    marginTop: 6,
+    borderRadius: radius.pill,
+    backgroundColor: colors.primary,
+  },
+}));

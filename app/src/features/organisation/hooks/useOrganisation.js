@@ -1,0 +1,23 @@
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { changeOrganisation, createOrganisation } from "../api/organisation";
+import { startAt } from "../../../helpers/incomingLink";
+import { meQuery } from "../../../hooks/useMe";
+
+export function useCreateOrganisation() {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: createOrganisation,
+    onSuccess: () => startAt("admin"),
+    // After a failure too: the organisation may exist although its reply was lost.
+    onSettled: () => client.invalidateQueries({ queryKey: meQuery.queryKey }),
+  });
+}
+
+export function useChangeOrganisation() {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: changeOrganisation,
+    // The time zone decides what is overdue and where each week starts.
+    onSuccess: () => client.invalidateQueries(),
+  });
+}

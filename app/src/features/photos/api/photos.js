@@ -1,0 +1,15 @@
+import { photo } from "@osr/domain/photos";
+import { jpegDataUri } from "../lib/jpegDataUri";
+import { api } from "../../../api/client";
+
+// Time for a few hundred kilobytes on a weak signal.
+const UPLOAD = { timeout: 120_000, headers: { "Content-Type": "image/jpeg" } };
+
+export function uploadPhoto({ reportId, actionId }, clientId, bytes) {
+  const place = actionId ? `/actions/${actionId}` : `/reports/${reportId}`;
+  return api.put(`${place}/photos/${clientId}`, bytes, photo, UPLOAD);
+}
+
+/** An image tag cannot send the access token, so a photo is fetched and shown from memory. */
+export const photoDataUri = async (id, size = "full") =>
+  jpegDataUri(await api.bytes(`/photos/${id}`, { params: { size } }));

@@ -1,0 +1,67 @@
+import { toString as drawCode } from "qrcode";
+import { printTheme } from "../../../assets/theme";
+import { html, printDocument, trusted } from "../../../helpers/print";
+import { i18n } from "../../../locales/i18n";
+
+/** A quarter of the code may be stained or torn and it still scans. */
+export const ERROR_CORRECTION = "Q";
+
+/** Without `templateId` the worker chooses the form. */
+export const posterLink = ({ server, templateId }, area) =>
+  `${server}/app/report?areaId=${area.id}${templateId ? `&templateId=${templateId}` : ""}`;
+
+const { colors, tones } = printTheme;
+// A poster fits both Letter and A4; the code takes the room that the words leave.
+const CSS = `
+  section { display: flex; flex-direction: column; width: 178mm; height: 240mm; margin: 0 auto;
+    text-align: center; break-after: page; }
+  section:last-child { break-after: auto; }
+  header { padding: 9mm 8mm; border-radius: 8mm; color: ${colors.onGradient};
+    background: linear-gradient(135deg, ${colors.gradient.join(", ")}); }
+  h1 { font-size: 36pt; line-height: 1.1; color: inherit; }
+  header p { margin: 0; font-size: 18pt; }
+  h2 { margin: 6mm 0 0; font-size: 24pt; line-height: 1.2; }
+  h2 + p { margin: 0; font-size: 13pt; }
+  svg { flex: 1 1 0; min-height: 50mm; width: 100%; }
+  ol { margin: 0 auto; font-size: 15pt; text-align: left; }
+  aside { margin-top: 4mm; padding: 3mm 6mm; border-radius: 4mm;
+    color: ${tones.red.text}; background: ${tones.red.fill}; }
+  aside strong { display: block; font-size: 14pt; }
+  footer { margin-top: 3mm; font-size: 9pt; }
+`;
+
+const words = (key) => i18n.t(`forms:posters.${key}`);
+
+function emergencyNote({ emergencyInstruction, emergencyPhone }) {
+  if (!emergencyInstruction && !emergencyPhone) return null;
+  return html`<aside>
+    <strong>${words("emergency")}</strong>${emergencyInstruction}<strong>${emergencyPhone}</strong>
+  </aside>`;
+}
+
+async function poster(target, org, area) {
+  const link = posterLink(target, area);
+  const code = await drawCode(link, { type: "svg", errorCorrectionLevel: ERROR_CORRECTION });
+  return html`<section>
+    <header>
+      <h1>${words("headline")}</h1>
+      <p>${words("call")}</p>
+    </header>
+    <h2>${area.name}</h2>
+    <p class="muted">${org.name}</p>
+    ${trusted(code)}
+    <ol>
+      <li>${words("scan")}</li>
+      <li>${words("describe")} ${words("hideName")}</li>
+      <li>${words("follow")}</li>
+    </ol>
+    ${emergencyNote(org)}
+    <footer class="muted">${link}</footer>
+  </section>`;
+}
+
+/** One page for each area. */
+export async function printPosters(target, org, areas) {
+  const pages = await Promise.all(areas.map((area) => poster(target, org, area)));
+  return printDocument({ title: words("title"), body: pages, css: CSS });
+}

@@ -1,0 +1,96 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { useQueryClient } from "@tanstack/react-query";
+import { useSyncExternalStore } from "react";
+import { ApiError } from "../../../api/errors";
+import { uploadPhoto } from "../../photos/api/photos";
+import { submitReport } from "../api/submissions";
+import { storagePrefix } from "../../../helpers/storage";
+import { deleteDraft } from "../lib/draftWriter";
+import { createOutbox } from "../lib/outbox";
+import { photoFiles } from "../../photos/lib/photoFiles";
+import { hasFailed, released, retried, withoutPhoto } from "../lib/records";
+import { createSender } from "../lib/sender";
+import { currentSession } from "../../../redux/store";
+import { useStoragePrefix } from "../../../hooks/useSession";
+import { reportKey } from "../../reports/hooks/useReport";
+import { cacheSentReport } from "../../reports/hooks/useOwnReports";
+
+function connect(client, prefix) {
+  const outbox = createOutbox({ storage: AsyncStorage, prefix, files: photoFiles });
+
+  // Sending can outlive a sign-out, and must not go on as whoever signs in next.
+  function requireOwner() {
+    if (storagePrefix(currentSession()) !== prefix) throw new ApiError("unauthorized");
+  }
+  const lanes = createSender({
+    outbox,
+    api: {
+      async sendReport(submission) {
+        requireOwner();
+        const report = await submitReport(submission);
+        cacheSentReport(client, report);
+        return report;
+      },
+      async sendPhoto(record, clientId, bytes) {
+        requireOwner();
+        const { reportId } = await uploadPhoto(record, clientId, bytes);
+        client.invalidateQueries({ queryKey: reportKey(reportId) });
+        if (record.actionId) client.invalidateQueries({ queryKey: ["actions"] });
+      },
+    },
+    onReportsSent() {
+      for (const name of ["reports", "reminders"]) client.invalidateQueries({ queryKey: [name] });
+    },
+  });
+
+  /** Resolves once everything that can go now has been tried. */
+  async function sendNow() {
+    for (const [name, lane] of Object.entries(lanes)) {
+      lane.hurry();
+      client.setQueryData(["outbox", name], await lane.run());
+    }
+  }
+
+  /** Gives one failed report, or all of them, five more tries. */
+  async function retry(clientId) {
+    const failed = outbox.getState().records.filter(hasFailed);
+    const chosen = clientId ? [{ clientId }] : failed;
+    await Promise.all(chosen.map((record) => outbox.change(record.clientId, retried)));
+    await sendNow();
+  }
+
+  return {
+    outbox,
+    lanes,
+    sendNow,
+    retry,
+    deleteDraft: (clientId) => deleteDraft(outbox, clientId),
+    removePhoto: (clientId, photo) =>
+      outbox.change(clientId, (stored) => stored && withoutPhoto(stored, photo.clientId)),
+    /** Queues the photos that a record holds back. Resolves once that is stored. */
+    async releasePhotos(clientId) {
+      await outbox.change(clientId, released);
+      sendNow();
+    },
+  };
+}
+
+// Each sign-in has a query client of its own, and so an outbox of its own.
+const connected = new WeakMap();
+
+export function useOutbox() {
+  const client = useQueryClient();
+  const prefix = useStoragePrefix();
+  return outboxOf(client, prefix);
+}
+
+function outboxOf(client, prefix) {
+  if (!connected.has(client)) connected.set(client, connect(client, prefix));
+  return connected.get(client);
+}
+
+/** `{ loaded, unreadable, records }`: what the signed-in user has on this device. */
+export function useLocalReports() {
+  const { outbox } = useOutbox();
+  return useSyncExternalStore(outbox.subscribe, outbox.getState);
+}

@@ -1,0 +1,46 @@
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { fetchReminders, keepNothingToReport } from "../api/reminders";
+import { toast } from "../../../components";
+import { applyUnsent, withoutAnswered } from "../lib/reminders";
+import { useSentLocally } from "../../queue/hooks/useSentLocally";
+import { useOnline } from "../../../hooks/useOnline";
+
+// Nothing announces the start of a lead time.
+const REFRESH_EVERY_MS = 15 * 60 * 1000;
+const queryKey = ["reminders"];
+
+/** `shown` is for Home and `open` for the PushGateway; both are undefined until first loaded. */
+export function useReminders() {
+  const query = useQuery({
+    queryKey,
+    queryFn: fetchReminders,
+    refetchInterval: REFRESH_EVERY_MS,
+  });
+  const unsent = useSentLocally();
+  const { data, dataUpdatedAt: loadedAt, errorUpdatedAt: lastFailedAt } = query;
+  const lists = useMemo(
+    () => data && applyUnsent(data, unsent, { loadedAt, now: lastFailedAt }),
+    [data, unsent, loadedAt, lastFailedAt],
+  );
+  return { query, ...lists };
+}
+
+/** Answers a reminder and thanks the user, also offline. */
+export function useNothingToReport() {
+  const { t } = useTranslation("reminders");
+  const online = useOnline();
+  const client = useQueryClient();
+  return useMutation({
+    async mutationFn(reminder) {
+      await keepNothingToReport(reminder.id);
+      await client.cancelQueries({ queryKey });
+      const { data, dataUpdatedAt } = client.getQueryState(queryKey);
+      client.setQueryData(queryKey, withoutAnswered(data, reminder), { updatedAt: dataUpdatedAt });
+      client.invalidateQueries({ queryKey });
+    },
+    onSuccess: () => toast.success(online ? t("thanks") : t("thanksOffline")),
+    onError: (error) => toast.error(error),
+  });
+}

@@ -1,0 +1,69 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import { AppState } from "react-native";
+import { createDraftWriter } from "../../queue/lib/draftWriter";
+import { withAnswer, withNameHidden } from "../../queue/lib/records";
+import { useOutbox } from "../../queue/hooks/useOutbox";
+
+const SAVE_AFTER_MS = 400;
+
+/**
+ * The draft in an open form, saved as it changes. `start` is a stored draft, or the
+ * `{ content, photos }` of a new one, which is stored only once it has been touched.
+ * `save`, `submit` and `discard` resolve with the clientId, or with null if storage refused.
+ */
+export function useDraft(start) {
+  const { outbox, sendNow } = useOutbox();
+  const [writer] = useState(() => createDraftWriter(outbox, start.clientId ? start : null));
+  const [draft, setDraft] = useState(start);
+  const [clientId, setClientId] = useState(start.clientId);
+  const [unsaved, setUnsaved] = useState(false);
+
+  async function store(writing) {
+    const stored = await writing.catch(() => null);
+    setUnsaved(!stored);
+    return stored;
+  }
+
+  async function save() {
+    const stored = await store(writer.save(draft));
+    if (stored) setClientId(stored);
+    return stored;
+  }
+
+  const saveChanges = useEffectEvent(() => draft !== start && save());
+  useEffect(() => {
+    const timer = setTimeout(() => saveChanges(), SAVE_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [draft]);
+  useEffect(() => {
+    const subscription = AppState.addEventListener("change", () => saveChanges());
+    return () => {
+      subscription?.remove();
+      saveChanges();
+    };
+  }, []);
+
+  const [setters] = useState(() => {
+    const edit = (change) => setDraft((old) => ({ ...old, content: change(old.content) }));
+    return {
+      setAnswer: (id, value) => edit((content) => withAnswer(content, id, value)),
+      setConfidential: (hidden) => edit((content) => withNameHidden(content, hidden)),
+      setPhotos: (photos) => setDraft((old) => ({ ...old, photos })),
+    };
+  });
+
+  return {
+    ...setters,
+    content: draft.content,
+    photos: draft.photos,
+    clientId,
+    unsaved,
+    save,
+    discard: () => store(writer.discard()),
+    async submit() {
+      const queued = await store(writer.submit(draft));
+      if (queued) sendNow();
+      return queued;
+    },
+  };
+}

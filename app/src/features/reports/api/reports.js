@@ -1,0 +1,46 @@
+import { pageOf } from "@osr/domain/fields";
+import { reportCounts, reportSummary } from "@osr/domain/reports";
+import { STEPS } from "@osr/domain/steps";
+import { comment, reportDetail } from "@osr/domain/triage";
+import { api } from "../../../api/client";
+
+const reportPage = pageOf(reportSummary);
+const similarReports = reportPage.pick({ items: true });
+
+/** Leaves out what is not set; a list, such as `status`, goes with commas. */
+const paramsOf = (filter) =>
+  Object.fromEntries(
+    Object.entries(filter)
+      .filter(([, value]) => value)
+      .map(([name, value]) => [name, String(value)]),
+  );
+
+export const fetchReports = (filter, signal) =>
+  api.get("/reports", reportPage, { params: paramsOf(filter), signal });
+
+export const fetchReportCounts = (filter) =>
+  api.get("/reports/counts", reportCounts, { params: paramsOf(filter) });
+
+export const fetchReport = (id) => api.get(`/reports/${id}`, reportDetail);
+
+export const fetchSimilar = async (id) =>
+  (await api.get(`/reports/${id}/similar`, similarReports)).items;
+
+const STEP_CALLS = {
+  confirm: ["post", "/confirmation"],
+  duplicate: ["post", "/duplicate"],
+  correct: ["patch", ""],
+  assess_risk: ["put", "/risk"],
+  assess_remaining_risk: ["put", "/remaining-risk"],
+  find_cause: ["put", "/cause"],
+};
+
+/** A move names the status that it starts from, so one made from a stale screen is refused. */
+export function sendStep(id, name, body = {}) {
+  const { during, to } = STEPS[name];
+  const [method, path] = to ? ["post", "/status"] : STEP_CALLS[name];
+  const move = to && { from: during[0], to };
+  return api[method](`/reports/${id}${path}`, { ...body, ...move }, reportDetail);
+}
+
+export const addComment = (id, body) => api.post(`/reports/${id}/comments`, body, comment);

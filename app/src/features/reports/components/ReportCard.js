@@ -1,0 +1,67 @@
+import { OPEN_STATUSES } from "@osr/domain/model";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Card, CategoryTile, Chip, Inline, Text } from "../../../components";
+import { formatDay, formatElapsed } from "../../../helpers/dates";
+import { useNow } from "../../../hooks/useNow";
+import { ReportFlags, ReportStatusChip } from "./ReportFlags";
+import { areaText } from "../lib/wording";
+
+/** What sets a kind apart in a list: a hazard's class, or a training topic that is not the title. */
+function kindLabel(t, { hazardClass, topicLabel, summary }) {
+  if (hazardClass) return t(`domain:hazardClass.${hazardClass}`);
+  return topicLabel === summary ? null : topicLabel;
+}
+
+function Waited({ since }) {
+  useNow();
+  return formatElapsed(since);
+}
+
+/**
+ * A row of GET /reports. `onPress` gets the report, so that one function can serve a whole list,
+ * and so does `Extra`, a component that adds a chip.
+ */
+export const ReportCard = memo(function ReportCard({ report, onPress, selected, Extra }) {
+  const { t } = useTranslation("triage");
+  const { number, category, status, submittedAt } = report;
+  const kind = kindLabel(t, report);
+  const unanswered = report.dangerNow && status === "submitted";
+  return (
+    <Card
+      onPress={() => onPress(report)}
+      tone={selected ? "brand" : unanswered ? "red" : undefined}
+      filled={selected}
+      aria-current={selected || undefined}
+    >
+      <Inline gap={10}>
+        <CategoryTile category={category} />
+        <View style={styles.grow}>
+          <Text variant="strong" numberOfLines={2}>
+            {report.summary}
+          </Text>
+          <Text variant="caption" color="muted">
+            {`#${number} · ${t(`domain:category.${category}`)} · ${areaText(t, report)}`}
+          </Text>
+        </View>
+      </Inline>
+      <Inline align="flex-end">
+        <Inline wrap gap={6} style={styles.grow}>
+          <ReportStatusChip report={report} />
+          <ReportFlags report={report} />
+          {kind ? <Chip label={kind} /> : null}
+          {Extra && <Extra report={report} />}
+        </Inline>
+        <Text variant="caption" color="muted" style={styles.time}>
+          {OPEN_STATUSES.includes(status) ? <Waited since={submittedAt} /> : formatDay(submittedAt)}
+        </Text>
+      </Inline>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  time: { maxWidth: "35%", marginBottom: 3, textAlign: "right" },
+});

@@ -1,0 +1,37 @@
+import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useState } from "react";
+import { pagedBy } from "../../../api/paging";
+import {
+  changeCourse,
+  fetchCourse,
+  fetchCourses,
+  fetchNeeds,
+  fetchRequests,
+  planCourse,
+} from "../api/training";
+import { newId } from "../../../helpers/newId";
+import { useFollowUpStep } from "../../actions/hooks/useFollowUpStep";
+
+const courseKey = (id) => ["training", "course", id];
+
+export const useNeeds = (options) =>
+  useInfiniteQuery({ queryKey: ["training", "needs"], ...pagedBy(fetchNeeds), ...options });
+
+export const useRequests = (topic) =>
+  useQuery({ queryKey: ["training", "requests", topic], queryFn: () => fetchRequests(topic) });
+
+export const useCourses = (status) =>
+  useInfiniteQuery({
+    queryKey: ["training", "courses", status],
+    ...pagedBy((page) => fetchCourses({ status, ...page })),
+  });
+
+export const useCourse = (id) =>
+  useQuery({ queryKey: courseKey(id), queryFn: () => fetchCourse(id) });
+
+export function usePlanCourse() {
+  const [clientId] = useState(newId);
+  return useFollowUpStep((body) => planCourse({ ...body, clientId }), courseKey);
+}
+
+export const useChangeCourse = (id) => useFollowUpStep((body) => changeCourse(id, body), courseKey);

@@ -1,0 +1,111 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import {
+  Avatar,
+  IconButton,
+  Inline,
+  Section,
+  Stack,
+  SwitchRow,
+  Text,
+  TextField,
+} from "../../../components";
+import { makeStyles, radius } from "../../../assets/theme";
+import { formatInstant } from "../../../helpers/dates";
+import { useComposer } from "../hooks/useComposer";
+import { nameOnScreen } from "../../reports/lib/wording";
+
+export function Comments({ report, latestRef }) {
+  const { t } = useTranslation("triage");
+  return (
+    <Section title={t("comments.title")}>
+      {report.comments.length > 0 && (
+        <Stack role="list" aria-label={t("comments.title")}>
+          {report.comments.map((comment) => (
+            <Comment
+              key={comment.id}
+              comment={comment}
+              ref={comment === report.comments.at(-1) ? latestRef : null}
+            />
+          ))}
+        </Stack>
+      )}
+      <Composer report={report} />
+    </Section>
+  );
+}
+
+function Comment({ comment, ref }) {
+  const { t } = useTranslation("triage");
+  const styles = useStyles();
+  const { author, nameHidden, text, at } = comment;
+  return (
+    <Inline ref={ref} collapsable={false} role="listitem" align="flex-start">
+      <Avatar size={36} name={author.id && !nameHidden ? author.displayName : undefined} />
+      <Stack grow gap={2}>
+        <View style={styles.bubble}>
+          <Text variant="label">{nameOnScreen(t, author, nameHidden)}</Text>
+          <Text selectable>{text}</Text>
+        </View>
+        <Text variant="small" color="muted" style={styles.time}>
+          {formatInstant(at)}
+        </Text>
+      </Stack>
+    </Inline>
+  );
+}
+
+function Composer({ report }) {
+  const { t } = useTranslation("triage");
+  const composer = useComposer(report.id);
+  const hidden = report.mine && report.confidential;
+  const sendButton = (
+    <IconButton
+      icon="send"
+      color="link"
+      label={t("comments.send")}
+      disabled={!composer.text.trim()}
+      busy={composer.busy}
+      onPress={composer.send}
+    />
+  );
+  return (
+    <>
+      <TextField
+        pill
+        multiline
+        rows={composer.text ? 4 : 1}
+        hideLabel
+        label={t("comments.add")}
+        placeholder={t("comments.add")}
+        help={hidden && !composer.asHandler ? t("comments.hiddenHint") : undefined}
+        value={composer.text}
+        error={composer.error}
+        onChange={composer.setText}
+        right={sendButton}
+      />
+      {hidden && report.handled && (
+        <SwitchRow
+          flush
+          label={t("comments.asHandler")}
+          hint={t("comments.asHandlerHint")}
+          value={composer.asHandler}
+          onChange={composer.setAsHandler}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  bubble: {
+    alignSelf: "flex-start",
+    maxWidth: "100%",
+    gap: 2,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderRadius: radius.card,
+    backgroundColor: colors.track,
+  },
+  time: { marginLeft: 12 },
+}));

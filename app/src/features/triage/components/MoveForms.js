@@ -1,0 +1,79 @@
+import { closing, moveReason } from "@osr/domain/triage";
+import { useTranslation } from "react-i18next";
+import { Banner, ChoiceButtons, Dialog, FormSheet, TextField } from "../../../components";
+import { keptField, useKeptText } from "../../../hooks/useKeptText";
+import { useForm } from "../../../hooks/useForm";
+
+/** Rejecting and disputing: both need a reason, which outlasts Cancel. */
+export function NoteDialog({ report, step, onSend, onClose }) {
+  const { t } = useTranslation("triage");
+  const kept = useKeptText(`${report.id}:${step}`);
+  const [note, keepNote] = kept;
+  const form = useForm({
+    schema: moveReason,
+    initial: { note: "" },
+    toInput: () => ({ note }),
+    onSubmit: (body) => onSend(body).then(() => keepNote("")),
+  });
+  return (
+    <Dialog
+      icon={step === "reject" ? "close-circle" : "arrow-undo"}
+      tone={step === "reject" ? "red" : "amber"}
+      title={t(`${step}.title`)}
+      message={t(`${step}.message`)}
+      note={{ ...keptField(form, "note", kept), label: t(`${step}.note`), required: true }}
+      error={form.failure}
+      confirmLabel={t(`${step}.confirm`)}
+      busy={form.busy}
+      onConfirm={form.submit}
+      onClose={onClose}
+    />
+  );
+}
+
+function AuthorsSay({ report }) {
+  const { t } = useTranslation("triage");
+  if (report.confirmedAt) {
+    return <Banner tone="green" icon="checkmark-circle" title={t("close.confirmed")} />;
+  }
+  if (report.disputeDaysLeft === null) return null;
+  return (
+    <Banner
+      tone="amber"
+      icon="hourglass"
+      title={t("close.warning", { count: report.disputeDaysLeft })}
+      message={t("close.warningHint")}
+    />
+  );
+}
+
+export function CloseSheet({ report, onSend, onClose }) {
+  const { t } = useTranslation("triage");
+  const form = useForm({
+    schema: closing,
+    initial: { fixWorked: report.confirmedAt ? true : null, note: "" },
+    onSubmit: onSend,
+  });
+  const answers = [
+    { value: true, label: t("close.worked") },
+    { value: false, label: t("close.failed"), hint: t("close.failedHint") },
+  ];
+  return (
+    <FormSheet
+      title={t("close.title")}
+      submitLabel={t("step.close")}
+      dirty={Boolean(form.values.note)}
+      {...{ form, onClose }}
+    >
+      <AuthorsSay report={report} />
+      <ChoiceButtons
+        stacked
+        required
+        label={t("close.question")}
+        options={answers}
+        {...form.field("fixWorked")}
+      />
+      <TextField multiline label={t("close.note")} {...form.field("note")} />
+    </FormSheet>
+  );
+}

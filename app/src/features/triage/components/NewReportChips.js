@@ -1,0 +1,55 @@
+import { isPastResponseTime } from "@osr/domain/notifications";
+import { MOST_SIMILAR } from "@osr/domain/reports";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Chip } from "../../../components";
+import { useNeeds } from "../../training/hooks/useTraining";
+import { useResponseTimes } from "../../notifications/hooks/useResponseTimes";
+import { useSimilarCount } from "../../reports/hooks/useReport";
+import { useNow } from "../../../hooks/useNow";
+
+// A card that is only scrolled past asks the server nothing.
+const AT_REST_MS = 150;
+// Live updates reload the needs, so one more card is no reason to.
+const SHARED = { staleTime: 60_000 };
+
+function Similar({ id }) {
+  const { t } = useTranslation("triage");
+  const count = useSimilarCount(id);
+  const key = count < MOST_SIMILAR ? "flag.similar" : "flag.similarOrMore";
+  return count > 0 && <Chip label={t(key, { count })} />;
+}
+
+function Asked({ topic }) {
+  const { t } = useTranslation("triage");
+  const count = useNeeds(SHARED).data?.pages[0].items.find((need) => need.topic === topic)?.count;
+  return count > 1 && <Chip label={t("flag.asked", { count })} />;
+}
+
+/** That others have said the same. */
+function Echo({ id, topic }) {
+  const [atRest, setAtRest] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setAtRest(true), AT_REST_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return atRest && (topic ? <Asked topic={topic} /> : <Similar id={id} />);
+}
+
+export function LateChip({ report }) {
+  const { t } = useTranslation("triage");
+  const hours = useResponseTimes().data?.hours;
+  const now = useNow();
+  return (
+    hours && isPastResponseTime(report, hours, now) && <Chip label={t("flag.late")} tone="red" />
+  );
+}
+
+/** What the Inbox adds to a new report's card. */
+export const NewReportChips = ({ report }) =>
+  report.status === "submitted" && (
+    <>
+      <LateChip report={report} />
+      <Echo id={report.id} topic={report.topic} />
+    </>
+  );

@@ -1,0 +1,44 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Card, CategoryTile, Chip, Inline, Text } from "../../../components";
+import { formatDay } from "../../../helpers/dates";
+import { KindSummary } from "../../forms/components/KindSummary";
+import { PhotoStrip } from "../../photos/components/PhotoStrip";
+import { UnsentPhotos } from "../../queue/components/UnsentPhotos";
+import { LateChip } from "./NewReportChips";
+import { ReportFlags, ReportStatusChip } from "../../reports/components/ReportFlags";
+import { areaText, asSentText, nameOnScreen } from "../../reports/lib/wording";
+
+export function ReportHead({ report }) {
+  const { t } = useTranslation("triage");
+  const asSent = asSentText(t, report);
+  const source =
+    nameOnScreen(t, report.author, report.confidential) ?? formatDay(report.submittedAt);
+  return (
+    <Card>
+      <Inline gap={10}>
+        <CategoryTile category={report.category} />
+        <View style={styles.words}>
+          <Text variant="strong">{t(`domain:category.${report.category}`)}</Text>
+          <Text variant="caption" color="muted">{`${areaText(t, report)} · ${source}`}</Text>
+        </View>
+      </Inline>
+      <KindSummary report={report} />
+      <PhotoStrip photos={report.photos.filter(({ actionId }) => !actionId)} />
+      <UnsentPhotos reportId={report.id} />
+      <Inline wrap gap={6}>
+        <ReportStatusChip report={report} />
+        <ReportFlags report={report} />
+        {report.handled && <LateChip report={report} />}
+        {report.mine && report.confidential && <Chip icon="eye-off" label={t("detail.hidden")} />}
+      </Inline>
+      {asSent && (
+        <Text variant="caption" color="muted">
+          {asSent}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ words: { flex: 1 } });

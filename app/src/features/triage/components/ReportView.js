@@ -1,0 +1,82 @@
+import { useTranslation } from "react-i18next";
+import { IconButton, QueryState, Screen } from "../../../components";
+import { useMarkSeen } from "../../notifications/hooks/useMarkSeen";
+import { useCaseFile } from "../hooks/useCaseFile";
+import { useLatestComment } from "../hooks/useLatestComment";
+import { useReport } from "../../reports/hooks/useReport";
+import { useSteps } from "../hooks/useSteps";
+import { ActionSection } from "../../actions/components/ActionSection";
+import { AnswerList } from "../../forms/components/AnswerList";
+import { Comments } from "./Comments";
+import { Findings } from "./Findings";
+import { LinkedReports, SimilarReports } from "./RelatedReports";
+import { ReportHead } from "./ReportHead";
+import { MainSteps, mainStepsOf, OtherSteps } from "./StepButtons";
+import { StepForm } from "./StepForm";
+import { Timeline } from "./Timeline";
+import { WaitingBanner } from "./WaitingBanner";
+
+/** Whether the head card leaves answers out, as with a form of the organisation's own making. */
+const saysMoreThanHead = ({ template, answers }) =>
+  template.questions.some(
+    ({ id, kind, meaning }) =>
+      !meaning &&
+      !["severity", "area"].includes(kind) &&
+      answers.some(({ questionId }) => questionId === id),
+  );
+
+/**
+ * One report, as a screen or as the Inbox's second pane. `onOpen` shows another report, and
+ * `onLeave` is called when a step has put this one out of the user's sight.
+ */
+export function ReportView({ id, onOpen, onLeave, inPane, atComments }) {
+  const { t } = useTranslation("triage");
+  const query = useReport(id);
+  const report = query.error?.kind === "refused" ? undefined : query.data;
+  const steps = useSteps(id, report);
+  const caseFile = useCaseFile();
+  const [scroll, latestComment] = useLatestComment(id, report, atComments);
+  useMarkSeen({ reportId: id });
+
+  const printButton = report && (
+    <IconButton
+      icon="print-outline"
+      label={t("caseFile.print")}
+      busy={caseFile.isPending}
+      onPress={() => caseFile.mutate(report)}
+    />
+  );
+  const hasFooter = report && mainStepsOf(report).length > 0;
+  return (
+    <Screen
+      title={report ? t("detail.title", { number: report.number }) : t("detail.untitled")}
+      left={inPane && <IconButton icon="close" label={t("detail.close")} onPress={onLeave} />}
+      right={printButton}
+      offlineMessage={t("detail.offline")}
+      scrollRef={scroll}
+      onRefresh={query.refetch}
+      footer={hasFooter && <MainSteps report={report} steps={steps} />}
+    >
+      <QueryState query={query}>
+        {() => (
+          <>
+            <ReportHead report={report} />
+            <WaitingBanner report={report} />
+            {saysMoreThanHead(report) && <AnswerList report={report} />}
+            <ActionSection report={report} />
+            <Findings report={report} />
+            <OtherSteps report={report} steps={steps} />
+            {report.steps.includes("add_action") && (
+              <SimilarReports report={report} onOpen={onOpen} />
+            )}
+            <LinkedReports report={report} onOpen={onOpen} />
+            <Timeline report={report} />
+            <Comments report={report} latestRef={latestComment} />
+            {!saysMoreThanHead(report) && <AnswerList report={report} />}
+            <StepForm report={report} step={steps.open} onClose={steps.close} onLeave={onLeave} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

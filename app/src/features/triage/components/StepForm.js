@@ -1,0 +1,38 @@
+import { useTranslation } from "react-i18next";
+import { toast } from "../../../components";
+import { useReportStep } from "../../reports/hooks/useReport";
+import { CauseSheet } from "./CauseSheet";
+import { CorrectionSheet } from "./CorrectionSheet";
+import { DuplicateSheet } from "./DuplicateSheet";
+import { CloseSheet, NoteDialog } from "./MoveForms";
+import { RiskSheet } from "./RiskSheet";
+
+const FORMS = {
+  reject: NoteDialog,
+  dispute: NoteDialog,
+  close: CloseSheet,
+  duplicate: DuplicateSheet,
+  correct: CorrectionSheet,
+  assess_risk: RiskSheet,
+  assess_remaining_risk: RiskSheet,
+  find_cause: CauseSheet,
+};
+
+/** The dialog or sheet of a step. It stays open on a failure, even once the step is no longer possible. */
+export function StepForm({ report, step, onClose, onLeave }) {
+  const { t } = useTranslation("triage");
+  const mutation = useReportStep(report.id, step);
+  const Form = FORMS[step];
+
+  async function send(body) {
+    const changed = await mutation.mutateAsync(body);
+    const gone = !changed.handled && !changed.mine;
+    const reopened = step === "close" && changed.fixWorked === false;
+    const outcome = gone ? "rerouted" : reopened ? "reopened" : step;
+    toast.success(t(`done.${outcome}`, { area: changed.areaName }));
+    onClose();
+    if (gone) onLeave();
+  }
+
+  return Form ? <Form report={report} step={step} onSend={send} onClose={onClose} /> : null;
+}

@@ -1,0 +1,25 @@
+import { useMutation } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { photoDataUri } from "../../photos/api/photos";
+import { toast } from "../../../components";
+import { caseFile } from "../lib/caseFile";
+import { printDocument } from "../../../helpers/print";
+import { useMe } from "../../../hooks/useMe";
+
+/** Prints a report's case file. A photo that cannot be fetched is marked as missing in it. */
+export function useCaseFile() {
+  const { t } = useTranslation("triage");
+  const { org } = useMe();
+  return useMutation({
+    async mutationFn(report) {
+      const photos = await Promise.all(
+        report.photos.map(async (photo) => ({
+          ...photo,
+          uri: await photoDataUri(photo.id).catch(() => null),
+        })),
+      );
+      await printDocument(caseFile(t, org, { ...report, photos }));
+    },
+    onError: (error) => toast.error(error),
+  });
+}

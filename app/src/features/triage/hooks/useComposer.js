@@ -1,0 +1,47 @@
+import { newComment } from "@osr/domain/triage";
+import { useEffect, useRef, useState } from "react";
+import { newId } from "../../../helpers/newId";
+import { useForm } from "../../../hooks/useForm";
+import { useKeptText } from "../../../hooks/useKeptText";
+import { useAddComment } from "../../reports/hooks/useReport";
+
+/** A comment being written. Its text stays until the server has it, and sending it again adds no second one. */
+export function useComposer(reportId) {
+  const [text, keepText] = useKeptText(`${reportId}:comment`);
+  const [asHandler, setAsHandler] = useState(false);
+  const add = useAddComment(reportId);
+  const attempt = useRef({});
+  const latest = useRef(text);
+  useEffect(() => {
+    latest.current = text;
+  }, [text]);
+
+  const form = useForm({
+    schema: newComment,
+    initial: { text: "" },
+    toInput: () => ({ text, asHandler }),
+    async onSubmit(comment) {
+      if (attempt.current.text !== comment.text) {
+        attempt.current = { text: comment.text, clientId: newId() };
+      }
+      await add.mutateAsync({ ...comment, clientId: attempt.current.clientId });
+      attempt.current = {};
+      // Whatever was typed while it was on its way is the start of the next one.
+      const typed = latest.current;
+      keepText(typed.startsWith(text) ? typed.slice(text.length) : typed);
+    },
+  });
+
+  return {
+    text,
+    asHandler,
+    setAsHandler,
+    busy: form.busy,
+    error: form.errors.text ?? form.failure,
+    send: form.submit,
+    setText(value) {
+      keepText(value);
+      form.set("text", value);
+    },
+  };
+}
