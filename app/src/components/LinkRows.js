@@ -1,8 +1,8 @@
 import { can } from "@osr/domain/access";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { Row, RowGroup, Section } from ".";
 import { useMe } from "../hooks/useMe";
+import { Row, RowGroup, Section } from ".";
 
 const LINKS = {
   AdminSetup: { icon: "business", tone: "brand", needs: "manageOrganisation" },

@@ -1,4 +1,4 @@
-import { LanguageSync } from "../../features/account/components/LanguageSync";
+import { LanguageSync } from "../../features/account";
 import SettingsScreen from "../../screens/account/SettingsScreen";
 
 export default {

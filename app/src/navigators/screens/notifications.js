@@ -1,4 +1,4 @@
-import { LiveConnection } from "../../features/notifications/components/LiveConnection";
+import { LiveConnection } from "../../features/notifications";
 import NotificationsScreen from "../../screens/notifications/NotificationsScreen";
 
 export default {

@@ -1,4 +1,4 @@
-import { PushDelivery } from "../../features/reminders/components/PushDelivery";
+import { PushDelivery } from "../../features/reminders";
 
 export default {
   screens: [

@@ -1,5 +1,5 @@
 import { can } from "@osr/domain/access";
-import { OfflineSupplies, QueueSender } from "../../features/reporting/components/Background";
+import { OfflineSupplies, QueueSender } from "../../features/reporting";
 import FillFormScreen from "../../screens/reporting/FillFormScreen";
 import HomeScreen from "../../screens/reporting/HomeScreen";
 import MyReportsScreen from "../../screens/reporting/MyReportsScreen";

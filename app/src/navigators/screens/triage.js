@@ -1,5 +1,5 @@
 import { can } from "@osr/domain/access";
-import { useNewReportCount } from "../../features/triage/hooks/useInbox";
+import { useNewReportCount } from "../../features/triage";
 import InboxScreen from "../../screens/triage/InboxScreen";
 import ReportDetailScreen from "../../screens/triage/ReportDetailScreen";
 

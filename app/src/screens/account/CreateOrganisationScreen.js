@@ -2,13 +2,10 @@ import { newOrganisation } from "@osr/domain/accounts";
 import { getCalendars, getLocales } from "expo-localization";
 import { useTranslation } from "react-i18next";
 import { Button, FieldError, QueryState, Text, TextField } from "../../components";
-import { SignOutButton } from "../../features/account/components/SignOutButton";
-import { WelcomeFrame } from "../../features/account/components/WelcomeFrame";
-import { PlaceFields } from "../../features/organisation/components/PlaceFields";
-import { useMe } from "../../hooks/useMe";
-import { useCreateOrganisation } from "../../features/organisation/hooks/useOrganisation";
-import { usePlaces } from "../../features/organisation/hooks/usePlaces";
+import { SignOutButton, WelcomeFrame } from "../../features/account";
+import { PlaceFields, useCreateOrganisation, usePlaces } from "../../features/organisation";
 import { useForm } from "../../hooks/useForm";
+import { useMe } from "../../hooks/useMe";
 
 function fromDevice({ likelyCountry }) {
   const timezone = getCalendars()[0].timeZone ?? "UTC";

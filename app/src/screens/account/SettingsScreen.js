@@ -1,18 +1,19 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Avatar, Row, RowGroup, Screen, Section, SwitchRow, Text } from "../../components";
-import { DeletionDialog, SignOutDialog } from "../../features/account/components/LeavingDialogs";
+import { LinkRows } from "../../components/LinkRows";
 import {
+  DeletionDialog,
   LanguageSheet,
   PasswordSheet,
   ProfileSheet,
-} from "../../features/account/components/ProfileSheets";
-import { StandInNotice } from "../../features/account/components/StandInNotice";
-import { LinkRows } from "../../components/LinkRows";
+  SignOutDialog,
+  StandInNotice,
+} from "../../features/account";
+import { useAreaNames } from "../../features/areas";
+import { usePushToggle } from "../../features/reminders";
 import { useMe } from "../../hooks/useMe";
 import { useSession } from "../../hooks/useSession";
-import { useAreaNames } from "../../features/areas/hooks/useAreas";
-import { usePushToggle } from "../../features/reminders/hooks/usePushToggle";
 
 const WORK_SCREENS = ["AdminSetup", "Actions", "Training", "Schedules", "ResponseTimes"];
 

@@ -1,11 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { Banner, Button, Inline, Text, TextField, toast } from "../../components";
-import { PasswordField } from "../../features/account/components/PasswordField";
-import { StandInNotice } from "../../features/account/components/StandInNotice";
-import { WelcomeFrame } from "../../features/account/components/WelcomeFrame";
+import {
+  PasswordField,
+  StandInNotice,
+  useServerFacts,
+  useSignIn,
+  WelcomeFrame,
+} from "../../features/account";
 import { fixedServer, serverAddress } from "../../helpers/server";
-import { useServerFacts } from "../../features/account/hooks/useServerFacts";
-import { useSignIn } from "../../features/account/hooks/useSignIn";
 import { useOnline } from "../../hooks/useOnline";
 import { chooseLanguage } from "../../locales/preference";
 

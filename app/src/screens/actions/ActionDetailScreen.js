@@ -14,19 +14,21 @@ import {
   toast,
   WhenLoaded,
 } from "../../components";
-import { CancelButton } from "../../features/actions/components/CancelButton";
-import { Facts } from "../../features/actions/components/Facts";
-import { dueText, placeText } from "../../features/actions/lib/wording";
-import { PhotoPicker } from "../../features/photos/components/PhotoPicker";
-import { PhotoStrip } from "../../features/photos/components/PhotoStrip";
-import { UnsentPhotos } from "../../features/queue/components/UnsentPhotos";
+import {
+  CancelButton,
+  dueText,
+  Facts,
+  placeText,
+  useAction,
+  useChangeAction,
+} from "../../features/actions";
+import { useMarkSeen } from "../../features/notifications";
+import { PhotoPicker, PhotoStrip } from "../../features/photos";
+import { UnsentPhotos, useActionPhotos } from "../../features/queue";
 import { formatDay, formatInstant } from "../../helpers/dates";
-import { useMe } from "../../hooks/useMe";
-import { useAction, useChangeAction } from "../../features/actions/hooks/useAction";
-import { useMarkSeen } from "../../features/notifications/hooks/useMarkSeen";
-import { useActionPhotos } from "../../features/queue/hooks/useActionPhotos";
-import { keptField, useKeptText } from "../../hooks/useKeptText";
 import { useForm } from "../../hooks/useForm";
+import { keptField, useKeptText } from "../../hooks/useKeptText";
+import { useMe } from "../../hooks/useMe";
 
 function factsOf(t, action, timezone) {
   const { status, dueDate, firstDueDate, controlLevel, doneAt } = action;

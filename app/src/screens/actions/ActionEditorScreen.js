@@ -1,16 +1,20 @@
 import { actionChange, newAction, suggestedDays, titleFrom } from "@osr/domain/actions";
 import { useTranslation } from "react-i18next";
 import { Card, FormScreen, TextField, toast, WhenLoaded } from "../../components";
-import { ControlField } from "../../features/actions/components/ControlField";
-import { DueDateField } from "../../features/actions/components/DueDateField";
-import { OwnerField } from "../../features/actions/components/PeopleField";
-import { ReportContext } from "../../features/actions/components/ReportContext";
+import {
+  ControlField,
+  DueDateField,
+  OwnerField,
+  ReportContext,
+  useAction,
+  useAddAction,
+  useChangeAction,
+  useEditForm,
+} from "../../features/actions";
+import { useReport } from "../../features/reports";
 import { addDays, formatDay, todayIn } from "../../helpers/dates";
-import { useMe } from "../../hooks/useMe";
-import { useAction, useAddAction, useChangeAction } from "../../features/actions/hooks/useAction";
-import { useEditForm } from "../../features/actions/hooks/useEditForm";
-import { useReport } from "../../features/reports/hooks/useReport";
 import { useForm } from "../../hooks/useForm";
+import { useMe } from "../../hooks/useMe";
 
 function Fields({ form, areaId, others, dueHelp, afterDate, autoFocus }) {
   const { t } = useTranslation("actions");

@@ -1,10 +1,8 @@
 import { can } from "@osr/domain/access";
 import { useTranslation } from "react-i18next";
 import { ChoiceChips, IconButton, PagedList, Screen, Segments } from "../../components";
-import { ActionCard } from "../../features/actions/components/ActionCard";
+import { ActionCard, useActionCounts, useActions } from "../../features/actions";
 import { useMe } from "../../hooks/useMe";
-import { useActionCounts } from "../../features/actions/hooks/useActionCounts";
-import { useActions } from "../../features/actions/hooks/useActions";
 
 const SCOPES = { mine: { mine: true }, all: { handled: true } };
 const FILTERS = {

@@ -15,20 +15,18 @@ import {
   toast,
   WhenLoaded,
 } from "../../components";
-import { DueDateField } from "../../features/actions/components/DueDateField";
-import { OwnerField } from "../../features/actions/components/PeopleField";
-import { placeText, topicText } from "../../features/actions/lib/wording";
 import { toggled } from "../../components/Chip";
-import { addDays, formatDay, todayIn } from "../../helpers/dates";
-import { useMe } from "../../hooks/useMe";
-import { useEditForm } from "../../features/actions/hooks/useEditForm";
 import {
-  useChangeCourse,
-  useCourse,
-  usePlanCourse,
-  useRequests,
-} from "../../features/training/hooks/useTraining";
+  DueDateField,
+  OwnerField,
+  placeText,
+  topicText,
+  useEditForm,
+} from "../../features/actions";
+import { useChangeCourse, useCourse, usePlanCourse, useRequests } from "../../features/training";
+import { addDays, formatDay, todayIn } from "../../helpers/dates";
 import { useForm } from "../../hooks/useForm";
+import { useMe } from "../../hooks/useMe";
 
 const DAYS_AHEAD = 7;
 

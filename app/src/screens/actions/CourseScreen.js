@@ -13,13 +13,9 @@ import {
   toast,
   WhenLoaded,
 } from "../../components";
-import { StateChip } from "../../features/actions/components/ActionState";
-import { CancelButton } from "../../features/actions/components/CancelButton";
-import { Facts } from "../../features/actions/components/Facts";
-import { AttendeesField } from "../../features/actions/components/PeopleField";
-import { placeText } from "../../features/actions/lib/wording";
+import { AttendeesField, CancelButton, Facts, placeText, StateChip } from "../../features/actions";
+import { useChangeCourse, useCourse } from "../../features/training";
 import { formatDay } from "../../helpers/dates";
-import { useChangeCourse, useCourse } from "../../features/training/hooks/useTraining";
 import { useForm } from "../../hooks/useForm";
 
 const attendance = courseChange.refine(({ attendeeIds }) => attendeeIds.length > 0, {

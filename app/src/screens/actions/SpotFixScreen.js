@@ -1,10 +1,8 @@
 import { spotFix, titleFrom } from "@osr/domain/actions";
 import { useTranslation } from "react-i18next";
 import { Card, FormScreen, Text, TextField, toast, WhenLoaded } from "../../components";
-import { ControlField } from "../../features/actions/components/ControlField";
-import { ReportContext } from "../../features/actions/components/ReportContext";
-import { useAddSpotFix } from "../../features/actions/hooks/useAction";
-import { useReport } from "../../features/reports/hooks/useReport";
+import { ControlField, ReportContext, useAddSpotFix } from "../../features/actions";
+import { useReport } from "../../features/reports";
 import { useForm } from "../../hooks/useForm";
 
 function SpotFix({ report, onSaved }) {

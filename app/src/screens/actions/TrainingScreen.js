@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { Card, CategoryTile, PagedList, Row, Screen, Segments } from "../../components";
-import { StateChip, StateTile } from "../../features/actions/components/ActionState";
-import { topicText } from "../../features/actions/lib/wording";
+import { StateChip, StateTile, topicText } from "../../features/actions";
+import { useCourses, useNeeds } from "../../features/training";
 import { formatDay } from "../../helpers/dates";
-import { useCourses, useNeeds } from "../../features/training/hooks/useTraining";
 
 const VIEWS = ["needs", "open", "done"];
 

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { IconTile, Row, RowGroup, Screen } from "../../components";
 import { LinkRows } from "../../components/LinkRows";
-import { SetupChecklist } from "../../features/admin/components/SetupChecklist";
+import { SetupChecklist } from "../../features/admin";
+import { useAreas } from "../../features/areas";
 import { useMe } from "../../hooks/useMe";
-import { useAreas } from "../../features/areas/hooks/useAreas";
 
 const MOST_NAMED = 3;
 

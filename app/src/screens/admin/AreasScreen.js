@@ -13,7 +13,7 @@ import {
   SwitchRow,
   TextField,
 } from "../../components";
-import { useAreas, useSaveArea } from "../../features/areas/hooks/useAreas";
+import { useAreas, useSaveArea } from "../../features/areas";
 import { useForm } from "../../hooks/useForm";
 
 const NEW_AREA = { name: "", active: true };

@@ -2,10 +2,13 @@ import { invitation, invitations } from "@osr/domain/accounts";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, Card, FormScreen, Segments, Text, TextField, toast } from "../../components";
-import { NoMailNotice } from "../../features/admin/components/NoMailNotice";
-import { PlacementFields } from "../../features/admin/components/PlacementFields";
-import { addressesIn } from "../../features/admin/lib/addresses";
-import { useInviteMany, useInviteOne } from "../../features/admin/hooks/useUsers";
+import {
+  addressesIn,
+  NoMailNotice,
+  PlacementFields,
+  useInviteMany,
+  useInviteOne,
+} from "../../features/admin";
 import { useForm } from "../../hooks/useForm";
 
 const ADDRESS_INPUT = { autoCapitalize: "none", autoCorrect: false, autoComplete: "off" };

@@ -1,10 +1,9 @@
 import { organisationChange } from "@osr/domain/accounts";
 import { useTranslation } from "react-i18next";
 import { Card, FormScreen, Section, Text, TextField, toast } from "../../components";
-import { PlaceFields } from "../../features/organisation/components/PlaceFields";
-import { useMe } from "../../hooks/useMe";
-import { useChangeOrganisation } from "../../features/organisation/hooks/useOrganisation";
+import { PlaceFields, useChangeOrganisation } from "../../features/organisation";
 import { useForm } from "../../hooks/useForm";
+import { useMe } from "../../hooks/useMe";
 
 export default function OrganisationScreen({ navigation }) {
   const { t } = useTranslation("admin");

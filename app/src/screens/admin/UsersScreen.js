@@ -14,9 +14,8 @@ import {
   Stack,
   Text,
 } from "../../components";
-import { UserSheet } from "../../features/admin/components/UserSheet";
-import { useAreaNames } from "../../features/areas/hooks/useAreas";
-import { useUsers } from "../../features/admin/hooks/useUsers";
+import { UserSheet, useUsers } from "../../features/admin";
+import { useAreaNames } from "../../features/areas";
 import { useDebounced } from "../../hooks/useDebounced";
 
 const FILTERS = { all: {}, invited: { invited: true }, deactivated: { active: false } };

@@ -2,11 +2,14 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { errorText } from "../../api/errors";
 import { Banner, QueryState, Screen, Stack } from "../../components";
-import { ExportMenu } from "../../features/analytics/components/ExportMenu";
-import { Filters, RangeSheet } from "../../features/analytics/components/Filters";
-import { Overview } from "../../features/analytics/components/Overview";
-import { useFilter } from "../../features/analytics/hooks/useFilter";
-import { useOverview } from "../../features/analytics/hooks/useOverview";
+import {
+  ExportMenu,
+  Filters,
+  Overview,
+  RangeSheet,
+  useFilter,
+  useOverview,
+} from "../../features/analytics";
 
 const GRID_WIDTH = 1240;
 

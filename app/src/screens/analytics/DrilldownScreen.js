@@ -2,13 +2,18 @@ import { DAY } from "@osr/domain/status";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Chip, PagedList, Row, RowGroup, Screen, Segments, Text } from "../../components";
-import { ActionCard } from "../../features/actions/components/ActionCard";
-import { ReportCard } from "../../features/reports/components/ReportCard";
-import { formatDays, formatHours, formatRange, say } from "../../features/analytics/lib/words";
+import { ActionCard } from "../../features/actions";
+import {
+  formatDays,
+  formatHours,
+  formatRange,
+  say,
+  useFilterNames,
+  useRecords,
+} from "../../features/analytics";
+import { ReportCard } from "../../features/reports";
 import { formatDay } from "../../helpers/dates";
 import { formatNumber } from "../../helpers/numbers";
-import { useFilterNames } from "../../features/analytics/hooks/useFilter";
-import { useRecords } from "../../features/analytics/hooks/useOverview";
 
 const KINDS = ["reports", "actions", "reminders"];
 const WITHOUT_RANGE = ["overdue", "backlog", "openSerious", "stalled", "recurring"];

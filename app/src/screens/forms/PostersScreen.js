@@ -15,15 +15,11 @@ import {
   Text,
   toast,
 } from "../../components";
-import {
-  ERROR_CORRECTION,
-  posterLink,
-  printPosters,
-} from "../../features/posters/lib/printPosters";
+import { useAreas } from "../../features/areas";
+import { useTemplates } from "../../features/forms";
+import { ERROR_CORRECTION, posterLink, printPosters } from "../../features/posters";
 import { useMe } from "../../hooks/useMe";
 import { useSession } from "../../hooks/useSession";
-import { useAreas } from "../../features/areas/hooks/useAreas";
-import { useTemplates } from "../../features/forms/hooks/useTemplates";
 
 const THIS_DEVICE_ONLY = /^https?:\/\/(localhost|127(\.\d+){3}|\[::1\])(:|\/|$)/;
 

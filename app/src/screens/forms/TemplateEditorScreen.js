@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState, LoadingState, QueryState, Screen } from "../../components";
-import { FormEditor } from "../../features/formEditor/components/FormEditor";
-import { useTemplates } from "../../features/forms/hooks/useTemplates";
+import { FormEditor } from "../../features/formEditor";
+import { useTemplates } from "../../features/forms";
 
 export default function TemplateEditorScreen({ route, navigation }) {
   const { t } = useTranslation("forms");

@@ -11,9 +11,8 @@ import {
   Section,
   toast,
 } from "../../components";
-import { StarterList } from "../../features/formEditor/components/StarterList";
-import { useRestoreTemplate } from "../../features/formEditor/hooks/useTemplateChanges";
-import { useTemplates } from "../../features/forms/hooks/useTemplates";
+import { StarterList, useRestoreTemplate } from "../../features/formEditor";
+import { useTemplates } from "../../features/forms";
 
 export default function TemplatesScreen({ navigation }) {
   const { t } = useTranslation("forms");

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { IconButton, PagedList, Screen, toast } from "../../components";
-import { NotificationCard } from "../../features/notifications/components/NotificationCard";
 import {
+  NotificationCard,
   useMarkRead,
   useNotifications,
   useUnreadCount,
-} from "../../features/notifications/hooks/useNotifications";
+} from "../../features/notifications";
 
 export default function NotificationsScreen() {
   const { t } = useTranslation("notifications");

@@ -11,10 +11,7 @@ import {
   toast,
   WhenLoaded,
 } from "../../components";
-import {
-  useResponseTimes,
-  useSaveResponseTimes,
-} from "../../features/notifications/hooks/useResponseTimes";
+import { useResponseTimes, useSaveResponseTimes } from "../../features/notifications";
 import { useForm } from "../../hooks/useForm";
 
 const USUAL_HOURS = [1, 2, 4, 8, 12, 24, 48, 72, 120, 168, 336, 720];

@@ -13,14 +13,17 @@ import {
   SwitchRow,
   toast,
 } from "../../components";
-import { DeleteScheduleButton } from "../../features/schedules/components/DeleteScheduleButton";
-import { hourName, weekdayName } from "../../features/schedules/lib/scheduleWords";
-import { areaOptions } from "../../features/areas/lib/areaOptions";
-import { useMe } from "../../hooks/useMe";
-import { useAreas } from "../../features/areas/hooks/useAreas";
-import { useTemplates } from "../../features/forms/hooks/useTemplates";
-import { useSaveSchedule, useSchedules } from "../../features/schedules/hooks/useSchedules";
+import { areaOptions, useAreas } from "../../features/areas";
+import { useTemplates } from "../../features/forms";
+import {
+  DeleteScheduleButton,
+  hourName,
+  useSaveSchedule,
+  useSchedules,
+  weekdayName,
+} from "../../features/schedules";
 import { useForm } from "../../hooks/useForm";
+import { useMe } from "../../hooks/useMe";
 
 const BLANK = { templateId: null, areaIds: [], rule: "weekly", hourLocal: 9, active: true };
 const FRIDAY = 5;

@@ -1,10 +1,9 @@
 import { can } from "@osr/domain/access";
 import { useTranslation } from "react-i18next";
 import { Button, EmptyState, QueryState, Screen } from "../../components";
-import { ScheduleCard } from "../../features/schedules/components/ScheduleCard";
+import { useTemplates } from "../../features/forms";
+import { ScheduleCard, useSchedules } from "../../features/schedules";
 import { useMe } from "../../hooks/useMe";
-import { useTemplates } from "../../features/forms/hooks/useTemplates";
-import { useSchedules } from "../../features/schedules/hooks/useSchedules";
 
 export default function SchedulesScreen({ navigation }) {
   const { t } = useTranslation("reminders");

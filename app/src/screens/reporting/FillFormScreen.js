@@ -1,11 +1,8 @@
 import { useCallback, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, LoadingState, QueryState, Screen } from "../../components";
-import { FormList } from "../../features/reporting/components/FormList";
-import { GivenArea } from "../../features/reporting/components/GivenArea";
-import { ReportForm } from "../../features/reporting/components/ReportForm";
-import { useFormStart } from "../../features/reporting/hooks/useFormStart";
-import { isDraft } from "../../features/queue/lib/records";
+import { isDraft } from "../../features/queue";
+import { FormList, GivenArea, ReportForm, useFormStart } from "../../features/reporting";
 
 export default function FillFormScreen({ route: { params = {} }, navigation }) {
   // A reminder or a link can lead here while another form is open.

@@ -2,14 +2,12 @@ import { FIXED_STATUSES, OPEN_STATUSES } from "@osr/domain/model";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { FigureCard, Inline, QueryState, Section } from "../../components";
-import { ReminderList } from "../../features/reminders/components/ReminderList";
-import { FormList } from "../../features/reporting/components/FormList";
-import { HomeFrame } from "../../features/reporting/components/HomeFrame";
-import { UnsentBanner } from "../../features/queue/components/UnsentBanner";
-import { useActionCounts } from "../../features/actions/hooks/useActionCounts";
-import { useTemplates } from "../../features/forms/hooks/useTemplates";
-import { useOwnCounts } from "../../features/reports/hooks/useOwnReports";
-import { useRefreshAll } from "../../features/reporting/hooks/useRefreshAll";
+import { useActionCounts } from "../../features/actions";
+import { useTemplates } from "../../features/forms";
+import { UnsentBanner } from "../../features/queue";
+import { ReminderList } from "../../features/reminders";
+import { FormList, HomeFrame, useRefreshAll } from "../../features/reporting";
+import { useOwnCounts } from "../../features/reports";
 
 export default function HomeScreen({ navigation }) {
   const { t } = useTranslation("reporting");

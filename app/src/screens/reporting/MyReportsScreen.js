@@ -1,15 +1,23 @@
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, PagedList, Screen, toast } from "../../components";
-import { DeleteDraftDialog } from "../../features/reporting/components/DeleteDraftDialog";
-import { LocalReportCard } from "../../features/reporting/components/LocalReportCard";
-import { RetryButton } from "../../features/queue/components/RetryButton";
-import { StatusButton, StatusSegments } from "../../features/reporting/components/StatusFilter";
-import { UnsentPhotos } from "../../features/queue/components/UnsentPhotos";
-import { ReportCard } from "../../features/reports/components/ReportCard";
-import { useMyReports } from "../../features/reporting/hooks/useMyReports";
-import { useLocalReports, useOutbox } from "../../features/queue/hooks/useOutbox";
-import { hasFailed, isDraft, isSynced } from "../../features/queue/lib/records";
+import {
+  hasFailed,
+  isDraft,
+  isSynced,
+  RetryButton,
+  UnsentPhotos,
+  useLocalReports,
+  useOutbox,
+} from "../../features/queue";
+import {
+  DeleteDraftDialog,
+  LocalReportCard,
+  StatusButton,
+  StatusSegments,
+  useMyReports,
+} from "../../features/reporting";
+import { ReportCard } from "../../features/reports";
 
 const keyOf = (item) => item.clientId ?? item.id;
 

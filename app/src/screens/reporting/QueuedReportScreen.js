@@ -2,16 +2,21 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, Button, EmptyState, LoadingState, Screen, Section, toast } from "../../components";
-import { AnswerList } from "../../features/forms/components/AnswerList";
-import { PhotoStrip } from "../../features/photos/components/PhotoStrip";
-import { DangerNotice } from "../../features/forms/components/DangerNotice";
-import { RetryButton } from "../../features/queue/components/RetryButton";
-import { failureText, syncLook } from "../../features/queue/lib/syncLook";
-import { useAreas } from "../../features/areas/hooks/useAreas";
-import { useLocalReports } from "../../features/queue/hooks/useOutbox";
-import { useSentReportId } from "../../features/reports/hooks/useOwnReports";
+import { useAreas } from "../../features/areas";
+import { AnswerList, DangerNotice } from "../../features/forms";
+import { PhotoStrip } from "../../features/photos";
+import {
+  checkContent,
+  factsOfContent,
+  failureText,
+  isDraft,
+  isQueued,
+  RetryButton,
+  syncLook,
+  useLocalReports,
+} from "../../features/queue";
+import { useSentReportId } from "../../features/reports";
 import { useOnline } from "../../hooks/useOnline";
-import { checkContent, factsOfContent, isDraft, isQueued } from "../../features/queue/lib/records";
 
 /** A report between Submit and the server's reply, when it gives way to Report detail. */
 export default function QueuedReportScreen({ route: { params }, navigation }) {

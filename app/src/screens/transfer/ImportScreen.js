@@ -12,11 +12,13 @@ import {
   Screen,
   Section,
 } from "../../components";
-import { ColumnMatcher } from "../../features/transfer/components/ColumnMatcher";
-import { FileIntro } from "../../features/transfer/components/FileIntro";
-import { ImportOutcome } from "../../features/transfer/components/ImportOutcome";
-import { ImportProgress } from "../../features/transfer/components/ImportProgress";
-import { useImport } from "../../features/transfer/hooks/useImport";
+import {
+  ColumnMatcher,
+  FileIntro,
+  ImportOutcome,
+  ImportProgress,
+  useImport,
+} from "../../features/transfer";
 
 const SHOWN_BY_THEIR_FIELD = [...IMPORT_FIELDS, "dateOrder", "encoding"];
 

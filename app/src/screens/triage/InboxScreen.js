@@ -4,9 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { makeStyles } from "../../assets/theme";
 import { EmptyState, Screen } from "../../components";
-import { InboxList } from "../../features/triage/components/InboxList";
-import { ReportView } from "../../features/triage/components/ReportView";
-import { useInbox } from "../../features/triage/hooks/useInbox";
+import { InboxList, ReportView, useInbox } from "../../features/triage";
 import { useWide } from "../../hooks/useWide";
 
 // Typing a search leaves the open report alone.

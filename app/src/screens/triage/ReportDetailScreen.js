@@ -1,4 +1,4 @@
-import { ReportView } from "../../features/triage/components/ReportView";
+import { ReportView } from "../../features/triage";
 
 export default function ReportDetailScreen({ route, navigation }) {
   const { id, show } = route.params;

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Banner, Dialog, FieldError } from "../../../components";
 import { errorText } from "../../../api/errors";
+import { Banner, Dialog, FieldError } from "../../../components";
+import { useUnsent } from "../../queue";
 import { useDeleteAccount, useSignOut } from "../hooks/useAccount";
-import { useUnsent } from "../../queue/hooks/useUnsent";
 
 export function SignOutDialog({ onClose }) {
   const { t } = useTranslation("account");

@@ -2,10 +2,10 @@ import { passwordChange, profileChange } from "@osr/domain/accounts";
 import { LANGUAGES } from "@osr/domain/model";
 import { useTranslation } from "react-i18next";
 import { FormSheet, OptionSheet, Text, TextField, toast } from "../../../components";
-import { useChangePassword, useChangeProfile } from "../hooks/useAccount";
-import { useMe } from "../../../hooks/useMe";
 import { useForm } from "../../../hooks/useForm";
+import { useMe } from "../../../hooks/useMe";
 import { chooseLanguage, FOLLOW_DEVICE, languagePreference } from "../../../locales/preference";
+import { useChangePassword, useChangeProfile } from "../hooks/useAccount";
 import { PasswordField } from "./PasswordField";
 
 export function ProfileSheet({ onClose }) {

@@ -1,9 +1,9 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { Image, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Screen, Text } from "../../../components";
 import mark from "../../../assets/images/mark.png";
 import { useTheme } from "../../../assets/theme";
+import { Screen, Text } from "../../../components";
 
 /** The mark and a title over a narrow column, for what comes before the tabs. */
 export function WelcomeFrame({ title, subtitle, children }) {

@@ -1,11 +1,11 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
-import { changePassword, changeProfile, deleteAccount, signOut } from "../api/account";
 import { endSession } from "../../../api/session";
 import { forgetLink } from "../../../helpers/incomingLink";
 import { eraseStorage } from "../../../helpers/storage";
-import { currentSession } from "../../../redux/store";
 import { holdSignOutTasks } from "../../../hooks/useBeforeSignOut";
 import { meQuery } from "../../../hooks/useMe";
+import { currentSession } from "../../../redux/store";
+import { changePassword, changeProfile, deleteAccount, signOut } from "../api/account";
 
 // On a line that hangs, whoever pressed Sign out will not stay to see that it happened.
 const TASKS_WAIT_MS = 2000;

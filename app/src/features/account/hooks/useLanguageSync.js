@@ -1,9 +1,9 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
-import { useChangeProfile } from "./useAccount";
 import { useMe } from "../../../hooks/useMe";
 import { useOnline } from "../../../hooks/useOnline";
+import { useChangeProfile } from "./useAccount";
 
 /** Keeps the server's words, in replies and in mail, in the app's language. */
 export function useLanguageSync() {

@@ -3,11 +3,11 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import { useLinkingURL } from "expo-linking";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { finishSignOut, requestCode, signIn } from "../api/account";
 import { ApiError } from "../../../api/errors";
 import { fixedServer, invitationIn, serverAddress } from "../../../helpers/server";
 import { useForm } from "../../../hooks/useForm";
 import { useSession } from "../../../hooks/useSession";
+import { finishSignOut, requestCode, signIn } from "../api/account";
 
 const RETRY_MS = 10_000;
 

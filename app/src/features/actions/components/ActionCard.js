@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { Card, Chip, Inline, Stack, Text } from "../../../components";
 import { formatDay } from "../../../helpers/dates";
 import { useMe } from "../../../hooks/useMe";
-import { StateChip, StateTile } from "./ActionState";
 import { dueText, placeText } from "../lib/wording";
+import { StateChip, StateTile } from "./ActionState";
 
 function whenText(t, action, timezone) {
   if (action.status === "open") return dueText(t, action.dueDate, timezone);

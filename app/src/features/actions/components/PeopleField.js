@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { Avatar, SelectField } from "../../../components";
 import { useMe } from "../../../hooks/useMe";
+import { useAreas } from "../../areas";
 import { usePeopleSearch } from "../hooks/usePeopleSearch";
-import { useAreas } from "../../areas/hooks/useAreas";
 
 function usePeopleOptions(first, areaId) {
   const { t } = useTranslation("actions");

@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
-import { addAction, addSpotFix, changeAction, fetchAction } from "../api/actions";
 import { newId } from "../../../helpers/newId";
+import { addAction, addSpotFix, changeAction, fetchAction } from "../api/actions";
 import { useFollowUpStep } from "./useFollowUpStep";
 import { useKnownAction } from "./useKnownAction";
 

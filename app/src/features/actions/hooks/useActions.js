@@ -1,6 +1,6 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
-import { fetchActions } from "../api/actions";
 import { pagedBy } from "../../../api/paging";
+import { fetchActions } from "../api/actions";
 
 /** Pages of actions for any filter of GET /actions. */
 export const useActions = (filter, options) =>

@@ -1,8 +1,8 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
-import { findMembers } from "../api/actions";
 import { matchesSearch } from "../../../helpers/search";
 import { useDebounced } from "../../../hooks/useDebounced";
+import { findMembers } from "../api/actions";
 
 const LONGEST_SEARCH = 100;
 

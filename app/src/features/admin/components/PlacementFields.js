@@ -1,8 +1,7 @@
 import { ROLES } from "@osr/domain/model";
 import { useTranslation } from "react-i18next";
 import { QueryState, SelectField } from "../../../components";
-import { areaOptions } from "../../areas/lib/areaOptions";
-import { useAreas } from "../../areas/hooks/useAreas";
+import { areaOptions, useAreas } from "../../areas";
 
 /** The `role` and `areaIds` fields of a form. */
 export function PlacementFields({ form }) {

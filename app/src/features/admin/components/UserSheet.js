@@ -1,6 +1,7 @@
 import { userChange } from "@osr/domain/accounts";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { errorText } from "../../../api/errors";
 import {
   Button,
   Dialog,
@@ -10,10 +11,9 @@ import {
   TextField,
   toast,
 } from "../../../components";
-import { errorText } from "../../../api/errors";
+import { useForm } from "../../../hooks/useForm";
 import { useMe } from "../../../hooks/useMe";
 import { useChangeUser, useResendInvitation, useWithdrawInvitation } from "../hooks/useUsers";
-import { useForm } from "../../../hooks/useForm";
 import { PlacementFields } from "./PlacementFields";
 
 export function UserSheet({ user, onClose }) {

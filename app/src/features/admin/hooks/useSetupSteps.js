@@ -1,6 +1,6 @@
 import { useMe } from "../../../hooks/useMe";
-import { useTemplates } from "../../forms/hooks/useTemplates";
-import { useReports } from "../../reports/hooks/useReports";
+import { useTemplates } from "../../forms";
+import { useReports } from "../../reports";
 import { useUsers } from "./useUsers";
 
 const firstItems = (query) => query.data?.pages[0].items;

@@ -1,4 +1,5 @@
 import { useInfiniteQuery, useMutation, useQueryClient } from "@tanstack/react-query";
+import { pagedBy } from "../../../api/paging";
 import {
   changeUser,
   fetchUsers,
@@ -7,7 +8,6 @@ import {
   resendInvitation,
   withdrawInvitation,
 } from "../api/users";
-import { pagedBy } from "../../../api/paging";
 
 export const useUsers = (filter) =>
   useInfiniteQuery({

@@ -2,11 +2,11 @@ import { handledAreas } from "@osr/domain/access";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton, Row, Sheet, toast } from "../../../components";
-import { printOverview } from "../lib/printOverview";
 import { useMe } from "../../../hooks/useMe";
-import { useAreaNames } from "../../areas/hooks/useAreas";
+import { useAreaNames } from "../../areas";
+import { useExport } from "../../transfer";
 import { useFilterNames } from "../hooks/useFilter";
-import { useExport } from "../../transfer/hooks/useExport";
+import { printOverview } from "../lib/printOverview";
 
 /** `view` is the range, area and category of `overview`. */
 export function ExportMenu({ overview, view }) {

@@ -5,6 +5,7 @@ import { NO_AREA } from "@osr/domain/reports";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { makeStyles, radius, TOUCH_TARGET } from "../../../assets/theme";
 import {
   ChoiceChips,
   DateField,
@@ -15,12 +16,11 @@ import {
   Text,
   Touchable,
 } from "../../../components";
-import { makeStyles, radius, TOUCH_TARGET } from "../../../assets/theme";
 import { categoryLook } from "../../../constants/appearance";
-import { useMe } from "../../../hooks/useMe";
-import { useAreas } from "../../areas/hooks/useAreas";
 import { useForm } from "../../../hooks/useForm";
+import { useMe } from "../../../hooks/useMe";
 import { useWide } from "../../../hooks/useWide";
+import { useAreas } from "../../areas";
 
 const CUSTOM = "custom";
 const PRESETS = ["30", String(DEFAULT_RANGE_DAYS), "365"];

@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
-import { Icon, Inline, Text, Touchable } from "../../../components";
 import { TOUCH_TARGET, useTheme } from "../../../assets/theme";
+import { Icon, Inline, Text, Touchable } from "../../../components";
 import { categoryLook } from "../../../constants/appearance";
-import { heatOf } from "../lib/geometry";
 import { formatNumber } from "../../../helpers/numbers";
+import { heatOf } from "../lib/geometry";
 import { ChartCard, useShortList } from "./ChartCard";
 
 const FEW_AREAS = 5;

@@ -11,10 +11,10 @@ import {
   Sheet,
   Text,
 } from "../../../components";
+import { useWide } from "../../../hooks/useWide";
 import { sectionsOf } from "../lib/charts";
 import { headlinesOf, patternMethods, patternsOf } from "../lib/headlines";
 import { formatRange } from "../lib/words";
-import { useWide } from "../../../hooks/useWide";
 import { HeatMap } from "./HeatMap";
 import { Patterns } from "./Patterns";
 import { RowsChart } from "./RowsChart";

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
-import { Icon, Inline, Text, Touchable } from "../../../components";
 import { TOUCH_TARGET, useTheme } from "../../../assets/theme";
-import { trackWidth } from "../lib/geometry";
+import { Icon, Inline, Text, Touchable } from "../../../components";
 import { useCramped } from "../../../hooks/useWide";
+import { trackWidth } from "../lib/geometry";
 import { ChartCard, useShortList } from "./ChartCard";
 
 const FEW_ROWS = 5;

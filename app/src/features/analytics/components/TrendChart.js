@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { G, Line, Rect, Text as SvgText } from "react-native-svg";
-import { Button, Text, Touchable } from "../../../components";
 import { typography, useTheme } from "../../../assets/theme";
+import { Button, Text, Touchable } from "../../../components";
+import { useTextScale } from "../../../hooks/useWide";
 import { countRows } from "../lib/charts";
 import { AXIS_FONT, layOutTrend, trendPaint } from "../lib/geometry";
 import { say } from "../lib/words";
-import { useTextScale } from "../../../hooks/useWide";
 import { ChartCard } from "./ChartCard";
 import { Rows } from "./RowsChart";
 

@@ -2,7 +2,7 @@ import { DEFAULT_RANGE_DAYS } from "@osr/domain/analytics";
 import { NO_AREA } from "@osr/domain/reports";
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useAreaNames } from "../../areas/hooks/useAreas";
+import { useAreaNames } from "../../areas";
 
 /** The overview's filter and a way to change it. It lives in the address, so a reload or a link keeps it. */
 export function useFilter() {

@@ -1,6 +1,6 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { fetchOverview, fetchRecords } from "../api/analytics";
 import { pagedBy } from "../../../api/paging";
+import { fetchOverview, fetchRecords } from "../api/analytics";
 
 export const useOverview = (filter) =>
   useQuery({

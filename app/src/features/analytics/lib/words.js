@@ -1,6 +1,6 @@
-import { i18n } from "../../../locales/i18n";
 import { formatDay } from "../../../helpers/dates";
 import { formatNumber } from "../../../helpers/numbers";
+import { i18n } from "../../../locales/i18n";
 
 /** A text of this area. A `count` also comes formatted, as `n`. */
 export const say = (key, values = {}) =>

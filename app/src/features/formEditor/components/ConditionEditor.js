@@ -1,7 +1,7 @@
 import { parentsFor, triggersOf } from "@osr/domain/form-draft";
 import { useTranslation } from "react-i18next";
 import { ChoiceChips, Field, SelectField } from "../../../components";
-import { answerText } from "../../forms/lib/answerRows";
+import { answerText } from "../../forms";
 
 export function ConditionEditor({ question, questions, error, onChange }) {
   const { t } = useTranslation("forms");

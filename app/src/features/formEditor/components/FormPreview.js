@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, CategoryTile, EmptyState, Row } from "../../../components";
-import { QuestionList } from "../../forms/components/QuestionList";
+import { QuestionList } from "../../forms";
 
 /** A form as workers get it, to try out. */
 export function FormPreview({ form: { title, description, category, questions } }) {

@@ -2,6 +2,7 @@ import { codesOf, meaningOf, newOption, swapped } from "@osr/domain/form-draft";
 import { CODE_WORDS, OPTION_LIMITS } from "@osr/domain/forms";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { makeStyles, radius } from "../../../assets/theme";
 import {
   Button,
   FieldError,
@@ -11,7 +12,6 @@ import {
   Stack,
   TextField,
 } from "../../../components";
-import { makeStyles, radius } from "../../../assets/theme";
 import { newId } from "../../../helpers/newId";
 
 export function OptionsEditor({ question, errors, onChange }) {

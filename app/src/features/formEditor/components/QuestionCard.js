@@ -2,6 +2,7 @@ import { canSwap, followUpsOf, swapped, withoutQuestion } from "@osr/domain/form
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { makeStyles, radius, TOUCH_TARGET } from "../../../assets/theme";
 import {
   Button,
   Card,
@@ -13,7 +14,6 @@ import {
   Text,
   Touchable,
 } from "../../../components";
-import { makeStyles, radius, TOUCH_TARGET } from "../../../assets/theme";
 import { useCramped } from "../../../hooks/useWide";
 import { QuestionFields } from "./QuestionFields";
 

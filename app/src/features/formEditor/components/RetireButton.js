@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Dialog, toast } from "../../../components";
 import { errorText } from "../../../api/errors";
+import { Button, Dialog, toast } from "../../../components";
 import { useRetireTemplate } from "../hooks/useTemplateChanges";
 
 export function RetireButton({ template, onRetired }) {

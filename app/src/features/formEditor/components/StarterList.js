@@ -1,6 +1,7 @@
 import { LANGUAGES } from "@osr/domain/model";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { makeStyles } from "../../../assets/theme";
 import {
   CategoryTile,
   ChoiceChips,
@@ -11,7 +12,6 @@ import {
   Section,
   toast,
 } from "../../../components";
-import { makeStyles } from "../../../assets/theme";
 import { useStarters } from "../hooks/useStarters";
 import { useAddStarter } from "../hooks/useTemplateChanges";
 

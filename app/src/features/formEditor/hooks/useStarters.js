@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
-import { fetchStarters } from "../../forms/api/templates";
+import { fetchStarters } from "../../forms";
 
 export const useStarters = (language) =>
   useQuery({

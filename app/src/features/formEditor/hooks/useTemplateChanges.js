@@ -1,10 +1,5 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
-import {
-  addStarter,
-  restoreTemplate,
-  retireTemplate,
-  saveTemplate,
-} from "../../forms/api/templates";
+import { addStarter, restoreTemplate, retireTemplate, saveTemplate } from "../../forms";
 
 const queryKey = ["templates"];
 

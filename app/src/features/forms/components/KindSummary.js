@@ -1,8 +1,8 @@
 import { meaningsOf, valuesOf } from "@osr/domain/answers";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Icon, Inline, Stack, Text } from "../../../components";
 import { makeStyles, radius } from "../../../assets/theme";
+import { Icon, Inline, Stack, Text } from "../../../components";
 import { categoryLook } from "../../../constants/appearance";
 
 const SHORT_FACT = 40;

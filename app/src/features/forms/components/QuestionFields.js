@@ -3,7 +3,7 @@ import { lengthOf } from "@osr/domain/text";
 import { useTranslation } from "react-i18next";
 import { ChoiceButtons, SelectField, Text, TextField } from "../../../components";
 import { useMe } from "../../../hooks/useMe";
-import { useAreas } from "../../areas/hooks/useAreas";
+import { useAreas } from "../../areas";
 
 const MOST_BUTTONS = 4;
 const SHORT_LABEL = 14;

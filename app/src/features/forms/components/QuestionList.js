@@ -2,8 +2,8 @@ import { visibleQuestions } from "@osr/domain/answers";
 import { memo, useImperativeHandle, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Keyboard } from "react-native";
-import { Stack, Text } from "../../../components";
 import { makeStyles } from "../../../assets/theme";
+import { Stack, Text } from "../../../components";
 import { DangerNotice } from "./DangerNotice";
 import { QUESTION_FIELDS } from "./QuestionFields";
 

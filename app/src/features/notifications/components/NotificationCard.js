@@ -2,11 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Card, IconTile, Inline, Stack, Text } from "../../../components";
 import { makeStyles, radius } from "../../../assets/theme";
+import { Card, IconTile, Inline, Stack, Text } from "../../../components";
 import { statusLook } from "../../../constants/appearance";
 import { formatDay, formatInstant } from "../../../helpers/dates";
-import { placeText } from "../../actions/lib/wording";
+import { placeText } from "../../actions";
 
 const LOOKS = {
   new_report: statusLook.submitted,

@@ -1,9 +1,9 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { openLive } from "../../../api/live";
-import { useSession } from "../../../hooks/useSession";
-import { useOnline } from "../../../hooks/useOnline";
 import { useLiveEvent } from "../../../hooks/useLiveEvent";
+import { useOnline } from "../../../hooks/useOnline";
+import { useSession } from "../../../hooks/useSession";
 
 // What can change in the moments without a connection, and matters at once.
 const CAUGHT_UP = ["reports", "actions", "training", "notifications"];

@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
-import { fetchNotifications, fetchUnread, markRead } from "../api/notifications";
 import { pagedBy } from "../../../api/paging";
+import { fetchNotifications, fetchUnread, markRead } from "../api/notifications";
 
 export const useNotifications = () =>
   useInfiniteQuery({ queryKey: ["notifications", "list"], ...pagedBy(fetchNotifications) });

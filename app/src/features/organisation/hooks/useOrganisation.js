@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
-import { changeOrganisation, createOrganisation } from "../api/organisation";
 import { startAt } from "../../../helpers/incomingLink";
 import { meQuery } from "../../../hooks/useMe";
+import { changeOrganisation, createOrganisation } from "../api/organisation";
 
 export function useCreateOrganisation() {
   const client = useQueryClient();

@@ -1,6 +1,6 @@
 import { photo } from "@osr/domain/photos";
-import { jpegDataUri } from "../lib/jpegDataUri";
 import { api } from "../../../api/client";
+import { jpegDataUri } from "../lib/jpegDataUri";
 
 // Time for a few hundred kilobytes on a weak signal.
 const UPLOAD = { timeout: 120_000, headers: { "Content-Type": "image/jpeg" } };

@@ -2,8 +2,8 @@ import { LIMITS } from "@osr/domain/model";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking, View } from "react-native";
-import { Button, Field, Icon, Spinner, Text, Touchable } from "../../../components";
 import { makeStyles, radius } from "../../../assets/theme";
+import { Button, Field, Icon, Spinner, Text, Touchable } from "../../../components";
 import { usePickPhotos } from "../hooks/usePickPhotos";
 import { PhotoStrip, TILE } from "./PhotoStrip";
 

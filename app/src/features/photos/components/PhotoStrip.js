@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Image } from "react-native";
-import { Icon, Inline, Spinner, Touchable } from "../../../components";
 import { makeStyles, radius } from "../../../assets/theme";
+import { Icon, Inline, Spinner, Touchable } from "../../../components";
 import { usePhotoUri } from "../hooks/usePhotoUri";
 import { PhotoViewer } from "./PhotoViewer";
 

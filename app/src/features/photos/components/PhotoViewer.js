@@ -2,11 +2,11 @@ import { StatusBar } from "expo-status-bar";
 import { useTranslation } from "react-i18next";
 import { Image, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Button, IconButton, Inline, Spinner, Text } from "../../../components";
 import { errorText } from "../../../api/errors";
 import { makeStyles, TOUCH_TARGET } from "../../../assets/theme";
-import { usePhotoUri } from "../hooks/usePhotoUri";
+import { Button, IconButton, Inline, Spinner, Text } from "../../../components";
 import { Overlay } from "../../../components/Overlay";
+import { usePhotoUri } from "../hooks/usePhotoUri";
 
 export function PhotoViewer({ photos, index, onMove, onRemove, onClose }) {
   const { t } = useTranslation("photos");

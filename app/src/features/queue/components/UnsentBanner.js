@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Banner } from "../../../components";
-import { useLocalReports } from "../hooks/useOutbox";
 import { useOnline } from "../../../hooks/useOnline";
+import { useLocalReports } from "../hooks/useOutbox";
 import { isDraft, isQueued, isSynced } from "../lib/records";
 
 const needsHelp = ({ syncState, fieldErrors }) => syncState === "failed" || Boolean(fieldErrors);

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { Banner, toast } from "../../../components";
-import { useLocalReports, useOutbox } from "../hooks/useOutbox";
 import { useOnline } from "../../../hooks/useOnline";
+import { PhotoStrip } from "../../photos";
+import { useLocalReports, useOutbox } from "../hooks/useOutbox";
 import { isSynced, queuedPhotos } from "../lib/records";
-import { PhotoStrip } from "../../photos/components/PhotoStrip";
-import { RetryButton } from "./RetryButton";
 import { failureText } from "../lib/syncLook";
+import { RetryButton } from "./RetryButton";
 
 /**
  * The photos of a sent report, or of an action, that are still on this device, if there are any.

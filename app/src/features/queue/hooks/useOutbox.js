@@ -2,18 +2,16 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useQueryClient } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
 import { ApiError } from "../../../api/errors";
-import { uploadPhoto } from "../../photos/api/photos";
-import { submitReport } from "../api/submissions";
 import { storagePrefix } from "../../../helpers/storage";
+import { useStoragePrefix } from "../../../hooks/useSession";
+import { currentSession } from "../../../redux/store";
+import { photoFiles, uploadPhoto } from "../../photos";
+import { cacheSentReport, reportKey } from "../../reports";
+import { submitReport } from "../api/submissions";
 import { deleteDraft } from "../lib/draftWriter";
 import { createOutbox } from "../lib/outbox";
-import { photoFiles } from "../../photos/lib/photoFiles";
 import { hasFailed, released, retried, withoutPhoto } from "../lib/records";
 import { createSender } from "../lib/sender";
-import { currentSession } from "../../../redux/store";
-import { useStoragePrefix } from "../../../hooks/useSession";
-import { reportKey } from "../../reports/hooks/useReport";
-import { cacheSentReport } from "../../reports/hooks/useOwnReports";
 
 function connect(client, prefix) {
   const outbox = createOutbox({ storage: AsyncStorage, prefix, files: photoFiles });

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getPendingResultAsync } from "expo-image-picker";
 import { useEffect } from "react";
-import { photoFiles } from "../../photos/lib/photoFiles";
+import { photoFiles } from "../../photos";
 import { sweepPhotos } from "../lib/sweepPhotos";
 
 /** For as long as one user is signed in. What fails here is done at the next start. */

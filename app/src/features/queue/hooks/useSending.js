@@ -1,9 +1,9 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
+import { useOwnReports } from "../../reports";
 import { afterReportSent, queuedPhotos } from "../lib/records";
 import { watchOtherTabs } from "../lib/watchOtherTabs";
 import { useLocalReports, useOutbox } from "./useOutbox";
-import { useOwnReports } from "../../reports/hooks/useOwnReports";
 
 const REREAD_EVERY_MS = 10_000;
 const IN_BACKGROUND = { refetchIntervalInBackground: true, meta: { persist: false } };

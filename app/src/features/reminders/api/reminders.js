@@ -1,9 +1,9 @@
 import { pageOf } from "@osr/domain/fields";
 import { reminder } from "@osr/domain/reminders";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { api } from "../../../api/client";
 import { keysStartingWith, storagePrefix } from "../../../helpers/storage";
 import { currentSession } from "../../../redux/store";
-import { api } from "../../../api/client";
 
 const reminderPage = pageOf(reminder);
 

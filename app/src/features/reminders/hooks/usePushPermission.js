@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useMe } from "../../../hooks/useMe";
 import { noteAsked, wasAsked } from "../lib/device";
 import { pushGateway } from "../lib/gateway";
-import { useMe } from "../../../hooks/useMe";
 import { useReminders } from "./useReminders";
 
 async function checkPermission(needed) {

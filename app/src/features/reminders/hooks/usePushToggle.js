@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { toast } from "../../../components";
-import { useChangeProfile } from "../../account/hooks/useAccount";
 import { useMe } from "../../../hooks/useMe";
+import { useChangeProfile } from "../../account";
 import { usePushPermission } from "./usePushPermission";
 
 /** Props for the SwitchRow in Settings. */

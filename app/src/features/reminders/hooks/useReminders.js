@@ -1,11 +1,11 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { fetchReminders, keepNothingToReport } from "../api/reminders";
 import { toast } from "../../../components";
-import { applyUnsent, withoutAnswered } from "../lib/reminders";
-import { useSentLocally } from "../../queue/hooks/useSentLocally";
 import { useOnline } from "../../../hooks/useOnline";
+import { useSentLocally } from "../../queue";
+import { fetchReminders, keepNothingToReport } from "../api/reminders";
+import { applyUnsent, withoutAnswered } from "../lib/reminders";
 
 // Nothing announces the start of a lead time.
 const REFRESH_EVERY_MS = 15 * 60 * 1000;

@@ -1,8 +1,7 @@
-import { useAreas } from "../../areas/hooks/useAreas";
-import { useTemplates } from "../../forms/hooks/useTemplates";
-import { usePhotoCleanup } from "../../queue/hooks/usePhotoCleanup";
-import { useOwnReportsAhead } from "../../reports/hooks/useOwnReports";
-import { useSending } from "../../queue/hooks/useSending";
+import { useAreas } from "../../areas";
+import { useTemplates } from "../../forms";
+import { usePhotoCleanup, useSending } from "../../queue";
+import { useOwnReportsAhead } from "../../reports";
 
 export function QueueSender() {
   useSending();

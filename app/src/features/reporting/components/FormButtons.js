@@ -1,7 +1,7 @@
 import { isAllClear } from "@osr/domain/answers";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components";
-import { useNothingToReport, useReminders } from "../../reminders/hooks/useReminders";
+import { useNothingToReport, useReminders } from "../../reminders";
 
 const NARROW = { paddingHorizontal: 8 };
 

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { Row } from "../../../components";
-import { useAreas } from "../../areas/hooks/useAreas";
+import { useAreas } from "../../areas";
 
 /** The area that a poster or an earlier report has set. */
 export function GivenArea({ id }) {

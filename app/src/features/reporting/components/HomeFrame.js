@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { columnStyle, Stack } from "../../../components";
 import { makeStyles } from "../../../assets/theme";
+import { columnStyle, Stack } from "../../../components";
 import { usePullToRefresh } from "../../../hooks/usePullToRefresh";
 import { HomeHeader } from "./HomeHeader";
 

@@ -4,11 +4,11 @@ import { StatusBar } from "expo-status-bar";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Card, columnStyle, IconTile, Inline, Text } from "../../../components";
 import { makeStyles, radius, useTheme } from "../../../assets/theme";
+import { Card, columnStyle, IconTile, Inline, Text } from "../../../components";
 import { useMe } from "../../../hooks/useMe";
-import { useAreas } from "../../areas/hooks/useAreas";
-import { BellButton } from "../../notifications/components/BellButton";
+import { useAreas } from "../../areas";
+import { BellButton } from "../../notifications";
 
 const OVERLAP = 30;
 

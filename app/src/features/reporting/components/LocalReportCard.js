@@ -4,9 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Card, CategoryTile, Chip, IconButton, Inline, Text, Touchable } from "../../../components";
 import { formatInstant } from "../../../helpers/dates";
 import { useOnline } from "../../../hooks/useOnline";
-import { factsOfContent, isDraft } from "../../queue/lib/records";
-import { RetryButton } from "../../queue/components/RetryButton";
-import { failureText, syncLook } from "../../queue/lib/syncLook";
+import { factsOfContent, failureText, isDraft, RetryButton, syncLook } from "../../queue";
 
 /** A draft or a queued report in a list. The handlers get the record. */
 export const LocalReportCard = memo(function LocalReportCard({ record, onOpen, onDelete }) {

@@ -11,14 +11,14 @@ import {
   Text,
   toast,
 } from "../../../components";
+import { QuestionList } from "../../forms";
+import { PhotoPicker } from "../../photos";
+import { asksForArea } from "../../queue";
 import { useAnswerErrors } from "../hooks/useAnswerErrors";
 import { useDraft } from "../hooks/useDraft";
-import { asksForArea } from "../../queue/lib/records";
-import { PhotoPicker } from "../../photos/components/PhotoPicker";
 import { DeleteDraftDialog } from "./DeleteDraftDialog";
 import { FormButtons } from "./FormButtons";
 import { GivenArea } from "./GivenArea";
-import { QuestionList } from "../../forms/components/QuestionList";
 
 const Photos = memo(PhotoPicker);
 

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { checkContent } from "../../queue/lib/records";
+import { checkContent } from "../../queue";
 
 /**
  * The message under each question. Those of a check stay until the answer is right, and the

@@ -1,8 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { AppState } from "react-native";
-import { createDraftWriter } from "../../queue/lib/draftWriter";
-import { withAnswer, withNameHidden } from "../../queue/lib/records";
-import { useOutbox } from "../../queue/hooks/useOutbox";
+import { createDraftWriter, useOutbox, withAnswer, withNameHidden } from "../../queue";
 
 const SAVE_AFTER_MS = 400;
 

@@ -1,9 +1,8 @@
 import { useState } from "react";
-import { withNameHidden } from "../../queue/lib/records";
 import { useMe } from "../../../hooks/useMe";
-import { useAreas } from "../../areas/hooks/useAreas";
-import { useTemplates } from "../../forms/hooks/useTemplates";
-import { useLocalReports } from "../../queue/hooks/useOutbox";
+import { useAreas } from "../../areas";
+import { useTemplates } from "../../forms";
+import { useLocalReports, withNameHidden } from "../../queue";
 
 function blankDraft(template, params, user, areas) {
   const usable = (id) => id && (!areas || areas.some((area) => area.id === id && area.active));

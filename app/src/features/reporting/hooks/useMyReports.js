@@ -1,8 +1,6 @@
 import { FIXED_STATUSES, OPEN_STATUSES, SENT_STATUSES } from "@osr/domain/model";
-import { isDraft, isQueued } from "../../queue/lib/records";
-import { useReports } from "../../reports/hooks/useReports";
-import { useLocalReports } from "../../queue/hooks/useOutbox";
-import { useOwnReports } from "../../reports/hooks/useOwnReports";
+import { isDraft, isQueued, useLocalReports } from "../../queue";
+import { useOwnReports, useReports } from "../../reports";
 
 const isOnDevice = (record) => isDraft(record) || isQueued(record);
 

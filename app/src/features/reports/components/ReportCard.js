@@ -5,8 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { Card, CategoryTile, Chip, Inline, Text } from "../../../components";
 import { formatDay, formatElapsed } from "../../../helpers/dates";
 import { useNow } from "../../../hooks/useNow";
-import { ReportFlags, ReportStatusChip } from "./ReportFlags";
 import { areaText } from "../lib/wording";
+import { ReportFlags, ReportStatusChip } from "./ReportFlags";
 
 /** What sets a kind apart in a list: a hazard's class, or a training topic that is not the title. */
 function kindLabel(t, { hazardClass, topicLabel, summary }) {

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Dialog } from "../../../components";
 import { errorText } from "../../../api/errors";
+import { Button, Dialog } from "../../../components";
 import { useDeleteSchedule } from "../hooks/useSchedules";
 
 export function DeleteScheduleButton({ id, onDeleted }) {

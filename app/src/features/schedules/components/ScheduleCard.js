@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { Card, Chip, Icon, IconTile, Inline, Stack, Text } from "../../../components";
 import { formatInstant } from "../../../helpers/dates";
 import { useMe } from "../../../hooks/useMe";
-import { useAreaNames } from "../../areas/hooks/useAreas";
+import { useAreaNames } from "../../areas";
 import { timingText } from "../lib/scheduleWords";
 
 export function ScheduleCard({ schedule, onPress }) {

@@ -1,6 +1,8 @@
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { pagedBy } from "../../../api/paging";
+import { newId } from "../../../helpers/newId";
+import { useFollowUpStep } from "../../actions";
 import {
   changeCourse,
   fetchCourse,
@@ -9,8 +11,6 @@ import {
   fetchRequests,
   planCourse,
 } from "../api/training";
-import { newId } from "../../../helpers/newId";
-import { useFollowUpStep } from "../../actions/hooks/useFollowUpStep";
 
 const courseKey = (id) => ["training", "course", id];
 

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Card, Text } from "../../../components";
 import { makeStyles, radius } from "../../../assets/theme";
+import { Card, Text } from "../../../components";
 import { formatNumber } from "../../../helpers/numbers";
 
 /** `progress` is unknown until the server has read the whole file once. */

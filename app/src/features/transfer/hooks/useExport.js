@@ -1,11 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
 import { getLocales } from "expo-localization";
 import { useTranslation } from "react-i18next";
-import { fetchExport } from "../api/transfer";
 import { toast } from "../../../components";
 import { todayIn } from "../../../helpers/dates";
 import { saveFile } from "../../../helpers/saveFile";
 import { useMe } from "../../../hooks/useMe";
+import { fetchExport } from "../api/transfer";
 
 // Where decimals take a comma, as in Colombia, spreadsheets split columns at semicolons.
 const separator = () => (getLocales()[0].decimalSeparator === "," ? ";" : ",");

@@ -4,8 +4,8 @@ import { getDocumentAsync } from "expo-document-picker";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ApiError } from "../../../api/errors";
-import { fetchImportProgress, importReports, readColumns } from "../api/transfer";
 import { newId } from "../../../helpers/newId";
+import { fetchImportProgress, importReports, readColumns } from "../api/transfer";
 import { readPickedFile } from "../lib/readPickedFile";
 
 const CHANGED_BY_IMPORT = ["analytics", "areas", "reports"];

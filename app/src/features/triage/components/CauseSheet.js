@@ -3,7 +3,7 @@ import { causeAnalysis, MOST_WHYS } from "@osr/domain/triage";
 import { useTranslation } from "react-i18next";
 import { Button, ChoiceChips, Field, FormSheet, TextField } from "../../../components";
 import { useForm } from "../../../hooks/useForm";
-import { optionsOf } from "../../reports/lib/options";
+import { optionsOf } from "../../reports";
 
 export function CauseSheet({ report, onSend, onClose }) {
   const { t } = useTranslation("triage");

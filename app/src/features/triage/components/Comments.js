@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { makeStyles, radius } from "../../../assets/theme";
 import {
   Avatar,
   IconButton,
@@ -10,10 +11,9 @@ import {
   Text,
   TextField,
 } from "../../../components";
-import { makeStyles, radius } from "../../../assets/theme";
 import { formatInstant } from "../../../helpers/dates";
+import { nameOnScreen } from "../../reports";
 import { useComposer } from "../hooks/useComposer";
-import { nameOnScreen } from "../../reports/lib/wording";
 
 export function Comments({ report, latestRef }) {
   const { t } = useTranslation("triage");

@@ -3,9 +3,9 @@ import { correction } from "@osr/domain/triage";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FormSheet, SelectField, Text, TextField } from "../../../components";
-import { useAreas, useUnsupervised } from "../../areas/hooks/useAreas";
 import { useForm } from "../../../hooks/useForm";
-import { areaOptions, optionsOf, severityOptions } from "../../reports/lib/options";
+import { useAreas, useUnsupervised } from "../../areas";
+import { areaOptions, optionsOf, severityOptions } from "../../reports";
 
 export function CorrectionSheet({ report, onSend, onClose }) {
   const { t } = useTranslation("triage");

@@ -10,11 +10,9 @@ import {
   SearchField,
   Text,
 } from "../../../components";
-import { useSimilarReports } from "../../reports/hooks/useReport";
-import { useReports } from "../../reports/hooks/useReports";
 import { useDebounced } from "../../../hooks/useDebounced";
 import { useForm } from "../../../hooks/useForm";
-import { referenceLine } from "../../reports/lib/wording";
+import { referenceLine, useReports, useSimilarReports } from "../../reports";
 
 export function DuplicateSheet({ report, onSend, onClose }) {
   const { t } = useTranslation("triage");

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { Row, RowGroup, Section } from "../../../components";
-import { riskTone } from "../../reports/components/ReportFlags";
-import { findingsOf } from "../../reports/lib/wording";
+import { findingsOf, riskTone } from "../../reports";
 
 export function Findings({ report }) {
   const { t } = useTranslation("triage");

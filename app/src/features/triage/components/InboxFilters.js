@@ -3,6 +3,7 @@ import { CATEGORIES, SENT_STATUSES } from "@osr/domain/model";
 import { NO_AREA } from "@osr/domain/reports";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { TOUCH_TARGET } from "../../../assets/theme";
 import {
   Button,
   Chip,
@@ -14,10 +15,9 @@ import {
   SwitchRow,
   Touchable,
 } from "../../../components";
-import { TOUCH_TARGET } from "../../../assets/theme";
 import { useMe } from "../../../hooks/useMe";
-import { useAreas } from "../../areas/hooks/useAreas";
-import { areaOptions, optionsOf, severityOptions } from "../../reports/lib/options";
+import { useAreas } from "../../areas";
+import { areaOptions, optionsOf, severityOptions } from "../../reports";
 
 const ANY = "";
 

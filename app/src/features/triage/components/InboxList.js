@@ -5,11 +5,11 @@ import { useWindowDimensions } from "react-native";
 import { IconButton, PagedList, Screen, SearchField, Segments } from "../../../components";
 import { statusLook } from "../../../constants/appearance";
 import { useMe } from "../../../hooks/useMe";
+import { BellButton } from "../../notifications";
+import { ReportCard } from "../../reports";
 import { SEGMENTS } from "../hooks/useInbox";
-import { BellButton } from "../../notifications/components/BellButton";
 import { ActiveFilters, FilterSheet } from "./InboxFilters";
 import { NewReportChips } from "./NewReportChips";
-import { ReportCard } from "../../reports/components/ReportCard";
 
 const LONGEST_SEARCH = 200;
 const AROUND_WORDS = 128;

@@ -1,8 +1,8 @@
 import { closing, moveReason } from "@osr/domain/triage";
 import { useTranslation } from "react-i18next";
 import { Banner, ChoiceButtons, Dialog, FormSheet, TextField } from "../../../components";
-import { keptField, useKeptText } from "../../../hooks/useKeptText";
 import { useForm } from "../../../hooks/useForm";
+import { keptField, useKeptText } from "../../../hooks/useKeptText";
 
 /** Rejecting and disputing: both need a reason, which outlasts Cancel. */
 export function NoteDialog({ report, step, onSend, onClose }) {

@@ -3,10 +3,10 @@ import { MOST_SIMILAR } from "@osr/domain/reports";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Chip } from "../../../components";
-import { useNeeds } from "../../training/hooks/useTraining";
-import { useResponseTimes } from "../../notifications/hooks/useResponseTimes";
-import { useSimilarCount } from "../../reports/hooks/useReport";
 import { useNow } from "../../../hooks/useNow";
+import { useResponseTimes } from "../../notifications";
+import { useSimilarCount } from "../../reports";
+import { useNeeds } from "../../training";
 
 // A card that is only scrolled past asks the server nothing.
 const AT_REST_MS = 150;

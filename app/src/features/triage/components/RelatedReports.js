@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { CategoryTile, Row, RowGroup, Section } from "../../../components";
-import { useSimilarReports } from "../../reports/hooks/useReport";
-import { linkLine, referenceLine } from "../../reports/lib/wording";
+import { linkLine, referenceLine, useSimilarReports } from "../../reports";
 
 export function SimilarReports({ report, onOpen }) {
   const { t } = useTranslation("triage");

@@ -2,12 +2,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Card, CategoryTile, Chip, Inline, Text } from "../../../components";
 import { formatDay } from "../../../helpers/dates";
-import { KindSummary } from "../../forms/components/KindSummary";
-import { PhotoStrip } from "../../photos/components/PhotoStrip";
-import { UnsentPhotos } from "../../queue/components/UnsentPhotos";
+import { KindSummary } from "../../forms";
+import { PhotoStrip } from "../../photos";
+import { UnsentPhotos } from "../../queue";
+import { areaText, asSentText, nameOnScreen, ReportFlags, ReportStatusChip } from "../../reports";
 import { LateChip } from "./NewReportChips";
-import { ReportFlags, ReportStatusChip } from "../../reports/components/ReportFlags";
-import { areaText, asSentText, nameOnScreen } from "../../reports/lib/wording";
 
 export function ReportHead({ report }) {
   const { t } = useTranslation("triage");

@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { IconButton, QueryState, Screen } from "../../../components";
-import { useMarkSeen } from "../../notifications/hooks/useMarkSeen";
+import { ActionSection } from "../../actions";
+import { AnswerList } from "../../forms";
+import { useMarkSeen } from "../../notifications";
+import { useReport } from "../../reports";
 import { useCaseFile } from "../hooks/useCaseFile";
 import { useLatestComment } from "../hooks/useLatestComment";
-import { useReport } from "../../reports/hooks/useReport";
 import { useSteps } from "../hooks/useSteps";
-import { ActionSection } from "../../actions/components/ActionSection";
-import { AnswerList } from "../../forms/components/AnswerList";
 import { Comments } from "./Comments";
 import { Findings } from "./Findings";
 import { LinkedReports, SimilarReports } from "./RelatedReports";

@@ -6,9 +6,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Banner, ChoiceButtons, FormSheet, Text } from "../../../components";
 import { useForm } from "../../../hooks/useForm";
-import { optionsOf } from "../../reports/lib/options";
-import { riskTone } from "../../reports/components/ReportFlags";
-import { riskTitle } from "../../reports/lib/wording";
+import { optionsOf, riskTitle, riskTone } from "../../reports";
 
 const FACTORS = { deficiency: DEFICIENCIES, exposure: EXPOSURES, consequence: CONSEQUENCES };
 

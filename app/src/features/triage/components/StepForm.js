@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { toast } from "../../../components";
-import { useReportStep } from "../../reports/hooks/useReport";
+import { useReportStep } from "../../reports";
 import { CauseSheet } from "./CauseSheet";
 import { CorrectionSheet } from "./CorrectionSheet";
 import { DuplicateSheet } from "./DuplicateSheet";

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Card, Inline, Section, Stack, Text } from "../../../components";
 import { makeStyles, radius, useTheme } from "../../../assets/theme";
+import { Card, Inline, Section, Stack, Text } from "../../../components";
 import { formatInstant } from "../../../helpers/dates";
+import { nameOnScreen } from "../../reports";
 import { timelineItems } from "../lib/timelineItems";
-import { nameOnScreen } from "../../reports/lib/wording";
 
 export function Timeline({ report }) {
   const { t } = useTranslation("triage");

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { Banner } from "../../../components";
 import { statusLook } from "../../../constants/appearance";
 import { formatDay } from "../../../helpers/dates";
-import { useUnsupervised } from "../../areas/hooks/useAreas";
+import { useUnsupervised } from "../../areas";
 
 function whileActing(t, open, handler) {
   if (open.some(({ ownerId }) => !ownerId)) {

@@ -1,10 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { photoDataUri } from "../../photos/api/photos";
 import { toast } from "../../../components";
-import { caseFile } from "../lib/caseFile";
 import { printDocument } from "../../../helpers/print";
 import { useMe } from "../../../hooks/useMe";
+import { photoDataUri } from "../../photos";
+import { caseFile } from "../lib/caseFile";
 
 /** Prints a report's case file. A photo that cannot be fetched is marked as missing in it. */
 export function useCaseFile() {

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from "react";
 import { newId } from "../../../helpers/newId";
 import { useForm } from "../../../hooks/useForm";
 import { useKeptText } from "../../../hooks/useKeptText";
-import { useAddComment } from "../../reports/hooks/useReport";
+import { useAddComment } from "../../reports";
 
 /** A comment being written. Its text stays until the server has it, and sending it again adds no second one. */
 export function useComposer(reportId) {

@@ -2,8 +2,7 @@ import { reportFilter } from "@osr/domain/reports";
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useState } from "react";
 import { useDebounced } from "../../../hooks/useDebounced";
-import { useReportsAhead } from "../../reports/hooks/useReport";
-import { useReportCounts, useReports } from "../../reports/hooks/useReports";
+import { useReportCounts, useReports, useReportsAhead } from "../../reports";
 
 /** The statuses under each segment; "all" does not narrow them. */
 export const SEGMENTS = {

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { toast } from "../../../components";
-import { useReportStep } from "../../reports/hooks/useReport";
+import { useReportStep } from "../../reports";
 
 /** Starts a step: at once if it needs no input, on another screen, or else in the form named by `open`. */
 export function useSteps(id, report) {

@@ -1,14 +1,8 @@
 import { formatDay } from "../../../helpers/dates";
 import { html } from "../../../helpers/print";
-import { answerRows } from "../../forms/lib/answerRows";
+import { answerRows } from "../../forms";
+import { asSentText, filingText, findingsOf, linkLine, statusText } from "../../reports";
 import { timelineItems } from "./timelineItems";
-import {
-  asSentText,
-  filingText,
-  findingsOf,
-  linkLine,
-  statusText,
-} from "../../reports/lib/wording";
 
 const CSS = `
   th { width: 32%; font-weight: 600; }

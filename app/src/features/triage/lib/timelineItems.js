@@ -1,6 +1,6 @@
 import { statusLook } from "../../../constants/appearance";
 import { formatDay } from "../../../helpers/dates";
-import { filingText, riskTitle } from "../../reports/lib/wording";
+import { filingText, riskTitle } from "../../reports";
 
 function moveName({ from, to, data }) {
   if (data?.reason) return data.reason;

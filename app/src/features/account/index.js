@@ -1,0 +1,11 @@
+export { LanguageSync } from "./components/LanguageSync";
+export { DeletionDialog, SignOutDialog } from "./components/LeavingDialogs";
+export { PasswordField } from "./components/PasswordField";
+export { LanguageSheet, PasswordSheet, ProfileSheet } from "./components/ProfileSheets";
+export { SignOutButton } from "./components/SignOutButton";
+export { StandInNotice } from "./components/StandInNotice";
+export { WelcomeFrame } from "./components/WelcomeFrame";
+export { useChangeProfile } from "./hooks/useAccount";
+export { useServerFacts } from "./hooks/useServerFacts";
+export { useSignIn } from "./hooks/useSignIn";
+export { useStartup } from "./hooks/useStartup";

@@ -1,0 +1,15 @@
+export { ActionCard } from "./components/ActionCard";
+export { ActionSection } from "./components/ActionSection";
+export { StateChip, StateTile } from "./components/ActionState";
+export { CancelButton } from "./components/CancelButton";
+export { ControlField } from "./components/ControlField";
+export { DueDateField } from "./components/DueDateField";
+export { Facts } from "./components/Facts";
+export { AttendeesField, OwnerField } from "./components/PeopleField";
+export { ReportContext } from "./components/ReportContext";
+export { useAction, useAddAction, useAddSpotFix, useChangeAction } from "./hooks/useAction";
+export { useActionCounts } from "./hooks/useActionCounts";
+export { useActions } from "./hooks/useActions";
+export { useEditForm } from "./hooks/useEditForm";
+export { useFollowUpStep } from "./hooks/useFollowUpStep";
+export { dueText, placeText, topicText } from "./lib/wording";

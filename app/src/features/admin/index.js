@@ -1,0 +1,6 @@
+export { NoMailNotice } from "./components/NoMailNotice";
+export { PlacementFields } from "./components/PlacementFields";
+export { SetupChecklist } from "./components/SetupChecklist";
+export { UserSheet } from "./components/UserSheet";
+export { useInviteMany, useInviteOne, useUsers } from "./hooks/useUsers";
+export { addressesIn } from "./lib/addresses";

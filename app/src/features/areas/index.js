@@ -1,0 +1,2 @@
+export { useAreaNames, useAreas, useSaveArea, useUnsupervised } from "./hooks/useAreas";
+export { areaOptions } from "./lib/areaOptions";

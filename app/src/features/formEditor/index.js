@@ -1,0 +1,3 @@
+export { FormEditor } from "./components/FormEditor";
+export { StarterList } from "./components/StarterList";
+export { useRestoreTemplate } from "./hooks/useTemplateChanges";

@@ -1,0 +1,13 @@
+export {
+  addStarter,
+  fetchStarters,
+  restoreTemplate,
+  retireTemplate,
+  saveTemplate,
+} from "./api/templates";
+export { AnswerList } from "./components/AnswerList";
+export { DangerNotice } from "./components/DangerNotice";
+export { KindSummary } from "./components/KindSummary";
+export { QuestionList } from "./components/QuestionList";
+export { useTemplates } from "./hooks/useTemplates";
+export { answerRows, answerText } from "./lib/answerRows";

@@ -1,0 +1,3 @@
+export { PlaceFields } from "./components/PlaceFields";
+export { useChangeOrganisation, useCreateOrganisation } from "./hooks/useOrganisation";
+export { usePlaces } from "./hooks/usePlaces";

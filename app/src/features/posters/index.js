@@ -1,0 +1,1 @@
+export { ERROR_CORRECTION, posterLink, printPosters } from "./lib/printPosters";

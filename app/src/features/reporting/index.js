@@ -1,0 +1,11 @@
+export { OfflineSupplies, QueueSender } from "./components/Background";
+export { DeleteDraftDialog } from "./components/DeleteDraftDialog";
+export { FormList } from "./components/FormList";
+export { GivenArea } from "./components/GivenArea";
+export { HomeFrame } from "./components/HomeFrame";
+export { LocalReportCard } from "./components/LocalReportCard";
+export { ReportForm } from "./components/ReportForm";
+export { StatusButton, StatusSegments } from "./components/StatusFilter";
+export { useFormStart } from "./hooks/useFormStart";
+export { useMyReports } from "./hooks/useMyReports";
+export { useRefreshAll } from "./hooks/useRefreshAll";

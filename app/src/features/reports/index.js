@@ -1,0 +1,31 @@
+export { ReportCard } from "./components/ReportCard";
+export { ReportFlags, ReportStatusChip, riskTone } from "./components/ReportFlags";
+export {
+  cacheSentReport,
+  useOwnCounts,
+  useOwnReports,
+  useOwnReportsAhead,
+  useSentReportId,
+} from "./hooks/useOwnReports";
+export {
+  reportKey,
+  useAddComment,
+  useReport,
+  useReportsAhead,
+  useReportStep,
+  useSimilarCount,
+  useSimilarReports,
+} from "./hooks/useReport";
+export { useReportCounts, useReports } from "./hooks/useReports";
+export { areaOptions, optionsOf, severityOptions } from "./lib/options";
+export {
+  areaText,
+  asSentText,
+  filingText,
+  findingsOf,
+  linkLine,
+  nameOnScreen,
+  referenceLine,
+  riskTitle,
+  statusText,
+} from "./lib/wording";

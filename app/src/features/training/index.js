@@ -1,0 +1,8 @@
+export {
+  useChangeCourse,
+  useCourse,
+  useCourses,
+  useNeeds,
+  usePlanCourse,
+  useRequests,
+} from "./hooks/useTraining";
