@@ -3,8 +3,7 @@ import expo from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
 import { NO_SERVER_CYCLES, SERVER_STACK } from "./server/stack.js";
-
-const app = (...folders) => folders.map((folder) => `./app/src/${folder}`);
+import { APP_DIRECTIONS } from "./app/scripts/import-directions.mjs";
 
 const TOOLING = ["./bench", "./checks", "./e2e", "./scripts"];
 
@@ -23,25 +22,7 @@ const IMPORT_DIRECTIONS = [
     target: ["./app/src", "./app/App.js", "./app/index.js"],
     from: ["./server", "./app/test", ...TOOLING],
   },
-  {
-    target: app("api", "redux", "helpers", "constants", "locales", "assets"),
-    from: app("offline", "push", "hooks", "components", "screens", "navigators"),
-  },
-  { target: app("offline"), from: app("push", "hooks", "components") },
-  { target: app("hooks", "components", "offline", "push"), from: app("screens", "navigators") },
-  { target: app("screens"), from: app("navigators") },
-  {
-    target: app("screens", "components"),
-    from: "./app/src/api",
-    except: ["./errors.js"],
-    message: "Requests go through a hook.",
-  },
-  {
-    target: app("screens", "components"),
-    from: "./app/src/offline",
-    except: ["./records.js"],
-    message: "The queue is reached through a hook.",
-  },
+  ...APP_DIRECTIONS,
 ];
 
 const NETWORK = ["axios", "socket.io-client"].map((name) => ({
@@ -104,7 +85,7 @@ export default defineConfig([
     rules: { "no-restricted-imports": ["error", ...NETWORK] },
   },
   {
-    files: ["app/src/{screens,components}/**"],
+    files: ["app/src/{screens,components}/**", "app/src/features/*/components/**"],
     rules: { "no-restricted-imports": ["error", ...NETWORK, QUERIES] },
   },
   {
@@ -113,6 +94,7 @@ export default defineConfig([
     languageOptions: { globals: withoutBrowser(["document", "navigator", "window"]) },
     rules: { "no-restricted-syntax": ["error", ...colourLiterals] },
   },
+  { files: ["app/src/**"], rules: { "import/no-cycle": ["error", { ignoreExternal: true }] } },
   { files: ["app/**/*.web.js"], languageOptions: { globals: globals.browser } },
   {
     files: ["app/*.config.js", "app/scripts/**", "app/test/**"],

@@ -1,3 +1,4 @@
+import { useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 import { RefreshControl } from "react-native";
 import { useTheme } from "../assets/theme";
@@ -19,4 +20,9 @@ export function usePullToRefresh(onRefresh) {
       colors={[colors.accent]}
     />
   );
+}
+
+export function useRefreshAll() {
+  const client = useQueryClient();
+  return () => client.invalidateQueries();
 }

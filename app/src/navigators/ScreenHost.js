@@ -20,8 +20,8 @@ export function ScreenHost({ screen, ...props }) {
 }
 
 function LoadedScreen({ screen, ...props }) {
-  const code = useModule(screen.name, screen.load);
-  const Content = code.data?.default;
+  const code = useModule("lateScreens", () => import("./lateScreens"));
+  const Content = code.data?.[screen.name];
   if (Content) return <Content {...props} />;
   return (
     <Screen title={i18n.t("appName")}>

@@ -4,17 +4,15 @@ import admin from "./screens/admin";
 import analytics from "./screens/analytics";
 import forms from "./screens/forms";
 import notifications from "./screens/notifications";
-import photos from "./screens/photos";
 import reminders from "./screens/reminders";
 import reporting from "./screens/reporting";
-import transfer from "./screens/transfer";
 import triage from "./screens/triage";
 
 /*
  * Each area lists its screens and its background components, which render nothing and run while
  * someone is signed in. A screen is:
  *   name, path          its route, and its address under /app/
- *   component or load   `load: () => import(...)` keeps it out of the web app's first download
+ *   component           what it shows; a screen without one is taken from lateScreens.js
  *   parent              (params, user) => where Back leads after a reload in a browser, if not Home
  *   needs               a capability of @osr/domain/access
  *   tab                 { label, icon, order, when(user), useBadge() }; pushed when `when` is false
@@ -26,12 +24,10 @@ const areas = [
   analytics,
   forms,
   notifications,
-  photos,
   reminders,
   reporting,
-  transfer,
   triage,
 ];
 
-export const screens = areas.flatMap((area) => area.screens ?? []);
+export const screens = areas.flatMap((area) => area.screens);
 export const background = areas.flatMap((area) => area.background ?? []);

@@ -5,8 +5,7 @@ import { dark } from "../../src/assets/theme/colors";
 import { AXIS_FONT, layOutTrend, trendPaint } from "../../src/features/analytics/lib/geometry";
 import { addDays } from "../../src/helpers/dates";
 // Compiled here, since with a cold cache it would outlast a wait.
-import "../../src/screens/analytics/AnalyticsScreen";
-import "../../src/screens/analytics/DrilldownScreen";
+import "../../src/navigators/lateScreens";
 import { press, renderApp, signInAs } from "../support/app";
 import { startServer } from "../support/server";
 

@@ -1,10 +1,3 @@
-export {
-  addStarter,
-  fetchStarters,
-  restoreTemplate,
-  retireTemplate,
-  saveTemplate,
-} from "./api/templates";
 export { AnswerList } from "./components/AnswerList";
 export { DangerNotice } from "./components/DangerNotice";
 export { KindSummary } from "./components/KindSummary";

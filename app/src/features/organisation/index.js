@@ -1,3 +1,2 @@
 export { PlaceFields } from "./components/PlaceFields";
-export { useChangeOrganisation, useCreateOrganisation } from "./hooks/useOrganisation";
-export { usePlaces } from "./hooks/usePlaces";
+export { useChangeOrganisation, useCreateOrganisation, usePlaces } from "./hooks/useOrganisation";

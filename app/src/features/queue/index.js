@@ -2,10 +2,8 @@ export { RetryButton } from "./components/RetryButton";
 export { UnsentBanner } from "./components/UnsentBanner";
 export { UnsentPhotos } from "./components/UnsentPhotos";
 export { useActionPhotos } from "./hooks/useActionPhotos";
-export { useLocalReports, useOutbox } from "./hooks/useOutbox";
-export { usePhotoCleanup } from "./hooks/usePhotoCleanup";
-export { useSending } from "./hooks/useSending";
-export { useSentLocally } from "./hooks/useSentLocally";
+export { useLocalReports, useOutbox, useSentLocally } from "./hooks/useOutbox";
+export { usePhotoCleanup, useSending } from "./hooks/useSending";
 export { useUnsent } from "./hooks/useUnsent";
 export { createDraftWriter } from "./lib/draftWriter";
 export {

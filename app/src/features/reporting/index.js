@@ -8,4 +8,3 @@ export { ReportForm } from "./components/ReportForm";
 export { StatusButton, StatusSegments } from "./components/StatusFilter";
 export { useFormStart } from "./hooks/useFormStart";
 export { useMyReports } from "./hooks/useMyReports";
-export { useRefreshAll } from "./hooks/useRefreshAll";

@@ -30,21 +30,18 @@ export default {
     {
       name: "Training",
       path: "training",
-      load: () => import("../../screens/actions/TrainingScreen"),
       needs: "triage",
       parent: () => "settings",
     },
     {
       name: "CourseEditor",
       path: "course-editor",
-      load: () => import("../../screens/actions/CourseEditorScreen"),
       needs: "triage",
       parent: () => "training",
     },
     {
       name: "Course",
       path: "training/:id",
-      load: () => import("../../screens/actions/CourseScreen"),
     },
   ],
 };

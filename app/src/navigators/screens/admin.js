@@ -1,18 +1,12 @@
-// One download for all of them: what two downloads share, Expo moves into the first one.
-const adminScreen = (name, path, parent) => ({
-  name,
-  path,
-  needs: "manageOrganisation",
-  parent: () => parent,
-  load: async () => ({ default: (await import("../../screens/admin")).default[name] }),
-});
+const needs = "manageOrganisation";
 
 export default {
   screens: [
-    adminScreen("AdminSetup", "admin", "settings"),
-    adminScreen("Users", "admin/users", "admin"),
-    adminScreen("Invite", "admin/invite", "admin/users"),
-    adminScreen("Areas", "admin/areas", "admin"),
-    adminScreen("Organisation", "admin/organisation", "admin"),
+    { name: "AdminSetup", path: "admin", needs, parent: () => "settings" },
+    { name: "Users", path: "admin/users", needs, parent: () => "admin" },
+    { name: "Invite", path: "admin/invite", needs, parent: () => "admin/users" },
+    { name: "Areas", path: "admin/areas", needs, parent: () => "admin" },
+    { name: "Organisation", path: "admin/organisation", needs, parent: () => "admin" },
+    { name: "Import", path: "admin/import", needs: "importReports", parent: () => "admin" },
   ],
 };

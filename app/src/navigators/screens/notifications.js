@@ -7,7 +7,6 @@ export default {
     {
       name: "ResponseTimes",
       path: "response-times",
-      load: () => import("../../screens/notifications/ResponseTimesScreen"),
       needs: "setResponseTimes",
       parent: () => "settings",
     },

@@ -6,7 +6,8 @@ import { useActionCounts } from "../../features/actions";
 import { useTemplates } from "../../features/forms";
 import { UnsentBanner } from "../../features/queue";
 import { ReminderList } from "../../features/reminders";
-import { FormList, HomeFrame, useRefreshAll } from "../../features/reporting";
+import { FormList, HomeFrame } from "../../features/reporting";
+import { useRefreshAll } from "../../hooks/usePullToRefresh";
 import { useOwnCounts } from "../../features/reports";
 
 export default function HomeScreen({ navigation }) {

@@ -1,9 +1,24 @@
-import { useQuery } from "@tanstack/react-query";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 import { newId } from "../../../helpers/newId";
 import { addAction, addSpotFix, changeAction, fetchAction } from "../api/actions";
 import { useFollowUpStep } from "./useFollowUpStep";
-import { useKnownAction } from "./useKnownAction";
+
+/** Query options that start an action from a list or report that held it, so it opens offline. */
+function useKnownAction(id) {
+  const client = useQueryClient();
+  const dataOf = (queryKey) =>
+    client.getQueriesData({ queryKey }).flatMap(([, data]) => data ?? []);
+  function initialData() {
+    const listed = dataOf(["actions", "list"]).flatMap((list) => list.pages);
+    const found = [
+      ...listed.flatMap((page) => page.items),
+      ...dataOf(["reports", "detail"]).flatMap((report) => report.actions),
+    ].find((action) => action.id === id);
+    return found && { ...found, photos: [] };
+  }
+  return { initialData, initialDataUpdatedAt: 0 };
+}
 
 const actionKey = (id) => ["actions", "detail", id];
 

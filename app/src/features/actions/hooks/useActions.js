@@ -1,6 +1,6 @@
-import { useInfiniteQuery } from "@tanstack/react-query";
+import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { pagedBy } from "../../../api/paging";
-import { fetchActions } from "../api/actions";
+import { fetchActionCounts, fetchActions } from "../api/actions";
 
 /** Pages of actions for any filter of GET /actions. */
 export const useActions = (filter, options) =>
@@ -8,4 +8,11 @@ export const useActions = (filter, options) =>
     queryKey: ["actions", "list", filter],
     ...pagedBy((page, signal) => fetchActions({ ...filter, ...page }, signal)),
     ...options,
+  });
+
+/** `data.all` is null unless `handled` asks for it. */
+export const useActionCounts = ({ handled = false } = {}) =>
+  useQuery({
+    queryKey: ["actions", "counts", handled],
+    queryFn: () => fetchActionCounts({ handled }),
   });

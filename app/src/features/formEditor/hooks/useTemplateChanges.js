@@ -1,5 +1,11 @@
-import { useMutation, useQueryClient } from "@tanstack/react-query";
-import { addStarter, restoreTemplate, retireTemplate, saveTemplate } from "../../forms";
+import { keepPreviousData, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import {
+  addStarter,
+  fetchStarters,
+  restoreTemplate,
+  retireTemplate,
+  saveTemplate,
+} from "../api/templateChanges";
 
 const queryKey = ["templates"];
 
@@ -26,3 +32,10 @@ export const useSaveTemplate = () => useTemplateChange(saveTemplate);
 export const useRetireTemplate = () => useTemplateChange(retireTemplate);
 export const useRestoreTemplate = () => useTemplateChange(restoreTemplate);
 export const useAddStarter = () => useTemplateChange(addStarter);
+
+export const useStarters = (language) =>
+  useQuery({
+    queryKey: ["starters", language],
+    queryFn: () => fetchStarters(language),
+    placeholderData: keepPreviousData,
+  });

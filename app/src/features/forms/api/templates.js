@@ -1,18 +1,5 @@
 import { pageOf } from "@osr/domain/fields";
-import { starterSummary, template } from "@osr/domain/forms";
-import { api } from "../../../api/client";
+import { template } from "@osr/domain/forms";
 import { fetchEveryPage } from "../../../api/paging";
 
 export const fetchTemplates = () => fetchEveryPage("/templates", pageOf(template));
-
-export const saveTemplate = ({ id, ...form }) =>
-  id ? api.put(`/templates/${id}`, form, template) : api.post("/templates", form, template);
-
-export const retireTemplate = (id) => api.delete(`/templates/${id}`, template);
-
-export const restoreTemplate = (id) => api.post(`/templates/${id}/restore`, {}, template);
-
-export const fetchStarters = (language) =>
-  fetchEveryPage("/templates/starters", pageOf(starterSummary), { language });
-
-export const addStarter = (choice) => api.post("/templates/starters", choice, template);

@@ -1,4 +1,5 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
 import { pagedBy } from "../../../api/paging";
 import { fetchNotifications, fetchUnread, markRead } from "../api/notifications";
 
@@ -24,4 +25,10 @@ export function useMarkRead() {
       client.invalidateQueries({ queryKey: ["notifications", "list"] });
     },
   });
+}
+
+/** Marks the notifications about a report or an action as read, on opening it. */
+export function useMarkSeen({ reportId, actionId }) {
+  const { mutate } = useMarkRead();
+  useEffect(() => mutate({ reportId, actionId }), [mutate, reportId, actionId]);
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { QueryState, SelectField } from "../../../components";
-import { usePlaces } from "../hooks/usePlaces";
+import { usePlaces } from "../hooks/useOrganisation";
 
 /** The `country` and `timezone` fields of a form. */
 export function PlaceFields({ form }) {

@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { startAt } from "../../../helpers/incomingLink";
 import { meQuery } from "../../../hooks/useMe";
+import { useModule } from "../../../hooks/useModule";
 import { changeOrganisation, createOrganisation } from "../api/organisation";
 
 export function useCreateOrganisation() {
@@ -21,3 +22,6 @@ export function useChangeOrganisation() {
     onSuccess: () => client.invalidateQueries(),
   });
 }
+
+/** The lists of countries and time zones, which few screens need. */
+export const usePlaces = () => useModule("places", () => import("../lib/places"));

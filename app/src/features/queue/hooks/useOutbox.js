@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useQueryClient } from "@tanstack/react-query";
-import { useSyncExternalStore } from "react";
+import { useMemo, useSyncExternalStore } from "react";
 import { ApiError } from "../../../api/errors";
 import { storagePrefix } from "../../../helpers/storage";
 import { useStoragePrefix } from "../../../hooks/useSession";
@@ -10,7 +10,7 @@ import { cacheSentReport, reportKey } from "../../reports";
 import { submitReport } from "../api/submissions";
 import { deleteDraft } from "../lib/draftWriter";
 import { createOutbox } from "../lib/outbox";
-import { hasFailed, released, retried, withoutPhoto } from "../lib/records";
+import { hasFailed, isQueued, released, retried, withoutPhoto } from "../lib/records";
 import { createSender } from "../lib/sender";
 
 function connect(client, prefix) {
@@ -91,4 +91,16 @@ function outboxOf(client, prefix) {
 export function useLocalReports() {
   const { outbox } = useOutbox();
   return useSyncExternalStore(outbox.subscribe, outbox.getState);
+}
+
+/** `{ templateId, submittedAt }` of each report that was submitted here and has yet to arrive. */
+export function useSentLocally() {
+  const { records } = useLocalReports();
+  return useMemo(
+    () =>
+      records
+        .filter(isQueued)
+        .map(({ content, submittedAt }) => ({ templateId: content.template.id, submittedAt })),
+    [records],
+  );
 }

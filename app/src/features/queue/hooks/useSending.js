@@ -1,7 +1,11 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useQuery } from "@tanstack/react-query";
+import { getPendingResultAsync } from "expo-image-picker";
 import { useEffect } from "react";
+import { photoFiles } from "../../photos";
 import { useOwnReports } from "../../reports";
 import { afterReportSent, queuedPhotos } from "../lib/records";
+import { sweepPhotos } from "../lib/sweepPhotos";
 import { watchOtherTabs } from "../lib/watchOtherTabs";
 import { useLocalReports, useOutbox } from "./useOutbox";
 
@@ -55,4 +59,13 @@ export function useSending() {
   );
   useLane("photos", lanes.photos, records.flatMap(queuedPhotos).length > 0);
   useSettleArrived(outbox, records);
+}
+
+/** For as long as one user is signed in. What fails here is done at the next start. */
+export function usePhotoCleanup() {
+  useEffect(() => {
+    sweepPhotos({ storage: AsyncStorage, files: photoFiles }).catch(() => {});
+    // A photo that Android kept while it closed the app must not turn up in the next user's form.
+    return () => void Promise.allSettled([getPendingResultAsync()]);
+  }, []);
 }

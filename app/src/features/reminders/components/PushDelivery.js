@@ -13,7 +13,15 @@ import { forgetDevice, registerDevice } from "../api/reminders";
 import { usePushPermission } from "../hooks/usePushPermission";
 import { useReminders } from "../hooks/useReminders";
 import { pushGateway } from "../lib/gateway";
-import { noticeOf } from "../lib/notices";
+
+/** What the PushGateway shows for a reminder. One that is already due gets no alarm. */
+const noticeOf = ({ id, userId, templateId, templateTitle, dueAt, isDue }) => ({
+  id,
+  title: templateTitle,
+  body: i18n.t("reminders:noticeBody"),
+  at: isDue ? null : Date.parse(dueAt),
+  data: { userId, templateId },
+});
 
 const REGISTER_EVERY_MS = 60 * 60 * 1000;
 

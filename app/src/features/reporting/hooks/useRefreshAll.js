@@ -1,6 +1,0 @@
-import { useQueryClient } from "@tanstack/react-query";
-
-export function useRefreshAll() {
-  const client = useQueryClient();
-  return () => client.invalidateQueries();
-}

@@ -1,0 +1,21 @@
+/*
+ * The screens that the web app downloads only when one of them is opened, by their route's name.
+ * They share one download, because Expo moves whatever two downloads share into the first one.
+ */
+export { default as CourseEditor } from "../screens/actions/CourseEditorScreen";
+export { default as Course } from "../screens/actions/CourseScreen";
+export { default as Training } from "../screens/actions/TrainingScreen";
+export { default as AdminSetup } from "../screens/admin/AdminSetupScreen";
+export { default as Areas } from "../screens/admin/AreasScreen";
+export { default as Invite } from "../screens/admin/InviteScreen";
+export { default as Organisation } from "../screens/admin/OrganisationScreen";
+export { default as Users } from "../screens/admin/UsersScreen";
+export { default as Analytics } from "../screens/analytics/AnalyticsScreen";
+export { default as Drilldown } from "../screens/analytics/DrilldownScreen";
+export { default as Posters } from "../screens/forms/PostersScreen";
+export { default as TemplateEditor } from "../screens/forms/TemplateEditorScreen";
+export { default as Templates } from "../screens/forms/TemplatesScreen";
+export { default as ResponseTimes } from "../screens/notifications/ResponseTimesScreen";
+export { default as ScheduleEditor } from "../screens/reminders/ScheduleEditorScreen";
+export { default as Schedules } from "../screens/reminders/SchedulesScreen";
+export { default as Import } from "../screens/transfer/ImportScreen";
