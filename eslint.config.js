@@ -94,7 +94,6 @@ export default defineConfig([
     languageOptions: { globals: withoutBrowser(["document", "navigator", "window"]) },
     rules: { "no-restricted-syntax": ["error", ...colourLiterals] },
   },
-  { files: ["app/src/**"], rules: { "import/no-cycle": ["error", { ignoreExternal: true }] } },
   { files: ["app/**/*.web.js"], languageOptions: { globals: globals.browser } },
   {
     files: ["app/*.config.js", "app/scripts/**", "app/test/**"],

@@ -1,13 +1,34 @@
 import { readdirSync } from "node:fs";
 
-const FEATURES = readdirSync(new URL("../src/features", import.meta.url));
+/** The features in the web app's first download. Each may use only those before it. */
+const EARLY_FEATURES = [
+  "areas",
+  "organisation",
+  "photos",
+  "forms",
+  "reports",
+  "queue",
+  "account",
+  "actions",
+  "training",
+  "notifications",
+  "reminders",
+  "triage",
+  "reporting",
+];
 
-/** These stay out of the web app's first download, so only late screens and each other use them. */
-const LATE_FEATURES = ["admin", "analytics", "formEditor", "posters", "schedules", "transfer"];
+/** The features that only late screens need. They come after the early ones, under the same rule. */
+const LATE_FEATURES = ["transfer", "schedules", "posters", "formEditor", "analytics", "admin"];
+
+const FEATURES = [...EARLY_FEATURES, ...LATE_FEATURES];
+
+for (const name of readdirSync(new URL("../src/features", import.meta.url))) {
+  if (!FEATURES.includes(name)) throw new Error(`List the feature ${name} in ${import.meta.url}`);
+}
 
 const inApp = (...folders) => folders.map((folder) => `./app/src/${folder}`);
 const inFeatures = (...names) => inApp(...names.map((name) => `features/${name}`));
-const featuresBut = (...names) => inFeatures(...FEATURES.filter((name) => !names.includes(name)));
+const featuresBut = (name) => inFeatures(...FEATURES.filter((other) => other !== name));
 
 const PLAIN_PARTS = inApp("api", "redux", "helpers", "constants", "locales", "assets");
 const SHARED_PARTS = inApp("hooks", "components");
@@ -28,11 +49,13 @@ export const APP_DIRECTIONS = [
     except: ["./index.js"],
     message: "A feature is reached only through its index.",
   })),
+  ...FEATURES.slice(0, -1).map((name, place) => ({
+    target: inFeatures(name),
+    from: inFeatures(...FEATURES.slice(place + 1)),
+    message: "A feature uses only those listed before it in app/scripts/import-directions.mjs.",
+  })),
   {
-    target: [
-      ...featuresBut(...LATE_FEATURES),
-      ...inApp("navigators", "screens/account", "screens/reporting", "screens/triage"),
-    ],
+    target: inApp("navigators", "screens/account", "screens/reporting", "screens/triage"),
     from: inFeatures(...LATE_FEATURES),
     message: "This would pull a late feature into the web app's first download.",
   },

@@ -12,8 +12,7 @@ import {
   Section,
   toast,
 } from "../../../components";
-import { useStarters } from "../hooks/useTemplateChanges";
-import { useAddStarter } from "../hooks/useTemplateChanges";
+import { useStarters, useAddStarter } from "../hooks/useTemplateChanges";
 
 /** The ready-made forms that are not in use yet. */
 export function StarterList({ inUse }) {
