@@ -1,94 +1,10 @@
 import assert from "node:assert/strict";
-import { randomUUID } from "node:crypto";
 import { test } from "node:test";
-import sharp from "sharp";
-import { createPlant } from "../support/plant.js";
 import { startServer } from "../support/server.js";
 import { MEMBERS, OUTSIDERS, PUBLIC, TABLE } from "./access-table.js";
+import { createScene, prepareCall, SECRET } from "./scene.js";
 
-const SECRET = "Warehouse secret";
 const STATUSES = { ok: "2xx", hidden: 404, conflict: 409, invalid: 422 };
-
-async function createScene(server) {
-  const plant = await createPlant(server);
-  const { admin, supervisor, employee: author, otherEmployee: owner } = plant;
-  const foreign = await createPlant(server, { domain: "south.example" });
-  const trainingForm = await plant.addForm("Training", "training_need");
-  const create = { width: 8, height: 8, channels: 3, background: "red" };
-  const picture = await sharp({ create }).jpeg().toBuffer();
-  const newAction = { title: SECRET, ownerId: owner.user.id, dueDate: "2020-01-01" };
-  const newSchedule = {
-    templateId: plant.form.id,
-    areaIds: [],
-    rule: "weekly",
-    weekday: 5,
-    hourLocal: 9,
-  };
-  const idOf = async (reply) => (await reply).id;
-  const newCourse = async (planner) => ({
-    title: SECRET,
-    date: "2026-03-01",
-    ownerId: planner.user?.orgId === foreign.org.id ? planner.user.id : owner.user.id,
-    reportIds: [await idOf(plant.report(author, { text: SECRET, template: trainingForm }))],
-  });
-  const withAction = (path, body) => async () =>
-    supervisor.post(`/reports/${await make.report()}/${path}`, body);
-  const planning = withAction("actions", newAction);
-  const fixing = withAction("spot-fix", { title: SECRET });
-
-  /** Each gives the id of a new record. */
-  const make = {
-    anyId: randomUUID,
-    area: () => plant.workshop.id,
-    invitee: () =>
-      idOf(admin.post("/users", { email: `${randomUUID()}@north.example`, role: "employee" })),
-    form: () => idOf(plant.addForm("Spare", "general")),
-    report: () => idOf(plant.report(author, { text: SECRET })),
-    planned: async () => (await planning()).reportId,
-    resolved: async () => (await fixing()).reportId,
-    action: () => idOf(planning()),
-    reportPhoto: async () =>
-      idOf(author.put(`/reports/${await make.report()}/photos/${randomUUID()}`, picture)),
-    actionPhoto: async () =>
-      idOf(owner.put(`/actions/${await make.action()}/photos/${randomUUID()}`, picture)),
-    course: async () => idOf(supervisor.post("/training/courses", await newCourse(supervisor))),
-    schedule: () => idOf(admin.post("/schedules", newSchedule)),
-    async reminder() {
-      await make.schedule();
-      await server.runJobs();
-      return (await author.get("/reminders")).items[0].id;
-    },
-    async imported() {
-      const id = randomUUID();
-      await admin.post(
-        `/imports/reports?date=Date&importId=${id}`,
-        Buffer.from("Date\n2026-01-20\n"),
-      );
-      return id;
-    },
-  };
-  const newcomer = await server.signIn("newcomer@elsewhere.example");
-  const people = {
-    ...plant,
-    author,
-    owner,
-    newcomer,
-    foreignAdmin: foreign.admin,
-    guest: server.guest,
-  };
-  return { ...plant, people, make, picture, newAction, newSchedule, newCourse };
-}
-
-async function call(scene, name, [route, , record, given]) {
-  const caller = scene.people[name];
-  const [method, pattern] = route.split(" ");
-  const input = typeof given === "function" ? await given(scene, caller) : given;
-  const path = pattern
-    .replace("{id}", await scene.make[record]?.())
-    .replace("{clientId}", randomUUID());
-  if (method === "GET") return caller.send(method, `${path}?${new URLSearchParams(input)}`);
-  return caller.send(method, path, input);
-}
 
 test("every route, as each role, from another area, another organisation and signed out", async (t) => {
   const server = await startServer(t, { at: "2026-03-05T15:00:00Z", rateLimit: false });
@@ -111,7 +27,8 @@ test("every route, as each role, from another area, another organisation and sig
       for (const name of ["guest", ...MEMBERS, "newcomer"]) {
         const outcome = Object.keys(who).find((key) => who[key].includes(name));
         expected[name] = name === "guest" ? 401 : (STATUSES[outcome] ?? 403);
-        const { status, body } = await call(scene, name, row);
+        const send = await prepareCall(scene, name, row);
+        const { status, body } = await send();
         seen[name] = status < 300 ? "2xx" : status;
         const reply = Buffer.isBuffer(body) ? String(body) : JSON.stringify(body);
         if (OUTSIDERS.includes(name)) assert.ok(!reply.includes(SECRET), `${name} reads ${reply}`);
