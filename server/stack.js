@@ -9,7 +9,7 @@ const STACK = [
   ["app.js", "demo"],
   ["context.js", "intake", "transfer", "organisation"],
   ["triage", "training", "analytics"],
-  ["photos"],
+  ["photos", "integrity"],
   ["actions"],
   ["workflow"],
   ["reminders"],

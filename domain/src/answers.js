@@ -1,6 +1,6 @@
 import { problem, textProblem } from "./fields.js";
 import { LIMITS, SEVERITIES } from "./model.js";
-import { fold, shorten } from "./text.js";
+import { fold, shorten, tidy } from "./text.js";
 
 /* Here `values` maps a question's id to its answer. */
 
@@ -36,7 +36,7 @@ export function checkAnswers(questions, values, isArea) {
   const problems = {};
   for (const question of visibleQuestions(questions, values)) {
     const given = values[question.id];
-    const value = typeof given === "string" ? given.trim() : given;
+    const value = typeof given === "string" ? tidy(given) : given;
     const blank = value == null || value === "";
     if (blank && !question.required) continue;
     const found =

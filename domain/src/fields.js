@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { lengthOf } from "./text.js";
+import { hasOverloadedCharacter, lengthOf, tidy } from "./text.js";
 
 /*
  * A problem is `{ key, ...values }`: a translation key and what its message needs. The server and
@@ -13,23 +13,24 @@ export const addProblem = (context, params, path) =>
 
 // Databases refuse NUL and mangle half a surrogate pair.
 const UNSTORABLE = /[\0\p{Cs}]/u;
-// Longer than any emoji; without it one character could carry endless combining marks.
+// As long as the longest emoji, so a text of nothing else still fits.
 const UNITS_PER_CHARACTER = 16;
 
+/** What is wrong with a text that has been through `tidy`, if anything. */
 export function textProblem(value, min, max) {
   if (UNSTORABLE.test(value)) return problem("unreadable");
   if (value === "") return min > 0 ? problem("required") : null;
+  if (value.length > max * UNITS_PER_CHARACTER) return problem("too_long", { max });
+  if (hasOverloadedCharacter(value)) return problem("piled_marks");
   if (min > 1 && lengthOf(value) < min) return problem("too_short", { min });
-  if (value.length <= max) return null;
-  const tooLong = value.length > max * UNITS_PER_CHARACTER || lengthOf(value) > max;
-  return tooLong ? problem("too_long", { max }) : null;
+  return value.length > max && lengthOf(value) > max ? problem("too_long", { max }) : null;
 }
 
-/** Trimmed text of `min` to `max` characters. Every text that a person types goes through this. */
+/** Tidied text of `min` to `max` characters. Every text that a person types goes through this. */
 export const text = (min, max) =>
   z
     .string()
-    .trim()
+    .overwrite(tidy)
     .superRefine((value, context) => {
       const found = textProblem(value, min, max);
       if (found) addProblem(context, found);

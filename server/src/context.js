@@ -1,7 +1,7 @@
 import { EventEmitter } from "node:events";
 import { connect } from "./db/connect.js";
 import { dialectOf } from "./db/dialect.js";
-import { migrate } from "./db/migrate.js";
+import { migrate } from "./integrity/migrate.js";
 import { createOffload } from "./db/offload.js";
 import { prepared } from "./db/prepared.js";
 import { createJobs } from "./jobs.js";

@@ -7,6 +7,7 @@ export default {
     email: "Enter an email address such as name@company.com",
     phone: "Enter only the number to dial, such as 123 or +57 601 555 0100",
     date: "Choose a valid date",
+    piled_marks: "One character has too many accents or marks piled on it. Type that part again",
     unreadable: "Remove the characters that cannot be shown",
     too_short: "Use at least {{min}} characters",
     too_long: "Use at most {{max}} characters",

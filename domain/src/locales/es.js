@@ -7,6 +7,7 @@ export default {
     email: "Escriba un correo como nombre@empresa.com",
     phone: "Escriba solo el número para llamar, como 123 o +57 601 555 0100",
     date: "Elija una fecha válida",
+    piled_marks: "Un carácter tiene demasiados acentos o signos encima. Escriba esa parte de nuevo",
     unreadable: "Quite los caracteres que no se pueden mostrar",
     too_short: "Use al menos {{min}} caracteres",
     too_long: "Use máximo {{max}} caracteres",

@@ -2,6 +2,7 @@ import { isIP } from "node:net";
 import { LANGUAGES } from "@osr/domain/model";
 import { Command, InvalidArgumentError, Option } from "commander";
 import { backup, moveToPostgres, restore } from "./backup.js";
+import { check } from "./check.js";
 import { Failure } from "./failure.js";
 import { manifest } from "../manifest.js";
 import { demo, serve } from "./serve.js";
@@ -67,6 +68,12 @@ const COMMANDS = [
     description: "bring a backup back, with the server stopped",
     options: [dataOption(), force("replace the data that is there")],
     action: restore,
+  },
+  {
+    usage: "check",
+    description: "verify that the data is whole and agrees with itself, also while serving",
+    options: [dataOption(), new Option("--repair", "rebuild all that is derived from reports")],
+    action: check,
   },
   {
     usage: "move-to-postgres",

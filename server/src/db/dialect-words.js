@@ -30,20 +30,69 @@ const hintToken = (value) => `_${String(value).replaceAll("-", "")}`;
 const rowId = (key, seq) => sql`(cast(${key} as integer) << ${SEQ_BITS} | ${seq})`;
 const rowIdOf = (row) => rowId(sql.ref(`${row}.inboxKey`), sql.ref(`${row}.seq`));
 
+const FTS5_TABLE = sql`fts5(words, content = '', contentless_delete = 1, detail = none,
+  tokenize = "ascii tokenchars '_'")`;
+
+/** A row of `reports` as the index's row id and text. */
+function entryOf(row) {
+  const hints = HINTED.map((column) => sql`' _' || coalesce(${sql.id(row, column)}, 'none')`);
+  const tokens = sql`replace(${sql.join(hints, sql` || `)}, '-', '')`;
+  return sql`${rowIdOf(row)}, ${sql.id(row, "words")} || ${tokens}`;
+}
+
+const fill = (table) =>
+  sql`insert into ${sql.id(table)} (rowid, words) select ${entryOf("reports")} from reports order by 1`;
+
+const ADD_ENTRY = sql`insert into "reportWords" (rowid, words) values (${entryOf("new")})`;
+const DROP_ENTRY = sql`delete from "reportWords" where rowid = ${rowIdOf("old")}`;
+const INDEXED = sql.join(["inboxKey", "words", ...HINTED].map((column) => sql.id(column)));
+const TRIGGERS = Object.entries({
+  reportWordsAdd: sql`after insert on reports begin ${ADD_ENTRY}; end`,
+  reportWordsMove: sql`after update of ${INDEXED} on reports begin ${DROP_ENTRY}; ${ADD_ENTRY}; end`,
+  reportWordsRemove: sql`after delete on reports begin ${DROP_ENTRY}; end`,
+});
+
+async function runAll(db, statements) {
+  for (const statement of statements) await statement.execute(db);
+}
+
+/** Each word of an index, with how many reports hold it and a checksum of which. */
+const tally = (terms) =>
+  sql`select term, count(*), sum(doc % 1000000007) from ${sql.id(terms)} group by term`;
+
 export const sqliteWords = {
-  async createWordIndex(db) {
-    const hints = HINTED.map((column) => `' _' || coalesce(new."${column}", 'none')`).join(" || ");
-    const add = sql`insert into "reportWords" (rowid, words)
-      values (${rowIdOf("new")}, new.words || replace(${sql.raw(hints)}, '-', ''))`;
-    const statements = [
-      sql`create virtual table "reportWords" using fts5(words, content = '',
-        contentless_delete = 1, detail = none, tokenize = "ascii tokenchars '_'")`,
-      sql`create trigger "reportWordsAdd" after insert on reports begin ${add}; end`,
-      sql`create trigger "reportWordsMove"
-        after update of "inboxKey", ${sql.join(HINTED.map((column) => sql.id(column)))} on reports
-        begin delete from "reportWords" where rowid = ${rowIdOf("old")}; ${add}; end`,
-    ];
-    for (const statement of statements) await statement.execute(db);
+  createWordIndex: (db) =>
+    runAll(db, [
+      sql`create virtual table "reportWords" using ${FTS5_TABLE}`,
+      fill("reportWords"),
+      ...TRIGGERS.map(([name, body]) => sql`create trigger ${sql.id(name)} ${body}`),
+    ]),
+
+  dropWordIndex: (db) =>
+    runAll(db, [
+      ...TRIGGERS.map(([name]) => sql`drop trigger if exists ${sql.id(name)}`),
+      sql`drop table if exists "reportWords"`,
+    ]),
+
+  /** Compares the index with a temporary one made afresh. Call it once on a connection. */
+  async isWordIndexSound(db) {
+    const parts = ["reportWords", ...TRIGGERS.map(([name]) => name)];
+    const found = await db
+      .selectFrom("sqlite_schema")
+      .select("name")
+      .where("name", "in", parts)
+      .execute();
+    if (found.length < parts.length) return false;
+    await runAll(db, [
+      sql`create virtual table temp.fresh using ${FTS5_TABLE}`,
+      fill("fresh"),
+      sql`create virtual table temp."freshTerms" using fts5vocab(temp, fresh, instance)`,
+      sql`create virtual table temp."keptTerms" using fts5vocab(main, "reportWords", instance)`,
+    ]);
+    const { rows } = await sql`with a as (${tally("freshTerms")}), b as (${tally("keptTerms")})
+      select 1 where exists (select * from a except select * from b)
+      or exists (select * from b except select * from a)`.execute(db);
+    return rows.length === 0;
   },
 
   matchReports(db, { sought, orgId, hints, keys, after }) {
@@ -68,6 +117,7 @@ const VECTOR = sql`array_to_tsvector(string_to_array(words, ' '))`;
 /** The runs of letters that every match holds. */
 function lettersOf(sought) {
   if (typeof sought === "string") return [sought];
+  if (sought.any?.length === 1) return lettersOf(sought.any[0]);
   return sought.startingWith ? [sought.startingWith] : (sought.all?.flatMap(lettersOf) ?? []);
 }
 
@@ -80,6 +130,15 @@ export const postgresWords = {
     // The planner finds rare words by the first, and walks the second until common ones fill a page.
     await sql`create index "reportWords" on reports using gin (${VECTOR})`.execute(db);
     await sql`create index "reportOrder" on reports ("inboxKey", seq)`.execute(db);
+  },
+
+  dropWordIndex: (db) => sql`drop index if exists "reportWords", "reportOrder"`.execute(db),
+
+  /** PostgreSQL keeps an index in step by itself, so it only has to be there. */
+  async isWordIndexSound(db) {
+    const { rows } = await sql`select from pg_index where indisvalid and indexrelid in
+      (to_regclass('"reportWords"'), to_regclass('"reportOrder"'))`.execute(db);
+    return rows.length === 2;
   },
 
   matchReports(db, { sought, keys, after }) {

@@ -11,6 +11,11 @@ const sqlite = {
   lockRows: (query) => query,
   // It merges the ordered parts of a union row by row only if they have no limit of their own.
   limitOfPart: () => sql``,
+  /** What is wrong with the database's own pages and indexes. */
+  async damage(db) {
+    const { rows } = await sql`pragma integrity_check(10)`.execute(db);
+    return rows.map((row) => row.integrity_check).filter((line) => line !== "ok");
+  },
   ...sqliteWords,
 };
 
@@ -21,6 +26,8 @@ const postgres = {
   lockRows: (query) => query.forNoKeyUpdate(),
   // With none, it would plan each part of a union as if all of it were read.
   limitOfPart: (size) => sql`limit ${sql.lit(size)}`,
+  // Its pages are for its own operator to verify, with pg_amcheck.
+  damage: async () => [],
   ...postgresWords,
 };
 

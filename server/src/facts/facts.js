@@ -8,7 +8,7 @@ import { entry } from "./counts.js";
  * What analytics needs of a report fits in 35 bytes. `reportFacts` keeps those bytes for each run of
  * 512 report numbers in one row, written in the report's own transaction, so five years are a few
  * thousand rows to read. Unlike totals by day they give exact medians and know no time zone.
- * The layout is stored data: changing it takes a migration.
+ * The layout is stored data: changing it takes a migration that asks for a rebuild.
  */
 const BLOCK = 512;
 const BLOCKS_A_READ = 64;
@@ -70,6 +70,13 @@ const emptyBlock = (orgId, block) => ({
   bytes: Buffer.alloc(0),
 });
 
+// A number with no report holds a time that lies in no span.
+const VACANT = Buffer.alloc(ROW);
+VACANT.writeDoubleLE(-Infinity);
+
+const grown = (bytes, length) =>
+  Buffer.concat([bytes, Buffer.alloc(length - bytes.length, VACANT)]);
+
 const REPLACE = `on conflict ("orgId", block) do update set earliest = excluded.earliest,
   latest = excluded.latest, codes = excluded.codes, bytes = excluded.bytes`;
 
@@ -85,7 +92,7 @@ export async function recordReportChanges({ db, org }, changes) {
   const rows = [...groups].map(([number, reports]) => {
     const block = stored.find((row) => row.block === number) ?? emptyBlock(org.id, number);
     const needed = Math.max(...reports.map((report) => (report.number % BLOCK) + 1)) * ROW;
-    block.bytes = Buffer.concat([block.bytes], Math.max(needed, block.bytes.length));
+    if (needed > block.bytes.length) block.bytes = grown(block.bytes, needed);
     for (const report of reports) encode(block, report);
     return { ...block, codes: JSON.stringify(block.codes) };
   });
@@ -123,10 +130,24 @@ CODED.forEach((name, field) => {
   });
 });
 
+/** A stored block's facts as text, which is the same in whatever order they were written. */
+export function spellFacts({ orgId, block, earliest, latest, codes, bytes }) {
+  const fact = new Fact({ codes, bytes });
+  const names = [...Object.keys(TIMES), ...CODED];
+  const lines = [];
+  for (let place = 0; (place + 1) * ROW <= bytes.length; place++) {
+    fact.start = place * ROW;
+    const time = fact.submittedAt;
+    if (!Number.isFinite(time)) continue;
+    const findable = time >= earliest && time <= latest;
+    lines.push([orgId, block, place, findable, ...names.map((name) => fact[name])].join());
+  }
+  return lines.join("\n");
+}
+
 function visitBlock(block, { areas, category }, { start, end }, visit) {
   const fact = new Fact(block);
-  // Numbers begin at 1, so the very first place is empty.
-  for (let place = block.block === 0 ? 1 : 0; place * ROW < block.bytes.length; place++) {
+  for (let place = 0; place * ROW < block.bytes.length; place++) {
     fact.number = block.block * BLOCK + place;
     fact.start = place * ROW;
     const time = fact.submittedAt;

@@ -3,22 +3,24 @@ import { z } from "zod";
 import { dialectOf } from "../db/dialect.js";
 import { prepared } from "../db/prepared.js";
 import { readCursor, toPage } from "../http/paging.js";
-import { searchWordsOf } from "./content.js";
 import { hintsFor, passes, scopeOf } from "./filter.js";
 import { inboxPage } from "./inbox.js";
 import { INBOX_KEYS } from "./order.js";
 import { presentSummary, summariesOf, withSummary } from "./present.js";
 import { completionsOf } from "./vocabulary.js";
+import { spellingsOf } from "./words.js";
 
 const place = z.tuple([z.int().min(0), z.int().min(0)]);
 const REPORT_NUMBER = /^#?(\d{1,9})$/;
-const MOST_WORDS = 8;
+
+const holdsOneOf = (eb, spellings) =>
+  eb.or(spellings.map((word) => eb(sql`' ' || words`, "like", `% ${word}%`)));
 
 /** One person's reports are few enough to search one by one. */
 const ownPage = prepared((db, viewer, filter, { words, after, size }) =>
   withSummary(db.selectFrom("reports"))
     .where(passes(viewer, filter))
-    .where((eb) => eb.and(words.map((word) => eb(sql`' ' || words`, "like", `% ${word}%`))))
+    .where((eb) => eb.and(words.map((spellings) => holdsOneOf(eb, spellings))))
     .$if(Boolean(after), (query) => query.where(sql`("submittedAt", seq) < (${sql.join(after)})`))
     .orderBy("submittedAt", "desc")
     .orderBy("seq", "desc")
@@ -26,7 +28,9 @@ const ownPage = prepared((db, viewer, filter, { words, after, size }) =>
 );
 
 async function searchPage(db, viewer, filter, { words, after, size }) {
-  const all = await Promise.all(words.map((word) => completionsOf(db, viewer.user.orgId, word)));
+  const complete = (word) => completionsOf(db, viewer.user.orgId, word);
+  const all = [];
+  for (const spellings of words) all.push({ any: await Promise.all(spellings.map(complete)) });
   const search = { sought: { all }, keys: INBOX_KEYS, after, ...hintsFor(viewer.user, filter) };
   const page = dialectOf(db)
     .matchReports(db, search)
@@ -49,7 +53,7 @@ async function findByNumber(db, viewer, filter) {
 export async function listReports(db, viewer, { limit, cursor, ...filter }) {
   const column = filter.mine ? "submittedAt" : "inboxKey";
   const after = readCursor(cursor, place);
-  const words = searchWordsOf(filter.q ?? "").slice(0, MOST_WORDS);
+  const words = spellingsOf(filter.q ?? "");
   if (filter.q && words.length === 0) return { items: [], nextCursor: null };
 
   const numbered = await findByNumber(db, viewer, filter);

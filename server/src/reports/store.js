@@ -1,13 +1,9 @@
 import { seesReport } from "@osr/domain/access";
-import { SENT_STATUSES } from "@osr/domain/model";
-import { NO_AREA } from "@osr/domain/reports";
 import { v7 as newId } from "uuid";
-import { recordReportChanges } from "../facts/facts.js";
-import { addToTotals, insertRows } from "../db/insert.js";
+import { insertRows } from "../db/insert.js";
 import { prepared } from "../db/prepared.js";
 import { notFound } from "../refusal.js";
-import { inboxKeyOf } from "./order.js";
-import { learnWords } from "./vocabulary.js";
+import { derivedColumns, recordDerived } from "./derived.js";
 
 /* Every write to a report goes through here, which keeps its order and all totals in step. */
 
@@ -19,31 +15,8 @@ function toColumns(report) {
   return row;
 }
 
-/** The tables that count reports by status, and the row of each in which a report counts. */
-const TOTALS = {
-  reportCounts: ({ orgId, areaId, category, severity }) => ({
-    orgId,
-    areaKey: areaId ?? NO_AREA,
-    category,
-    severity: severity ?? 0,
-  }),
-  authorCounts: ({ authorId }) => authorId && { authorId },
-};
-
 async function recordChanges(tx, changes) {
-  const counted = changes.filter(({ after }) => !after.imported);
-  for (const [table, keyOf] of Object.entries(TOTALS)) {
-    const step = (report, amount) =>
-      report && { key: keyOf(report), column: report.status, amount };
-    const steps = counted.flatMap(({ before, after }) => [step(before, -1), step(after, 1)]);
-    await addToTotals(
-      tx.db,
-      table,
-      SENT_STATUSES,
-      steps.filter((one) => one?.key),
-    );
-  }
-  await recordReportChanges(tx, changes);
+  await recordDerived(tx, changes);
   tx.afterCommit(() => tx.ctx.events.emit("reportsChanged", changes));
 }
 
@@ -91,11 +64,10 @@ export async function insertReports(tx, given) {
   if (given.length === 0) return [];
   const [{ last }] = await lastNumber(tx.db, tx.org.id);
   const reports = given.map((report, index) => newReport(tx, last + index + 1, report));
-  for (const report of reports) report.inboxKey = inboxKeyOf(report);
+  for (const report of reports) Object.assign(report, derivedColumns(report));
   // SQLite's word index takes rising keys several times faster.
   const rows = reports.map(toColumns).sort((a, b) => a.inboxKey - b.inboxKey);
   await insertRows(tx.db, "reports", rows);
-  await learnWords(tx, reports);
   await recordChanges(
     tx,
     reports.map((after) => ({ before: null, after })),
@@ -106,7 +78,7 @@ export async function insertReports(tx, given) {
 /** Changes columns of a report that was read in this transaction, and gives the changed report. */
 export async function changeReport(tx, before, patch) {
   const after = { ...before, ...patch };
-  after.inboxKey = inboxKeyOf(after);
+  Object.assign(after, derivedColumns(after, before));
   const changed = Object.entries(after).filter(([name, value]) => value !== before[name]);
   if (changed.length === 0) return before;
   await tx.db

@@ -8,8 +8,9 @@ import { insertRows } from "../db/insert.js";
 const MOST_COMPLETIONS = 24;
 const LAST_CHARACTER = "\u{10FFFF}";
 
-export function learnWords(tx, reports) {
-  const words = new Set(reports.flatMap((report) => report.words.split(" ")));
+export function learnWords(tx, changes) {
+  const reworded = changes.filter(({ before, after }) => after && after.words !== before?.words);
+  const words = new Set(reworded.flatMap(({ after }) => after.words.split(" ")));
   const rows = [...words].map((word) => ({ orgId: tx.org.id, word }));
   return insertRows(tx.db, "vocabulary", rows, "on conflict do nothing");
 }

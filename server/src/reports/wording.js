@@ -1,6 +1,6 @@
 import { fold } from "@osr/domain/text";
 import { eng, spa } from "stopword";
-import { searchWordsOf } from "./content.js";
+import { searchWordsOf } from "./words.js";
 
 const FILLER = new Set([...eng, ...spa].map(fold));
 

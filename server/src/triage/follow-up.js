@@ -3,7 +3,7 @@ import { insertEvents, insertReports } from "../reports/store.js";
 import { handOverDuplicates, tellOutcome } from "../workflow/outcome.js";
 
 const CARRIED = `templateId templateVersion authorId confidential areaId category severity
-  hazardClass topic topicLabel summary original words answers`.split(/\s+/);
+  hazardClass topic topicLabel summary original answers`.split(/\s+/);
 
 /**
  * Opens a new report for a fix that did not work. It stays its first author's, hidden if they were,

@@ -43,7 +43,7 @@ test("each broken rule is a worded error on its own field, in both languages", a
   const area = { kind: "area", label: "Where?" };
   const cases = [
     ["title", { ...formOf(text()), title: "  " }],
-    ["title", { ...formOf(text()), title: "a\0b" }],
+    ["title", { ...formOf(text()), title: "a\ud800b" }],
     ["category", { ...formOf(text()), category: "gossip" }],
     ["questions", formOf()],
     ["questions", formOf(...Array(101).fill(text()))],

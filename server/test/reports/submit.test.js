@@ -81,7 +81,7 @@ test("each wrong answer is named by its question, in the asker's language", asyn
   const cases = [
     [submission({ text: " " }), { [text]: "Write an answer" }],
     [submission({ text: "x".repeat(2001) }), { [text]: "Use at most 2000 characters" }],
-    [submission({ text: "a\0b" }), { [text]: "Remove the characters that cannot be shown" }],
+    [submission({ text: "a\ud800b" }), { [text]: "Remove the characters that cannot be shown" }],
     [submission({ severity: null }), { [severity]: "Choose a severity from 1 to 5" }],
     [submission({ severity: "3" }), { [severity]: "Choose a severity from 1 to 5" }],
     [submission({ area: other.warehouse }), { [area]: "Choose a work area" }],

@@ -192,7 +192,7 @@ test("a comment holds 1 to 1,000 characters, counted as people do", async (t) =>
   const { employee, report } = await startPlant(t);
   const path = `/reports/${(await report(employee)).id}/comments`;
   const statuses = [];
-  for (const text of [" ", "a\0", "👷‍♀️".repeat(1000), "a".repeat(1001)]) {
+  for (const text of [" ", "a\ud800", "👷‍♀️".repeat(1000), "a".repeat(1001)]) {
     statuses.push((await employee.send("POST", path, { text })).status);
   }
   assert.deepEqual(statuses, [422, 422, 201, 422]);

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { readdirSync, readFileSync, writeFileSync } from "node:fs";
-import { join } from "node:path";
+import { dirname, join } from "node:path";
 import { test } from "node:test";
 import { gunzipSync } from "node:zlib";
 import { osr, temporaryFolder } from "../support/process.js";
@@ -40,5 +40,8 @@ for (const version of readdirSync(FIXTURES)) {
     t.after(drop);
     assert.deepEqual(await recordOf(server), record);
     await assertCountsAgree(server);
+    const env = database.url ? { DATABASE_URL: database.url } : { OSR_DATA: dirname(file) };
+    const checked = await osr(["check"], { env });
+    assert.equal(checked.code, 0, checked.output);
   });
 }

@@ -1,0 +1,58 @@
+import { SENT_STATUSES } from "@osr/domain/model";
+import { NO_AREA } from "@osr/domain/reports";
+import { recordReportChanges, spellFacts } from "../facts/facts.js";
+import { addToTotals } from "../db/insert.js";
+import { inboxKeyOf } from "./order.js";
+import { learnWords } from "./vocabulary.js";
+import { indexedWordsOf } from "./words.js";
+
+/*
+ * Everything that follows from reports alone. The store keeps it in step with each write, and the
+ * rebuild and `osr check` work it out afresh by the same functions.
+ */
+
+/** The columns that follow from a report's others. `before` spares reading unchanged answers. */
+export const derivedColumns = (report, before) => ({
+  inboxKey: inboxKeyOf(report),
+  words: report.answers === before?.answers ? before.words : indexedWordsOf(report),
+});
+
+/** A table that counts reports by status. `keyOf` gives the row in which a report counts, if any. */
+function totals(table, name, keyOf) {
+  const step = (report, amount) =>
+    report && !report.imported && { key: keyOf(report), column: report.status, amount };
+  function record({ db }, changes) {
+    const steps = changes.flatMap(({ before, after }) => [step(before, -1), step(after, 1)]);
+    const counted = steps.filter((one) => one?.key);
+    return addToTotals(db, table, SENT_STATUSES, counted);
+  }
+  const spell = (row) => SENT_STATUSES.some((status) => row[status]) && JSON.stringify(row);
+  return { table, name, record, spell };
+}
+
+/**
+ * `record({ db, org }, changes)` writes to the table, and `spell(row)` says what a row means, or
+ * nothing for a row that is as good as absent. `keepsMore` allows rows that no report accounts for.
+ */
+export const DERIVED_TABLES = [
+  totals("reportCounts", "totals by area", ({ orgId, areaId, category, severity }) => ({
+    orgId,
+    areaKey: areaId ?? NO_AREA,
+    category,
+    severity: severity ?? 0,
+  })),
+  totals("authorCounts", "totals by author", ({ authorId }) => authorId && { authorId }),
+  { table: "reportFacts", name: "analytics facts", record: recordReportChanges, spell: spellFacts },
+  {
+    table: "vocabulary",
+    name: "search vocabulary",
+    record: learnWords,
+    spell: ({ orgId, word }) => `${orgId} ${word}`,
+    keepsMore: true,
+  },
+];
+
+/** Each change is a report as it was `before` (null if it is new) and as it is `after`. */
+export async function recordDerived(tx, changes) {
+  for (const { record } of DERIVED_TABLES) await record(tx, changes);
+}
