@@ -8,6 +8,8 @@ export const MEGABYTE = 1024 * 1024;
 export const IMPORT_LIMITS = {
   megabytes: 100,
   unpackedMegabytes: 600,
+  xlsMegabytes: 10,
+  textMegabytes: 200,
   rows: 500_000,
   columns: 500,
   newAreas: 500,

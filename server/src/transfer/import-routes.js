@@ -12,20 +12,14 @@ import { viewerOf } from "../reports/present.js";
 import { describeColumns } from "./import/columns.js";
 import { importTable } from "./import/run.js";
 import { findProgress } from "./import/store.js";
-import { withTable } from "./import/table.js";
+import { FILE_BODY, takeFiles, withTable } from "./sheets/table.js";
 
 const config = { access: "importReports" };
-const takesFile = {
-  description: "The body is a CSV or xlsx file's bytes.",
-  consumes: ["application/octet-stream"],
-};
 
 export default async function importRoutes(app) {
   const { ctx } = app;
 
-  // The body stays a stream, whatever type the sender gave it.
-  app.removeAllContentTypeParsers();
-  app.addContentTypeParser("*", (request, body, done) => done(null, body));
+  takeFiles(app);
 
   app.post(
     "/imports/columns",
@@ -33,7 +27,7 @@ export default async function importRoutes(app) {
       config,
       schema: {
         summary: "List a file's columns, and suggest what each stands for",
-        ...takesFile,
+        ...FILE_BODY,
         querystring: fileQuery,
         response: { 200: fileColumns },
       },
@@ -47,7 +41,7 @@ export default async function importRoutes(app) {
       config,
       schema: {
         summary: "Import past reports",
-        ...takesFile,
+        ...FILE_BODY,
         querystring: importQuery,
         response: { 200: importResult },
       },

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { DateTime } from "luxon";
-import { createOrderWitness, readDate } from "../../src/transfer/import/dates.js";
+import { createOrderWitness, readDate } from "../../src/transfer/sheets/dates.js";
 
 const DAY_FIRST = ["d/M/yyyy", "dd-MM-yy", "dd.MM.yyyy HH:mm", "d/M/yyyy, h:mm:ss a"];
 const MONTH_FIRST = ["M/d/yyyy", "MM/dd/yy h:mm a"];

@@ -1,6 +1,6 @@
 import { shorten } from "@osr/domain/text";
-import { readDate } from "./dates.js";
-import { plain } from "./table.js";
+import { readDate } from "../sheets/dates.js";
+import { plain } from "../sheets/heading.js";
 
 // In the order of choosing, so that "Date closed" is taken before "Date" is looked for.
 const NAMES = {

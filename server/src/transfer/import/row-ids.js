@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 import { v5 } from "uuid";
-import { readDate } from "./dates.js";
+import { readDate } from "../sheets/dates.js";
 
 /** A cell without what a spreadsheet changes on saving: how dates and line breaks are spelled. */
 function essenceOf(cell, order) {

@@ -4,8 +4,8 @@ import { CATEGORIES, LANGUAGES, LIMITS, SEVERITIES } from "@osr/domain/model";
 import { shorten } from "@osr/domain/text";
 import { translatorFor } from "../../texts.js";
 import { DAY, dayOf } from "../../time.js";
-import { momentOf, readDate } from "./dates.js";
-import { plain } from "./table.js";
+import { momentOf, readDate } from "../sheets/dates.js";
+import { plain } from "../sheets/heading.js";
 
 const inEveryLanguage = (key) => LANGUAGES.map((language) => plain(translatorFor(language)(key)));
 const lookup = (values, wordsFor) =>

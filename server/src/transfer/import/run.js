@@ -6,7 +6,7 @@ import { rowIds } from "./row-ids.js";
 import { rowReader, Skip } from "./row.js";
 import { recordProgress, storeRows, unstored } from "./store.js";
 import { survey } from "./survey.js";
-import { plain } from "./table.js";
+import { plain } from "../sheets/heading.js";
 
 // A submission waits for at most one chunk.
 const CHUNK_ROWS = 200;

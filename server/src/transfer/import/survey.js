@@ -1,16 +1,13 @@
 import { IMPORT_FIELDS, IMPORT_LIMITS } from "@osr/domain/transfer";
 import { areaFinder } from "./areas.js";
-import { createOrderWitness } from "./dates.js";
-import { askFor, overLimit } from "./refusals.js";
-import { findColumn } from "./table.js";
+import { createOrderWitness } from "../sheets/dates.js";
+import { askFor } from "../sheets/refusals.js";
+import { requireColumn } from "../sheets/table.js";
 
-function columnsOf({ names }, query) {
+function columnsOf(table, query) {
   const columns = {};
   for (const field of IMPORT_FIELDS.filter((name) => query[name])) {
-    columns[field] = findColumn(names, query[field]);
-    if (columns[field] >= 0) continue;
-    const offered = names.filter(Boolean).slice(0, 20).join(", ");
-    throw askFor(field, "no_such_column", { name: query[field], offered });
+    columns[field] = requireColumn(table, field, query[field]);
   }
   return columns;
 }
@@ -27,7 +24,6 @@ export async function survey(table, query, knownAreas) {
   let rows = 0;
   for await (const { cells } of table.rows()) {
     rows += 1;
-    if (rows > IMPORT_LIMITS.rows) throw overLimit("too_many_rows", IMPORT_LIMITS.rows);
     const [date, resolved, area] = [columns.date, columns.resolved, columns.area].map(
       (column) => cells[column],
     );

@@ -22,15 +22,37 @@ const MONTHS = [
 const WEEKDAY =
   /^(?:(?:mon|tue|wed|thu|fri|sat|sun|lun|mie|jue|vie|sab|dom)[a-z]*|martes|mar(?=\W+\d+\W+[a-z]{3}))[.,\s]+/;
 const TIME =
-  /(?:(?<=\d)t|,? (?:at |a las? )?)(\d\d?):(\d\d)(?::(\d\d)(?:[.,]\d+)?)? ?(?:([ap])\.? ?m\.?)? ?(z|utc|gmt|[+-]\d\d(?::?\d\d)?)?$/;
-const LONGEST = 80;
-const SERIAL_OF_1970 = 25_569;
+  /(?:(?<=\d)t|,? (?:at |a las? )?)(\d\d?):(\d\d)(?::(\d\d)(?:[.,]\d+)?)? ?(?:([ap])\.? ?m\.?)? ?([a-z]{1,4})? ?([+-]\d\d?(?::?\d\d)?)?(?: \(.*\))?$/;
+/** The hours from UTC of the zones that online forms name. */
+const ZONES = new Map(
+  Object.entries({
+    z: 0,
+    utc: 0,
+    gmt: 0,
+    cot: -5,
+    ast: -4,
+    est: -5,
+    edt: -4,
+    cst: -6,
+    cdt: -5,
+    mst: -7,
+    mdt: -6,
+    pst: -8,
+    pdt: -7,
+    cet: 1,
+    cest: 2,
+  }),
+);
+const HOURS_WORD = /^h(rs?)?$/;
+const LONGEST = 100;
+export const SERIAL_OF_1970 = 25_569;
 
-/** A spreadsheet's count of days as `YYYY-MM-DD`, with the time if it has one; null if absurd. */
+/** A spreadsheet's count of days as `YYYY-MM-DD`, a time or both; null if absurd. */
 export function serialToText(serial) {
-  if (!(serial >= 1 && serial < 100_000)) return null;
+  if (!(serial >= 0 && serial < 100_000)) return null;
   const seconds = Math.round(((serial - SERIAL_OF_1970) * DAY) / 1000);
   const [day, time] = new Date(seconds * 1000).toISOString().split(/[T.]/);
+  if (serial < 1) return time;
   return time === "00:00:00" ? day : `${day} ${time}`;
 }
 
@@ -72,10 +94,20 @@ function daysOf(text) {
   return either(calendarDay(year, month, day));
 }
 
-function timeOf([, hours, minute, second = "00", half, offset]) {
+/** A zone's name or offset as ISO 8601 writes it: empty if there is none, and null if unknown. */
+function offsetOf(name, digits) {
+  if (!digits && (!name || HOURS_WORD.test(name))) return "";
+  if (name && !ZONES.has(name)) return null;
+  const written = digits ?? `${ZONES.get(name) < 0 ? "" : "+"}${ZONES.get(name)}`;
+  const [, sign, hours, minutes = "00"] = /^(.)(\d\d??):?(\d\d)?$/.exec(written);
+  return `${sign}${hours.padStart(2, "0")}:${minutes}`;
+}
+
+function timeOf([, hours, minute, second = "00", half, zoneName, zoneDigits]) {
   const hour = half ? (hours % 12) + (half === "p" ? 12 : 0) : Number(hours);
   if (hour > 23 || (half && hours > 12) || minute > 59 || second > 59) return null;
-  const zone = offset?.replace(/^[a-z]+$/, "Z") ?? "";
+  const zone = offsetOf(zoneName, zoneDigits);
+  if (zone === null) return null;
   return `${String(hour).padStart(2, "0")}:${minute}:${second}${zone}`;
 }
 

@@ -10,3 +10,5 @@ export const askFor = (field, name, values) =>
     values,
     fields: { [field]: { key: `transfer:${name}`, ...values } },
   });
+
+export const damaged = () => unreadable("not_a_workbook");
