@@ -1,20 +1,107 @@
+import { NO_AREA } from "./reports.js";
+
+/*
+ * The one rule of access. `server/src/reports/scope.js` says `isWithin` again in SQL, and nothing
+ * else decides who sees a report or acts on it.
+ */
+
 const supervisor = ["triage", "viewAnalytics"];
-const manager = [...supervisor, "seeAllAreas", "manageSchedules", "setResponseTimes"];
+const manager = [
+  ...supervisor,
+  "seeAllAreas",
+  "handleAllAreas",
+  "manageSchedules",
+  "setResponseTimes",
+];
 const admin = [...manager, "manageOrganisation", "manageForms", "importReports"];
 const CAPABILITIES = { employee: [], supervisor, manager, admin };
 
-export const can = (user, capability) => CAPABILITIES[user.role].includes(capability);
+/** A person has the capabilities of their role, and any that their `grants` list beside it. */
+export const can = (user, capability) =>
+  CAPABILITIES[user.role].includes(capability) || (user.grants?.includes(capability) ?? false);
 
-/** The areas whose reports a user handles; null stands for all of them, and "No area" too. */
-export function handledAreas(user) {
-  if (can(user, "seeAllAreas")) return null;
-  return can(user, "triage") ? user.areaIds : [];
+/** The areas that are in a person's own charge, which is none for someone who does not triage. */
+export const assignedAreas = (user) => (can(user, "triage") ? user.areaIds : []);
+
+/**
+ * A reach is a set of an organisation's reports, as plain data.
+ * @typedef {object} Reach
+ * @property {string} orgId
+ * @property {(string | null)[] | null} areaIds null for every report; `[null]` for "No area"
+ */
+const reachOf = (user, everyArea) => ({
+  orgId: user.orgId,
+  areaIds: everyArea ? null : assignedAreas(user),
+});
+
+/** The reports that a person reads, whoever wrote them. */
+export const readingReach = (user) => reachOf(user, can(user, "seeAllAreas"));
+
+/** The reports that a person acts on. It never goes beyond what they read. */
+export const handlingReach = (user) => reachOf(user, can(user, "handleAllAreas"));
+
+/** What an area filter leaves of a reach. The filter is an area's id, `NO_AREA` or absent. */
+export function narrowToArea(reach, filter) {
+  if (!filter) return reach;
+  const areaId = filter === NO_AREA ? null : filter;
+  return { ...reach, areaIds: (reach.areaIds?.includes(areaId) ?? true) ? [areaId] : [] };
 }
 
-export const handlesReport = (user, report) =>
-  user.orgId === report.orgId && (handledAreas(user)?.includes(report.areaId) ?? true);
+/** Whether a reach leaves none of its organisation's reports out. */
+export const isEverything = (reach) => reach.areaIds === null;
+
+/** The fields of a report that the rule reads. Whatever stands in for a report must carry them. */
+export const ACCESS_FIELDS = ["orgId", "areaId", "authorId"];
+
+export const isWithin = (reach, report) =>
+  reach.orgId === report.orgId && (reach.areaIds?.includes(report.areaId) ?? true);
+
+/** Names for live signals: a report is within a reach exactly when the two share an audience. */
+export const audiencesOfReach = ({ orgId, areaIds }) =>
+  areaIds?.map((areaId) => `area:${areaId}`) ?? [`everyArea:${orgId}`];
+
+export const audiencesOfReport = ({ orgId, areaId }) => [
+  `everyArea:${orgId}`,
+  ...(areaId ? [`area:${areaId}`] : []),
+];
 
 export const wroteReport = (user, report) => report.authorId === user.id;
 
+export const overseesReport = (user, report) => isWithin(readingReach(user), report);
+
+export const handlesReport = (user, report) => isWithin(handlingReach(user), report);
+
 export const seesReport = (user, report) =>
-  wroteReport(user, report) || handlesReport(user, report);
+  wroteReport(user, report) || overseesReport(user, report);
+
+/* An action is judged together with its report's `ACCESS_FIELDS`. */
+const ownsAction = (user, action) => action.ownerId === user.id;
+
+export const worksOn = (user, action) => ownsAction(user, action) || handlesReport(user, action);
+
+/** Whether an action is in the person's lists. A report's author finds it only on the report. */
+export const followsAction = (user, action) =>
+  ownsAction(user, action) || overseesReport(user, action);
+
+const seesAction = (user, action) => ownsAction(user, action) || seesReport(user, action);
+
+const onAnyAction = (rule) => (user, course) => course.actions.some((each) => rule(user, each));
+
+/** What a route can need on each kind of record. Only `read` follows from sight. */
+const VERBS = {
+  report: {
+    read: seesReport,
+    handle: handlesReport,
+    actAsAuthor: wroteReport,
+    takePart: (user, report) => wroteReport(user, report) || handlesReport(user, report),
+  },
+  action: { read: seesAction, work: worksOn, handle: handlesReport },
+  course: { read: onAnyAction(followsAction), work: onAnyAction(worksOn) },
+  // A photo carries the `ownerId` of the action that it shows, if it shows one.
+  photo: { read: seesAction },
+};
+
+export const may = (user, verb, kind, record) => VERBS[kind][verb](user, record);
+
+/** The areas that a person can filter by; null stands for all of them, and "No area" too. */
+export const handledAreas = (user) => readingReach(user).areaIds;

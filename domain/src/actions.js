@@ -1,5 +1,4 @@
 import { z } from "zod";
-import { handlesReport } from "./access.js";
 import { day, flag, id, instant, pageQuery, person, text } from "./fields.js";
 import { ACTION_STATUSES, CONTROL_LEVELS, LIMITS } from "./model.js";
 import { photo } from "./photos.js";
@@ -85,8 +84,7 @@ export const actionCounts = z.object({
   all: tally.extend({ ownerLeft: z.number() }).nullable(),
 });
 
-/** An action carries its report's `orgId` and `areaId`, so whoever handles one handles the other. */
-export const worksOn = (user, action) => action.ownerId === user.id || handlesReport(user, action);
+export { worksOn } from "./access.js";
 
 const DAYS_TO_FIX = { 1: 30, 2: 14, 3: 7, 4: 3, 5: 1 };
 

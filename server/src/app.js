@@ -8,7 +8,7 @@ import { authenticate } from "./accounts/authenticate.js";
 import { createContext, withDefaults } from "./context.js";
 import { refuseOldApps } from "./http/app-version.js";
 import { sendError } from "./http/errors.js";
-import { guard } from "./http/guard.js";
+import { guard, guardRecords } from "./http/guard.js";
 import { describeApi } from "./http/openapi.js";
 import { serializerCompiler, validatorCompiler } from "./http/schemas.js";
 import { webApp } from "./http/web.js";
@@ -69,6 +69,7 @@ export async function buildApp(options = {}) {
     errorResponseBuilder: (request, { ttl }) => tooFast(ttl / 1000),
   });
   app.addHook("onRequest", guard(config.rateLimit && app.rateLimit()));
+  guardRecords(app);
 
   await describeApi(app);
   await app.register(fastifyAutoload, {

@@ -1,6 +1,6 @@
 import { organisation } from "@osr/domain/accounts";
 import { createBatches } from "../batches.js";
-import { prepared } from "../db/prepared.js";
+import { fixed, prepared } from "../db/prepared.js";
 import { notSignedIn } from "../refusal.js";
 import { acceptInvitation } from "./joining.js";
 import { checkSession } from "./sessions.js";
@@ -29,7 +29,7 @@ const LARGEST_BATCH = 32;
 /** Requests that arrive together share one query, which starts after each of them arrived. */
 const findSession = createBatches(async (ctx, keys) => {
   const column = ctx.config.standIn ? "subject" : "id";
-  const rows = await findSessions(ctx.db, column, [...new Set(keys)]);
+  const rows = await findSessions(ctx.db, fixed(column), [...new Set(keys)]);
   return keys.map((key) => rows.find((row) => row[`sessions_${column}`] === key));
 }, LARGEST_BATCH);
 

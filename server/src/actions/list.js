@@ -1,10 +1,10 @@
-import { handledAreas } from "@osr/domain/access";
+import { handlingReach, readingReach } from "@osr/domain/access";
 import { day, id } from "@osr/domain/fields";
 import { ACTION_STATUSES } from "@osr/domain/model";
 import { sql } from "kysely";
 import { z } from "zod";
 import { readCursor, toPage } from "../http/paging.js";
-import { handledBy } from "../reports/scope.js";
+import { handledBy, indexRangesOf } from "../reports/scope.js";
 import { presentAction, selectActions } from "./present.js";
 
 const PLACE = z.tuple([z.enum(ACTION_STATUSES), day, id]);
@@ -20,15 +20,12 @@ const ownerLeft = (orgId) => (eb) =>
       .where(sql`not active`),
   );
 
-/** The parts of a user's scope as `[column, value]`, each the start of an index in list order. */
-function handledParts(user) {
-  return handledAreas(user)?.map((areaId) => ["areaId", areaId]) ?? [["orgId", user.orgId]];
-}
-
+/** The conditions that together give a list, each the start of an index in list order. */
 function partsOf(user, { mine, handled }) {
-  const own = ["ownerId", user.id];
+  const own = (eb) => eb("ownerId", "=", user.id);
   if (mine) return [own];
-  return handled ? handledParts(user) : [own, ...handledParts(user)];
+  if (handled) return indexRangesOf(handlingReach(user), "actions");
+  return [own, ...indexRangesOf(readingReach(user), "actions")];
 }
 
 /** Open actions run from the most overdue; finished ones from the latest. */
@@ -49,7 +46,7 @@ async function firstOfStatus(db, { user, today }, filter, status, after, limit) 
     .orderBy("dueDate", direction)
     .orderBy("id", direction)
     .limit(limit);
-  const parts = partsOf(user, filter).map(([column, value]) => query.where(column, "=", value));
+  const parts = partsOf(user, filter).map((part) => query.where(part));
   const rows = (await Promise.all(parts.map((part) => part.execute()))).flat();
   const byPlace = new Map(rows.map((row) => [row.dueDate + row.id, row]));
   return [...byPlace].sort(([a], [b]) => (a < b ? -sign : sign)).map(([, row]) => row);
@@ -87,7 +84,7 @@ export async function countActions(db, { user, today }, { handled }) {
   if (!handled) return { mine, all: null };
   const all = await open
     .select(({ fn }) => fn.countAll().filterWhere(ownerLeft(user.orgId)).as("ownerLeft"))
-    .where((eb) => eb.or(handledParts(user).map(([column, value]) => eb(column, "=", value))))
+    .where((eb) => eb.or(partsOf(user, { handled }).map((part) => part(eb))))
     .executeTakeFirst();
   return { mine, all };
 }

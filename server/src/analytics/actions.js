@@ -1,13 +1,13 @@
 import { CONTROL_LEVELS } from "@osr/domain/model";
 import { sql } from "kysely";
 import { inOrder, sumOf } from "../facts/counts.js";
-import { inAreas, inCategory } from "./view.js";
+import { within } from "../reports/scope.js";
+import { inCategory } from "./view.js";
 
 const actionsInView = (db, view) =>
   db
     .selectFrom("actions")
-    .where("actions.orgId", "=", view.orgId)
-    .where(inAreas(view, "actions"))
+    .where(within(view.reach, "actions"))
     .$if(Boolean(view.category), (query) =>
       query.innerJoin("reports", "reports.id", "actions.reportId").where(inCategory(view)),
     );

@@ -1,36 +1,37 @@
-import { handledAreas } from "@osr/domain/access";
+import { narrowToArea, readingReach } from "@osr/domain/access";
 import { dayRange } from "@osr/domain/analytics";
 import { fieldProblems } from "@osr/domain/fields";
 import { NO_AREA } from "@osr/domain/reports";
 import { invalid, notFound } from "../refusal.js";
+import { within } from "../reports/scope.js";
 import { addDays, DAY, startOfDay } from "../time.js";
 
-async function areasInView(db, user, areaId) {
-  const handled = handledAreas(user);
-  if (!areaId) return handled;
-  if (handled && !handled.includes(areaId)) throw notFound();
-  if (areaId === NO_AREA) return [null];
+async function reachInView(db, user, areaId) {
+  const reach = narrowToArea(readingReach(user), areaId);
+  if (areaId && reach.areaIds.length === 0) throw notFound();
+  if (!areaId || areaId === NO_AREA) return reach;
   await db
     .selectFrom("areas")
     .select("id")
     .where("id", "=", areaId)
     .where("orgId", "=", user.orgId)
     .executeTakeFirstOrThrow(notFound);
-  return [areaId];
+  return reach;
 }
 
 /**
- * What a request looks at, as plain data that a worker thread can take. `areas` is the viewer's
- * scope narrowed by the filter: null for all, `[null]` for "No area".
+ * What a request looks at, as plain data that a worker thread can take. `reach` is the reports that
+ * the viewer reads, narrowed by the filter. `areas` is its areas, for the figures about people.
  */
 export async function viewOf(db, { user, org, now, today }, query) {
   const to = query.to ?? today;
   const from = query.from ?? addDays(to, 1 - query.days);
   const { error } = dayRange.safeParse({ from: query.from ?? to, to });
   if (error) throw invalid(fieldProblems(error));
-  const areas = await areasInView(db, user, query.areaId);
   const { areaId, category } = query;
-  return { orgId: org.id, zone: org.timezone, now, today, from, to, areas, areaId, category };
+  const reach = await reachInView(db, user, areaId);
+  const place = { orgId: org.id, reach, areas: reach.areaIds, areaId };
+  return { ...place, zone: org.timezone, now, today, from, to, category };
 }
 
 /** The moments of whole local days: `start` included, `end` not. */
@@ -64,11 +65,7 @@ export function submittedInRange(view) {
 }
 
 export const reportsInView = (db, view) =>
-  db
-    .selectFrom("reports")
-    .where("reports.orgId", "=", view.orgId)
-    .where(inAreas(view, "reports"))
-    .where(inCategory(view));
+  db.selectFrom("reports").where(within(view.reach)).where(inCategory(view));
 
 /** The query string that asks for this view again. */
 export const queryOf = ({ from, to, areaId, category }) => ({

@@ -2,38 +2,75 @@ import { CompiledQuery } from "kysely";
 import { LRUCache } from "lru-cache";
 import { dialectOf } from "./dialect.js";
 
-const QUOTED_ID = /(?<!\\)"[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}"/g;
-
 const queries = new LRUCache({ max: 500 });
 let builders = 0;
 
-function compile(db, build, input, ids) {
-  const slots = new Map(ids.map((id, place) => [id, Symbol(place)]));
-  const withSlots = JSON.parse(input, (key, value) => slots.get(value) ?? value);
-  const { sql, parameters } = build(db, ...withSlots).compile();
+class Fixed {
+  constructor(value) {
+    this.value = value;
+  }
+}
+
+/** Marks JSON that decides a prepared query's text, such as a column name or a literal limit. */
+export const fixed = (value) => new Fixed(value);
+
+/** Stands for a value while a query is built. */
+class Parameter {
+  constructor(position) {
+    this.position = position;
+  }
+
+  [Symbol.toPrimitive]() {
+    throw new Error("A prepared query's builder tried to read a parameter. Pass it as fixed().");
+  }
+}
+
+/** Copies the arguments, with `onValue` applied to each parameter and `onFixed` to all else. */
+function mapArguments(given, onValue, onFixed) {
+  const map = (part) => mapArguments(part, onValue, onFixed);
+  if (given instanceof Fixed) return onFixed(given.value);
+  if (given === null || given === undefined || typeof given === "boolean") return onFixed(given);
+  if (typeof given !== "object") return onValue(given);
+  if (Array.isArray(given)) return given.map(map);
+  if (given.constructor !== Object) throw new Error("A prepared query takes only plain data.");
+  return Object.fromEntries(Object.entries(given).map(([name, part]) => [name, map(part)]));
+}
+
+function compile(db, build, given) {
+  let position = 0;
+  const forBuilder = mapArguments(
+    given,
+    () => new Parameter(position++),
+    (value) => value,
+  );
+  const { sql, parameters } = build(db, ...forBuilder).compile();
   return { sql, parameters };
 }
 
 /**
- * Building a short query takes longer than running it. This gives `run(db, ...input)`, the rows of
- * the query `build(db, ...input)`, which is built once for all inputs that differ only in their
- * ids. The input is plain JSON. `build` gets a symbol for each id, to compare or use as a value.
+ * Building a short query takes longer than running it. This gives `run(db, ...given)`, which
+ * returns the rows of the query `build(db, ...given)` without building it each time.
+ *
+ * Every text and number in `given`, also inside lists and objects, is a parameter: `build` gets a
+ * stand-in that it can only hand to Kysely as a value. All else reaches `build` as it is, and each
+ * variation of it is built apart: booleans, nulls, keys, lengths of lists and whatever is `fixed`.
+ * So nothing that one caller gave can stay in the query that another caller runs.
  */
 export function prepared(build) {
   const builder = builders++;
   return async (db, ...given) => {
-    const input = JSON.stringify(given);
-    const ids = [];
-    const shape = input.replace(QUOTED_ID, (quoted) => {
-      const id = quoted.slice(1, -1);
-      return `$${ids.includes(id) ? ids.indexOf(id) : ids.push(id) - 1}`;
-    });
-    const key = `${builder} ${dialectOf(db).name} ${shape}`;
-    let query = queries.get(key);
-    if (!query) queries.set(key, (query = compile(db, build, input, ids)));
-    const values = query.parameters.map((value) =>
-      typeof value === "symbol" ? ids[value.description] : value,
+    const values = [];
+    const shape = mapArguments(
+      given,
+      (value) => values.push(value),
+      (value) => `fixed ${JSON.stringify(value)}`,
     );
-    return (await db.executeQuery(CompiledQuery.raw(query.sql, values))).rows;
+    const key = `${builder} ${dialectOf(db).name} ${JSON.stringify(shape)}`;
+    let query = queries.get(key);
+    if (!query) queries.set(key, (query = compile(db, build, given)));
+    const bound = query.parameters.map((value) =>
+      value instanceof Parameter ? values[value.position] : value,
+    );
+    return (await db.executeQuery(CompiledQuery.raw(query.sql, bound))).rows;
   };
 }

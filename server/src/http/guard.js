@@ -1,5 +1,5 @@
-import { can } from "@osr/domain/access";
-import { notAllowed, Refusal } from "../refusal.js";
+import { can, may } from "@osr/domain/access";
+import { notAllowed, notFound, Refusal } from "../refusal.js";
 
 /**
  * Lets a request in by its route's `config.access`: "public", "identity" (signed in, perhaps with
@@ -23,3 +23,34 @@ export const guard = (limitRate) => async (request, reply) => {
       await limitRate(request, reply);
   }
 };
+
+/**
+ * Makes the values of a route's `config.needs` for one kind of record in `domain/access`, as in
+ * `needs: onReport("handle")`. `find(db, id)` reads the record that the route's `:id` names.
+ */
+export const verbsOn = (kind, find) => (verb) => ({ kind, verb, find });
+
+/** The record, or 404 for a user who may not read it and 403 for one who may not do this to it. */
+export async function findAllowed(db, user, { kind, verb, find }, id) {
+  const record = await find(db, id);
+  if (!record || !may(user, "read", kind, record)) throw notFound();
+  if (!may(user, verb, kind, record)) throw notAllowed();
+  return record;
+}
+
+/**
+ * Checks `config.needs` before the handler runs, and leaves the record in `request.record`. A write
+ * calls `request.findRecord(tx.db)`, which reads and checks it again inside the transaction.
+ */
+export function guardRecords(app) {
+  app.decorateRequest("record", null);
+  app.decorateRequest("findRecord", function findRecord(db) {
+    return findAllowed(db, this.user, this.routeOptions.config.needs, this.params.id);
+  });
+  async function checkRecord(request) {
+    request.record = await request.findRecord(app.ctx.db);
+  }
+  app.addHook("onRoute", (route) => {
+    if (route.config?.needs) route.preHandler = [checkRecord, route.preHandler ?? []].flat();
+  });
+}

@@ -1,25 +1,30 @@
 import { SENT_STATUSES } from "@osr/domain/model";
+import { NO_AREA } from "@osr/domain/reports";
 import { prepared } from "../db/prepared.js";
-import { addsOwnReports, filteredAreas, outside, passes, scopeOf, statusesOf } from "./filter.js";
+import { asArgument, isSelected, isSelectedAsOwn, selectionOf, statusesOf } from "./filter.js";
+import { within } from "./scope.js";
 
-const countOneByOne = prepared((db, scope, filter, counted = []) =>
-  db
-    .selectFrom("reports")
-    .select((eb) =>
-      statusesOf(filter).map((status) =>
-        eb.fn.countAll().filterWhere("status", "=", status).as(status),
-      ),
-    )
-    .where(passes(scope, filter))
-    .where(outside(counted)),
-);
+const countingOneByOne = (conditionOf) =>
+  prepared((db, selection) =>
+    db
+      .selectFrom("reports")
+      .select((eb) =>
+        statusesOf(selection.criteria).map((status) =>
+          eb.fn.countAll().filterWhere("status", "=", status).as(status),
+        ),
+      )
+      .where(conditionOf(selection)),
+  );
 
-const totalsOfAreas = prepared((db, orgId, areas, { category, severity }) =>
+const countSelected = countingOneByOne(isSelected);
+const countOwn = countingOneByOne(isSelectedAsOwn);
+
+const totalsWithin = prepared((db, reach, { category, severity }) =>
   db
     .selectFrom("reportCounts")
     .select((eb) => SENT_STATUSES.map((status) => eb.fn.sum(status).as(status)))
-    .where((eb) => eb.and({ orgId, category, severity }))
-    .$if(areas !== null, (query) => query.where("areaKey", "in", areas)),
+    .where(within(reach, "reportCounts", { areaColumn: "areaKey" }))
+    .where((eb) => eb.and({ category, severity })),
 );
 
 const totalsOfAuthor = prepared((db, authorId) =>
@@ -37,30 +42,28 @@ const totalsOfAuthor = prepared((db, authorId) =>
     .where("authorId", "=", authorId),
 );
 
-/** Rows of counts by status that add up to the answer. */
-async function partsOf(db, scope, filter) {
-  const { user } = scope;
-  const { mine, overdue, areaId, category, severity } = filter;
-  if (mine && !(overdue || areaId || category || severity)) return totalsOfAuthor(db, user.id);
-  if (mine) return countOneByOne(db, scope, filter);
-
-  const areas = filteredAreas(user, filter);
-  const parts = [];
-  if (areas?.length !== 0) {
-    const handled = overdue
-      ? countOneByOne(db, scope, { ...filter, inbox: true })
-      : totalsOfAreas(db, user.orgId, areas, { category, severity });
-    parts.push(...(await handled));
-  }
-  if (addsOwnReports(user, filter)) {
-    parts.push(...(await countOneByOne(db, scope, { ...filter, mine: true }, areas)));
-  }
-  return parts;
+function countWithinReach(db, selection) {
+  const { reach, criteria } = selection;
+  if (!reach || reach.areaIds?.length === 0) return [];
+  if (criteria.overdue) return countSelected(db, asArgument({ ...selection, authorId: null }));
+  const areaIds = reach.areaIds?.map((areaId) => areaId ?? NO_AREA) ?? null;
+  return totalsWithin(db, { ...reach, areaIds }, criteria);
 }
 
-/** How many reports of each status pass a filter. */
+function countAsAuthor(db, selection) {
+  const { reach, authorId, areaIds, criteria } = selection;
+  if (!authorId) return [];
+  const narrowed = reach || areaIds || Object.values(criteria).some(Boolean);
+  return narrowed ? countOwn(db, asArgument(selection)) : totalsOfAuthor(db, authorId);
+}
+
+/** How many reports of each status match a filter, from the running totals wherever they can say. */
 export async function countReports(db, viewer, filter) {
-  const parts = await partsOf(db, scopeOf(viewer), filter);
+  const selection = selectionOf(viewer, filter);
+  const parts = [
+    ...(await countWithinReach(db, selection)),
+    ...(await countAsAuthor(db, selection)),
+  ];
   const total = (status) => parts.reduce((sum, part) => sum + (part[status] ?? 0), 0);
   const counts = Object.fromEntries(SENT_STATUSES.map((status) => [status, total(status)]));
   return Object.assign(counts, { fixFailed: parts[0]?.fixFailed });

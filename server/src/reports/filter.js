@@ -1,56 +1,70 @@
-import { handledAreas } from "@osr/domain/access";
+import { handlingReach, isEverything, narrowToArea, readingReach } from "@osr/domain/access";
 import { SENT_STATUSES } from "@osr/domain/model";
 import { NO_AREA } from "@osr/domain/reports";
-import { handledBy, seenBy } from "./scope.js";
+import { fixed } from "../db/prepared.js";
+import { inAreas, outside, within } from "./scope.js";
 
 // Only a report in this status has open actions.
 const PLANNED = "action_planned";
 
-/** All that a query needs of a viewer, as the input of a prepared one. */
-export const scopeOf = ({ user: { id, orgId, role, areaIds }, today }) => ({
-  user: { id, orgId, role, areaIds },
-  today,
-});
+/**
+ * Which reports a viewer's `reportFilter` asks for, as plain data. They are those within `reach`
+ * and those written by `authorId`, either of which can be null, that also meet the other fields.
+ * `withoutOwn` leaves out the reports that the viewer sees only as their author.
+ */
+export function selectionOf({ user, today }, filter) {
+  const { status, category, severity, overdue, areaId, mine, inbox, withoutOwn } = filter;
+  const reach = inbox ? handlingReach(user) : readingReach(user);
+  const addsOwn = mine || !(inbox || withoutOwn || isEverything(reach));
+  return {
+    orgId: user.orgId,
+    reach: mine ? null : narrowToArea(reach, areaId),
+    authorId: addsOwn ? user.id : null,
+    areaIds: areaId ? [areaId === NO_AREA ? null : areaId] : null,
+    criteria: { status, category, severity, overdue },
+    today,
+  };
+}
 
-/** The statuses that a report which passes a filter can have. */
+/** A selection as the argument of a prepared query, whose text depends on the criteria. */
+export const asArgument = (selection) => ({ ...selection, criteria: fixed(selection.criteria) });
+
+/** The statuses that a report which meets the criteria can have. */
 export const statusesOf = ({ status = SENT_STATUSES, overdue }) =>
   overdue ? status.filter((one) => one === PLANNED) : status;
 
-/** The condition that a report is in the viewer's scope and passes a `reportFilter`. */
-export const passes =
-  ({ user, today }, { status, category, areaId, severity, overdue, mine, inbox }) =>
-  (eb) =>
-    eb.and(
+/** The condition that a report belongs to a selection. */
+export const isSelected =
+  ({ reach, authorId, areaIds, criteria: { status, category, severity, overdue }, today }) =>
+  (eb) => {
+    const sources = [reach && within(reach)(eb), authorId && eb("reports.authorId", "=", authorId)];
+    return eb.and(
       [
-        mine ? eb("reports.authorId", "=", user.id) : (inbox ? handledBy : seenBy)(user)(eb),
+        eb.or(sources.filter(Boolean)),
+        areaIds && inAreas("reports.areaId", areaIds)(eb),
         status && eb("reports.status", "in", status),
         category && eb("reports.category", "=", category),
-        areaId === NO_AREA && eb("reports.areaId", "is", null),
-        areaId && areaId !== NO_AREA && eb("reports.areaId", "=", areaId),
         severity && eb("reports.severity", "=", severity),
         overdue && eb("reports.status", "=", PLANNED).and("reports.nextDueDate", "<", today),
       ].filter(Boolean),
     );
+  };
 
-/** The handled areas that a filter leaves; null for the whole organisation. */
-export function filteredAreas(user, { areaId }) {
-  const areas = handledAreas(user);
-  if (!areaId) return areas;
-  return areas === null || areas.includes(areaId) ? [areaId] : [];
-}
+/** The part of a selection that is there only because the viewer wrote it. */
+export const isSelectedAsOwn = (selection) => (eb) => {
+  const own = isSelected({ ...selection, reach: null })(eb);
+  return selection.reach ? eb.and([own, outside(selection.reach)(eb)]) : own;
+};
 
-/** Whether a list holds the user's own reports from areas that they do not handle. */
-export const addsOwnReports = (user, { inbox }) => !inbox && handledAreas(user) !== null;
+/** The condition that the viewer sees a report and that it matches a `reportFilter`. */
+export const matchesFilter = (viewer, filter) => isSelected(selectionOf(viewer, filter));
 
-/** The condition that a report is in none of these areas. */
-export const outside = (areas) => (eb) =>
-  areas.length > 0 ? eb("areaId", "is", null).or("areaId", "not in", areas) : eb.lit(true);
-
-/** A filter as the word index's `orgId` and `hints`. */
+/** A filter as the word index's `orgId` and `hints`. They speed a search up and decide nothing. */
 export function hintsFor(user, filter) {
   const { category, areaId, severity } = filter;
   const status = filter.overdue ? [PLANNED] : filter.status;
-  const scope = handledAreas(user) && [...handledAreas(user), user.id];
+  const { areaIds } = readingReach(user);
+  const scope = areaIds && [...areaIds, user.id];
   const hints = [scope, status, ...[category, areaId, severity].map((value) => value && [value])];
   return { orgId: user.orgId, hints: hints.filter(Boolean) };
 }

@@ -1,9 +1,9 @@
 import { sql } from "kysely";
 import { z } from "zod";
 import { dialectOf } from "../db/dialect.js";
-import { prepared } from "../db/prepared.js";
+import { fixed, prepared } from "../db/prepared.js";
 import { readCursor, toPage } from "../http/paging.js";
-import { hintsFor, passes, scopeOf } from "./filter.js";
+import { asArgument, hintsFor, isSelected, matchesFilter, selectionOf } from "./filter.js";
 import { inboxPage } from "./inbox.js";
 import { INBOX_KEYS } from "./order.js";
 import { presentSummary, summariesOf, withSummary } from "./present.js";
@@ -17,9 +17,9 @@ const holdsOneOf = (eb, spellings) =>
   eb.or(spellings.map((word) => eb(sql`' ' || words`, "like", `% ${word}%`)));
 
 /** One person's reports are few enough to search one by one. */
-const ownPage = prepared((db, viewer, filter, { words, after, size }) =>
+const ownPage = prepared((db, selection, { words, after, size }) =>
   withSummary(db.selectFrom("reports"))
-    .where(passes(viewer, filter))
+    .where(isSelected(selection))
     .where((eb) => eb.and(words.map((spellings) => holdsOneOf(eb, spellings))))
     .$if(Boolean(after), (query) => query.where(sql`("submittedAt", seq) < (${sql.join(after)})`))
     .orderBy("submittedAt", "desc")
@@ -35,7 +35,7 @@ async function searchPage(db, viewer, filter, { words, after, size }) {
   const page = dialectOf(db)
     .matchReports(db, search)
     .select(["reports.seq", "inboxKey"])
-    .where(passes(viewer, filter))
+    .where(matchesFilter(viewer, filter))
     .limit(sql.lit(size));
   return summariesOf(db, page).execute();
 }
@@ -46,8 +46,16 @@ async function findByNumber(db, viewer, filter) {
   return withSummary(db.selectFrom("reports"))
     .where("reports.orgId", "=", viewer.user.orgId)
     .where("number", "=", Number(number))
-    .where(passes(viewer, filter))
+    .where(matchesFilter(viewer, filter))
     .executeTakeFirst();
+}
+
+/** `page` holds the `words` to search for, the place to start `after` and the `size`. */
+function findPage(db, viewer, filter, page) {
+  const selection = selectionOf(viewer, filter);
+  if (filter.mine) return ownPage(db, asArgument(selection), fixed(page));
+  if (page.words.length > 0) return searchPage(db, viewer, filter, page);
+  return inboxPage(db, selection, page);
 }
 
 export async function listReports(db, viewer, { limit, cursor, ...filter }) {
@@ -57,9 +65,8 @@ export async function listReports(db, viewer, { limit, cursor, ...filter }) {
   if (filter.q && words.length === 0) return { items: [], nextCursor: null };
 
   const numbered = await findByNumber(db, viewer, filter);
-  const findPage = filter.mine ? ownPage : words.length > 0 ? searchPage : inboxPage;
   const size = limit + (numbered ? 2 : 1);
-  let rows = await findPage(db, scopeOf(viewer), filter, { words, after, size });
+  let rows = await findPage(db, viewer, filter, { words, after, size });
   // The report with the typed number leads the first page, from a place above all others.
   if (numbered)
     rows = [...(after ? [] : [numbered]), ...rows.filter(({ id }) => id !== numbered.id)];

@@ -1,15 +1,58 @@
-import { handledAreas } from "@osr/domain/access";
+import { ACCESS_FIELDS, handlingReach, readingReach } from "@osr/domain/access";
+import { sql } from "kysely";
 
-/** `handlesReport` as a condition on any table with `orgId` and `areaId`. */
-export const handledBy =
-  (user, table = "reports") =>
-  (eb) => {
-    const areas = handledAreas(user);
-    const inOrg = eb(`${table}.orgId`, "=", user.orgId);
-    if (areas === null) return inOrg;
-    return areas.length > 0 ? inOrg.and(`${table}.areaId`, "in", areas) : eb.lit(false);
-  };
+/* The rule in `domain/src/access.js` as SQL. Every query that picks reports for a person starts here. */
+
+/** What to select of `reports` so that the rule can judge a row. */
+export const ACCESS_COLUMNS = ACCESS_FIELDS.map((field) => `reports.${field}`);
+
+/** `[null]` stands for "No area". */
+export const inAreas = (column, areaIds) => (eb) => {
+  if (areaIds.length === 0) return eb.lit(false);
+  if (areaIds[0] === null) return eb(column, "is", null);
+  return areaIds.length === 1 ? eb(column, "=", areaIds[0]) : eb(column, "in", areaIds);
+};
+
+function placeOf(eb, { orgId, areaIds }, { table, areaColumn, byAreaIndex }) {
+  const inOrg = eb(`${table}.orgId`, "=", orgId);
+  if (areaIds === null) return inOrg;
+  const inArea = inAreas(`${table}.${areaColumn}`, areaIds)(eb);
+  if (!byAreaIndex || areaIds.length !== 1) return eb.and([inOrg, inArea]);
+  // An area belongs to one organisation. "No area" does not, and `|| ''` keeps its index in use.
+  return areaIds[0] ? inArea : inArea.and(sql`${sql.ref(`${table}.orgId`)} || ''`, "=", orgId);
+}
+
+/**
+ * `isWithin` as a condition on `reports`, or on a table that copies what the rule reads of them.
+ * `byAreaIndex` has a reach of one area read from that area's index, without a look at the
+ * organisation: if the area came from a request, the caller must check the rows' organisation.
+ */
+export const within =
+  (reach, table = "reports", { areaColumn = "areaId", byAreaIndex = false } = {}) =>
+  (eb) =>
+    placeOf(eb, reach, { table, areaColumn, byAreaIndex });
+
+/** The opposite of `within`, which a plain `not` would get wrong for a report with no area. */
+export const outside = (reach) => (eb) => eb.not(eb.fn.coalesce(within(reach)(eb), eb.lit(false)));
+
+/** A reach as conditions that do not overlap, each of which is the start of one index. */
+export function indexRangesOf(reach, table, mostAreas = Infinity) {
+  if (reach.areaIds === null || reach.areaIds.length > mostAreas) return [within(reach, table)];
+  return reach.areaIds.map((areaId) =>
+    within({ ...reach, areaIds: [areaId] }, table, { byAreaIndex: true }),
+  );
+}
+
+/** `handlesReport` as a condition, for lists of work to do. */
+export const handledBy = (user, table) => within(handlingReach(user), table);
+
+/** `overseesReport` as a condition. */
+export const overseenBy = (user, table) => within(readingReach(user), table);
 
 /** `seesReport` as a condition on `reports`. */
 export const seenBy = (user) => (eb) =>
-  eb.or([handledBy(user)(eb), eb("reports.authorId", "=", user.id)]);
+  eb.or([overseenBy(user)(eb), eb("reports.authorId", "=", user.id)]);
+
+/** `followsAction` as a condition on `actions`. */
+export const followedBy = (user) => (eb) =>
+  eb.or([eb("actions.ownerId", "=", user.id), overseenBy(user, "actions")(eb)]);

@@ -2,7 +2,7 @@ import { MOST_SIMILAR } from "@osr/domain/reports";
 import { sql } from "kysely";
 import { dialectOf } from "../db/dialect.js";
 import { prepared } from "../db/prepared.js";
-import { hintsFor, passes } from "./filter.js";
+import { hintsFor, matchesFilter } from "./filter.js";
 import { ALL_KEYS } from "./order.js";
 import { presentSummary, withSummary } from "./present.js";
 import { keywordsOf, stemsOf, wordingLikeness } from "./wording.js";
@@ -34,7 +34,7 @@ export async function similarReports(db, viewer, report) {
     dialectOf(db)
       .matchReports(db, { sought, keys: ALL_KEYS, ...hintsFor(viewer.user, filter) })
       .select(["id", "summary", "areaId", "category", "hazardClass", "submittedAt"])
-      .where(passes(viewer, filter))
+      .where(matchesFilter(viewer, filter))
       .limit(sql.lit(most))
       .execute();
   // Two shared words make a candidate nearby; elsewhere it takes the first three.

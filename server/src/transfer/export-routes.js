@@ -1,7 +1,7 @@
 import { Readable } from "node:stream";
+import { narrowToArea, readingReach } from "@osr/domain/access";
 import { exportQuery } from "@osr/domain/transfer";
 import { notFound } from "../refusal.js";
-import { filteredAreas } from "../reports/filter.js";
 import { viewerOf } from "../reports/present.js";
 import { languageOf } from "../texts.js";
 import { csvChunks } from "./export/stream.js";
@@ -24,7 +24,8 @@ export default async function exportRoutes(app) {
       },
       (request, reply) => {
         const { user, org, query } = request;
-        if (query.areaId && filteredAreas(user, query).length === 0) throw notFound();
+        const { areaIds } = narrowToArea(readingReach(user), query.areaId);
+        if (query.areaId && areaIds.length === 0) throw notFound();
         const { today } = viewerOf(ctx, request);
         const language = languageOf(request.headers["accept-language"]);
         const chunks = csvChunks(ctx, kind, { user, org, today, language, query });

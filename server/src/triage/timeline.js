@@ -1,4 +1,4 @@
-import { prepared } from "../db/prepared.js";
+import { fixed, prepared } from "../db/prepared.js";
 import { presentPerson } from "../reports/present.js";
 import { toIso } from "../time.js";
 
@@ -27,7 +27,7 @@ const rowsWithPeople = prepared((db, table, personColumn, reportId) =>
 
 /** Events of corrective actions name an owner by id; such rows get the user as `owner`. */
 export async function eventRows(db, reportId) {
-  const rows = await rowsWithPeople(db, "reportEvents", "byUserId", reportId);
+  const rows = await rowsWithPeople(db, fixed("reportEvents"), fixed("byUserId"), reportId);
   const ownerIds = rows.map(({ data }) => data?.ownerId).filter(Boolean);
   if (ownerIds.length === 0) return rows;
   const owners = await db
@@ -44,7 +44,8 @@ function presentData(viewer, { data, owner }) {
   return { ...data, ownerId: shown.id, owner: shown };
 }
 
-export const commentRows = (db, reportId) => rowsWithPeople(db, "comments", "authorId", reportId);
+export const commentRows = (db, reportId) =>
+  rowsWithPeople(db, fixed("comments"), fixed("authorId"), reportId);
 
 /** `events` are the status moves and `entries` the rest. */
 export function presentTimeline(viewer, report, rows) {

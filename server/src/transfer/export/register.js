@@ -1,6 +1,6 @@
 import { areasOf } from "../../areas/areas.js";
 import { withNames } from "../../reports/present.js";
-import { handledBy } from "../../reports/scope.js";
+import { overseenBy } from "../../reports/scope.js";
 import { headingsOf, rowMaker, wordingFor } from "./cells.js";
 
 // A file gets passed on, so it hides a confidential report's author even from that author.
@@ -42,7 +42,7 @@ const originalNumber = (user) => (eb) =>
     .selectFrom("reports as original")
     .select("original.number")
     .whereRef("original.id", "=", "reports.duplicateOfId")
-    .where(handledBy(user, "original"))
+    .where(overseenBy(user, "original"))
     .as("originalNumber");
 
 const select = (reports, user) => withNames(reports).select(SELECTED).select(originalNumber(user));

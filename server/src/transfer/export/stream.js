@@ -1,4 +1,4 @@
-import { passes } from "../../reports/filter.js";
+import { matchesFilter } from "../../reports/filter.js";
 import { translatorFor } from "../../texts.js";
 import { addDays, startOfDay } from "../../time.js";
 import { actionList } from "./actions.js";
@@ -15,7 +15,7 @@ function reportsAfter(db, { user, org, today, query }, [time, seq]) {
   const end = query.to && startOfDay(addDays(query.to, 1), org.timezone);
   return db
     .selectFrom("reports")
-    .where(passes({ user, today }, { ...query, inbox: true }))
+    .where(matchesFilter({ user, today }, { ...query, withoutOwn: true }))
     .where((eb) => eb(eb.refTuple("reports.submittedAt", "reports.seq"), ">", eb.tuple(time, seq)))
     .$if(Boolean(query.to), (rest) => rest.where("reports.submittedAt", "<", end))
     .select(["reports.submittedAt", "reports.seq"])
