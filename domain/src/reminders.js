@@ -7,6 +7,9 @@ export const RULES = ["daily", "weekly", "monthly"];
 /** iOS keeps 64 pending notifications for an app. */
 export const MOST_COMING = 60;
 
+/** No reminder figure is kept for fewer people than this, since it could point at a hidden author. */
+export const SMALLEST_GROUP = 5;
+
 /** The live event that carries a reminder at its due time. */
 export const REMINDER_EVENT = "reminder";
 

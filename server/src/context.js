@@ -73,7 +73,7 @@ export async function createContext(config, log) {
     now: config.now,
     write,
     offload: offload.run,
-    jobs: createJobs(log),
+    jobs: createJobs(log, config.now),
     /** Tells other features of this process what was committed. */
     events: new EventEmitter(),
     async close() {

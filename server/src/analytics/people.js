@@ -4,8 +4,8 @@ import { entry } from "../facts/counts.js";
 import { inAreas, inCategory, reportsInView, spanOf, submittedInRange } from "./view.js";
 
 /*
- * Figures that count people. None of them reads the author of a confidential report: if one did,
- * comparing it with the named reports on screen would tell who that author is.
+ * Figures that count people. None of them tells the author of a confidential report from anyone
+ * else: if one did, comparing it with the named reports on screen would tell who that author is.
  */
 
 const MOST_TOPICS = 20;
@@ -77,49 +77,46 @@ export function staffWithReports(db, view, areas) {
     .execute();
 }
 
-/** The reminders that fell due in range for the staff of `areas`. */
-export function remindersDue(db, view, areas) {
+/** The tallies of the reminders that fell due in range in `areas`; see reminders/tallies.js. */
+export function reminderTallies(db, view, areas) {
   const { start, end } = spanOf(view);
   return db
-    .selectFrom("reminderDues")
-    .where("reminderDues.orgId", "=", view.orgId)
+    .selectFrom("reminderTallies")
+    .where("reminderTallies.orgId", "=", view.orgId)
     .where("dueAt", ">=", start)
     .where("dueAt", "<", Math.min(end, view.now + 1))
-    .$if(areas !== null, (query) =>
-      query.where("userId", "in", staffOf(db, view.orgId, areas).select("id")),
-    );
+    .where(inAreas({ areas }, "reminderTallies"));
 }
 
-/** A reminder that a confidential report fulfilled counts just like one left unanswered. */
-export const ANSWER_COUNTS = [
-  sql`count(*)`.as("due"),
-  sql`count(*) filter (where "answeredOpenly")`.as("answered"),
-];
+export const ANSWER_COUNTS = ["due", "answered"].map((column) =>
+  sql`coalesce(sum(${sql.ref(column)}), 0)`.as(column),
+);
 
-/** For each area with staff: how many of them reported, and how many of their reminders they answered. */
+/** For each area: how many of its staff reported, and how many of its reminders were answered. */
 export async function countParticipation(db, view) {
-  const [staff, reminders] = await Promise.all([
+  const [staff, tallies] = await Promise.all([
     staffWithReports(db, view, view.areas),
-    remindersDue(db, view, view.areas)
-      .select(["userId", ...ANSWER_COUNTS])
-      .groupBy("userId")
+    reminderTallies(db, view, view.areas)
+      .select(["areaId", ...ANSWER_COUNTS])
+      .groupBy("areaId")
       .execute(),
   ]);
-  const remindersOf = new Map(reminders.map((row) => [row.userId, row]));
   const areas = new Map();
-  for (const { id, areaIds, number } of staff) {
-    const { due = 0, answered = 0 } = remindersOf.get(id) ?? {};
+  const rowOf = (areaId) =>
+    entry(areas, areaId, () => ({
+      areaId,
+      reporters: { count: 0, of: 0 },
+      reminders: { count: 0, of: 0 },
+    }));
+  for (const { areaIds, number } of staff) {
     for (const areaId of areaIds.filter((each) => view.areas?.includes(each) ?? true)) {
-      const area = entry(areas, areaId, () => ({
-        areaId,
-        reporters: { count: 0, of: 0 },
-        reminders: { count: 0, of: 0 },
-      }));
-      area.reporters.of += 1;
-      area.reporters.count += number === null ? 0 : 1;
-      area.reminders.of += due;
-      area.reminders.count += answered;
+      const { reporters } = rowOf(areaId);
+      reporters.of += 1;
+      reporters.count += number === null ? 0 : 1;
     }
+  }
+  for (const { areaId, due, answered } of tallies) {
+    rowOf(areaId).reminders = { count: answered, of: due };
   }
   return [...areas.values()];
 }

@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import { ACTION_FIGURES } from "./actions.js";
 import { BACKLOG_FIGURES, openReports } from "./backlog.js";
 import { eachFact } from "../facts/facts.js";
-import { ANSWER_COUNTS, remindersDue, staffWithReports, topicAskers } from "./people.js";
+import { ANSWER_COUNTS, reminderTallies, staffWithReports, topicAskers } from "./people.js";
 import { isAccepted, PERIOD_FIGURES } from "./period.js";
 import { windowsOf } from "./rates.js";
 import { createRecurring } from "./recurring.js";
@@ -73,7 +73,7 @@ export async function findActions(db, { view, figure, key, after, limit }) {
  * Listing them one by one would name who answered and who did not.
  */
 export async function findReminders(db, { view, key, after, limit }) {
-  const due = remindersDue(db, view, staffAreas(view, key));
+  const due = reminderTallies(db, view, staffAreas(view, key));
   const occurrences = due
     .select(["scheduleId", "dueAt", ...ANSWER_COUNTS])
     .$if(Boolean(after), (page) =>

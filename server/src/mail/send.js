@@ -6,7 +6,9 @@ const SMTP_TIMEOUT = 20_000;
 const CLAIM = 5 * MINUTE;
 const MOST_A_RUN = 50;
 
-const waitAfter = (tries) => Math.min(5000 * 2 ** tries, HOUR);
+const LONGEST_WAIT = HOUR;
+
+const waitAfter = (tries) => Math.min(5000 * 2 ** tries, LONGEST_WAIT);
 
 // A refusal of the login or the sender is the operator's to mend, and would meet every other mail too.
 const ABOUT_ONE_MAIL = ["RCPT TO", "DATA"];
@@ -18,7 +20,8 @@ async function claimNext({ db, now }) {
     .leftJoin("users", "users.id", "outbox.userId")
     .selectAll("outbox")
     .select(["users.email as userEmail", "users.language as userLanguage"])
-    .where("sendAt", "<=", now())
+    // A time further off than any wait was set by a clock that has since been corrected.
+    .where((eb) => eb("sendAt", "<=", now()).or("sendAt", ">", now() + LONGEST_WAIT + CLAIM))
     .orderBy("urgent", "desc")
     .orderBy("sendAt")
     .limit(1)
@@ -57,8 +60,9 @@ function compose({ publicUrl, mailFrom }, mail, to) {
 /** Whether the mail server could be used. */
 async function send(ctx, transport, mail) {
   const to = mail.userEmail ?? mail.email;
+  const expired = mail.expiresAt <= ctx.now() && ctx.jobs.clockIsSettled();
   try {
-    if (to && mail.expiresAt > ctx.now()) await transport.sendMail(compose(ctx.config, mail, to));
+    if (to && !expired) await transport.sendMail(compose(ctx.config, mail, to));
   } catch (error) {
     // Not the error's message, which can quote the address.
     const { code, responseCode, command } = error;

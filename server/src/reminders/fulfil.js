@@ -1,84 +1,49 @@
 import { insertRows } from "../db/insert.js";
 import { signal } from "../live/signals.js";
-import { isFor, openOccurrences } from "./audience.js";
-import { keyOf, rowsAbout, runningSchedules } from "./queries.js";
+import { isFor, standingsOf } from "./audience.js";
+import { keyOf, runningSchedules } from "./queries.js";
 
-/** Rows of one table about the occurrences that `answers` can fulfil, saved only if changed. */
-async function openLedger(db, table, answers) {
-  const occurrences = answers.flatMap(({ last, coming }) => [last, coming]).filter(Boolean);
-  const rows = await rowsAbout(db, table, occurrences);
-  const changed = new Map();
-  return {
-    get: (occurrence) => rows.get(keyOf(occurrence)),
-    /** An answer fulfils one occurrence: the last if that is still open, else the coming one. */
-    firstWithout: (flag, { last, coming }) =>
-      [last, coming].find((occurrence) => occurrence && !rows.get(keyOf(occurrence))?.[flag]),
-    put(row) {
-      rows.set(keyOf(row), row);
-      changed.set(keyOf(row), row);
-    },
-    async save(...columns) {
-      const updates = columns.map((column) => `"${column}" = excluded."${column}"`);
-      const upsert = `on conflict ("scheduleId", "dueAt", "userId") do update set ${updates}`;
-      const saved = [...changed.values()];
-      await insertRows(db, table, saved, upsert);
-      return saved;
-    },
-  };
-}
-
-async function clearReminders(tx, answers) {
-  const ledger = await openLedger(tx.db, "reminderAnswers", answers);
-  for (const answer of answers) {
-    const fulfilled = ledger.firstWithout("fulfilled", answer);
-    if (fulfilled)
-      ledger.put({ ...fulfilled, fulfilled: true, fulfilledByReportId: answer.reportId });
-    if (answer.coming && !ledger.get(answer.coming)) {
-      ledger.put({ ...answer.coming, fulfilled: false, fulfilledByReportId: null });
-    }
-  }
-  const changed = await ledger.save("fulfilled", "fulfilledByReportId");
-  if (changed.length > 0)
-    signal(
-      tx,
-      changed.map(({ userId }) => userId),
-      "reminders",
-    );
-}
-
-async function countAnswers(tx, answers) {
-  const ledger = await openLedger(tx.db, "reminderDues", answers);
-  for (const answer of answers) {
-    const fulfilled = ledger.firstWithout("answeredOpenly", answer);
-    if (fulfilled) ledger.put({ ...fulfilled, orgId: tx.org.id, answeredOpenly: true });
-  }
-  await ledger.save("answeredOpenly");
-}
+const UPSERT = `on conflict ("scheduleId", "dueAt", "userId") do update
+  set fulfilled = excluded.fulfilled, "fulfilledByReportId" = excluded."fulfilledByReportId"`;
 
 /**
- * Each answer is `{ last, coming, reportId, confidential }`. The figures apply the same rule on
- * their own, without the confidential ones, and so come out as if those had never been sent.
+ * Each answer is `{ user, templateId, time, reportId }`, with no report for "Nothing to report".
+ * In every schedule of its form it fulfils one occurrence: the last if that is still open, or else
+ * the coming one.
  */
 export async function recordAnswers(tx, answers) {
-  await clearReminders(tx, answers);
-  await countAnswers(
-    tx,
-    answers.filter(({ confidential }) => !confidential),
+  const schedules = await runningSchedules(tx.db, tx.org.id);
+  const asked = answers.flatMap((answer) =>
+    schedules
+      .filter((schedule) => schedule.templateId === answer.templateId)
+      .filter((schedule) => isFor(schedule, answer.user))
+      .map((schedule) => ({ ...answer, schedule })),
   );
+  const { standings, answerRows } = await standingsOf(tx.db, asked);
+  const changed = new Map();
+  const rowOf = (occurrence) => changed.get(keyOf(occurrence)) ?? answerRows.get(keyOf(occurrence));
+  const put = (occurrence, fulfilled, fulfilledByReportId) =>
+    changed.set(keyOf(occurrence), { ...occurrence, fulfilled, fulfilledByReportId });
+  for (const { last, coming, reportId } of standings) {
+    const open = [last, coming].find((occurrence) => occurrence && !rowOf(occurrence)?.fulfilled);
+    if (open) put(open, true, reportId);
+    // An unfulfilled row keeps the coming occurrence off Home until it is due.
+    if (coming && !rowOf(coming)) put(coming, false, null);
+  }
+  if (changed.size === 0) return;
+  const rows = [...changed.values()];
+  await insertRows(tx.db, "reminderAnswers", rows, UPSERT);
+  signal(tx, [...new Set(rows.map(({ userId }) => userId))], "reminders");
 }
 
 /** `authors` are the users who sent these reports. */
-export async function fulfilReminders(tx, reports, authors) {
-  const schedules = await runningSchedules(tx.db, tx.org.id);
-  const answers = reports.flatMap(({ id, authorId, templateId, submittedAt, confidential }) => {
-    const author = authors.find((user) => user.id === authorId);
-    return schedules
-      .filter((schedule) => schedule.templateId === templateId && isFor(schedule, author))
-      .map((schedule) => ({
-        ...openOccurrences(schedule, author, submittedAt),
-        reportId: id,
-        confidential,
-      }));
-  });
-  await recordAnswers(tx, answers);
-}
+export const fulfilReminders = (tx, reports, authors) =>
+  recordAnswers(
+    tx,
+    reports.map(({ id, authorId, templateId, submittedAt }) => ({
+      user: authors.find((user) => user.id === authorId),
+      templateId,
+      time: submittedAt,
+      reportId: id,
+    })),
+  );

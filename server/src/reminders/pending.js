@@ -1,6 +1,6 @@
 import { MOST_COMING } from "@osr/domain/reminders";
 import { notFound } from "../refusal.js";
-import { isFor, openOccurrences } from "./audience.js";
+import { isFor, standingsOf } from "./audience.js";
 import { recordAnswers } from "./fulfil.js";
 import { nextOccurrence } from "./occurrences.js";
 import { presentReminder, reminderId } from "./present.js";
@@ -12,11 +12,9 @@ async function schedulesFor(db, user) {
 }
 
 /** For each of a user's schedules, its open occurrences and the one that Home shows, if any. */
-async function standings(db, user, now) {
-  const schedules = await schedulesFor(db, user);
-  const open = schedules.map((schedule) => ({ schedule, ...openOccurrences(schedule, user, now) }));
-  const occurrences = open.flatMap(({ last, coming }) => [last, coming]).filter(Boolean);
-  const answers = await rowsAbout(db, "reminderAnswers", occurrences);
+async function standings(db, user, time) {
+  const asked = (await schedulesFor(db, user)).map((schedule) => ({ schedule, user, time }));
+  const { standings: open, answerRows: answers } = await standingsOf(db, asked);
   return open.map((standing) => {
     const { last, coming } = standing;
     if (last && !answers.get(keyOf(last))?.fulfilled) return { ...standing, shown: last };
@@ -50,11 +48,16 @@ export async function comingReminders(db, user, now) {
   return coming.map((occurrence) => presentReminder(occurrence.schedule, occurrence, now));
 }
 
-/** Repeating it changes nothing, so a second tap cannot fulfil the coming occurrence as well. */
+/**
+ * It answers the form just as a report does, so the figures cannot tell the two apart. Repeating it
+ * changes nothing, so a second tap cannot fulfil the coming occurrence as well.
+ */
 export async function answerNothingToReport(tx, user, id) {
   const hasId = (occurrence) => occurrence && reminderId(occurrence) === id;
   const all = await standings(tx.db, user, tx.now);
   const standing = all.find(({ last, coming }) => hasId(last) || hasId(coming));
   if (!standing) throw notFound();
-  if (hasId(standing.shown)) await recordAnswers(tx, [{ ...standing, reportId: null }]);
+  if (!hasId(standing.shown)) return;
+  const { templateId } = standing.schedule;
+  await recordAnswers(tx, [{ user, templateId, time: tx.now, reportId: null }]);
 }

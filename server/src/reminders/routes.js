@@ -20,7 +20,7 @@ export default async function reminderRoutes(app) {
   const { ctx } = app;
   const forManagers = (schema) => ({ config: { access: "manageSchedules" }, schema });
   const present = (row) => presentSchedule(row, ctx.now());
-  ctx.jobs.add("reminders", 2000, () => deliverDueReminders(ctx));
+  ctx.jobs.add("reminders", 2000, () => deliverDueReminders(ctx), { onAnyClock: true });
 
   app.get(
     "/schedules",

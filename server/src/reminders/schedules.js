@@ -11,6 +11,7 @@ import { schedulesOf } from "./queries.js";
 /** The columns that make a schedule count from `now`, with nothing owed from before. */
 export const startingAt = (schedule, now) => ({
   startsAt: now,
+  openDueAt: null,
   deliverAt: nextOccurrence(schedule, now - 1),
   deliveredTo: "",
 });
@@ -51,11 +52,8 @@ export async function addSchedule(tx, given) {
 }
 
 /** For when the occurrences that they answered will never come. */
-async function dropEarlyAnswers({ db, now }, id) {
-  for (const table of ["reminderDues", "reminderAnswers"]) {
-    await db.deleteFrom(table).where("scheduleId", "=", id).where("dueAt", ">", now).execute();
-  }
-}
+const dropEarlyAnswers = ({ db, now }, id) =>
+  db.deleteFrom("reminderAnswers").where("scheduleId", "=", id).where("dueAt", ">", now).execute();
 
 export async function changeSchedule(tx, id, change) {
   const before = await findSchedule(tx, id);
@@ -85,7 +83,7 @@ export async function deleteSchedule(tx, id) {
   await dropEarlyAnswers(tx, id);
   await tx.db
     .updateTable("schedules")
-    .set({ active: false, deletedAt: tx.now })
+    .set({ active: false, openDueAt: null, deletedAt: tx.now })
     .where("id", "=", id)
     .execute();
   announce(tx);

@@ -95,16 +95,15 @@ async function addReminders(server, plant, zone, seed) {
     ...{ templateId: plant.form.id, areaIds: [], timezone: zone },
     ...{ rule: "weekly", weekday: 5, hourLocal: 9 },
   });
-  await server.ctx.db.deleteFrom("reminderDues").execute();
   const times = fc.uniqueArray(moment(zone), { minLength: 12, maxLength: 12 });
   const coming = server.clock.now() + 1;
-  const rows = [plant.employee, plant.colleague, plant.otherEmployee].flatMap(({ user }, person) =>
-    [...fc.sample(times, { seed: seed + person, numRuns: 1 })[0], coming].map((dueAt, index) => ({
-      ...{ orgId: plant.org.id, scheduleId: schedule.id, userId: user.id, dueAt },
-      answeredOpenly: index % 3 === 0,
+  const rows = [plant.warehouse, plant.workshop].flatMap((area, place) =>
+    [...fc.sample(times, { seed: seed + place, numRuns: 1 })[0], coming].map((dueAt, index) => ({
+      ...{ orgId: plant.org.id, scheduleId: schedule.id, areaId: area.id, dueAt },
+      ...{ due: 5 + place, answered: index % 4 },
     })),
   );
-  await insertRows(server.ctx.db, "reminderDues", rows);
+  await insertRows(server.ctx.db, "reminderTallies", rows);
   return rows.map((row) => ({ ...row, day: localDay(row.dueAt, zone) }));
 }
 

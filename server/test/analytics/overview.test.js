@@ -163,6 +163,6 @@ test("no figure or list differs by who wrote a confidential report", async (t) =
   assert.deepEqual(first, second);
   const [warehouse] = first.overview.participation;
   assert.deepEqual(warehouse.reporters, { count: 1, of: 3 });
-  assert.deepEqual(warehouse.reminders, { count: 1, of: 3 });
+  assert.deepEqual(warehouse.reminders, { count: 0, of: 0 });
   assert.equal(first.overview.topics[0].count, 2);
 });

@@ -120,11 +120,13 @@ export function recount(world, user, query) {
     );
     const latest = latestOf(named, (report) => report.authorId);
     add(`reporters ${key}`, { figure: "reporters", key }, latest);
-    const due = world.reminders.filter(
-      ({ userId, dueAt, day }) =>
-        members.includes(userId) && dueAt <= now && day >= from && day <= to,
+    const tallies = world.reminders.filter(
+      ({ areaId, dueAt, day }) => areaId === key && dueAt <= now && day >= from && day <= to,
     );
-    const answered = due.filter((reminder) => reminder.answeredOpenly);
+    const due = tallies.flatMap(({ due: people }) => Array(people).fill());
+    const answered = tallies.flatMap(({ dueAt, answered: people }) =>
+      Array(people).fill({ dueAt }),
+    );
     add(`answered ${key}`, { figure: "answered", key }, answered, "reminders");
     staff[key] = [members.length, due.length];
   }

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import test from "node:test";
+import { queueMail } from "../../src/mail/outbox.js";
 import { HOUR, MINUTE } from "../../src/time.js";
 import { lastingDatabase } from "../accounts/helpers.js";
 import { createClient } from "../support/server.js";
@@ -134,4 +135,16 @@ test("a code goes ahead of invitations, and two servers send each mail once", as
   await Promise.all([server.runJobs(), second.runJobs()]);
   assert.ok(recipients().indexOf(ANA) < 4);
   assert.deepEqual(recipients().sort(), [ANA, ...emails]);
+});
+
+test("mail that was queued while the clock was a month ahead goes once it is corrected", async (t) => {
+  const { server, invite, recipients } = await setUp(t);
+  server.clock.advance(30 * 24 * HOUR);
+  await server.ctx.write(null, (tx) =>
+    queueMail(tx, [{ email: "luz@south.example", key: "mail:invitation", values: { org: "Sur" } }]),
+  );
+  server.clock.advance(-30 * 24 * HOUR);
+  await invite("sol@south.example");
+  await server.runJobs();
+  assert.deepEqual(recipients().sort(), ["luz@south.example", "sol@south.example"]);
 });

@@ -121,13 +121,15 @@ test("a retired form pauses its schedules", async (t) => {
 
 test("a deleted schedule stops and leaves Home, and its past reminders still count", async (t) => {
   const server = await startServer(t, { at: MONDAY });
-  const { manager, employee, colleague, schedule, check } = await withFridayCheck(server);
+  const plant = await withFridayCheck(server);
+  const { manager, employee, colleague, schedule, check } = plant;
+  for (const name of ["fourth", "fifth"]) await plant.invite(name, "employee", [plant.warehouse]);
   await runAt(server, march(5));
   await check(employee);
-  await runAt(server, march(10));
+  await runAt(server, march(12));
   await check(employee);
   await manager.delete(`/schedules/${schedule.id}`);
-  await runAt(server, march(12));
+  await runAt(server, march(19));
 
   assert.deepEqual([await dueOnHome(colleague), (await manager.get("/schedules")).items], [[], []]);
   const revived = await manager.send("PATCH", `/schedules/${schedule.id}`, { active: true });
@@ -135,7 +137,7 @@ test("a deleted schedule stops and leaves Home, and its past reminders still cou
   const { items } = await manager.get("/analytics/reminders?figure=answered");
   assert.deepEqual(
     items.map(({ due, answered }) => [due, answered]),
-    [[3, 1]],
+    [[5, 1]],
   );
 });
 
@@ -163,4 +165,55 @@ test("failure cases 18 and 19: a day-31 reminder is pushed at 09:00 on each mont
       [Date.parse(time)],
     );
   }
+});
+
+for (const [name, wrongTime] of [
+  ["a month ahead", "2027-04-10T12:00Z"],
+  ["a month behind", "2027-02-10T12:00Z"],
+]) {
+  test(`a clock that was ${name} for a moment loses no reminder and no figure`, async (t) => {
+    const server = await startServer(t, { at: MONDAY });
+    const plant = await withFridayCheck(server);
+    const { manager, employee, colleague, check } = plant;
+    for (const name of ["fourth", "fifth"]) await plant.invite(name, "employee", [plant.warehouse]);
+    await register(employee);
+    await runAt(server, march(5));
+    await runAt(server, march(12));
+    await check(colleague);
+    await runAt(server, wrongTime);
+    await runAt(server, march(13));
+    assert.deepEqual(await dueOnHome(employee), [march(12)]);
+    await check(employee);
+
+    const pushes = watchPushes(server);
+    const fridays = [march(19), march(26), "2027-04-02T14:00:00.000Z", "2027-04-09T14:00:00.000Z"];
+    for (const friday of fridays) await runAt(server, friday);
+    assert.deepEqual(
+      pushes.map(({ dueAt }) => dueAt),
+      fridays,
+    );
+    const { items } = await manager.get("/analytics/reminders?figure=answered&to=2027-03-12");
+    assert.deepEqual(
+      items.map(({ dueAt, due, answered }) => [dueAt, due, answered]),
+      [
+        [march(12), 5, 2],
+        [march(5), 5, 0],
+      ],
+    );
+  });
+}
+
+test("a schedule made while the clock was ahead starts when the clock is corrected", async (t) => {
+  const server = await startServer(t, { at: MONDAY });
+  const { manager, employee, form } = await createPlant(server);
+  await register(employee);
+  server.clock.set("2027-04-10T12:00Z");
+  await manager.post("/schedules", { templateId: form.id, rule: "daily", hourLocal: 9 });
+  await runAt(server, march(1, "10:00"));
+  const pushes = watchPushes(server);
+  await runAt(server, march(2));
+  assert.deepEqual(
+    pushes.map(({ dueAt }) => dueAt),
+    [march(2)],
+  );
 });

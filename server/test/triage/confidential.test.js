@@ -31,11 +31,18 @@ async function playStory(plant, author, endScene) {
     hourLocal: 11,
     timezone: "America/Bogota",
   };
+  // With these two, Warehouse is large enough to have reminder figures.
+  for (const name of ["fourth", "fifth"])
+    plant[name] = await plant.invite(name, "employee", [warehouse]);
   await manager.post("/schedules", schedule);
   await later(2 * HOUR);
 
   const report = await send({ severity: 5, danger: true });
   const path = `/reports/${report.id}`;
+  for (const person of [plant.employee, plant.colleague, supervisor, plant.fourth, otherEmployee]) {
+    const { items } = await person.get("/reminders");
+    for (const { id } of items) await person.post(`/reminders/${id}/nothing-to-report`);
+  }
   const picture = await sharp({ create: { width: 8, height: 8, channels: 3, background: "red" } })
     .withExif({ IFD0: { Artist: author.user.displayName } })
     .jpeg()
@@ -150,6 +157,14 @@ function withoutIds(plant, lines) {
   return lines.map((line) => line.replace(UUID, nameOf));
 }
 
+/** An admin who is looking for the author gives each suspect an area of their own. */
+async function regroup({ admin, warehouse }, suspects) {
+  for (const { user } of suspects) {
+    const own = await admin.post("/areas", { name: user.displayName });
+    await admin.patch(`/users/${user.id}`, { areaIds: [own.id, warehouse.id] });
+  }
+}
+
 /** All that reaches the readers while `leaver` is a member, and once their account is deleted. */
 async function seenWhen(t, author, leaver, readers) {
   const mail = await startMailServer(t);
@@ -160,6 +175,14 @@ async function seenWhen(t, author, leaver, readers) {
   await takeDeliveries();
   const addresses = await addressesOf(plant, await playStory(plant, plant[author], endScene));
   seen.push(...(await readEverything(plant, addresses, readers)));
+  await regroup(plant, [plant[leaver], plant.colleague]);
+  seen.push(
+    ...(await readEverything(
+      plant,
+      addresses.filter((address) => address.startsWith("/analytics")),
+      ["admin"],
+    )),
+  );
   await plant[leaver].post("/me/deletion");
   await endScene();
   return withoutIds(plant, [...seen, ...(await readEverything(plant, addresses, readers))]);
@@ -176,6 +199,7 @@ for (const [author, readers] of [
     theirs.forEach((line, index) => assert.equal(line, anothers[index]));
     const routes = ["/reports/id\\d+", "/exports/reports.csv", "/analytics/reports\\S+"];
     const expected = routes.map((route) => new RegExp(`^admin ${route} 200 .*Name hidden`, "s"));
+    expected.push(/^admin \/analytics\/reminders.*"due":5,"answered":4/);
     for (const pattern of [...expected, /^\S+ mail .*#\d/, /^manager live .*"reports"/]) {
       assert.ok(
         theirs.some((line) => pattern.test(line)),
