@@ -88,19 +88,28 @@ test("a workbook's import shows progress, and can be repeated after its reply is
   expect((await plant.admin.get("/analytics?from=2024-03-14&to=2024-03-14")).total).toBe(1);
 });
 
-test("in Colombia the register downloads in Spanish, with semicolons", async ({
+test("in Colombia the register downloads in Spanish, with the separator that is chosen", async ({
   plant,
   pageFor,
 }) => {
   await upload(plant.admin, `d\n${new Date(Date.now() - 86_400_000).toISOString()}`, { date: "d" });
   const page = await pageFor(plant.manager, "analytics", { locale: "es-CO" });
-  await page.getByRole("button", { name: /Exportar/ }).click();
-  const download = page.waitForEvent("download");
-  await page
-    .getByRole("dialog")
-    .getByRole("button", { name: /Registro/i })
-    .click();
-  expect((await download).suggestedFilename()).toMatch(/^reportes-.*\.csv$/);
-  const text = readFileSync(await (await download).path(), "utf8");
-  expect(text).toMatch(/^\uFEFFNúmero;Enviado;.*\r\n1;/);
+  const openMenu = () => page.getByRole("button", { name: /Exportar/ }).click();
+  async function register() {
+    const download = page.waitForEvent("download");
+    await page
+      .getByRole("dialog")
+      .getByRole("button", { name: /Registro/i })
+      .click();
+    expect((await download).suggestedFilename()).toMatch(/^reportes-.*\.csv$/);
+    return readFileSync(await (await download).path(), "utf8");
+  }
+  await openMenu();
+  expect(await register()).toMatch(/^\uFEFFNúmero;Enviado;.*\r\n1;/);
+
+  await openMenu();
+  await page.getByRole("radio", { name: "Coma", exact: true }).click();
+  await page.reload();
+  await openMenu();
+  expect(await register()).toMatch(/^\uFEFFNúmero,Enviado,.*\r\n1,/);
 });

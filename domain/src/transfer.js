@@ -18,6 +18,7 @@ export const IMPORT_LIMITS = {
 /** What a file's columns can stand for. Only `date` is needed. */
 export const IMPORT_FIELDS = ["date", "area", "text", "severity", "category", "resolved"];
 export const DATE_ORDERS = ["dmy", "mdy"];
+export const SEPARATORS = [",", ";"];
 export const ENCODINGS = ["utf-8", "windows-1252", "utf-16le"];
 
 export const fileQuery = z.object({
@@ -76,5 +77,5 @@ export const importProgress = z.object({ rows: z.number(), done: z.number() });
 export const exportQuery = reportFilter.pick({ areaId: true, category: true }).extend({
   from: day.optional(),
   to: day.optional(),
-  separator: z.enum([",", ";"]).default(",").describe("Where decimals take a comma, Excel wants ;"),
+  separator: z.enum(SEPARATORS).default(",").describe("Where decimals take a comma, Excel wants ;"),
 });

@@ -8,7 +8,7 @@ import { csvChunks } from "./export/stream.js";
 
 const SUMMARIES = {
   reports: "The register as CSV: a row a report, with its answers",
-  actions: "The corrective actions of those reports as CSV",
+  actions: "The corrective actions of those reports, and every open one, as CSV",
 };
 
 export default async function exportRoutes(app) {

@@ -147,3 +147,50 @@ test("an export of several pages has each report once, also among equal times", 
   assert.equal(rows.length, 2000);
   assert.equal(new Set(rows.map((row) => row.Number)).size, 2000);
 });
+
+test("the action list holds every open action in scope, beside those of the period", async (t) => {
+  const server = await startServer(t, { at: "2026-01-15T15:00:00Z" });
+  const plant = await createPlant(server);
+  const { manager } = plant;
+  async function addActions(author, ...titles) {
+    const { id } = await plant.report(author);
+    for (const title of titles) {
+      const given = { title, ownerId: manager.user.id, dueDate: "2026-01-02" };
+      const action = await manager.post(`/reports/${id}/actions`, given);
+      if (!title.startsWith("Done")) continue;
+      await manager.patch(`/actions/${action.id}`, { status: "done", doneNote: "Done" });
+    }
+  }
+  await addActions(plant.employee, "Open here", "Done here");
+  await addActions(plant.otherEmployee, "Open elsewhere");
+  const titles = async (client, query) =>
+    (await exported(client, `actions.csv?${query}`)).map((row) => row.Action);
+
+  for (const period of ["from=2026-02-01", "to=2026-01-14"]) {
+    assert.deepEqual(await titles(manager, period), ["Open here", "Open elsewhere"]);
+    assert.deepEqual(await titles(plant.supervisor, period), ["Open here"]);
+  }
+  const thatDay = "from=2026-01-15&to=2026-01-15";
+  assert.deepEqual(await titles(plant.supervisor, thatDay), ["Open here", "Done here"]);
+});
+
+test("a reworded question keeps one column, under its latest wording", async (t) => {
+  const plant = await setUp(t);
+  await plant.report(plant.employee, { text: "Before" });
+  const questions = plant.form.questions.map(({ id, kind, label, required }) => ({
+    id,
+    kind,
+    required,
+    label: label === WHAT ? "What is wrong?" : label,
+  }));
+  const edit = { title: "Unsafe condition", category: "unsafe_condition", questions };
+  const template = await plant.admin.put(`/templates/${plant.form.id}`, edit);
+  await plant.report(plant.employee, { template, text: "After" });
+  assert.deepEqual(
+    (await exported(plant.manager)).map((row) => [row["What is wrong?"], row[WHAT]]),
+    [
+      ["Before", undefined],
+      ["After", undefined],
+    ],
+  );
+});

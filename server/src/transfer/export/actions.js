@@ -19,9 +19,14 @@ const COLUMNS = {
   note: (row) => row.doneNote ?? row.cancelReason,
 };
 
-async function rows(db, viewer, reports) {
+async function rows(db, viewer, reports, { start, end }) {
   if (reports.length === 0) return [];
   const ids = reports.map(({ id }) => id);
+  const inPeriod = new Set(
+    reports
+      .filter(({ submittedAt }) => submittedAt >= start && submittedAt < end)
+      .map(({ id }) => id),
+  );
   const actions = await selectActions(db)
     .where("actions.reportId", "in", ids)
     .orderBy("reports.submittedAt")
@@ -29,11 +34,15 @@ async function rows(db, viewer, reports) {
     .orderBy("actions.id")
     .execute();
   const cellsOf = rowMaker(COLUMNS, wordingFor(viewer));
-  return actions.map((action) => cellsOf({ ...action, overdue: isOverdue(action, viewer.today) }));
+  return actions
+    .filter(({ status, reportId }) => status === "open" || inPeriod.has(reportId))
+    .map((action) => cellsOf({ ...action, overdue: isOverdue(action, viewer.today) }));
 }
 
 export const actionList = {
-  plan: (db, { t }) => ({ headings: headingsOf(COLUMNS, t) }),
+  plan: (db, { t }, period) => ({ headings: headingsOf(COLUMNS, t), layout: period }),
   select: (reports) => reports.select("reports.id"),
+  // Only a report in this status has open actions.
+  outsidePeriod: (eb) => eb("reports.status", "=", "action_planned"),
   rows,
 };

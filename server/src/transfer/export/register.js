@@ -48,7 +48,7 @@ const originalNumber = (user) => (eb) =>
 const select = (reports, user) => withNames(reports).select(SELECTED).select(originalNumber(user));
 
 /**
- * One column for each wording of a question, shared by the forms and versions that use it. `layout`
+ * A question's column has its latest wording, and is shared by the forms that word one alike. `layout`
  * gives each version's title and its questions' columns.
  */
 async function plan(db, { org, t }) {
@@ -61,11 +61,17 @@ async function plan(db, { org, t }) {
     .orderBy("templateVersions.version")
     .execute();
   const headings = headingsOf(COLUMNS, t);
+  const latestLabels = new Map(
+    versions.flatMap(({ templateId, questions }) =>
+      questions.map(({ id, label }) => [templateId + id, label]),
+    ),
+  );
   const forms = {};
   for (const { templateId, version, title, questions } of versions) {
     const taken = new Set(headings.slice(0, FIXED));
     const columns = {};
-    for (const { id, label } of questions) {
+    for (const { id } of questions) {
+      const label = latestLabels.get(templateId + id);
       let heading = label;
       for (let copy = 2; taken.has(heading); copy += 1) heading = `${label} (${copy})`;
       taken.add(heading);

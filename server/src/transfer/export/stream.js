@@ -10,14 +10,23 @@ const PAGE_REPORTS = 1000;
 // Without it Excel reads UTF-8 as the system's own encoding, and garbles accents.
 const BYTE_ORDER_MARK = "\uFEFF";
 
+const periodOf = ({ query: { from, to }, org }) => ({
+  start: from ? startOfDay(from, org.timezone) : 0,
+  end: to ? startOfDay(addDays(to, 1), org.timezone) : Number.MAX_SAFE_INTEGER,
+});
+
 /** The next reports of an export, oldest first, as a query on `reports`. */
-function reportsAfter(db, { user, org, today, query }, [time, seq]) {
-  const end = query.to && startOfDay(addDays(query.to, 1), org.timezone);
+function reportsAfter(db, { outsidePeriod }, asker, [time, seq]) {
+  const { user, today, query } = asker;
+  const { start, end } = periodOf(asker);
+  const beforeEnd = (eb) => eb("reports.submittedAt", "<", end);
+  const inPeriodOrWanted = (eb) =>
+    beforeEnd(eb).and("reports.submittedAt", ">=", start).or(outsidePeriod(eb));
   return db
     .selectFrom("reports")
     .where(matchesFilter({ user, today }, { ...query, withoutOwn: true }))
     .where((eb) => eb(eb.refTuple("reports.submittedAt", "reports.seq"), ">", eb.tuple(time, seq)))
-    .$if(Boolean(query.to), (rest) => rest.where("reports.submittedAt", "<", end))
+    .where(outsidePeriod ? inPeriodOrWanted : beforeEnd)
     .select(["reports.submittedAt", "reports.seq"])
     .orderBy("reports.submittedAt")
     .orderBy("reports.seq")
@@ -37,7 +46,7 @@ const viewerFor = ({ user, org, today, language }) => ({
  */
 export async function csvPage(db, { kind, asker, layout, after }) {
   const sheet = SHEETS[kind];
-  const reports = await sheet.select(reportsAfter(db, asker, after), asker.user).execute();
+  const reports = await sheet.select(reportsAfter(db, sheet, asker, after), asker.user).execute();
   const rows = await sheet.rows(db, viewerFor(asker), reports, layout);
   const last = reports[PAGE_REPORTS - 1];
   return {
@@ -48,10 +57,10 @@ export async function csvPage(db, { kind, asker, layout, after }) {
 
 /** An export page by page, so that it holds neither memory nor a transaction. */
 export async function* csvChunks(ctx, kind, asker) {
-  const { query, org } = asker;
-  const { headings, layout } = await SHEETS[kind].plan(ctx.db, viewerFor(asker));
-  let head = BYTE_ORDER_MARK + lineWriter(query.separator)(headings);
-  let after = [query.from ? startOfDay(query.from, org.timezone) : 0, 0];
+  const [sheet, period] = [SHEETS[kind], periodOf(asker)];
+  const { headings, layout } = await sheet.plan(ctx.db, viewerFor(asker), period);
+  let head = BYTE_ORDER_MARK + lineWriter(asker.query.separator)(headings);
+  let after = [sheet.outsidePeriod ? 0 : period.start, 0];
   while (after) {
     const page = await ctx.offload(import.meta.url, "csvPage", { kind, asker, layout, after });
     // The heading waits for the first page, so that an early failure is still a proper error.

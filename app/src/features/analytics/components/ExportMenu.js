@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { IconButton, Row, Sheet, toast } from "../../../components";
 import { useMe } from "../../../hooks/useMe";
 import { useAreaNames } from "../../areas";
-import { useExport } from "../../transfer";
+import { SeparatorField, useExport } from "../../transfer";
 import { useFilterNames } from "../hooks/useFilter";
 import { printOverview } from "../lib/printOverview";
 
@@ -53,6 +53,7 @@ export function ExportMenu({ overview, view }) {
             }}
           />
         ))}
+        <SeparatorField value={exporting.separator} onChange={exporting.chooseSeparator} />
       </Sheet>
     </>
   );
