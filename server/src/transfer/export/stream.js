@@ -21,7 +21,7 @@ function reportsAfter(db, { outsidePeriod }, asker, [time, seq]) {
   const { start, end } = periodOf(asker);
   const beforeEnd = (eb) => eb("reports.submittedAt", "<", end);
   const inPeriodOrWanted = (eb) =>
-    beforeEnd(eb).and("reports.submittedAt", ">=", start).or(outsidePeriod(eb));
+    eb.or([beforeEnd(eb).and("reports.submittedAt", ">=", start), outsidePeriod(eb)]);
   return db
     .selectFrom("reports")
     .where(matchesFilter({ user, today }, { ...query, withoutOwn: true }))
