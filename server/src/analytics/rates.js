@@ -1,4 +1,4 @@
-import binomialCdf from "@stdlib/stats-base-dists-binomial-cdf";
+import jStat from "jstat";
 import { addDays, DAY, dayOf, startOfDay } from "../time.js";
 import { entry } from "../facts/counts.js";
 import { queryOf, spanOf } from "./view.js";
@@ -26,6 +26,10 @@ export function windowsOf(view) {
   return { from, to, yearFrom, start: startOfDay(yearFrom, view.zone), split: recent.start, end };
 }
 
+/** A binomial's upper tail. jStat's own `binomial.cdf` would round a very small chance to zero. */
+export const chanceOfAtLeast = (count, trials, share) =>
+  count === 0 ? 1 : jStat.ibeta(share, count, trials - count + 1);
+
 const newCell = () => ({ before: 0, recent: 0 });
 const newArea = () => ({ first: Infinity, last: -Infinity, count: 0, cells: new Map() });
 
@@ -47,7 +51,7 @@ export function createRates(view, windows) {
         category,
         count: recent,
         usual: (before * span) / baseline,
-        chance: binomialCdf(before, before + recent, baseline / (baseline + span)),
+        chance: chanceOfAtLeast(recent, before + recent, span / (baseline + span)),
       }));
     });
     return tests
