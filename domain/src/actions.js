@@ -23,13 +23,20 @@ export const spotFix = newAction
   .pick({ clientId: true, title: true, controlLevel: true })
   .extend({ doneNote: note });
 
+/** A check that found nothing to put right. */
+export const noFixCheck = newAction.pick({ clientId: true }).extend({ note: text(1, LIMITS.note) });
+
 export const actionChange = newAction
   .omit({ clientId: true })
   .partial()
   .extend({
     status: z.enum(ACTION_STATUSES).optional(),
     doneNote: note,
-    reason: note.describe("Why it is cancelled, or why its date moves"),
+    reason: note.describe("Why it is cancelled, or why it changes"),
+    mayResolve: z
+      .boolean()
+      .optional()
+      .describe("With false, a cancellation that would resolve a report gives 409"),
   });
 
 export const withReason = z.object({ reason: text(1, LIMITS.note) });
@@ -65,6 +72,7 @@ export const action = z.object({
   overdue: z.boolean(),
   status: z.enum(ACTION_STATUSES),
   onTheSpot: z.boolean(),
+  noFix: z.boolean().default(false).describe("A check that found no fix needed"),
   doneNote: z.string().nullable(),
   doneAt: instant.nullable(),
   cancelReason: z.string().nullable(),
@@ -76,7 +84,10 @@ export const action = z.object({
   canEdit: z.boolean(),
 });
 
-export const actionDetail = action.extend({ photos: z.array(photo) });
+export const actionDetail = action.extend({
+  photos: z.array(photo),
+  cancellingResolves: z.boolean().default(false).describe("Only for those who can cancel it"),
+});
 
 const tally = z.object({ open: z.number(), overdue: z.number() });
 export const actionCounts = z.object({

@@ -1,6 +1,7 @@
 import { problem, textProblem } from "./fields.js";
 import { LIMITS, SEVERITIES } from "./model.js";
-import { fold, shorten, tidy } from "./text.js";
+import { shorten, tidy } from "./text.js";
+import { topicOf } from "./topics.js";
 
 /* Here `values` maps a question's id to its answer. */
 
@@ -77,18 +78,13 @@ export function meaningsOf(questions, values) {
 // A form that asks for the worst likely harm need not ask for a severity as well.
 const SEVERITY_OF_HARM = { death: 5, permanent_harm: 4, time_off: 3, no_time_off: 2 };
 
-// Short enough for a database index even when every character is a long emoji.
-const topicKey = (label) => [...fold(label)].slice(0, LIMITS.summary).join("");
-
 /** What lists, triage and analytics read from a form's checked answers. */
 export function factsOf({ title, questions }, answers) {
   const values = valuesOf(answers);
   const meanings = meaningsOf(questions, values);
   const firstOfKind = (kind) =>
     values[questions.find((question) => question.kind === kind && question.id in values)?.id];
-  const { topic, own_topic: ownTopic } = meanings;
-  const topicText = topic?.code ? topic.value : (ownTopic ?? topic)?.value;
-  const topicLabel = topicText ? shorten(topicText, LIMITS.summary) : null;
+  const { topic, topicLabel } = topicOf(questions, meanings);
   const texts = questions.filter(({ id, kind }) => kind === "text" && id in values);
   // In a checklist each follow-up tells of another fault.
   const telling = texts[0]?.showIf ? texts.filter(({ showIf }) => showIf) : texts.slice(0, 1);
@@ -100,7 +96,7 @@ export function factsOf({ title, questions }, answers) {
     areaId: firstOfKind("area") ?? null,
     dangerNow: meanings.danger_now?.value === true,
     hazardClass: meanings.hazard_class?.code ?? null,
-    topic: topic?.code ?? (topicLabel && topicKey(topicLabel)),
+    topic,
     topicLabel,
   };
 }

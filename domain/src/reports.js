@@ -44,6 +44,7 @@ export const reportSummary = z.object({
   syncState: z.literal("synced"),
   templateId: id,
   templateVersion: z.number(),
+  formTitle: z.string().nullable().default(null).describe("Null on imported reports"),
   authorId: id.nullable(),
   author: person.nullable().describe("Null on imported reports"),
   mine: z.boolean(),
@@ -65,6 +66,7 @@ export const reportSummary = z.object({
   duplicate: z.boolean(),
   disputed: z.boolean(),
   fixFailed: z.boolean().default(false).describe("Closed with a fix that did not work"),
+  noFix: z.boolean().default(false).describe("Resolved by a check that found no fix needed"),
   submittedAt: instant,
   receivedAt: instant,
   resolvedAt: instant.nullable(),
@@ -77,4 +79,8 @@ export const reportCounts = z
       .number()
       .optional()
       .describe("With `mine` alone: the closed ones whose fix did not work"),
+    noFix: z
+      .number()
+      .optional()
+      .describe("With `mine` alone: the other resolved and closed ones that needed no fix"),
   });

@@ -23,6 +23,12 @@ export const STEPS = {
   review: moveStep("submitted", "in_review"),
   reject: moveStep("submitted", "rejected"),
   duplicate: { by: "handler", during: ["submitted"] },
+  link_repeat: { by: "handler", during: ["submitted"], when: (report) => !report.repeatOfId },
+  no_fix: {
+    by: "handler",
+    during: ["in_review", "action_planned"],
+    when: (report) => report.status === "in_review" || report.needsAction === true,
+  },
   add_action: { by: "handler", during: OPEN_STATUSES },
   correct: { by: "handler", during: UNFINISHED },
   assess_risk: { by: "handler", during: OPEN_STATUSES },

@@ -1,7 +1,9 @@
 import { z } from "zod";
 import { action, actionChange, newAction } from "./actions.js";
 import { day, id, instant, pageQuery, person, text } from "./fields.js";
+import { answerValue } from "./forms.js";
 import { ACTION_STATUSES } from "./model.js";
+import { reportSummary } from "./reports.js";
 
 /** The most reports that one course answers. */
 export const COURSE_SIZE = 100;
@@ -16,13 +18,20 @@ export const trainingNeed = z.object({
 
 export const needQuery = z.object({ topic: text(0, 2000).default("") });
 
+export const trainingRequest = reportSummary.extend({
+  asked: z
+    .array(z.object({ label: z.string(), value: answerValue }))
+    .default([])
+    .describe("Its first answers beside the topic and area, with long texts cut short"),
+});
+
 export const newCourse = newAction.pick({ clientId: true, title: true, ownerId: true }).extend({
   date: day,
   reportIds: z.array(id).min(1).max(COURSE_SIZE),
 });
 
 export const courseChange = actionChange
-  .pick({ ownerId: true, status: true, doneNote: true, reason: true })
+  .pick({ ownerId: true, status: true, doneNote: true, reason: true, mayResolve: true })
   .extend({ date: day.optional(), attendeeIds: z.array(id).max(MOST_ATTENDEES).optional() });
 
 export const courseQuery = pageQuery.extend({ status: z.enum(ACTION_STATUSES).default("open") });
@@ -44,4 +53,6 @@ export const courseDetail = course.extend({
   actions: z.array(action).describe("Those that the caller owns or handles"),
   canFinish: z.boolean(),
   canEdit: z.boolean(),
+  canAddAttendance: z.boolean().default(false).describe("It ended with nobody listed"),
+  cancellingResolves: z.boolean().default(false).describe("Whether it would resolve a report"),
 });

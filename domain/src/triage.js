@@ -38,6 +38,12 @@ export const duplicateMark = z.object({ originalId: id, note: optionalNote });
 export const canBeOriginal = (candidate, duplicate) =>
   candidate.id !== duplicate.id && candidate.status !== "rejected" && !candidate.imported;
 
+/** A report that was sent after another was resolved is no duplicate of it: the problem is back. */
+export const cameAfterFix = (report, earlier) =>
+  earlier.resolvedAt !== null && new Date(earlier.resolvedAt) < new Date(report.submittedAt);
+
+export const repeatLink = z.object({ earlierId: id });
+
 export const correction = z.object({
   areaId: id.optional(),
   category: z.enum(CATEGORIES).optional(),
@@ -106,7 +112,7 @@ const link = z.object({
   number: z.number(),
   status: z.enum(SENT_STATUSES),
   summary: z.string(),
-  relation: z.enum(["original", "duplicate", "earlier", "follow_up"]),
+  relation: z.enum(["original", "duplicate", "earlier", "follow_up", "repeated", "repeat"]),
 });
 
 export const reportDetail = reportSummary.extend({
@@ -120,7 +126,7 @@ export const reportDetail = reportSummary.extend({
   round: z.number(),
   confirmedAt: instant.nullable(),
   fixWorked: z.boolean().nullable(),
-  disputeDaysLeft: z.number().nullable(),
+  disputeDaysLeft: z.number().nullable().describe("Null too once a named author has left"),
   handled: z.boolean().describe("Whether the caller triages this report"),
   steps: z.array(z.enum(STEP_NAMES)).describe("What the caller can do now"),
   links: z.array(link).describe("Related reports that the caller can see"),

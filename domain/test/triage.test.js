@@ -52,8 +52,11 @@ const reportIn = (status, more) => ({
 
 test("each status offers its own steps to the handler and the author, and none to others", () => {
   const expected = {
-    submitted: ["review reject duplicate add_action correct assess_risk find_cause", ""],
-    in_review: ["add_action correct assess_risk find_cause", ""],
+    submitted: [
+      "review reject duplicate link_repeat add_action correct assess_risk find_cause",
+      "",
+    ],
+    in_review: ["no_fix add_action correct assess_risk find_cause", ""],
     action_planned: ["add_action correct assess_risk find_cause", ""],
     resolved: ["correct assess_remaining_risk find_cause close", "confirm dispute"],
     closed: ["assess_remaining_risk find_cause", "report_again"],

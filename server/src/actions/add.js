@@ -3,6 +3,7 @@ import { stepsFor } from "@osr/domain/steps";
 import { notifyOwner } from "../notifications/actions.js";
 import { notAllowed } from "../refusal.js";
 import { findVisibleReport } from "../reports/store.js";
+import { translatorFor } from "../texts.js";
 import { moveReport, notPossibleNow } from "../workflow/moves.js";
 import { applyChange } from "./change.js";
 import { checkOwner } from "./queries.js";
@@ -50,10 +51,20 @@ export const addAction = (tx, user, reportId, given) =>
     return action;
   });
 
-export const addSpotFix = (tx, user, reportId, { doneNote, ...given }) =>
-  once(tx, user, reportId, given.clientId, async (found) => {
-    const planned = { ...given, ownerId: user.id, dueDate: todayOf(tx), onTheSpot: true };
-    const { action, report } = await planAction(tx, user, found, planned);
-    await applyChange(tx, user, report, action, { status: "done", doneNote });
-    return action;
+async function addDone(tx, user, found, { doneNote, ...given }) {
+  const planned = { ...given, ownerId: user.id, dueDate: todayOf(tx), onTheSpot: true };
+  const { action, report } = await planAction(tx, user, found, planned);
+  await applyChange(tx, user, report, action, { status: "done", doneNote });
+  return action;
+}
+
+export const addSpotFix = (tx, user, reportId, given) =>
+  once(tx, user, reportId, given.clientId, (report) => addDone(tx, user, report, given));
+
+/** A check that found nothing to fix is a done action, so the report resolves by the usual moves. */
+export const addNoFix = (tx, user, reportId, { clientId, note }) =>
+  once(tx, user, reportId, clientId, (report) => {
+    if (!stepsFor(user, report, tx.now).includes("no_fix")) throw notPossibleNow();
+    const title = translatorFor(user.language)("actions:no_fix_title");
+    return addDone(tx, user, report, { clientId, title, doneNote: note, noFix: true });
   });

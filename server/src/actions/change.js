@@ -4,7 +4,8 @@ import { notifyOwner } from "../notifications/actions.js";
 import { notAllowed, Refusal } from "../refusal.js";
 import { findReport } from "../reports/store.js";
 import { checkOwner, findVisibleAction } from "./queries.js";
-import { settleReport } from "./settle.js";
+import { settleCourse } from "./settle-course.js";
+import { checkCancelling, settleReport } from "./settle.js";
 import { recordStep, todayOf, updateAction } from "./store.js";
 
 const WORDING = ["title", "description", "controlLevel"];
@@ -20,32 +21,36 @@ const editsOf = (action, change) =>
 
 const reasonOf = (change) => change.reason || change.doneNote || null;
 
-function endingOf(tx, change) {
+function endingOf(tx, action, change) {
   const { status, doneNote } = change;
   if (status === "cancelled") return { status, cancelReason: reasonOf(change) };
   if (status !== "done") return {};
-  return { status, doneNote: doneNote || null, doneAt: tx.now, doneOn: todayOf(tx) };
+  // Analytics counts done actions by `doneOn`, and a check that needed no fix is not among them.
+  const doneOn = action.noFix ? null : todayOf(tx);
+  return { status, doneNote: doneNote || null, doneAt: tx.now, doneOn };
 }
 
 async function recordChange(tx, user, before, after, change) {
   const record = (kind, data) => recordStep(tx, user, after, kind, data);
-  if (WORDING.some((name) => after[name] !== before[name])) await record("action_edited");
-  if (after.ownerId !== before.ownerId) {
-    await record("action_reassigned", { ownerId: after.ownerId });
-  }
-  if (after.dueDate !== before.dueDate) {
-    const dates = { from: before.dueDate, to: after.dueDate };
-    await record("action_rescheduled", { ...dates, note: change.reason });
+  const differs = (name) => after[name] !== before[name];
+  const edits = [
+    WORDING.some(differs) && ["action_edited"],
+    differs("ownerId") && ["action_reassigned", { ownerId: after.ownerId }],
+    differs("dueDate") && ["action_rescheduled", { from: before.dueDate, to: after.dueDate }],
+  ].filter(Boolean);
+  for (const [index, [kind, data]] of edits.entries()) {
+    await record(kind, { ...data, note: index === edits.length - 1 && change.reason });
   }
   if (after.status === "done") {
-    await record("action_done", { onTheSpot: after.onTheSpot, note: after.doneNote });
+    const kind = after.noFix ? "no_fix" : "action_done";
+    await record(kind, { onTheSpot: after.onTheSpot, note: after.doneNote });
   }
   if (after.status === "cancelled") await record("action_cancelled", { note: after.cancelReason });
 }
 
 /** Changes an open action, writes its timeline and settles its report. Gives the changed action. */
 export async function applyChange(tx, user, report, before, change) {
-  const patch = { ...editsOf(before, change), ...endingOf(tx, change) };
+  const patch = { ...editsOf(before, change), ...endingOf(tx, before, change) };
   if (Object.keys(patch).length === 0) return before;
   const after = await updateAction(tx, report, before, patch);
   await recordChange(tx, user, before, after, change);
@@ -53,11 +58,19 @@ export async function applyChange(tx, user, report, before, change) {
   return after;
 }
 
-/** Tells an action's owner of a change that alters what they have to do. */
-export async function notifyChange(tx, user, before, after) {
+/** Tells an action's owner, and any earlier one, what changed in what they have to do, and why. */
+export async function notifyChange(tx, user, before, after, change) {
   if (after === before || after.status === "done") return;
-  const handedOver = after.ownerId === before.ownerId ? "action_changed" : "assignment";
-  await notifyOwner(tx, after, user, after.status === "open" ? handedOver : "action_cancelled");
+  const tell = (action, kind, data) =>
+    notifyOwner(tx, action, user, kind, { reason: reasonOf(change), ...data });
+  if (after.status === "cancelled") return tell(before, "action_cancelled");
+  if (after.ownerId === before.ownerId) {
+    const changed = EDITABLE.filter((name) => after[name] !== before[name]);
+    return tell(after, "action_changed", { changed, dueDate: after.dueDate });
+  }
+  // The earlier owner may no longer see the action, so their note keeps the title that they knew.
+  await tell(before, "action_withdrawn", { title: before.title });
+  await tell(after, "assignment");
 }
 
 export async function changeAction(tx, user, id, change) {
@@ -74,5 +87,8 @@ export async function changeAction(tx, user, id, change) {
   }
   if (edits.ownerId) await checkOwner(tx, edits.ownerId);
   const report = await findReport(tx.db, action.reportId);
-  await notifyChange(tx, user, action, await applyChange(tx, user, report, action, change));
+  await checkCancelling(tx, [action], change);
+  const after = await applyChange(tx, user, report, action, change);
+  await notifyChange(tx, user, action, after, change);
+  if (action.courseId && after.status !== "open") await settleCourse(tx, action.courseId);
 }

@@ -5,17 +5,19 @@ import {
   actionDetail,
   actionQuery,
   newAction,
+  noFixCheck,
   spotFix,
 } from "@osr/domain/actions";
 import { pageOf } from "@osr/domain/fields";
 import { idParams } from "../http/schemas.js";
 import { photosOf } from "../reports/photos.js";
 import { viewerOf } from "../reports/present.js";
-import { addAction, addSpotFix } from "./add.js";
+import { addAction, addNoFix, addSpotFix } from "./add.js";
 import { changeAction } from "./change.js";
 import { countActions, listActions } from "./list.js";
 import { presentAction } from "./present.js";
 import { findVisibleAction } from "./queries.js";
+import { cancellingResolves } from "./settle.js";
 
 export default async function actionRoutes(app) {
   const { ctx } = app;
@@ -23,7 +25,9 @@ export default async function actionRoutes(app) {
   async function loadAction(db, request, id) {
     const row = await findVisibleAction(db, request.user, id);
     const photos = (await photosOf(db, row.reportId)).filter((photo) => photo.actionId === id);
-    return { ...presentAction(viewerOf(ctx, request), row), photos };
+    const shown = presentAction(viewerOf(ctx, request), row);
+    const resolves = shown.canEdit && (await cancellingResolves(db, [row]));
+    return { ...shown, photos, cancellingResolves: resolves };
   }
 
   const adding = (summary, body, add) => ({
@@ -44,6 +48,11 @@ export default async function actionRoutes(app) {
   app.post(
     "/reports/:id/spot-fix",
     adding("Record an action that is already done", spotFix, addSpotFix),
+  );
+
+  app.post(
+    "/reports/:id/no-fix",
+    adding("Record a check that found no fix needed", noFixCheck, addNoFix),
   );
 
   app.get(

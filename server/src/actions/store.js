@@ -26,6 +26,7 @@ export async function insertAction(tx, report, given) {
     status: "open",
     controlLevel: given.controlLevel ?? null,
     onTheSpot: given.onTheSpot ?? false,
+    noFix: given.noFix ?? null,
     dueDate: given.dueDate,
     firstDueDate: given.dueDate,
     alertOn: firstAlertDay(given.dueDate, todayOf(tx)),

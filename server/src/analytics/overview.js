@@ -10,6 +10,8 @@ import { createRecurring } from "./recurring.js";
 import { periodBefore, queryOf, spanOf } from "./view.js";
 
 const LEAST_STALLED = 3;
+// Every report is compared, and the problems that came back most often are listed.
+const MOST_RECURRING = 500;
 
 /** Everything that comes from the reports' facts, in one pass over them. */
 async function readFacts(db, view, windows) {
@@ -94,7 +96,7 @@ export async function computeOverview(db, { view, noArea }) {
     patterns: [
       ...facts.rates.rising(),
       ...findStalled(view, open, overdueByArea),
-      ...facts.recurring,
+      ...facts.recurring.slice(0, MOST_RECURRING),
       ...facts.rates.silent(isActive),
     ].map(named),
   };

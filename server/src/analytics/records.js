@@ -10,6 +10,8 @@ import { spanOf } from "./view.js";
 
 /* The records behind a figure, found by the definition that counted them. All run in a worker thread. */
 
+const SORTED_AT_ONCE = 2000;
+
 const numbersOf = (rows) => rows.map(({ number }) => number);
 
 /** The staff that a row of the participation table is about: `key` is its area. */
@@ -32,40 +34,57 @@ const OTHER_FIGURES = {
     numbersOf(await staffWithReports(db, view, staffAreas(view, key))).filter(Boolean),
 };
 
-async function reportNumbers(db, { view, figure, key }) {
-  if (figure in OTHER_FIGURES) return OTHER_FIGURES[figure](db, view, key);
+/** Calls `visit({ submittedAt, number })` for each report that a figure counts. */
+async function eachReport(db, { view, figure, key }, visit) {
   if (figure in BACKLOG_FIGURES) {
-    const open = await openReports(db, view).select("number").execute();
-    return numbersOf(open.filter((row) => BACKLOG_FIGURES[figure](row, key)));
+    const open = await openReports(db, view).select(["number", "submittedAt"]).execute();
+    return open.filter((row) => BACKLOG_FIGURES[figure](row, key)).forEach(visit);
   }
-  const numbers = [];
+  if (figure in OTHER_FIGURES) {
+    const numbers = new Set(await OTHER_FIGURES[figure](db, view, key));
+    const span = figure === "recurring" ? windowsOf(view) : spanOf(view);
+    return eachFact(db, view, span, (fact) => numbers.has(fact.number) && visit(fact));
+  }
   await eachFact(db, view, spanOf(view), (fact) => {
     const counted = PERIOD_FIGURES[figure](fact);
-    if (counted !== null && (key === undefined || String(counted) === key)) {
-      numbers.push(fact.number);
-    }
+    if (counted !== null && (key === undefined || String(counted) === key)) visit(fact);
   });
-  return numbers;
 }
 
-/** The `total`, and the highest `limit` report numbers below `after`. */
-export async function findReports(db, { after = Infinity, limit, ...figure }) {
-  const numbers = await reportNumbers(db, figure);
-  const rest = Int32Array.from(numbers.filter((number) => number < after)).sort();
-  return { total: numbers.length, numbers: [...rest.slice(-limit).reverse()] };
+const byDate = (a, b) => a[0] - b[0] || a[1] - b[1];
+
+/** The `total`, and the numbers of the `limit` newest reports before `after`: a time and a number. */
+export async function findReports(db, { after = [Infinity, 0], limit, ...figure }) {
+  let total = 0;
+  let places = [];
+  const trim = () => (places = places.sort(byDate).slice(-limit));
+  await eachReport(db, figure, ({ submittedAt, number }) => {
+    total++;
+    const place = [submittedAt, number];
+    if (byDate(place, after) < 0 && places.push(place) > limit + SORTED_AT_ONCE) trim();
+  });
+  return { total, numbers: trim().map(([, number]) => number) };
 }
 
-/** The `total`, and the ids of the newest `limit` actions before `after`. */
+/**
+ * The `total`, and `limit` actions beyond `after` with the `day` that orders them: open ones from
+ * the most overdue, and done ones from the latest.
+ */
 export async function findActions(db, { view, figure, key, after, limit }) {
   const query = ACTION_FIGURES[figure](db, view, key);
-  const rows = await query
-    .select("actions.id")
-    .$if(Boolean(after), (page) => page.where("actions.id", "<", after))
-    .orderBy("actions.id", "desc")
+  const [day, direction, beyond] =
+    figure === "overdue" ? ["dueDate", "asc", ">"] : ["doneOn", "desc", "<"];
+  const places = await query
+    .select(["actions.id", `${day} as day`])
+    .$if(Boolean(after), (page) =>
+      page.where(sql`(${sql.ref(day)}, actions.id)`, beyond, sql`(${after[0]}, ${after[1]})`),
+    )
+    .orderBy(day, direction)
+    .orderBy("actions.id", direction)
     .limit(limit)
     .execute();
   const { total } = await query.select(sql`count(*)`.as("total")).executeTakeFirst();
-  return { total, ids: rows.map(({ id }) => id) };
+  return { total, places };
 }
 
 /**

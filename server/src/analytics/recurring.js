@@ -1,53 +1,88 @@
-import { stemsOf, wordingLikeness } from "../reports/wording.js";
 import { DAY } from "../time.js";
+import { createStemmer, indexStems } from "./alike.js";
 import { entry } from "../facts/counts.js";
 import { queryOf } from "./view.js";
 
 const RECENT = 90 * DAY;
-const LEAST_LIKENESS = 0.6;
 // Asking for the same training again, or filing the weekly check again, is not a failed fix.
 const PROBLEMS = ["unsafe_condition", "hazard", "incident"];
-// Wording is compared pair by pair, so only this many of the newest reports take part.
-const MOST_RECENT = 300;
-const MOST_FIXED = 1000;
+const NUMBERS_A_READ = 5000;
 
-const selectProblems = (db, view) =>
-  db
-    .selectFrom("reports")
-    .where("reports.orgId", "=", view.orgId)
-    .select(["id", "number", "areaId", "category", "confidential", "followUpOfId", "summary"])
-    .select(["submittedAt", "resolvedAt"])
-    .select((eb) =>
-      eb
-        .selectFrom("templateVersions as form")
-        .select("title")
-        .whereRef("form.templateId", "=", "reports.templateId")
-        .whereRef("form.version", "=", "reports.templateVersion")
-        .as("formTitle"),
-    );
+const newList = () => [];
+const newMap = () => new Map();
+const newCell = () => ({ recent: [], fixed: [] });
+
+const reportsOf = (db, { orgId }) => db.selectFrom("reports").where("reports.orgId", "=", orgId);
+
+/** Gives each of the reports, a map by rising number, its `summary`. */
+async function readSummaries(db, view, reports) {
+  const numbers = [...reports.keys()];
+  for (let start = 0; start < numbers.length; start += NUMBERS_A_READ) {
+    const rows = await reportsOf(db, view)
+      .select(["number", "summary"])
+      .where("number", "in", numbers.slice(start, start + NUMBERS_A_READ))
+      .execute();
+    for (const { number, summary } of rows) reports.get(number).summary = summary;
+  }
+}
+
+/** The number of the earlier report that each linked one points at. */
+async function readLinks(db, view) {
+  const linkedBy = (column) =>
+    reportsOf(db, view)
+      .innerJoin("reports as earlier", "earlier.id", `reports.${column}`)
+      .select(["reports.number", "earlier.number as earlier"])
+      .where(`reports.${column}`, "is not", null);
+  // Following an author's link between a named and a confidential report would tell who wrote both.
+  const rows = await linkedBy("followUpOfId")
+    .whereRef("reports.confidential", "=", "earlier.confidential")
+    .execute();
+  rows.push(...(await linkedBy("repeatOfId").execute()));
+  return new Map(rows.map(({ number, earlier }) => [number, earlier]));
+}
+
+async function readUnfixed(db, view) {
+  const rows = await reportsOf(db, view).select("number").where("noFix", "is not", null).execute();
+  return new Set(rows.map(({ number }) => number));
+}
 
 /** A report with no text has its form's title as its summary, which says nothing of the problem. */
-const stemsIn = (report) =>
-  (report.stems ??= stemsOf(report.summary === report.formTitle ? "" : report.summary));
+async function readFormTitles(db, { orgId }) {
+  const rows = await db
+    .selectFrom("templateVersions")
+    .innerJoin("templates", "templates.id", "templateId")
+    .select("title")
+    .where("orgId", "=", orgId)
+    .execute();
+  return new Set(rows.map(({ title }) => title));
+}
 
-/** Following a link between a named and a confidential report would tell who wrote the second. */
-const followsUp = (report, earlier) =>
-  report.followUpOfId === earlier.id && report.confidential === earlier.confidential;
+const fixedBefore = (report) => (earlier) =>
+  earlier.resolvedAt <= report.submittedAt && earlier.number !== report.number;
 
-const repeats = (report, earlier) =>
-  earlier.resolvedAt <= report.submittedAt &&
-  earlier.number !== report.number &&
-  (followsUp(report, earlier) ||
-    wordingLikeness(stemsIn(report), stemsIn(earlier)) >= LEAST_LIKENESS);
+/** Gives `latestLike(report)`: the last of the `fixed` with much the same words, fixed before it. */
+function matcherOf(fixed, stems) {
+  const bySummary = new Map();
+  for (const report of fixed) entry(bySummary, report.summary, newList).push(report);
+  const groups = [...bySummary.values()];
+  const alikeTo = indexStems([...bySummary.keys()].map(stems));
+  const alike = new Map();
+  return (report) => {
+    let latest;
+    for (const place of entry(alike, report.summary, () => alikeTo(stems(report.summary)))) {
+      const found = groups[place].findLast(fixedBefore(report));
+      if (found?.number > (latest?.number ?? 0)) latest = found;
+    }
+    return latest;
+  };
+}
 
-/** Problems by area and category; reports that repeat a common fixed one are the same problem. */
-function findProblems(recent, fixed) {
-  const fixedIn = new Map();
-  const cellOf = (report) => entry(fixedIn, `${report.areaId} ${report.category}`, () => []);
-  for (const report of fixed) cellOf(report).push(report);
+/** The problems of one area and category; reports that repeat a common fixed one are the same problem. */
+function problemsIn({ recent, fixed }, { stems, linkedTo }) {
+  const latestLike = matcherOf(fixed, stems);
   const problemOf = new Map();
   for (const report of recent) {
-    const earlier = cellOf(report).findLast((other) => repeats(report, other));
+    const earlier = linkedTo(report) ?? latestLike(report);
     if (!earlier) continue;
     const problem = entry(problemOf, earlier.number, () => ({ first: earlier, back: [] }));
     problem.back.push(report);
@@ -56,38 +91,56 @@ function findProblems(recent, fixed) {
   return [...new Set(problemOf.values())];
 }
 
+const patternOf = (query, { first, back }) => ({
+  kind: "recurring",
+  areaId: first.areaId,
+  category: first.category,
+  summary: back.at(-1).summary,
+  times: back.length,
+  count: back.length + 1,
+  numbers: [first, ...back].map(({ number }) => number),
+  records: { figure: "recurring", key: String(first.number), ...query },
+});
+
 /** Collects the recent and the fixed reports of the patterns' year, then finds those that came back. */
 export function createRecurring(view, windows) {
-  const recentNumbers = [];
-  const fixedNumbers = [];
+  const reports = new Map();
+  const cells = new Map();
   return {
     add(fact) {
       if (!PROBLEMS.includes(fact.category)) return;
-      if (!Number.isNaN(fact.timeToClose)) fixedNumbers.push(fact.number);
-      if (fact.submittedAt >= windows.end - RECENT && !fact.imported) {
-        recentNumbers.push(fact.number);
-      }
+      const { number, areaId, category, submittedAt } = fact;
+      const resolvedAt = submittedAt + fact.timeToClose;
+      const fixed = !Number.isNaN(resolvedAt);
+      const recent = submittedAt >= windows.end - RECENT && !fact.imported;
+      if (!fixed && !recent) return;
+      const report = { number, areaId, category, submittedAt, resolvedAt, summary: "" };
+      const cell = entry(entry(cells, areaId, newMap), category, newCell);
+      if (fixed) cell.fixed.push(report);
+      if (recent) cell.recent.push(report);
+      reports.set(number, report);
     },
     async find(db) {
-      const recent = new Set(recentNumbers.slice(-MOST_RECENT));
-      const fixed = new Set(fixedNumbers.slice(-MOST_FIXED));
-      if (recent.size === 0 || fixed.size === 0) return [];
-      const reports = await selectProblems(db, view)
-        .where("number", "in", [...new Set([...recent, ...fixed])])
-        .orderBy("number")
-        .execute();
-      const among = (numbers) => reports.filter(({ number }) => numbers.has(number));
-      return findProblems(among(recent), among(fixed))
-        .map(({ first, back }) => ({
-          kind: "recurring",
-          areaId: first.areaId,
-          category: first.category,
-          summary: back.at(-1).summary,
-          times: back.length,
-          count: back.length + 1,
-          numbers: [first, ...back].map(({ number }) => number),
-          records: { figure: "recurring", key: String(first.number), ...queryOf(view) },
-        }))
+      if (reports.size === 0) return [];
+      const [links, unfixed, titles] = await Promise.all(
+        [readLinks, readUnfixed, readFormTitles, readSummaries].map((read) =>
+          read(db, view, reports),
+        ),
+      );
+      const stemmer = createStemmer();
+      const stems = (summary) => (titles.has(summary) ? [] : stemmer(summary));
+      const wasFixed = ({ number }) => !unfixed.has(number);
+      function linkedTo(report) {
+        const earlier = reports.get(links.get(report.number));
+        return earlier && wasFixed(earlier) && fixedBefore(report)(earlier) ? earlier : null;
+      }
+      const query = queryOf(view);
+      return [...cells.values()]
+        .flatMap((categories) => [...categories.values()])
+        .flatMap(({ recent, fixed }) =>
+          problemsIn({ recent, fixed: fixed.filter(wasFixed) }, { stems, linkedTo }),
+        )
+        .map((problem) => patternOf(query, problem))
         .sort((a, b) => b.times - a.times || b.numbers.at(-1) - a.numbers.at(-1));
     },
   };

@@ -1,5 +1,5 @@
 import { overview, overviewQuery, recordPages, recordQueries } from "@osr/domain/analytics";
-import { id } from "@osr/domain/fields";
+import { day, id } from "@osr/domain/fields";
 import { z } from "zod";
 import { presentAction, selectActions } from "../actions/present.js";
 import { readCursor, toPage } from "../http/paging.js";
@@ -34,7 +34,7 @@ export default async function analyticsRoutes(app) {
   /** `load(search)` gives the `total` and up to `search.limit` rows after `search.after`. */
   function addRecordsRoute(kind, { cursor, sortValues, load, present }) {
     const schema = {
-      summary: `The ${kind} that one figure of the overview counts, newest first`,
+      summary: `The ${kind} that one figure of the overview counts, in order of date`,
       querystring: recordQueries[kind],
       response: { 200: recordPages[kind] },
     };
@@ -50,30 +50,31 @@ export default async function analyticsRoutes(app) {
   }
 
   addRecordsRoute("reports", {
-    cursor: z.int32(),
-    sortValues: (report) => report.number,
+    cursor: z.tuple([z.int(), z.int32()]),
+    sortValues: (report) => [report.submittedAt, report.number],
     present: presentSummary,
     async load(search) {
       const { total, numbers } = await ctx.offload(RECORDS, "findReports", search);
       const query = withSummary(ctx.db.selectFrom("reports"))
         .where("reports.orgId", "=", search.view.orgId)
         .where("reports.number", "in", numbers)
+        .orderBy("reports.submittedAt", "desc")
         .orderBy("reports.number", "desc");
       return { total, rows: numbers.length > 0 ? await query.execute() : [] };
     },
   });
 
   addRecordsRoute("actions", {
-    cursor: id,
-    sortValues: (action) => action.id,
+    cursor: z.tuple([day, id]),
+    sortValues: (action) => [action.day, action.id],
     present: presentAction,
     async load(search) {
-      const { total, ids } = await ctx.offload(RECORDS, "findActions", search);
-      const query = selectActions(ctx.db).where("actions.id", "in", ids);
-      return {
-        total,
-        rows: ids.length > 0 ? await query.orderBy("actions.id", "desc").execute() : [],
-      };
+      const { total, places } = await ctx.offload(RECORDS, "findActions", search);
+      if (places.length === 0) return { total, rows: [] };
+      const ids = places.map((place) => place.id);
+      const found = await selectActions(ctx.db).where("actions.id", "in", ids).execute();
+      const byId = new Map(found.map((row) => [row.id, row]));
+      return { total, rows: places.map((place) => ({ ...byId.get(place.id), ...place })) };
     },
   });
 

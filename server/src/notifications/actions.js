@@ -6,8 +6,8 @@ const ESCALATION_DAYS = 3;
 
 const about = (action, kind) => ({ kind, reportId: action.reportId, actionId: action.id });
 
-export const notifyOwner = (tx, action, by, kind) =>
-  notify(tx, notesFor([action.ownerId], by.id, about(action, kind)));
+export const notifyOwner = (tx, action, by, kind, data) =>
+  notify(tx, notesFor([action.ownerId], by.id, { ...about(action, kind), data }));
 
 /*
  * An open action's `alertOn` is the next day on which something is to be said about it: the day

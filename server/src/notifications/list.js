@@ -18,6 +18,8 @@ const visibleTo = (db, user) =>
         .case()
         .when("note.actionId", "is", null)
         .then(seenBy(user)(eb))
+        .when("note.kind", "=", "action_withdrawn")
+        .then(eb.lit(true))
         .else(eb.or([eb("actions.ownerId", "=", user.id), handledBy(user)(eb)]))
         .end(),
     );
@@ -35,7 +37,9 @@ export async function listNotifications(db, user, { limit, cursor }) {
     .execute();
   const items = rows.map((row) => ({
     ...row,
-    subject: row.title ?? row.summary,
+    ...row.data,
+    subject: row.data?.title ?? row.title ?? row.summary,
+    dueDate: row.kind === "action_withdrawn" ? null : (row.data?.dueDate ?? row.dueDate),
     read: !row.unread,
     at: toIso(row.at),
   }));

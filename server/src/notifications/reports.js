@@ -56,8 +56,9 @@ export function notifyAuthors(tx, reports, kind) {
   return notify(tx, notes);
 }
 
-function newsKind({ duplicateOfId, fixWorked }) {
+function newsKind({ status, duplicateOfId, fixWorked, noFix }) {
   if (duplicateOfId) return "duplicate";
+  if (noFix && status === "resolved") return "no_fix";
   return fixWorked === false ? "fix_failed" : "status";
 }
 
@@ -94,7 +95,7 @@ export async function notifyCommented(tx, report, by, alsoIds = []) {
   signalReport(tx, report, "reports");
 }
 
-/** After a correction of area or severity. */
+/** After a change of area, severity or "danger now". */
 export async function notifyCorrected(tx, before, after, by) {
   const { since, ...waited } = awaitedRow(before);
   if (waited.level !== responseLevel(after)) {

@@ -2,7 +2,7 @@ import { v7 as newId } from "uuid";
 import { insertRows } from "../db/insert.js";
 import { signal } from "../live/signals.js";
 
-/** Stores `{ userId, kind, reportId, actionId?, status? }` notes, and signals their readers. */
+/** Stores `{ userId, kind, reportId, actionId?, status?, data? }` notes, and signals their readers. */
 export async function notify(tx, notes) {
   if (notes.length === 0) return;
   const rows = notes.map((note) => ({
@@ -12,6 +12,7 @@ export async function notify(tx, notes) {
     at: tx.now,
     unread: true,
     ...note,
+    data: note.data ? JSON.stringify(note.data) : null,
   }));
   await insertRows(tx.db, "notifications", rows);
   signal(tx, [...new Set(notes.map((note) => note.userId))], "notifications");

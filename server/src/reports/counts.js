@@ -27,20 +27,24 @@ const totalsWithin = prepared((db, reach, { category, severity }) =>
     .where((eb) => eb.and({ category, severity })),
 );
 
-const totalsOfAuthor = prepared((db, authorId) =>
-  db
+const totalsOfAuthor = prepared((db, orgId, authorId) => {
+  const own = db
+    .selectFrom("reports")
+    .select((eb) => eb.fn.countAll().as("count"))
+    .where("authorId", "=", authorId);
+  return db
     .selectFrom("authorCounts")
     .selectAll()
-    .select(
-      db
-        .selectFrom("reports")
-        .select((eb) => eb.fn.countAll().as("count"))
-        .where("authorId", "=", authorId)
-        .where((eb) => eb("fixWorked", "=", eb.lit(false)))
-        .as("fixFailed"),
-    )
-    .where("authorId", "=", authorId),
-);
+    .select([
+      own.where((eb) => eb("fixWorked", "=", eb.lit(false))).as("fixFailed"),
+      own
+        .where("orgId", "=", orgId)
+        .where("noFix", "is not", null)
+        .where("fixWorked", "is", null)
+        .as("noFix"),
+    ])
+    .where("authorId", "=", authorId);
+});
 
 function countWithinReach(db, selection) {
   const { reach, criteria } = selection;
@@ -54,7 +58,9 @@ function countAsAuthor(db, selection) {
   const { reach, authorId, areaIds, criteria } = selection;
   if (!authorId) return [];
   const narrowed = reach || areaIds || Object.values(criteria).some(Boolean);
-  return narrowed ? countOwn(db, asArgument(selection)) : totalsOfAuthor(db, authorId);
+  return narrowed
+    ? countOwn(db, asArgument(selection))
+    : totalsOfAuthor(db, selection.orgId, authorId);
 }
 
 /** How many reports of each status match a filter, from the running totals wherever they can say. */
@@ -66,5 +72,5 @@ export async function countReports(db, viewer, filter) {
   ];
   const total = (status) => parts.reduce((sum, part) => sum + (part[status] ?? 0), 0);
   const counts = Object.fromEntries(SENT_STATUSES.map((status) => [status, total(status)]));
-  return Object.assign(counts, { fixFailed: parts[0]?.fixFailed });
+  return Object.assign(counts, { fixFailed: parts[0]?.fixFailed, noFix: parts[0]?.noFix });
 }

@@ -22,7 +22,7 @@ export function presentPerson(viewer, person, { hidden = false } = {}) {
 
 const SUMMARY_COLUMNS = `seq id orgId number clientId templateId templateVersion authorId
   confidential imported areaId category severity status inboxKey summary dangerNow hazardClass topic
-  topicLabel riskLevel nextDueDate needsAction duplicateOfId round fixWorked submittedAt receivedAt
+  topicLabel riskLevel nextDueDate needsAction duplicateOfId round fixWorked noFix submittedAt receivedAt
   resolvedAt`
   .split(/\s+/)
   .map((column) => `reports.${column}`);
@@ -36,7 +36,17 @@ export const withNames = (query) =>
     .select("area.name as areaName");
 
 /** Makes a query on `reports` give the rows that `presentSummary` takes. */
-export const withSummary = (query) => withNames(query).select(SUMMARY_COLUMNS);
+export const withSummary = (query) =>
+  withNames(query)
+    .select(SUMMARY_COLUMNS)
+    .select((eb) =>
+      eb
+        .selectFrom("templateVersions as form")
+        .select("form.title")
+        .whereRef("form.templateId", "=", "reports.templateId")
+        .whereRef("form.version", "=", "reports.templateVersion")
+        .as("formTitle"),
+    );
 
 /** Those rows, in Inbox order, for a subquery `page` that gives `seq` and `inboxKey`. */
 export const summariesOf = (db, page) =>
@@ -57,6 +67,7 @@ export function presentSummary(viewer, row) {
     syncState: "synced",
     templateId: row.templateId,
     templateVersion: row.templateVersion,
+    formTitle: row.imported ? null : row.formTitle,
     authorId: author?.id ?? null,
     author,
     mine,
@@ -78,6 +89,7 @@ export function presentSummary(viewer, row) {
     duplicate: row.duplicateOfId !== null,
     disputed: row.round > 1,
     fixFailed: row.fixWorked === false,
+    noFix: Boolean(row.noFix),
     submittedAt: toIso(row.submittedAt),
     receivedAt: toIso(row.receivedAt),
     resolvedAt: toIso(row.resolvedAt),

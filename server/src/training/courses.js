@@ -1,16 +1,21 @@
-import { handlesReport } from "@osr/domain/access";
+import { can, handlesReport } from "@osr/domain/access";
 import { worksOn } from "@osr/domain/actions";
 import { day, id } from "@osr/domain/fields";
 import { isOverdue } from "@osr/domain/status";
 import { sql } from "kysely";
 import { z } from "zod";
 import { presentAction, selectActions } from "../actions/present.js";
+import { cancellingResolves } from "../actions/settle.js";
 import { readCursor, toPage } from "../http/paging.js";
-import { notFound } from "../refusal.js";
+import { listUsers } from "../accounts/users.js";
+import { notAllowed, notFound, Refusal } from "../refusal.js";
 import { presentPerson } from "../reports/present.js";
 import { handledBy } from "../reports/scope.js";
 
-/** A course is seen by whoever owns or handles one of its actions. An author is neither. */
+/** A course stays its planner's wherever its reports go, for as long as they handle reports at all. */
+const plannedBy = (user, course) => course.plannerId === user.id && can(user, "triage");
+
+/** A course is seen by its owner and planner, and by whoever owns or handles one of its actions. */
 const coursesOf = (db, user) =>
   db
     .selectFrom("courses")
@@ -19,17 +24,24 @@ const coursesOf = (db, user) =>
     .select(["owner.displayName", "owner.active"])
     .where("courses.orgId", "=", user.orgId)
     .where((eb) =>
-      eb.exists(
-        eb
-          .selectFrom("actions")
-          .select("actions.id")
-          .whereRef("actions.courseId", "=", "courses.id")
-          // As one expression, so that no index on these is preferred to the course's.
-          .where((inner) => {
-            const mine = inner("actions.ownerId", "=", user.id);
-            return inner.fn.coalesce(mine.or(handledBy(user, "actions")(inner)), inner.lit(false));
-          }),
-      ),
+      eb.or([
+        eb("courses.ownerId", "=", user.id),
+        ...(can(user, "triage") ? [eb("courses.plannerId", "=", user.id)] : []),
+        eb.exists(
+          eb
+            .selectFrom("actions")
+            .select("actions.id")
+            .whereRef("actions.courseId", "=", "courses.id")
+            // As one expression, so that no index on these is preferred to the course's.
+            .where((inner) => {
+              const mine = inner("actions.ownerId", "=", user.id);
+              return inner.fn.coalesce(
+                mine.or(handledBy(user, "actions")(inner)),
+                inner.lit(false),
+              );
+            }),
+        ),
+      ]),
     );
 
 const presentCourse = (viewer, row) => ({
@@ -66,12 +78,16 @@ export async function findCourse(db, user, courseId) {
   const actions = await linked.execute();
   const open = actions.filter((action) => action.status === "open");
   const concerned = open.length > 0 ? open : actions;
+  const mayEdit =
+    plannedBy(user, course) || concerned.every((action) => handlesReport(user, action));
   return {
     ...course,
     actions,
     open,
-    mayFinish: concerned.every((action) => worksOn(user, action)),
-    mayEdit: concerned.every((action) => handlesReport(user, action)),
+    mayEdit,
+    mayFinish:
+      mayEdit || course.ownerId === user.id || concerned.every((action) => worksOn(user, action)),
+    lacksAttendance: course.status === "done" && course.attendeeIds.length === 0,
   };
 }
 
@@ -94,6 +110,7 @@ export async function loadCourse(db, viewer, courseId) {
     .filter((action) => handlesReport(viewer.user, action) && !action.confidential)
     .map((action) => action.authorId);
   const authors = await findPeople(db, course.orgId, authorIds);
+  const canEdit = course.status === "open" && course.mayEdit;
   return {
     ...presentCourse(viewer, course),
     requesters: authors.filter(({ active }) => active).map((each) => presentPerson(viewer, each)),
@@ -102,6 +119,16 @@ export async function loadCourse(db, viewer, courseId) {
       .filter((action) => worksOn(viewer.user, action))
       .map((action) => presentAction(viewer, action)),
     canFinish: course.status === "open" && course.mayFinish,
-    canEdit: course.status === "open" && course.mayEdit,
+    canEdit,
+    canAddAttendance: course.lacksAttendance && course.mayFinish,
+    cancellingResolves: canEdit && (await cancellingResolves(db, course.open)),
   };
+}
+
+/** Whoever records a course's attendance may look through the members, even as an employee. */
+export async function listPossibleAttendees(db, user, courseId, query) {
+  const { status, lacksAttendance, mayFinish } = await findCourse(db, user, courseId);
+  if (!mayFinish) throw notAllowed();
+  if (status !== "open" && !lacksAttendance) throw new Refusal(409, "actions:course_ended");
+  return listUsers(db, user.orgId, { ...query, active: true }, ["nameKey"]);
 }

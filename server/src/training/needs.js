@@ -1,10 +1,15 @@
+import { valuesOf } from "@osr/domain/answers";
+import { LIMITS } from "@osr/domain/model";
+import { shorten } from "@osr/domain/text";
 import { COURSE_SIZE } from "@osr/domain/training";
 import { sql } from "kysely";
 import { presentSummary, withSummary } from "../reports/present.js";
 import { handledBy } from "../reports/scope.js";
+import { findTemplateVersion } from "../templates/versions.js";
 import { toIso } from "../time.js";
 
 const MOST_TOPICS = 100;
+const MOST_ANSWERS = 6;
 
 // Word for word the condition of the index `reports_trainingNeeds`, or SQLite would not use it.
 const UNANSWERED = sql`category = 'training_need' and (status in ('submitted', 'in_review') or "needsAction")`;
@@ -28,12 +33,31 @@ export async function listNeeds(db, user) {
   return rows.map((row) => ({ ...row, waitingSince: toIso(row.since) }));
 }
 
+/** What a request says beside its topic and area: for which task, how soon, for whom. */
+async function askedIn(db, { orgId, templateId, templateVersion, answers }) {
+  const { questions } = await findTemplateVersion(db, orgId, templateId, templateVersion);
+  const values = valuesOf(answers);
+  return questions
+    .filter(({ id, kind }) => id in values && kind !== "area")
+    .filter(({ meaning }) => !["topic", "own_topic"].includes(meaning))
+    .slice(0, MOST_ANSWERS)
+    .map(({ id, kind, label }) => ({
+      label,
+      value: kind === "text" ? shorten(values[id], LIMITS.summary) : values[id],
+    }));
+}
+
 /** The oldest reports of one topic, as many as a course can answer. */
 export async function listRequests(db, viewer, topic) {
   const rows = await withSummary(needsOf(db, viewer.user))
+    .select("reports.answers")
     .where("topic", topic ? "=" : "is", topic || null)
     .orderBy("submittedAt")
     .limit(COURSE_SIZE)
     .execute();
-  return rows.map((row) => presentSummary(viewer, row));
+  const requests = [];
+  for (const row of rows) {
+    requests.push({ ...presentSummary(viewer, row), asked: await askedIn(db, row) });
+  }
+  return requests;
 }

@@ -1,5 +1,5 @@
+import { member, memberQuery } from "@osr/domain/accounts";
 import { pageOf } from "@osr/domain/fields";
-import { reportSummary } from "@osr/domain/reports";
 import {
   course,
   courseChange,
@@ -8,10 +8,11 @@ import {
   needQuery,
   newCourse,
   trainingNeed,
+  trainingRequest,
 } from "@osr/domain/training";
 import { idParams } from "../http/schemas.js";
 import { viewerOf } from "../reports/present.js";
-import { listCourses, loadCourse } from "./courses.js";
+import { listCourses, listPossibleAttendees, loadCourse } from "./courses.js";
 import { listNeeds, listRequests } from "./needs.js";
 import { changeCourse, planCourse } from "./service.js";
 
@@ -40,7 +41,7 @@ export default async function trainingRoutes(app) {
       schema: {
         summary: "The 100 oldest unanswered reports of a topic",
         querystring: needQuery,
-        response: { 200: pageOf(reportSummary) },
+        response: { 200: pageOf(trainingRequest) },
       },
     },
     async (request) =>
@@ -51,7 +52,7 @@ export default async function trainingRoutes(app) {
     "/training/courses",
     {
       schema: {
-        summary: "Courses with an action that one owns or handles",
+        summary: "Courses that one runs or planned, or with an action that one owns or handles",
         querystring: courseQuery,
         response: { 200: pageOf(course) },
       },
@@ -81,6 +82,19 @@ export default async function trainingRoutes(app) {
     "/training/courses/:id",
     { schema: { summary: "One course", params: idParams, response: { 200: courseDetail } } },
     (request) => loadCourse(ctx.db, viewerOf(ctx, request), request.params.id),
+  );
+
+  app.get(
+    "/training/courses/:id/members",
+    {
+      schema: {
+        summary: "Active members by name, for whoever records this course's attendance",
+        params: idParams,
+        querystring: memberQuery,
+        response: { 200: pageOf(member) },
+      },
+    },
+    ({ user, params, query }) => listPossibleAttendees(ctx.db, user, params.id, query),
   );
 
   app.patch(

@@ -2,6 +2,7 @@ import { v7 as newId } from "uuid";
 import { findHandledReport, planAction } from "../actions/add.js";
 import { applyChange, notifyChange } from "../actions/change.js";
 import { checkOwner } from "../actions/queries.js";
+import { checkCancelling } from "../actions/settle.js";
 import { todayOf } from "../actions/store.js";
 import { signal } from "../live/signals.js";
 import { notifyOwner } from "../notifications/actions.js";
@@ -56,7 +57,7 @@ async function columnsAfter(tx, course, change) {
     ownerId,
     status,
     date: status === "done" && date > today ? today : date,
-    note: { done: change.doneNote, cancelled: change.reason }[status] || null,
+    note: { done: change.doneNote, cancelled: change.reason }[status] || course.note,
     attendeeIds: await checkedAttendees(tx, change.attendeeIds ?? course.attendeeIds),
   };
 }
@@ -69,7 +70,9 @@ export async function changeCourse(tx, user, courseId, change) {
   const dueDate = change.date === course.date ? undefined : change.date;
   const edits = ownerId || dueDate || status === "cancelled";
   if (!(edits ? course.mayEdit : course.mayFinish)) throw notAllowed();
-  if (course.status !== "open") throw new Refusal(409, "actions:course_ended");
+  const addsAttendance = course.lacksAttendance && !edits && status !== "open";
+  if (course.status !== "open" && !addsAttendance) throw new Refusal(409, "actions:course_ended");
+  await checkCancelling(tx, course.open, change);
   const columns = await columnsAfter(tx, course, change);
   await tx.db.updateTable("courses").set(columns).where("id", "=", courseId).execute();
   const forActions = { status, doneNote, reason, ownerId, dueDate };
@@ -77,8 +80,8 @@ export async function changeCourse(tx, user, courseId, change) {
   for (const before of course.open) {
     const report = await findReport(tx.db, before.reportId);
     const after = await applyChange(tx, user, report, before, forActions);
-    if (!told.has(after.ownerId)) await notifyChange(tx, user, before, after);
-    told.add(after.ownerId);
+    if (!told.has(before.ownerId)) await notifyChange(tx, user, before, after, forActions);
+    told.add(before.ownerId);
   }
   signal(tx, [course.plannerId, course.ownerId], "training");
 }

@@ -14,38 +14,49 @@ const filingOf = ({ areaId, category, severity }, areas) => ({
   severity,
 });
 
+const areasWith = (tx, ...ids) =>
+  tx.db
+    .selectFrom("areas")
+    .select(["id", "name", "active"])
+    .where("orgId", "=", tx.org.id)
+    .where((eb) => eb.or(ids.filter(Boolean).map((id) => eb("id", "=", id))))
+    .execute();
+
+/** Changes how a report is filed, keeps what its author sent, and tells whoever must know. */
+async function refile(tx, user, report, { patch, areas, kind, note }) {
+  const changed = Object.keys(patch);
+  const before = filingOf(report, areas);
+  const after = await changeReport(tx, report, { ...patch, original: report.original ?? before });
+  const data = { changed, before, after: filingOf(after, areas) };
+  await insertEvents(tx, [
+    { reportId: report.id, kind, byUserId: user.id, note: note || null, data },
+  ]);
+  await rerouteActions(tx, report, after);
+  await notifyCorrected(tx, report, after, user);
+}
+
 /** Corrects area, category or severity. The answers stay as they were given. */
 export async function correctReport(tx, user, report, { note, ...wanted }) {
   requireStep(tx, user, report, "correct");
   const changed = CORRECTABLE.filter((name) => name in wanted && wanted[name] !== report[name]);
   if (changed.length === 0) return;
 
-  const areaIds = [report.areaId, wanted.areaId].filter(Boolean);
-  const areas = await tx.db
-    .selectFrom("areas")
-    .select(["id", "name", "active"])
-    .where("orgId", "=", report.orgId)
-    .where((eb) => eb.or(areaIds.map((id) => eb("id", "=", id))))
-    .execute();
+  const areas = await areasWith(tx, report.areaId, wanted.areaId);
   const rerouted = changed.includes("areaId");
   if (rerouted && !areas.some(({ id, active }) => active && id === wanted.areaId)) {
     throw invalid({ areaId: problem("answer_area") });
   }
+  const patch = Object.fromEntries(changed.map((name) => [name, wanted[name]]));
+  await refile(tx, user, report, { patch, areas, kind: "corrected", note });
+}
 
-  const before = filingOf(report, areas);
-  const corrected = await changeReport(tx, report, {
-    ...wanted,
-    original: report.original ?? before,
-  });
-  await insertEvents(tx, [
-    {
-      reportId: report.id,
-      kind: "corrected",
-      byUserId: user.id,
-      note: note || null,
-      data: { changed, before, after: filingOf(corrected, areas) },
-    },
-  ]);
-  await rerouteActions(tx, report, corrected);
-  await notifyCorrected(tx, report, corrected, user);
+/** Gives a report the severity and "danger now" of its `duplicate`, where those are higher. */
+export async function raiseUrgency(tx, user, report, duplicate) {
+  const patch = {
+    ...(duplicate.severity > report.severity && { severity: duplicate.severity }),
+    ...(duplicate.dangerNow && !report.dangerNow && { dangerNow: true }),
+  };
+  if (Object.keys(patch).length === 0) return;
+  const areas = await areasWith(tx, report.areaId);
+  await refile(tx, user, report, { patch, areas, kind: "urgency_raised" });
 }

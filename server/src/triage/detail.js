@@ -10,12 +10,16 @@ import { toIso } from "../time.js";
 import { linksOf } from "./links.js";
 import { commentRows, eventRows, presentComment, presentTimeline } from "./timeline.js";
 
+/** Nobody waits for an author who has left, but to say so of a hidden one would tell who it was. */
+const mayAnswer = (report) => report.confidential || report.authorActive;
+
 function presentDetail(viewer, report, parts) {
   const { template, events, comments = [], links = [], actions = [], photos = [] } = parts;
   const { risk = null, remainingRisk = null, whys = [] } = report.assessment ?? {};
   // Node 20 takes 80 times as long over `{ ...summary, more }`, and keeps its garbage for longer.
   return Object.assign(presentSummary(viewer, report), {
     template,
+    formTitle: report.imported ? null : template.title,
     answers: report.answers.map((answer) => ({ reportId: report.id, ...answer })),
     original: report.original,
     risk,
@@ -25,7 +29,7 @@ function presentDetail(viewer, report, parts) {
     round: report.round,
     confirmedAt: toIso(report.confirmedAt),
     fixWorked: report.fixWorked,
-    disputeDaysLeft: disputeDaysLeft(report, viewer.now),
+    disputeDaysLeft: mayAnswer(report) ? disputeDaysLeft(report, viewer.now) : null,
     handled: handlesReport(viewer.user, report),
     steps: stepsFor(viewer.user, report, viewer.now),
     links,

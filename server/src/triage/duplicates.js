@@ -1,23 +1,56 @@
 import { handlesReport } from "@osr/domain/access";
 import { FIXED_STATUSES } from "@osr/domain/model";
-import { canBeOriginal } from "@osr/domain/triage";
+import { cameAfterFix, canBeOriginal } from "@osr/domain/triage";
+import { signalReport } from "../live/signals.js";
 import { invalid } from "../refusal.js";
-import { findReport } from "../reports/store.js";
+import { changeReport, findReport, insertEvents } from "../reports/store.js";
+import { raiseUrgency } from "./corrections.js";
 import { requireStep } from "./guard.js";
 import { moveReport } from "../workflow/moves.js";
-import { handOverDuplicates, tellOutcome } from "../workflow/outcome.js";
+import { handOverDuplicates, outcomeOf, tellOutcome } from "../workflow/outcome.js";
+
+async function findCounterpart(tx, user, report, id) {
+  const other = await findReport(tx.db, id);
+  return other && handlesReport(user, other) && canBeOriginal(other, report) ? other : null;
+}
+
+function problemWith(original, report) {
+  if (!original) return "triage:not_an_original";
+  if (original.fixWorked === false) return "triage:original_continues";
+  return cameAfterFix(report, original) ? "triage:original_fixed_before" : null;
+}
 
 export async function markDuplicate(tx, user, report, { originalId, note }) {
   requireStep(tx, user, report, "duplicate");
-  const original = await findReport(tx.db, originalId);
-  const usable = original && handlesReport(user, original) && canBeOriginal(original, report);
-  if (!usable) throw invalid({ originalId: { key: "triage:not_an_original" } });
-  if (original.fixWorked === false)
-    throw invalid({ originalId: { key: "triage:original_continues" } });
-
-  const waiting = await handOverDuplicates(tx, report, original);
+  const original = await findCounterpart(tx, user, report, originalId);
+  const key = problemWith(original, report);
+  if (key) throw invalid({ originalId: { key } });
   const patch = { duplicateOfId: original.id };
+  const waiting = await handOverDuplicates(tx, report, original);
+  if (waiting.some((each) => cameAfterFix(each, original))) {
+    throw invalid({ originalId: { key: "triage:duplicate_came_later" } });
+  }
+
   const data = { reason: "duplicate" };
   waiting.push(await moveReport(tx, report, "rejected", { by: user, note, data, patch }));
-  if (FIXED_STATUSES.includes(original.status)) await tellOutcome(tx, waiting, "resolved", user);
+  await raiseUrgency(tx, user, original, report);
+  signalReport(tx, original, "reports");
+  if (FIXED_STATUSES.includes(original.status)) {
+    await tellOutcome(tx, waiting, outcomeOf(original), user);
+  }
+}
+
+/**
+ * Links a new report to a resolved one whose problem it tells of again. It stays open. Unlike a
+ * follow-up, this link is a handler's, so it says nothing about who wrote either report.
+ */
+export async function linkRepeat(tx, user, report, { earlierId }) {
+  requireStep(tx, user, report, "link_repeat");
+  const earlier = await findCounterpart(tx, user, report, earlierId);
+  if (!earlier || !FIXED_STATUSES.includes(earlier.status)) {
+    throw invalid({ earlierId: { key: "triage:not_resolved" } });
+  }
+  await changeReport(tx, report, { repeatOfId: earlier.id });
+  await insertEvents(tx, [{ reportId: report.id, kind: "linked_repeat", byUserId: user.id }]);
+  signalReport(tx, earlier, "reports");
 }

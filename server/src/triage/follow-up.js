@@ -1,22 +1,46 @@
+import { FIXED_STATUSES } from "@osr/domain/model";
 import { notifySubmitted } from "../notifications/reports.js";
+import { copyPhotos } from "../photos/copy.js";
 import { insertEvents, insertReports } from "../reports/store.js";
-import { handOverDuplicates, tellOutcome } from "../workflow/outcome.js";
+import { handOverDuplicates, outcomeOf, tellOutcome } from "../workflow/outcome.js";
 
-const CARRIED = `templateId templateVersion authorId confidential areaId category severity
-  hazardClass topic topicLabel summary original answers`.split(/\s+/);
+const CARRIED = `templateId templateVersion authorId confidential areaId category severity dangerNow
+  riskLevel hazardClass topic topicLabel summary original answers`.split(/\s+/);
 
 /**
- * Opens a new report for a fix that did not work. It stays its first author's, hidden if they were,
- * so that they can follow it and judge the next fix; the timeline names who opened it.
+ * The report in which the author has already taken a problem up again, if any. One that differs in
+ * hiding the name is passed over: using it would show that both have the same author.
  */
-export async function openFollowUp(tx, user, earlier, note) {
+async function successorOf(tx, earlier) {
+  const next = await tx.db
+    .selectFrom("reports")
+    .selectAll()
+    .where("orgId", "=", earlier.orgId)
+    .where("followUpOfId", "=", earlier.id)
+    .execute();
+  const found = next.findLast(
+    ({ authorId, confidential, status }) =>
+      authorId === earlier.authorId &&
+      confidential === earlier.confidential &&
+      status !== "rejected",
+  );
+  return found?.fixWorked === false ? successorOf(tx, found) : found;
+}
+
+/**
+ * The new report stays its first author's, hidden if they were, so that they can follow it and
+ * judge the next fix; the timeline names who opened it.
+ */
+async function openFollowUp(tx, user, earlier, note) {
   const carried = Object.fromEntries(CARRIED.map((column) => [column, earlier[column]]));
-  const reports = await insertReports(tx, [
-    { ...carried, submittedAt: tx.now, followUpOfId: earlier.id },
+  const risk = earlier.assessment?.risk;
+  const assessment = risk ? { risk } : null;
+  const [report] = await insertReports(tx, [
+    { ...carried, assessment, submittedAt: tx.now, followUpOfId: earlier.id },
   ]);
   await insertEvents(tx, [
     {
-      reportId: reports[0].id,
+      reportId: report.id,
       from: "draft",
       to: "submitted",
       byUserId: user.id,
@@ -24,6 +48,15 @@ export async function openFollowUp(tx, user, earlier, note) {
       data: { reason: "fix_failed" },
     },
   ]);
-  await notifySubmitted(tx, reports);
-  await tellOutcome(tx, await handOverDuplicates(tx, earlier, reports[0]), "reopened", user);
+  await copyPhotos(tx, earlier, report);
+  await notifySubmitted(tx, [report]);
+  return report;
+}
+
+/** Sees to it that one report carries on the problem of `earlier`, whose fix did not work. */
+export async function carryOn(tx, user, earlier, note) {
+  const next = (await successorOf(tx, earlier)) ?? (await openFollowUp(tx, user, earlier, note));
+  const duplicates = await handOverDuplicates(tx, earlier, next);
+  const outcome = FIXED_STATUSES.includes(next.status) ? outcomeOf(next) : "reopened";
+  await tellOutcome(tx, duplicates, outcome, user);
 }

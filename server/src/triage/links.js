@@ -7,13 +7,15 @@ const COLUMNS = ["id", "orgId", "number", "status", "summary", "areaId", "author
 function relationOf(report, other) {
   if (other.id === report.duplicateOfId) return "original";
   if (other.duplicateOfId === report.id) return "duplicate";
+  if (other.id === report.repeatOfId) return "repeated";
+  if (other.repeatOfId === report.id) return "repeat";
   return other.id === report.followUpOfId ? "earlier" : "follow_up";
 }
 
 /** A follow-up mostly shares its author with the earlier report, so a name on one would betray the other. */
 function mayShow(user, report, other) {
   if (!seesReport(user, other)) return false;
-  if (["original", "duplicate"].includes(other.relation)) return true;
+  if (!["earlier", "follow_up"].includes(other.relation)) return true;
   const followUp = other.relation === "follow_up" ? other : report;
   return report.confidential === other.confidential || wroteReport(user, followUp);
 }
@@ -21,16 +23,17 @@ function mayShow(user, report, other) {
 const tiedTo = prepared((db, orgId, id, pointedAt) => {
   const linked = db
     .selectFrom("reports")
-    .select([...COLUMNS, "confidential", "duplicateOfId", "followUpOfId"]);
+    .select([...COLUMNS, "confidential", "duplicateOfId", "followUpOfId", "repeatOfId"]);
   const pointingHere = (column) => linked.where("orgId", "=", orgId).where(column, "=", id);
   return pointingHere("duplicateOfId")
     .union(pointingHere("followUpOfId"))
+    .union(pointingHere("repeatOfId"))
     .$if(pointedAt.length > 0, (query) => query.union(linked.where("id", "in", pointedAt)));
 });
 
 /** The reports tied to this one, as far as the user may know of them. */
 export async function linksOf(db, user, report) {
-  const pointedAt = [report.duplicateOfId, report.followUpOfId].filter(Boolean);
+  const pointedAt = [report.duplicateOfId, report.followUpOfId, report.repeatOfId].filter(Boolean);
   const rows = await tiedTo(db, report.orgId, report.id, pointedAt);
   return rows
     .map((other) => ({ ...other, relation: relationOf(report, other) }))

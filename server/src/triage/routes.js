@@ -4,6 +4,7 @@ import {
   correction,
   duplicateMark,
   newComment,
+  repeatLink,
   reportDetail,
   riskFactors,
   statusChange,
@@ -15,7 +16,7 @@ import { saveCause, saveRemainingRisk, saveRisk } from "./assessment.js";
 import { addComment } from "./comments.js";
 import { correctReport } from "./corrections.js";
 import { detailAfterStep, loadDetail } from "./detail.js";
-import { markDuplicate } from "./duplicates.js";
+import { linkRepeat, markDuplicate } from "./duplicates.js";
 import { changeStatus, confirmFix } from "./status.js";
 import { presentComment } from "./timeline.js";
 
@@ -23,6 +24,7 @@ const STEP_ROUTES = [
   ["POST", "/status", changeStatus, statusChange, "Start review, reject, dispute or close"],
   ["POST", "/confirmation", confirmFix, null, "Confirm, as the author, that the fix worked"],
   ["POST", "/duplicate", markDuplicate, duplicateMark, "Reject as a duplicate of another report"],
+  ["POST", "/repeat", linkRepeat, repeatLink, "Link as a resolved problem coming back"],
   ["PATCH", "", correctReport, correction, "Correct the area, category or severity"],
   ["PUT", "/risk", saveRisk, riskFactors, "Assess the risk by GTC 45"],
   ["PUT", "/remaining-risk", saveRemainingRisk, riskFactors, "Assess the risk left after the fix"],

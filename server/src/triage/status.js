@@ -3,7 +3,7 @@ import { ownsStep, STEP_NAMES, STEPS } from "@osr/domain/steps";
 import { notifyConfirmed } from "../notifications/confirmation.js";
 import { invalid, notAllowed } from "../refusal.js";
 import { changeReport, insertEvents } from "../reports/store.js";
-import { openFollowUp } from "./follow-up.js";
+import { carryOn } from "./follow-up.js";
 import { requireStep } from "./guard.js";
 import { moveReport, notPossibleNow } from "../workflow/moves.js";
 
@@ -25,8 +25,10 @@ export async function changeStatus(tx, user, report, change) {
     throw invalid({ note: { key: "triage:note_needed" } });
   }
   const outcome = to === "closed" ? { fixWorked } : null;
-  const moved = await moveReport(tx, report, to, { by: user, note, data: outcome, patch: outcome });
-  if (outcome?.fixWorked === false) await openFollowUp(tx, user, moved, note);
+  // Agreeing that nothing needed fixing is not a fix that worked.
+  const patch = report.noFix && fixWorked ? null : outcome;
+  const moved = await moveReport(tx, report, to, { by: user, note, data: patch, patch });
+  if (outcome?.fixWorked === false) await carryOn(tx, user, moved, note);
 }
 
 export async function confirmFix(tx, user, report) {

@@ -2,7 +2,7 @@ import { findMove } from "@osr/domain/status";
 import { notifyMoved } from "../notifications/reports.js";
 import { Refusal } from "../refusal.js";
 import { changeReport, insertEvents } from "../reports/store.js";
-import { duplicatesOf, tellOutcome } from "./outcome.js";
+import { duplicatesOf, outcomeOf, tellOutcome } from "./outcome.js";
 
 export const notPossibleNow = () => new Refusal(409, "triage:not_possible_now");
 
@@ -18,7 +18,7 @@ export function firstResponseAfter(tx, report, user, asAuthor) {
 function columnsAfter(tx, report, to) {
   if (to === "resolved") return { resolvedAt: tx.now };
   if (to === "in_review" && report.status === "resolved") {
-    return { resolvedAt: null, confirmedAt: null, round: report.round + 1 };
+    return { resolvedAt: null, confirmedAt: null, noFix: null, round: report.round + 1 };
   }
   return {};
 }
@@ -48,8 +48,9 @@ export async function moveReport(tx, report, to, { by, note, data = null, patch 
       data,
     },
   ]);
-  const outcome = moved.round > report.round ? "reopened" : to;
-  if (["resolved", "rejected", "reopened"].includes(outcome)) {
+  const reopened = moved.round > report.round;
+  if (reopened || ["resolved", "rejected"].includes(to)) {
+    const outcome = reopened ? "reopened" : outcomeOf(moved);
     await tellOutcome(tx, await duplicatesOf(tx, report), outcome, by);
   }
   await notifyMoved(tx, report, moved, by);

@@ -19,7 +19,13 @@ export async function handOverDuplicates(tx, from, to) {
   return moved;
 }
 
-/** Tells the authors of duplicates that the original was resolved, rejected or reopened, and no more. */
+/** How a report that is no longer open ended, as its duplicates' authors are to hear it. */
+export function outcomeOf({ status, noFix }) {
+  if (status === "rejected") return status;
+  return noFix ? "no_fix" : "resolved";
+}
+
+/** Tells the authors of duplicates the original's outcome, or that it was reopened, and no more. */
 export async function tellOutcome(tx, duplicates, status, by) {
   await insertEvents(
     tx,
@@ -31,5 +37,5 @@ export async function tellOutcome(tx, duplicates, status, by) {
     })),
   );
   for (const duplicate of duplicates) signalReport(tx, duplicate, "reports");
-  if (status !== "rejected") await notifyAuthors(tx, duplicates, `original_${status}`);
+  await notifyAuthors(tx, duplicates, `original_${status}`);
 }

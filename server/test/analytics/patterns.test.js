@@ -137,3 +137,20 @@ test("an area is stalled by old serious reports and overdue actions, whatever th
     ["Warehouse", 3, 2, 1],
   );
 });
+
+test("a repeat is found however many reports came between, and since", async (t) => {
+  const { patterns, add } = await start(t);
+  const others = (length, given) =>
+    Array.from({ length }, (_, index) => ({ ...given, summary: String(10_000 + index * 10) }));
+  const fixed = { status: "closed", submittedAt: ago(300), resolvedAt: ago(290) };
+  await add(
+    { ...fixed, summary: "The press guard is loose" },
+    others(1100, fixed),
+    { submittedAt: ago(80), summary: "Loose guard on the press" },
+    Array(400).fill({ submittedAt: ago(2), summary: "Blocked exit" }),
+  );
+  assert.deepEqual(
+    (await patterns("recurring")).map(({ summary }) => summary),
+    ["Loose guard on the press"],
+  );
+});

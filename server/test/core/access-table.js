@@ -85,6 +85,13 @@ export const TABLE = [
     "report",
     async (scene) => ({ originalId: await scene.make.report() }),
   ],
+  [
+    "POST /reports/{id}/repeat",
+    handlers,
+    "report",
+    async (scene) => ({ earlierId: await scene.make.resolved() }),
+  ],
+  ["POST /reports/{id}/no-fix", handlers, "reviewed", { note: "Within limits" }],
   ["PUT /reports/{id}/risk", handlers, "planned", RISK],
   ["PUT /reports/{id}/remaining-risk", handlers, "resolved", RISK],
   ["PUT /reports/{id}/cause", handlers, "planned", { cause: "design", whys: [] }],
@@ -116,6 +123,7 @@ export const TABLE = [
     (scene, caller) => scene.newCourse(caller),
   ],
   ["GET /training/courses/{id}", courseWorkers, "course"],
+  ["GET /training/courses/{id}/members", courseWorkers, "course"],
   ["PATCH /training/courses/{id}", courseWorkers, "course", { status: "done", attendeeIds: [] }],
 
   ["GET /notifications", members],

@@ -40,6 +40,7 @@ export async function createScene(server) {
       idOf(admin.post("/users", { email: `${randomUUID()}@north.example`, role: "employee" })),
     form: () => idOf(plant.addForm("Spare", "general")),
     report: () => idOf(plant.report(author, { text: SECRET })),
+    reviewed: () => idOf(withAction("status", { to: "in_review" })()),
     planned: async () => (await planning()).reportId,
     resolved: async () => (await fixing()).reportId,
     action: () => idOf(planning()),

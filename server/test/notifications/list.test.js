@@ -113,7 +113,7 @@ test("what a person can no longer see leaves their list and count", async (t) =>
   assert.deepEqual([await unread(supervisor), await unread(colleague)], [2, 1]);
 
   await plant.change(action, { ownerId: plant.employee.user.id });
-  assert.deepEqual([await kindsOf(colleague), await unread(colleague)], [[], 0]);
+  assert.deepEqual([await kindsOf(colleague), await unread(colleague)], [["action_withdrawn"], 1]);
   await supervisor.patch(`/reports/${moved.id}`, { areaId: plant.workshop.id });
   assert.equal(await unread(supervisor), 1);
   await plant.editUser(supervisor, { role: "employee" });

@@ -125,7 +125,7 @@ test("every list and count equals a plain filter and sort of all reports", async
       await everyPage(viewer, { ...filter, limit }),
       expected.map((report) => report.id),
     );
-    const { fixFailed, ...counts } = await viewer.get(
+    const { fixFailed, noFix, ...counts } = await viewer.get(
       `/reports/counts?${new URLSearchParams(filter)}`,
     );
     assert.deepEqual(
