@@ -1,4 +1,5 @@
 /* Stores a database and a phone's queue as this version writes them. Run it once for each release. */
+import { execFileSync } from "node:child_process";
 import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { gzipSync } from "node:zlib";
@@ -9,7 +10,7 @@ import { seedDemo } from "../server/src/demo/index.js";
 import { temporaryFolder } from "../server/test/support/process.js";
 import { startServer } from "../server/test/support/server.js";
 import { FIXTURES, recordOf } from "../server/test/upgrade/record.js";
-import { npm } from "./commands.js";
+import { npm, ROOT } from "./commands.js";
 
 const folder = new URL(`${manifest.version}/`, FIXTURES);
 const write = (name, content) => writeFileSync(new URL(name, folder), content);
@@ -27,6 +28,12 @@ const at = new Date().toISOString();
 const server = await startServer(null, { at, database });
 write("database.json", `${JSON.stringify({ at, record: await recordOf(server) }, null, 2)}\n`);
 await server.close();
+
+const schema = join(scratch, "schema.sql");
+execFileSync("scripts/with-postgres.sh", ["node", "scripts/postgres-schema.js", schema], {
+  cwd: ROOT,
+});
+write("postgres-schema.sql.gz", gzipSync(readFileSync(schema), { level: 9 }));
 
 const writeQueue = ["--selectProjects", "android", "--testMatch", "**/upgrade/writeQueue.js"];
 npm(["test", "-w", "app", "--", ...writeQueue]);

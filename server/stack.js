@@ -46,6 +46,12 @@ export const SERVER_STACK = [
     ),
   ),
   ...unlisted.map(({ name }) => zone(name, STACK.flat())),
+  {
+    target: pathOf("db/migrations"),
+    from: "./server/src",
+    except: ["./db/columns.js", "./db/dialect.js", "./db/insert.js"],
+    message: "A released migration must never change, so it keeps its own copy of what it needs.",
+  },
 ].filter(({ from }) => from.length > 0);
 
 export const NO_SERVER_CYCLES = {

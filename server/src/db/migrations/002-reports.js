@@ -1,5 +1,28 @@
+import { sql } from "kysely";
 import { createIndex, createTable } from "../columns.js";
 import { dialectOf } from "../dialect.js";
+
+const HINTED = ["orgId", "areaId", "authorId", "status", "category", "severity"];
+const HINTS = HINTED.map((column) => `' _' || coalesce(new."${column}", 'none')`).join(" || ");
+const rowIdOf = (row) => `(cast("${row}"."inboxKey" as integer) << 26 | "${row}"."seq")`;
+const ADD_ENTRY = `insert into "reportWords" (rowid, words)
+  values (${rowIdOf("new")}, new.words || replace(${HINTS}, '-', ''))`;
+
+/** The index of reports' words as it was released. Today's form of it is in dialect-words.js. */
+const WORD_INDEX = {
+  sqlite: [
+    `create virtual table "reportWords" using fts5(words, content = '',
+      contentless_delete = 1, detail = none, tokenize = "ascii tokenchars '_'")`,
+    `create trigger "reportWordsAdd" after insert on reports begin ${ADD_ENTRY}; end`,
+    `create trigger "reportWordsMove"
+      after update of "inboxKey", ${HINTED.map((column) => `"${column}"`).join(", ")} on reports
+      begin delete from "reportWords" where rowid = ${rowIdOf("old")}; ${ADD_ENTRY}; end`,
+  ],
+  postgres: [
+    `create index "reportWords" on reports using gin (array_to_tsvector(string_to_array(words, ' ')))`,
+    `create index "reportOrder" on reports ("inboxKey", seq)`,
+  ],
+};
 
 export async function up(db) {
   await createTable(db, "reports", {
@@ -52,7 +75,7 @@ export async function up(db) {
   for (const column of ["duplicateOfId", "followUpOfId"]) {
     await createIndex(db, "reports", ["orgId", column], { whereSet: column });
   }
-  await dialectOf(db).createWordIndex(db);
+  for (const statement of WORD_INDEX[dialectOf(db).name]) await sql.raw(statement).execute(db);
   await createTable(db, "vocabulary", { orgId: "key", word: "key" }, ["orgId", "word"]);
 
   await createTable(db, "reportEvents", {
