@@ -148,6 +148,7 @@ export const organisation = z.object({
   timezone: z.string(),
   emergencyInstruction: z.string().nullable(),
   emergencyPhone: z.string().nullable(),
+  namesVersion: z.number().describe("Rises when the name of a person or an area changes or goes"),
   createdAt: instant,
 });
 

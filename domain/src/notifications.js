@@ -68,3 +68,6 @@ const hours = z.int().min(1).max(720);
 export const responseTimes = z.object({
   hours: z.object(Object.fromEntries(SEVERITIES.map((severity) => [severity, hours]))),
 });
+
+/** A severity that is left out keeps its time. */
+export const responseTimesChange = z.object({ hours: responseTimes.shape.hours.partial() });

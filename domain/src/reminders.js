@@ -28,7 +28,7 @@ const fields = z.object({
 
 export const scheduleChange = fields.partial();
 
-export const newSchedule = fields
+export const wholeSchedule = fields
   .extend({ areaIds: fields.shape.areaIds.default([]), active: z.boolean().default(true) })
   .superRefine((value, context) => {
     const needed = DAY_FIELD[value.rule];
@@ -40,6 +40,8 @@ export const newSchedule = fields
     dayOfMonth: null,
     ...(DAY_FIELD[value.rule] && { [DAY_FIELD[value.rule]]: value[DAY_FIELD[value.rule]] }),
   }));
+
+export const newSchedule = wholeSchedule.safeExtend({ clientId: id.nullish() });
 
 export const schedule = z.object({
   id,

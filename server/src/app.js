@@ -10,8 +10,10 @@ import { refuseOldApps } from "./http/app-version.js";
 import { sendError } from "./http/errors.js";
 import { guard, guardRecords } from "./http/guard.js";
 import { describeApi } from "./http/openapi.js";
+import { keepReceipts } from "./http/receipts.js";
 import { serializerCompiler, validatorCompiler } from "./http/schemas.js";
 import { webApp } from "./http/web.js";
+import { signalSettings } from "./live/settings.js";
 import { notFound, tooFast } from "./refusal.js";
 
 const BODY_BYTES = 1024 * 1024;
@@ -70,6 +72,9 @@ export async function buildApp(options = {}) {
   });
   app.addHook("onRequest", guard(config.rateLimit && app.rateLimit()));
   guardRecords(app);
+
+  keepReceipts(app);
+  signalSettings(app);
 
   await describeApi(app);
   await app.register(fastifyAutoload, {

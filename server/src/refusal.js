@@ -3,9 +3,9 @@
  * colon or dot is the API's error code. `fields` maps a field to a problem, `{ key, ...values }`.
  */
 export class Refusal extends Error {
-  constructor(status, key, { values, fields, retryAfter } = {}) {
+  constructor(status, key, { values, fields, retryAfter, savedId } = {}) {
     super(key);
-    Object.assign(this, { status, key, values, fields, retryAfter });
+    Object.assign(this, { status, key, values, fields, retryAfter, savedId });
     this.code = key.split(/[:.]/).at(-1);
   }
 }

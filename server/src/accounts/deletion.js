@@ -1,3 +1,4 @@
+import { announceNames } from "../live/names.js";
 import { dropMail } from "../mail/outbox.js";
 import { announcePeople, announceUser } from "./announce.js";
 import { hasOtherMember, keepAnAdmin } from "./users.js";
@@ -28,5 +29,6 @@ export async function eraseUser(tx, user) {
     .where("id", "=", user.id)
     .execute();
   announceUser(tx, user.id);
-  announcePeople(tx);
+  announcePeople(tx, user);
+  await announceNames(tx);
 }

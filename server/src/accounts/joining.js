@@ -19,7 +19,7 @@ export async function acceptInvitation(ctx, { subject, email }) {
   if (!found || (found.authSubject === subject && found.joinedAt !== null)) return found;
   return ctx.write(found.orgId, async (tx) => {
     await forgetSessionAddress(tx.db, subject);
-    announcePeople(tx);
+    announcePeople(tx, found);
     return tx.db
       .updateTable("users")
       .set({ authSubject: subject, joinedAt: found.joinedAt ?? tx.now })

@@ -2,6 +2,7 @@ import { shorten } from "@osr/domain/text";
 import { sql } from "kysely";
 import { v7 } from "uuid";
 import { expireSessions } from "./sessions.js";
+import { announceNames } from "../live/names.js";
 import { signal } from "../live/signals.js";
 import { invalid, notFound, Refusal } from "../refusal.js";
 import { announcePeople, announceUser } from "./announce.js";
@@ -94,6 +95,9 @@ export async function changeUser(tx, id, { email, ...change }) {
   if (before.active && !user.active) await expireSessions(tx, user);
   else if (change.role || change.areaIds) announceUser(tx, id);
   signal(tx, [id], "me");
-  announcePeople(tx);
+  announcePeople(tx, before, user);
+  if (user.displayName !== before.displayName || user.active !== before.active) {
+    await announceNames(tx);
+  }
   return user;
 }

@@ -1,5 +1,6 @@
 import { problem } from "@osr/domain/fields";
 import { v7 } from "uuid";
+import { announceNames } from "../live/names.js";
 import { invalid, notFound, Refusal } from "../refusal.js";
 import { nameKeyOf } from "./by-name.js";
 
@@ -19,12 +20,14 @@ export async function addArea(db, orgId, { name, active = true }) {
   return area;
 }
 
-export async function changeArea({ db, org }, id, change) {
+export async function changeArea(tx, id, change) {
+  const { db, org } = tx;
   const before = await areasOf(db, org.id).selectAll().where("id", "=", id).executeTakeFirst();
   if (!before) throw notFound();
   const area = { ...before, ...change, nameKey: nameKeyOf(change.name ?? before.name) };
   await checkNameFree(db, area);
   await db.updateTable("areas").set(area).where("id", "=", id).execute();
+  if (area.name !== before.name) await announceNames(tx);
   return area;
 }
 

@@ -1,5 +1,6 @@
 import { Refusal } from "../refusal.js";
 import { translatorFor } from "../texts.js";
+import { blameEarlierTry } from "./receipts.js";
 
 const DISK_FULL = ["SQLITE_FULL", "ENOSPC", "53100"];
 
@@ -15,7 +16,8 @@ function refusalFor(error) {
 }
 
 export function sendError(error, request, reply) {
-  const { status, code, key, values, fields, retryAfter } = refusalFor(error);
+  const refusal = blameEarlierTry(refusalFor(error), request);
+  const { status, code, key, values, fields, retryAfter, savedId } = refusal;
   const t = translatorFor(request.headers["accept-language"]);
   // Only the stack: a driver's other properties can quote the row that failed.
   if (status >= 500) request.log.error({ route: request.routeOptions.url }, error.stack);
@@ -35,6 +37,7 @@ export function sendError(error, request, reply) {
         code,
         message: t(key, values),
         fields: fields && Object.fromEntries(Object.entries(fields).map(worded)),
+        savedId,
       },
     });
 }

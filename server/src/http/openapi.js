@@ -21,6 +21,7 @@ const ERROR = {
           additionalProperties: TEXT,
           description: "A message for each wrong field, by its name or question id",
         },
+        savedId: { ...TEXT, description: "With already_saved, the record that the first try made" },
       },
     },
   },

@@ -28,8 +28,10 @@ function relay(ctx, io) {
     .on("reportsChanged", (changes) => {
       for (const { before, after } of changes) {
         const resources = after.category === "training_need" ? ["training"] : [];
+        // Notifications name the area, and go with the report to whoever may see it.
+        if (before && before.areaId !== after.areaId) resources.push("notifications");
         for (const report of before ? [before, after] : [after]) {
-          signals.add(roomsOfReport(report), ["reports", ...resources]);
+          ctx.events.emit("liveSignal", roomsOfReport(report), ["reports", ...resources]);
         }
       }
     });

@@ -6,6 +6,7 @@ const rooms = {
   user: (id) => `user:${id}`,
   members: (orgId) => `members:${orgId}`,
   managers: (orgId) => `managers:${orgId}`,
+  role: (orgId, role) => `${role}:role:${orgId}`,
   area: (id) => `area:${id}`,
 };
 
@@ -14,8 +15,11 @@ export const roomOfUser = rooms.user;
 export const roomsOfUser = (user) => [
   rooms.user(user.id),
   rooms.members(user.orgId),
+  rooms.role(user.orgId, user.role),
   ...(handledAreas(user)?.map(rooms.area) ?? [rooms.managers(user.orgId)]),
 ];
+
+export const roomsOfRoles = (orgId, roles) => roles.map((role) => rooms.role(orgId, role));
 
 /** Everyone who can see the report. */
 export const roomsOfReport = ({ orgId, areaId, authorId }) =>

@@ -1,5 +1,11 @@
 import { pageOf, pageQuery } from "@osr/domain/fields";
-import { notification, readMark, responseTimes, unreadCount } from "@osr/domain/notifications";
+import {
+  notification,
+  readMark,
+  responseTimes,
+  responseTimesChange,
+  unreadCount,
+} from "@osr/domain/notifications";
 import { HOUR, MINUTE } from "../time.js";
 import { watchDeadlines } from "./deadlines.js";
 import { countUnread, listNotifications, markRead } from "./list.js";
@@ -63,13 +69,12 @@ export default async function notificationRoutes(app) {
       config: { access: "setResponseTimes" },
       schema: {
         summary: "Change the response times, also for reports that are already waiting",
-        body: responseTimes,
+        body: responseTimesChange,
         response: { 200: responseTimes },
       },
     },
-    async ({ org, body }) => {
-      await ctx.write(org.id, (tx) => saveResponseHours(tx, body.hours));
-      return body;
-    },
+    async ({ org, body }) => ({
+      hours: await ctx.write(org.id, (tx) => saveResponseHours(tx, body.hours)),
+    }),
   );
 }

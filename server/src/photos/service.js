@@ -3,7 +3,7 @@ import { worksOn } from "@osr/domain/actions";
 import { LIMITS } from "@osr/domain/model";
 import { v7 as newId } from "uuid";
 import { findVisibleAction } from "../actions/queries.js";
-import { signalReport } from "../live/signals.js";
+import { signal, signalReport } from "../live/signals.js";
 import { notAllowed, notFound, Refusal } from "../refusal.js";
 import { findReport, findVisibleReport } from "../reports/store.js";
 import { prepareImage } from "./image.js";
@@ -21,7 +21,7 @@ export async function placeOnAction(db, user, id) {
   const action = await findVisibleAction(db, user, id);
   if (!worksOn(user, action)) throw notAllowed();
   if (action.status === "cancelled") throw new Refusal(409, "photos:action_cancelled");
-  return { report: await findReport(db, action.reportId), actionId: id };
+  return { report: await findReport(db, action.reportId), actionId: id, ownerId: action.ownerId };
 }
 
 /** The photo already stored under `clientId`, if any; otherwise there must be room for one more. */
@@ -51,6 +51,7 @@ export async function addPhoto(ctx, { orgId, findPlace, clientId, bytes }) {
     const row = { id: newId(), reportId: report.id, actionId, clientId, at: tx.now, ...image };
     await tx.db.insertInto("photos").values(row).execute();
     signalReport(tx, report, "reports", ...(actionId ? ["actions"] : []));
+    if (actionId) signal(tx, [place.ownerId], "actions");
     return { photo: presentPhoto(row), created: true };
   });
 }

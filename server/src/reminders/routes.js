@@ -42,9 +42,15 @@ export default async function reminderRoutes(app) {
 
   app.post(
     "/schedules",
-    forManagers({ summary: "Add a schedule", body: newSchedule, response: { 201: schedule } }),
-    async ({ org, body }, reply) =>
-      reply.code(201).send(present(await ctx.write(org.id, (tx) => addSchedule(tx, body)))),
+    forManagers({
+      summary: "Add a schedule; 200 for a repeated clientId",
+      body: newSchedule,
+      response: { 200: schedule, 201: schedule },
+    }),
+    async ({ org, body }, reply) => {
+      const { created, row } = await ctx.write(org.id, (tx) => addSchedule(tx, body));
+      return reply.code(created ? 201 : 200).send(present(row));
+    },
   );
 
   app.patch(

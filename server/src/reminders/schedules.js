@@ -1,5 +1,5 @@
 import { fieldProblems, problem } from "@osr/domain/fields";
-import { newSchedule } from "@osr/domain/reminders";
+import { wholeSchedule } from "@osr/domain/reminders";
 import { v7 } from "uuid";
 import { signalMembers } from "../live/signals.js";
 import { checkAreaIds } from "../areas/areas.js";
@@ -35,7 +35,15 @@ function saved(tx, id) {
   return findSchedule(tx, id);
 }
 
+/** A repeated `clientId` gives the schedule that it made. */
 export async function addSchedule(tx, given) {
+  const earlier = await tx.db
+    .selectFrom("schedules")
+    .select("id")
+    .where("orgId", "=", tx.org.id)
+    .where("clientId", "=", given.clientId ?? null)
+    .executeTakeFirst();
+  if (earlier) return { created: false, row: await findSchedule(tx, earlier.id) };
   await checkForm(tx, given.templateId);
   await checkAreaIds(tx, given.areaIds);
   const schedule = { ...given, id: v7(), timezone: given.timezone ?? tx.org.timezone };
@@ -48,7 +56,7 @@ export async function addSchedule(tx, given) {
       areaIds: JSON.stringify(schedule.areaIds),
     })
     .execute();
-  return saved(tx, schedule.id);
+  return { created: true, row: await saved(tx, schedule.id) };
 }
 
 /** For when the occurrences that they answered will never come. */
@@ -57,7 +65,7 @@ const dropEarlyAnswers = ({ db, now }, id) =>
 
 export async function changeSchedule(tx, id, change) {
   const before = await findSchedule(tx, id);
-  const { data: after, error } = newSchedule.safeParse({ ...before, ...change });
+  const { data: after, error } = wholeSchedule.safeParse({ ...before, ...change });
   if (error) throw invalid(fieldProblems(error));
   const differs = (field) => after[field] !== before[field];
   if (differs("templateId")) await checkForm(tx, after.templateId);

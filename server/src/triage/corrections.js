@@ -39,6 +39,7 @@ async function refile(tx, user, report, { patch, areas, kind, note }) {
 export async function correctReport(tx, user, report, { note, ...wanted }) {
   requireStep(tx, user, report, "correct");
   const changed = CORRECTABLE.filter((name) => name in wanted && wanted[name] !== report[name]);
+  if (changed.length === 0 && note) throw invalid({ note: { key: "triage:nothing_corrected" } });
   if (changed.length === 0) return;
 
   const areas = await areasWith(tx, report.areaId, wanted.areaId);

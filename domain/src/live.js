@@ -1,0 +1,37 @@
+/*
+ * A resource is the first word of a path of the API, such as "reports", and the first part of the
+ * key of every query that reads it. A signal names the resource that has changed.
+ */
+
+/** "/response-times" is "responseTimes". */
+export const resourceOf = (path) =>
+  path.split(/[/?]/)[1].replace(/-(.)/g, (dash, letter) => letter.toUpperCase());
+
+/**
+ * The other signals that make each resource out of date, beside its own. A resource that is not
+ * listed follows every signal, so forgetting one costs requests and never shows old data.
+ */
+const ALSO_FOLLOWS = {
+  actions: [],
+  areas: [],
+  me: [],
+  members: [],
+  notifications: ["actions"],
+  reminders: [],
+  reports: [],
+  responseTimes: [],
+  schedules: ["templates"],
+  templates: [],
+  training: [],
+  users: [],
+};
+
+export const outdates = (signal, resource) =>
+  signal === resource || (ALSO_FOLLOWS[resource]?.includes(signal) ?? true);
+
+/**
+ * What all of a person's replies depend on, from `GET /me`. Once it changes, any reply that was
+ * kept may hold a name that is gone or a record that is no longer theirs to see.
+ */
+export const stampOf = ({ user, org }) =>
+  JSON.stringify([org.namesVersion, org.timezone, user.role, user.areaIds]);
