@@ -10,7 +10,7 @@ const executablePath = process.env.PATH.split(delimiter)
 export default defineConfig({
   testDir: "e2e",
   fullyParallel: true,
-  workers: process.env.CI ? 2 : 1,
+  workers: process.env.CI ? "100%" : 1,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 15_000 },

@@ -12,12 +12,21 @@ const TRANSFORMED = [
   "uuid",
 ];
 
+// What these tests exercise has no code for one platform alone, so they run under Android only.
+const SAME_ON_BOTH = [
+  "account/(addresses|deletion|session)",
+  "common/(cache|permissions|screens|texts)",
+  "reporting/queue",
+  "upgrade/",
+];
+
 const project = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch: ["<rootDir>/test/**/*.test.js"],
+    testPathIgnorePatterns: platform === "ios" ? SAME_ON_BOTH.map((path) => `/test/${path}`) : [],
     setupFilesAfterEnv: ["<rootDir>/test/support/setup.js"],
     transform: { "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
     transformIgnorePatterns: [

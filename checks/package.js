@@ -4,7 +4,7 @@
  */
 import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
-import { readdirSync, writeFileSync } from "node:fs";
+import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
 import { pathToFileURL } from "node:url";
@@ -12,8 +12,18 @@ import { ROOT } from "../scripts/commands.js";
 import { createPlant } from "../server/test/support/plant.js";
 import { osr, spawnServer, temporaryFolder } from "../server/test/support/process.js";
 
-// SQLite compiles in seconds instead of minutes when it is not optimised.
-const env = { ...process.env, CFLAGS: "-O0", CXXFLAGS: "-O0" };
+/** A folder from which SQLite's driver takes this checkout's binary instead of compiling again. */
+function prebuiltSqlite() {
+  const folder = temporaryFolder();
+  const cwd = join(ROOT, "node_modules/better-sqlite3");
+  const { version } = JSON.parse(readFileSync(join(cwd, "package.json")));
+  const { versions, platform, arch } = process;
+  const name = `better-sqlite3-v${version}-node-v${versions.modules}-${platform}-${arch}.tar.gz`;
+  execFileSync("tar", ["-czf", join(folder, name), "build/Release/better_sqlite3.node"], { cwd });
+  return folder;
+}
+
+const env = { ...process.env, npm_config_better_sqlite3_local_prebuilds: prebuiltSqlite() };
 const npm = (cwd, ...args) =>
   execFileSync("npm", [...args, "--no-audit", "--no-fund"], { cwd, env, stdio: "pipe" });
 

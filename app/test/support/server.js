@@ -1,17 +1,8 @@
 import { fork } from "node:child_process";
 import { once } from "node:events";
 
-const running = new Set();
-
-afterEach(() => Promise.all([...running].map((close) => close())));
-
-/**
- * A real stand-in server in a process of its own, ended with the test. It has `url`, `clock`,
- * `guest`, `signIn`, `runJobs`, `printed()` and `createPlant()` as in server/test/support, except
- * that every function, at any depth, returns a promise. After `breakDatabase()` every signed-in
- * request fails.
- */
-export async function startServer(options = {}) {
+/** One process holds all the servers of a test file, since starting it is what takes time. */
+function startProcess() {
   const child = fork(`${__dirname}/serverProcess.mjs`, { execArgv: [] });
   const exited = once(child, "exit");
   const waiting = [];
@@ -35,11 +26,23 @@ export async function startServer(options = {}) {
   });
   exited.then(() => waiting.forEach(({ reject }) => reject(new Error("The server has ended"))));
 
-  async function close() {
-    running.delete(close);
-    child.kill();
-    await exited;
-  }
-  running.add(close);
-  return { ...(await remoteFunction(0)(options)), close };
+  return { start: remoteFunction(0), end: () => child.kill() && exited };
+}
+
+let serverProcess;
+const servers = [];
+
+afterEach(() => Promise.all(servers.splice(0).map(({ close }) => close())));
+afterAll(() => serverProcess?.end());
+
+/**
+ * A real stand-in server in another process, closed with the test. It has `url`, `clock`, `guest`,
+ * `signIn`, `runJobs`, `close`, `printed()` and `createPlant()` as in server/test/support, except
+ * that every function, at any depth, returns a promise. After `breakDatabase()` every signed-in
+ * request fails.
+ */
+export async function startServer(options = {}) {
+  const server = await (serverProcess ??= startProcess()).start(options);
+  servers.push(server);
+  return server;
 }

@@ -6,11 +6,21 @@ import { startServer } from "../../../server/test/support/server.js";
 const functions = [
   async (options) => {
     const server = await startServer(null, options);
-    const { url, clock, guest, signIn, runJobs } = server;
+    const { url, clock, guest, signIn, runJobs, close } = server;
     const printed = () => server.printed;
     const plant = (given) => createPlant(server, given);
     const breakDatabase = () => server.ctx.db.schema.dropTable("sessions").execute();
-    return { breakDatabase, url, clock, guest, signIn, runJobs, printed, createPlant: plant };
+    return {
+      breakDatabase,
+      url,
+      clock,
+      guest,
+      signIn,
+      runJobs,
+      close,
+      printed,
+      createPlant: plant,
+    };
   },
 ];
 
