@@ -85,7 +85,25 @@ export const followsAction = (user, action) =>
 
 const seesAction = (user, action) => ownsAction(user, action) || seesReport(user, action);
 
-const onAnyAction = (rule) => (user, course) => course.actions.some((each) => rule(user, each));
+/** A course stays its planner's wherever its reports go, for as long as they handle reports at all. */
+const plannedBy = (user, course) => course.plannerId === user.id && can(user, "triage");
+
+/** Whether a rule holds for all of a course's open `actions`, or for all of them once none is open. */
+function onEveryAction(rule, user, { actions }) {
+  const open = actions.filter((action) => action.status === "open");
+  return (open.length > 0 ? open : actions).every((action) => rule(user, action));
+}
+
+const seesCourse = (user, course) =>
+  course.ownerId === user.id ||
+  plannedBy(user, course) ||
+  course.actions.some((action) => followsAction(user, action));
+
+const handlesCourse = (user, course) =>
+  plannedBy(user, course) || onEveryAction(handlesReport, user, course);
+
+const worksOnCourse = (user, course) =>
+  course.ownerId === user.id || plannedBy(user, course) || onEveryAction(worksOn, user, course);
 
 /** What a route can need on each kind of record. Only `read` follows from sight. */
 const VERBS = {
@@ -95,8 +113,8 @@ const VERBS = {
     actAsAuthor: wroteReport,
     takePart: (user, report) => wroteReport(user, report) || handlesReport(user, report),
   },
-  action: { read: seesAction, work: worksOn, handle: handlesReport },
-  course: { read: onAnyAction(followsAction), work: onAnyAction(worksOn) },
+  action: { read: seesAction, work: worksOn },
+  course: { read: seesCourse, work: worksOnCourse, handle: handlesCourse },
   // A photo carries the `ownerId` of the action that it shows, if it shows one.
   photo: { read: seesAction },
 };

@@ -1,20 +1,11 @@
-import { handlesReport } from "@osr/domain/access";
 import { stepsFor } from "@osr/domain/steps";
 import { notifyOwner } from "../notifications/actions.js";
-import { notAllowed } from "../refusal.js";
-import { findVisibleReport } from "../reports/store.js";
 import { translatorFor } from "../texts.js";
 import { moveReport, notPossibleNow } from "../workflow/moves.js";
 import { applyChange } from "./change.js";
 import { checkOwner } from "./queries.js";
 import { settleReport } from "./settle.js";
 import { insertAction, recordStep, todayOf } from "./store.js";
-
-export async function findHandledReport(tx, user, id) {
-  const report = await findVisibleReport(tx.db, user, id);
-  if (!handlesReport(user, report)) throw notAllowed();
-  return report;
-}
 
 /** Adds an open action, and moves its report as far as `action_planned`. */
 export async function planAction(tx, user, found, given) {
@@ -29,22 +20,21 @@ export async function planAction(tx, user, found, given) {
   return { action, report: await settleReport(tx, report, user) };
 }
 
-/** Runs `create(report)` unless this `clientId` has already made an action on the report. */
-async function once(tx, user, reportId, clientId, create) {
-  const report = await findHandledReport(tx, user, reportId);
+/** Runs `create()` unless this `clientId` has already made an action on the report. */
+async function once(tx, report, clientId, create) {
   const repeated =
     clientId &&
     (await tx.db
       .selectFrom("actions")
       .select("id")
-      .where("reportId", "=", reportId)
+      .where("reportId", "=", report.id)
       .where("clientId", "=", clientId)
       .executeTakeFirst());
-  return { id: (repeated || (await create(report))).id, created: !repeated };
+  return { id: (repeated || (await create())).id, created: !repeated };
 }
 
-export const addAction = (tx, user, reportId, given) =>
-  once(tx, user, reportId, given.clientId, async (report) => {
+export const addAction = (tx, user, report, given) =>
+  once(tx, report, given.clientId, async () => {
     await checkOwner(tx, given.ownerId);
     const { action } = await planAction(tx, user, report, given);
     await notifyOwner(tx, action, user, "assignment");
@@ -58,12 +48,12 @@ async function addDone(tx, user, found, { doneNote, ...given }) {
   return action;
 }
 
-export const addSpotFix = (tx, user, reportId, given) =>
-  once(tx, user, reportId, given.clientId, (report) => addDone(tx, user, report, given));
+export const addSpotFix = (tx, user, report, given) =>
+  once(tx, report, given.clientId, () => addDone(tx, user, report, given));
 
 /** A check that found nothing to fix is a done action, so the report resolves by the usual moves. */
-export const addNoFix = (tx, user, reportId, { clientId, note }) =>
-  once(tx, user, reportId, clientId, (report) => {
+export const addNoFix = (tx, user, report, { clientId, note }) =>
+  once(tx, report, clientId, () => {
     if (!stepsFor(user, report, tx.now).includes("no_fix")) throw notPossibleNow();
     const title = translatorFor(user.language)("actions:no_fix_title");
     return addDone(tx, user, report, { clientId, title, doneNote: note, noFix: true });

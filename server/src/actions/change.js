@@ -1,9 +1,8 @@
 import { handlesReport } from "@osr/domain/access";
-import { worksOn } from "@osr/domain/actions";
 import { notifyOwner } from "../notifications/actions.js";
 import { notAllowed, Refusal } from "../refusal.js";
 import { findReport } from "../reports/store.js";
-import { checkOwner, findVisibleAction } from "./queries.js";
+import { checkOwner } from "./queries.js";
 import { settleCourse } from "./settle-course.js";
 import { checkCancelling, settleReport } from "./settle.js";
 import { recordStep, todayOf, updateAction } from "./store.js";
@@ -73,12 +72,11 @@ export async function notifyChange(tx, user, before, after, change) {
   await tell(after, "assignment");
 }
 
-export async function changeAction(tx, user, id, change) {
-  const action = await findVisibleAction(tx.db, user, id);
+/** Whoever works on an action may finish it. Any other change is for those who handle its report. */
+export async function changeAction(tx, user, action, change) {
   const edits = editsOf(action, change);
   const edited = Object.keys(edits).length > 0;
-  const allowed = edited || change.status === "cancelled" ? handlesReport : worksOn;
-  if (!allowed(user, action)) throw notAllowed();
+  if ((edited || change.status === "cancelled") && !handlesReport(user, action)) throw notAllowed();
   if (action.status !== "open") {
     // A request whose reply was lost may come again.
     const sameNote = reasonOf(change) === (action.doneNote ?? action.cancelReason);

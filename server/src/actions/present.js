@@ -1,8 +1,8 @@
-import { handlesReport, seesReport } from "@osr/domain/access";
-import { worksOn } from "@osr/domain/actions";
+import { handlesReport, seesReport, worksOn } from "@osr/domain/access";
 import { isOverdue } from "@osr/domain/status";
 import { prepared } from "../db/prepared.js";
 import { presentPerson } from "../reports/present.js";
+import { ACCESS_COLUMNS } from "../reports/scope.js";
 import { toIso } from "../time.js";
 
 /** Actions with what `presentAction` needs of their report, area and owner. */
@@ -13,7 +13,7 @@ export const selectActions = (db) =>
     .leftJoin("users as owner", "owner.id", "actions.ownerId")
     .leftJoin("areas as area", "area.id", "actions.areaId")
     .selectAll("actions")
-    .select(["reports.number", "reports.summary", "reports.authorId", "area.name as areaName"])
+    .select(["reports.number", "reports.summary", ...ACCESS_COLUMNS, "area.name as areaName"])
     .select(["owner.displayName as ownerName", "owner.active as ownerActive"]);
 
 export function presentAction(viewer, row) {

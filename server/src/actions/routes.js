@@ -12,31 +12,33 @@ import { pageOf } from "@osr/domain/fields";
 import { idParams } from "../http/schemas.js";
 import { photosOf } from "../reports/photos.js";
 import { viewerOf } from "../reports/present.js";
+import { onReport } from "../reports/verbs.js";
 import { addAction, addNoFix, addSpotFix } from "./add.js";
 import { changeAction } from "./change.js";
 import { countActions, listActions } from "./list.js";
 import { presentAction } from "./present.js";
-import { findVisibleAction } from "./queries.js";
+import { findAction, onAction } from "./queries.js";
 import { cancellingResolves } from "./settle.js";
 
 export default async function actionRoutes(app) {
   const { ctx } = app;
 
-  async function loadAction(db, request, id) {
-    const row = await findVisibleAction(db, request.user, id);
-    const photos = (await photosOf(db, row.reportId)).filter((photo) => photo.actionId === id);
+  async function presentInFull(db, request, row) {
+    const photos = (await photosOf(db, row.reportId)).filter((photo) => photo.actionId === row.id);
     const shown = presentAction(viewerOf(ctx, request), row);
     const resolves = shown.canEdit && (await cancellingResolves(db, [row]));
     return { ...shown, photos, cancellingResolves: resolves };
   }
 
   const adding = (summary, body, add) => ({
+    config: { needs: onReport("handle") },
     schema: { summary, params: idParams, body, response: { 200: actionDetail, 201: actionDetail } },
     handler: (request, reply) =>
       ctx.write(request.org.id, async (tx) => {
-        const { id, created } = await add(tx, request.user, request.params.id, request.body);
+        const report = await request.findRecord(tx.db);
+        const { id, created } = await add(tx, request.user, report, request.body);
         reply.code(created ? 201 : 200);
-        return loadAction(tx.db, request, id);
+        return presentInFull(tx.db, request, await findAction(tx.db, id));
       }),
   });
 
@@ -59,7 +61,7 @@ export default async function actionRoutes(app) {
     "/actions",
     {
       schema: {
-        summary: "Actions that one owns or handles: open ones by due date, then the finished",
+        summary: "Actions that one owns or oversees: open ones by due date, then the finished",
         querystring: actionQuery,
         response: { 200: pageOf(action) },
       },
@@ -81,13 +83,17 @@ export default async function actionRoutes(app) {
 
   app.get(
     "/actions/:id",
-    { schema: { summary: "One action", params: idParams, response: { 200: actionDetail } } },
-    (request) => loadAction(ctx.db, request, request.params.id),
+    {
+      config: { needs: onAction("read") },
+      schema: { summary: "One action", params: idParams, response: { 200: actionDetail } },
+    },
+    (request) => presentInFull(ctx.db, request, request.record),
   );
 
   app.patch(
     "/actions/:id",
     {
+      config: { needs: onAction("work") },
       schema: {
         summary: "Finish, cancel, reassign, reschedule or reword an open action",
         params: idParams,
@@ -97,8 +103,8 @@ export default async function actionRoutes(app) {
     },
     (request) =>
       ctx.write(request.org.id, async (tx) => {
-        await changeAction(tx, request.user, request.params.id, request.body);
-        return loadAction(tx.db, request, request.params.id);
+        await changeAction(tx, request.user, await request.findRecord(tx.db), request.body);
+        return presentInFull(tx.db, request, await findAction(tx.db, request.params.id));
       }),
   );
 }

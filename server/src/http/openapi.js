@@ -45,7 +45,7 @@ function whoMayCall(access) {
 
 function transform(input) {
   const { schema, url } = jsonSchemaTransform(input);
-  const { access = "member" } = input.route.config ?? {};
+  const { access = "member", needs } = input.route.config ?? {};
   return {
     url,
     schema: {
@@ -54,6 +54,7 @@ function transform(input) {
       description: [schema.description, whoMayCall(access)].filter(Boolean).join(" "),
       response: { ...successesOf(schema), default: FAILURE },
       security: access === "public" ? [] : [{ bearer: [] }],
+      ...(needs && { "x-needs": `${needs.kind}.${needs.verb}` }),
       tags: [url.split("/")[1]],
     },
   };

@@ -26,7 +26,7 @@ export function alertsOf(action, staff, today) {
   const escalationDay = addDays(dueDate, ESCALATION_DAYS);
   const escalates = !action.escalated && today >= escalationDay;
   const managers = escalates ? idsOf(staff.managers) : [];
-  const nearest = [ownerId, ...idsOf(staff.inChargeOf(action.areaId).users)];
+  const nearest = [ownerId, ...idsOf(staff.handlersOf(action))];
   const newlyLate = action.alertOn <= firstLateDay;
   const reminded = newlyLate ? nearest.filter((userId) => !managers.includes(userId)) : [];
   const escalated = action.escalated || escalates;

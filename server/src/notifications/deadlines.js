@@ -18,7 +18,7 @@ const BATCHES_A_RUN = 100;
 const dueActions = (db, org, now) =>
   db
     .selectFrom("actions")
-    .select(["id", "reportId", "areaId", "ownerId", "dueDate", "alertOn", "escalated"])
+    .selectAll()
     .where("orgId", "=", org.id)
     .where("alertOn", "<=", dayOf(now, org.timezone))
     .orderBy("alertOn")

@@ -3,7 +3,7 @@ import { MOST_UNREAD } from "@osr/domain/notifications";
 import { z } from "zod";
 import { readCursor, toPage } from "../http/paging.js";
 import { signal } from "../live/signals.js";
-import { handledBy, seenBy } from "../reports/scope.js";
+import { followedBy, seenBy } from "../reports/scope.js";
 import { toIso } from "../time.js";
 
 /** A user's notifications, without those about what they can no longer see. */
@@ -20,7 +20,7 @@ const visibleTo = (db, user) =>
         .then(seenBy(user)(eb))
         .when("note.kind", "=", "action_withdrawn")
         .then(eb.lit(true))
-        .else(eb.or([eb("actions.ownerId", "=", user.id), handledBy(user)(eb)]))
+        .else(followedBy(user)(eb))
         .end(),
     );
 

@@ -29,7 +29,7 @@ const mailsFor = (report, notes) =>
 
 /** Whoever wrote an urgent report, managers hear of it too: its author may be the only one in charge. */
 const alerted = (staff, report) =>
-  idsOf([...staff.inChargeOf(report.areaId).users, ...(isUrgent(report) ? staff.managers : [])]);
+  idsOf([...staff.handlersOf(report), ...(isUrgent(report) ? staff.managers : [])]);
 
 /** Tells whoever is in charge of each new report, and starts its response time. */
 export async function notifySubmitted(tx, reports) {
@@ -38,7 +38,7 @@ export async function notifySubmitted(tx, reports) {
   const notes = [];
   const mails = [];
   for (const report of reports) {
-    const { attended } = staff.inChargeOf(report.areaId);
+    const attended = staff.isAttended(report.areaId);
     const note = { kind: arrivalKind(report, attended), reportId: report.id };
     const own = notesFor(alerted(staff, report), report.authorId, note);
     notes.push(...own);
@@ -66,7 +66,7 @@ function newsKind({ status, duplicateOfId, fixWorked, noFix }) {
 export async function notifyMoved(tx, before, after, by) {
   const about = { reportId: after.id, status: after.status };
   if (before.status === "resolved" && after.status === "in_review") {
-    const { users } = (await loadStaff(tx)).inChargeOf(after.areaId);
+    const users = (await loadStaff(tx)).handlersOf(after);
     await insertRows(
       tx.db,
       "awaitedResponses",
@@ -87,10 +87,11 @@ export async function notifyMoved(tx, before, after, by) {
   await notify(tx, notesFor([after.authorId], by.id, { kind: newsKind(after), ...about }));
 }
 
-/** Tells the author, those in charge and anyone in `alsoIds`, such as earlier commenters. */
+/** Tells the author, those in charge and the earlier commenters in `alsoIds` who still handle it. */
 export async function notifyCommented(tx, report, by, alsoIds = []) {
-  const { users } = (await loadStaff(tx)).inChargeOf(report.areaId);
-  const readers = [report.authorId, ...idsOf(users), ...alsoIds];
+  const staff = await loadStaff(tx);
+  const handlers = [...staff.handlersOf(report), ...staff.handlersAmong(alsoIds, report)];
+  const readers = [report.authorId, ...idsOf(handlers)];
   await notify(tx, notesFor(readers, by.id, { kind: "comment", reportId: report.id }));
   signalReport(tx, report, "reports");
 }
@@ -111,7 +112,7 @@ export async function notifyCorrected(tx, before, after, by) {
   const raised = urgent && !isUrgent(before);
   if (!rerouted && !raised) return;
   const staff = await loadStaff(tx);
-  const readers = raised ? alerted(staff, after) : idsOf(staff.inChargeOf(after.areaId).users);
+  const readers = raised ? alerted(staff, after) : idsOf(staff.handlersOf(after));
   const kind = raised ? "urgent_report" : "rerouted";
   const notes = notesFor(readers, by.id, { kind, reportId: after.id });
   await notify(tx, notes);

@@ -1,4 +1,4 @@
-import { can } from "@osr/domain/access";
+import { assignedAreas, can, handlesReport } from "@osr/domain/access";
 import { ROLES } from "@osr/domain/model";
 import { prepared } from "../db/prepared.js";
 
@@ -9,28 +9,34 @@ export const idsOf = (users) => users.map((user) => user.id);
 const staffOf = prepared((db, orgId) =>
   db
     .selectFrom("users")
-    .select(["id", "role", "areaIds", "joinedAt"])
+    .select(["id", "orgId", "role", "areaIds", "joinedAt"])
     .where("orgId", "=", orgId)
     .where("role", "in", TRIAGE_ROLES)
     .where("active", "=", true),
 );
 
-/** The organisation's active managers, and who is in charge of each area, from one query. */
+const attends = (user) => user.role === "supervisor" && user.joinedAt !== null;
+
+/** The organisation's active managers, and whom to tell about each report, from one query. */
 export async function loadStaff(tx) {
   const staff = await staffOf(tx.db, tx.org.id);
-  const managers = staff.filter((user) => can(user, "seeAllAreas"));
-  const byArea = new Map();
+  const managers = staff.filter((user) => can(user, "handleAllAreas"));
+  const assignedTo = (areaId) => staff.filter((user) => assignedAreas(user).includes(areaId));
 
-  /** Those assigned to the area; until a supervisor among them has signed in, every manager too. */
-  function inChargeOf(areaId) {
-    if (!byArea.has(areaId)) {
-      const assigned = staff.filter((user) => user.areaIds.includes(areaId));
-      const attended = assigned.some(
-        (user) => user.role === "supervisor" && user.joinedAt !== null,
-      );
-      byArea.set(areaId, { attended, users: attended ? assigned : [...assigned, ...managers] });
-    }
-    return byArea.get(areaId);
-  }
-  return { managers, inChargeOf };
+  return {
+    managers,
+
+    /** Whether the area has a supervisor who has signed in. */
+    isAttended: (areaId) => assignedTo(areaId).some(attends),
+
+    /** Those of the report's area who handle it, and every manager unless one of those attends. */
+    handlersOf(report) {
+      const assigned = assignedTo(report.areaId).filter((user) => handlesReport(user, report));
+      return assigned.some(attends) ? assigned : [...assigned, ...managers];
+    },
+
+    /** Those of these users who handle the report today. */
+    handlersAmong: (userIds, report) =>
+      staff.filter((user) => userIds.includes(user.id) && handlesReport(user, report)),
+  };
 }

@@ -67,8 +67,8 @@ export default async function organisationRoutes(app) {
     },
     async ({ org, query }) => {
       const page = await pageByName(areasOf(ctx.db, org.id), query);
-      const { inChargeOf } = await loadStaff({ db: ctx.db, org });
-      for (const item of page.items) item.supervised = inChargeOf(item.id).attended;
+      const { isAttended } = await loadStaff({ db: ctx.db, org });
+      for (const item of page.items) item.supervised = isAttended(item.id);
       return page;
     },
   );

@@ -5,7 +5,7 @@ import { countReports } from "./counts.js";
 import { listReports } from "./list.js";
 import { viewerOf } from "./present.js";
 import { similarReports } from "./similar.js";
-import { findVisibleReport } from "./store.js";
+import { onReport } from "./verbs.js";
 
 export default async function reportRoutes(app) {
   const { ctx } = app;
@@ -37,6 +37,7 @@ export default async function reportRoutes(app) {
   app.get(
     "/reports/:id/similar",
     {
+      config: { needs: onReport("read") },
       schema: {
         summary: "Reports like this one",
         params: idParams,
@@ -44,8 +45,7 @@ export default async function reportRoutes(app) {
       },
     },
     async (request) => {
-      const report = await findVisibleReport(ctx.db, request.user, request.params.id);
-      const items = await similarReports(ctx.db, viewerOf(ctx, request), report);
+      const items = await similarReports(ctx.db, viewerOf(ctx, request), request.record);
       return { items, nextCursor: null };
     },
   );

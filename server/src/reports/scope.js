@@ -1,4 +1,4 @@
-import { ACCESS_FIELDS, handlingReach, readingReach } from "@osr/domain/access";
+import { ACCESS_FIELDS, can, handlingReach, readingReach } from "@osr/domain/access";
 import { sql } from "kysely";
 
 /* The rule in `domain/src/access.js` as SQL. Every query that picks reports for a person starts here. */
@@ -56,3 +56,21 @@ export const seenBy = (user) => (eb) =>
 /** `followsAction` as a condition on `actions`. */
 export const followedBy = (user) => (eb) =>
   eb.or([eb("actions.ownerId", "=", user.id), overseenBy(user, "actions")(eb)]);
+
+/** `seesCourse` as a condition on `courses`. */
+export const courseSeenBy = (user) => (eb) => {
+  const followedActions = eb
+    .selectFrom("actions")
+    .select("actions.id")
+    .whereRef("actions.courseId", "=", "courses.id")
+    // As one expression, so that no index on these is preferred to the course's.
+    .where((inner) => inner.fn.coalesce(followedBy(user)(inner), inner.lit(false)));
+  return eb.and([
+    eb("courses.orgId", "=", user.orgId),
+    eb.or([
+      eb("courses.ownerId", "=", user.id),
+      ...(can(user, "triage") ? [eb("courses.plannerId", "=", user.id)] : []),
+      eb.exists(followedActions),
+    ]),
+  ]);
+};

@@ -12,7 +12,13 @@ import {
 } from "@osr/domain/training";
 import { idParams } from "../http/schemas.js";
 import { viewerOf } from "../reports/present.js";
-import { listCourses, listPossibleAttendees, loadCourse } from "./courses.js";
+import {
+  courseInFull,
+  findCourse,
+  listCourses,
+  listPossibleAttendees,
+  onCourse,
+} from "./courses.js";
 import { listNeeds, listRequests } from "./needs.js";
 import { changeCourse, planCourse } from "./service.js";
 
@@ -21,6 +27,9 @@ const onePage = (items) => ({ items, nextCursor: null });
 
 export default async function trainingRoutes(app) {
   const { ctx } = app;
+
+  const loadCourse = async (db, request, id) =>
+    courseInFull(db, viewerOf(ctx, request), await findCourse(db, id));
 
   app.get(
     "/training/needs",
@@ -52,7 +61,7 @@ export default async function trainingRoutes(app) {
     "/training/courses",
     {
       schema: {
-        summary: "Courses that one runs or planned, or with an action that one owns or handles",
+        summary: "Courses that one runs or planned, or with an action that one owns or oversees",
         querystring: courseQuery,
         response: { 200: pageOf(course) },
       },
@@ -74,19 +83,23 @@ export default async function trainingRoutes(app) {
       ctx.write(request.org.id, async (tx) => {
         const { id, created } = await planCourse(tx, request.user, request.body);
         reply.code(created ? 201 : 200);
-        return loadCourse(tx.db, viewerOf(ctx, request), id);
+        return loadCourse(tx.db, request, id);
       }),
   );
 
   app.get(
     "/training/courses/:id",
-    { schema: { summary: "One course", params: idParams, response: { 200: courseDetail } } },
-    (request) => loadCourse(ctx.db, viewerOf(ctx, request), request.params.id),
+    {
+      config: { needs: onCourse("read") },
+      schema: { summary: "One course", params: idParams, response: { 200: courseDetail } },
+    },
+    (request) => courseInFull(ctx.db, viewerOf(ctx, request), request.record),
   );
 
   app.get(
     "/training/courses/:id/members",
     {
+      config: { needs: onCourse("work") },
       schema: {
         summary: "Active members by name, for whoever records this course's attendance",
         params: idParams,
@@ -94,12 +107,13 @@ export default async function trainingRoutes(app) {
         response: { 200: pageOf(member) },
       },
     },
-    ({ user, params, query }) => listPossibleAttendees(ctx.db, user, params.id, query),
+    ({ record, query }) => listPossibleAttendees(ctx.db, record, query),
   );
 
   app.patch(
     "/training/courses/:id",
     {
+      config: { needs: onCourse("work") },
       schema: {
         summary: "Complete, cancel, reassign or reschedule a course with its actions",
         params: idParams,
@@ -109,8 +123,8 @@ export default async function trainingRoutes(app) {
     },
     (request) =>
       ctx.write(request.org.id, async (tx) => {
-        await changeCourse(tx, request.user, request.params.id, request.body);
-        return loadCourse(tx.db, viewerOf(ctx, request), request.params.id);
+        await changeCourse(tx, request.user, await request.findRecord(tx.db), request.body);
+        return loadCourse(tx.db, request, request.params.id);
       }),
   );
 }

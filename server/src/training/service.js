@@ -1,14 +1,17 @@
+import { may } from "@osr/domain/access";
 import { v7 as newId } from "uuid";
-import { findHandledReport, planAction } from "../actions/add.js";
+import { planAction } from "../actions/add.js";
 import { applyChange, notifyChange } from "../actions/change.js";
 import { checkOwner } from "../actions/queries.js";
 import { checkCancelling } from "../actions/settle.js";
 import { todayOf } from "../actions/store.js";
+import { findAllowed } from "../http/guard.js";
 import { signal } from "../live/signals.js";
 import { notifyOwner } from "../notifications/actions.js";
 import { invalid, notAllowed, Refusal } from "../refusal.js";
 import { findReport } from "../reports/store.js";
-import { findCourse, findPeople } from "./courses.js";
+import { onReport } from "../reports/verbs.js";
+import { findPeople } from "./courses.js";
 
 const findRepeated = (tx, user, clientId) =>
   tx.db
@@ -31,7 +34,7 @@ export async function planCourse(tx, user, { clientId = null, reportIds, title, 
   const given = { title, ownerId, dueDate: date, controlLevel: "administrative" };
   const planned = [];
   for (const reportId of new Set(reportIds)) {
-    const report = await findHandledReport(tx, user, reportId);
+    const report = await findAllowed(tx.db, user, onReport("handle"), reportId);
     planned.push(await planAction(tx, user, report, { ...given, courseId: course.id }));
   }
   await notifyOwner(tx, planned[0].action, user, "assignment");
@@ -63,18 +66,17 @@ async function columnsAfter(tx, course, change) {
 }
 
 /** Changes a course, and makes the same change to each of its actions that is still open. */
-export async function changeCourse(tx, user, courseId, change) {
-  const course = await findCourse(tx.db, user, courseId);
+export async function changeCourse(tx, user, course, change) {
   const { status, doneNote, reason } = change;
   const ownerId = change.ownerId === course.ownerId ? undefined : change.ownerId;
   const dueDate = change.date === course.date ? undefined : change.date;
   const edits = ownerId || dueDate || status === "cancelled";
-  if (!(edits ? course.mayEdit : course.mayFinish)) throw notAllowed();
+  if (edits && !may(user, "handle", "course", course)) throw notAllowed();
   const addsAttendance = course.lacksAttendance && !edits && status !== "open";
   if (course.status !== "open" && !addsAttendance) throw new Refusal(409, "actions:course_ended");
   await checkCancelling(tx, course.open, change);
   const columns = await columnsAfter(tx, course, change);
-  await tx.db.updateTable("courses").set(columns).where("id", "=", courseId).execute();
+  await tx.db.updateTable("courses").set(columns).where("id", "=", course.id).execute();
   const forActions = { status, doneNote, reason, ownerId, dueDate };
   const told = new Set();
   for (const before of course.open) {

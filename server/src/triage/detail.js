@@ -1,9 +1,9 @@
-import { handlesReport, seesReport } from "@osr/domain/access";
+import { handlesReport } from "@osr/domain/access";
 import { disputeDaysLeft, stepsFor } from "@osr/domain/steps";
 import { actionsOfReport } from "../actions/present.js";
 import { prepared } from "../db/prepared.js";
+import { findAllowed, verbsOn } from "../http/guard.js";
 import { photosOf } from "../reports/photos.js";
-import { notFound } from "../refusal.js";
 import { presentSummary, withNames } from "../reports/present.js";
 import { findTemplateVersion } from "../templates/versions.js";
 import { toIso } from "../time.js";
@@ -46,11 +46,16 @@ export function detailOfNew(viewer, { report, template, event }) {
   return presentDetail(viewer, report, { template, events });
 }
 
-const findNamed = prepared((db, id) =>
+const namedRows = prepared((db, id) =>
   withNames(db.selectFrom("reports").selectAll("reports")).where("reports.id", "=", id),
 );
 
-async function detailOf(db, viewer, report) {
+const findNamed = async (db, id) => (await namedRows(db, id))[0];
+
+/** Like `onReport`, with the row that `detailOf` takes as the record. */
+export const onNamedReport = verbsOn("report", findNamed);
+
+export async function detailOf(db, viewer, report) {
   const { id, orgId, templateId, templateVersion } = report;
   return presentDetail(viewer, report, {
     template: await findTemplateVersion(db, orgId, templateId, templateVersion),
@@ -62,13 +67,10 @@ async function detailOf(db, viewer, report) {
   });
 }
 
-/** A report's detail, or a 404 if it is absent or outside the viewer's scope. */
-export async function loadDetail(db, viewer, id) {
-  const [report] = await findNamed(db, id);
-  if (!report || !seesReport(viewer.user, report)) throw notFound();
-  return detailOf(db, viewer, report);
-}
+/** A report's detail, or a 404 if it is absent or the viewer may not read it. */
+export const loadDetail = async (db, viewer, id) =>
+  detailOf(db, viewer, await findAllowed(db, viewer.user, onNamedReport("read"), id));
 
 /** The reply to a step that the viewer just took, even one that sent the report to another area. */
 export const detailAfterStep = async (db, viewer, id) =>
-  detailOf(db, viewer, ...(await findNamed(db, id)));
+  detailOf(db, viewer, await findNamed(db, id));

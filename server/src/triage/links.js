@@ -1,8 +1,8 @@
-import { seesReport, wroteReport } from "@osr/domain/access";
+import { ACCESS_FIELDS, seesReport, wroteReport } from "@osr/domain/access";
 import { prepared } from "../db/prepared.js";
 
 const MOST_LINKS = 50;
-const COLUMNS = ["id", "orgId", "number", "status", "summary", "areaId", "authorId"];
+const COLUMNS = ["id", "number", "status", "summary", ...ACCESS_FIELDS];
 
 function relationOf(report, other) {
   if (other.id === report.duplicateOfId) return "original";

@@ -11,43 +11,73 @@ import {
 } from "@osr/domain/triage";
 import { idParams } from "../http/schemas.js";
 import { viewerOf } from "../reports/present.js";
-import { findVisibleReport } from "../reports/store.js";
+import { onReport } from "../reports/verbs.js";
 import { saveCause, saveRemainingRisk, saveRisk } from "./assessment.js";
 import { addComment } from "./comments.js";
 import { correctReport } from "./corrections.js";
-import { detailAfterStep, loadDetail } from "./detail.js";
+import { detailAfterStep, detailOf, onNamedReport } from "./detail.js";
 import { linkRepeat, markDuplicate } from "./duplicates.js";
 import { changeStatus, confirmFix } from "./status.js";
 import { presentComment } from "./timeline.js";
 
+/** Each names the verb that it needs on the report. The step itself checks the status. */
 const STEP_ROUTES = [
-  ["POST", "/status", changeStatus, statusChange, "Start review, reject, dispute or close"],
-  ["POST", "/confirmation", confirmFix, null, "Confirm, as the author, that the fix worked"],
-  ["POST", "/duplicate", markDuplicate, duplicateMark, "Reject as a duplicate of another report"],
-  ["POST", "/repeat", linkRepeat, repeatLink, "Link as a resolved problem coming back"],
-  ["PATCH", "", correctReport, correction, "Correct the area, category or severity"],
-  ["PUT", "/risk", saveRisk, riskFactors, "Assess the risk by GTC 45"],
-  ["PUT", "/remaining-risk", saveRemainingRisk, riskFactors, "Assess the risk left after the fix"],
-  ["PUT", "/cause", saveCause, causeAnalysis, "Record the cause"],
+  [
+    "POST /status",
+    "takePart",
+    changeStatus,
+    statusChange,
+    "Start review, reject, dispute or close",
+  ],
+  [
+    "POST /confirmation",
+    "actAsAuthor",
+    confirmFix,
+    null,
+    "Confirm, as the author, that the fix worked",
+  ],
+  [
+    "POST /duplicate",
+    "handle",
+    markDuplicate,
+    duplicateMark,
+    "Reject as a duplicate of another report",
+  ],
+  ["POST /repeat", "handle", linkRepeat, repeatLink, "Link as a resolved problem coming back"],
+  ["PATCH", "handle", correctReport, correction, "Correct the area, category or severity"],
+  ["PUT /risk", "handle", saveRisk, riskFactors, "Assess the risk by GTC 45"],
+  [
+    "PUT /remaining-risk",
+    "handle",
+    saveRemainingRisk,
+    riskFactors,
+    "Assess the risk left after the fix",
+  ],
+  ["PUT /cause", "handle", saveCause, causeAnalysis, "Record the cause"],
 ];
 
 export default async function triageRoutes(app) {
   const { ctx } = app;
   const detailSchema = { params: idParams, response: { 200: reportDetail } };
 
-  const writeReport = ({ org, user, params }, work) =>
-    ctx.write(org.id, async (tx) => work(tx, await findVisibleReport(tx.db, user, params.id)));
+  const writeReport = (request, work) =>
+    ctx.write(request.org.id, async (tx) => work(tx, await request.findRecord(tx.db)));
 
   app.get(
     "/reports/:id",
-    { schema: { summary: "One report in full", ...detailSchema } },
-    (request) => loadDetail(ctx.db, viewerOf(ctx, request), request.params.id),
+    {
+      config: { needs: onNamedReport("read") },
+      schema: { summary: "One report in full", ...detailSchema },
+    },
+    (request) => detailOf(ctx.db, viewerOf(ctx, request), request.record),
   );
 
-  for (const [method, path, takeStep, body, summary] of STEP_ROUTES) {
+  for (const [route, verb, takeStep, body, summary] of STEP_ROUTES) {
+    const [method, path = ""] = route.split(" ");
     app.route({
       method,
       url: `/reports/:id${path}`,
+      config: { needs: onReport(verb) },
       schema: { summary, ...detailSchema, ...(body && { body }) },
       handler: (request) =>
         writeReport(request, async (tx, report) => {
@@ -60,6 +90,7 @@ export default async function triageRoutes(app) {
   app.post(
     "/reports/:id/comments",
     {
+      config: { needs: onReport("takePart") },
       schema: {
         summary: "Comment on a report; a repeated clientId gives the first comment",
         params: idParams,
