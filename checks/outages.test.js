@@ -151,7 +151,9 @@ test("a connection that goes silent is given up, and a slow one is not", onPostg
 test("a dead mail server is logged, and its mail goes out once when it is back", async (t) => {
   const smtp = await startMailServer(t);
   const { env } = await lastingDatabase(t);
-  const server = await spawnServer(t, ["serve"], { env: { ...env, SMTP_URL: smtp.url } });
+  const server = await spawnServer(t, ["serve", "--allow-new-orgs"], {
+    env: { ...env, SMTP_URL: smtp.url },
+  });
   const email = "first@north.example";
   await smtp.stop();
   await server.guest.post("/auth/code", { email });

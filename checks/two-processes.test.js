@@ -25,7 +25,7 @@ test("two processes share one PostgreSQL database", onPostgres, async (t) => {
   const { inbox, url: SMTP_URL } = await startMailServer(t);
   // Started together on an empty database, so both try to migrate it.
   const servers = await Promise.all(
-    [0, 1].map(() => spawnServer(t, ["serve"], { env: { ...env, SMTP_URL } })),
+    [0, 1].map(() => spawnServer(t, ["serve", "--allow-new-orgs"], { env: { ...env, SMTP_URL } })),
   );
   const [first, second] = servers;
   const on = (server, { token }) => createClient(server.url, token);

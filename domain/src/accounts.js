@@ -48,17 +48,18 @@ const newPassword = z.string().superRefine((value, context) => {
   if (found) addProblem(context, found);
 });
 const typedPassword = z.string().max(4000);
+const currentPassword = typedPassword.optional().describe("Needed if there is one");
+const typedCode = z
+  .string()
+  .overwrite((typed) => typed.replace(/\s/g, ""))
+  .max(20);
 
 export const codeRequest = z.object({ email });
 
 export const signInRequest = z
   .object({
     email,
-    code: z
-      .string()
-      .overwrite((typed) => typed.replace(/\s/g, ""))
-      .max(20)
-      .optional(),
+    code: typedCode.optional(),
     password: typedPassword.optional(),
     newPassword: newPassword.optional().describe("With a code: sets or resets the password"),
     cookie: z.boolean().default(false).describe("Keep the refresh token in an HttpOnly cookie"),
@@ -74,8 +75,11 @@ export const sessionRequest = z.object({
 
 export const passwordChange = z.object({
   password: newPassword,
-  currentPassword: typedPassword.optional().describe("Needed if there is one"),
+  currentPassword,
 });
+
+export const addressCodeRequest = z.object({ email, currentPassword });
+export const addressChange = z.object({ email, code: typedCode.min(1) });
 
 export const profileChange = z
   .object({ displayName, language, pushEnabled: z.boolean() })
@@ -120,9 +124,16 @@ export const invitations = z.object({
     .describe("Each an address, or `Name <address>`"),
   ...placement,
 });
+
+/** The `email` and `displayName` in an address or in `Name <address>`; undefined where unusable. */
+export function readInvitee(typed) {
+  const [, name, address = typed] = /^"?([^"<>]*)"? *<([^<>]*)>$/.exec(typed.trim()) ?? [];
+  return { email: email.safeParse(address).data, displayName: displayName.safeParse(name).data };
+}
+
 export const userChange = z
   .object({
-    email: email.describe("Cannot change"),
+    email: email.describe("Only its owner can change it"),
     role,
     areaIds: areaIdList,
     displayName,
@@ -167,12 +178,16 @@ export const member = z.object({ id, displayName: z.string(), role, areaIds: z.a
 
 export const user = member.extend({
   orgId: id,
-  authSubject: z.string().nullable(),
+  authSubject: z.string().nullable().describe("The account's id, from the first sign-in on"),
   email: z.string(),
   active: z.boolean(),
   pushEnabled: z.boolean(),
   language: language.nullable(),
   invited: z.boolean().describe("True until the first sign-in"),
+});
+
+export const signInOptions = z.object({
+  awaitsOperator: z.boolean().describe("True on a new server, whose first code is in its terminal"),
 });
 
 export const tokenPair = z.object({
@@ -187,6 +202,7 @@ export const me = z.object({
   org: organisation.nullable(),
   email: z.string(),
   hasPassword: z.boolean(),
+  onlyMember: z.boolean().describe("True for an administrator with no other active member"),
   sendsMail: z.boolean().describe("False if codes appear in the operator's terminal instead"),
 });
 

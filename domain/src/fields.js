@@ -40,7 +40,20 @@ export const text = (min, max) =>
 export const id = z.guid().toLowerCase();
 export const day = z.iso.date().refine((value) => value >= "1970-01-01" && value < "2100");
 export const instant = z.iso.datetime({ offset: true });
-export const email = z.string().trim().toLowerCase().max(254).check(z.email());
+// What RFC 5322 allows without quotes, at a domain in any script. Zod's own rule refuses `r&d@`.
+const ADDRESS_WORD = "[a-z0-9!#$%&'*+/=?^_`{|}~-]+";
+const DOMAIN_LABEL = String.raw`[\p{L}\p{N}][\p{L}\p{M}\p{N}-]*`;
+const ADDRESS = new RegExp(
+  String.raw`^${ADDRESS_WORD}(\.${ADDRESS_WORD})*@(${DOMAIN_LABEL}\.)+\p{L}${DOMAIN_LABEL}$`,
+  "u",
+);
+export const email = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .normalize()
+  .max(254)
+  .check(z.email({ pattern: ADDRESS }));
 export const person = z.object({ id: id.nullable(), displayName: z.string() });
 
 /** In a query string: `true` or `false`, and values with commas between them. */

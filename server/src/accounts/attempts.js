@@ -1,8 +1,9 @@
 import { Refusal } from "../refusal.js";
 import { DAY, MINUTE } from "../time.js";
+import { stillLasts } from "./lifetime.js";
 
 /*
- * Limits go by email address, known or not, and never by network address, which a whole shift can
+ * Limits go by account, real or not, and never by network address, which a whole shift can
  * share. Codes and passwords are counted apart, so guessing at one leaves the other open.
  */
 const LIMITS = {
@@ -15,17 +16,22 @@ const LIMITS = {
  * Gives the milliseconds to wait, which is 0 within the limit. Call it before a guess is checked,
  * so that guesses sent side by side all count.
  */
-export async function countAttempt(ctx, subject, kind) {
+export async function countAttempt(ctx, accountId, kind) {
   if (ctx.config.standIn) return 0;
   const now = ctx.now();
   const { most, window } = LIMITS[kind];
   const unlessLapsed = (eb, current, fresh) =>
-    eb.case().when("attempts.expiresAt", ">", now).then(current).else(eb.ref(fresh)).end();
+    eb
+      .case()
+      .when(stillLasts("attempts", now, window)(eb))
+      .then(current)
+      .else(eb.ref(fresh))
+      .end();
   const { count, expiresAt } = await ctx.db
     .insertInto("attempts")
-    .values({ subject, kind, count: 1, expiresAt: now + window })
+    .values({ accountId, kind, count: 1, expiresAt: now + window })
     .onConflict((conflict) =>
-      conflict.columns(["subject", "kind"]).doUpdateSet((eb) => ({
+      conflict.columns(["accountId", "kind"]).doUpdateSet((eb) => ({
         count: unlessLapsed(eb, eb("attempts.count", "+", 1), "excluded.count"),
         expiresAt: unlessLapsed(eb, eb.ref("attempts.expiresAt"), "excluded.expiresAt"),
       })),
@@ -35,17 +41,17 @@ export async function countAttempt(ctx, subject, kind) {
   return count > most ? expiresAt - now : 0;
 }
 
-export const isUsedUp = ({ db, now }, subject, kind) =>
+export const isUsedUp = ({ db, now }, accountId, kind) =>
   db
     .selectFrom("attempts")
     .select("count")
-    .where((eb) => eb.and({ subject, kind }))
+    .where((eb) => eb.and({ accountId, kind }))
     .where("count", ">=", LIMITS[kind].most)
-    .where("expiresAt", ">", now)
+    .where(stillLasts("attempts", now, LIMITS[kind].window))
     .executeTakeFirst();
 
 export const mustWait = (key, wait) =>
   new Refusal(429, key, { retryAfter: wait / 1000, values: { minutes: Math.ceil(wait / MINUTE) } });
 
-export const clearAttempts = (db, subject) =>
-  db.deleteFrom("attempts").where("subject", "=", subject).execute();
+export const clearAttempts = (db, accountId) =>
+  db.deleteFrom("attempts").where("accountId", "=", accountId).execute();

@@ -2,17 +2,18 @@ import {
   codeRequest,
   sessionRequest,
   signedIn,
+  signInOptions,
   signInRequest,
   tokenPair,
 } from "@osr/domain/accounts";
 import { presentUser } from "./present.js";
 import { languageOf } from "../texts.js";
 import { DAY, HOUR } from "../time.js";
-import { sendCode } from "./codes.js";
 import { clearCookies, intoCookies, readCookies } from "./cookies.js";
 import { limitFlooding } from "./flooding.js";
+import { awaitsOperator } from "./joining.js";
 import { endSession, renewSession } from "./sessions.js";
-import { signIn } from "./sign-in.js";
+import { sendSignInCode, signIn } from "./sign-in.js";
 import { readRefreshToken } from "./tokens.js";
 
 const claimOf = (ctx, request) =>
@@ -20,11 +21,16 @@ const claimOf = (ctx, request) =>
     ? readRefreshToken(ctx, request.body.refreshToken)
     : readCookies(ctx, request);
 
-async function removeLapsed(ctx) {
-  const tables = ctx.config.standIn ? [] : ["sessions", "signInCodes", "attempts"];
-  for (const table of tables) {
-    const lapsed = ctx.db.deleteFrom(table).where("expiresAt", "<", ctx.now() - DAY);
-    await lapsed.execute();
+// Sessions are kept long enough that a clock which is briefly months ahead signs nobody out.
+const KEPT_AFTER_LAPSING = { sessions: 70 * DAY, signInCodes: DAY, attempts: DAY };
+
+async function removeLapsed({ config, db, now }) {
+  if (config.standIn) return;
+  for (const [table, kept] of Object.entries(KEPT_AFTER_LAPSING)) {
+    await db
+      .deleteFrom(table)
+      .where("expiresAt", "<", now() - kept)
+      .execute();
   }
 }
 
@@ -35,6 +41,12 @@ export default async function authRoutes(app) {
   const byEmail = (schema) => ({ ...open(schema), preHandler });
   ctx.jobs.add("lapsed sign-ins", HOUR, () => removeLapsed(ctx));
 
+  app.get(
+    "/auth/options",
+    open({ summary: "What a sign-in screen needs to know", response: { 200: signInOptions } }),
+    async () => ({ awaitsOperator: await awaitsOperator(ctx.db, ctx.config) }),
+  );
+
   app.post(
     "/auth/code",
     byEmail({
@@ -42,7 +54,7 @@ export default async function authRoutes(app) {
       body: codeRequest,
     }),
     async (request, reply) => {
-      await sendCode(ctx, request.body.email, languageOf(request.headers["accept-language"]));
+      await sendSignInCode(ctx, request.body.email, languageOf(request.headers["accept-language"]));
       return reply.code(204).send();
     },
   );

@@ -10,14 +10,14 @@ const columnsOf = (table, names) => names.map((name) => [`${table}_${name}`, [ta
 
 /** What is read beside the user's own columns, by alias. */
 const JOINED = new Map([
-  ...columnsOf("sessions", ["id", "subject", "email", "expiresAt"]),
+  ...columnsOf("sessions", ["id", "accountId", "email", "expiresAt", "ended"]),
   ...columnsOf("orgs", Object.keys(organisation.shape)),
 ]);
 
 const findSessions = prepared((db, column, keys) =>
   db
     .selectFrom("sessions")
-    .leftJoin("users", "users.authSubject", "sessions.subject")
+    .leftJoin("users", "users.authSubject", "sessions.accountId")
     .leftJoin("orgs", "orgs.id", "users.orgId")
     .selectAll("users")
     .select([...JOINED].map(([alias, joined]) => `${joined.join(".")} as ${alias}`))
@@ -28,7 +28,7 @@ const LARGEST_BATCH = 32;
 
 /** Requests that arrive together share one query, which starts after each of them arrived. */
 const findSession = createBatches(async (ctx, keys) => {
-  const column = ctx.config.standIn ? "subject" : "id";
+  const column = ctx.config.standIn ? "accountId" : "id";
   const rows = await findSessions(ctx.db, fixed(column), [...new Set(keys)]);
   return keys.map((key) => rows.find((row) => row[`sessions_${column}`] === key));
 }, LARGEST_BATCH);
@@ -49,12 +49,11 @@ async function lookUp(ctx, key) {
 export async function authenticate(ctx, request) {
   const [, token] = /^Bearer (\S+)$/i.exec(request.headers.authorization) ?? [];
   if (!token) throw notSignedIn();
-  const { sid, sub } = await readAccessToken(ctx, token);
-  const [session, user, org] = await lookUp(ctx, sid ?? sub);
+  const [session, user, org] = await lookUp(ctx, await readAccessToken(ctx, token));
   checkSession(ctx, session, user);
   const identity = {
     sessionId: session.id,
-    subject: session.subject,
+    accountId: session.accountId,
     email: (user ?? session).email,
   };
   const invitedMeanwhile = !user && (await acceptInvitation(ctx, identity));

@@ -1,7 +1,7 @@
 import { PASS_COOKIE } from "@osr/domain/accounts";
 import { DAY } from "../time.js";
 import { keysOf, sameSecret } from "./keys.js";
-import { readRefreshToken } from "./tokens.js";
+import { readRefreshToken, signToken } from "./tokens.js";
 
 /*
  * A browser holds its session in two cookies, and needs both to renew it. Scripts cannot read the
@@ -15,14 +15,15 @@ const OPTIONS = {
   [PASS_COOKIE]: { ...COMMON, path: "/" },
 };
 
-const cookiesOf = ({ digest }, { id, generation }) => ({
-  [SESSION_COOKIE]: `${id}.${generation}.${digest("cookie", id, generation)}`,
-  [PASS_COOKIE]: digest("pass", id),
-});
+const passOf = async (ctx, sessionId) => (await keysOf(ctx)).digest("pass", sessionId);
 
 /** Gives `tokens` without the refresh token, for which the reply's cookies now stand. */
 export async function intoCookies(ctx, reply, tokens) {
-  const cookies = cookiesOf(await keysOf(ctx), await readRefreshToken(ctx, tokens.refreshToken));
+  const { id, generation } = await readRefreshToken(ctx, tokens.refreshToken);
+  const cookies = {
+    [SESSION_COOKIE]: await signToken(ctx, "cookie", id, generation),
+    [PASS_COOKIE]: await passOf(ctx, id),
+  };
   for (const name in OPTIONS) reply.setCookie(name, cookies[name], OPTIONS[name]);
   return { ...tokens, refreshToken: null };
 }
@@ -34,11 +35,8 @@ export function clearCookies(reply) {
 
 /** The session that a request's cookies name, as `readRefreshToken` gives it, or null. */
 export async function readCookies(ctx, { cookies }) {
-  const held = cookies[SESSION_COOKIE] ?? "";
-  const [id, generation] = held.split(".");
-  const genuine = cookiesOf(await keysOf(ctx), { id, generation });
-  // Version 1.0.0 put the refresh token itself in the cookie.
-  if (!sameSecret(held, genuine[SESSION_COOKIE])) return readRefreshToken(ctx, held);
-  const signedOut = !sameSecret(cookies[PASS_COOKIE] ?? "", genuine[PASS_COOKIE]);
-  return { id, generation: Number(generation), signedOut };
+  const claim = await readRefreshToken(ctx, cookies[SESSION_COOKIE] ?? "", "cookie");
+  if (!claim) return null;
+  const signedOut = !sameSecret(cookies[PASS_COOKIE] ?? "", await passOf(ctx, claim.id));
+  return { ...claim, signedOut };
 }

@@ -7,7 +7,7 @@ import { hasOtherMember, keepAnAdmin } from "./users.js";
 export async function eraseUser(tx, user) {
   if (await hasOtherMember(tx, user)) await keepAnAdmin(tx, user);
   for (const table of ["sessions", "signInCodes", "attempts", "passwords"]) {
-    await tx.db.deleteFrom(table).where("subject", "=", user.authSubject).execute();
+    await tx.db.deleteFrom(table).where("accountId", "=", user.authSubject).execute();
   }
   for (const table of ["devices", "notifications"]) {
     await tx.db.deleteFrom(table).where("userId", "=", user.id).execute();

@@ -1,10 +1,17 @@
-import { me, passwordChange, profileChange } from "@osr/domain/accounts";
+import { can } from "@osr/domain/access";
+import {
+  addressChange,
+  addressCodeRequest,
+  me,
+  passwordChange,
+  profileChange,
+} from "@osr/domain/accounts";
 import { presentOrganisation, presentUser } from "./present.js";
-import { changeUser, findUser } from "./users.js";
-import { invalid } from "../refusal.js";
-import { clearAttempts } from "./attempts.js";
+import { changeUser, findUser, hasOtherMember } from "./users.js";
+import { languageOf } from "../texts.js";
+import { changeAddress, sendAddressCode } from "./address-change.js";
 import { eraseUser } from "./deletion.js";
-import { checkPassword, setPassword, storedPassword } from "./passwords.js";
+import { requirePassword, setPassword, storedPassword } from "./passwords.js";
 
 export default async function meRoutes(app) {
   const { ctx } = app;
@@ -12,8 +19,10 @@ export default async function meRoutes(app) {
   const presentMe = async ({ identity, user, org }) => ({
     user: user && presentUser(user),
     org: org && presentOrganisation(org),
-    email: identity.email,
-    hasPassword: Boolean(await storedPassword(ctx.db, identity.subject)),
+    email: (user ?? identity).email,
+    hasPassword: Boolean(await storedPassword(ctx.db, identity.accountId)),
+    onlyMember:
+      Boolean(user) && can(user, "manageOrganisation") && !(await hasOtherMember(ctx, user)),
     sendsMail: Boolean(ctx.config.smtpUrl),
   });
 
@@ -39,15 +48,39 @@ export default async function meRoutes(app) {
     "/me/password",
     { schema: { summary: "Set a password and end one's other sessions", body: passwordChange } },
     async ({ identity, user, body }, reply) => {
-      if (await storedPassword(ctx.db, identity.subject)) {
-        if (!(await checkPassword(ctx, identity.subject, body.currentPassword ?? ""))) {
-          throw invalid({ currentPassword: { key: "accounts:problem.current_password" } });
-        }
-        await clearAttempts(ctx.db, identity.subject);
-      }
+      // After a lost reply, the new password is the current one already.
+      await requirePassword(ctx, user, body.currentPassword, body.password);
       await setPassword(ctx, user, body.password, identity.sessionId);
       return reply.code(204).send();
     },
+  );
+
+  app.post(
+    "/me/email/code",
+    {
+      schema: {
+        summary: "Send a code to one's new address; the reply is the same if it is taken",
+        body: addressCodeRequest,
+      },
+    },
+    async ({ user, body, headers }, reply) => {
+      await requirePassword(ctx, user, body.currentPassword);
+      await sendAddressCode(ctx, user, body.email, languageOf(headers["accept-language"]));
+      return reply.code(204).send();
+    },
+  );
+
+  app.put(
+    "/me/email",
+    {
+      schema: {
+        summary: "Change one's address, with the code that was sent to the new one",
+        body: addressChange,
+        response: { 200: me },
+      },
+    },
+    async ({ identity, user, org, body }) =>
+      presentMe({ identity, user: await changeAddress(ctx, user, body), org }),
   );
 
   app.post(

@@ -10,14 +10,15 @@ export const deactivated = () => new Refusal(403, "accounts:deactivated");
 
 export function checkSession(ctx, session, user) {
   if (user && !user.active) throw deactivated();
-  if (session.expiresAt <= ctx.now() && !ctx.config.standIn) throw notSignedIn();
+  const over = session.ended || session.expiresAt <= ctx.now();
+  if (over && !ctx.config.standIn) throw notSignedIn();
 }
 
-export async function startSession(ctx, { subject, email }, user) {
+/** `founder` is the `{ accountId, email }` of someone who has no user yet. */
+export async function startSession(ctx, user, founder) {
   const session = {
     id: v7(),
-    subject,
-    email: user ? null : email,
+    ...(user ? { accountId: user.authSubject } : founder),
     generation: 0,
     expiresAt: ctx.now() + IDLE_LIFE,
   };
@@ -30,7 +31,7 @@ const findSession = (ctx, claim) =>
   claim &&
   ctx.db
     .selectFrom("sessions")
-    .leftJoin("users", "users.authSubject", "sessions.subject")
+    .leftJoin("users", "users.authSubject", "sessions.accountId")
     .selectAll("sessions")
     .select(["users.id as userId", "users.active"])
     .where("sessions.id", "=", claim.id)
@@ -43,6 +44,27 @@ const removeSession = (ctx, { id, userId }) =>
   });
 
 /**
+ * Records the generation after `current` and gives it. When nothing can be written, as on a full
+ * disk, the session stays at its generation, so that people can go on reading.
+ */
+async function advanceSession(ctx, session, current) {
+  const generation = current + 1;
+  if (generation === session.generation) return generation;
+  try {
+    await ctx.db
+      .updateTable("sessions")
+      .set({ generation, expiresAt: ctx.now() + IDLE_LIFE })
+      .where("id", "=", session.id)
+      .where("generation", "<", generation)
+      .execute();
+    return generation;
+  } catch ({ code }) {
+    ctx.log.warn({ code }, "A session was renewed, but that could not be recorded");
+    return current;
+  }
+}
+
+/**
  * A refresh token gives its successor, and goes on giving the same one until that has been used,
  * so a lost reply can be asked for again. After that only a stolen copy would present it.
  */
@@ -50,18 +72,11 @@ export async function renewSession(ctx, claim) {
   const session = await findSession(ctx, claim);
   if (!session) throw notSignedIn();
   checkSession(ctx, session, session.userId && { active: session.active });
-  const generation = claim.generation + 1;
-  if (claim.signedOut || generation < session.generation) {
+  if (claim.signedOut || claim.generation + 1 < session.generation) {
     await removeSession(ctx, session);
     throw notSignedIn();
   }
-  await ctx.db
-    .updateTable("sessions")
-    .set({ generation, expiresAt: ctx.now() + IDLE_LIFE })
-    .where("id", "=", session.id)
-    .where("generation", "<", generation)
-    .where("expiresAt", "=", session.expiresAt)
-    .execute();
+  const generation = await advanceSession(ctx, session, claim.generation);
   return { ...(await issueTokens(ctx, { ...session, generation })), userId: session.userId };
 }
 
@@ -70,12 +85,15 @@ export async function endSession(ctx, claim) {
   if (session) await removeSession(ctx, session);
 }
 
-/** The rows stay for a while, so that a deactivated person is told why they are shut out. */
+/**
+ * Ends a user's sessions by a mark, which no change of the clock undoes. The rows stay for a while,
+ * so that a deactivated person is told why they are shut out.
+ */
 export async function expireSessions(tx, user, keptSessionId = "") {
   await tx.db
     .updateTable("sessions")
-    .set({ expiresAt: tx.now })
-    .where("subject", "=", user.authSubject)
+    .set({ ended: true })
+    .where("accountId", "=", user.authSubject)
     .where("id", "!=", keptSessionId)
     .execute();
   announceUser(tx, user.id);

@@ -1,43 +1,44 @@
-import { jwtVerify, SignJWT } from "jose";
 import { notSignedIn } from "../refusal.js";
 import { MINUTE } from "../time.js";
 import { keysOf, sameSecret } from "./keys.js";
+import { latestEnd } from "./lifetime.js";
 
 const ACCESS_LIFE = 15 * MINUTE;
 
-const refreshTokenOf = (keys, id, generation) =>
-  `${id}.${generation}.${keys.digest("refresh", id, generation)}`;
+/*
+ * A token is two values and their digest, with dots between them. Checking one takes a few
+ * microseconds and does not use Node's thread pool, where it could wait behind photos or passwords.
+ */
+export async function signToken(ctx, purpose, first, second) {
+  const { digest } = await keysOf(ctx);
+  return [first, second, digest(purpose, first, second)].join(".");
+}
 
-export async function issueTokens(ctx, { id, subject, generation }) {
-  const keys = await keysOf(ctx);
-  const claims = ctx.config.standIn
-    ? { sub: subject }
-    : { sid: id, gen: generation, exp: Math.floor((ctx.now() + ACCESS_LIFE) / 1000) };
-  const jwt = new SignJWT(claims).setProtectedHeader({ alg: "HS256" });
+/** The two values of a token that this installation signed for `purpose`, or else null. */
+async function readToken(ctx, purpose, token) {
+  const [first, second] = token.split(".");
+  return sameSecret(token, await signToken(ctx, purpose, first, second)) ? [first, second] : null;
+}
+
+export async function issueTokens(ctx, { id, accountId, generation }) {
+  const access = ctx.config.standIn ? ["stand-in", accountId] : [ctx.now() + ACCESS_LIFE, id];
   return {
-    accessToken: await jwt.sign(keys.accessKey),
-    refreshToken: refreshTokenOf(keys, id, generation),
+    accessToken: await signToken(ctx, "access", ...access),
+    refreshToken: await signToken(ctx, "refresh", id, generation),
   };
 }
 
-/** The claims of a live access token: `sid` names its session, or `sub` a stand-in's identity. */
+/** The id of the session that a live access token names. On the stand-in it is an account's id. */
 export async function readAccessToken(ctx, token) {
-  const { verifiedTokens, accessKey } = await keysOf(ctx);
-  let claims = verifiedTokens.get(token);
-  if (!claims) {
-    const options = { algorithms: ["HS256"], currentDate: new Date(ctx.now()) };
-    const verified = await jwtVerify(token, accessKey, options).catch(() => null);
-    if (!verified) throw notSignedIn();
-    claims = verified.payload;
-    verifiedTokens.set(token, claims);
-  }
-  if (claims.exp * 1000 <= ctx.now()) throw notSignedIn();
-  return claims;
+  const [expiresAt, id] = (await readToken(ctx, "access", token)) ?? [];
+  const now = ctx.now();
+  const lasts = Number(expiresAt) > now && Number(expiresAt) <= latestEnd(now, ACCESS_LIFE);
+  if (!id || !(lasts || ctx.config.standIn)) throw notSignedIn();
+  return id;
 }
 
-/** The session and generation that a refresh token names, or null if it is not ours. */
-export async function readRefreshToken(ctx, token) {
-  const [id, generation] = token.split(".");
-  const genuine = sameSecret(token, refreshTokenOf(await keysOf(ctx), id, generation));
-  return genuine ? { id, generation: Number(generation) } : null;
+/** The session and generation that a refresh token or a cookie names, or null if it is not ours. */
+export async function readRefreshToken(ctx, token, purpose = "refresh") {
+  const [id, generation] = (await readToken(ctx, purpose, token)) ?? [];
+  return id ? { id, generation: Number(generation) } : null;
 }

@@ -1,6 +1,7 @@
 import { isIP } from "node:net";
 import { LANGUAGES } from "@osr/domain/model";
 import { Command, InvalidArgumentError, Option } from "commander";
+import { addAdmin } from "./add-admin.js";
 import { backup, moveToPostgres, restore } from "./backup.js";
 import { check } from "./check.js";
 import { Failure } from "./failure.js";
@@ -74,6 +75,12 @@ const COMMANDS = [
     description: "verify that the data is whole and agrees with itself, also while serving",
     options: [dataOption(), new Option("--repair", "rebuild all that is derived from reports")],
     action: check,
+  },
+  {
+    usage: "add-admin <email>",
+    description: "make an address an administrator and show its sign-in code, also while serving",
+    options: [dataOption(), new Option("--org <name>", "its name or id, if there are several")],
+    action: addAdmin,
   },
   {
     usage: "move-to-postgres",

@@ -81,6 +81,12 @@ export async function serve(options) {
   const { database, smtpUrl } = app.ctx.config;
   const notes = [`Data: ${describe(database)}`];
   if (!smtpUrl) notes.push("No mail server (SMTP_URL), so sign-in codes are shown here.");
+  const { awaitsOperator } = await import("../accounts/joining.js");
+  if (await awaitsOperator(app.ctx.db, app.ctx.config)) {
+    notes.push(
+      "This server is new. Open it and enter your email; the first code is shown only here.",
+    );
+  }
   await start(app, options, options.standIn ? [STAND_IN_NOTE] : notes);
 }
 

@@ -1,5 +1,6 @@
-import { invitation } from "@osr/domain/accounts";
-import { email as emailAddress, problem } from "@osr/domain/fields";
+import { readInvitee } from "@osr/domain/accounts";
+import { problem } from "@osr/domain/fields";
+import { addressTaken } from "../accounts/address-change.js";
 import { eraseUser } from "../accounts/deletion.js";
 import { insertRows } from "../db/insert.js";
 import { dropMail, queueMail } from "../mail/outbox.js";
@@ -7,8 +8,6 @@ import { Refusal } from "../refusal.js";
 import { announcePeople } from "../accounts/announce.js";
 import { checkAreaIds } from "../areas/areas.js";
 import { findUser, newUserRow } from "../accounts/users.js";
-
-const ADDRESS_TAKEN = "accounts:address_taken";
 
 /** The mail is in the inviter's language, since the invitee has not chosen one yet. */
 function mailInvitations(tx, users, language) {
@@ -29,22 +28,13 @@ async function addUsers(tx, people, details, language) {
 
 export async function inviteOne(tx, { email, ...details }, language) {
   const [user] = await addUsers(tx, [{ email }], details, language);
-  if (!user) throw new Refusal(409, ADDRESS_TAKEN, { fields: { email: { key: ADDRESS_TAKEN } } });
+  if (!user) throw addressTaken();
   return user;
-}
-
-function readPerson(typed) {
-  const [, name, address = typed] = /^"?([^"<>]*)"? *<([^<>]*)>$/.exec(typed.trim()) ?? [];
-  const { displayName } = invitation.shape;
-  return {
-    email: emailAddress.safeParse(address).data,
-    displayName: displayName.safeParse(name).data,
-  };
 }
 
 /** One bad address does not hold up the rest: each skipped one comes back with a message's key. */
 export async function inviteMany(tx, { emails, ...details }, language) {
-  const read = emails.map((typed) => ({ typed, ...readPerson(typed) }));
+  const read = emails.map((typed) => ({ typed, ...readInvitee(typed) }));
   const invited = await addUsers(
     tx,
     read.filter(({ email }) => email),
@@ -56,7 +46,7 @@ export async function inviteMany(tx, { emails, ...details }, language) {
     .filter(({ email }) => !added.has(email))
     .map(({ typed, email }) => ({
       email: typed,
-      key: email ? ADDRESS_TAKEN : problem("email").key,
+      key: email ? addressTaken().key : problem("email").key,
     }));
   return { invited, skipped };
 }

@@ -1,5 +1,5 @@
 import { v7 } from "uuid";
-import { admitsFounders, forgetSessionAddress } from "../accounts/joining.js";
+import { admitsFounders, adoptSessions } from "../accounts/joining.js";
 import { secretRow } from "../accounts/keys.js";
 import { dialectOf } from "../db/dialect.js";
 import { insertRows } from "../db/insert.js";
@@ -21,13 +21,13 @@ export async function createOrganisation({ ctx, db, now }, identity, details) {
     .executeTakeFirstOrThrow();
   const founder = {
     ...newUserRow(org.id, now, { email: identity.email, role: "admin", displayName }),
-    authSubject: identity.subject,
+    authSubject: identity.accountId,
     joinedAt: now,
   };
   const [added] = await insertRows(db, "users", [founder], "on conflict do nothing returning id");
   if (!added) throw new Refusal(409, "accounts:already_member");
   if (!open) throw new Refusal(403, "accounts:no_new_organisations");
-  await forgetSessionAddress(db, identity.subject);
+  await adoptSessions(db, founder);
   return { org, area: await addArea(db, org.id, { name: firstArea }) };
 }
 

@@ -166,6 +166,8 @@ export const TABLE = [
   ["GET /imports/{id}", ownAdmin, "imported"],
 
   // These change the caller, so they come last.
+  ["POST /me/email/code", members, null, () => ({ email: address() })],
+  ["PUT /me/email", members, null, () => ({ email: address(), code: "000000" })],
   ["PUT /me/password", members, null, { password: "a long enough password" }],
   [
     "POST /orgs",
@@ -184,6 +186,7 @@ export const TABLE = [
 
 export const PUBLIC = [
   "GET /health",
+  "GET /auth/options",
   "POST /auth/code",
   "POST /auth/verify",
   "POST /auth/refresh",

@@ -19,7 +19,7 @@ async function setUp(t, name = "Planta Ñ & <Sur>") {
     at: "2027-03-01T12:00:00Z",
     logger: false,
   });
-  const server = await start();
+  const server = await start({ allowNewOrgs: true });
   await server.guest.post("/auth/code", { email: ANA });
   await server.runJobs();
   const first = mail.inbox.pop();
@@ -27,6 +27,7 @@ async function setUp(t, name = "Planta Ñ & <Sur>") {
   const { accessToken } = await server.guest.post("/auth/verify", { email: ANA, code });
   const admin = createClient(server.url, accessToken);
   await admin.post("/orgs", { name, country: "CO", firstArea: "Yard" });
+  server.ctx.config.allowNewOrgs = false;
   const invite = (...emails) => admin.post("/users/invitations", { emails });
   const recipients = () => mail.inbox.map(({ to }) => to);
   return { mail, start, server, admin, first, invite, recipients };

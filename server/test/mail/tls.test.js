@@ -46,7 +46,11 @@ for (const [way, options] of [
   test(`osr serve logs in to a mail server over ${way}`, async (t) => {
     const { urlWith, inbox, logins } = await guardedMailServer(t, options);
     const env = { SMTP_URL: urlWith(PASSWORD), NODE_EXTRA_CA_CERTS: join(folder, "cert") };
-    const { guest } = await spawnServer(t, ["serve", "--data", temporaryFolder()], { env });
+    const { guest } = await spawnServer(
+      t,
+      ["serve", "--allow-new-orgs", "--data", temporaryFolder()],
+      { env },
+    );
     await guest.post("/auth/code", { email: "ana@south.example" });
     const { to, text } = await eventually(() => inbox[0]);
     await guest.post("/auth/verify", { email: to, code: /\d{6}/.exec(text)[0] });
@@ -56,7 +60,12 @@ for (const [way, options] of [
 
 /** How many of three mails still wait after one run of the job. */
 async function unsentOfThree(t, smtpUrl) {
-  const server = await startServer(t, { standIn: false, smtpUrl, logger: false });
+  const server = await startServer(t, {
+    standIn: false,
+    allowNewOrgs: true,
+    smtpUrl,
+    logger: false,
+  });
   for (const name of ["ana", "bo", "luz"]) {
     await server.guest.post("/auth/code", { email: `${name}@south.example` });
   }
