@@ -235,7 +235,7 @@ test("a deactivated person is signed out and told why", async ({ page, plant, si
 test("an account is deleted on request, but not the last admin's", async ({ plant, pageFor }) => {
   async function requestDeletion(person) {
     const page = await pageFor(person, "settings");
-    await button(page, "Request account deletion").click();
+    await button(page, /^Request account deletion/).click();
     await expect(page.getByRole("dialog")).toBeVisible();
     await expectAccessible(page);
     await button(page, "Delete").click();
@@ -270,7 +270,7 @@ test("leaving warns of an unsent report, which deletion offers to send first", a
   await expectAccessible(page);
   await button(page, "Cancel").click();
 
-  await button(page, "Request account deletion").click();
+  await button(page, /^Request account deletion/).click();
   await expect(page.getByText("Send them first")).toBeVisible();
   await page.unroute(reports);
   await button(page, "Send now").click();

@@ -1,21 +1,36 @@
+import { LANGUAGES } from "@osr/domain/model";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { deviceLanguage, i18n } from "./i18n";
 
-const KEY = "osr:language";
-export const FOLLOW_DEVICE = "device";
+/*
+ * A language belongs to a person, and their account keeps it. The device keeps the last one used,
+ * since the sign-in screen needs a language before there is a user.
+ */
+const LANGUAGE_KEY = "osr:language";
+const UNSAVED_KEY = "osr:language-unsaved";
 
-let preference = FOLLOW_DEVICE;
+let unsaved = false;
 
-export const languagePreference = () => preference;
+/** Whether the language was chosen on this device and the account has not heard of it yet. */
+export const isLanguageUnsaved = () => unsaved;
 
-function apply(choice) {
-  preference = choice;
-  return i18n.changeLanguage(choice === FOLLOW_DEVICE ? deviceLanguage() : choice);
+export async function restoreLanguage() {
+  const [[, stored], [, flag]] = await AsyncStorage.multiGet([LANGUAGE_KEY, UNSAVED_KEY]);
+  unsaved = flag === "true";
+  await i18n.changeLanguage(LANGUAGES.includes(stored) ? stored : deviceLanguage());
 }
 
-export const restoreLanguage = async () =>
-  apply((await AsyncStorage.getItem(KEY)) ?? FOLLOW_DEVICE);
+function apply(language, chosenHere) {
+  unsaved = chosenHere;
+  return Promise.allSettled([
+    language !== i18n.language && i18n.changeLanguage(language),
+    AsyncStorage.multiSet([
+      [LANGUAGE_KEY, language],
+      [UNSAVED_KEY, String(chosenHere)],
+    ]),
+  ]);
+}
 
-/** Kept for the device, since the sign-in screen needs a language before there is a user. */
-export const chooseLanguage = (choice) =>
-  Promise.allSettled([apply(choice), AsyncStorage.setItem(KEY, choice)]);
+export const chooseLanguage = (language) => apply(language, true);
+
+export const followAccountLanguage = (language) => apply(language, false);

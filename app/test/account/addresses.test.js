@@ -7,6 +7,10 @@ test.each([
   ["e@x.co;Elena Gómez;Bodega", ['"Elena Gómez" <e@x.co>']],
   ['"Elena Gómez","e@x.co"', ['"Elena Gómez" <e@x.co>']],
   ['"e@x.co" <e@x.co>', ["e@x.co", "e@x.co"]],
+  ["a@x.example, b.x.example, c@x.example", ["a@x.example", "b.x.example", "c@x.example"]],
+  ["a@x.example; b.example", ["a@x.example", "b.example"]],
+  ["b.x.example, <c@x.example>, d@", ["b.x.example", "c@x.example", "d@"]],
+  ["ana.ruiz <a@x.co>, J.R. Díaz <j@x.co>", ['"ana.ruiz" <a@x.co>', '"J.R. Díaz" <j@x.co>']],
   ["Nombre\tCorreo\r\n\r\n", ["Nombre\tCorreo"]],
 ])("pasted people keep their names: %j", (pasted, people) => {
   expect(addressesIn(pasted)).toEqual(people);

@@ -1,3 +1,5 @@
+export { AddressSheet } from "./components/AddressSheet";
+export { CodeField } from "./components/CodeField";
 export { LanguageSync } from "./components/LanguageSync";
 export { DeletionDialog, SignOutDialog } from "./components/LeavingDialogs";
 export { PasswordField } from "./components/PasswordField";
@@ -6,6 +8,6 @@ export { SignOutButton } from "./components/SignOutButton";
 export { StandInNotice } from "./components/StandInNotice";
 export { WelcomeFrame } from "./components/WelcomeFrame";
 export { useChangeProfile } from "./hooks/useAccount";
-export { useServerFacts } from "./hooks/useServerFacts";
+export { useAwaitsOperator, useServerFacts } from "./hooks/useServerFacts";
 export { useSignIn } from "./hooks/useSignIn";
 export { useStartup } from "./hooks/useStartup";

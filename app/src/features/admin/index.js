@@ -1,3 +1,4 @@
+export { InvitePreview } from "./components/InvitePreview";
 export { NoMailNotice } from "./components/NoMailNotice";
 export { PlacementFields } from "./components/PlacementFields";
 export { SetupChecklist } from "./components/SetupChecklist";

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Avatar, Row, RowGroup, Screen, Section, SwitchRow, Text } from "../../components";
 import { LinkRows } from "../../components/LinkRows";
 import {
+  AddressSheet,
   DeletionDialog,
   LanguageSheet,
   PasswordSheet,
@@ -52,6 +53,7 @@ export default function SettingsScreen() {
       </Section>
       <Section quiet title={t("settings.account")}>
         <RowGroup>
+          <Row icon="mail" tone="blue" label={t("address.change")} onPress={opens(AddressSheet)} />
           <Row
             icon="key"
             tone="amber"
@@ -65,7 +67,7 @@ export default function SettingsScreen() {
             label={t("signOut.label")}
             onPress={opens(SignOutDialog)}
           />
-          <Row danger icon="trash" label={t("deletion.label")} onPress={opens(DeletionDialog)} />
+          <Row danger icon="trash" label={t("deletion.label")} hint={t("deletion.hint")} onPress={opens(DeletionDialog)} />
         </RowGroup>
       </Section>
       <StandInNotice server={server} />

@@ -1,8 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { Banner, Button, Inline, Text, TextField, toast } from "../../components";
 import {
+  CodeField,
   PasswordField,
   StandInNotice,
+  useAwaitsOperator,
   useServerFacts,
   useSignIn,
   WelcomeFrame,
@@ -106,27 +108,14 @@ function AddressFields({ input, step }) {
 function CodeFields({ server, email, input, resetting }) {
   const { t } = useTranslation("account");
   const { standIn, sendsMail } = useServerFacts(server);
-  const whereabouts = sendsMail
-    ? t("signIn.codeSent", { email })
-    : t("signIn.codeInTerminal", { email });
+  const usual = sendsMail ? "signIn.codeSent" : "signIn.codeInTerminal";
+  const whereabouts = t(useAwaitsOperator(server) ? "signIn.founderCode" : usual, { email });
   return (
     <>
       <Text center>{standIn ? email : whereabouts}</Text>
       <CodeField autoFocus {...input("code")} />
       {resetting && <PasswordField isNew label={t("password.new")} {...input("newPassword")} />}
     </>
-  );
-}
-
-function CodeField(field) {
-  const { t } = useTranslation("account");
-  return (
-    <TextField
-      label={t("signIn.code")}
-      inputMode="numeric"
-      autoComplete="one-time-code"
-      {...field}
-    />
   );
 }
 

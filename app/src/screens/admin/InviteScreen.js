@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Banner, Card, FormScreen, Segments, Text, TextField, toast } from "../../components";
 import {
   addressesIn,
+  InvitePreview,
   NoMailNotice,
   PlacementFields,
   useInviteMany,
@@ -60,6 +61,7 @@ export default function InviteScreen({ navigation }) {
       {skipped.length > 0 && <Outcome {...inviteMany.data} />}
       <Card style={{ gap: 14 }}>
         {many ? (
+<>
           <TextField
             required
             multiline
@@ -68,6 +70,7 @@ export default function InviteScreen({ navigation }) {
             {...ADDRESS_INPUT}
             {...form.field("emails")}
           />
+{!onlySkippedRemain && <InvitePreview pasted={form.values.emails} />}</>
         ) : (
           <>
             <TextField

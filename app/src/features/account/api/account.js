@@ -1,4 +1,4 @@
-import { me, signedIn } from "@osr/domain/accounts";
+import { me, signedIn, signInOptions } from "@osr/domain/accounts";
 import { z } from "zod";
 import { api } from "../../../api/client";
 import { beginSession, currentGrant, endSession } from "../../../api/session";
@@ -9,6 +9,9 @@ const health = z.object({ standIn: z.boolean(), sendsMail: z.boolean().default(t
 const SIGN_OUT_WAIT_MS = 4000;
 
 export const fetchHealth = (server) => send({ server, url: "/health", schema: health });
+
+export const fetchSignInOptions = (server) =>
+  send({ server, url: "/auth/options", schema: signInOptions });
 
 export const requestCode = ({ server, email }) =>
   send({ server, method: "post", url: "/auth/code", data: { email }, schema: null });
@@ -44,4 +47,6 @@ export const finishSignOut = async (server) => (tokenStore.hasRemains() ? revoke
 
 export const changeProfile = (changes) => api.patch("/me", changes, me);
 export const changePassword = (passwords) => api.put("/me/password", passwords, null);
+export const requestAddressCode = (input) => api.post("/me/email/code", input, null);
+export const changeAddress = (input) => api.put("/me/email", input, me);
 export const deleteAccount = () => api.post("/me/deletion", {}, null);

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { errorText } from "../../../api/errors";
 import { Banner, Dialog, FieldError } from "../../../components";
+import { useMe } from "../../../hooks/useMe";
 import { useUnsent } from "../../queue";
 import { useDeleteAccount, useSignOut } from "../hooks/useAccount";
 
@@ -25,6 +26,7 @@ export function SignOutDialog({ onClose }) {
 
 export function DeletionDialog({ onClose }) {
   const { t } = useTranslation("account");
+  const { onlyMember } = useMe();
   const deletion = useDeleteAccount(useUnsent().erase);
   return (
     <Dialog
@@ -38,6 +40,7 @@ export function DeletionDialog({ onClose }) {
       onConfirm={deletion.mutate}
       onClose={onClose}
     >
+      {onlyMember && <Banner tone="red" icon="warning" message={t("deletion.onlyMember")} />}
       <UnsentWarning message={t("deletion.unsent")} />
     </Dialog>
   );

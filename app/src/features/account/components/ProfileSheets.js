@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { FormSheet, OptionSheet, Text, TextField, toast } from "../../../components";
 import { useForm } from "../../../hooks/useForm";
 import { useMe } from "../../../hooks/useMe";
-import { chooseLanguage, FOLLOW_DEVICE, languagePreference } from "../../../locales/preference";
+import { chooseLanguage } from "../../../locales/preference";
 import { useChangePassword, useChangeProfile } from "../hooks/useAccount";
 import { PasswordField } from "./PasswordField";
 
@@ -66,13 +66,12 @@ export function PasswordSheet({ onClose }) {
 }
 
 export function LanguageSheet({ onClose }) {
-  const { t } = useTranslation("account");
-  const choices = [FOLLOW_DEVICE, ...LANGUAGES];
+  const { t, i18n } = useTranslation("account");
   return (
     <OptionSheet
       title={t("language.label")}
-      options={choices.map((value) => ({ value, label: t(`language.${value}`) }))}
-      value={languagePreference()}
+      options={LANGUAGES.map((value) => ({ value, label: t(`language.${value}`) }))}
+      value={i18n.language}
       onChange={chooseLanguage}
       onClose={onClose}
     />

@@ -5,18 +5,22 @@ import { eraseStorage } from "../../../helpers/storage";
 import { holdSignOutTasks } from "../../../hooks/useBeforeSignOut";
 import { meQuery } from "../../../hooks/useMe";
 import { currentSession } from "../../../redux/store";
-import { changePassword, changeProfile, deleteAccount, signOut } from "../api/account";
+import { changeAddress, changePassword, changeProfile, deleteAccount, requestAddressCode, signOut } from "../api/account";
 
 // On a line that hangs, whoever pressed Sign out will not stay to see that it happened.
 const TASKS_WAIT_MS = 2000;
 
-export function useChangeProfile() {
+function useChangeOfMe(mutationFn) {
   const client = useQueryClient();
   return useMutation({
-    mutationFn: changeProfile,
+    mutationFn,
     onSuccess: (me) => client.setQueryData(meQuery.queryKey, me),
   });
 }
+
+export const useChangeProfile = () => useChangeOfMe(changeProfile);
+export const useChangeAddress = () => useChangeOfMe(changeAddress);
+export const useAddressCode = () => useMutation({ mutationFn: requestAddressCode });
 
 export function useChangePassword() {
   const client = useQueryClient();

@@ -1,24 +1,25 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { useEffect, useEffectEvent } from "react";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useMe } from "../../../hooks/useMe";
 import { useOnline } from "../../../hooks/useOnline";
+import { followAccountLanguage, isLanguageUnsaved } from "../../../locales/preference";
 import { useChangeProfile } from "./useAccount";
 
-/** Keeps the server's words, in replies and in mail, in the app's language. */
+/** Saves a language chosen on this device to the account, and otherwise follows the account's. */
 export function useLanguageSync() {
   const { i18n } = useTranslation();
   const { language } = i18n;
-  const { user } = useMe();
+  const saved = useMe().user.language;
   const client = useQueryClient();
   const online = useOnline();
   const { mutate } = useChangeProfile();
 
-  // Not on each change of the user, or two devices in two languages would take turns for ever.
-  const tellServer = useEffectEvent(() => user.language !== language && mutate({ language }));
   useEffect(() => {
-    if (online) tellServer();
-  }, [language, online]);
+    const isNews = saved === null || (isLanguageUnsaved() && saved !== language);
+    if (!isNews) followAccountLanguage(saved);
+    else if (online) mutate({ language });
+  }, [saved, language, online, mutate]);
 
   useEffect(() => {
     const refetch = () =>

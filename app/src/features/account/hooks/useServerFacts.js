@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { fetchHealth } from "../api/account";
+import { fetchHealth, fetchSignInOptions } from "../api/account";
 
 const UNTIL_KNOWN = { standIn: false, sendsMail: true };
 
@@ -13,4 +13,16 @@ export function useServerFacts(server) {
     meta: { persist: false },
   });
   return data ?? UNTIL_KNOWN;
+}
+
+/** Asked afresh each time, since it changes when the server's first organisation is created. */
+export function useAwaitsOperator(server) {
+  const { data } = useQuery({
+    queryKey: ["signInOptions", server],
+    queryFn: () => fetchSignInOptions(server),
+    enabled: Boolean(server),
+    staleTime: 0,
+    meta: { persist: false },
+  });
+  return data?.awaitsOperator ?? false;
 }
