@@ -1,3 +1,4 @@
+import punycode from "punycode.js";
 import { z } from "zod";
 import { hasOverloadedCharacter, lengthOf, tidy } from "./text.js";
 
@@ -47,12 +48,22 @@ const ADDRESS = new RegExp(
   String.raw`^${ADDRESS_WORD}(\.${ADDRESS_WORD})*@(${DOMAIN_LABEL}\.)+\p{L}${DOMAIN_LABEL}$`,
   "u",
 );
+
+/** A browser's email field turns `peña` into `xn--pea-8ma`, and both must find one account. */
+function readableAddress(address) {
+  try {
+    return address.replace(/@.{1,253}$/, punycode.toUnicode).normalize();
+  } catch {
+    return "";
+  }
+}
+
 export const email = z
   .string()
   .trim()
   .toLowerCase()
-  .normalize()
   .max(254)
+  .overwrite(readableAddress)
   .check(z.email({ pattern: ADDRESS }));
 export const person = z.object({ id: id.nullable(), displayName: z.string() });
 

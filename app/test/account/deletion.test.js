@@ -25,7 +25,7 @@ test("deleting an account erases what its owner typed on the phone, and nobody e
 
   await press("Back");
   await press("Settings", "tab");
-  await press("Request account deletion");
+  await press(/^Request account deletion/);
   await keepNothingToReport("a-reminder");
   await press("Delete");
   await screen.findByLabelText("Email");

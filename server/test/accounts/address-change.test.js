@@ -116,7 +116,17 @@ test("addresses with an ampersand or a domain in any script sign in", async (t) 
     const { id } = await plant.admin.post("/users", { email: email.normalize("NFD") });
     assert.equal((await server.signIn(email)).user.id, id);
   }
-  for (const email of ["a@b", "a..b@north.example", "a@north..example", "a@b.example\nBcc: c"]) {
+  assert.equal(
+    (await plant.admin.send("POST", "/users", { email: "ana@xn--pea-8ma.example" })).status,
+    409,
+  );
+  for (const email of [
+    "a@b",
+    "a@xn--9.example",
+    "a..b@north.example",
+    "a@north..example",
+    "a@b.example\nBcc: c",
+  ]) {
     assert.equal((await plant.admin.send("POST", "/users", { email })).status, 422);
   }
 });

@@ -24,6 +24,7 @@ function signInAsBefore(file) {
   const addSession = db.prepare("insert into sessions values (?, ?, null, 0, ?)");
   addSession.run("live", subject, Date.now() + DAY);
   addSession.run("ended", subject, Date.now() - MINUTE);
+  db.prepare("update users set email = ? where email = ?").run("ana@xn--pea-8ma.example", EMAIL);
   db.close();
   return (...parts) => createHmac("sha256", secret).update(parts.join("\n")).digest("base64url");
 }
@@ -35,7 +36,7 @@ test("the passwords and sessions of version 1.1.0 go on working, and ended ones 
   const tokenOf = (id, purpose) => `${id}.0.${digest(purpose, id, 0)}`;
   const server = await startServer(t, { standIn: false, database: { file } });
 
-  const { body } = await verify(server, { email: EMAIL, password: PASSWORD });
+  const { body } = await verify(server, { email: "ana@peña.example", password: PASSWORD });
   assert.equal((await refresh(server, tokenOf("live", "refresh"))).body.userId, body.user.id);
   const cookie = `osr_refresh=${tokenOf("live", "cookie")}; osr_pass=${digest("pass", "live")}`;
   assert.equal((await server.guest.post("/auth/refresh", {}, { cookie })).userId, body.user.id);

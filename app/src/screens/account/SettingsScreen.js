@@ -67,7 +67,13 @@ export default function SettingsScreen() {
             label={t("signOut.label")}
             onPress={opens(SignOutDialog)}
           />
-          <Row danger icon="trash" label={t("deletion.label")} hint={t("deletion.hint")} onPress={opens(DeletionDialog)} />
+          <Row
+            danger
+            icon="trash"
+            label={t("deletion.label")}
+            hint={t("deletion.hint")}
+            onPress={opens(DeletionDialog)}
+          />
         </RowGroup>
       </Section>
       <StandInNotice server={server} />

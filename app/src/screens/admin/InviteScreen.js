@@ -61,16 +61,17 @@ export default function InviteScreen({ navigation }) {
       {skipped.length > 0 && <Outcome {...inviteMany.data} />}
       <Card style={{ gap: 14 }}>
         {many ? (
-<>
-          <TextField
-            required
-            multiline
-            label={t("invite.addresses")}
-            help={t("invite.addressesHelp")}
-            {...ADDRESS_INPUT}
-            {...form.field("emails")}
-          />
-{!onlySkippedRemain && <InvitePreview pasted={form.values.emails} />}</>
+          <>
+            <TextField
+              required
+              multiline
+              label={t("invite.addresses")}
+              help={t("invite.addressesHelp")}
+              {...ADDRESS_INPUT}
+              {...form.field("emails")}
+            />
+            {!onlySkippedRemain && <InvitePreview pasted={form.values.emails} />}
+          </>
         ) : (
           <>
             <TextField

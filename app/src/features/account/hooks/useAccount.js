@@ -5,7 +5,14 @@ import { eraseStorage } from "../../../helpers/storage";
 import { holdSignOutTasks } from "../../../hooks/useBeforeSignOut";
 import { meQuery } from "../../../hooks/useMe";
 import { currentSession } from "../../../redux/store";
-import { changeAddress, changePassword, changeProfile, deleteAccount, requestAddressCode, signOut } from "../api/account";
+import {
+  changeAddress,
+  changePassword,
+  changeProfile,
+  deleteAccount,
+  requestAddressCode,
+  signOut,
+} from "../api/account";
 
 // On a line that hangs, whoever pressed Sign out will not stay to see that it happened.
 const TASKS_WAIT_MS = 2000;

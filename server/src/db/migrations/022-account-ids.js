@@ -1,10 +1,22 @@
+import { domainToUnicode } from "node:url";
 import { createIndex } from "../columns.js";
+
+/** A domain such as `xn--pea-8ma.example` is now stored as people write it, `peña.example`. */
+async function spellOutDomains(db) {
+  const encoded = db.selectFrom("users").select(["id", "email"]).where("email", "like", "%@%xn--%");
+  for (const { id, email } of await encoded.execute()) {
+    const [name, domain] = email.split("@");
+    const spelt = `${name}@${domainToUnicode(domain) || domain}`;
+    await db.updateTable("users").set({ email: spelt }).where("id", "=", id).execute();
+  }
+}
 
 /*
  * An account's id used to be worked out from its address. The stored values stay, now as plain ids,
  * so every password and session goes on working.
  */
 export async function up(db) {
+  await spellOutDomains(db);
   await db.schema.dropIndex("sessions_subject").execute();
   for (const table of ["sessions", "signInCodes", "attempts", "passwords"]) {
     await db.schema.alterTable(table).renameColumn("subject", "accountId").execute();
