@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { QueryClient } from "@tanstack/react-query";
 import { cacheKey } from "../helpers/storage";
 import { currentSession } from "../redux/store";
+import { followStamp } from "./catchUp";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 // Android reads about 2 MB a value and keeps 6 MB in all, most of which is for unsent reports.
@@ -12,6 +13,9 @@ const SAVE_AFTER_MS = 250;
 const ESSENTIAL = ["me", "templates", "areas"];
 // Change it when a cached reply changes shape.
 const CACHE_VERSION = "1";
+
+const isWorthSaving = ({ state, meta }) =>
+  state.data !== undefined && state.error?.kind !== "refused" && meta?.persist !== false;
 
 /** A query client and its saved copy, for one user on one server. */
 export function createUserCache(session) {
@@ -29,10 +33,10 @@ export function createUserCache(session) {
     },
   });
   const persister = createPersister(session);
+  const predatesStamp = followStamp(client, ESSENTIAL);
   const dehydrateOptions = {
     shouldDehydrateMutation: () => false,
-    shouldDehydrateQuery: ({ state, meta }) =>
-      state.data !== undefined && state.error?.kind !== "refused" && meta?.persist !== false,
+    shouldDehydrateQuery: (query) => isWorthSaving(query) && !predatesStamp(query),
   };
   return {
     client,
@@ -82,12 +86,17 @@ function serializeBounded(saved) {
   return JSON.stringify({ ...saved, clientState: { mutations: [], queries } });
 }
 
+/** A page that a reload passed over may hold what is gone, so the saved list ends before it. */
+function firstPages({ pages, pageParams }) {
+  const end = pages.findIndex((page, index) => index === MOST_PAGES || page.outdated);
+  return end < 0
+    ? { pages, pageParams }
+    : { pages: pages.slice(0, end), pageParams: pageParams.slice(0, end) };
+}
+
 /** The last good data, whatever the latest request came to. */
 function atRest({ state, ...query }) {
-  const { pages, pageParams } = state.data ?? {};
-  const data = pageParams
-    ? { pages: pages.slice(0, MOST_PAGES), pageParams: pageParams.slice(0, MOST_PAGES) }
-    : state.data;
+  const data = state.data?.pageParams ? firstPages(state.data) : state.data;
   const settled = { status: "success", fetchStatus: "idle", error: null, fetchFailureReason: null };
   return { ...query, state: { ...state, ...settled, data, isInvalidated: true } };
 }

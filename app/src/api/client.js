@@ -14,7 +14,21 @@ export async function accessToken(refused) {
   return renewToken(held, refused);
 }
 
-async function request(config) {
+let retryKey;
+
+/** Has the requests that `begin` starts at once carry a key, by which the server knows a repeat. */
+export function withRetryKey(key, begin) {
+  retryKey = key;
+  try {
+    return begin();
+  } finally {
+    retryKey = undefined;
+  }
+}
+
+async function request(given) {
+  const headers = { ...given.headers, ...(retryKey && { "Idempotency-Key": retryKey }) };
+  const config = { ...given, headers };
   const held = requireGrant();
   const attempt = (token) => send({ ...config, server: requireGrant(held).server, token });
   const token = await renewToken(held, undefined);

@@ -13,9 +13,10 @@ import { i18n } from "../locales/i18n";
  *   refused       any other 4xx
  */
 export class ApiError extends Error {
-  constructor(kind, { status, code, reason, fields = {}, retryAfterMs, cause } = {}) {
+  constructor(kind, { status, code, reason, fields = {}, retryAfterMs, savedId, cause } = {}) {
     super(reason ?? kind, { cause });
     Object.assign(this, { name: "ApiError", kind, status, code, reason, fields, retryAfterMs });
+    this.savedId = savedId;
   }
 }
 
@@ -38,13 +39,14 @@ function kindOf(status, fromApi) {
 
 export function errorOfReply(status, headers, body) {
   const fromApi = typeof body?.error?.code === "string";
-  const { code, message, fields } = fromApi ? body.error : {};
+  const { code, message, fields, savedId } = fromApi ? body.error : {};
   const retryAfterMs = status === 429 ? waitOf(headers["retry-after"]) : undefined;
   return new ApiError(kindOf(status, fromApi), {
     status,
     code,
     reason: message,
     fields,
+    savedId,
     retryAfterMs,
   });
 }

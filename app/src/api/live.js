@@ -16,7 +16,7 @@ function dispatch(name, payload) {
 }
 
 /**
- * Keeps a connection to the server until the returned function is called. Besides the server's own
+ * Keeps a connection to the server until `close` is called. Besides the server's own
  * events it gives "connected", and "dropped" when the server wants this person checked again.
  */
 export function openLive(server) {
@@ -45,8 +45,11 @@ export function openLive(server) {
     dispatch("dropped");
     retry = setTimeout(() => socket.connect());
   });
-  return () => {
-    clearTimeout(retry);
-    socket.disconnect();
+  return {
+    isConnected: () => socket.connected,
+    close() {
+      clearTimeout(retry);
+      socket.disconnect();
+    },
   };
 }

@@ -2,6 +2,8 @@ import { fieldProblems, problem } from "@osr/domain/fields";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { errorText } from "../api/errors";
+import { changesIn } from "../helpers/changes";
+import { useFormValues } from "./useFormValues";
 
 const rootOf = (path) => path.split(".")[0];
 const isBlank = (value) => value == null || value === "";
@@ -10,11 +12,14 @@ const isBlank = (value) => value == null || value === "";
  * A form checked by the zod schema that the server uses too. `toInput` turns the values into what
  * the schema takes, and `onSubmit` gets the parsed result. What it throws lands in `errors`, by
  * field, or else in `failure`.
+ *
+ * A form that edits something gives it as `record`, as the query has it now. The fields that the
+ * person has not touched then follow it, and `onSubmit(changes, whole)` gets only what they changed.
+ * `initial` is for a new record, and for fields that the record does not have.
  */
-export function useForm({ schema, initial, toInput = (values) => values, onSubmit }) {
+export function useForm({ schema, initial, record, toInput = (values) => values, onSubmit }) {
   const { t } = useTranslation();
-  const [values, setValues] = useState(initial);
-  const [saved, setSaved] = useState(initial);
+  const { values, ...held } = useFormValues({ initial, record });
   const [errors, setErrors] = useState({});
   const [failure, setFailure] = useState(null);
   const [busy, setBusy] = useState(false);
@@ -26,7 +31,7 @@ export function useForm({ schema, initial, toInput = (values) => values, onSubmi
   useEffect(() => void controls.get(firstWrong.name)?.focus?.(), [controls, firstWrong]);
 
   function set(name, value) {
-    setValues((old) => ({ ...old, [name]: value }));
+    held.set(name, value);
     setErrors((old) =>
       Object.fromEntries(Object.entries(old).filter(([path]) => rootOf(path) !== name)),
     );
@@ -47,7 +52,14 @@ export function useForm({ schema, initial, toInput = (values) => values, onSubmi
     return [path, t(shown.key, shown)];
   }
 
-  async function submit() {
+  function changesOf(whole) {
+    const untouched = toInput(held.base);
+    const before = { ...(schema.safeParse(untouched).data ?? untouched) };
+    for (const name of held.sent) delete before[name];
+    return changesIn(whole, [before]);
+  }
+
+  async function submitTo(send) {
     if (sending.current) return;
     const parsed = schema.safeParse(toInput(values));
     if (!parsed.success) {
@@ -57,11 +69,13 @@ export function useForm({ schema, initial, toInput = (values) => values, onSubmi
     sending.current = true;
     setBusy(true);
     show({}, null);
+    held.noteSent();
     try {
-      await onSubmit(parsed.data);
-      setSaved(values);
+      await send(record ? changesOf(parsed.data) : parsed.data, parsed.data);
+      held.noteSaved();
     } catch (error) {
       show(error.fields ?? {}, errorText(error));
+      if (error.code === "already_saved") setFailure(error.reason);
     } finally {
       sending.current = false;
       setBusy(false);
@@ -73,9 +87,11 @@ export function useForm({ schema, initial, toInput = (values) => values, onSubmi
     errors,
     failure,
     busy,
-    dirty: !busy && JSON.stringify(values) !== JSON.stringify(saved),
+    dirty: !busy && held.dirty,
     set,
-    submit,
+    submit: () => submitTo(onSubmit),
+    /** For a second button: the same checks, with `send` in place of `onSubmit`. */
+    submitTo,
     clearErrors: () => show({}, null),
     /** Props for any input of `components/`. */
     field: (name) => ({

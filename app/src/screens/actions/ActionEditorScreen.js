@@ -82,7 +82,7 @@ function EditAction({ action, onSaved }) {
   const { form, moved } = useEditForm({
     schema: actionChange,
     dateField: "dueDate",
-    initial: {
+    record: {
       title: action.title,
       ownerId: action.owner,
       dueDate: action.dueDate,

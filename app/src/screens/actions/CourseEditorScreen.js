@@ -90,7 +90,7 @@ function EditCourse({ course, navigation }) {
   const { form, moved } = useEditForm({
     schema: courseChange,
     dateField: "date",
-    initial: { date: course.date, ownerId: course.owner },
+    record: { date: course.date, ownerId: course.owner },
     change: useChangeCourse(course.id),
     onSaved: navigation.goBack,
   });

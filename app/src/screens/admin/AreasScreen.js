@@ -33,7 +33,12 @@ export default function AreasScreen() {
       <QueryState query={areas}>
         {(list) => <AreaList areas={list} onOpen={setEditing} />}
       </QueryState>
-      {editing && <AreaSheet area={editing} onClose={() => setEditing(null)} />}
+      {editing && (
+        <AreaSheet
+          area={areas.data?.find(({ id }) => id === editing.id) ?? editing}
+          onClose={() => setEditing(null)}
+        />
+      )}
     </Screen>
   );
 }
@@ -82,8 +87,8 @@ function AreaSheet({ area, onClose }) {
   const save = useSaveArea();
   const form = useForm({
     schema: newArea,
-    initial: area,
-    onSubmit: (fields) => save.mutateAsync({ id: area.id, ...fields }).then(onClose),
+    record: area,
+    onSubmit: (changes) => save.mutateAsync({ id: area.id, ...changes }).then(onClose),
   });
   return (
     <FormSheet title={area.id ? t("areas.edit") : t("areas.add")} form={form} onClose={onClose}>

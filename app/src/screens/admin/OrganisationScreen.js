@@ -11,7 +11,7 @@ export default function OrganisationScreen({ navigation }) {
   const change = useChangeOrganisation();
   const form = useForm({
     schema: organisationChange,
-    initial: org,
+    record: org,
     onSubmit: async (changes) => {
       await change.mutateAsync(changes);
       toast.success(t("common:saved"));

@@ -28,6 +28,8 @@ export default function UsersScreen({ navigation }) {
   const [editing, setEditing] = useState(null);
   const q = useDebounced(search.trim()) || undefined;
   const users = useUsers({ ...FILTERS[segment], q });
+  const listed = users.data?.pages.flatMap(({ items }) => items);
+  const edited = editing && (listed?.find(({ id }) => id === editing.id) ?? editing);
   const areaNames = useAreaNames();
   const segments = Object.keys(FILTERS).map((value) => ({
     value,
@@ -70,7 +72,7 @@ export default function UsersScreen({ navigation }) {
         )}
         empty={{ icon: "people", tone: "blue", title: q ? t("common:noMatches") : t("users.none") }}
       />
-      {editing && <UserSheet user={editing} onClose={() => setEditing(null)} />}
+      {edited && <UserSheet user={edited} onClose={() => setEditing(null)} />}
     </Screen>
   );
 }

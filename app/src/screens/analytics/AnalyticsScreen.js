@@ -27,7 +27,7 @@ export default function AnalyticsScreen({ navigation }) {
   return (
     <Screen
       title={t("title")}
-      right={overview && !outdated && <ExportMenu overview={overview} view={view} />}
+      right={overview && !outdated && <ExportMenu query={query} filter={{ areaId, category }} />}
       onRefresh={query.refetch}
       maxWidth={GRID_WIDTH}
     >

@@ -30,11 +30,10 @@ function TimesForm({ hours, onSaved }) {
   const { t } = useTranslation("notifications");
   const save = useSaveResponseTimes();
   const form = useForm({
-    schema: responseTimes,
-    initial: hours,
-    toInput: (values) => ({ hours: values }),
-    async onSubmit(body) {
-      await save.mutateAsync(body);
+    schema: responseTimes.shape.hours,
+    record: hours,
+    async onSubmit(changes) {
+      await save.mutateAsync({ hours: changes });
       toast.success(t("common:saved"));
       onSaved();
     },
@@ -71,9 +70,7 @@ export default function ResponseTimesScreen({ navigation }) {
   const { t } = useTranslation("notifications");
   return (
     <WhenLoaded title={t("times.title")} query={useResponseTimes()}>
-      {({ hours }) => (
-        <TimesForm key={JSON.stringify(hours)} hours={hours} onSaved={navigation.goBack} />
-      )}
+      {({ hours }) => <TimesForm hours={hours} onSaved={navigation.goBack} />}
     </WhenLoaded>
   );
 }

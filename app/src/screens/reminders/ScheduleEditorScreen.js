@@ -79,13 +79,13 @@ function Editor({ schedule, templates, areas, navigation }) {
   }
   const form = useForm({
     schema: newSchedule,
-    initial: {
+    record: {
       ...schedule,
       weekday: schedule.weekday ?? FRIDAY,
       dayOfMonth: schedule.dayOfMonth ?? 1,
     },
-    async onSubmit(fields) {
-      await save.mutateAsync({ ...fields, id: schedule.id });
+    async onSubmit(changes, whole) {
+      await save.mutateAsync(schedule.id ? { ...changes, id: schedule.id } : whole);
       finish(t("common:saved"));
     },
   });

@@ -14,7 +14,7 @@ export function ProfileSheet({ onClose }) {
   const change = useChangeProfile();
   const form = useForm({
     schema: profileChange,
-    initial: { displayName: user.displayName },
+    record: { displayName: user.displayName },
     onSubmit: (changes) => change.mutateAsync(changes).then(onClose),
   });
   return (

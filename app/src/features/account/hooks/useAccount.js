@@ -4,6 +4,7 @@ import { forgetLink } from "../../../helpers/incomingLink";
 import { eraseStorage } from "../../../helpers/storage";
 import { holdSignOutTasks } from "../../../hooks/useBeforeSignOut";
 import { meQuery } from "../../../hooks/useMe";
+import { useWrite } from "../../../hooks/useWrite";
 import { currentSession } from "../../../redux/store";
 import {
   changeAddress,
@@ -17,25 +18,15 @@ import {
 // On a line that hangs, whoever pressed Sign out will not stay to see that it happened.
 const TASKS_WAIT_MS = 2000;
 
-function useChangeOfMe(mutationFn) {
+function useChangeOfMe(send) {
   const client = useQueryClient();
-  return useMutation({
-    mutationFn,
-    onSuccess: (me) => client.setQueryData(meQuery.queryKey, me),
-  });
+  return useWrite(send, { onSuccess: (me) => client.setQueryData(meQuery.queryKey, me) });
 }
 
 export const useChangeProfile = () => useChangeOfMe(changeProfile);
 export const useChangeAddress = () => useChangeOfMe(changeAddress);
 export const useAddressCode = () => useMutation({ mutationFn: requestAddressCode });
-
-export function useChangePassword() {
-  const client = useQueryClient();
-  return useMutation({
-    mutationFn: changePassword,
-    onSuccess: () => client.invalidateQueries({ queryKey: meQuery.queryKey }),
-  });
-}
+export const useChangePassword = () => useWrite(changePassword, { changes: ["me"] });
 
 export const useSignOut = () =>
   useMutation({

@@ -1,6 +1,4 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
-import { useState } from "react";
-import { newId } from "../../../helpers/newId";
 import { addAction, addSpotFix, changeAction, fetchAction } from "../api/actions";
 import { useFollowUpStep } from "./useFollowUpStep";
 
@@ -27,14 +25,15 @@ export function useAction(id) {
   return useQuery({ queryKey: actionKey(id), queryFn: () => fetchAction(id), ...known });
 }
 
-/** Every try from one screen carries the same `clientId`, so a lost reply makes no second action. */
-function useAdding(send, reportId) {
-  const [clientId] = useState(newId);
-  return useFollowUpStep((body) => send(reportId, { ...body, clientId }), actionKey);
-}
+export const useAddAction = (reportId) =>
+  useFollowUpStep(
+    (body, clientId) => addAction(reportId, { ...body, clientId }),
+    actionKey,
+    ({ id, changes }) => changeAction(id, changes),
+  );
 
-export const useAddAction = (reportId) => useAdding(addAction, reportId);
-
-export const useAddSpotFix = (reportId) => useAdding(addSpotFix, reportId);
+/** What is recorded as done can no longer be changed, so there is nothing to amend. */
+export const useAddSpotFix = (reportId) =>
+  useFollowUpStep((body, clientId) => addSpotFix(reportId, { ...body, clientId }), actionKey);
 
 export const useChangeAction = (id) => useFollowUpStep((body) => changeAction(id, body), actionKey);

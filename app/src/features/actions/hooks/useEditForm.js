@@ -1,32 +1,24 @@
 import { problem } from "@osr/domain/fields";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { toast } from "../../../components";
 import { useForm } from "../../../hooks/useForm";
 
-/**
- * Edits an action or a course. Only what was touched is sent, so that a colleague's change to
- * another field stands, and a date that moves needs a reason.
- */
-export function useEditForm({ schema, dateField, initial, change, onSaved }) {
+/** Edits an action or a course. A date that moves needs a reason. */
+export function useEditForm({ schema, dateField, record, change, onSaved }) {
   const { t } = useTranslation();
-  const [start] = useState(initial);
+  const moves = (values) => values[dateField] !== record[dateField];
   const form = useForm({
-    schema: schema.refine((input) => !input[dateField] || Boolean(input.reason), {
+    schema: schema.refine((input) => !moves(input) || Boolean(input.reason), {
       path: ["reason"],
       params: problem("required"),
     }),
-    initial: { ...start, reason: "" },
-    toInput(values) {
-      const touched = Object.entries(values).filter(([name, value]) => value !== start[name]);
-      const input = Object.fromEntries(touched);
-      return { ...input, ownerId: input.ownerId?.id };
-    },
-    async onSubmit(body) {
-      await change(body);
+    record: { ...record, reason: "" },
+    toInput: (values) => ({ ...values, ownerId: values.ownerId.id ?? undefined }),
+    async onSubmit(changes) {
+      await change(changes);
       toast.success(t("saved"));
       onSaved();
     },
   });
-  return { form, moved: form.values[dateField] !== start[dateField] };
+  return { form, moved: moves(form.values) };
 }

@@ -1,5 +1,6 @@
-import { useInfiniteQuery, useMutation, useQueryClient } from "@tanstack/react-query";
+import { useInfiniteQuery } from "@tanstack/react-query";
 import { pagedBy } from "../../../api/paging";
+import { useWrite } from "../../../hooks/useWrite";
 import {
   changeUser,
   fetchUsers,
@@ -16,17 +17,10 @@ export const useUsers = (filter) =>
     ...pagedBy((page) => fetchUsers({ ...filter, ...page })),
   });
 
-function useUserMutation(mutationFn) {
-  const client = useQueryClient();
-  const stale = ({ queryKey }) => ["users", "members", "me", "areas"].includes(queryKey[0]);
-  return useMutation({
-    mutationFn,
-    onSuccess: () => client.invalidateQueries({ predicate: stale }),
-  });
-}
+const changes = ["users", "members", "me", "areas"];
 
-export const useChangeUser = () => useUserMutation(changeUser);
-export const useInviteOne = () => useUserMutation(inviteOne);
-export const useInviteMany = () => useUserMutation(inviteMany);
-export const useWithdrawInvitation = () => useUserMutation(withdrawInvitation);
-export const useResendInvitation = () => useMutation({ mutationFn: resendInvitation });
+export const useChangeUser = () => useWrite(changeUser, { changes });
+export const useInviteOne = () => useWrite(inviteOne, { changes });
+export const useInviteMany = () => useWrite(inviteMany, { changes });
+export const useWithdrawInvitation = () => useWrite(withdrawInvitation, { changes });
+export const useResendInvitation = () => useWrite(resendInvitation);

@@ -8,27 +8,44 @@ import { SeparatorField, useExport } from "../../transfer";
 import { useFilterNames } from "../hooks/useFilter";
 import { printOverview } from "../lib/printOverview";
 
-/** `view` is the range, area and category of `overview`. */
-export function ExportMenu({ overview, view }) {
+/**
+ * `query` is the overview's, and `filter` its area and category. The screen follows the server at a
+ * slow pace, so each export reloads it first: then the screen, the page and the files agree.
+ */
+export function ExportMenu({ query, filter }) {
   const { t } = useTranslation("analytics");
   const { user, org } = useMe();
   const [open, setOpen] = useState(false);
+  const [reloading, setReloading] = useState(false);
   const exporting = useExport();
-  const names = useFilterNames(view);
+  const names = useFilterNames(filter);
   const ownAreas = useAreaNames()(handledAreas(user) ?? []).join(", ");
   const scope = [
     names.area ?? (ownAreas || t("filter.allAreas")),
     names.category ?? t("filter.allCategories"),
   ].join(" · ");
-  const print = () => printOverview({ overview, scope, orgName: org.name }).catch(toast.error);
+  const save =
+    (kind) =>
+    ({ from, to }) =>
+      exporting.save(kind, { ...filter, from, to });
+  const print = (overview) =>
+    printOverview({ overview, scope, orgName: org.name }).catch(toast.error);
+  async function reloadAnd(run) {
+    setOpen(false);
+    setReloading(true);
+    // Without a connection this gives the figures that are on screen.
+    const { data = query.data } = await query.refetch();
+    setReloading(false);
+    run(data);
+  }
   const choices = [
     { id: "pdf", icon: "print", tone: "brand", run: print },
-    { id: "reports", icon: "grid", tone: "green", run: () => exporting.save("reports", view) },
+    { id: "reports", icon: "grid", tone: "green", run: save("reports") },
     {
       id: "actions",
       icon: "construct",
       tone: "purple",
-      run: () => exporting.save("actions", view),
+      run: save("actions"),
     },
   ];
   return (
@@ -36,7 +53,7 @@ export function ExportMenu({ overview, view }) {
       <IconButton
         icon="share-outline"
         label={t("export.title")}
-        busy={Boolean(exporting.busy)}
+        busy={reloading || Boolean(exporting.busy)}
         onPress={() => setOpen(true)}
       />
       <Sheet visible={open} title={t("export.title")} onClose={() => setOpen(false)}>
@@ -47,10 +64,7 @@ export function ExportMenu({ overview, view }) {
             {...{ icon, tone }}
             label={t(`export.${id}`)}
             hint={t(`export.${id}Hint`)}
-            onPress={() => {
-              setOpen(false);
-              run();
-            }}
+            onPress={() => reloadAnd(run)}
           />
         ))}
         <SeparatorField value={exporting.separator} onChange={exporting.chooseSeparator} />

@@ -1,4 +1,5 @@
-import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
+import { useWrite } from "../../../hooks/useWrite";
 import { fetchAreas, saveArea } from "../api/areas";
 
 /** Every work area, retired ones included. */
@@ -15,10 +16,8 @@ export function useAreaNames() {
 export const useUnsupervised = (areaId) =>
   useAreas().data?.find(({ id }) => id === areaId)?.supervised === false;
 
-export function useSaveArea() {
-  const client = useQueryClient();
-  return useMutation({
-    mutationFn: saveArea,
-    onSuccess: () => client.invalidateQueries({ queryKey: ["areas"] }),
+export const useSaveArea = () =>
+  useWrite(saveArea, {
+    changes: ["areas", "me"],
+    amend: (saved) => saveArea({ ...saved.changes, id: saved.id }),
   });
-}

@@ -1,4 +1,5 @@
-import { keepPreviousData, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { keepPreviousData, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useWrite } from "../../../hooks/useWrite";
 import {
   addStarter,
   fetchStarters,
@@ -15,20 +16,23 @@ function withTemplate(templates, changed) {
   return templates.map((template) => (template.id === changed.id ? changed : template));
 }
 
-function useTemplateChange(mutationFn) {
+function useTemplateChange(send, amend) {
   const client = useQueryClient();
-  return useMutation({
-    mutationFn,
+  return useWrite(send, {
+    changes: queryKey,
+    amend,
     onSuccess(changed) {
       client.setQueryData(queryKey, (old) => old && withTemplate(old, changed));
-      client.invalidateQueries({ queryKey });
     },
     // Awaited, so that whoever handles the conflict has the version that caused it.
     onError: (error) => error.status === 409 && client.invalidateQueries({ queryKey }),
   });
 }
 
-export const useSaveTemplate = () => useTemplateChange(saveTemplate);
+export const useSaveTemplate = () =>
+  useTemplateChange(saveTemplate, ({ id, input }) =>
+    saveTemplate({ ...input, id, baseVersion: (input.baseVersion ?? 0) + 1 }),
+  );
 export const useRetireTemplate = () => useTemplateChange(retireTemplate);
 export const useRestoreTemplate = () => useTemplateChange(restoreTemplate);
 export const useAddStarter = () => useTemplateChange(addStarter);

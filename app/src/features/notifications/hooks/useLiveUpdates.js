@@ -1,39 +1,32 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
+import { catchUp, catchUpOnAll, catchUpOnFailed } from "../../../api/catchUp";
 import { openLive } from "../../../api/live";
 import { useLiveEvent } from "../../../hooks/useLiveEvent";
 import { useOnline } from "../../../hooks/useOnline";
 import { useSession } from "../../../hooks/useSession";
 
-// What can change in the moments without a connection, and matters at once.
-const CAUGHT_UP = ["reports", "actions", "training", "notifications"];
+const CHECK_EVERY_MS = 60_000;
 
-/** Reloads a resource, once more if asked meanwhile: on a slow line no load is ever cut short. */
-function createReloader(client) {
-  const askedAgain = new Map();
-  return async function reload(resource) {
-    const running = askedAgain.has(resource);
-    askedAgain.set(resource, true);
-    if (running) return;
-    const filter = { queryKey: [resource] };
-    while (askedAgain.get(resource)) {
-      // A load under way may have been answered before the change, so it is only waited for.
-      await client.refetchQueries({ ...filter, fetchStatus: "fetching" }, { cancelRefetch: false });
-      askedAgain.set(resource, false);
-      await client.invalidateQueries(filter, { cancelRefetch: false });
-    }
-    askedAgain.delete(resource);
-  };
-}
-
-/** Holds the live connection while online, and reloads whatever it says has changed. */
+/**
+ * Holds the live connection while online, and reloads whatever it says has changed. Where it cannot
+ * be had, as behind a proxy that passes no WebSocket, the screens reload on a timer instead.
+ */
 export function useLiveUpdates() {
   const client = useQueryClient();
   const { server } = useSession();
   const online = useOnline();
-  const [reload] = useState(() => createReloader(client));
-  useLiveEvent("changed", reload);
-  useLiveEvent("connected", () => CAUGHT_UP.forEach(reload));
-  useLiveEvent("dropped", () => client.invalidateQueries());
-  useEffect(() => (online ? openLive(server) : undefined), [online, server]);
+  useLiveEvent("changed", (signal) => catchUp(client, [signal]));
+  useLiveEvent("connected", () => catchUpOnAll(client));
+  useLiveEvent("dropped", () => catchUpOnAll(client));
+  useEffect(() => {
+    if (!online) return undefined;
+    const live = openLive(server);
+    const check = () => (live.isConnected() ? catchUpOnFailed : catchUpOnAll)(client);
+    const timer = setInterval(check, CHECK_EVERY_MS);
+    return () => {
+      clearInterval(timer);
+      live.close();
+    };
+  }, [client, online, server]);
 }

@@ -1,4 +1,5 @@
-import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
+import { useWrite } from "../../../hooks/useWrite";
 import { fetchResponseTimes, saveResponseTimes } from "../api/notifications";
 
 const queryKey = ["responseTimes"];
@@ -6,10 +7,4 @@ const queryKey = ["responseTimes"];
 export const useResponseTimes = () =>
   useQuery({ queryKey, queryFn: fetchResponseTimes, staleTime: 60_000 });
 
-export function useSaveResponseTimes() {
-  const client = useQueryClient();
-  return useMutation({
-    mutationFn: saveResponseTimes,
-    onSuccess: (saved) => client.setQueryData(queryKey, saved),
-  });
-}
+export const useSaveResponseTimes = () => useWrite(saveResponseTimes, { changes: queryKey });

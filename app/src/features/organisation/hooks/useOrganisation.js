@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { startAt } from "../../../helpers/incomingLink";
 import { meQuery } from "../../../hooks/useMe";
 import { useModule } from "../../../hooks/useModule";
+import { useWrite } from "../../../hooks/useWrite";
 import { changeOrganisation, createOrganisation } from "../api/organisation";
 
 export function useCreateOrganisation() {
@@ -14,14 +15,7 @@ export function useCreateOrganisation() {
   });
 }
 
-export function useChangeOrganisation() {
-  const client = useQueryClient();
-  return useMutation({
-    mutationFn: changeOrganisation,
-    // The time zone decides what is overdue and where each week starts.
-    onSuccess: () => client.invalidateQueries(),
-  });
-}
+export const useChangeOrganisation = () => useWrite(changeOrganisation, { changes: ["me"] });
 
 /** The lists of countries and time zones, which few screens need. */
 export const usePlaces = () => useModule("places", () => import("../lib/places"));

@@ -1,5 +1,8 @@
-import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { stampOf } from "@osr/domain/live";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
+import { useMe } from "../../../hooks/useMe";
+import { useWrite } from "../../../hooks/useWrite";
 import { addComment, fetchReport, fetchSimilar, sendStep } from "../api/reports";
 
 const LOADED_AHEAD = 10;
@@ -13,17 +16,19 @@ export const useReport = (id) => useQuery(reportQuery(id));
 /** Loads the first reports of a list in full, so that they open at once, and offline. */
 export function useReportsAhead(reports) {
   const client = useQueryClient();
+  // A change of stamp empties the cache.
+  const stamp = stampOf(useMe());
   useEffect(() => {
     for (const { id } of reports?.slice(0, LOADED_AHEAD) ?? []) {
       if (!client.getQueryData(reportKey(id))) client.prefetchQuery(reportQuery(id));
     }
-  }, [client, reports]);
+  }, [client, reports, stamp]);
 }
 
 export const useSimilarReports = (id) =>
   useQuery({ queryKey: ["reports", "similar", id], queryFn: () => fetchSimilar(id) });
 
-/** Not under "reports", or every live update would ask once for each card in view. */
+/** Not under "reports": it is asked once for each card in view, so it follows at a slower pace. */
 export const useSimilarCount = (id) =>
   useQuery({
     queryKey: ["similarCount", id],
@@ -34,27 +39,20 @@ export const useSimilarCount = (id) =>
 /** Takes the step of that name. After a refusal the report is read afresh. */
 export function useReportStep(id, name) {
   const client = useQueryClient();
-  return useMutation({
-    mutationFn: (body) => sendStep(id, name, body),
+  return useWrite((body) => sendStep(id, name, body), {
+    changes: ["reports"],
     async onSuccess(report) {
       await client.cancelQueries({ queryKey: reportKey(id) });
       client.setQueryData(reportKey(id), report);
-      client.invalidateQueries({
-        queryKey: ["reports"],
-        predicate: ({ queryKey }) => String(queryKey) !== String(reportKey(id)),
-      });
-      client.invalidateQueries({ queryKey: ["analytics"] });
-    },
-    onError(error) {
-      if (error.kind === "refused") client.invalidateQueries({ queryKey: ["reports"] });
     },
   });
 }
 
 export function useAddComment(id) {
   const client = useQueryClient();
-  return useMutation({
-    mutationFn: (body) => addComment(id, body),
+  return useWrite((body, clientId) => addComment(id, { ...body, clientId }), {
+    // A comment cannot be edited, so other words after a lost reply are a second comment.
+    amend: ({ input }) => addComment(id, input),
     onSuccess(added) {
       client.setQueryData(reportKey(id), (report) => ({
         ...report,

@@ -1,17 +1,16 @@
-import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
+import { useWrite } from "../../../hooks/useWrite";
 import { deleteSchedule, fetchSchedules, saveSchedule } from "../api/schedules";
 
 export const useSchedules = () => useQuery({ queryKey: ["schedules"], queryFn: fetchSchedules });
 
-function useScheduleMutation(mutationFn) {
-  const client = useQueryClient();
-  const stale = ({ queryKey }) => ["schedules", "reminders"].includes(queryKey[0]);
-  return useMutation({
-    mutationFn,
-    onSuccess: () => client.invalidateQueries({ predicate: stale }),
-  });
-}
+const changes = ["schedules", "reminders"];
 
 /** Adds a schedule, or changes the one whose `id` is given. */
-export const useSaveSchedule = () => useScheduleMutation(saveSchedule);
-export const useDeleteSchedule = () => useScheduleMutation(deleteSchedule);
+export const useSaveSchedule = () =>
+  useWrite((input, clientId) => saveSchedule(input.id ? input : { ...input, clientId }), {
+    changes,
+    amend: (saved) => saveSchedule({ ...saved.changes, id: saved.id }),
+  });
+
+export const useDeleteSchedule = () => useWrite(deleteSchedule, { changes });

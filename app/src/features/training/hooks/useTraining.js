@@ -1,7 +1,5 @@
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { useState } from "react";
 import { pagedBy } from "../../../api/paging";
-import { newId } from "../../../helpers/newId";
 import { useFollowUpStep } from "../../actions";
 import {
   changeCourse,
@@ -29,9 +27,7 @@ export const useCourses = (status) =>
 export const useCourse = (id) =>
   useQuery({ queryKey: courseKey(id), queryFn: () => fetchCourse(id) });
 
-export function usePlanCourse() {
-  const [clientId] = useState(newId);
-  return useFollowUpStep((body) => planCourse({ ...body, clientId }), courseKey);
-}
+export const usePlanCourse = () =>
+  useFollowUpStep((body, clientId) => planCourse({ ...body, clientId }), courseKey);
 
 export const useChangeCourse = (id) => useFollowUpStep((body) => changeCourse(id, body), courseKey);

@@ -9,8 +9,8 @@ export function CauseSheet({ report, onSend, onClose }) {
   const { t } = useTranslation("triage");
   const form = useForm({
     schema: causeAnalysis,
-    initial: { cause: report.cause, whys: report.whys.length > 0 ? report.whys : [""] },
-    onSubmit: onSend,
+    record: { cause: report.cause, whys: report.whys.length > 0 ? report.whys : [""] },
+    onSubmit: (changes, whole) => onSend(whole),
   });
   const { cause, whys } = form.values;
   const setWhy = (place, text) =>

@@ -1,6 +1,5 @@
 import { CATEGORIES } from "@osr/domain/model";
 import { correction } from "@osr/domain/triage";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FormSheet, SelectField, Text, TextField } from "../../../components";
 import { useForm } from "../../../hooks/useForm";
@@ -11,13 +10,12 @@ export function CorrectionSheet({ report, onSend, onClose }) {
   const { t } = useTranslation("triage");
   const areas = (useAreas().data ?? []).filter(({ active }) => active);
   const { areaId, category, severity } = report;
-  const [initial] = useState({ areaId, category, severity, note: "" });
   const form = useForm({
     schema: correction,
-    initial,
-    // Only what was changed here, so as not to undo a colleague's correction of something else.
+    record: { areaId, category, severity, note: "" },
+    // A report may have no area or severity, but a correction cannot take them away.
     toInput: (values) =>
-      Object.fromEntries(Object.entries(values).filter(([name, value]) => value !== initial[name])),
+      Object.fromEntries(Object.entries(values).filter(([, value]) => value !== null)),
     onSubmit: onSend,
   });
   const rerouting = useUnsupervised(form.values.areaId) ? "toManagers" : "rerouting";
@@ -28,7 +26,7 @@ export function CorrectionSheet({ report, onSend, onClose }) {
         label={t("filter.areaId")}
         options={areaOptions(areas)}
         valueLabel={report.areaName ?? t("domain:noArea")}
-        help={form.values.areaId === initial.areaId ? undefined : t(`correct.${rerouting}`)}
+        help={form.values.areaId === areaId ? undefined : t(`correct.${rerouting}`)}
         {...form.field("areaId")}
       />
       <SelectField

@@ -29,7 +29,11 @@ function startingFactors(report, remaining) {
 export function RiskSheet({ report, step, onSend, onClose }) {
   const { t } = useTranslation("triage");
   const { initial, hint } = startingFactors(report, step === "assess_remaining_risk");
-  const form = useForm({ schema: riskFactors, initial, onSubmit: onSend });
+  const form = useForm({
+    schema: riskFactors,
+    record: initial,
+    onSubmit: (changes, whole) => onSend(whole),
+  });
   const risk = riskFactors.safeParse(form.values).success && assessRisk(form.values);
   const result = (
     <View aria-live="polite">

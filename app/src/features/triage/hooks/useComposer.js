@@ -1,6 +1,5 @@
 import { newComment } from "@osr/domain/triage";
 import { useEffect, useRef, useState } from "react";
-import { newId } from "../../../helpers/newId";
 import { useForm } from "../../../hooks/useForm";
 import { useKeptText } from "../../../hooks/useKeptText";
 import { useAddComment } from "../../reports";
@@ -10,7 +9,6 @@ export function useComposer(reportId) {
   const [text, keepText] = useKeptText(`${reportId}:comment`);
   const [asHandler, setAsHandler] = useState(false);
   const add = useAddComment(reportId);
-  const attempt = useRef({});
   const latest = useRef(text);
   useEffect(() => {
     latest.current = text;
@@ -21,11 +19,7 @@ export function useComposer(reportId) {
     initial: { text: "" },
     toInput: () => ({ text, asHandler }),
     async onSubmit(comment) {
-      if (attempt.current.text !== comment.text) {
-        attempt.current = { text: comment.text, clientId: newId() };
-      }
-      await add.mutateAsync({ ...comment, clientId: attempt.current.clientId });
-      attempt.current = {};
+      await add.mutateAsync(comment);
       // Whatever was typed while it was on its way is the start of the next one.
       const typed = latest.current;
       keepText(typed.startsWith(text) ? typed.slice(text.length) : typed);

@@ -1,0 +1,13 @@
+/** The server gets the page's next write to a matching address, and its reply is lost on the way. */
+export async function loseNextReply(page, address) {
+  async function lose(route) {
+    if (route.request().method() === "GET") return route.fallback();
+    await route.fetch();
+    await route.abort();
+    await page.unroute(address, lose);
+  }
+  await page.route(address, lose);
+}
+
+/** As behind a proxy that passes no WebSocket: the page hears of nobody else's changes. */
+export const blockLiveUpdates = (page) => page.routeWebSocket(/socket\.io/, (line) => line.close());
