@@ -9,6 +9,7 @@ const NOT_FOLLOWED = [
   "outbox",
   "photos",
   "push",
+  "signInOptions",
   "signOut",
   "starters",
 ];
