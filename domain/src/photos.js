@@ -4,6 +4,8 @@ import { id, instant } from "./fields.js";
 /** `side` (the longest) and JPEG `quality` are what is kept; the app shrinks to them before sending. */
 export const PHOTO_LIMITS = {
   bytes: 10 * 1024 * 1024,
+  /** What one person may store in a day: about 500 photos. */
+  bytesADay: 250 * 1024 * 1024,
   pixels: 50_000_000,
   side: 1600,
   quality: 80,

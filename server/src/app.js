@@ -12,6 +12,7 @@ import { guard, guardRecords } from "./http/guard.js";
 import { describeApi } from "./http/openapi.js";
 import { keepReceipts } from "./http/receipts.js";
 import { serializerCompiler, validatorCompiler } from "./http/schemas.js";
+import { takeTurns } from "./http/turns.js";
 import { webApp } from "./http/web.js";
 import { signalSettings } from "./live/settings.js";
 import { notFound, tooFast } from "./refusal.js";
@@ -71,6 +72,7 @@ export async function buildApp(options = {}) {
     errorResponseBuilder: (request, { ttl }) => tooFast(ttl / 1000),
   });
   app.addHook("onRequest", guard(config.rateLimit && app.rateLimit()));
+  takeTurns(app, { limitEach: config.rateLimit });
   guardRecords(app);
 
   keepReceipts(app);

@@ -3,17 +3,30 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 /**
  * Gathers the items of one key that arrive while its last batch is being handled, so that they
  * share a transaction and its wait for the disk. `handle(key, items)` gives a result for each item;
- * a result that is an Error fails that item alone.
+ * a result that is an Error fails that item alone. If it throws, it must have changed nothing.
  */
 export function createBatches(handle, largest) {
   const queues = new Map();
+
+  async function resultsOf(key, items) {
+    try {
+      return await handle(key, items);
+    } catch (error) {
+      // If even an empty batch fails, no item is to blame, and trying each would only delay them.
+      const anItemFails = items.length > 1 && (await handle(key, []).catch(() => null));
+      if (!anItemFails) return items.map(() => error);
+      const half = Math.ceil(items.length / 2);
+      const first = await resultsOf(key, items.slice(0, half));
+      return [...first, ...(await resultsOf(key, items.slice(half)))];
+    }
+  }
 
   async function drain(key, queue) {
     await nextTurn();
     while (queue.length > 0) {
       const batch = queue.splice(0, largest);
       const items = batch.map(({ item }) => item);
-      const results = await handle(key, items).catch((error) => items.map(() => error));
+      const results = await resultsOf(key, items);
       batch.forEach(({ resolve, reject }, index) =>
         (results[index] instanceof Error ? reject : resolve)(results[index]),
       );

@@ -2,8 +2,11 @@ import { sql } from "kysely";
 
 const PAGE_BYTES = 2 * 1024 * 1024;
 
-/** A text or JSON column's size, for a query to select as `bytes`. */
-export const bytesOf = (column) => sql`octet_length(cast(${sql.ref(column)} as text))`.as("bytes");
+/** The size of a row's text or JSON columns, for a query to select as `bytes`. */
+export function bytesOf(...columns) {
+  const sizeOf = (column) => sql`coalesce(octet_length(cast(${sql.ref(column)} as text)), 0)`;
+  return sql`(${sql.join(columns.map(sizeOf), sql` + `)})`;
+}
 
 /**
  * Splits rows that know their `bytes` into runs that are small enough to read whole, since a

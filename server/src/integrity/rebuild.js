@@ -15,7 +15,7 @@ async function* reportsOf(db, org) {
       .orderBy("number");
   for (let last = 0; ;) {
     const sizes = await after(last)
-      .select(["number", bytesOf("answers")])
+      .select(["number", bytesOf("answers").as("bytes")])
       .limit(REPORTS_A_READ)
       .execute();
     if (sizes.length === 0) return;

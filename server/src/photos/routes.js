@@ -1,29 +1,45 @@
 import { photo, PHOTO_LIMITS, photoQuery, photoUploadParams } from "@osr/domain/photos";
 import { idParams } from "../http/schemas.js";
-import { addPhoto, placeOnAction, placeOnReport, readPicture } from "./service.js";
+import { createBodyLine } from "../http/turns.js";
+import { notFound } from "../refusal.js";
+import { addPhoto, placeOnAction, placeOnReport, readPicture, screenUpload } from "./service.js";
 
 const UPLOAD_TYPES = ["application/octet-stream", "image/jpeg", "image/png", "image/webp"];
+// Two of the largest, or some dozens as the app sends them.
+const BYTES_AT_ONCE = 24 * 1024 * 1024;
 
 export default async function photoRoutes(app) {
   const { ctx } = app;
   app.addContentTypeParser(UPLOAD_TYPES, { parseAs: "buffer" }, async (request, body) => body);
 
+  const waitToRead = createBodyLine(BYTES_AT_ONCE);
+
   function upload(path, summary, findPlace) {
     const schema = {
       summary,
-      description: "The body is a JPEG, PNG or WebP. A repeated clientId gives the stored photo.",
+      description:
+        "The body is a JPEG, PNG or WebP. A repeated clientId gives the stored photo. After a 429, send it again when Retry-After says.",
       params: photoUploadParams,
       consumes: UPLOAD_TYPES,
       response: { 200: photo, 201: photo },
     };
-    app.put(path, { bodyLimit: PHOTO_LIMITS.bytes, schema }, async (request, reply) => {
-      const { user, params, body } = request;
-      const added = await addPhoto(ctx, {
-        orgId: user.orgId,
-        findPlace: (db) => findPlace(db, user, params.id),
-        clientId: params.clientId,
-        bytes: body,
-      });
+    function uploadOf({ user, org, params }) {
+      const { data } = photoUploadParams.safeParse(params);
+      if (!data) throw notFound();
+      return {
+        user,
+        org,
+        clientId: data.clientId,
+        findPlace: (db) => findPlace(db, user, data.id),
+      };
+    }
+    async function preParsing(request, reply) {
+      await waitToRead(request, reply);
+      const stored = await screenUpload(ctx, uploadOf(request));
+      if (stored) await reply.send(stored);
+    }
+    app.put(path, { bodyLimit: PHOTO_LIMITS.bytes, schema, preParsing }, async (request, reply) => {
+      const added = await addPhoto(ctx, uploadOf(request), request.body);
       return reply.code(added.created ? 201 : 200).send(added.photo);
     });
   }

@@ -6,6 +6,7 @@ import { findVisibleAction } from "../actions/queries.js";
 import { signal, signalReport } from "../live/signals.js";
 import { notAllowed, notFound, Refusal } from "../refusal.js";
 import { findReport, findVisibleReport } from "../reports/store.js";
+import { chargeAllowance, requireAllowance } from "./allowance.js";
 import { prepareImage } from "./image.js";
 import { presentPhoto, selectPhotos } from "../reports/photos.js";
 
@@ -36,19 +37,27 @@ async function findRepeat(db, { report, actionId }, clientId) {
   return null;
 }
 
-/** Stores a photo once, however often it is sent. `findPlace(db)` gives its place. */
-export async function addPhoto(ctx, { orgId, findPlace, clientId, bytes }) {
-  // Checked before the slow decoding, which must not hold up the organisation's other writes.
+/* An upload is `{ user, org, clientId, findPlace }`, where `findPlace(db)` gives its place. */
+
+/** Refuses an upload that cannot be stored, or gives its stored photo, before its body is read. */
+export async function screenUpload(ctx, { user, org, clientId, findPlace }) {
   const known = await findRepeat(ctx.db, await findPlace(ctx.db), clientId);
-  if (known) return known;
+  if (!known) await requireAllowance({ db: ctx.db, org, now: ctx.now() }, user);
+  return known?.photo;
+}
+
+/** Stores a photo once, however often it is sent. */
+export async function addPhoto(ctx, { user, clientId, findPlace }, bytes) {
+  // The slow decoding must not hold up the organisation's other writes.
   const image = await prepareImage(bytes);
 
-  return ctx.write(orgId, async (tx) => {
+  return ctx.write(user.orgId, async (tx) => {
     const place = await findPlace(tx.db);
     const repeat = await findRepeat(tx.db, place, clientId);
     if (repeat) return repeat;
     const { report, actionId } = place;
     const row = { id: newId(), reportId: report.id, actionId, clientId, at: tx.now, ...image };
+    await chargeAllowance(tx, user, image);
     await tx.db.insertInto("photos").values(row).execute();
     signalReport(tx, report, "reports", ...(actionId ? ["actions"] : []));
     if (actionId) signal(tx, [place.ownerId], "actions");

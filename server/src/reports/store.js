@@ -4,6 +4,7 @@ import { insertRows } from "../db/insert.js";
 import { prepared } from "../db/prepared.js";
 import { notFound } from "../refusal.js";
 import { derivedColumns, recordDerived } from "./derived.js";
+import { countGrowth } from "./growth.js";
 
 /* Every write to a report goes through here, which keeps its order and all totals in step. */
 
@@ -110,6 +111,10 @@ export async function insertEvents(tx, given) {
     ...event,
     data: event.data && JSON.stringify(event.data),
   }));
+  // A status can always move, so that a full report can still be closed.
+  for (const row of rows.filter(({ kind }) => kind !== "status")) {
+    await countGrowth(tx, row.reportId, row.byUserId, row);
+  }
   await insertRows(tx.db, "reportEvents", rows);
   return events;
 }

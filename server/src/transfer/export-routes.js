@@ -1,6 +1,7 @@
 import { Readable } from "node:stream";
 import { narrowToArea, readingReach } from "@osr/domain/access";
 import { exportQuery } from "@osr/domain/transfer";
+import { createDownloadLine } from "../http/turns.js";
 import { notFound } from "../refusal.js";
 import { viewerOf } from "../reports/present.js";
 import { languageOf } from "../texts.js";
@@ -13,6 +14,7 @@ const SUMMARIES = {
 
 export default async function exportRoutes(app) {
   const { ctx } = app;
+  app.addHook("onRequest", createDownloadLine());
 
   for (const [kind, summary] of Object.entries(SUMMARIES)) {
     app.get(

@@ -1,15 +1,39 @@
 import { handlesReport, wroteReport } from "@osr/domain/access";
+import { sql } from "kysely";
 import { v7 as newId } from "uuid";
+import { prepared } from "../db/prepared.js";
 import { notifyCommented } from "../notifications/reports.js";
+import { countGrowth } from "../reports/growth.js";
 import { changeReport } from "../reports/store.js";
 import { firstResponseAfter } from "../workflow/moves.js";
-import { commentRows } from "./timeline.js";
+
+const sentBefore = prepared((db, key) =>
+  db
+    .selectFrom("comments")
+    .selectAll()
+    .where((eb) => eb.and(key)),
+);
+
+/** Steps through the index from one author to the next, however many comments each has written. */
+const commentersOf = prepared((db, reportId) => {
+  const firstAfter = (authorId) => sql`(select min("authorId") from comments
+    where "reportId" = ${reportId} and "authorId" > ${authorId})`;
+  return db
+    .withRecursive(
+      "commenters(id)",
+      () => sql`(select ${firstAfter(sql.lit(""))}
+      union all select ${firstAfter(sql`commenters.id`)} from commenters where id is not null)`,
+    )
+    .selectFrom("commenters")
+    .select("id")
+    .where("id", "is not", null);
+});
 
 /** Gives the comment, and whether it is new: a repeated `clientId` finds the first one. */
 export async function addComment(tx, user, report, { text, clientId = null, asHandler }) {
-  const earlier = await commentRows(tx.db, report.id);
-  const sent =
-    clientId && earlier.find((row) => row.clientId === clientId && row.authorId === user.id);
+  const [sent] = clientId
+    ? await sentBefore(tx.db, { reportId: report.id, authorId: user.id, clientId })
+    : [];
   if (sent) return { comment: sent, created: false };
 
   const asAuthor = wroteReport(user, report) && !(asHandler && handlesReport(user, report));
@@ -22,6 +46,7 @@ export async function addComment(tx, user, report, { text, clientId = null, asHa
     text,
     at: tx.now,
   };
+  await countGrowth(tx, report.id, user.id, comment);
   await tx.db.insertInto("comments").values(comment).execute();
   await changeReport(tx, report, {
     firstResponseAt: firstResponseAfter(tx, report, user, asAuthor),
@@ -30,7 +55,7 @@ export async function addComment(tx, user, report, { text, clientId = null, asHa
     tx,
     report,
     user,
-    earlier.map(({ authorId }) => authorId),
+    (await commentersOf(tx.db, report.id)).map(({ id }) => id),
   );
   return { comment, created: true };
 }

@@ -1,5 +1,6 @@
 import { isOverdue } from "@osr/domain/status";
 import { selectActions } from "../../actions/present.js";
+import { bytesOf } from "../../db/by-bytes.js";
 import { headingsOf, rowMaker, wordingFor } from "./cells.js";
 
 const COLUMNS = {
@@ -41,6 +42,12 @@ async function rows(db, viewer, reports, { start, end }) {
 
 export const actionList = {
   plan: (db, { t }, period) => ({ headings: headingsOf(COLUMNS, t), layout: period }),
+  bytes: (eb) =>
+    eb
+      .selectFrom("actions")
+      .select(eb.fn.sum(bytesOf("title", "description", "doneNote", "reports.summary")).as("sum"))
+      .whereRef("actions.reportId", "=", "reports.id")
+      .as("bytes"),
   select: (reports) => reports.select("reports.id"),
   // Only a report in this status has open actions.
   outsidePeriod: (eb) => eb("reports.status", "=", "action_planned"),

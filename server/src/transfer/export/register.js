@@ -1,3 +1,4 @@
+import { bytesOf } from "../../db/by-bytes.js";
 import { areasOf } from "../../areas/areas.js";
 import { withNames } from "../../reports/present.js";
 import { overseenBy } from "../../reports/scope.js";
@@ -104,4 +105,4 @@ async function rows(db, viewer, reports, { forms, width }) {
   });
 }
 
-export const register = { plan, select, rows };
+export const register = { plan, bytes: bytesOf("reports.answers").as("bytes"), select, rows };

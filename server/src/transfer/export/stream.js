@@ -1,3 +1,4 @@
+import { runsByBytes } from "../../db/by-bytes.js";
 import { matchesFilter } from "../../reports/filter.js";
 import { translatorFor } from "../../texts.js";
 import { addDays, startOfDay } from "../../time.js";
@@ -6,6 +7,7 @@ import { lineWriter } from "./cells.js";
 import { register } from "./register.js";
 
 const SHEETS = { reports: register, actions: actionList };
+const FIRST_PAGE_REPORTS = 32;
 const PAGE_REPORTS = 1000;
 // Without it Excel reads UTF-8 as the system's own encoding, and garbles accents.
 const BYTE_ORDER_MARK = "\uFEFF";
@@ -29,8 +31,7 @@ function reportsAfter(db, { outsidePeriod }, asker, [time, seq]) {
     .where(outsidePeriod ? inPeriodOrWanted : beforeEnd)
     .select(["reports.submittedAt", "reports.seq"])
     .orderBy("reports.submittedAt")
-    .orderBy("reports.seq")
-    .limit(PAGE_REPORTS);
+    .orderBy("reports.seq");
 }
 
 const viewerFor = ({ user, org, today, language }) => ({
@@ -41,17 +42,19 @@ const viewerFor = ({ user, org, today, language }) => ({
 });
 
 /**
- * One page of CSV and the place after it.
+ * One page of CSV, of at most `most` reports and fewer if they are large, and where the next starts.
  * @public A worker thread calls it by name.
  */
-export async function csvPage(db, { kind, asker, layout, after }) {
+export async function csvPage(db, { kind, asker, layout, after, most }) {
   const sheet = SHEETS[kind];
-  const reports = await sheet.select(reportsAfter(db, sheet, asker, after), asker.user).execute();
+  const rest = reportsAfter(db, sheet, asker, after);
+  const [{ length: size } = []] = runsByBytes(await rest.select(sheet.bytes).limit(most).execute());
+  const reports = await sheet.select(rest.limit(size), asker.user).execute();
   const rows = await sheet.rows(db, viewerFor(asker), reports, layout);
-  const last = reports[PAGE_REPORTS - 1];
+  const last = reports.at(-1);
   return {
     text: rows.map(lineWriter(asker.query.separator)).join(""),
-    next: last && [last.submittedAt, last.seq],
+    next: last && { after: [last.submittedAt, last.seq], most: Math.min(2 * size, PAGE_REPORTS) },
   };
 }
 
@@ -60,11 +63,11 @@ export async function* csvChunks(ctx, kind, asker) {
   const [sheet, period] = [SHEETS[kind], periodOf(asker)];
   const { headings, layout } = await sheet.plan(ctx.db, viewerFor(asker), period);
   let head = BYTE_ORDER_MARK + lineWriter(asker.query.separator)(headings);
-  let after = [sheet.outsidePeriod ? 0 : period.start, 0];
-  while (after) {
-    const page = await ctx.offload(import.meta.url, "csvPage", { kind, asker, layout, after });
+  let place = { after: [sheet.outsidePeriod ? 0 : period.start, 0], most: FIRST_PAGE_REPORTS };
+  while (place) {
+    const page = await ctx.offload(import.meta.url, "csvPage", { kind, asker, layout, ...place });
     // The heading waits for the first page, so that an early failure is still a proper error.
     yield head + page.text;
-    [head, after] = ["", page.next];
+    [head, place] = ["", page.next];
   }
 }
