@@ -22,7 +22,7 @@ const ALSO_FOLLOWS = {
   responseTimes: [],
   schedules: ["templates"],
   templates: [],
-  training: [],
+  training: ["members"],
   users: [],
 };
 
