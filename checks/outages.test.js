@@ -33,7 +33,9 @@ test(
     const command = ["unshare", "-rm", "sh", "-c", script, data, process.execPath, OSR];
     const server = await spawnServer(t, ["serve", "--data", data], { command });
     const plant = await createPlant(server);
-    const { employee, manager } = plant;
+    const { admin, employee, manager } = plant;
+    const { backup, disk } = await admin.get("/upkeep");
+    assert.deepEqual([backup, disk.low], [{ madeAt: null, trouble: "no_room" }, true]);
 
     let stored = 0;
     let submission;

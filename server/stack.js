@@ -7,7 +7,7 @@ import { readdirSync } from "node:fs";
 const STACK = [
   ["cli"],
   ["app.js", "demo"],
-  ["context.js", "intake", "transfer", "organisation"],
+  ["context.js", "intake", "transfer", "organisation", "upkeep"],
   ["triage", "training", "analytics"],
   ["photos", "integrity"],
   ["actions"],

@@ -1,6 +1,7 @@
 import { EventEmitter } from "node:events";
 import { connect } from "./db/connect.js";
 import { dialectOf } from "./db/dialect.js";
+import { createHealth, requireWritable } from "./db/health.js";
 import { migrate } from "./integrity/migrate.js";
 import { createOffload } from "./db/offload.js";
 import { prepared } from "./db/prepared.js";
@@ -9,6 +10,8 @@ import { createJobs } from "./jobs.js";
 const DEFAULTS = {
   /** `{ url }`, `{ file }`, or `{}` for memory. */
   database: {},
+  /** Where a SQLite file is backed up every day; without it, nowhere. */
+  backupFolder: undefined,
   standIn: false,
   allowNewOrgs: false,
   rateLimit: true,
@@ -38,10 +41,12 @@ const lockOrg = prepared((db, id) =>
 /** What every feature works with: the database, the clock, the settings and background jobs. */
 export async function createContext(config, log) {
   const db = await connect(config.database);
-  await migrate(db).catch(async (error) => {
-    await db.destroy();
-    throw error;
-  });
+  await migrate(db)
+    .then(() => requireWritable(db))
+    .catch(async (error) => {
+      await db.destroy();
+      throw error;
+    });
   const offload = createOffload(db, config.database);
 
   /**
@@ -73,6 +78,7 @@ export async function createContext(config, log) {
     now: config.now,
     write,
     offload: offload.run,
+    health: createHealth(db),
     jobs: createJobs(log, config.now),
     /** Tells other features of this process what was committed. */
     events: new EventEmitter(),

@@ -25,6 +25,7 @@ function watchClock(now) {
 export function createJobs(log, now) {
   const jobs = new Map();
   const timers = [];
+  const stopping = new AbortController();
   let clockIsSettled = () => true;
 
   /** Runs after the run under way, if any; several calls meanwhile make one more run. */
@@ -32,7 +33,7 @@ export function createJobs(log, now) {
     const job = jobs.get(name);
     job.next ??= job.current.then(() => {
       job.next = null;
-      return job.work();
+      return job.work(stopping.signal);
     });
     job.current = job.next.catch(() => {});
     return job.next;
@@ -59,7 +60,9 @@ export function createJobs(log, now) {
         wake(name);
       }
     },
+    /** Waits for the runs under way. A long one can end early by the signal that `work` is given. */
     async stop() {
+      stopping.abort();
       timers.splice(0).forEach(clearInterval);
       await Promise.all([...jobs.values()].map((job) => job.current));
     },

@@ -2,10 +2,11 @@ import { existsSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { dirname, resolve } from "node:path";
 import { sql } from "kysely";
+import { putInPlace, withScratchFile } from "../db/files.js";
 import { migrate } from "../integrity/migrate.js";
 import { describe, explained, Failure } from "./failure.js";
 import { copyFromPostgres, copyToPostgres } from "./postgres-copy.js";
-import { keepOwner, putInPlace, requireUnused, snapshot, withScratchFile } from "./sqlite-files.js";
+import { keepOwner, requireUnused, snapshot } from "./sqlite-files.js";
 import {
   chosenDatabase,
   databaseFile,

@@ -43,6 +43,12 @@ const COMMANDS = [
     description: "run the API and the web app",
     options: [
       ...serverOptions(),
+      option(
+        "--backup-folder <folder>",
+        "OSR_BACKUP_FOLDER",
+        "for SQLite's daily backups (default: backups in the data folder)",
+      ),
+      new Option("--backups <mode>", "off makes none").choices(["daily", "off"]).default("daily"),
       option("--mail-from <address>", "MAIL_FROM", "the sender of mail"),
       new Option("--allow-new-orgs", "let people who were not invited create organisations"),
       new Option("--stand-in", "empty, in memory, and open to anyone with the code 000000"),

@@ -1,27 +1,7 @@
-import {
-  chownSync,
-  closeSync,
-  existsSync,
-  fsyncSync,
-  mkdtempSync,
-  openSync,
-  renameSync,
-  rmSync,
-  statSync,
-} from "node:fs";
-import { dirname, join } from "node:path";
+import { chownSync, existsSync, statSync } from "node:fs";
+import { dirname } from "node:path";
 import Database from "better-sqlite3";
 import { Failure } from "./failure.js";
-
-/** Gives `work` a file name in a folder inside `parent` that is removed afterwards. */
-export async function withScratchFile(parent, work) {
-  const folder = mkdtempSync(join(parent, ".osr-"));
-  try {
-    return await work(join(folder, "osr.sqlite"));
-  } finally {
-    rmSync(folder, { recursive: true, force: true });
-  }
-}
 
 /** Writes the database in `source` as it is at one moment, even while a server writes to it. */
 export function snapshot(source, target) {
@@ -36,24 +16,6 @@ export function snapshot(source, target) {
   } finally {
     database.close();
   }
-}
-
-function flush(path, mode) {
-  const descriptor = openSync(path, mode);
-  try {
-    fsyncSync(descriptor);
-  } finally {
-    closeSync(descriptor);
-  }
-}
-
-/** Puts a finished database in place in one step, so that a crash leaves no half of one. */
-export function putInPlace(file, target) {
-  flush(file, "r+");
-  // SQLite would apply an old database's log to the new one.
-  for (const suffix of ["-wal", "-shm"]) rmSync(target + suffix, { force: true });
-  renameSync(file, target);
-  if (process.platform !== "win32") flush(dirname(target), "r");
 }
 
 /** What root puts in place of `target` must stay open to the service's own user. */

@@ -1,4 +1,4 @@
-import { accessSync, constants, mkdirSync } from "node:fs";
+import { accessSync, constants, existsSync, mkdirSync } from "node:fs";
 import { join, resolve } from "node:path";
 import { connect } from "../db/connect.js";
 import { Failure } from "./failure.js";
@@ -39,6 +39,15 @@ export function writableDatabase(options) {
     );
   }
   return database;
+}
+
+/** SQLite would open a read-only file without a word, and fail at the first report. */
+export function requireWritableFile(file) {
+  try {
+    if (existsSync(file)) accessSync(file, constants.W_OK);
+  } catch (error) {
+    throw new Failure(`Cannot write to ${file} (${error.code}). Check its owner and permissions.`);
+  }
 }
 
 /** Opens a database for as long as `work(db)` takes. */

@@ -2,6 +2,8 @@ import Database from "better-sqlite3";
 import { Kysely, SqliteAdapter, SqliteDialect } from "kysely";
 import { LRUCache } from "lru-cache";
 
+const LOG_BYTES = 8 * 1024 * 1024;
+
 const DECODERS = { boolean: Boolean, json_text: JSON.parse };
 const encode = (value) => (typeof value === "boolean" ? Number(value) : value);
 
@@ -38,7 +40,9 @@ export function openSqlite({ file = ":memory:", readonly = false }) {
     connection.pragma("synchronous = FULL");
     // A many-row insert keeps an undo log, which would otherwise go to a temporary file.
     connection.pragma("temp_store = MEMORY");
-    // Overwrites erased rows. Copies left by earlier page splits go only with a VACUUM.
+    // The log shrinks back to this size after a large write, such as an import.
+    connection.pragma(`journal_size_limit = ${LOG_BYTES}`);
+    // Overwrites erased rows. The copies that page splits leave go daily, in upkeep/erasure.js.
     connection.pragma("secure_delete = FAST");
   }
   const statements = new LRUCache({

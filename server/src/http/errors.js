@@ -21,6 +21,7 @@ export function sendError(error, request, reply) {
   const t = translatorFor(request.headers["accept-language"]);
   // Only the stack: a driver's other properties can quote the row that failed.
   if (status >= 500) request.log.error({ route: request.routeOptions.url }, error.stack);
+  request.server.ctx.health.noteFailure(error);
   if (retryAfter) reply.header("retry-after", Math.ceil(retryAfter));
   // Fastify would hang up, and a proxy that is still sending the body turns that into a 502.
   if (status === 413) reply.removeHeader("connection");

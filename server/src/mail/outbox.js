@@ -27,10 +27,12 @@ export async function queueMail(tx, mails) {
   tx.afterCommit(() => tx.ctx.jobs.wake("mail"));
 }
 
-/** Removes what waits for a user: all of it, or the mail of one `key`. */
-export const dropMail = ({ db }, { id, email }, key) =>
-  db
+/** Removes what waits for a user: the mail of one `key`, or all of it with its record of failures. */
+export async function dropMail({ db }, { id, email }, key) {
+  await db
     .deleteFrom("outbox")
     .where((eb) => eb("userId", "=", id).or("email", "=", email))
     .$if(Boolean(key), (query) => query.where("key", "=", key))
     .execute();
+  if (!key) await db.deleteFrom("mailFailures").where("email", "=", email).execute();
+}

@@ -1,17 +1,29 @@
 import { translatorFor } from "../texts.js";
 import { HOUR, MINUTE } from "../time.js";
+import { readFailure, recordFailure, recordSuccess } from "./failures.js";
 
-const SMTP_TIMEOUT = 20_000;
+const CONNECT_TIMEOUT = 20_000;
+// RFC 5321 gives a server ten minutes to acknowledge a mail. Giving up sooner would send it twice.
+const REPLY_TIMEOUT = 10 * MINUTE;
 // If a process dies while sending, another takes the mail over after this long.
 const CLAIM = 5 * MINUTE;
-const MOST_A_RUN = 50;
-
 const LONGEST_WAIT = HOUR;
+const LONGEST_URGENT_WAIT = 5 * MINUTE;
 
-const waitAfter = (tries) => Math.min(5000 * 2 ** tries, LONGEST_WAIT);
+const waitAfter = ({ tries, urgent }) =>
+  Math.min(5000 * 2 ** tries, urgent ? LONGEST_URGENT_WAIT : LONGEST_WAIT);
 
-// A refusal of the login or the sender is the operator's to mend, and would meet every other mail too.
-const ABOUT_ONE_MAIL = ["RCPT TO", "DATA"];
+// A refusal of the login or the sender would meet every other mail too. A later one might not.
+const LATER_COMMANDS = ["RCPT TO", "DATA"];
+
+const postpone = ({ db, now }, mail, wait) =>
+  db
+    .updateTable("outbox")
+    .set({ sendAt: now() + wait })
+    .where("id", "=", mail.id)
+    .execute();
+
+const remove = ({ db }, mail) => db.deleteFrom("outbox").where("id", "=", mail.id).execute();
 
 /** Takes the next due mail for this process alone; null if another was quicker. */
 async function claimNext({ db, now }) {
@@ -57,44 +69,58 @@ function compose({ publicUrl, mailFrom }, mail, to) {
   };
 }
 
-/** Whether the mail server could be used. */
+/** Hands a mail over, keeping other processes off it for as long as that takes. */
+async function handOver(ctx, transport, mail, to) {
+  const renew = () => postpone(ctx, mail, CLAIM).catch((error) => ctx.log.error(error.stack));
+  const renewing = setInterval(renew, CLAIM / 2);
+  try {
+    await transport.sendMail(compose(ctx.config, mail, to));
+  } finally {
+    clearInterval(renewing);
+  }
+}
+
+/** Drops a mail only if its address is the cause. Gives whether other mail is worth trying now. */
+async function handleFailure(ctx, mail, error) {
+  const failure = readFailure(error);
+  const final = failure.cause === "bad_address";
+  const outcome = final ? "refused an address" : "did not take a mail; it will be tried again";
+  // Not the error's message, which can quote the address.
+  ctx.log.warn({ reply: failure.reply, command: error.command }, `The mail server ${outcome}`);
+  if (mail.userEmail) await recordFailure(ctx, mail.userEmail, failure);
+  await (final ? remove(ctx, mail) : postpone(ctx, mail, waitAfter(mail)));
+  return Boolean(error.responseCode) && LATER_COMMANDS.includes(error.command);
+}
+
+/** Gives whether to go on to the next mail. */
 async function send(ctx, transport, mail) {
   const to = mail.userEmail ?? mail.email;
   const expired = mail.expiresAt <= ctx.now() && ctx.jobs.clockIsSettled();
+  const wanted = to && !expired;
   try {
-    if (to && !expired) await transport.sendMail(compose(ctx.config, mail, to));
+    if (wanted) await handOver(ctx, transport, mail, to);
   } catch (error) {
-    // Not the error's message, which can quote the address.
-    const { code, responseCode, command } = error;
-    const aboutThisMail = Boolean(responseCode) && ABOUT_ONE_MAIL.includes(command);
-    const final = aboutThisMail && responseCode >= 500;
-    const outcome = final ? "refused a mail" : "did not take a mail; it will be tried again";
-    ctx.log.warn({ code, responseCode, command }, `The mail server ${outcome}`);
-    if (!final) {
-      const sendAt = ctx.now() + waitAfter(mail.tries);
-      await ctx.db.updateTable("outbox").set({ sendAt }).where("id", "=", mail.id).execute();
-      return aboutThisMail;
-    }
+    return handleFailure(ctx, mail, error);
   }
-  await ctx.db.deleteFrom("outbox").where("id", "=", mail.id).execute();
+  await remove(ctx, mail);
+  if (wanted) await recordSuccess(ctx, to);
   return true;
 }
 
-/** The job that empties the outbox, a few at a time so that stopping the server need not wait. */
+/** The job that empties the outbox. */
 export async function createSender(ctx) {
   const { createTransport } = await import("nodemailer");
   const transport = createTransport({
     url: ctx.config.smtpUrl,
-    connectionTimeout: SMTP_TIMEOUT,
-    greetingTimeout: SMTP_TIMEOUT,
-    socketTimeout: SMTP_TIMEOUT,
+    connectionTimeout: CONNECT_TIMEOUT,
+    greetingTimeout: CONNECT_TIMEOUT,
+    socketTimeout: REPLY_TIMEOUT,
   });
-  return async () => {
-    for (let turn = 0; turn < MOST_A_RUN; turn += 1) {
+  return async (stopping) => {
+    while (!stopping.aborted) {
       const mail = await claimNext(ctx);
       if (mail === undefined) return;
       if (mail && !(await send(ctx, transport, mail))) return;
     }
-    ctx.jobs.wake("mail");
   };
 }

@@ -116,7 +116,9 @@ test("of the codes asked for during an outage, only the one that works is mailed
 
 test("a full mailbox is tried again, an unknown one is not, and neither holds up others", async (t) => {
   const { mail, server, invite, recipients } = await setUp(t);
-  mail.refusals.set("full@south.example", 452).set("unknown@south.example", 550);
+  mail.refusals
+    .set("full@south.example", "452 4.2.2 Mailbox full")
+    .set("unknown@south.example", "550 5.1.1 No such user");
   await invite("full@south.example", "unknown@south.example", "luz@south.example");
   await server.runJobs();
   assert.deepEqual(recipients(), ["luz@south.example"]);

@@ -4,7 +4,7 @@ import PostalMime from "postal-mime";
 import { SMTPServer } from "smtp-server";
 
 /**
- * A real SMTP server on loopback. `refusals` maps an address to the reply code it is turned away
+ * A real SMTP server on loopback. `refusals` maps an address to the reply it is turned away
  * with, and `stop` and `start` make an outage. `options` are smtp-server's.
  */
 export async function startMailServer(test, options) {
@@ -18,8 +18,8 @@ export async function startMailServer(test, options) {
       disabledCommands: ["AUTH", "STARTTLS"],
       disableReverseLookup: true,
       onRcptTo({ address }, session, done) {
-        const responseCode = refusals.get(address);
-        done(responseCode && Object.assign(new Error("Refused"), { responseCode }));
+        const [, responseCode, words] = /^(\d+) (.*)/.exec(refusals.get(address)) ?? [];
+        done(responseCode && Object.assign(new Error(words), { responseCode }));
       },
       async onData(stream, { envelope }, done) {
         const { from, subject, text } = await PostalMime.parse(await buffer(stream));

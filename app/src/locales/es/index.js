@@ -10,6 +10,7 @@ import reminders from "./reminders.json";
 import reporting from "./reporting.json";
 import transfer from "./transfer.json";
 import triage from "./triage.json";
+import upkeep from "./upkeep.json";
 
 export default {
   account,
@@ -24,4 +25,5 @@ export default {
   reporting,
   transfer,
   triage,
+  upkeep,
 };

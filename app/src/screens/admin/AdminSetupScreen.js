@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { IconTile, Row, RowGroup, Screen } from "../../components";
 import { LinkRows } from "../../components/LinkRows";
-import { SetupChecklist } from "../../features/admin";
+import { MailTrouble, SetupChecklist, StorageFacts, StorageTrouble } from "../../features/admin";
 import { useAreas } from "../../features/areas";
 import { useMe } from "../../hooks/useMe";
 
@@ -25,12 +25,15 @@ export default function AdminSetupScreen({ navigation }) {
           onPress={() => navigation.navigate("Organisation")}
         />
       </RowGroup>
+      <MailTrouble />
+      <StorageTrouble />
       <SetupChecklist />
       <LinkRows title={t("setup.people")} screens={["Users", "Areas"]} />
       <LinkRows
         title={t("setup.reporting")}
         screens={["Templates", "Schedules", "Posters", "ResponseTimes", "Import"]}
       />
+      <StorageFacts />
     </Screen>
   );
 }

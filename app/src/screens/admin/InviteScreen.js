@@ -5,6 +5,7 @@ import { Banner, Card, FormScreen, Segments, Text, TextField, toast } from "../.
 import {
   addressesIn,
   InvitePreview,
+  MailTrouble,
   NoMailNotice,
   PlacementFields,
   useInviteMany,
@@ -87,6 +88,7 @@ export default function InviteScreen({ navigation }) {
         <PlacementFields form={form} />
       </Card>
       <NoMailNotice />
+      <MailTrouble />
     </FormScreen>
   );
 }

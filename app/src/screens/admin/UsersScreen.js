@@ -14,7 +14,7 @@ import {
   Stack,
   Text,
 } from "../../components";
-import { UserSheet, useUsers } from "../../features/admin";
+import { MailTrouble, UserSheet, useUsers } from "../../features/admin";
 import { useAreaNames } from "../../features/areas";
 import { useDebounced } from "../../hooks/useDebounced";
 
@@ -53,6 +53,7 @@ export default function UsersScreen({ navigation }) {
         query={users}
         header={
           <>
+            <MailTrouble />
             <SearchField
               label={t("users.search")}
               maxLength={100}

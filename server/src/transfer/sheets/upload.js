@@ -1,8 +1,9 @@
-import { mkdtemp, open, rm } from "node:fs/promises";
+import { open } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { IMPORT_LIMITS, MEGABYTE } from "@osr/domain/transfer";
 import Database from "better-sqlite3";
+import { withScratchFolder } from "../../scratch.js";
 import { overLimit, unreadable } from "./refusals.js";
 
 function checkSize(bytes) {
@@ -37,15 +38,14 @@ function openScratch(path) {
 /** Gives `work` the request's body as `{ path, scratch }`, and leaves nothing on the disk. */
 export async function withUpload(request, work) {
   checkSize(Number(request.headers["content-length"]));
-  const folder = await mkdtemp(join(tmpdir(), "osr-import-"));
-  let scratch;
-  try {
+  return withScratchFolder(tmpdir(), async (folder) => {
     const path = join(folder, "upload");
     await save(request.body, path);
-    scratch = openScratch(join(folder, "scratch"));
-    return await work({ path, scratch });
-  } finally {
-    scratch?.close();
-    await rm(folder, { recursive: true, force: true });
-  }
+    const scratch = openScratch(join(folder, "scratch"));
+    try {
+      return await work({ path, scratch });
+    } finally {
+      scratch.close();
+    }
+  });
 }

@@ -1,0 +1,4 @@
+import { upkeepState } from "@osr/domain/upkeep";
+import { api } from "../../../api/client";
+
+export const fetchUpkeep = () => api.get("/upkeep", upkeepState);
