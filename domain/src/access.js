@@ -120,6 +120,3 @@ const VERBS = {
 };
 
 export const may = (user, verb, kind, record) => VERBS[kind][verb](user, record);
-
-/** The areas that a person can filter by; null stands for all of them, and "No area" too. */
-export const handledAreas = (user) => readingReach(user).areaIds;

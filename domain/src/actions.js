@@ -95,8 +95,6 @@ export const actionCounts = z.object({
   all: tally.extend({ ownerLeft: z.number() }).nullable(),
 });
 
-export { worksOn } from "./access.js";
-
 const DAYS_TO_FIX = { 1: 30, 2: 14, 3: 7, 4: 3, 5: 1 };
 
 /** In how many days an action on this report should be due. */

@@ -1,7 +1,8 @@
 import { sql } from "kysely";
 import { inArea } from "../accounts/users.js";
 import { entry } from "../facts/counts.js";
-import { inAreas, inCategory, reportsInView, spanOf, submittedInRange } from "./view.js";
+import { inAreas, rowByRow, within } from "../reports/scope.js";
+import { inCategory, reportsInView, spanOf, submittedInRange } from "./view.js";
 
 /*
  * Figures that count people. None of them tells the author of a confidential report from anyone
@@ -66,7 +67,7 @@ export function staffWithReports(db, view, areas) {
     .select("number")
     .whereRef("authorId", "=", "users.id")
     .where(submittedInRange(view))
-    .where(inAreas(view, "reports"))
+    .where(rowByRow(within(view.reach)))
     .where(inCategory(view))
     .where(sql`not confidential`)
     .where(sentByAuthor(view))
@@ -85,7 +86,7 @@ export function reminderTallies(db, view, areas) {
     .where("reminderTallies.orgId", "=", view.orgId)
     .where("dueAt", ">=", start)
     .where("dueAt", "<", Math.min(end, view.now + 1))
-    .where(inAreas({ areas }, "reminderTallies"));
+    .$if(areas !== null, (query) => query.where(inAreas("reminderTallies.areaId", areas)));
 }
 
 export const ANSWER_COUNTS = ["due", "answered"].map((column) =>

@@ -45,15 +45,6 @@ export function periodBefore(view) {
   return { ...view, from: addDays(view.from, -days), to: addDays(view.from, -1) };
 }
 
-/** The view's areas, as a condition on a table with `areaId`. */
-export const inAreas =
-  ({ areas }, table) =>
-  (eb) => {
-    if (areas === null) return eb.and([]);
-    if (areas[0] === null) return eb(`${table}.areaId`, "is", null);
-    return areas.length > 0 ? eb(`${table}.areaId`, "in", areas) : eb.lit(false);
-  };
-
 export const inCategory =
   ({ category }) =>
   (eb) =>

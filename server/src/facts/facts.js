@@ -1,4 +1,5 @@
 import { setImmediate } from "node:timers/promises";
+import { isWithin } from "@osr/domain/access";
 import { CATEGORIES, SENT_STATUSES } from "@osr/domain/model";
 import { insertRows } from "../db/insert.js";
 import { prepared } from "../db/prepared.js";
@@ -104,7 +105,8 @@ class Fact {
   number = 0;
   start = 0;
 
-  constructor({ codes, bytes }) {
+  constructor({ orgId, codes, bytes }) {
+    this.orgId = orgId;
     this.codes = codes;
     this.view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   }
@@ -145,21 +147,20 @@ export function spellFacts({ orgId, block, earliest, latest, codes, bytes }) {
   return lines.join("\n");
 }
 
-function visitBlock(block, { areas, category }, { start, end }, visit) {
-  const fact = new Fact(block);
+function visitBlock(block, { reach, category }, { start, end }, visit) {
+  const fact = new Fact({ ...block, orgId: reach.orgId });
   for (let place = 0; place * ROW < block.bytes.length; place++) {
     fact.number = block.block * BLOCK + place;
     fact.start = place * ROW;
     const time = fact.submittedAt;
     if (time < start || time >= end) continue;
-    if ((areas && !areas.has(fact.areaId)) || (category && fact.category !== category)) continue;
+    if (!isWithin(reach, fact) || (category && fact.category !== category)) continue;
     visit(fact);
   }
 }
 
 /** Calls `visit(fact)` for each report in view that was submitted within `span`, by rising number. */
 export async function eachFact(db, view, span, visit) {
-  const filter = { areas: view.areas && new Set(view.areas), category: view.category };
   const readAfter = (block) =>
     db
       .selectFrom("reportFacts")
@@ -178,7 +179,7 @@ export async function eachFact(db, view, span, visit) {
     // Lets the next read go out first, so that PostgreSQL works on it meanwhile.
     await setImmediate();
     for (const block of blocks) {
-      visitBlock({ ...block, codes: block.codes.map(shared) }, filter, span, visit);
+      visitBlock({ ...block, codes: block.codes.map(shared) }, view, span, visit);
     }
   }
   let blocks = await readAfter(-1);

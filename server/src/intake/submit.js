@@ -1,4 +1,4 @@
-import { seesReport } from "@osr/domain/access";
+import { may } from "@osr/domain/access";
 import { CompiledQuery } from "kysely";
 import { createBatches } from "../batches.js";
 import { dialectOf } from "../db/dialect.js";
@@ -94,7 +94,7 @@ export function createSubmit(ctx) {
     const { clientId, templateId, templateVersion, followUpOfId } = body;
     const template = await findTemplateVersion(ctx.db, user.orgId, templateId, templateVersion);
     const earlier = followUpOfId && (await findReport(ctx.db, followUpOfId));
-    const seesEarlier = earlier && seesReport(user, earlier);
+    const seesEarlier = earlier && may(user, "takePart", "report", earlier);
     const submission = { authorId: user.id, clientId, user, body, template, seesEarlier };
     const { id, report, event, areaName } = await store(user.orgId, submission);
     if (!report) return { created: false, detail: await loadDetail(ctx.db, viewer, id) };

@@ -1,13 +1,11 @@
-import { handledAreas } from "@osr/domain/access";
+import { audiencesOfReach, audiencesOfReport, readingReach } from "@osr/domain/access";
 
 /* A signal holds only the name of what changed; the app then asks the API, which checks scope. */
 
 const rooms = {
   user: (id) => `user:${id}`,
   members: (orgId) => `members:${orgId}`,
-  managers: (orgId) => `managers:${orgId}`,
   role: (orgId, role) => `${role}:role:${orgId}`,
-  area: (id) => `area:${id}`,
 };
 
 export const roomOfUser = rooms.user;
@@ -16,16 +14,16 @@ export const roomsOfUser = (user) => [
   rooms.user(user.id),
   rooms.members(user.orgId),
   rooms.role(user.orgId, user.role),
-  ...(handledAreas(user)?.map(rooms.area) ?? [rooms.managers(user.orgId)]),
+  ...audiencesOfReach(readingReach(user)),
 ];
 
 export const roomsOfRoles = (orgId, roles) => roles.map((role) => rooms.role(orgId, role));
 
 /** Everyone who can see the report. */
-export const roomsOfReport = ({ orgId, areaId, authorId }) =>
-  [rooms.managers(orgId), areaId && rooms.area(areaId), authorId && rooms.user(authorId)].filter(
-    Boolean,
-  );
+export const roomsOfReport = (report) => [
+  ...audiencesOfReport(report),
+  ...(report.authorId ? [rooms.user(report.authorId)] : []),
+];
 
 const signalRooms = (tx, to, resources) =>
   tx.afterCommit(() => tx.ctx.events.emit("liveSignal", to, resources));

@@ -1,8 +1,18 @@
 import { photo, PHOTO_LIMITS, photoQuery, photoUploadParams } from "@osr/domain/photos";
+import { onAction } from "../actions/queries.js";
+import { findAllowed } from "../http/guard.js";
 import { idParams } from "../http/schemas.js";
 import { createBodyLine } from "../http/turns.js";
 import { notFound } from "../refusal.js";
-import { addPhoto, placeOnAction, placeOnReport, readPicture, screenUpload } from "./service.js";
+import { onReport } from "../reports/verbs.js";
+import {
+  addPhoto,
+  onPhoto,
+  placeOnAction,
+  placeOnReport,
+  readPicture,
+  screenUpload,
+} from "./service.js";
 
 const UPLOAD_TYPES = ["application/octet-stream", "image/jpeg", "image/png", "image/webp"];
 // Two of the largest, or some dozens as the app sends them.
@@ -14,7 +24,7 @@ export default async function photoRoutes(app) {
 
   const waitToRead = createBodyLine(BYTES_AT_ONCE);
 
-  function upload(path, summary, findPlace) {
+  function upload(path, summary, needs, placeOn) {
     const schema = {
       summary,
       description:
@@ -30,7 +40,7 @@ export default async function photoRoutes(app) {
         user,
         org,
         clientId: data.clientId,
-        findPlace: (db) => findPlace(db, user, data.id),
+        findPlace: async (db) => placeOn(db, await findAllowed(db, user, needs, data.id)),
       };
     }
     async function preParsing(request, reply) {
@@ -38,17 +48,29 @@ export default async function photoRoutes(app) {
       const stored = await screenUpload(ctx, uploadOf(request));
       if (stored) await reply.send(stored);
     }
-    app.put(path, { bodyLimit: PHOTO_LIMITS.bytes, schema, preParsing }, async (request, reply) => {
+    const options = { config: { needs }, bodyLimit: PHOTO_LIMITS.bytes, schema, preParsing };
+    app.put(path, options, async (request, reply) => {
       const added = await addPhoto(ctx, uploadOf(request), request.body);
       return reply.code(added.created ? 201 : 200).send(added.photo);
     });
   }
-  upload("/reports/:id/photos/:clientId", "Add a photo to one's own report", placeOnReport);
-  upload("/actions/:id/photos/:clientId", "Add a photo of an action's result", placeOnAction);
+  upload(
+    "/reports/:id/photos/:clientId",
+    "Add a photo to one's own report",
+    onReport("actAsAuthor"),
+    placeOnReport,
+  );
+  upload(
+    "/actions/:id/photos/:clientId",
+    "Add a photo of an action's result",
+    onAction("work"),
+    placeOnAction,
+  );
 
   app.get(
     "/photos/:id",
     {
+      config: { needs: onPhoto("read") },
       schema: {
         summary: "A photo as a JPEG",
         params: idParams,
@@ -56,8 +78,8 @@ export default async function photoRoutes(app) {
         produces: ["image/jpeg"],
       },
     },
-    async ({ user, params, query }, reply) => {
-      const picture = await readPicture(ctx.db, user, params.id, query.size);
+    async ({ record, query }, reply) => {
+      const picture = await readPicture(ctx.db, record, query.size);
       // A browser's cache would outlive a sign-out or a change of area.
       return reply.type("image/jpeg").send(picture);
     },

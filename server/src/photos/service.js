@@ -1,28 +1,21 @@
-import { wroteReport } from "@osr/domain/access";
-import { worksOn } from "@osr/domain/actions";
 import { LIMITS } from "@osr/domain/model";
 import { v7 as newId } from "uuid";
-import { findVisibleAction } from "../actions/queries.js";
+import { verbsOn } from "../http/guard.js";
 import { signal, signalReport } from "../live/signals.js";
-import { notAllowed, notFound, Refusal } from "../refusal.js";
-import { findReport, findVisibleReport } from "../reports/store.js";
+import { notFound, Refusal } from "../refusal.js";
+import { ACCESS_COLUMNS } from "../reports/scope.js";
+import { findReport } from "../reports/store.js";
 import { chargeAllowance, requireAllowance } from "./allowance.js";
 import { prepareImage } from "./image.js";
 import { presentPhoto, selectPhotos } from "../reports/photos.js";
 
-/* A place is where a photo goes: `{ report, actionId }`, found only for those who may add to it. */
+/* A place is where a photo goes: `{ report, actionId }`, and the `ownerId` of that action. */
 
-export async function placeOnReport(db, user, id) {
-  const report = await findVisibleReport(db, user, id);
-  if (!wroteReport(user, report)) throw notAllowed();
-  return { report, actionId: null };
-}
+export const placeOnReport = (db, report) => ({ report, actionId: null });
 
-export async function placeOnAction(db, user, id) {
-  const action = await findVisibleAction(db, user, id);
-  if (!worksOn(user, action)) throw notAllowed();
-  if (action.status === "cancelled") throw new Refusal(409, "photos:action_cancelled");
-  return { report: await findReport(db, action.reportId), actionId: id, ownerId: action.ownerId };
+export async function placeOnAction(db, { id, reportId, ownerId, status }) {
+  if (status === "cancelled") throw new Refusal(409, "photos:action_cancelled");
+  return { report: await findReport(db, reportId), actionId: id, ownerId };
 }
 
 /** The photo already stored under `clientId`, if any; otherwise there must be room for one more. */
@@ -65,15 +58,18 @@ export async function addPhoto(ctx, { user, clientId, findPlace }, bytes) {
   });
 }
 
-/** A photo's JPEG, for those who see its report and for the owner of the action that it shows. */
-export async function readPicture(db, user, id, size) {
-  const photo = await db
+/** A photo is for those who see its report, and for the owner of the action that it shows. */
+export const onPhoto = verbsOn("photo", (db, id) =>
+  db
     .selectFrom("photos")
-    .select(["reportId", "actionId", `${size} as picture`])
-    .where("id", "=", id)
-    .executeTakeFirst();
-  if (!photo) throw notFound();
-  if (photo.actionId) await findVisibleAction(db, user, photo.actionId);
-  else await findVisibleReport(db, user, photo.reportId);
-  return photo.picture;
+    .innerJoin("reports", "reports.id", "photos.reportId")
+    .leftJoin("actions", "actions.id", "photos.actionId")
+    .select(["photos.id", "actions.ownerId", ...ACCESS_COLUMNS])
+    .where("photos.id", "=", id)
+    .executeTakeFirst(),
+);
+
+export async function readPicture(db, { id }, size) {
+  const photo = db.selectFrom("photos").select(size).where("id", "=", id);
+  return (await photo.executeTakeFirstOrThrow(notFound))[size];
 }

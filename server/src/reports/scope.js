@@ -6,7 +6,7 @@ import { sql } from "kysely";
 /** What to select of `reports` so that the rule can judge a row. */
 export const ACCESS_COLUMNS = ACCESS_FIELDS.map((field) => `reports.${field}`);
 
-/** `[null]` stands for "No area". */
+/** The condition that a column holds one of these areas; `[null]` stands for "No area". */
 export const inAreas = (column, areaIds) => (eb) => {
   if (areaIds.length === 0) return eb.lit(false);
   if (areaIds[0] === null) return eb(column, "is", null);
@@ -32,8 +32,11 @@ export const within =
   (eb) =>
     placeOf(eb, reach, { table, areaColumn, byAreaIndex });
 
+/** Makes a condition one that is never null and chooses no index, so that a better index is used. */
+export const rowByRow = (condition) => (eb) => eb.fn.coalesce(condition(eb), eb.lit(false));
+
 /** The opposite of `within`, which a plain `not` would get wrong for a report with no area. */
-export const outside = (reach) => (eb) => eb.not(eb.fn.coalesce(within(reach)(eb), eb.lit(false)));
+export const outside = (reach) => (eb) => eb.not(rowByRow(within(reach))(eb));
 
 /** A reach as conditions that do not overlap, each of which is the start of one index. */
 export function indexRangesOf(reach, table, mostAreas = Infinity) {
@@ -63,8 +66,7 @@ export const courseSeenBy = (user) => (eb) => {
     .selectFrom("actions")
     .select("actions.id")
     .whereRef("actions.courseId", "=", "courses.id")
-    // As one expression, so that no index on these is preferred to the course's.
-    .where((inner) => inner.fn.coalesce(followedBy(user)(inner), inner.lit(false)));
+    .where(rowByRow(followedBy(user)));
   return eb.and([
     eb("courses.orgId", "=", user.orgId),
     eb.or([

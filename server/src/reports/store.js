@@ -1,8 +1,6 @@
-import { seesReport } from "@osr/domain/access";
 import { v7 as newId } from "uuid";
 import { insertRows } from "../db/insert.js";
 import { prepared } from "../db/prepared.js";
-import { notFound } from "../refusal.js";
 import { derivedColumns, recordDerived } from "./derived.js";
 import { countGrowth } from "./growth.js";
 
@@ -124,10 +122,3 @@ const reportsWithId = prepared((db, id) =>
 );
 
 export const findReport = async (db, id) => (await reportsWithId(db, id))[0];
-
-/** The report, or a 404 if it is absent or outside the user's scope. */
-export async function findVisibleReport(db, user, id) {
-  const report = await findReport(db, id);
-  if (!report || !seesReport(user, report)) throw notFound();
-  return report;
-}

@@ -1,4 +1,4 @@
-import { handledAreas } from "@osr/domain/access";
+import { readingReach } from "@osr/domain/access";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton, Row, Sheet, toast } from "../../../components";
@@ -19,7 +19,7 @@ export function ExportMenu({ query, filter }) {
   const [reloading, setReloading] = useState(false);
   const exporting = useExport();
   const names = useFilterNames(filter);
-  const ownAreas = useAreaNames()(handledAreas(user) ?? []).join(", ");
+  const ownAreas = useAreaNames()(readingReach(user).areaIds ?? []).join(", ");
   const scope = [
     names.area ?? (ownAreas || t("filter.allAreas")),
     names.category ?? t("filter.allCategories"),

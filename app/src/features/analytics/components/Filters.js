@@ -1,4 +1,4 @@
-import { can, handledAreas } from "@osr/domain/access";
+import { can, readingReach } from "@osr/domain/access";
 import { dayRange, DEFAULT_RANGE_DAYS } from "@osr/domain/analytics";
 import { CATEGORIES } from "@osr/domain/model";
 import { NO_AREA } from "@osr/domain/reports";
@@ -32,7 +32,7 @@ export function Filters({ filter, onChange, onCustom }) {
   const { user } = useMe();
   const { data: areas = [] } = useAreas();
   const presets = useWide() || filter.days === FIVE_YEARS ? [...PRESETS, FIVE_YEARS] : PRESETS;
-  const handled = handledAreas(user);
+  const handled = readingReach(user).areaIds;
   const areaOptions = [
     { value: undefined, label: t(handled ? "filter.myAreas" : "filter.allAreas") },
     ...areas

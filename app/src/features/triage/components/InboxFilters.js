@@ -1,4 +1,4 @@
-import { handledAreas } from "@osr/domain/access";
+import { handlingReach } from "@osr/domain/access";
 import { CATEGORIES, SENT_STATUSES } from "@osr/domain/model";
 import { NO_AREA } from "@osr/domain/reports";
 import { useTranslation } from "react-i18next";
@@ -23,7 +23,7 @@ const ANY = "";
 
 function useFilterOptions() {
   const { t } = useTranslation("triage");
-  const handled = handledAreas(useMe().user);
+  const handled = handlingReach(useMe().user).areaIds;
   const areas = (useAreas().data ?? []).filter(({ id }) => handled?.includes(id) ?? true);
   const noArea = handled ? [] : [{ value: NO_AREA, label: t("domain:noArea") }];
   return {

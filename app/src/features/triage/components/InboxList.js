@@ -1,4 +1,4 @@
-import { can } from "@osr/domain/access";
+import { handlingReach } from "@osr/domain/access";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
@@ -17,7 +17,7 @@ const LETTER_WIDTH = 7;
 
 function emptyState(t, inbox, user) {
   const words = (name) => ({ title: t(`empty.${name}`), message: t(`empty.${name}Hint`) });
-  if (!can(user, "seeAllAreas") && user.areaIds.length === 0) {
+  if (handlingReach(user).areaIds?.length === 0) {
     return { icon: "location", ...words("noAreas") };
   }
   if (inbox.filterCount > 0) {
