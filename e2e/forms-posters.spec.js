@@ -61,6 +61,7 @@ test("all posters print one to a page, with names as text and the chosen form", 
   await page.getByRole("radio", { name: "Unsafe condition" }).click();
   const paper = await printed(page, "Print all posters");
   await expect(paper.locator("h2")).toHaveText([name, "Warehouse"]);
+  await expect(paper.locator("h1")).toHaveText(["Unsafe condition", "Unsafe condition"]);
   await expect(paper.getByText("555 0100")).toHaveCount(2);
   expect(await scan(paper.locator("svg").first())).toBe(
     `${server.url}/app/report?areaId=${store.id}&templateId=${plant.form.id}`,

@@ -131,7 +131,7 @@ test("a report queued offline clears its reminder", async ({ server, page, signI
   await expect.poll(() => dueOnHome(plant.employee)).toEqual([]);
 });
 
-test("a check that finds nothing answers its reminder without a report", async ({
+test("no answer is guessed to be good, and a check that finds nothing can answer its reminder", async ({
   server,
   page,
   signIn,
@@ -142,17 +142,32 @@ test("a check that finds nothing answers its reminder without a report", async (
   await plant.manager.post("/schedules", { ...plant.fridays, templateId: id });
   await travel({ server, page }, march(5));
   await button(page, REMINDER).click();
-  for (const at of [0, 1, 2]) await radio(page, "Yes").nth(at).click();
-  await radio(page, "No").last().click();
-  await expect(button(page, /^Nothing to report$/)).toHaveCount(0);
-  await radio(page, "Yes").last().click();
-  await expect(button(page, "Submit")).toBeVisible();
+  for (const at of [0, 1, 2, 3]) await radio(page, "Yes").nth(at).click();
+  for (const name of ["Save draft", "Submit"]) await expect(button(page, name)).toBeInViewport();
   await button(page, /^Nothing to report$/).click();
+  await expect(shown(page, "will not be sent to anyone")).toBeVisible();
+  await button(page, "All in order").click();
 
   await expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
   await expect.poll(() => dueOnHome(plant.employee)).toEqual([]);
   await expectNothingStored(page);
   expect(await reportsOf(plant.employee)).toEqual([]);
+});
+
+test("a late reminder says how late, and several leave the forms on Home's first screen", async ({
+  server,
+  page,
+  signIn,
+}) => {
+  const plant = await openHome({ server, page, signIn });
+  for (const weekday of [3, 4])
+    await plant.manager.post("/schedules", { ...plant.fridays, weekday });
+  await travel({ server, page }, march(9));
+  await page.reload();
+  await expect(button(page, /^Weekly condition check is 6 days late/)).toBeVisible();
+  await expect(button(page, /^Unsafe condition/)).toBeInViewport();
+  await button(page, "Show all 3").click();
+  await expect(button(page, /days late/)).toHaveCount(3);
 });
 
 test("a manager adds, changes, pauses and deletes a schedule", async ({ page, plant, signIn }) => {

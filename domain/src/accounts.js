@@ -11,6 +11,7 @@ import {
   textProblem,
 } from "./fields.js";
 import { LANGUAGES, ROLES } from "./model.js";
+import { dialLink } from "./phone.js";
 
 export const PASSWORD_LENGTH = { min: 8, max: 200 };
 /** The one of a browser's two session cookies that the app can destroy. */
@@ -100,7 +101,7 @@ export const organisationChange = z
     timezone: timeZone,
     emergencyInstruction: text(0, 300).nullable(),
     emergencyPhone: text(0, 30)
-      .refine((typed) => /^[\d\s+()#*.,-]*$/.test(typed), { params: problem("phone") })
+      .refine((typed) => typed === "" || dialLink(typed) !== null, { params: problem("phone") })
       .nullable(),
   })
   .partial();

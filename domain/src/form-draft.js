@@ -1,5 +1,6 @@
-import { OPTION_LIMITS, possibleAnswers, SINGLE_KINDS } from "./forms.js";
+import { OPTION_LIMITS } from "./forms.js";
 import { MEANINGS, QUESTION_KINDS } from "./model.js";
+import { kindOf, possibleAnswers } from "./question-kinds.js";
 
 /*
  * A form while it is edited. Options are `{ key, label, hint, code }` and a condition names them by
@@ -30,7 +31,7 @@ function draftQuestion(question) {
     hint: question.optionHints[index] ?? "",
   }));
   const common = { id, kind, label, help: help ?? "", required, meaning, showIf };
-  return { ...common, options: kind === "choice" ? options : blankOptions() };
+  return { ...common, options: kindOf(question).hasOptions ? options : blankOptions() };
 }
 
 export const toDraft = (template) => ({
@@ -47,7 +48,7 @@ export const codesOf = (question) => MEANINGS[meaningOf(question)]?.codes ?? [];
 
 /** What a condition on this question can hold, each with the answer that it stands for. */
 export function triggersOf({ kind, options }) {
-  if (kind === "choice") return options.map(({ key, label }) => ({ key, answer: label }));
+  if (kindOf({ kind }).hasOptions) return options.map(({ key, label }) => ({ key, answer: label }));
   return possibleAnswers({ kind }).map((answer) => ({ key: answer, answer }));
 }
 
@@ -58,7 +59,7 @@ function conditionInput({ questionId, values }, questions) {
 }
 
 function questionInput(question, index, questions) {
-  const options = question.kind === "choice" ? question.options : [];
+  const options = kindOf(question).hasOptions ? question.options : [];
   return {
     ...question,
     meaning: meaningOf(question),
@@ -77,7 +78,7 @@ const othersThan = (questions, { id }) => questions.filter((other) => other.id !
 export const kindsFor = (questions, question) =>
   QUESTION_KINDS.filter(
     (kind) =>
-      !SINGLE_KINDS.includes(kind) ||
+      !kindOf({ kind }).fills ||
       othersThan(questions, question).every((other) => other.kind !== kind),
   );
 

@@ -1,12 +1,10 @@
 import { z } from "zod";
 import { addProblem, id, pageQuery, problem, text } from "./fields.js";
-import { CATEGORIES, LANGUAGES, LIMITS, MEANINGS, QUESTION_KINDS, SEVERITIES } from "./model.js";
+import { CATEGORIES, LANGUAGES, LIMITS, MEANINGS, QUESTION_KINDS } from "./model.js";
+import { kindOf, possibleAnswers } from "./question-kinds.js";
 import { fold } from "./text.js";
 
 export const OPTION_LIMITS = { min: 2, max: 50 };
-
-/** These fill the report's own severity and area, so a form has at most one of each. */
-export const SINGLE_KINDS = ["severity", "area"];
 
 export const STARTERS = ["unsafe_condition", "hazard", "training_need", "incident", "weekly_check"];
 
@@ -49,12 +47,9 @@ export const template = z.object({
   version: z.number(),
   active: z.boolean(),
   starter: z.enum(STARTERS).nullable().describe("The starter form that it began as"),
+  language: z.enum(LANGUAGES).nullable().describe("That of the starter form"),
   questions: z.array(question),
 });
-
-/** The answers that a follow-up question can wait for; none for text and areas. */
-export const possibleAnswers = ({ kind, options }) =>
-  ({ yes_no: [true, false], choice: options ?? [], severity: SEVERITIES })[kind] ?? [];
 
 function* optionProblems({ options, optionCodes, meaning: name }) {
   const given = options ?? [];
@@ -82,14 +77,14 @@ function* conditionProblems({ questionId, values }, earlier) {
 function* questionProblems(asked, earlier) {
   const repeats = (field) => asked[field] && earlier.some((other) => other[field] === asked[field]);
   if (repeats("id")) yield [["id"], problem("invalid")];
-  if (SINGLE_KINDS.includes(asked.kind) && repeats("kind")) {
+  if (kindOf(asked).fills && repeats("kind")) {
     yield [["kind"], problem("repeated_kind")];
   }
   if (asked.meaning && MEANINGS[asked.meaning].kind !== asked.kind) {
     yield [["meaning"], problem("meaning_kind")];
   }
   if (repeats("meaning")) yield [["meaning"], problem("repeated_meaning")];
-  if (asked.kind === "choice") yield* optionProblems(asked);
+  if (kindOf(asked).hasOptions) yield* optionProblems(asked);
   if (asked.showIf) yield* conditionProblems(asked.showIf, earlier);
 }
 

@@ -24,6 +24,8 @@ export function formatElapsed(instant) {
   return i18n.t("elapsed.days", { count: Math.floor(hours / 24) });
 }
 
+export const daysBetween = (earlier, later) => dayjs(later).diff(earlier, "day");
+
 export const addDays = (day, days) => dayjs(day).add(days, "day").format("YYYY-MM-DD");
 
 /** Today's calendar day in an IANA zone. */

@@ -1,5 +1,6 @@
 import { checkAnswers, valuesOf } from "@osr/domain/answers";
 import { problem } from "@osr/domain/fields";
+import { areaOfReport } from "@osr/domain/routing";
 import { invalid } from "../refusal.js";
 import { DAY } from "../time.js";
 import { contentOf } from "../reports/content.js";
@@ -24,9 +25,9 @@ function strayAnswers({ questions }, answers) {
 }
 
 /** The new report that a submission asks for, or the refusal that names what is wrong with it. */
-export function reportFrom({ user, body, template, seesEarlier }, { areaNames, now }) {
+export function reportFrom({ user, body, template, seesEarlier }, { areas, now }) {
   if (!template) return invalid({ templateId: problem("unknown_form") });
-  const isArea = (id) => areaNames.has(id);
+  const isArea = (id) => areas.has(id);
   const { answers, problems } = checkAnswers(template.questions, valuesOf(body.answers), isArea);
   Object.assign(problems, strayAnswers(template, body.answers));
   if (body.areaId && !isArea(body.areaId)) problems.areaId = problem("answer_area");
@@ -34,10 +35,9 @@ export function reportFrom({ user, body, template, seesEarlier }, { areaNames, n
   if (Object.keys(problems).length > 0) return invalid(problems);
 
   const content = contentOf(template, answers);
-  // An area that the author did not choose would narrow down who a hidden author is.
-  const homeArea = !body.confidential && user.areaIds.length === 1 ? user.areaIds[0] : null;
+  const choice = { chosenAreaId: content.areaId ?? body.areaId, confidential: body.confidential };
   return Object.assign(content, {
-    areaId: content.areaId ?? body.areaId ?? homeArea,
+    areaId: areaOfReport(choice, user, (id) => areas.get(id)?.active),
     clientId: body.clientId,
     authorId: user.id,
     confidential: body.confidential,

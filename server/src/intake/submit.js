@@ -27,20 +27,19 @@ async function storedIds(db, submissions) {
 }
 
 const areasOf = prepared((db, orgId) =>
-  db.selectFrom("areas").select(["id", "name"]).where("orgId", "=", orgId),
+  db.selectFrom("areas").select(["id", "name", "active"]).where("orgId", "=", orgId),
 );
 
 async function storeBatch(tx, submissions) {
   const stored = await storedIds(tx.db, submissions);
-  const areas = await areasOf(tx.db, tx.org.id);
-  const areaNames = new Map(areas.map(({ id, name }) => [id, name]));
+  const areas = new Map((await areasOf(tx.db, tx.org.id)).map((area) => [area.id, area]));
 
   const accepted = new Map();
   const refusals = new Map();
   for (const submission of submissions) {
     const key = keyOf(submission);
     if (stored.has(key) || accepted.has(key)) continue;
-    const outcome = reportFrom(submission, { areaNames, now: tx.now });
+    const outcome = reportFrom(submission, { areas, now: tx.now });
     if (outcome instanceof Error) refusals.set(submission, outcome);
     else accepted.set(key, { submission, outcome });
   }
@@ -73,7 +72,7 @@ async function storeBatch(tx, submissions) {
   const created = new Map();
   reports.forEach((report, index) => {
     stored.set(keyOf(report), report.id);
-    const areaName = areaNames.get(report.areaId) ?? null;
+    const areaName = areas.get(report.areaId)?.name ?? null;
     created.set(fresh[index].submission, { report, event: events[index], areaName });
   });
   return submissions.map(

@@ -34,7 +34,7 @@ export async function derive(source, target, onStale) {
   for (const org of await everyOrg(source).execute()) {
     for await (const reports of reportsOf(source, org)) {
       for (const report of reports) {
-        const columns = Object.entries(derivedColumns(report));
+        const columns = Object.entries(await derivedColumns(source, report));
         const stale = Object.fromEntries(columns.filter(([name, value]) => report[name] !== value));
         if (Object.keys(stale).length > 0) await onStale(Object.assign(report, stale), stale);
       }

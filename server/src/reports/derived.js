@@ -2,6 +2,7 @@ import { SENT_STATUSES } from "@osr/domain/model";
 import { NO_AREA } from "@osr/domain/reports";
 import { recordReportChanges, spellFacts } from "../facts/facts.js";
 import { addToTotals } from "../db/insert.js";
+import { findTemplateVersion } from "../templates/versions.js";
 import { inboxKeyOf } from "./order.js";
 import { learnWords } from "./vocabulary.js";
 import { indexedWordsOf } from "./words.js";
@@ -11,10 +12,16 @@ import { indexedWordsOf } from "./words.js";
  * rebuild and `osr check` work it out afresh by the same functions.
  */
 
+async function wordsOf(db, report) {
+  const { orgId, templateId, templateVersion } = report;
+  const form = await findTemplateVersion(db, orgId, templateId, templateVersion);
+  return indexedWordsOf(report, form?.questions ?? []);
+}
+
 /** The columns that follow from a report's others. `before` spares reading unchanged answers. */
-export const derivedColumns = (report, before) => ({
+export const derivedColumns = async (db, report, before) => ({
   inboxKey: inboxKeyOf(report),
-  words: report.answers === before?.answers ? before.words : indexedWordsOf(report),
+  words: report.answers === before?.answers ? before.words : await wordsOf(db, report),
 });
 
 /** A table that counts reports by status. `keyOf` gives the row in which a report counts, if any. */

@@ -63,7 +63,7 @@ export async function insertReports(tx, given) {
   if (given.length === 0) return [];
   const [{ last }] = await lastNumber(tx.db, tx.org.id);
   const reports = given.map((report, index) => newReport(tx, last + index + 1, report));
-  for (const report of reports) Object.assign(report, derivedColumns(report));
+  for (const report of reports) Object.assign(report, await derivedColumns(tx.db, report));
   // SQLite's word index takes rising keys several times faster.
   const rows = reports.map(toColumns).sort((a, b) => a.inboxKey - b.inboxKey);
   await insertRows(tx.db, "reports", rows);
@@ -77,7 +77,7 @@ export async function insertReports(tx, given) {
 /** Changes columns of a report that was read in this transaction, and gives the changed report. */
 export async function changeReport(tx, before, patch) {
   const after = { ...before, ...patch };
-  Object.assign(after, derivedColumns(after, before));
+  Object.assign(after, await derivedColumns(tx.db, after, before));
   const changed = Object.entries(after).filter(([name, value]) => value !== before[name]);
   if (changed.length === 0) return before;
   await tx.db

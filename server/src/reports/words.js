@@ -1,4 +1,4 @@
-import { id } from "@osr/domain/fields";
+import { kindOf } from "@osr/domain/question-kinds";
 import { fold } from "@osr/domain/text";
 
 /* How text becomes words, for the word index and for what is typed into a search. */
@@ -45,13 +45,12 @@ function* runsOf(parts) {
 
 export const searchWordsOf = (text) => [...new Set(partsOf(text).map(({ word }) => word))];
 
-const isAreaId = (value) => value.length === 36 && id.safeParse(value).success;
-
 /** The words by which a report is found, with spaces between them. */
-export function indexedWordsOf({ answers, summary }) {
+export function indexedWordsOf({ answers, summary }, questions) {
+  const searched = new Set(questions.filter((one) => kindOf(one).isSearched).map(({ id }) => id));
   const written = answers
-    .map(({ value }) => value)
-    .filter((value) => typeof value === "string" && !isAreaId(value));
+    .filter(({ questionId }) => searched.has(questionId))
+    .map(({ value }) => value);
   const words = new Set();
   for (const { word } of runsOf(partsOf((written.join("\n") || summary).slice(0, MOST_READ)))) {
     if (words.add(word).size === MOST_INDEXED) break;

@@ -9,7 +9,7 @@ export const currentTemplates = (db, orgId) =>
         .onRef("templateId", "=", "templates.id")
         .onRef("templateVersions.version", "=", "templates.version"),
     )
-    .select(["templates.id", "orgId", "templates.version", "active", "starter"])
+    .select(["templates.id", "orgId", "templates.version", "active", "starter", "language"])
     .select(["title", "description", "category", "questions"])
     .where("orgId", "=", orgId)
     .where((eb) => eb.or([eb("starter", "is", null), eb("starter", "in", STARTERS)]));

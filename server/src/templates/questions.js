@@ -1,3 +1,4 @@
+import { kindOf } from "@osr/domain/question-kinds";
 import { v7 as newId } from "uuid";
 
 /** Checked input as a version stores it. A question sent without an id keeps that of its twin in `previous`. */
@@ -14,7 +15,7 @@ export function storedQuestions(templateId, given, previous = []) {
   }
 
   return given.map((question, order) => {
-    const options = question.kind === "choice" ? question.options : [];
+    const options = kindOf(question).hasOptions ? question.options : [];
     const besideOptions = (list) => options.map((option, index) => list?.[index] || null);
     return {
       id: question.id ?? idFor(question),

@@ -48,8 +48,8 @@ async function supersede(tx, current, input) {
 }
 
 /** `input` has passed `templateInput`. */
-export async function createTemplate(tx, input, starter = null) {
-  const template = { id: newId(), orgId: tx.org.id, version: 1, active: true, starter };
+export async function createTemplate(tx, input, starter = null, language = null) {
+  const template = { id: newId(), orgId: tx.org.id, version: 1, active: true, starter, language };
   await tx.db
     .insertInto("templates")
     .values({ ...template, clientId: input.clientId, createdAt: tx.now })
@@ -77,7 +77,10 @@ export async function addStarter(tx, { starter, language }) {
     .where("title", "=", input.title)
     .where("active", "=", true)
     .executeTakeFirst();
-  return { added: !existing, form: existing ?? (await createTemplate(tx, input, starter)) };
+  return {
+    added: !existing,
+    form: existing ?? (await createTemplate(tx, input, starter, language)),
+  };
 }
 
 export async function editTemplate(tx, id, { baseVersion, ...input }) {

@@ -1,5 +1,6 @@
 import { CODE_WORDS, templateInput } from "@osr/domain/forms";
 import { MEANINGS } from "@osr/domain/model";
+import { kindOf } from "@osr/domain/question-kinds";
 import { v7 as newId } from "uuid";
 import { resources } from "../texts.js";
 
@@ -35,7 +36,7 @@ const OUTLINES = {
       { name: "summary", required },
       { name: "exposure", required },
       { name: "consequence", required },
-      { name: "danger_now", after: ["consequence", ["death", "permanent_harm"]] },
+      { name: "danger_now", required, after: ["consequence", ["death", "permanent_harm"]] },
       { name: "area", kind: "area" },
       { name: "task" },
       { name: "people_exposed" },
@@ -88,7 +89,7 @@ function optionsOf(name, { options = [], hints }, domain) {
 
 function conditionOn(parent, answers) {
   const chosen = (option, index) => answers.includes(parent.optionCodes[index] ?? null);
-  const values = parent.kind === "choice" ? parent.options.filter(chosen) : answers;
+  const values = kindOf(parent).hasOptions ? parent.options.filter(chosen) : answers;
   return { questionId: parent.id, values };
 }
 

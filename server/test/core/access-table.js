@@ -42,6 +42,7 @@ export const TABLE = [
   ["PATCH /org", admins, null, { country: "CO" }],
   ["GET /areas", members],
   ["POST /areas", admins, null, () => ({ name: randomUUID() })],
+  ["GET /areas/{id}/dependents", ownAdmin, "area"],
   ["PATCH /areas/{id}", ownAdmin, "area", { active: true }],
   ["GET /members", triagers],
   ["GET /users", admins],

@@ -49,6 +49,7 @@ test("each starter asks the same in Spanish, with every word translated", async 
   const { items } = await plant.admin.get("/templates/starters?language=es");
   for (const [place, starter] of STARTERS.entries()) {
     const [english, spanish] = [await add(starter, "en"), await add(starter, "es")];
+    assert.deepEqual([english.language, spanish.language], ["en", "es"]);
     assert.equal(items[place].title, spanish.title);
     assert.deepEqual(shapeOf(spanish), shapeOf(english));
     const translated = wordsOf(spanish);
@@ -78,6 +79,8 @@ for (const language of LANGUAGES) {
     assert.deepEqual(optionCodes, HAZARD_CLASSES);
     assert.ok(optionHints.every(Boolean));
     const answers = { hazard_class: 1, summary: "Wires", exposure: 0, consequence: 0 };
+    const unanswered = await send(form, answers);
+    assert.deepEqual(Object.keys(unanswered.body.error.fields), [meaning(form, "danger_now").id]);
     const { body } = await send(form, { ...answers, danger_now: true });
     assert.deepEqual(
       [body.hazardClass, body.summary, body.dangerNow],

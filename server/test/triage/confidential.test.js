@@ -88,6 +88,7 @@ async function playStory(plant, author, endScene) {
     photos: [photo],
     courses: [course],
     templates: [template],
+    areas: [warehouse],
     imports: [],
   };
 }

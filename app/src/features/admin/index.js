@@ -1,3 +1,4 @@
+export { AreaDependents } from "./components/AreaDependents";
 export { InvitePreview } from "./components/InvitePreview";
 export { NoMailNotice } from "./components/NoMailNotice";
 export { PlacementFields } from "./components/PlacementFields";

@@ -1,2 +1,2 @@
 export { useAreaNames, useAreas, useSaveArea, useUnsupervised } from "./hooks/useAreas";
-export { areaOptions } from "./lib/areaOptions";
+export { areaOptions, isInUseAmong } from "./lib/areaOptions";

@@ -3,4 +3,5 @@ export { DangerNotice } from "./components/DangerNotice";
 export { KindSummary } from "./components/KindSummary";
 export { QuestionList } from "./components/QuestionList";
 export { useTemplates } from "./hooks/useTemplates";
+export { asksPlace } from "./lib/askingOrder";
 export { answerRows, answerText } from "./lib/answerRows";

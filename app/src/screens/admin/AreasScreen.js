@@ -13,6 +13,7 @@ import {
   SwitchRow,
   TextField,
 } from "../../components";
+import { AreaDependents } from "../../features/admin";
 import { useAreas, useSaveArea } from "../../features/areas";
 import { useForm } from "../../hooks/useForm";
 
@@ -107,6 +108,7 @@ function AreaSheet({ area, onClose }) {
           onChange={(active) => form.set("active", active)}
         />
       )}
+      {area.id && area.active && !form.values.active && <AreaDependents areaId={area.id} />}
     </FormSheet>
   );
 }

@@ -29,9 +29,10 @@ export default function PostersScreen({ navigation }) {
   const { org } = useMe();
   const query = useAreas();
   const areas = query.data?.filter(({ active }) => active) ?? [];
-  const forms = (useTemplates().data ?? []).map(({ id, title }) => ({ value: id, label: title }));
+  const templates = useTemplates().data ?? [];
+  const forms = templates.map(({ id, title }) => ({ value: id, label: title }));
   const [templateId, setTemplateId] = useState(null);
-  const target = { server, templateId };
+  const target = { server, form: templates.find(({ id }) => id === templateId) };
   const print = (chosen) => printPosters(target, org, chosen).catch(toast.error);
   const printAll = (
     <Button grow icon="print" label={t("posters.printAll")} onPress={() => print(areas)} />
@@ -50,7 +51,7 @@ export default function PostersScreen({ navigation }) {
       <SelectField
         label={t("posters.opens")}
         options={[{ value: null, label: t("posters.anyForm") }, ...forms]}
-        value={templateId}
+        value={target.form?.id ?? null}
         onChange={setTemplateId}
       />
       <QueryState query={query}>

@@ -18,7 +18,7 @@ function close(navigation) {
 
 function FillForm({ params, navigation }) {
   const { t } = useTranslation("reporting");
-  const { start, templates, waiting } = useFormStart(params);
+  const { start, templates, givenArea, waiting, confirmed } = useFormStart(params);
   const frozenId = start?.clientId && !isDraft(start) ? start.clientId : null;
 
   // With the draft in the address, a reload comes back to it.
@@ -36,6 +36,7 @@ function FillForm({ params, navigation }) {
     return (
       <ReportForm
         start={start}
+        givenArea={givenArea}
         onStored={noteDraft}
         onQueued={showQueued}
         onLeave={() => close(navigation)}
@@ -43,9 +44,10 @@ function FillForm({ params, navigation }) {
     );
   }
   // Pushed, so that going back from the wrong form keeps a poster's area.
-  const choose = ({ id }) =>
-    navigation.push("FillForm", { ...params, templateId: id, clientId: undefined });
-  const notice = params.templateId ? t("form.retired") : params.clientId && t("draft.gone");
+  const choose = ({ id, version }) =>
+    navigation.push("FillForm", { ...params, templateId: id, version, clientId: undefined });
+  const missing = confirmed ? "form.retired" : "form.notOnDevice";
+  const notice = params.templateId ? t(missing) : params.clientId && t("draft.gone");
   return (
     <Screen title={t("home.send")}>
       {waiting || frozenId ? (
@@ -54,8 +56,8 @@ function FillForm({ params, navigation }) {
         <QueryState query={templates}>
           {(forms) => (
             <>
-              {notice && !templates.isFetching && <Banner tone="amber" message={notice} />}
-              <GivenArea id={params.areaId} />
+              {notice && <Banner tone="amber" message={notice} />}
+              <GivenArea given={givenArea} />
               <FormList templates={forms} onChoose={choose} />
             </>
           )}

@@ -1,3 +1,4 @@
+import { mainFormOf } from "@osr/domain/form-choice";
 import { FIXED_STATUSES, OPEN_STATUSES } from "@osr/domain/model";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,7 +12,7 @@ import { useRefreshAll } from "../../hooks/usePullToRefresh";
 import { useOwnCounts } from "../../features/reports";
 
 export default function HomeScreen({ navigation }) {
-  const { t } = useTranslation("reporting");
+  const { t, i18n } = useTranslation("reporting");
   const refresh = useRefreshAll();
   const templates = useTemplates();
   const counts = useOwnCounts().data;
@@ -19,13 +20,17 @@ export default function HomeScreen({ navigation }) {
   useEffect(() => navigation.setOptions({ title: t("home.title") }), [navigation, t]);
 
   const total = (statuses) => counts && statuses.reduce((sum, status) => sum + counts[status], 0);
-  const fill = ({ id }) => navigation.navigate("FillForm", { templateId: id });
+  const fill = ({ id, version }) => navigation.navigate("FillForm", { templateId: id, version });
   const showMine = (show) => () => navigation.navigate("MyReports", { show });
-  const main = templates.data?.find(({ category }) => category === "unsafe_condition");
+  const offersMain = templates.data?.some(({ category }) => category === "unsafe_condition");
+  function reportUnsafe() {
+    const main = mainFormOf(templates.data, i18n.language);
+    return main ? fill(main) : navigation.navigate("FillForm", {});
+  }
 
   return (
     <HomeFrame
-      action={main && { label: t("home.main"), onPress: () => fill(main) }}
+      action={offersMain && { label: t("home.main"), onPress: reportUnsafe }}
       onRefresh={refresh}
     >
       <UnsentBanner

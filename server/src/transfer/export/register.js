@@ -1,3 +1,4 @@
+import { kindOf } from "@osr/domain/question-kinds";
 import { bytesOf } from "../../db/by-bytes.js";
 import { areasOf } from "../../areas/areas.js";
 import { withNames } from "../../reports/present.js";
@@ -71,16 +72,15 @@ async function plan(db, { org, t }) {
   for (const { templateId, version, title, questions } of versions) {
     const taken = new Set(headings.slice(0, FIXED));
     const columns = {};
-    for (const { id } of questions) {
+    for (const { id, kind } of questions) {
       const label = latestLabels.get(templateId + id);
       let heading = label;
       for (let copy = 2; taken.has(heading); copy += 1) heading = `${label} (${copy})`;
       taken.add(heading);
       if (!headings.includes(heading)) headings.push(heading);
-      columns[id] = headings.indexOf(heading);
+      columns[id] = { kind, place: headings.indexOf(heading) };
     }
-    const areaQuestion = questions.find(({ kind }) => kind === "area")?.id;
-    (forms[templateId] ??= [])[version] = { title, columns, areaQuestion };
+    (forms[templateId] ??= [])[version] = { title, columns };
   }
   return { headings, layout: { forms, width: headings.length } };
 }
@@ -90,16 +90,17 @@ async function rows(db, viewer, reports, { forms, width }) {
   const cellsOf = rowMaker(COLUMNS, say);
   const areas = await areasOf(db, viewer.org.id).select(["id", "name"]).execute();
   const areaNames = new Map(areas.map(({ id, name }) => [id, name]));
+  const wording = { t: say.t, areaName: (id) => areaNames.get(id) };
   const formOf = (report) => forms[report.templateId]?.[report.templateVersion];
   // A report on a form that was saved after the heading went out arrived too late for this file.
   return reports.filter(formOf).map((report) => {
-    const { title, columns, areaQuestion } = formOf(report);
+    const { title, columns } = formOf(report);
     report.formTitle = title;
     const cells = cellsOf(report);
     cells.length = width;
     for (const { questionId, value } of report.answers) {
-      const shown = questionId === areaQuestion ? areaNames.get(value) : value;
-      cells[columns[questionId]] = typeof shown === "boolean" ? say.flag(shown) : shown;
+      const column = columns[questionId];
+      cells[column.place] = kindOf(column).inCell(value, wording);
     }
     return cells;
   });

@@ -3,3 +3,7 @@ export const areaOptions = (areas, chosenIds) =>
   areas
     .filter(({ id, active }) => active || chosenIds.includes(id))
     .map(({ id, name }) => ({ value: id, label: name }));
+
+/** Gives a test of whether an area is in use. With no list at hand, every area is taken to be. */
+export const isInUseAmong = (areas) => (id) =>
+  !areas || areas.some((area) => area.id === id && area.active);

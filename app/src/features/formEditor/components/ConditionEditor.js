@@ -15,7 +15,7 @@ export function ConditionEditor({ question, questions, error, onChange }) {
   });
   const asChip = ({ key, answer }, index) => ({
     value: key,
-    label: answerText(parent.kind, answer) || t("option.numbered", { number: index + 1 }),
+    label: answerText(parent, answer) || t("option.numbered", { number: index + 1 }),
   });
   return (
     <>

@@ -1,5 +1,6 @@
 import { codesOf, kindsFor, meaningOf, meaningsFor, newOption } from "@osr/domain/form-draft";
 import { CODE_WORDS } from "@osr/domain/forms";
+import { kindOf } from "@osr/domain/question-kinds";
 import { useTranslation } from "react-i18next";
 import { SelectField, SwitchRow, TextField } from "../../../components";
 import { ConditionEditor } from "./ConditionEditor";
@@ -38,7 +39,7 @@ export function QuestionFields({ question, questions, errors, onChange }) {
     <>
       <TextField multiline required autoFocus={question.label === ""} {...field("label")} />
       <SelectField options={kindsFor(questions, question).map(asKind)} {...field("kind")} />
-      {question.kind === "choice" && (
+      {kindOf(question).hasOptions && (
         <OptionsEditor {...{ question, errors }} onChange={(options) => onChange({ options })} />
       )}
       <SwitchRow

@@ -1,4 +1,5 @@
 import { meaningsOf, valuesOf } from "@osr/domain/answers";
+import { kindOf } from "@osr/domain/question-kinds";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { makeStyles, radius } from "../../../assets/theme";
@@ -26,7 +27,7 @@ const FACTS = {
 
 /** The report's summary, uncut. */
 function leadText({ template, topicLabel, summary }, values, meanings) {
-  const firstText = template.questions.find(({ id, kind }) => kind === "text" && id in values);
+  const firstText = template.questions.find((one) => kindOf(one).isTyped && one.id in values);
   return meanings.summary?.value ?? topicLabel ?? values[firstText?.id] ?? summary;
 }
 

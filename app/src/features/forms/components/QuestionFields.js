@@ -81,7 +81,7 @@ function AnswerField({ question, help, ...field }) {
   );
 }
 
-function AreaField({ question, help, ...field }) {
+function AreaField({ question, ...field }) {
   const { t } = useTranslation("reporting");
   const { areaIds } = useMe().user;
   const isOwn = ({ id }) => Number(areaIds.includes(id));
@@ -89,15 +89,7 @@ function AreaField({ question, help, ...field }) {
     .filter(({ id, active }) => active || id === field.value)
     .sort((a, b) => isOwn(b) - isOwn(a))
     .map(({ id, name }) => ({ value: id, label: name }));
-  const unrouted = !field.value && !field.required && areaIds.length !== 1;
-  return (
-    <Select
-      {...field}
-      help={unrouted ? [help, t("form.noArea")].filter(Boolean).join(" ") : help}
-      options={options}
-      valueLabel={field.value && t("form.areaChosen")}
-    />
-  );
+  return <Select {...field} options={options} valueLabel={field.value && t("form.areaChosen")} />;
 }
 
 /** The field for each kind of question. */

@@ -1,91 +1,112 @@
-import { visibleQuestions } from "@osr/domain/answers";
+import { kindOf } from "@osr/domain/question-kinds";
 import { memo, useImperativeHandle, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Keyboard } from "react-native";
 import { makeStyles } from "../../../assets/theme";
 import { Stack, Text } from "../../../components";
+import { askingOrder, saysDanger } from "../lib/askingOrder";
+import { bringIntoView } from "../lib/scrolling";
 import { DangerNotice } from "./DangerNotice";
 import { QUESTION_FIELDS } from "./QuestionFields";
 
-/** Where the trailing optional questions begin. A follow-up or the area stays with what precedes it. */
-function startOfExtras(questions) {
-  const lastRequired = questions.findLastIndex(({ required }) => required);
-  const first = questions.findIndex(
-    ({ showIf, kind }, index) => index > lastRequired && !showIf && kind !== "area",
-  );
-  return lastRequired < 0 || first < 0 ? questions.length : first;
+/** What the questions of one list share: a way to focus each, and which was answered last. */
+function createGuide(scrollRef) {
+  const focusers = new Map();
+  let justAnswered = null;
+  const show = (box) => scrollRef?.current && box && bringIntoView(scrollRef.current, box);
+  return {
+    show,
+    register: (id, focus) => void focusers.set(id, focus),
+    focus: (id) => focusers.get(id)?.(),
+    noteAnswer: (id) => void (justAnswered = id),
+    /** Scrolls to the first thing that the latest answer has called up, and to nothing after it. */
+    showIfCalledUpBy(id, box) {
+      if (id !== justAnswered) return;
+      justAnswered = null;
+      show(box);
+    },
+  };
 }
 
 /**
  * A form's questions, with `children` before the optional ones that end it. `errors` maps a
  * question's id to a message. While `onChange(id, value)` stays the same function, an answer
- * redraws only its own field. The ref has `focus(id, scrollTo)`.
+ * redraws only its own field. With the screen's `scrollRef`, what an answer calls up is scrolled
+ * into view. The ref has `focus(id)`.
  */
-export function QuestionList({ questions, values, onChange, errors = {}, children, ref }) {
+export function QuestionList({
+  questions,
+  values,
+  onChange,
+  errors = {},
+  scrollRef,
+  children,
+  ref,
+}) {
   const { t } = useTranslation("reporting");
   const styles = useStyles();
-  const list = useRef(null);
-  const [fields] = useState(() => new Map());
-  useImperativeHandle(
-    ref,
-    () => ({ focus: (id, scrollTo) => fields.get(id)?.focus(list.current, scrollTo) }),
-    [fields],
-  );
+  const [guide] = useState(() => createGuide(scrollRef));
+  useImperativeHandle(ref, () => ({ focus: guide.focus }), [guide]);
 
-  const visible = new Set(visibleQuestions(questions, values));
-  const fieldsFor = (some) =>
-    some
-      .filter((question) => visible.has(question))
-      .map((question) => (
-        <Question
-          key={question.id}
-          value={values[question.id]}
-          error={errors[question.id]}
-          {...{ question, onChange, fields }}
-        />
-      ));
-  const split = startOfExtras(questions);
+  const { main, extras } = askingOrder(questions, values);
+  const fieldFor = (question) => (
+    <Question
+      key={question.id}
+      value={values[question.id]}
+      error={errors[question.id]}
+      {...{ question, onChange, guide }}
+    />
+  );
   return (
-    <Stack ref={list} gap={18} collapsable={false}>
-      {fieldsFor(questions.slice(0, split))}
+    <Stack gap={18}>
+      {main.map(fieldFor)}
       {children}
-      {split < questions.length && (
+      {extras.length > 0 && (
         <Text role="heading" aria-level={2} variant="heading" style={styles.extras}>
           {t("form.extras")}
         </Text>
       )}
-      {fieldsFor(questions.slice(split))}
+      {extras.map(fieldFor)}
     </Stack>
   );
 }
 
-const Question = memo(function Question({ question, value, error, onChange, fields }) {
-  const { id, kind, label, help, required, meaning } = question;
+const Question = memo(function Question({ question, value, error, onChange, guide }) {
+  const { id, kind, label, help, required, showIf } = question;
+  const box = useRef(null);
   const control = useRef(null);
-  const Input = QUESTION_FIELDS[kind];
+  const Input = QUESTION_FIELDS[kind] ?? QUESTION_FIELDS.text;
+  const danger = saysDanger(question, value);
 
-  function register(box) {
-    const focus = (list, scrollTo) => {
+  function register(view) {
+    box.current = view;
+    guide.register(id, () => {
       // On a phone only a text field takes the focus; the rest are shown and read out.
       control.current.focus?.();
       AccessibilityInfo.sendAccessibilityEvent?.(control.current, "focus");
-      box.measureLayout(list, (x, y) => scrollTo(y));
-    };
-    fields.set(id, { focus });
+      guide.show(view);
+    });
   }
   function change(answer) {
-    if (kind !== "text") Keyboard.dismiss();
+    if (!kindOf(question).isTyped) Keyboard.dismiss();
+    guide.noteAnswer(id);
     onChange(id, answer);
   }
+  const calledUpBy = danger ? id : showIf?.questionId;
 
   return (
-    <Stack ref={register} gap={10} collapsable={false}>
+    <Stack
+      ref={register}
+      gap={10}
+      collapsable={false}
+      onLayout={() => guide.showIfCalledUpBy(calledUpBy, box.current)}
+    >
       <Input
         ref={control}
         onChange={change}
         {...{ question, label, help, required, value, error }}
       />
-      {meaning === "danger_now" && value === true && <DangerNotice />}
+      {danger && <DangerNotice />}
     </Stack>
   );
 });

@@ -6,10 +6,11 @@ import { i18n } from "../../../locales/i18n";
 /** A quarter of the code may be stained or torn and it still scans. */
 export const ERROR_CORRECTION = "Q";
 
-/** Without `templateId` the worker chooses the form. */
-export const posterLink = ({ server, templateId }, area) =>
-  `${server}/app/report?areaId=${area.id}${templateId ? `&templateId=${templateId}` : ""}`;
+/** Without a `form` the worker chooses one. */
+export const posterLink = ({ server, form }, area) =>
+  `${server}/app/report?areaId=${area.id}${form ? `&templateId=${form.id}` : ""}`;
 
+const LONG_TITLE = 36;
 const { colors, tones } = printTheme;
 // A poster fits both Letter and A4; the code takes the room that the words leave.
 const CSS = `
@@ -19,6 +20,7 @@ const CSS = `
   header { padding: 9mm 8mm; border-radius: 8mm; color: ${colors.onGradient};
     background: linear-gradient(135deg, ${colors.gradient.join(", ")}); }
   h1 { font-size: 36pt; line-height: 1.1; color: inherit; }
+  h1.long { font-size: 18pt; overflow-wrap: anywhere; }
   header p { margin: 0; font-size: 18pt; }
   h2 { margin: 6mm 0 0; font-size: 24pt; line-height: 1.2; }
   h2 + p { margin: 0; font-size: 13pt; }
@@ -40,19 +42,22 @@ function emergencyNote({ emergencyInstruction, emergencyPhone }) {
 }
 
 async function poster(target, org, area) {
+  const { form } = target;
   const link = posterLink(target, area);
   const code = await drawCode(link, { type: "svg", errorCorrectionLevel: ERROR_CORRECTION });
   return html`<section>
     <header>
-      <h1>${words("headline")}</h1>
-      <p>${words("call")}</p>
+      <h1 class="${form?.title.length > LONG_TITLE ? "long" : ""}">
+        ${form?.title ?? words("headline")}
+      </h1>
+      <p>${words(form ? "callToForm" : "call")}</p>
     </header>
     <h2>${area.name}</h2>
     <p class="muted">${org.name}</p>
     ${trusted(code)}
     <ol>
       <li>${words("scan")}</li>
-      <li>${words("describe")} ${words("hideName")}</li>
+      <li>${words(form ? "fillIn" : "describe")} ${words("hideName")}</li>
       <li>${words("follow")}</li>
     </ol>
     ${emergencyNote(org)}

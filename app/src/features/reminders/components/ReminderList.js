@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, Button, Row, RowGroup, Section } from "../../../components";
-import { addDays, formatDay, formatInstant, todayIn } from "../../../helpers/dates";
+import { daysBetween, formatDay, formatInstant, todayIn } from "../../../helpers/dates";
 import { useMe } from "../../../hooks/useMe";
 import { usePushPermission } from "../hooks/usePushPermission";
 import { useNothingToReport, useReminders } from "../hooks/useReminders";
 
-/** Home's section. It takes no room when there is nothing to say. */
+/** Home's section. It shows one reminder until asked for more, so that the forms stay in view. */
 export function ReminderList() {
   const { t } = useTranslation("reminders");
   const { user } = useMe();
@@ -14,10 +15,19 @@ export function ReminderList() {
   const { denied, allow, remedy } = usePushPermission();
   const silenced = denied && user.pushEnabled;
   const failed = query.isLoadingError && query.error.kind !== "offline";
+  const [expanded, setExpanded] = useState(false);
   if (shown.length === 0 && !silenced && !failed) return null;
+  const toggle = shown.length > 1 && (
+    <Button
+      variant="plain"
+      label={expanded ? t("showFewer") : t("showAll", { count: shown.length })}
+      aria-expanded={expanded}
+      onPress={() => setExpanded(!expanded)}
+    />
+  );
   return (
-    <Section title={t("title")}>
-      {shown.map((reminder) => (
+    <Section title={t("title")} action={toggle}>
+      {(expanded ? shown : shown.slice(0, 1)).map((reminder) => (
         <ReminderCard key={reminder.id} reminder={reminder} />
       ))}
       {failed && (
@@ -42,14 +52,18 @@ function ReminderCard({ reminder }) {
   const navigation = useNavigation();
   const nothingToReport = useNothingToReport();
   const { templateId, templateTitle: title, dueAt, dueDay, isDue } = reminder;
-  const thisWeek = dueDay > addDays(todayIn(org.timezone), -7);
-  const day = formatDay(dueDay, thisWeek ? "dddd" : t("dayPattern"));
+  // A weekday alone would read as the coming one.
+  const daysLate = isDue ? daysBetween(dueDay, todayIn(org.timezone)) : 0;
+  const label =
+    daysLate > 0
+      ? t("late", { title, count: daysLate })
+      : t("due", { title, day: formatDay(dueDay, "dddd") });
   return (
     <RowGroup>
       <Row
         icon="alarm"
         tone="amber"
-        label={t("due", { title, day })}
+        label={label}
         hint={t(isDue ? "dueSince" : "dueFrom", { time: formatInstant(dueAt) })}
         onPress={() => navigation.navigate("FillForm", { templateId })}
       />

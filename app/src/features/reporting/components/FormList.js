@@ -1,14 +1,18 @@
 import { can } from "@osr/domain/access";
+import { formsInLanguage } from "@osr/domain/form-choice";
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, CategoryTile, EmptyState, Row, RowGroup } from "../../../components";
+import { Button, Card, CategoryTile, EmptyState, Row, RowGroup } from "../../../components";
 import { useMe } from "../../../hooks/useMe";
 
-/** A row for each form that can be filled in. */
+/** A row for each form that can be filled in. A ready-made form shows once, unless more are asked for. */
 export function FormList({ templates, onChoose }) {
-  const { t } = useTranslation("reporting");
+  const { t, i18n } = useTranslation("reporting");
   const navigation = useNavigation();
   const { user } = useMe();
+  const [everyLanguage, setEveryLanguage] = useState(false);
+  const shown = everyLanguage ? templates : formsInLanguage(templates, i18n.language);
   if (templates.length === 0) {
     const add = { label: t("home.addForms"), onPress: () => navigation.navigate("Templates") };
     const forAdmin = can(user, "manageForms") && { message: t("home.addFormsHint"), action: add };
@@ -20,7 +24,7 @@ export function FormList({ templates, onChoose }) {
   }
   return (
     <RowGroup>
-      {templates.map((template) => (
+      {shown.map((template) => (
         <Row
           key={template.id}
           left={<CategoryTile category={template.category} />}
@@ -29,6 +33,14 @@ export function FormList({ templates, onChoose }) {
           onPress={() => onChoose(template)}
         />
       ))}
+      {shown.length < templates.length && (
+        <Button
+          variant="plain"
+          icon="language"
+          label={t("home.otherLanguages")}
+          onPress={() => setEveryLanguage(true)}
+        />
+      )}
     </RowGroup>
   );
 }

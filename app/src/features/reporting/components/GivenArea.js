@@ -1,10 +1,15 @@
 import { useTranslation } from "react-i18next";
-import { Row } from "../../../components";
-import { useAreas } from "../../areas";
+import { Banner, Row } from "../../../components";
 
-/** The area that a poster or an earlier report has set. */
-export function GivenArea({ id }) {
+/** The area that a poster or an earlier report names, as `useFormStart` found it. */
+export function GivenArea({ given }) {
   const { t } = useTranslation("reporting");
-  const name = useAreas().data?.find((area) => area.id === id && area.active)?.name;
-  return name ? <Row flush icon="location" label={name} hint={t("form.area")} /> : null;
+  if (!given) return null;
+  if (!given.trouble) {
+    return (
+      <Row flush icon="location" label={given.name ?? t("form.areaChosen")} hint={t("form.area")} />
+    );
+  }
+  const message = t(`givenArea.${given.trouble}`, { name: given.name });
+  return <Banner tone="amber" icon="location" message={message} />;
 }

@@ -24,7 +24,9 @@ export function HomeHeader({ action }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { user, org } = useMe();
-  const own = (useAreas().data ?? []).filter(({ id }) => user.areaIds.includes(id));
+  const own = (useAreas().data ?? []).filter(
+    ({ id, active }) => active && user.areaIds.includes(id),
+  );
   const place = own.length === 1 ? `${org.name} · ${own[0].name}` : org.name;
   return (
     <View>
@@ -37,9 +39,14 @@ export function HomeHeader({ action }) {
       >
         <View style={styles.words}>
           <Inline>
-            <Text variant="label" color="onGradient" style={styles.place}>
-              {place}
-            </Text>
+            <View style={styles.place}>
+              <Text variant="label" color="onGradient">
+                {t("signedInAs", { name: user.displayName })}
+              </Text>
+              <Text variant="caption" color="onGradient">
+                {place}
+              </Text>
+            </View>
             <BellButton color="onGradient" />
           </Inline>
           <Text role="heading" variant="display" color="onGradient">

@@ -1,34 +1,27 @@
 import { memo, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  Banner,
-  Card,
-  IconButton,
-  LeaveGuard,
-  Screen,
-  Stack,
-  SwitchRow,
-  Text,
-  toast,
-} from "../../../components";
+import { Banner, Card, IconButton, LeaveGuard, Screen, toast } from "../../../components";
 import { QuestionList } from "../../forms";
 import { PhotoPicker } from "../../photos";
-import { asksForArea } from "../../queue";
 import { useAnswerErrors } from "../hooks/useAnswerErrors";
 import { useDraft } from "../hooks/useDraft";
+import { usePlace } from "../hooks/usePlace";
 import { DeleteDraftDialog } from "./DeleteDraftDialog";
 import { FormButtons } from "./FormButtons";
 import { GivenArea } from "./GivenArea";
+import { NothingToReport } from "./NothingToReport";
+import { Readers } from "./Readers";
 
 const Photos = memo(PhotoPicker);
 
 /** One draft being filled in. `onStored` and `onQueued` get its clientId. */
-export function ReportForm({ start, onStored, onQueued, onLeave }) {
+export function ReportForm({ start, givenArea, onStored, onQueued, onLeave }) {
   const { t } = useTranslation("reporting");
   const draft = useDraft(start);
   const { content, clientId, unsaved } = draft;
-  const { template, values, confidential } = content;
-  const { errors, refusal, check } = useAnswerErrors(start, content);
+  const { template, confidential } = content;
+  const place = usePlace(draft);
+  const { errors, refusal, check } = useAnswerErrors(start, content, place.unplaced);
   const [preparingPhotos, setPreparingPhotos] = useState(false);
   const [deleting, setDeleting] = useState(false);
   const [done, setDone] = useState(null);
@@ -47,7 +40,7 @@ export function ReportForm({ start, onStored, onQueued, onLeave }) {
   function submit() {
     const firstInvalid = check();
     if (!firstInvalid) return finish(draft.submit(), onQueued);
-    questions.current.focus(firstInvalid, (y) => scroll.current?.scrollTo({ y, animated: false }));
+    questions.current.focus(firstInvalid);
   }
   const leaveSaying = (message) => () => {
     toast.success(message);
@@ -73,15 +66,7 @@ export function ReportForm({ start, onStored, onQueued, onLeave }) {
       }
       offlineMessage={unsaved ? t("form.offlineUnsaved") : t("form.offline")}
       scrollRef={scroll}
-      footer={
-        <FormButtons
-          draft={draft}
-          busy={preparingPhotos}
-          onSave={saveDraft}
-          onSubmit={submit}
-          onNothingFound={() => finish(draft.discard(), onLeave)}
-        />
-      }
+      footer={<FormButtons busy={preparingPhotos} onSave={saveDraft} onSubmit={submit} />}
     >
       {unsaved && (
         <Banner
@@ -100,22 +85,30 @@ export function ReportForm({ start, onStored, onQueued, onLeave }) {
         />
       )}
       {content.followUpOfId && <Banner tone="blue" icon="link" message={t("form.followUp")} />}
-      <Card style={{ gap: 18 }}>
-        {content.areaId && !asksForArea(content) && <GivenArea id={content.areaId} />}
+      {givenArea?.trouble && <GivenArea given={givenArea} />}
+      <Readers {...{ place, confidential }} onConfidential={draft.setConfidential} />
+      <Card>
         <QuestionList
           ref={questions}
-          questions={template.questions}
-          onChange={draft.setAnswer}
-          {...{ values, errors }}
+          scrollRef={scroll}
+          questions={place.questions}
+          values={place.values}
+          onChange={place.setAnswer}
+          errors={errors}
         >
           <Photos value={draft.photos} onChange={draft.setPhotos} onBusy={setPreparingPhotos} />
-          <HideName
-            areaTakenOff={Boolean(content.homeArea)}
-            value={confidential}
-            onChange={draft.setConfidential}
-          />
         </QuestionList>
       </Card>
+      <NothingToReport
+        templateId={template.id}
+        begun={
+          Boolean(clientId) ||
+          content !== start.content ||
+          preparingPhotos ||
+          draft.photos.length > 0
+        }
+        onAnswered={() => finish(draft.discard(), onLeave)}
+      />
       <DeleteDraftDialog
         visible={deleting}
         onConfirm={discard}
@@ -123,18 +116,5 @@ export function ReportForm({ start, onStored, onQueued, onLeave }) {
       />
       <LeaveGuard when={unsaved || (preparingPhotos && !done)} />
     </Screen>
-  );
-}
-
-function HideName({ areaTakenOff, ...toggle }) {
-  const { t } = useTranslation("reporting");
-  const hidden = areaTakenOff ? "form.areaTakenOff" : "form.nameHidden";
-  return (
-    <Stack gap={0}>
-      <SwitchRow flush icon="eye-off" tone="grey" label={t("form.hideName")} {...toggle} />
-      <Text variant="caption" color="muted" aria-live="polite">
-        {t(toggle.value ? hidden : "form.nameShown")}
-      </Text>
-    </Stack>
   );
 }

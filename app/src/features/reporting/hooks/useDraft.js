@@ -45,6 +45,7 @@ export function useDraft(start) {
     const edit = (change) => setDraft((old) => ({ ...old, content: change(old.content) }));
     return {
       setAnswer: (id, value) => edit((content) => withAnswer(content, id, value)),
+      setArea: (areaId) => edit((content) => ({ ...content, areaId })),
       setConfidential: (hidden) => edit((content) => withNameHidden(content, hidden)),
       setPhotos: (photos) => setDraft((old) => ({ ...old, photos })),
     };

@@ -1,20 +1,47 @@
-import { useState } from "react";
+import { isAreaQuestion } from "@osr/domain/question-kinds";
+import { homeAreaOf } from "@osr/domain/routing";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useMe } from "../../../hooks/useMe";
-import { useAreas } from "../../areas";
+import { isInUseAmong, useAreas } from "../../areas";
 import { useTemplates } from "../../forms";
 import { useLocalReports, withNameHidden } from "../../queue";
 
-function blankDraft(template, params, user, areas) {
-  const usable = (id) => id && (!areas || areas.some((area) => area.id === id && area.active));
-  const areaId = usable(params.areaId) ? params.areaId : null;
-  const own = user.areaIds.filter(usable);
-  const question = template.questions.find(({ kind }) => kind === "area");
-  const suggests = question && !areaId && own.length === 1;
+// On a connection that hangs, what is on the device is better than keeping a report waiting.
+const PATIENCE_MS = 3000;
+
+/** Loads these queries again. Gives "asking", then "confirmed" or "unconfirmed". */
+function useConfirmation(queries, needed) {
+  const [state, setState] = useState(needed ? "asking" : "unconfirmed");
+  const reload = useEffectEvent(() => Promise.all(queries.map(({ refetch }) => refetch())));
+  useEffect(() => {
+    if (!needed) return;
+    const timer = setTimeout(() => setState("unconfirmed"), PATIENCE_MS);
+    reload().then((results) => {
+      clearTimeout(timer);
+      setState(results.every(({ isSuccess }) => isSuccess) ? "confirmed" : "unconfirmed");
+    });
+    return () => clearTimeout(timer);
+  }, [needed]);
+  return state;
+}
+
+/** An area that the device has not heard of may be new, so only the server can call it unknown. */
+function givenAreaOf({ areaId: id, followUpOf }, areas, confirmed) {
+  if (!id) return null;
+  const area = areas?.find((one) => one.id === id);
+  if (!area) return { id, trouble: confirmed ? "unknown" : null };
+  const retired = followUpOf ? "retired" : "retiredPoster";
+  return { id, name: area.name, trouble: area.active ? null : retired };
+}
+
+function blankDraft(template, params, givenArea, homeAreaId) {
+  const areaId = givenArea && !givenArea.trouble ? givenArea.id : null;
+  const question = template.questions.find(isAreaQuestion);
   const blank = {
     template,
     values: question && areaId ? { [question.id]: areaId } : {},
     areaId,
-    homeArea: suggests ? { [question.id]: own[0] } : null,
+    homeArea: question && !areaId && homeAreaId ? { [question.id]: homeAreaId } : null,
     followUpOfId: params.followUpOf ?? null,
   };
   const content = withNameHidden(blank, params.confidential === "true");
@@ -24,21 +51,32 @@ function blankDraft(template, params, user, areas) {
 /**
  * What Fill form opens with: the record that `clientId` names, or else a blank draft of
  * `templateId`. Once found it stays, whatever happens to the form on the server.
+ *
+ * A link can be newer than the device's copy of the forms and areas, so both are loaded again first.
+ * A form that was chosen from a list on screen comes with its `version`, and opens at once.
  */
 export function useFormStart(params) {
   const { user } = useMe();
   const { loaded, records } = useLocalReports();
   const templates = useTemplates();
   const areas = useAreas();
+  const [fromLink] = useState(!params.version && Boolean(params.templateId || params.areaId));
+  const confirmation = useConfirmation([templates, areas], fromLink);
+  const confirmed = confirmation === "confirmed";
+  const waiting = !loaded || areas.isPending || confirmation === "asking";
+  const givenArea = waiting ? null : givenAreaOf(params, areas.data, confirmed);
   const [start, setStart] = useState(null);
 
   function find() {
     const stored = records.find(({ clientId }) => clientId === params.clientId);
     if (stored) return stored;
-    const template = templates.data?.find(({ id }) => id === params.templateId);
-    return template && !areas.isPending ? blankDraft(template, params, user, areas.data) : null;
+    const template = !waiting && templates.data?.find(({ id }) => id === params.templateId);
+    return (
+      template &&
+      blankDraft(template, params, givenArea, homeAreaOf(user, isInUseAmong(areas.data)))
+    );
   }
   const found = !start && loaded && find();
   if (found) setStart(found);
-  return { start, templates, waiting: !loaded || areas.isPending };
+  return { start, templates, givenArea, waiting, confirmed };
 }

@@ -1,7 +1,8 @@
+import { kindOf } from "@osr/domain/question-kinds";
 import { useTranslation } from "react-i18next";
 import { IconButton, QueryState, Screen } from "../../../components";
 import { ActionSection } from "../../actions";
-import { AnswerList } from "../../forms";
+import { AnswerList, DangerNotice } from "../../forms";
 import { useMarkSeen } from "../../notifications";
 import { useReport } from "../../reports";
 import { useCaseFile } from "../hooks/useCaseFile";
@@ -19,10 +20,10 @@ import { WaitingBanner } from "./WaitingBanner";
 /** Whether the head card leaves answers out, as with a form of the organisation's own making. */
 const saysMoreThanHead = ({ template, answers }) =>
   template.questions.some(
-    ({ id, kind, meaning }) =>
-      !meaning &&
-      !["severity", "area"].includes(kind) &&
-      answers.some(({ questionId }) => questionId === id),
+    (question) =>
+      !question.meaning &&
+      !kindOf(question).fills &&
+      answers.some(({ questionId }) => questionId === question.id),
   );
 
 /**
@@ -60,6 +61,9 @@ export function ReportView({ id, onOpen, onLeave, inPane, atComments }) {
       <QueryState query={query}>
         {() => (
           <>
+            {report.mine && report.dangerNow && report.status === "submitted" && (
+              <DangerNotice arrived />
+            )}
             <ReportHead report={report} />
             <WaitingBanner report={report} />
             {saysMoreThanHead(report) && <AnswerList report={report} />}

@@ -1,0 +1,160 @@
+import {
+  addStarter,
+  button,
+  expectCached,
+  expectSent,
+  fillPlantForm,
+  formPath,
+  radio,
+  reportsOf,
+  shown,
+} from "./support/reporting.js";
+import { expect, expectAccessible, test } from "./support/test.js";
+
+const hideName = (page) => page.getByRole("switch", { name: /Hide my name/ });
+const posterPath = (area, form) => `report?areaId=${area.id}&templateId=${form.id}`;
+
+/** Leaves the app, with the forms and areas of this moment saved on the device. */
+async function visitAndLeave({ page, plant, signIn, server }) {
+  await signIn(plant.employee);
+  await expectCached(page, "What did you see?", "Workshop");
+  await page.goto(`${server.url}/health`);
+}
+
+test("on Hazard the danger question and its notice come into view, and the place is asked for", async ({
+  page,
+  plant,
+  signIn,
+}) => {
+  await plant.admin.patch("/org", { emergencyPhone: "#888" });
+  const hazard = await addStarter(plant, "hazard");
+  const [kind, , exposure, harm] = hazard.questions;
+  await signIn(plant.employee, formPath({ form: hazard }));
+  await hideName(page).click();
+  await button(page, `${kind.label}:`).click();
+  await radio(page, new RegExp(`^${kind.options[0]}`)).click();
+  await page.getByRole("textbox").first().fill("The press has no guard");
+  for (const { options } of [exposure, harm])
+    await radio(page, new RegExp(`^${options[0]}`)).click();
+
+  await expect(radio(page, /^Yes$/)).toBeInViewport({ ratio: 1 });
+  await radio(page, /^Yes$/).click();
+  const notice = page.getByRole("alert").filter({ hasText: "Get help first", visible: true });
+  await expect(notice).toBeInViewport({ ratio: 1 });
+  await button(page, "Submit").click();
+  await expect(shown(page, "Say where it is.")).toBeInViewport({ ratio: 1 });
+  await expectAccessible(page);
+  await button(page, "Submit").click();
+
+  await expectSent(page);
+  await expect(notice).toBeInViewport({ ratio: 1 });
+  await expect(button(page, "Call #888")).toBeVisible();
+  expect(await reportsOf(plant.employee)).toMatchObject([{ dangerNow: true, areaId: null }]);
+});
+
+test("a form with no area question says who is sending and who gets it, and lets the area be chosen", async ({
+  page,
+  plant,
+  signIn,
+}) => {
+  const questions = plant.form.questions.filter(({ kind }) => kind !== "area");
+  await plant.admin.put(`/templates/${plant.form.id}`, { ...plant.form, questions });
+  await plant.admin.post("/areas", { name: "Lab" });
+  await signIn(plant.employee);
+  await expect(shown(page, "Signed in as Elena Employee")).toBeInViewport();
+  await button(page, "Report an unsafe condition").click();
+  await expect(hideName(page)).toBeInViewport({ ratio: 1 });
+  await expect(hideName(page)).toContainText("Elena Employee");
+  await expect(shown(page, "It goes to the supervisor of Warehouse")).toBeVisible();
+  await expect(button(page, "Work area: Warehouse")).toBeVisible();
+
+  await hideName(page).click();
+  await expect(shown(page, "It goes to management only")).toBeVisible();
+  await button(page, /^Work area/).click();
+  await radio(page, "Lab").click();
+  await expect(shown(page, "since Lab has no supervisor yet")).toBeVisible();
+  await fillPlantForm(page);
+  await button(page, "Submit").click();
+  await expectSent(page);
+  expect(await reportsOf(plant.employee)).toMatchObject([{ areaName: "Lab", confidential: true }]);
+});
+
+test("a poster opens today's form and area, and says when either is retired", async ({
+  page,
+  plant,
+  signIn,
+  server,
+}) => {
+  const { admin, form } = plant;
+  await visitAndLeave({ page, plant, signIn, server });
+  const lab = await admin.post("/areas", { name: "Lab" });
+  await admin.put(`/templates/${form.id}`, { ...form, title: "Unsafe condition 2" });
+  await page.goto(posterPath(lab, form));
+  await expect(page.getByRole("heading", { name: "Unsafe condition 2" })).toBeVisible();
+  await expect(button(page, "Work area: Lab")).toBeVisible();
+
+  await page.goto(`${server.url}/health`);
+  await admin.patch(`/areas/${lab.id}`, { active: false });
+  await page.goto(posterPath(lab, form));
+  await expect(shown(page, "This poster is for Lab, which is no longer in use")).toBeInViewport();
+
+  await page.goto(`${server.url}/health`);
+  await admin.delete(`/templates/${form.id}`);
+  await page.goto(posterPath(plant.workshop, form));
+  await expect(shown(page, "That form is no longer in use")).toBeVisible();
+});
+
+test("with no connection a poster keeps its new area, and its new form is not called retired", async ({
+  page,
+  context,
+  plant,
+  signIn,
+  server,
+}) => {
+  await visitAndLeave({ page, plant, signIn, server });
+  const lab = await plant.admin.post("/areas", { name: "Lab" });
+  const fresh = await plant.addForm("Spill", "incident");
+  await context.route(
+    (url) => !url.pathname.startsWith("/app/"),
+    (route) => route.abort(),
+  );
+  await page.goto(posterPath(lab, fresh));
+  await expect(shown(page, "That form is not on this device yet")).toBeVisible();
+  await button(page, /^Unsafe condition/).click();
+  await expect(button(page, "Work area: The chosen area")).toBeVisible();
+  await fillPlantForm(page);
+  await button(page, "Submit").click();
+  await expect(page).not.toHaveURL(/\/report\?/);
+
+  await context.unrouteAll();
+  await page.reload();
+  await expect.poll(() => reportsOf(plant.employee)).toMatchObject([{ areaName: "Lab" }]);
+});
+
+test("retiring an area says who and what depends on it", async ({ page, plant, signIn }) => {
+  await plant.report(plant.otherEmployee);
+  await signIn(plant.admin, "admin/areas");
+  await button(page, /^Workshop/).click();
+  await page.getByRole("switch", { name: /In use/ }).click();
+  await expect(shown(page, "no other area: Esteban Employee, Simon Supervisor")).toBeVisible();
+  await expect(shown(page, "1 open report stays in it.")).toBeVisible();
+});
+
+test.describe(() => {
+  test.use({ locale: "es-CO" });
+  test("a Spanish speaker gets the Spanish ready-made form, once", async ({
+    page,
+    plant,
+    signIn,
+  }) => {
+    await addStarter(plant, "unsafe_condition", "en");
+    const spanish = await addStarter(plant, "unsafe_condition", "es");
+    await signIn(plant.employee);
+    await expect(button(page, /^Condición insegura/)).toBeVisible();
+    await expect(button(page, /^Unsafe condition/)).toHaveCount(1);
+    await button(page, "Formularios en otros idiomas").click();
+    await expect(button(page, /^Unsafe condition/)).toHaveCount(2);
+    await button(page, "Reportar condición insegura").click();
+    await expect(page.getByRole("heading", { name: spanish.title })).toBeVisible();
+  });
+});
