@@ -48,7 +48,7 @@ testWithMail(
     expect(invitation).toContain("Plant North invites you");
     await card(page, "Nora").click();
     await button(page, "Resend invitation").click();
-    await expect(page.getByText("Invitation sent again to Nora Nueva")).toBeVisible();
+    await expect(page.getByText("A new invitation to Nora Nueva is on its way")).toBeVisible();
     expect(await mailsToNora()).toEqual([invitation, invitation]);
 
     await card(page, "Nora").click();
