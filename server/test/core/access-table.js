@@ -40,6 +40,7 @@ export const TABLE = [
   ["PUT /me/devices/{id}", members, "anyId"],
   ["DELETE /me/devices/{id}", members, "anyId"],
   ["PATCH /org", admins, null, { country: "CO" }],
+  ["GET /upkeep", admins],
   ["GET /areas", members],
   ["POST /areas", admins, null, () => ({ name: randomUUID() })],
   ["GET /areas/{id}/dependents", ownAdmin, "area"],
