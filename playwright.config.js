@@ -7,6 +7,24 @@ const executablePath = process.env.PATH.split(delimiter)
   .flatMap((folder) => ["chromium", "chromium-browser"].map((name) => join(folder, name)))
   .find((file) => existsSync(file));
 
+// The first two draw the address bar's pop-up, which costs each new window a second of processor
+// time. This switch replaces Playwright's own list, so the rest are those of it that matter here.
+const UNWANTED_FEATURES = [
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  "AimEnabled",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "HttpsFirstBalancedModeAutoEnable",
+  "HttpsUpgrades",
+  "LensOverlay",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "PreconnectToSearch",
+];
+
 export default defineConfig({
   testDir: "e2e",
   fullyParallel: true,
@@ -16,7 +34,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: "list",
   use: {
-    launchOptions: { executablePath },
+    launchOptions: { executablePath, args: [`--disable-features=${UNWANTED_FEATURES}`] },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: "en-US",
