@@ -30,9 +30,13 @@ write("database.json", `${JSON.stringify({ at, record: await recordOf(server) },
 await server.close();
 
 const schema = join(scratch, "schema.sql");
-execFileSync("scripts/with-postgres.sh", ["node", "scripts/postgres-schema.js", schema], {
-  cwd: ROOT,
-});
+execFileSync(
+  join(ROOT, "scripts/with-postgres.sh"),
+  ["node", "scripts/postgres-schema.js", schema],
+  {
+    cwd: ROOT,
+  },
+);
 write("postgres-schema.sql.gz", gzipSync(readFileSync(schema), { level: 9 }));
 
 const writeQueue = ["--selectProjects", "android", "--testMatch", "**/upgrade/writeQueue.js"];
