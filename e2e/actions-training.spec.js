@@ -1,6 +1,7 @@
 import { addTrainingForm } from "../server/test/actions/support.js";
 import { button } from "./support/find.js";
 import { expect, expectAccessible, test } from "./support/test.js";
+import { pick } from "./support/triage.js";
 
 test("one course answers a topic's requests and names no hidden author", async ({
   page,
@@ -67,4 +68,32 @@ test("a supervisor who handles only part of a course is told who can complete it
   await signIn(plant.supervisor, `training/${id}`);
   await expect(page.getByText("or a manager records who attended")).toBeVisible();
   await expect(button(page, "Complete course")).toBeHidden();
+});
+
+test("the planner reads what was asked, and an employee who runs the course completes it", async ({
+  page,
+  plant,
+  signIn,
+  pageFor,
+}) => {
+  const ask = await addTrainingForm(plant);
+  await ask(plant.employee, "first_aid");
+  await ask(plant.colleague, "First aid");
+  await signIn(plant.supervisor, "training");
+  await button(page, /First aid.*2 requests/).click();
+  await expect(page.getByRole("switch", { name: /How soon: Before/ })).toHaveCount(2);
+  await pick(page, "Responsible person", "Esteban Employee");
+  await button(page, "Plan course").click();
+  await expect(button(page, "Complete course")).toBeVisible();
+
+  const trainer = await pageFor(plant.otherEmployee, "actions");
+  await button(trainer, /First aid/)
+    .first()
+    .click();
+  await button(trainer, /Part of a training course/).click();
+  await trainer.getByRole("button", { name: "Who attended" }).click();
+  await trainer.getByRole("checkbox", { name: "Elena Employee" }).click();
+  await button(trainer, "Done").click();
+  await button(trainer, "Complete course").click();
+  await expect(page.getByText("1 attended")).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { action, actionChange, newAction } from "./actions.js";
 import { day, id, instant, pageQuery, person, text } from "./fields.js";
 import { answerValue } from "./forms.js";
-import { ACTION_STATUSES } from "./model.js";
+import { ACTION_STATUSES, QUESTION_KINDS } from "./model.js";
 import { reportSummary } from "./reports.js";
 
 /** The most reports that one course answers. */
@@ -20,7 +20,14 @@ export const needQuery = z.object({ topic: text(0, 2000).default("") });
 
 export const trainingRequest = reportSummary.extend({
   asked: z
-    .array(z.object({ label: z.string(), value: answerValue }))
+    .array(
+      z.object({
+        kind: z.enum(QUESTION_KINDS),
+        meaning: z.string().nullable(),
+        label: z.string(),
+        value: answerValue,
+      }),
+    )
     .default([])
     .describe("Its first answers beside the topic and area, with long texts cut short"),
 });

@@ -41,8 +41,8 @@ async function askedIn(db, { orgId, templateId, templateVersion, answers }) {
     .filter(({ id, kind }) => id in values && kind !== "area")
     .filter(({ meaning }) => !["topic", "own_topic"].includes(meaning))
     .slice(0, MOST_ANSWERS)
-    .map(({ id, kind, label }) => ({
-      label,
+    .map(({ id, kind, meaning, label }) => ({
+      ...{ kind, meaning, label },
       value: kind === "text" ? shorten(values[id], LIMITS.summary) : values[id],
     }));
 }

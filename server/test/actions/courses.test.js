@@ -74,7 +74,9 @@ test("training has no dead ends", async (t) => {
       assert.equal(items.length, 4);
       const { template, answers } = await plant.reload(items[0]);
       const urgency = template.questions.find(({ meaning }) => meaning === "urgency");
-      assert.deepEqual(items[0].asked, [{ label: urgency.label, value: answers.at(-1).value }]);
+      assert.deepEqual(items[0].asked, [
+        { kind: "choice", meaning: "urgency", label: urgency.label, value: answers.at(-1).value },
+      ]);
     },
   );
 });

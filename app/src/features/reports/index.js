@@ -23,6 +23,7 @@ export {
   asSentText,
   filingText,
   findingsOf,
+  formText,
   linkLine,
   nameOnScreen,
   referenceLine,

@@ -53,10 +53,14 @@ function factsOf(t, action, timezone) {
     },
     {
       icon: "checkmark-circle-outline",
-      label: t(action.onTheSpot ? "spot.title" : "detail.doneAt"),
+      label: t(action.onTheSpot && !action.noFix ? "spot.title" : "detail.doneAt"),
       value: doneAt && formatInstant(doneAt),
     },
-    { icon: "chatbox-outline", label: t("detail.note"), value: action.doneNote },
+    {
+      icon: "chatbox-outline",
+      label: t(action.noFix ? "noFix.note" : "detail.note"),
+      value: action.doneNote,
+    },
     { icon: "chatbox-outline", label: t("cancel.reason"), value: action.cancelReason },
   ];
 }
@@ -162,7 +166,14 @@ function Action({ action, kept, navigation, onRefresh }) {
           </Card>
         </Section>
       )}
-      {action.canEdit && <CancelButton kind="action" change={change} />}
+      {action.canEdit && (
+        <CancelButton
+          kind="action"
+          change={change}
+          resolves={Boolean(action.cancellingResolves)}
+          onReplace={() => navigation.navigate("ActionEditor", { reportId: action.reportId })}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -16,7 +16,7 @@ import { addDays, formatDay, todayIn } from "../../helpers/dates";
 import { useForm } from "../../hooks/useForm";
 import { useMe } from "../../hooks/useMe";
 
-function Fields({ form, areaId, others, dueHelp, afterDate, autoFocus }) {
+function Fields({ form, areaId, others, dueHelp, afterDate, last, autoFocus }) {
   const { t } = useTranslation("actions");
   return (
     <Card style={{ gap: 14 }}>
@@ -32,6 +32,7 @@ function Fields({ form, areaId, others, dueHelp, afterDate, autoFocus }) {
       {afterDate}
       <ControlField others={others} {...form.field("controlLevel")} />
       <TextField multiline label={t("editor.description")} {...form.field("description")} />
+      {last}
     </Card>
   );
 }
@@ -108,6 +109,11 @@ function EditAction({ action, onSaved }) {
         areaId={action.areaId}
         others={siblings.filter(({ id, round }) => id !== action.id && round === action.round)}
         afterDate={reason}
+        last={
+          !moved && (
+            <TextField multiline label={t("editor.changeReason")} {...form.field("reason")} />
+          )
+        }
       />
     </FormScreen>
   );

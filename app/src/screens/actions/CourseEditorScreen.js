@@ -23,12 +23,25 @@ import {
   topicText,
   useEditForm,
 } from "../../features/actions";
+import { answerText } from "../../features/forms";
 import { useChangeCourse, useCourse, usePlanCourse, useRequests } from "../../features/training";
 import { addDays, formatDay, todayIn } from "../../helpers/dates";
 import { useForm } from "../../hooks/useForm";
 import { useMe } from "../../hooks/useMe";
 
 const DAYS_AHEAD = 7;
+
+const requestText = (t, { number, areaName, submittedAt, topicLabel, summary, asked = [] }) =>
+  [
+    `${placeText(t, { reportNumber: number, areaName })} · ${formatDay(submittedAt)}`,
+    summary !== topicLabel && !asked.some(({ value }) => value === summary) && summary,
+    ...asked.map(({ kind, meaning, label, value }) => {
+      const name = meaning ? t(`forms:meaning.${meaning}`) : label;
+      return `${name}${/[?:]$/.test(name) ? "" : ":"} ${answerText(kind, value)}`;
+    }),
+  ]
+    .filter(Boolean)
+    .join("\n");
 
 function NewCourse({ topic, requests, navigation }) {
   const { t } = useTranslation("actions");
@@ -70,13 +83,13 @@ function NewCourse({ topic, requests, navigation }) {
         </Text>
         <FieldError message={form.errors.reportIds && t("course.chooseOne")} />
         <RowGroup>
-          {requests.map(({ id, number, areaName, author, submittedAt }) => (
+          {requests.map((request) => (
             <SwitchRow
-              key={id}
-              label={author.displayName}
-              hint={`${placeText(t, { reportNumber: number, areaName })} · ${formatDay(submittedAt)}`}
-              value={chosen.includes(id)}
-              onChange={() => form.set("reportIds", toggled(leftOut, id))}
+              key={request.id}
+              label={request.author?.displayName ?? t("triage:flag.imported")}
+              hint={requestText(t, request)}
+              value={chosen.includes(request.id)}
+              onChange={() => form.set("reportIds", toggled(leftOut, request.id))}
             />
           ))}
         </RowGroup>

@@ -55,6 +55,7 @@ function Attendance({ course, form }) {
           label={t("course.attendees")}
           help={t("course.attendeesHelp")}
           suggested={course.requesters}
+          courseId={course.id}
           {...form.field("attendeeIds")}
         />
         {missing.length > 0 && (
@@ -68,7 +69,7 @@ function Attendance({ course, form }) {
         <TextField
           multiline
           label={t("course.note")}
-          help={t("course.noteHelp")}
+          help={course.canFinish ? t("course.noteHelp") : undefined}
           {...form.field("doneNote")}
         />
       </Card>
@@ -85,9 +86,11 @@ function Course({ course, navigation, onRefresh }) {
     toInput: (values) => ({ ...values, attendeeIds: values.attendeeIds.map(({ id }) => id) }),
     async onSubmit(body) {
       await change({ ...body, status: "done" });
-      toast.success(t("course.completed"));
+      toast.success(t(course.canFinish ? "course.completed" : "common:saved"));
     },
   });
+  const recording = course.canFinish || course.canAddAttendance;
+  const submitLabel = t(course.canFinish ? "course.complete" : "course.saveAttendance");
   const edit = () => navigation.navigate("CourseEditor", { courseId: course.id });
   return (
     <FormScreen
@@ -100,10 +103,10 @@ function Course({ course, navigation, onRefresh }) {
       onRefresh={onRefresh}
       form={form}
       icon="checkmark"
-      submitLabel={course.canFinish ? t("course.complete") : undefined}
+      submitLabel={recording ? submitLabel : undefined}
     >
       <Facts of={course} training facts={factsOf(t, course)} />
-      {course.canFinish && <Attendance course={course} form={form} />}
+      {recording && <Attendance course={course} form={form} />}
       {course.status === "open" && !course.canFinish && (
         <Banner tone="grey" message={t("course.shared")} />
       )}
@@ -119,7 +122,9 @@ function Course({ course, navigation, onRefresh }) {
           ))}
         </RowGroup>
       </Section>
-      {course.canEdit && <CancelButton kind="course" change={change} />}
+      {course.canEdit && (
+        <CancelButton kind="course" change={change} resolves={course.cancellingResolves} />
+      )}
     </FormScreen>
   );
 }

@@ -42,7 +42,9 @@ function Needs({ header, navigation }) {
 function Courses({ status, header, navigation }) {
   const { t } = useTranslation("actions");
   const who = ({ status, owner, attendeeCount }) =>
-    status === "done" ? t("course.attended", { count: attendeeCount }) : owner.displayName;
+    status === "done"
+      ? t(attendeeCount > 0 ? "course.attended" : "course.noAttendance", { count: attendeeCount })
+      : owner.displayName;
   return (
     <PagedList
       query={useCourses(status)}

@@ -26,6 +26,9 @@ export default function DrilldownScreen({ route, navigation }) {
   const kind = KINDS.find((each) => each === asked) ?? "reports";
   const { figure, key, from, to } = search;
   const query = useRecords(kind, search);
+  const otherSide = TWO_SIDED.includes(figure) && key === "false";
+  const heading = otherSide ? `otherSide.${figure}.name` : `figure.${figure}`;
+  const meaning = otherSide ? `otherSide.${figure}.definition` : `listed.${figure}`;
   const total = query.data?.pages[0].total;
   const names = useFilterNames(search);
   const dates = WITHOUT_RANGE.includes(figure) || !from || !to ? null : formatRange(search);
@@ -55,7 +58,7 @@ export default function DrilldownScreen({ route, navigation }) {
           {[names.area, names.category, dates].filter(Boolean).join(" · ")}
         </Text>
         <Text variant="caption" color="muted">
-          {t([`listed.${figure}`, `definition.${about ?? figure}`, "definition.total"])}
+          {t([meaning, `definition.${about ?? figure}`, "definition.total"])}
         </Text>
       </Card>
       {TWO_SIDED.includes(figure) && (
@@ -72,7 +75,7 @@ export default function DrilldownScreen({ route, navigation }) {
     </>
   );
   return (
-    <Screen title={t([`${about}.name`, `figure.${figure}`, "title"])} scroll={false}>
+    <Screen title={t([`${about}.name`, heading, "title"])} scroll={false}>
       <PagedList
         {...{ query, header, renderItem }}
         keyOf={(item) => item.id ?? item.scheduleId + item.dueAt}

@@ -49,7 +49,7 @@ export default function HomeScreen({ navigation }) {
           icon="checkmark-circle"
           tone="green"
           label={t("home.fixed")}
-          value={counts && total(FIXED_STATUSES) - (counts.fixFailed ?? 0)}
+          value={counts && total(FIXED_STATUSES) - (counts.fixFailed ?? 0) - (counts.noFix ?? 0)}
           onPress={showMine("fixed")}
         />
         <FigureCard

@@ -16,7 +16,13 @@ export const addAction = (reportId, body) =>
 export const addSpotFix = (reportId, body) =>
   api.post(`/reports/${reportId}/spot-fix`, body, actionDetail);
 
+export const addNoFix = (reportId, body) =>
+  api.post(`/reports/${reportId}/no-fix`, body, actionDetail);
+
 export const changeAction = (id, body) => api.patch(`/actions/${id}`, body, actionDetail);
 
-export const findMembers = async (params, signal) =>
-  (await api.get("/members", pageOf(member), { params: { ...params, limit: 100 }, signal })).items;
+/** Through a course, its responsible person can look for members even as an employee. */
+export async function findMembers({ courseId, ...params }, signal) {
+  const path = courseId ? `/training/courses/${courseId}/members` : "/members";
+  return (await api.get(path, pageOf(member), { params: { ...params, limit: 100 }, signal })).items;
+}

@@ -10,7 +10,7 @@ import { StateChip, StateTile } from "./ActionState";
 function whenText(t, action, timezone) {
   if (action.status === "open") return dueText(t, action.dueDate, timezone);
   if (action.status === "cancelled") return null;
-  return action.onTheSpot ? t("spot.title") : formatDay(action.doneAt);
+  return action.onTheSpot && !action.noFix ? t("spot.title") : formatDay(action.doneAt);
 }
 
 /** Opens the action. `inReport` leaves out which report it belongs to, and shows how it ended. */

@@ -1,9 +1,11 @@
 import { reliesOnEquipment } from "@osr/domain/actions";
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, Button, Inline, Section, Text } from "../../../components";
 import { ActionCard } from "./ActionCard";
 import { EquipmentNudge } from "./ControlField";
+import { NoFixDialog } from "./NoFixDialog";
 
 const cardsOf = (actions, { photos }) =>
   actions.map((action) => (
@@ -19,6 +21,7 @@ const cardsOf = (actions, { photos }) =>
 export function ActionSection({ report }) {
   const { t } = useTranslation("actions");
   const navigation = useNavigation();
+  const [checking, setChecking] = useState(false);
   const canAdd = report.steps.includes("add_action");
   if (report.actions.length === 0 && !canAdd) return null;
 
@@ -57,8 +60,18 @@ export function ActionSection({ report }) {
             label={t("spot.title")}
             onPress={() => navigation.navigate("SpotFix", { reportId: report.id })}
           />
+          {report.steps.includes("no_fix") && (
+            <Button
+              grow
+              variant="secondary"
+              icon="checkmark-done"
+              label={t("noFix.title")}
+              onPress={() => setChecking(true)}
+            />
+          )}
         </Inline>
       )}
+      {checking && <NoFixDialog report={report} onClose={() => setChecking(false)} />}
       {earlier.length > 0 && (
         <Text variant="label" color="muted">
           {t("section.earlier")}

@@ -1,14 +1,15 @@
 import { useTranslation } from "react-i18next";
+import { errorText } from "../../../api/errors";
 import { Avatar, SelectField } from "../../../components";
 import { useMe } from "../../../hooks/useMe";
 import { useAreas } from "../../areas";
 import { usePeopleSearch } from "../hooks/usePeopleSearch";
 
-function usePeopleOptions(first, areaId) {
+function usePeopleOptions(first, among) {
   const { t } = useTranslation("actions");
   const { user } = useMe();
   const areas = useAreas().data ?? [];
-  const { people, onSearch, incomplete } = usePeopleSearch(first, areaId);
+  const { people, onSearch, error } = usePeopleSearch(first, among);
   const options = people.map(({ id, displayName, role, areaIds = [] }) => {
     const places = areas.filter((area) => areaIds.includes(area.id)).map((area) => area.name);
     return {
@@ -23,7 +24,11 @@ function usePeopleOptions(first, areaId) {
     return { id, displayName };
   };
   return {
-    field: { options, onSearch, ...(incomplete && { help: t("peopleMissing") }) },
+    field: {
+      options,
+      onSearch,
+      ...(error && { help: `${t("peopleMissing")} ${errorText(error)}` }),
+    },
     personOf,
   };
 }
@@ -32,7 +37,7 @@ function usePeopleOptions(first, areaId) {
 export function OwnerField({ value, onChange, areaId, ...field }) {
   const { t } = useTranslation("actions");
   const { user } = useMe();
-  const people = usePeopleOptions(value.id ? [user, value] : [user], areaId);
+  const people = usePeopleOptions(value.id ? [user, value] : [user], { areaId });
   return (
     <SelectField
       required
@@ -47,8 +52,8 @@ export function OwnerField({ value, onChange, areaId, ...field }) {
 }
 
 /** `value` is a list of `{ id, displayName }`, and `suggested` come first. */
-export function AttendeesField({ value, onChange, suggested, ...field }) {
-  const people = usePeopleOptions(suggested);
+export function AttendeesField({ value, onChange, suggested, courseId, ...field }) {
+  const people = usePeopleOptions(suggested, { courseId });
   const personOf = (id) => value.find((person) => person.id === id) ?? people.personOf(id);
   const unlisted = value
     .filter(({ id }) => !people.field.options.some((option) => option.value === id))

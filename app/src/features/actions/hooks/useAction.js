@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
-import { addAction, addSpotFix, changeAction, fetchAction } from "../api/actions";
+import { addAction, addNoFix, addSpotFix, changeAction, fetchAction } from "../api/actions";
 import { useFollowUpStep } from "./useFollowUpStep";
 
 /** Query options that start an action from a list or report that held it, so it opens offline. */
@@ -35,5 +35,8 @@ export const useAddAction = (reportId) =>
 /** What is recorded as done can no longer be changed, so there is nothing to amend. */
 export const useAddSpotFix = (reportId) =>
   useFollowUpStep((body, clientId) => addSpotFix(reportId, { ...body, clientId }), actionKey);
+
+export const useAddNoFix = (reportId) =>
+  useFollowUpStep((body, clientId) => addNoFix(reportId, { ...body, clientId }), actionKey);
 
 export const useChangeAction = (id) => useFollowUpStep((body) => changeAction(id, body), actionKey);

@@ -19,13 +19,13 @@ const useMatches = (filter, enabled = true) =>
  * People to choose from: those in `first`, then the area's, then the rest. The server searches,
  * since there may be thousands; what is already loaded is searched at once, and offline.
  */
-export function usePeopleSearch(first, areaId) {
+export function usePeopleSearch(first, { areaId, courseId }) {
   const [search, setSearch] = useState("");
   const q = useDebounced(search.trim().slice(0, LONGEST_SEARCH));
   const queries = [
     useMatches({ areaId }, Boolean(areaId)),
-    useMatches({}),
-    useMatches({ q }, Boolean(q)),
+    useMatches({ courseId }),
+    useMatches({ courseId, q }, Boolean(q)),
   ];
   const loaded = queries.flatMap((query) => query.data ?? []);
   // A Map keeps a person's first place and last record, which is the one with their role.
@@ -33,6 +33,6 @@ export function usePeopleSearch(first, areaId) {
   return {
     people: [...people.values()].filter((person) => matchesSearch(person.displayName, search)),
     onSearch: setSearch,
-    incomplete: queries.some((query) => query.isLoadingError),
+    error: queries.find((query) => query.isLoadingError)?.error,
   };
 }

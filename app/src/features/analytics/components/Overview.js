@@ -1,3 +1,4 @@
+import { readingReach } from "@osr/domain/access";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -11,6 +12,7 @@ import {
   Sheet,
   Text,
 } from "../../../components";
+import { useMe } from "../../../hooks/useMe";
 import { useWide } from "../../../hooks/useWide";
 import { sectionsOf } from "../lib/charts";
 import { headlinesOf, patternMethods, patternsOf } from "../lib/headlines";
@@ -34,6 +36,10 @@ export function Overview({ overview, onOpen, onChooseDates }) {
   const stillOwed = overview.openActions > 0 ? [headlines.overdue] : [];
   // A phone shows three figures above the patterns, so that both fit its first screen.
   const leading = useWide() ? figures.length : 3;
+  if (readingReach(useMe().user).areaIds?.length === 0) {
+    const words = { title: t("triage:empty.noAreas"), message: t("triage:empty.noAreasHint") };
+    return <EmptyState icon="location" {...words} />;
+  }
   return (
     <>
       <Figures figures={empty ? stillOwed : figures.slice(0, leading)} onOpen={onOpen} />

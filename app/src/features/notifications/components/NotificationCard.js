@@ -7,6 +7,7 @@ import { Card, IconTile, Inline, Stack, Text } from "../../../components";
 import { statusLook } from "../../../constants/appearance";
 import { formatDay, formatInstant } from "../../../helpers/dates";
 import { placeText } from "../../actions";
+import { useMarkRead } from "../hooks/useNotifications";
 
 const LOOKS = {
   new_report: statusLook.submitted,
@@ -20,33 +21,47 @@ const LOOKS = {
   duplicate: { tone: "teal", icon: "copy" },
   original_resolved: statusLook.resolved,
   original_reopened: { tone: "amber", icon: "refresh-circle" },
+  original_rejected: { tone: "amber", icon: "close-circle" },
+  original_no_fix: { tone: "amber", icon: "checkmark-done" },
+  no_fix: { tone: "teal", icon: "checkmark-done" },
   report_escalated: { tone: "red", icon: "hourglass" },
   assignment: statusLook.action_planned,
   action_changed: { tone: "purple", icon: "create" },
   action_cancelled: { tone: "grey", icon: "close" },
+  action_withdrawn: { tone: "grey", icon: "swap-horizontal" },
   due_soon: { tone: "amber", icon: "alarm" },
   overdue: { tone: "red", icon: "alarm" },
   action_escalated: { tone: "red", icon: "hourglass" },
 };
 
-/** Opens what it is about, which also marks it as read. */
+/** What was changed in an action, and why. */
+const changeText = (t, { changed = [], reason }, day) =>
+  [
+    changed.map((field) => t(`changed.${field}`, { day })).join(" · "),
+    reason && t("reason", { reason }),
+  ]
+    .filter(Boolean)
+    .join("\n");
+
+/** Opens what it is about, which also marks it as read. An action that was taken away is only marked. */
 export const NotificationCard = memo(function NotificationCard({ notification }) {
   const { t } = useTranslation("notifications");
   const styles = useStyles();
   const navigation = useNavigation();
   const { kind, status, actionId, reportId, dueDate, read } = notification;
   const { icon, tone } = LOOKS[kind] ?? statusLook[status];
-  const title =
-    kind === "status"
-      ? t(`status.${status}`)
-      : t(`kind.${kind}`, { day: dueDate && formatDay(dueDate, "D MMM") });
+  const markRead = useMarkRead();
+  const day = dueDate && formatDay(dueDate, "D MMM");
+  const title = kind === "status" ? t(`status.${status}`) : t(`kind.${kind}`, { day });
+  const change = changeText(t, notification, day);
+  const dismiss = () => markRead.mutate({ id: notification.id });
   const open = () =>
     navigation.navigate(actionId ? "ActionDetail" : "ReportDetail", {
       id: actionId ?? reportId,
       ...(kind === "comment" && { show: "comments" }),
     });
   return (
-    <Card onPress={open}>
+    <Card onPress={kind === "action_withdrawn" ? dismiss : open}>
       <Inline gap={10} align="flex-start">
         <IconTile name={icon} tone={read ? "grey" : tone} />
         <Stack grow gap={2}>
@@ -54,6 +69,7 @@ export const NotificationCard = memo(function NotificationCard({ notification })
           <Text variant="caption" numberOfLines={2}>
             {notification.subject}
           </Text>
+          {change ? <Text variant="caption">{change}</Text> : null}
           <Text variant="caption" color="muted">
             {`${placeText(t, notification)} · ${formatInstant(notification.at)}`}
           </Text>

@@ -8,7 +8,7 @@ const isOnDevice = (record) => isDraft(record) || isQueued(record);
 const FILTERS = {
   all: { local: isOnDevice },
   open: { statuses: OPEN_STATUSES, local: isQueued },
-  fixed: { statuses: FIXED_STATUSES, except: ({ fixFailed }) => fixFailed },
+  fixed: { statuses: FIXED_STATUSES, except: ({ fixFailed, noFix }) => fixFailed || noFix },
   unsent: { statuses: [], local: isOnDevice },
   draft: { statuses: [], local: isDraft },
   ...Object.fromEntries(SENT_STATUSES.map((status) => [status, { statuses: [status] }])),

@@ -29,6 +29,7 @@ export const fetchSimilar = async (id) =>
 const STEP_CALLS = {
   confirm: ["post", "/confirmation"],
   duplicate: ["post", "/duplicate"],
+  link_repeat: ["post", "/repeat"],
   correct: ["patch", ""],
   assess_risk: ["put", "/risk"],
   assess_remaining_risk: ["put", "/remaining-risk"],

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Card, CategoryTile, Chip, Inline, Text } from "../../../components";
 import { formatDay, formatElapsed } from "../../../helpers/dates";
 import { useNow } from "../../../hooks/useNow";
-import { areaText } from "../lib/wording";
+import { areaText, formText } from "../lib/wording";
 import { ReportFlags, ReportStatusChip } from "./ReportFlags";
 
 /** What sets a kind apart in a list: a hazard's class, or a training topic that is not the title. */
@@ -27,6 +27,7 @@ export const ReportCard = memo(function ReportCard({ report, onPress, selected, 
   const { t } = useTranslation("triage");
   const { number, category, status, submittedAt } = report;
   const kind = kindLabel(t, report);
+  const form = report.summary !== report.formTitle && formText(report);
   const unanswered = report.dangerNow && status === "submitted";
   return (
     <Card
@@ -41,6 +42,11 @@ export const ReportCard = memo(function ReportCard({ report, onPress, selected, 
           <Text variant="strong" numberOfLines={2}>
             {report.summary}
           </Text>
+          {form ? (
+            <Text variant="caption" numberOfLines={2}>
+              {form}
+            </Text>
+          ) : null}
           <Text variant="caption" color="muted">
             {`#${number} · ${t(`domain:category.${category}`)} · ${areaText(t, report)}`}
           </Text>

@@ -25,6 +25,7 @@ export function ReportFlags({ report }) {
       {report.overdue && <Chip label={t("flag.overdue")} tone="red" />}
       {open && report.disputed && <Chip label={t("flag.disputed")} tone="amber" />}
       {report.fixFailed && <Chip label={t("flag.fixFailed")} tone="amber" />}
+      {report.noFix && !report.fixFailed && <Chip label={t("flag.noFix")} />}
       {report.needsAction && <Chip label={t("flag.needsAction")} tone="amber" />}
       {report.imported && <Chip label={t("flag.imported")} />}
     </>

@@ -1,3 +1,4 @@
+import { domainTexts } from "@osr/domain/locales";
 import { formatDay } from "../../../helpers/dates";
 import { severityText } from "./options";
 
@@ -7,6 +8,12 @@ export const statusText = (t, report) =>
   report.duplicate ? t("flag.duplicate") : t(`domain:status.${report.status}`);
 
 export const areaText = (t, { areaName }) => areaName ?? t("domain:noArea");
+
+/** The title of a report's form, unless it only repeats the category in some language. */
+export function formText({ formTitle, category }) {
+  const plain = Object.values(domainTexts).some((words) => words.category[category] === formTitle);
+  return plain ? null : formTitle;
+}
 
 /** Only its owner is sent a hidden name, and even their screen leaves it out: others may be looking. */
 export const nameOnScreen = (t, person, hidden) =>
@@ -37,9 +44,10 @@ const riskFinding = (t, name, risk) => ({
 });
 
 /** Risk, cause and remaining risk as far as they are known, each a `title` over `lines`. */
-export const findingsOf = (t, { risk, remainingRisk, cause, whys, resolvedAt, fixWorked }) =>
+export const findingsOf = (t, { risk, remainingRisk, cause, whys, resolvedAt, fixWorked, noFix }) =>
   [
-    risk && riskFinding(t, resolvedAt && fixWorked !== false ? "riskBefore" : "risk", risk),
+    risk &&
+      riskFinding(t, resolvedAt && fixWorked !== false && !noFix ? "riskBefore" : "risk", risk),
     cause && {
       title: t("findings.cause", { value: t(`domain:cause.${cause}`) }),
       lines: whys.map((why, index) => `${index + 1}. ${why}`),

@@ -1,12 +1,11 @@
 import { pageOf } from "@osr/domain/fields";
-import { reportSummary } from "@osr/domain/reports";
-import { course, courseDetail, trainingNeed } from "@osr/domain/training";
+import { course, courseDetail, trainingNeed, trainingRequest } from "@osr/domain/training";
 import { api } from "../../../api/client";
 
 export const fetchNeeds = () => api.get("/training/needs", pageOf(trainingNeed));
 
 export const fetchRequests = async (topic) =>
-  (await api.get("/training/requests", pageOf(reportSummary), { params: { topic } })).items;
+  (await api.get("/training/requests", pageOf(trainingRequest), { params: { topic } })).items;
 
 export const fetchCourses = (params) => api.get("/training/courses", pageOf(course), { params });
 

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Banner, ChoiceButtons, Dialog, FormSheet, TextField } from "../../../components";
 import { useForm } from "../../../hooks/useForm";
 import { keptField, useKeptText } from "../../../hooks/useKeptText";
+import { successorOf, wordingOf } from "../lib/outcome";
 
 /** Rejecting and disputing: both need a reason, which outlasts Cancel. */
 export function NoteDialog({ report, step, onSend, onClose }) {
@@ -15,12 +16,14 @@ export function NoteDialog({ report, step, onSend, onClose }) {
     toInput: () => ({ note }),
     onSubmit: (body) => onSend(body).then(() => keepNote("")),
   });
+  const promised =
+    step === "reject" && report.links.some(({ relation }) => relation === "duplicate");
   return (
     <Dialog
       icon={step === "reject" ? "close-circle" : "arrow-undo"}
       tone={step === "reject" ? "red" : "amber"}
-      title={t(`${step}.title`)}
-      message={t(`${step}.message`)}
+      title={t(`${step}.title`, wordingOf(report))}
+      message={[t(`${step}.message`), promised && t("reject.duplicates")].filter(Boolean).join(" ")}
       note={{ ...keptField(form, "note", kept), label: t(`${step}.note`), required: true }}
       error={form.failure}
       confirmLabel={t(`${step}.confirm`)}
@@ -34,7 +37,13 @@ export function NoteDialog({ report, step, onSend, onClose }) {
 function AuthorsSay({ report }) {
   const { t } = useTranslation("triage");
   if (report.confirmedAt) {
-    return <Banner tone="green" icon="checkmark-circle" title={t("close.confirmed")} />;
+    return (
+      <Banner
+        tone="green"
+        icon="checkmark-circle"
+        title={t("close.confirmed", wordingOf(report))}
+      />
+    );
   }
   if (report.disputeDaysLeft === null) return null;
   return (
@@ -54,9 +63,11 @@ export function CloseSheet({ report, onSend, onClose }) {
     initial: { fixWorked: report.confirmedAt ? true : null, note: "" },
     onSubmit: onSend,
   });
+  const next = successorOf(report);
+  const hint = next ? t("close.carriedOn", { number: next.number }) : t("close.failedHint");
   const answers = [
-    { value: true, label: t("close.worked") },
-    { value: false, label: t("close.failed"), hint: t("close.failedHint") },
+    { value: true, label: t("close.worked", wordingOf(report)) },
+    { value: false, label: t("close.failed"), hint },
   ];
   return (
     <FormSheet
@@ -69,7 +80,7 @@ export function CloseSheet({ report, onSend, onClose }) {
       <ChoiceButtons
         stacked
         required
-        label={t("close.question")}
+        label={t("close.question", wordingOf(report))}
         options={answers}
         {...form.field("fixWorked")}
       />

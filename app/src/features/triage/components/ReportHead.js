@@ -5,12 +5,21 @@ import { formatDay } from "../../../helpers/dates";
 import { KindSummary } from "../../forms";
 import { PhotoStrip } from "../../photos";
 import { UnsentPhotos } from "../../queue";
-import { areaText, asSentText, nameOnScreen, ReportFlags, ReportStatusChip } from "../../reports";
+import {
+  areaText,
+  asSentText,
+  formText,
+  nameOnScreen,
+  ReportFlags,
+  ReportStatusChip,
+} from "../../reports";
 import { LateChip } from "./NewReportChips";
 
 export function ReportHead({ report }) {
   const { t } = useTranslation("triage");
   const asSent = asSentText(t, report);
+  const form = formText(report);
+  const category = t(`domain:category.${report.category}`);
   const source =
     nameOnScreen(t, report.author, report.confidential) ?? formatDay(report.submittedAt);
   return (
@@ -18,8 +27,10 @@ export function ReportHead({ report }) {
       <Inline gap={10}>
         <CategoryTile category={report.category} />
         <View style={styles.words}>
-          <Text variant="strong">{t(`domain:category.${report.category}`)}</Text>
-          <Text variant="caption" color="muted">{`${areaText(t, report)} · ${source}`}</Text>
+          <Text variant="strong">{form ?? category}</Text>
+          <Text variant="caption" color="muted">
+            {[form && category, areaText(t, report), source].filter(Boolean).join(" · ")}
+          </Text>
         </View>
       </Inline>
       <KindSummary report={report} />

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button, Card, Icon, Inline, Section, Text } from "../../../components";
 import { useCramped } from "../../../hooks/useWide";
+import { wordingOf } from "../lib/outcome";
 
 const ICONS = {
   assess_risk: "speedometer-outline",
@@ -42,7 +43,7 @@ export function MainSteps({ report, steps }) {
       key={name}
       grow
       variant={PRIMARY.includes(name) ? "primary" : "secondary"}
-      label={t(`step.${name}`)}
+      label={t(`step.${name}`, wordingOf(report))}
       busy={steps.isBusy(name)}
       onPress={() => steps.take(name)}
     />

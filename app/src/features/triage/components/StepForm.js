@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { toast } from "../../../components";
 import { useReportStep } from "../../reports";
+import { successorOf } from "../lib/outcome";
 import { CauseSheet } from "./CauseSheet";
 import { CorrectionSheet } from "./CorrectionSheet";
 import { DuplicateSheet } from "./DuplicateSheet";
@@ -27,7 +28,7 @@ export function StepForm({ report, step, onClose, onLeave }) {
   async function send(body) {
     const changed = await mutation.mutateAsync(body);
     const gone = !changed.handled && !changed.mine;
-    const reopened = step === "close" && changed.fixWorked === false;
+    const reopened = step === "close" && changed.fixWorked === false && !successorOf(report);
     const outcome = gone ? "rerouted" : reopened ? "reopened" : step;
     toast.success(t(`done.${outcome}`, { area: changed.areaName }));
     onClose();

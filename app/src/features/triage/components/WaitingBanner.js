@@ -3,6 +3,7 @@ import { Banner } from "../../../components";
 import { statusLook } from "../../../constants/appearance";
 import { formatDay } from "../../../helpers/dates";
 import { useUnsupervised } from "../../areas";
+import { wordingOf } from "../lib/outcome";
 
 function whileActing(t, open, handler) {
   if (open.some(({ ownerId }) => !ownerId)) {
@@ -22,24 +23,32 @@ function whileOpen(t, report, handler) {
   const { from, note } = report.events.at(-1);
   const first = report.handled ? "toTriage" : "toReview";
   const next = { draft: first, resolved: "disputed" }[from] ?? "toPlan";
-  return { title: handler, message: t(`waiting.${next}`, { note }) };
+  const disputed = wordingOf(report.actions.at(-1) ?? {});
+  return { title: handler, message: t(`waiting.${next}`, { note, ...disputed }) };
 }
 
 function whileResolved(t, report, handler) {
   const count = report.disputeDaysLeft;
+  const wording = wordingOf(report);
   if (report.confirmedAt || count === null) {
     const why = report.confirmedAt ? "toCloseConfirmed" : "toClose";
-    return { title: handler, message: t(`waiting.${why}`) };
+    return { title: handler, message: t(`waiting.${why}`, wording) };
   }
   const who = report.mine ? "yourSay" : "author";
-  return { title: t(`waiting.${who}`), message: t(`waiting.${who}Days`, { count }) };
+  return {
+    title: t(`waiting.${who}`, wording),
+    message: t(`waiting.${who}Days`, { count, ...wording }),
+  };
 }
 
 function whenEnded(t, report) {
   if (report.duplicate) {
     const outcome = report.entries.findLast(({ kind }) => kind === "original_ended")?.data.status;
     const message = t(outcome ? `timeline.original_${outcome}` : "ended.duplicate");
-    return { tone: outcome === "reopened" ? "amber" : "teal", icon: "copy", message };
+    const tone = [undefined, "resolved"].includes(outcome) ? "teal" : "amber";
+    const unfixed = report.mine && ["rejected", "no_fix"].includes(outcome);
+    if (unfixed) return { tone, icon: "copy", title: message, message: t("ended.stillThere") };
+    return { tone, icon: "copy", message };
   }
   if (report.status === "rejected") {
     return {
@@ -62,7 +71,7 @@ function whenEnded(t, report) {
   return {
     tone: "green",
     icon: "checkmark-circle",
-    message: t(report.mine ? "ended.thanks" : "ended.closed"),
+    message: t(report.mine ? "ended.thanks" : "ended.closed", wordingOf(report)),
   };
 }
 

@@ -72,7 +72,7 @@ function actionRow(t, report, action) {
     joined(
       owner.displayName,
       action.onTheSpot
-        ? t("timeline.fixed_on_the_spot")
+        ? !action.noFix && t("timeline.fixed_on_the_spot")
         : t("timeline.due", { day: formatDay(dueDate) }),
       firstDueDate !== dueDate && t("caseFile.firstDue", { day: formatDay(firstDueDate) }),
     ),

@@ -1,6 +1,7 @@
 import { statusLook } from "../../../constants/appearance";
 import { formatDay } from "../../../helpers/dates";
 import { filingText, riskTitle } from "../../reports";
+import { wordingOf } from "./outcome";
 
 function moveName({ from, to, data }) {
   if (data?.reason) return data.reason;
@@ -18,23 +19,30 @@ const actionLine = (t, { title, owner, dueDate }) =>
 
 const riskLine = (t, risk) => `${riskTitle(t, risk)}: ${t(`domain:riskLevel.${risk.level}`)}`;
 
+const refilingLines = (t, { changed, before, after }) =>
+  changed
+    .map((name) =>
+      name === "dangerNow"
+        ? t("flag.dangerNow")
+        : t("timeline.change", {
+            what: t(`filter.${name}`),
+            from: filingText(t, name, before),
+            to: filingText(t, name, after),
+          }),
+    )
+    .join("\n");
+
 /** What each kind of entry adds under its title. Any other is about a corrective action. */
 const DETAILS = {
   confirmed: () => null,
   original_ended: () => null,
+  linked_repeat: () => null,
+  no_fix: () => null,
   risk: riskLine,
   remaining_risk: riskLine,
   cause: (t, { cause }) => t(`domain:cause.${cause}`),
-  corrected: (t, { changed, before, after }) =>
-    changed
-      .map((name) =>
-        t("timeline.change", {
-          what: t(`filter.${name}`),
-          from: filingText(t, name, before),
-          to: filingText(t, name, after),
-        }),
-      )
-      .join("\n"),
+  corrected: refilingLines,
+  urgency_raised: refilingLines,
   action_rescheduled: (t, { title, from, to }) =>
     t("timeline.change", { what: title, from: formatDay(from), to: formatDay(to) }),
 };
@@ -48,7 +56,7 @@ function entryName({ kind, data }) {
 export function timelineItems(t, { events, entries }) {
   const moves = events.map((event) => ({
     ...event,
-    title: t(`timeline.${moveName(event)}`),
+    title: t(`timeline.${moveName(event)}`, wordingOf(event.data ?? {})),
     tone: event.data?.reason === "duplicate" ? "teal" : statusLook[event.to].tone,
   }));
   const others = entries.map((entry) => ({
