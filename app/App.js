@@ -1,7 +1,9 @@
 import { StatusBar } from "expo-status-bar";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
+import { KeyboardProvider } from "./src/components/keyboard";
 import { Toasts } from "./src/components/Toasts";
+import { AppBoundary } from "./src/features/support";
 import { SessionGate } from "./src/navigators/SessionGate";
 import { store } from "./src/redux/store";
 
@@ -10,7 +12,11 @@ export default function App() {
     <Provider store={store}>
       <SafeAreaProvider>
         <StatusBar style="auto" />
-        <SessionGate />
+        <KeyboardProvider>
+          <AppBoundary>
+            <SessionGate />
+          </AppBoundary>
+        </KeyboardProvider>
         <Toasts />
       </SafeAreaProvider>
     </Provider>

@@ -1,4 +1,5 @@
 import { button, field } from "./support/find.js";
+import { durableEntries } from "./support/reporting.js";
 import { expect, expectAccessible, test } from "./support/test.js";
 
 const settingsTab = (page) => page.getByRole("tab", { name: "Settings" });
@@ -278,7 +279,6 @@ test("leaving warns of an unsent report, which deletion offers to send first", a
   await button(page, "Delete").click();
   await expect(page.getByText("Your account has been deleted.")).toBeVisible();
   expect((await plant.supervisor.get("/reports")).items).toHaveLength(1);
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(
-    plant.employee.user.id,
-  );
+  const kept = [await page.evaluate(() => ({ ...localStorage })), await durableEntries(page)];
+  expect(JSON.stringify(kept)).not.toContain(plant.employee.user.id);
 });

@@ -2,6 +2,7 @@ import { readdirSync } from "node:fs";
 
 /** The features in the web app's first download. Each may use only those before it. */
 const EARLY_FEATURES = [
+  "support",
   "areas",
   "organisation",
   "photos",

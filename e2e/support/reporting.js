@@ -28,12 +28,22 @@ export const expectSent = (page) =>
 
 export const expectNothingStored = (page) => expect.poll(() => storedReports(page)).toEqual([]);
 
-const storedReports = (page) =>
-  page.evaluate(() =>
-    Object.entries(localStorage)
-      .filter(([key]) => key.includes(":report:"))
-      .map(([, value]) => JSON.parse(value)),
-  );
+/** Every `[key, text]` that the app keeps in IndexedDB. */
+export const durableEntries = (page) =>
+  page.evaluate(async () => {
+    const resultOf = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await resultOf(indexedDB.open("osr-storage"));
+    const store = database.transaction("texts").objectStore("texts");
+    const [keys, texts] = await Promise.all([store.getAllKeys(), store.getAll()].map(resultOf));
+    database.close();
+    return keys.map((key, index) => [key, texts[index]]);
+  });
+
+export const storedReports = async (page) =>
+  (await durableEntries(page))
+    .filter(([key]) => key.includes(":report:"))
+    .map(([, text]) => JSON.parse(text));
 
 /** Waits until the device has what it needs to start offline. */
 export const expectCached = (page, ...texts) =>

@@ -7,6 +7,8 @@ import { i18n } from "../locales/i18n";
  *   notApi        something else answered, such as a captive portal
  *   malformed     the API answered, but not in the shape that was expected
  *   unauthorized  401, after a refresh was tried
+ *   keychain      the phone would not give up the tokens, so nothing was sent
+ *   outdated      426: the server no longer serves this version of the app
  *   rateLimited   429, with `retryAfterMs`
  *   server        5xx
  *   validation    422, with `fields`
@@ -34,7 +36,7 @@ function kindOf(status, fromApi) {
   if (status >= 500 && status !== NETWORK_SIGN_IN_REQUIRED) return "server";
   if (status === 413) return "refused";
   if (!fromApi) return "notApi";
-  return { 401: "unauthorized", 422: "validation" }[status] ?? "refused";
+  return { 401: "unauthorized", 422: "validation", 426: "outdated" }[status] ?? "refused";
 }
 
 export function errorOfReply(status, headers, body) {

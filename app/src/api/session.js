@@ -1,34 +1,40 @@
 import { tokenPair } from "@osr/domain/accounts";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { durableStorage } from "../helpers/durableStorage";
+import { logError } from "../helpers/log";
 import { fixedServer } from "../helpers/server";
-import { cacheKey } from "../helpers/storage";
+import { cacheKey, SESSION_KEY } from "../helpers/storage";
+import { upgradeStorage } from "../helpers/upgradeStorage";
 import { serverChosen, sessionBegan, sessionEnded } from "../redux/session";
 import { currentSession, store } from "../redux/store";
 import { ApiError } from "./errors";
 import { tokenStore } from "./tokenStore";
 import { send } from "./transport";
 
-const SESSION_KEY = "osr:session";
-
-/** One sign-in: `{ server, tokens, renewal }`. A request keeps to the one that it began under. */
+/**
+ * One sign-in: `{ server, tokens, renewal }`. A request keeps to the one that it began under.
+ * `tokens` is null until the keychain has been read.
+ */
 let grant = null;
 
 export const currentGrant = () => grant;
 
-const remember = (record) => AsyncStorage.setItem(SESSION_KEY, JSON.stringify(record));
+const remember = (record) => durableStorage.setItem(SESSION_KEY, JSON.stringify(record));
 
 /** Picks up where the last user left off, with no request, so that the app starts offline. */
 export async function restoreSession() {
-  const saved = JSON.parse(await AsyncStorage.getItem(SESSION_KEY).catch(() => null)) ?? {};
+  await upgradeStorage().catch((error) => logError("upgrading storage", error));
+  const saved = JSON.parse(await durableStorage.getItem(SESSION_KEY).catch(() => null)) ?? {};
   const server = fixedServer() ?? saved.server ?? null;
-  grant = saved.signedIn ? { server, tokens: await tokenStore.load().catch(() => ({})) } : null;
+  grant = saved.signedIn ? { server, tokens: null } : null;
   store.dispatch(serverChosen(server));
   store.dispatch(grant ? sessionBegan({ userId: saved.userId }) : sessionEnded());
 }
 
 /** Follows a sign-in or sign-out in another tab of the same browser. */
 export const watchSession = () =>
-  tokenStore.onChangedElsewhere(SESSION_KEY, async () => {
+  durableStorage.watch(async (key) => {
+    if (key !== SESSION_KEY) return;
     const before = cacheKey(currentSession());
     await restoreSession();
     // This tab may have saved its cache again after the other one removed it.
@@ -61,8 +67,19 @@ export async function endSession(reason) {
   await forgetting;
 }
 
+/** A keychain can fail for a while, as on a locked phone. That fails one request, not the session. */
+export async function tokensOf(held) {
+  if (held.tokens) return held.tokens;
+  const stored = await tokenStore.load().catch((cause) => {
+    logError("reading the keychain", cause);
+    throw new ApiError("keychain", { cause });
+  });
+  return (held.tokens ??= stored);
+}
+
 /** However many requests find `stale` refused, they share one refresh. */
-export function renewToken(held, stale) {
+export async function renewToken(held, stale) {
+  await tokensOf(held);
   if (held.tokens.accessToken !== stale) return held.tokens.accessToken;
   held.renewal ??= refresh(held).finally(() => {
     held.renewal = null;

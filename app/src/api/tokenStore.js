@@ -16,5 +16,4 @@ export const tokenStore = {
   clear: () => deleteItemAsync(KEY, OPTIONS),
   /** Whether `clear` left something behind that only the server can remove. */
   hasRemains: () => false,
-  onChangedElsewhere: () => {},
 };

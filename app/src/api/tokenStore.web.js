@@ -15,9 +15,4 @@ export const tokenStore = {
     document.cookie = `${SIGNED_OUT}; Path=/; SameSite=Strict; Max-Age=${90 * 24 * 60 * 60}`;
   },
   hasRemains: () => cookies().includes(SIGNED_OUT),
-  onChangedElsewhere(key, listener) {
-    const notify = (event) => event.key === key && listener();
-    window.addEventListener("storage", notify);
-    return () => window.removeEventListener("storage", notify);
-  },
 };

@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useContext, useState } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CONTENT_WIDTH, makeStyles } from "../assets/theme";
 import { usePullToRefresh } from "../hooks/usePullToRefresh";
 import { Header } from "./Header";
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from "./keyboard";
 import { Inline } from "./Layout";
 import { OfflineStrip } from "./OfflineStrip";
 
@@ -18,6 +19,8 @@ export const columnStyle = {
 
 // With less, as over a keyboard in landscape, a pinned footer would hide the field being typed in.
 const LEAST_HEIGHT_FOR_FOOTER = 200;
+// Room for the error or hint under the field being typed in.
+const BELOW_FIELD = 40;
 
 /**
  * The frame of every screen. `header` and `offlineMessage` replace the usual ones (`null` for none);
@@ -44,13 +47,17 @@ export function Screen({
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const refreshControl = usePullToRefresh(onRefresh);
   const [short, setShort] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
   const edges = {
     paddingLeft: insets.left,
     paddingRight: insets.right,
     paddingBottom: aboveTabs || footer ? 0 : insets.bottom,
   };
   const buttons = footer ? (
-    <View style={[styles.footer, { paddingBottom: aboveTabs ? 0 : insets.bottom }]}>
+    <View
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      style={[styles.footer, { paddingBottom: aboveTabs ? 0 : insets.bottom }]}
+    >
       <Inline wrap align="stretch" gap={10} style={[columnStyle, styles.buttons, { maxWidth }]}>
         {footer}
       </Inline>
@@ -66,7 +73,8 @@ export function Screen({
       {offlineMessage !== null && <OfflineStrip message={offlineMessage} />}
       <View style={[styles.body, edges]} onLayout={measure}>
         {scroll ? (
-          <ScrollView
+          <KeyboardAwareScrollView
+            bottomOffset={BELOW_FIELD + (pinned && footer ? footerHeight : 0)}
             ref={scrollRef}
             tabIndex={0}
             refreshControl={refreshControl}
@@ -79,7 +87,7 @@ export function Screen({
                 {footer}
               </Inline>
             ) : null}
-          </ScrollView>
+          </KeyboardAwareScrollView>
         ) : (
           <View style={styles.body}>{children}</View>
         )}

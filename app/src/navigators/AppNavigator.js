@@ -5,6 +5,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useTheme } from "../assets/theme";
+import { TaskBoundary } from "../features/support";
 import { navigationRef } from "../helpers/openScreen";
 import { linkingFor } from "./linking";
 import { ScreenHost } from "./ScreenHost";
@@ -68,7 +69,12 @@ export function AppNavigator({ user }) {
           {routesOf(Stack, pushed)}
         </Stack.Navigator>
       </NavigationContainer>
-      {ready && background.map((Task, index) => <Task key={index} />)}
+      {ready &&
+        background.map((Task, index) => (
+          <TaskBoundary key={index}>
+            <Task />
+          </TaskBoundary>
+        ))}
     </>
   );
 }

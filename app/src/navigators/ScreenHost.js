@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
-import { Component } from "react";
 import { Platform, View } from "react-native";
-import { EmptyState, QueryState, Screen } from "../components";
+import { QueryState, Screen } from "../components";
+import { ScreenBoundary } from "../features/support";
 import { useModule } from "../hooks/useModule";
 import { i18n } from "../locales/i18n";
 
@@ -12,9 +12,9 @@ export function ScreenHost({ screen, ...props }) {
   const Content = screen.component;
   return (
     <View role="main" style={{ flex: 1, display: hidden ? "none" : "flex" }}>
-      <CrashBoundary>
+      <ScreenBoundary name={screen.name}>
         {Content ? <Content {...props} /> : <LoadedScreen screen={screen} {...props} />}
-      </CrashBoundary>
+      </ScreenBoundary>
     </View>
   );
 }
@@ -28,22 +28,4 @@ function LoadedScreen({ screen, ...props }) {
       <QueryState query={code} />
     </Screen>
   );
-}
-
-class CrashBoundary extends Component {
-  state = { crashed: false };
-
-  static getDerivedStateFromError() {
-    return { crashed: true };
-  }
-
-  render() {
-    if (!this.state.crashed) return this.props.children;
-    const retry = { label: i18n.t("tryAgain"), onPress: () => this.setState({ crashed: false }) };
-    return (
-      <Screen title={i18n.t("appName")}>
-        <EmptyState icon="alert-circle" tone="red" title={i18n.t("crashed")} action={retry} />
-      </Screen>
-    );
-  }
 }

@@ -5,6 +5,8 @@ import { useTranslation } from "react-i18next";
 import { createUserCache } from "../api/cache";
 import { QueryState, Screen } from "../components";
 import { SignOutButton, useStartup } from "../features/account";
+import { QueueSender } from "../features/queue";
+import { AppBoundary, TaskBoundary, UpdateNotice } from "../features/support";
 import { storagePrefix } from "../helpers/storage";
 import { meQuery } from "../hooks/useMe";
 import { useOnline } from "../hooks/useOnline";
@@ -31,7 +33,12 @@ export function SessionGate() {
     );
   return (
     <UserCache key={storagePrefix(session)} session={session}>
-      <SignedIn />
+      {/* Outside the screens, so that the queue empties even when they cannot be shown. */}
+      <TaskBoundary>{session.userId && <QueueSender />}</TaskBoundary>
+      <AppBoundary>
+        <SignedIn />
+      </AppBoundary>
+      <UpdateNotice />
     </UserCache>
   );
 }

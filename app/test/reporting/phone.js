@@ -6,6 +6,7 @@ import { submitReport } from "../../src/features/queue/api/submissions";
 import { createDraftWriter } from "../../src/features/queue/lib/draftWriter";
 import { createOutbox } from "../../src/features/queue/lib/outbox";
 import { createSender } from "../../src/features/queue/lib/sender";
+import { takingTurns } from "../../src/helpers/takingTurns";
 
 const LARGEST_VALUE = 2 * 1024 * 1024;
 
@@ -55,6 +56,7 @@ export const NETWORK = {
  * over 2 MB. `phone.disturb(name, key)` runs before each use of the disk, and may throw.
  */
 export function createPhone(template) {
+  const inTurn = takingTurns();
   const phone = {
     values: new Map(),
     pictures: new Map(),
@@ -87,12 +89,20 @@ export function createPhone(template) {
         return phone.values.get(key) ?? null;
       },
     });
+    storage.askToKeep = () => {};
+    storage.update = (key, decide) =>
+      inTurn(async () => {
+        const before = await storage.getItem(key);
+        const after = decide(before);
+        if (after === before) return;
+        await (after === null ? storage.removeItem(key) : storage.setItem(key, after));
+      });
     const files = mortal({
       read: (id) => phone.pictures.get(id) ?? null,
       remove: (id) => phone.pictures.delete(id),
     });
     const api = mortal({ sendReport: submitReport, sendPhoto: uploadPhoto });
-    const outbox = createOutbox({ storage, files, prefix: "me:" });
+    const outbox = createOutbox({ storage, files, prefix: "me:", server: "https://plant.example" });
     const lanes = createSender({ outbox, api, clock: () => phone.time });
     return {
       outbox,
@@ -101,8 +111,8 @@ export function createPhone(template) {
       records: () => outbox.getState().records,
       submit: (...args) => createDraftWriter(outbox).submit(draft(...args)),
       /** What the app does when its timers fall due. */
-      async tick() {
-        phone.time += 100_000;
+      async tick(milliseconds = 100_000) {
+        phone.time += milliseconds;
         await outbox.load();
         await lanes.reports.run();
         await lanes.photos.run();

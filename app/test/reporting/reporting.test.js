@@ -4,6 +4,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { Directory, File, Paths } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
 import * as picker from "expo-image-picker";
+import { Platform } from "react-native";
 import { endSession } from "../../src/api/session";
 import * as fieldModule from "../../src/components/Field";
 import { photoFiles } from "../../src/features/photos/lib/photoFiles";
@@ -93,23 +94,40 @@ test("a report with a camera photo is filled in offline, outlives a restart and 
   await screen.findByRole("heading", { name: "Photo 1 of 1" });
 });
 
-test("a photo that Android kept while it closed the app is added to the form", async () => {
-  const { original } = fakeCamera();
-  picker.getPendingResultAsync.mockResolvedValueOnce({ assets: [{ uri: original.uri }] });
-  renderApp({ link: `osr://report?templateId=${plant.form.id}` });
-  await press("Photo 1 of 1");
-  await press("Remove photo");
-  await screen.findByRole("button", { name: "Camera" });
-  expect(screen.queryByRole("button", { name: /^Photo/ })).toBeNull();
-});
+(Platform.OS === "android" ? describe : describe.skip)("closed behind the camera", () => {
+  beforeEach(async () => {
+    const { original } = fakeCamera();
+    picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+    picker.launchCameraAsync.mockClear().mockReturnValue(new Promise(() => {}));
+    const app = renderApp();
+    await fillForm("Loose rail");
+    await press("Camera");
+    await waitFor(() => expect(picker.launchCameraAsync).toHaveBeenCalled());
+    app.unmount();
+    picker.getPendingResultAsync.mockResolvedValueOnce({ assets: [{ uri: original.uri }] });
+  });
+  afterEach(async () => Promise.all((await photoFiles.list()).map(photoFiles.remove)));
 
-test("a photo that Android kept for one user is dropped when they leave", async () => {
-  const app = renderApp();
-  await screen.findByText("Report an unsafe condition");
-  picker.getPendingResultAsync.mockClear();
-  await act(() => endSession());
-  expect(picker.getPendingResultAsync).toHaveBeenCalledTimes(1);
-  app.unmount();
+  test("the photo goes to the draft that it was taken for, not the form that opens next", async () => {
+    renderApp({ link: `osr://report?templateId=${plant.form.id}` });
+    await screen.findByText(/The photo is in your draft/);
+    await screen.findByRole("button", { name: "Camera" });
+    expect(screen.queryByRole("button", { name: /^Photo/ })).toBeNull();
+    await press("Back");
+    await press(/You have 1 draft/);
+    await screen.findByDisplayValue("Loose rail");
+    await press("Photo 1 of 1");
+    await press("Remove photo");
+    await waitFor(() => expect(screen.queryByRole("button", { name: /^Photo/ })).toBeNull());
+  });
+
+  test("the photo is dropped if somebody else signs in", async () => {
+    await signInAs(server, plant.colleague);
+    renderApp({ link: `osr://report?templateId=${plant.form.id}` });
+    await waitFor(async () => expect(await storedKeys("photo-destination")).toEqual([]));
+    await screen.findByRole("button", { name: "Camera" });
+    expect(await photoFiles.list()).toEqual([]);
+  });
 });
 
 test("photo files that no user's record names are removed, a day after they are first seen", async () => {

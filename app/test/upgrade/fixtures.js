@@ -7,7 +7,7 @@ import { startServer } from "../support/server";
 
 export const FIXTURES = `${__dirname}/../../../upgrade-fixtures`;
 
-/** Stands in a stored key for the server's address, which differs from run to run. */
+/** Stands in stored keys and records for the server's address, which differs from run to run. */
 export const SERVER = "<server>";
 
 const folders = [];

@@ -9,7 +9,7 @@ test.each(readdirSync(FIXTURES))("a queue stored by version %s is sent whole", a
   const { server, employee } = await signInOnStored(version);
   const { storage, documents } = JSON.parse(readFileSync(`${FIXTURES}/${version}/phone.json`));
   await AsyncStorage.multiSet(
-    storage.map(([key, text]) => [key.replace(SERVER, server.url), text]),
+    storage.map((entry) => entry.map((text) => text.replace(SERVER, server.url))),
   );
   for (const [path, base64] of documents) {
     const file = new File(Paths.document, path);

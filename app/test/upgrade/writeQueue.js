@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { readFileSync, writeFileSync } from "node:fs";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { File, Paths } from "expo-file-system";
+import { durableStorage } from "../../src/helpers/durableStorage";
 import { storagePrefix } from "../../src/helpers/storage";
 import { createDraftWriter } from "../../src/features/queue/lib/draftWriter";
 import { createOutbox } from "../../src/features/queue/lib/outbox";
@@ -15,8 +16,13 @@ test("store a draft and two queued reports, one with a photo", async () => {
   const { server, employee } = await signInOnStored(version);
   const { items } = await employee.get("/templates");
   const template = items.find(({ category }) => category === "unsafe_condition");
-  const prefix = storagePrefix({ server: server.url, userId: employee.user.id });
-  const outbox = createOutbox({ storage: AsyncStorage, prefix, files: photoFiles });
+  const prefix = storagePrefix({ userId: employee.user.id });
+  const outbox = createOutbox({
+    storage: durableStorage,
+    prefix,
+    files: photoFiles,
+    server: server.url,
+  });
 
   function draft(text, photos = [], confidential = false) {
     const answers = { text, severity: 4, yes_no: false };
@@ -37,7 +43,7 @@ test("store a draft and two queued reports, one with a photo", async () => {
   const stored = await AsyncStorage.multiGet(keys);
   const kept = await photoFiles.uriOf(photo.clientId);
   const phone = {
-    storage: stored.map(([key, value]) => [key.replace(server.url, SERVER), value]),
+    storage: stored.map(([key, value]) => [key, value.replace(server.url, SERVER)]),
     documents: [[kept.replace(Paths.document.uri, ""), pngOfWidth(7).toString("base64")]],
   };
   writeFileSync(`${FIXTURES}/${version}/phone.json`, `${JSON.stringify(phone, null, 2)}\n`);

@@ -2,3 +2,4 @@ export { photoDataUri, uploadPhoto } from "./api/photos";
 export { PhotoPicker } from "./components/PhotoPicker";
 export { PhotoStrip } from "./components/PhotoStrip";
 export { photoFiles } from "./lib/photoFiles";
+export { recoverPhotos } from "./lib/picking";

@@ -1,9 +1,11 @@
+export { FailureButtons } from "./components/FailureButtons";
+export { OtherAddressBanner } from "./components/OtherAddressBanner";
+export { QueueSender } from "./components/QueueSender";
 export { RetryButton } from "./components/RetryButton";
 export { UnsentBanner } from "./components/UnsentBanner";
 export { UnsentPhotos } from "./components/UnsentPhotos";
 export { useActionPhotos } from "./hooks/useActionPhotos";
 export { useLocalReports, useOutbox, useSentLocally } from "./hooks/useOutbox";
-export { usePhotoCleanup, useSending } from "./hooks/useSending";
 export { useUnsent } from "./hooks/useUnsent";
 export { createDraftWriter } from "./lib/draftWriter";
 export {
@@ -13,7 +15,9 @@ export {
   hasFailed,
   isDraft,
   isQueued,
+  isRefused,
   isSynced,
+  isUntoldDanger,
   withAnswer,
   withNameHidden,
 } from "./lib/records";

@@ -1,4 +1,4 @@
-export { OfflineSupplies, QueueSender } from "./components/Background";
+export { OfflineSupplies } from "./components/Background";
 export { DeleteDraftDialog } from "./components/DeleteDraftDialog";
 export { FormList } from "./components/FormList";
 export { GivenArea } from "./components/GivenArea";

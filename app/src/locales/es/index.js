@@ -6,8 +6,10 @@ import common from "./common.json";
 import forms from "./forms.json";
 import notifications from "./notifications.json";
 import photos from "./photos.json";
+import queue from "./queue.json";
 import reminders from "./reminders.json";
 import reporting from "./reporting.json";
+import support from "./support.json";
 import transfer from "./transfer.json";
 import triage from "./triage.json";
 import upkeep from "./upkeep.json";
@@ -21,8 +23,10 @@ export default {
   forms,
   notifications,
   photos,
+  queue,
   reminders,
   reporting,
+  support,
   transfer,
   triage,
   upkeep,

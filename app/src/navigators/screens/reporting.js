@@ -1,5 +1,5 @@
 import { can } from "@osr/domain/access";
-import { OfflineSupplies, QueueSender } from "../../features/reporting";
+import { OfflineSupplies } from "../../features/reporting";
 import FillFormScreen from "../../screens/reporting/FillFormScreen";
 import HomeScreen from "../../screens/reporting/HomeScreen";
 import MyReportsScreen from "../../screens/reporting/MyReportsScreen";
@@ -27,5 +27,5 @@ export default {
     { name: "FillForm", path: "report", component: FillFormScreen },
     { name: "QueuedReport", path: "queued/:clientId", component: QueuedReportScreen },
   ],
-  background: [QueueSender, OfflineSupplies],
+  background: [OfflineSupplies],
 };

@@ -13,6 +13,7 @@ import {
 } from "../../features/account";
 import { useAreaNames } from "../../features/areas";
 import { usePushToggle } from "../../features/reminders";
+import { SupportSection } from "../../features/support";
 import { useMe } from "../../hooks/useMe";
 import { useSession } from "../../hooks/useSession";
 
@@ -76,6 +77,7 @@ export default function SettingsScreen() {
           />
         </RowGroup>
       </Section>
+      <SupportSection />
       <StandInNotice server={server} />
       <Text variant="caption" color="muted" center>
         {`${org.name} · ${server}`}

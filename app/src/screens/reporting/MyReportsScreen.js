@@ -5,6 +5,7 @@ import {
   hasFailed,
   isDraft,
   isSynced,
+  OtherAddressBanner,
   RetryButton,
   UnsentPhotos,
   useLocalReports,
@@ -44,6 +45,7 @@ export default function MyReportsScreen({ route, navigation }) {
   const header = (
     <>
       <StatusSegments value={filter} onChange={show} />
+      <OtherAddressBanner />
       {unreadable && <Banner tone="red" icon="alert-circle" message={t("mine.unreadable")} />}
       {records.filter(hasFailed).length > 1 && <RetryButton variant="secondary" />}
       {records.filter(isSynced).map(({ clientId, reportId, actionId }) => (

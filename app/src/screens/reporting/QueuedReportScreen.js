@@ -1,22 +1,35 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Banner, Button, EmptyState, LoadingState, Screen, Section, toast } from "../../components";
+import {
+  Banner,
+  Button,
+  EmptyState,
+  LoadingState,
+  Screen,
+  Section,
+  Text,
+  toast,
+} from "../../components";
 import { useAreas } from "../../features/areas";
 import { AnswerList, DangerNotice } from "../../features/forms";
 import { PhotoStrip } from "../../features/photos";
 import {
   checkContent,
   factsOfContent,
+  FailureButtons,
   failureText,
   isDraft,
   isQueued,
-  RetryButton,
+  isRefused,
+  OtherAddressBanner,
   syncLook,
   useLocalReports,
 } from "../../features/queue";
 import { useSentReportId } from "../../features/reports";
 import { useOnline } from "../../hooks/useOnline";
+
+const WARNING = { flex: 1, paddingVertical: 14 };
 
 /** A report between Submit and the server's reply, when it gives way to Report detail. */
 export default function QueuedReportScreen({ route: { params }, navigation }) {
@@ -61,27 +74,38 @@ export default function QueuedReportScreen({ route: { params }, navigation }) {
 
 function Queued({ record, onDone }) {
   const { t } = useTranslation("reporting");
-  const { clientId, content, photos, failure } = record;
+  const { content, photos, failure } = record;
   const { state, label, ...look } = syncLook(record, useOnline());
   const { dangerNow, areaId } = factsOfContent(content);
   const areaName =
     useAreas().data?.find((area) => area.id === areaId)?.name ?? t("form.areaChosen");
   const report = { template: content.template, answers: checkContent(content).answers, areaName };
-  const message = failure ? `${failureText(failure)} ${t("queued.kept")}` : t(`queued.${state}`);
+  const outlook = isRefused(record) ? t("queue:refused") : t("queue:keepsTrying");
+  const progress = dangerNow && state === "sending" ? t("queue:unconfirmed") : t(`queued.${state}`);
+  const failed = state === "failed";
+  const done = { label: t("common:done"), onPress: onDone };
+  // Where Submit was, a second tap must not dismiss the warning.
+  const waiting = dangerNow ? (
+    <Text variant="strong" color="danger" center style={WARNING}>
+      {t("queue:nobodyTold")}
+    </Text>
+  ) : (
+    <Button grow {...done} />
+  );
   return (
     <Screen
       title={content.template.title}
       offlineMessage={t("queued.offlineStrip")}
-      footer={
-        failure ? (
-          <RetryButton grow clientId={clientId} />
-        ) : (
-          <Button grow label={t("common:done")} onPress={onDone} />
-        )
-      }
+      footer={failed ? <FailureButtons record={record} onDiscarded={onDone} /> : waiting}
     >
-      <Banner {...look} title={label} message={message} />
-      {dangerNow && <DangerNotice held={state !== "sending"} />}
+      {dangerNow && <DangerNotice held />}
+      <Banner
+        {...look}
+        title={label}
+        message={failed ? `${failureText(failure)} ${outlook}` : progress}
+      />
+      {state === "otherAddress" && <OtherAddressBanner />}
+      {dangerNow && !failed && <Button variant="secondary" {...done} />}
       {content.confidential && <Banner tone="grey" icon="eye-off" message={t("form.nameHidden")} />}
       <AnswerList report={report} />
       {photos.length > 0 && (

@@ -1,7 +1,7 @@
 import { me, signedIn, signInOptions } from "@osr/domain/accounts";
 import { z } from "zod";
 import { api } from "../../../api/client";
-import { beginSession, currentGrant, endSession } from "../../../api/session";
+import { beginSession, currentGrant, endSession, tokensOf } from "../../../api/session";
 import { tokenStore } from "../../../api/tokenStore";
 import { send } from "../../../api/transport";
 
@@ -38,7 +38,8 @@ export async function signIn({ server, ...credentials }) {
 export async function signOut() {
   const held = currentGrant();
   if (!held) return;
-  revoke(held.server, held.tokens.refreshToken).catch(() => {});
+  const { refreshToken } = await tokensOf(held).catch(() => ({}));
+  revoke(held.server, refreshToken).catch(() => {});
   await endSession();
 }
 

@@ -1,5 +1,5 @@
 import { LIMITS } from "@osr/domain/model";
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking, View } from "react-native";
 import { makeStyles, radius } from "../../../assets/theme";
@@ -7,11 +7,14 @@ import { Button, Field, Icon, Spinner, Text, Touchable } from "../../../componen
 import { usePickPhotos } from "../hooks/usePickPhotos";
 import { PhotoStrip, TILE } from "./PhotoStrip";
 
-/** `value` lists photos on the device. `onBusy` says when picked ones are still being prepared. */
-export function PhotoPicker({ value, onChange, onBusy, label, max = LIMITS.photos }) {
+/**
+ * `value` lists photos on the device. `onBusy` says when picked ones are still being prepared.
+ * `destination()` names the draft or action that gets them if Android closes the app meanwhile.
+ */
+export function PhotoPicker({ value, onChange, onBusy, destination, label, max = LIMITS.photos }) {
   const { t } = useTranslation("photos");
   const styles = useStyles();
-  const { pick, busy, problem } = usePickPhotos();
+  const { pick, busy, problem } = usePickPhotos(destination);
   // A photo can be removed while others are being prepared.
   const latest = useRef(value);
   useEffect(() => void (latest.current = value), [value]);
@@ -21,8 +24,6 @@ export function PhotoPicker({ value, onChange, onBusy, label, max = LIMITS.photo
     const kept = await pick(source, max - value.length);
     if (kept.length > 0) onChange([...latest.current, ...kept].slice(0, max));
   }
-  const recover = useEffectEvent(() => add("interrupted"));
-  useEffect(() => void recover(), []);
 
   const sources = (
     <>

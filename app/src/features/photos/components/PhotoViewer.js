@@ -1,12 +1,13 @@
 import { StatusBar } from "expo-status-bar";
 import { useTranslation } from "react-i18next";
-import { Image, ScrollView, View } from "react-native";
+import { Image, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { errorText } from "../../../api/errors";
 import { makeStyles, TOUCH_TARGET } from "../../../assets/theme";
 import { Button, IconButton, Inline, Spinner, Text } from "../../../components";
 import { Overlay } from "../../../components/Overlay";
 import { usePhotoUri } from "../hooks/usePhotoUri";
+import { Zoomable } from "./Zoomable";
 
 export function PhotoViewer({ photos, index, onMove, onRemove, onClose }) {
   const { t } = useTranslation("photos");
@@ -71,7 +72,7 @@ function Picture({ photo, label }) {
   const { data: uri, error, refetch } = usePhotoUri(photo, "full");
   if (uri) {
     return (
-      <ScrollView maximumZoomScale={4} contentContainerStyle={styles.fill}>
+      <Zoomable>
         <Image
           source={{ uri }}
           accessible
@@ -79,7 +80,7 @@ function Picture({ photo, label }) {
           resizeMode="contain"
           style={styles.fill}
         />
-      </ScrollView>
+      </Zoomable>
     );
   }
   return (

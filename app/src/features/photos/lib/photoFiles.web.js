@@ -1,7 +1,8 @@
-import { createStore, del, get, keys, set } from "idb-keyval";
+import { del, get, keys, set } from "idb-keyval";
+import { strictStore } from "../../../helpers/strictStore";
 import { jpegDataUri } from "./jpegDataUri";
 
-const store = createStore("osr-photos", "photos");
+const store = strictStore("osr-photos", "photos");
 const read = async (clientId) => (await get(clientId, store)) ?? null;
 
 /** Kept as ArrayBuffers, since Safari's private windows cannot store a Blob. */

@@ -1,8 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { Banner } from "../../../components";
 import { useOnline } from "../../../hooks/useOnline";
+import { useSession } from "../../../hooks/useSession";
 import { useLocalReports } from "../hooks/useOutbox";
-import { isDraft, isQueued, isSynced } from "../lib/records";
+import { isDraft, isQueued, isSynced, isUntoldDanger } from "../lib/records";
+import { OtherAddressBanner } from "./OtherAddressBanner";
 
 const needsHelp = ({ syncState, fieldErrors }) => syncState === "failed" || Boolean(fieldErrors);
 
@@ -10,12 +12,23 @@ const needsHelp = ({ syncState, fieldErrors }) => syncState === "failed" || Bool
  * The most pressing thing that is still on this device, or else that it is offline.
  * `onOpenDraft` gets the clientId of a draft that is the only one.
  */
-export function UnsentBanner({ canReport, onShowAll, onOpenDraft }) {
+export function UnsentBanner(props) {
+  return (
+    <>
+      <MostPressing {...props} />
+      <OtherAddressBanner />
+    </>
+  );
+}
+
+function MostPressing({ canReport, onShowAll, onOpenDraft }) {
   const { t } = useTranslation("reporting");
   const { records } = useLocalReports();
   const online = useOnline();
+  const { server } = useSession();
+  const dangers = records.filter(isUntoldDanger);
   const stuck = records.filter(needsHelp);
-  const waiting = records.filter(isQueued);
+  const waiting = records.filter((record) => isQueued(record) && record.server === server);
   const photos = records.filter(isSynced).flatMap((record) => record.photos);
   const drafts = records.filter(isDraft);
   const about = (name, items) => ({
@@ -25,6 +38,11 @@ export function UnsentBanner({ canReport, onShowAll, onOpenDraft }) {
   });
   const alarming = { tone: "red", icon: "alert-circle", message: t("home.stuckHint") };
 
+  if (dangers.length > 0) {
+    return (
+      <Banner {...alarming} {...about("danger", dangers)} message={t("queue:nobodyToldHint")} />
+    );
+  }
   if (stuck.length > 0) return <Banner {...alarming} {...about("stuck", stuck)} />;
   if (photos.some(({ failure }) => failure)) {
     return <Banner {...alarming} {...about("photos", photos)} />;

@@ -19,8 +19,9 @@ export function useActionPhotos(action) {
     outbox
       .change(action.id, (stored) => withHeldPhotos(stored, action, photos))
       .catch(() => toast.error(t("problem.noRoom")));
+  const destination = () => ({ action: { id: action.id, title: action.title } });
   return {
-    picker: { value: held, onChange: hold, max: LIMITS.photos - taken },
+    picker: { value: held, onChange: hold, destination, max: LIMITS.photos - taken },
     send: () => releasePhotos(action.id),
   };
 }

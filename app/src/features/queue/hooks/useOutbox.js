@@ -1,32 +1,50 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
+import { reportDetail } from "@osr/domain/triage";
 import { useQueryClient } from "@tanstack/react-query";
 import { useMemo, useSyncExternalStore } from "react";
 import { ApiError } from "../../../api/errors";
+import { durableStorage } from "../../../helpers/durableStorage";
 import { storagePrefix } from "../../../helpers/storage";
-import { useStoragePrefix } from "../../../hooks/useSession";
+import { upgradeStorage } from "../../../helpers/upgradeStorage";
+import { useSession } from "../../../hooks/useSession";
 import { currentSession } from "../../../redux/store";
 import { photoFiles, uploadPhoto } from "../../photos";
 import { cacheSentReport, reportKey } from "../../reports";
 import { submitReport } from "../api/submissions";
 import { deleteDraft } from "../lib/draftWriter";
 import { createOutbox } from "../lib/outbox";
-import { hasFailed, isQueued, released, retried, withoutPhoto } from "../lib/records";
+import {
+  hasFailed,
+  isQueued,
+  isForOtherAddress,
+  released,
+  reopened,
+  retried,
+  withoutPhoto,
+} from "../lib/records";
 import { createSender } from "../lib/sender";
 
-function connect(client, prefix) {
-  const outbox = createOutbox({ storage: AsyncStorage, prefix, files: photoFiles });
+function connect(client, { server, userId }) {
+  const outbox = createOutbox({
+    server,
+    storage: durableStorage,
+    prefix: storagePrefix({ userId }),
+    files: photoFiles,
+    upgrade: upgradeStorage,
+  });
 
   // Sending can outlive a sign-out, and must not go on as whoever signs in next.
   function requireOwner() {
-    if (storagePrefix(currentSession()) !== prefix) throw new ApiError("unauthorized");
+    const now = currentSession();
+    if (now.userId !== userId || now.server !== server) throw new ApiError("unauthorized");
   }
-  const lanes = createSender({
+  const { endRests, ...lanes } = createSender({
     outbox,
     api: {
       async sendReport(submission) {
         requireOwner();
         const report = await submitReport(submission);
-        cacheSentReport(client, report);
+        const detail = reportDetail.safeParse(report).data;
+        if (detail) cacheSentReport(client, detail);
         return report;
       },
       async sendPhoto(record, clientId, bytes) {
@@ -54,6 +72,7 @@ function connect(client, prefix) {
     const failed = outbox.getState().records.filter(hasFailed);
     const chosen = clientId ? [{ clientId }] : failed;
     await Promise.all(chosen.map((record) => outbox.change(record.clientId, retried)));
+    endRests();
     await sendNow();
   }
 
@@ -62,6 +81,16 @@ function connect(client, prefix) {
     lanes,
     sendNow,
     retry,
+    endRests,
+    reopen: (clientId) => outbox.change(clientId, reopened),
+    /** Sends here what was queued for another address. Only its author can ask for that. */
+    async readdress() {
+      const moved = outbox.getState().records.filter((each) => isForOtherAddress(each, server));
+      for (const { clientId } of moved) {
+        await outbox.change(clientId, (stored) => stored && { ...stored, server });
+      }
+      sendNow();
+    },
     deleteDraft: (clientId) => deleteDraft(outbox, clientId),
     removePhoto: (clientId, photo) =>
       outbox.change(clientId, (stored) => stored && withoutPhoto(stored, photo.clientId)),
@@ -78,12 +107,11 @@ const connected = new WeakMap();
 
 export function useOutbox() {
   const client = useQueryClient();
-  const prefix = useStoragePrefix();
-  return outboxOf(client, prefix);
+  return outboxOf(client, useSession());
 }
 
-function outboxOf(client, prefix) {
-  if (!connected.has(client)) connected.set(client, connect(client, prefix));
+function outboxOf(client, session) {
+  if (!connected.has(client)) connected.set(client, connect(client, session));
   return connected.get(client);
 }
 

@@ -1,12 +1,9 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useQuery } from "@tanstack/react-query";
-import { getPendingResultAsync } from "expo-image-picker";
 import { useEffect } from "react";
-import { photoFiles } from "../../photos";
+import { onServerBack } from "../../../api/connection";
+import { durableStorage } from "../../../helpers/durableStorage";
 import { useOwnReports } from "../../reports";
-import { afterReportSent, queuedPhotos } from "../lib/records";
-import { sweepPhotos } from "../lib/sweepPhotos";
-import { watchOtherTabs } from "../lib/watchOtherTabs";
+import { afterReportSent, isQueued, queuedPhotos } from "../lib/records";
 import { useLocalReports, useOutbox } from "./useOutbox";
 
 const REREAD_EVERY_MS = 10_000;
@@ -42,30 +39,25 @@ function useSettleArrived(outbox, records) {
 
 /** Reads the outbox and keeps emptying it. */
 export function useSending() {
-  const { outbox, lanes } = useOutbox();
+  const { outbox, lanes, endRests } = useOutbox();
   const { records, unreadable } = useLocalReports();
 
-  useEffect(() => watchOtherTabs(outbox.noticeKey), [outbox]);
+  useEffect(() => durableStorage.watch(outbox.noticeKey), [outbox]);
+  useEffect(
+    () =>
+      onServerBack(() => {
+        endRests();
+        for (const lane of Object.values(lanes)) lane.run();
+      }),
+    [lanes, endRests],
+  );
   useQuery({
     ...IN_BACKGROUND,
     queryKey: ["outbox", "load"],
     queryFn: () => outbox.load().then(() => null),
     refetchInterval: unreadable && REREAD_EVERY_MS,
   });
-  useLane(
-    "reports",
-    lanes.reports,
-    records.some(({ syncState }) => syncState === "pending"),
-  );
+  useLane("reports", lanes.reports, records.some(isQueued));
   useLane("photos", lanes.photos, records.flatMap(queuedPhotos).length > 0);
   useSettleArrived(outbox, records);
-}
-
-/** For as long as one user is signed in. What fails here is done at the next start. */
-export function usePhotoCleanup() {
-  useEffect(() => {
-    sweepPhotos({ storage: AsyncStorage, files: photoFiles }).catch(() => {});
-    // A photo that Android kept while it closed the app must not turn up in the next user's form.
-    return () => void Promise.allSettled([getPendingResultAsync()]);
-  }, []);
 }

@@ -1,6 +1,6 @@
 import { newId } from "../../../helpers/newId";
 import { takingTurns } from "../../../helpers/takingTurns";
-import { isDraft } from "./records";
+import { isDraft, isRefused } from "./records";
 
 /**
  * Writes what one open form holds, a `draft` of `{ content, photos }`, to the outbox. `resumed` is
@@ -60,6 +60,8 @@ export function createDraftWriter(outbox, resumed) {
   };
 }
 
-/** Only a draft can be deleted. */
+/** Only a draft can be deleted, or a report that the server has refused. */
 export const deleteDraft = (outbox, clientId) =>
-  outbox.change(clientId, (stored) => (isDraft(stored) ? null : stored));
+  outbox.change(clientId, (stored) =>
+    stored && !isDraft(stored) && !isRefused(stored) ? stored : null,
+  );

@@ -1,22 +1,26 @@
 import { z } from "zod";
 import { takingTurns } from "../../../helpers/takingTurns";
+import { isDraft } from "./records";
 
 /*
  * A record is one report that is on the device. By `syncState` it is:
  *   local    a draft: { content, photos, revision, savedAt, fieldErrors? }
  *   pending  queued and frozen: a draft's fields, with `submittedAt` and `tries`
- *   failed   the same, with a `failure`, waiting for Retry
+ *   failed   the same, with a `failure`, shown with Retry
  *   synced   on the server but for its photos: { reportId, number, photos }
  * The photos of an action's result are a synced record too: { actionId, title, photos }.
  * `content` is { template, values, areaId, homeArea?, confidential, followUpOfId }. It holds the
  * whole form, so that an edit of the form changes nothing here. A photo is
  * { clientId, tries?, failure?, held? }, and is `held` back until its action is marked done.
+ * Every record but a draft names the `server` address that it was queued for, and goes to no other.
  */
 const storedRecord = z.looseObject({
   clientId: z.string(),
   syncState: z.enum(["local", "pending", "failed", "synced"]),
   photos: z.array(z.looseObject({ clientId: z.string() })),
 });
+
+const parse = (text) => (text === null ? null : storedRecord.parse(JSON.parse(text)));
 
 const RECORD = "report:";
 
@@ -25,9 +29,10 @@ export const isRecordKey = (key) => key.includes(`:${RECORD}`);
 
 /**
  * One user's drafts and unsent reports. `storage` is the truth, with one key a report; the copy in
- * memory is only for showing them and for choosing what to send next.
+ * memory is only for showing them and for choosing what to send next. `server` is the address that
+ * the user is signed in at, and `upgrade` brings in what earlier versions stored.
  */
-export function createOutbox({ storage, prefix, files }) {
+export function createOutbox({ storage, prefix, files, server, upgrade = async () => {} }) {
   const keyPrefix = prefix + RECORD;
   const known = new Map();
   const listeners = new Set();
@@ -44,9 +49,11 @@ export function createOutbox({ storage, prefix, files }) {
     else known.delete(clientId);
   }
 
-  async function read(clientId) {
-    const text = await storage.getItem(keyPrefix + clientId);
-    return text === null ? null : storedRecord.parse(JSON.parse(text));
+  const read = async (clientId) => parse(await storage.getItem(keyPrefix + clientId));
+
+  function addressed(record, before) {
+    if (!record || isDraft(record) || record.server) return record;
+    return { ...record, server: !before || isDraft(before) ? server : before.server };
   }
 
   async function storedIds() {
@@ -58,6 +65,7 @@ export function createOutbox({ storage, prefix, files }) {
 
   /** Picks up records that are not in memory yet. One that cannot be read is left as it is. */
   async function load() {
+    const [upgraded] = await Promise.allSettled([upgrade()]);
     const ids = await storedIds().catch(() => null);
     if (!ids) return publish({ loaded: true, unreadable: true });
     const stored = new Set(ids);
@@ -65,7 +73,7 @@ export function createOutbox({ storage, prefix, files }) {
     const unseen = ids.filter((id) => !known.has(id));
     for (const id of gone) known.delete(id);
     const reads = await Promise.allSettled(unseen.map(async (id) => remember(id, await read(id))));
-    const unreadable = reads.some(({ status }) => status === "rejected");
+    const unreadable = [upgraded, ...reads].some(({ status }) => status === "rejected");
     const changed = gone.length + unseen.length > 0 || unreadable !== state.unreadable;
     if (changed || !state.loaded) publish({ loaded: true, unreadable });
   }
@@ -79,12 +87,14 @@ export function createOutbox({ storage, prefix, files }) {
   }
 
   async function change(clientId, decide) {
-    const before = await read(clientId);
-    const after = decide(before);
-    if (after !== before) {
-      const key = keyPrefix + clientId;
-      await (after ? storage.setItem(key, JSON.stringify(after)) : storage.removeItem(key));
-    }
+    let before, after;
+    await storage.update(keyPrefix + clientId, (text) => {
+      before = parse(text);
+      const decided = decide(before);
+      after = decided === before ? before : addressed(decided, before);
+      return after === before ? text : after && JSON.stringify(after);
+    });
+    if (after?.syncState === "pending") storage.askToKeep();
     if (JSON.stringify(after) !== JSON.stringify(known.get(clientId) ?? null)) {
       remember(clientId, after);
       publish();
@@ -95,6 +105,7 @@ export function createOutbox({ storage, prefix, files }) {
 
   return {
     files,
+    server,
     getState: () => state,
     subscribe(listener) {
       listeners.add(listener);
@@ -105,7 +116,7 @@ export function createOutbox({ storage, prefix, files }) {
     change: (clientId, decide) => inTurn(() => change(clientId, decide)),
     /** Call it with a key that another tab has written. */
     async noticeKey(key) {
-      if (!key?.startsWith(keyPrefix)) return;
+      if (!key.startsWith(keyPrefix)) return;
       await inTurn(() => change(key.slice(keyPrefix.length), (record) => record)).catch(() => {});
     },
     erase: () =>

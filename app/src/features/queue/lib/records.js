@@ -2,7 +2,14 @@ import { checkAnswers, factsOf, visibleQuestions } from "@osr/domain/answers";
 
 /* What a record says and how it moves on. outbox.js describes its shape. */
 
-const MOST_TRIES = 5;
+export const MOST_TRIES = 5;
+
+/** Besides the API's kinds, a photo's file can be "missing", or unreadable for an "unknown" reason. */
+const FINAL_ERRORS = ["refused", "validation", "missing"];
+const PASSING_ERRORS = ["timeout", "server", "malformed", "unknown"];
+
+/** Whether a report or photo failed in a way that trying again by itself will not mend. */
+export const isRefused = ({ failure }) => FINAL_ERRORS.includes(failure?.kind);
 
 export const isDraft = (record) => record?.syncState === "local";
 export const isQueued = (record) => ["pending", "failed"].includes(record?.syncState);
@@ -14,11 +21,18 @@ export const queuedPhotos = (record) =>
 /** Whether its owner has asked for something in it to be sent. */
 export const isUnsent = (record) => isQueued(record) || queuedPhotos(record).length > 0;
 
+/** Whether it was queued while its author was signed in at another address than `server`. */
+export const isForOtherAddress = (record, server) => isUnsent(record) && record.server !== server;
+
 // Whether an area exists is the server's to say.
 export const checkContent = ({ template, values }) =>
   checkAnswers(template.questions, values, () => true);
 
 export const factsOfContent = (content) => factsOf(content.template, checkContent(content).answers);
+
+/** Whether it says that someone is in danger now, and has not reached the server. */
+export const isUntoldDanger = (record) =>
+  !isSynced(record) && factsOfContent(record.content).dangerNow;
 
 export const asksForArea = ({ template, values }) =>
   visibleQuestions(template.questions, values).some(({ kind }) => kind === "area");
@@ -72,14 +86,11 @@ export const withoutPhoto = (record, clientId) =>
     record.photos.filter((photo) => photo.clientId !== clientId),
   );
 
-/**
- * The rule that reports and photos share: which errors use up a try, and which end the trying.
- * Besides the API's kinds, a photo's file can be "missing", or unreadable for an "unknown" reason.
- */
+/** The rule that reports and photos share: which errors use up a try, and which end the trying. */
 function afterError(item, { kind, reason }) {
   const failure = { kind, reason };
-  if (["refused", "validation", "missing"].includes(kind)) return { ...item, failure };
-  if (!["timeout", "server", "malformed", "unknown"].includes(kind)) return item;
+  if (FINAL_ERRORS.includes(kind)) return { ...item, failure };
+  if (!PASSING_ERRORS.includes(kind)) return item;
   const tries = (item.tries ?? 0) + 1;
   return tries < MOST_TRIES ? { ...item, tries } : { ...item, tries, failure };
 }
@@ -100,9 +111,13 @@ export const afterPhotoError = (record, clientId, error) => ({
 function asDraft({ clientId, photos, revision, savedAt, ...record }, { fields, reason }) {
   // A link's area has no field in which it could be corrected.
   const content = fields.areaId ? { ...record.content, areaId: null } : record.content;
-  const fieldErrors = Object.keys(fields).length > 0 ? fields : { body: reason };
+  const fieldErrors = Object.keys(fields).length > 0 ? fields : { body: reason ?? null };
   return { clientId, syncState: "local", content, photos, revision, savedAt, fieldErrors };
 }
+
+/** A refused report as a draft that its author can change, with the server's reason on it. */
+export const reopened = (record) =>
+  record && isRefused(record) ? asDraft(record, { fields: {}, ...record.failure }) : record;
 
 export function retried(record) {
   if (!record || !hasFailed(record)) return record;

@@ -1,4 +1,6 @@
 import { i18n } from "../../../locales/i18n";
+import { currentSession } from "../../../redux/store";
+import { isForOtherAddress } from "./records";
 
 const LOOKS = {
   draft: { tone: "grey", icon: "create" },
@@ -6,11 +8,14 @@ const LOOKS = {
   offline: { tone: "amber", icon: "cloud-offline" },
   sending: { tone: "blue", icon: "cloud-upload" },
   retrying: { tone: "amber", icon: "sync" },
+  otherAddress: { tone: "amber", icon: "swap-horizontal" },
   failed: { tone: "red", icon: "alert-circle" },
 };
 
-function stateOf({ syncState, fieldErrors, tries }, online) {
+function stateOf(record, online) {
+  const { syncState, fieldErrors, tries } = record;
   if (syncState === "local") return fieldErrors ? "returned" : "draft";
+  if (isForOtherAddress(record, currentSession().server)) return "otherAddress";
   if (syncState === "failed") return "failed";
   if (!online) return "offline";
   return tries > 0 ? "retrying" : "sending";

@@ -4,7 +4,14 @@ import { StyleSheet, View } from "react-native";
 import { Card, CategoryTile, Chip, IconButton, Inline, Text, Touchable } from "../../../components";
 import { formatInstant } from "../../../helpers/dates";
 import { useOnline } from "../../../hooks/useOnline";
-import { factsOfContent, failureText, isDraft, RetryButton, syncLook } from "../../queue";
+import {
+  factsOfContent,
+  failureText,
+  FailureButtons,
+  isDraft,
+  isUntoldDanger,
+  syncLook,
+} from "../../queue";
 
 /** A draft or a queued report in a list. The handlers get the record. */
 export const LocalReportCard = memo(function LocalReportCard({ record, onOpen, onDelete }) {
@@ -12,13 +19,14 @@ export const LocalReportCard = memo(function LocalReportCard({ record, onOpen, o
   const { state, ...chip } = syncLook(record, useOnline());
   const { template } = record.content;
   const { summary } = factsOfContent(record.content);
+  const danger = isUntoldDanger(record);
   const details = [
     summary !== template.title && template.title,
     record.photos.length > 0 && t("photos:count", { count: record.photos.length }),
     formatInstant(record.submittedAt ?? record.savedAt),
   ];
   return (
-    <Card tone={chip.tone === "red" ? "red" : undefined} style={styles.card}>
+    <Card tone={danger || chip.tone === "red" ? "red" : undefined} style={styles.card}>
       <Inline gap={0}>
         <Touchable onPress={() => onOpen(record)} style={styles.main}>
           <Inline gap={10}>
@@ -35,6 +43,11 @@ export const LocalReportCard = memo(function LocalReportCard({ record, onOpen, o
           <Inline>
             <Chip {...chip} />
           </Inline>
+          {danger && (
+            <Text variant="strong" color="danger">
+              {t("queue:nobodyToldHint")}
+            </Text>
+          )}
         </Touchable>
         {isDraft(record) && (
           <IconButton
@@ -51,7 +64,9 @@ export const LocalReportCard = memo(function LocalReportCard({ record, onOpen, o
           <Text variant="caption" color="danger">
             {failureText(record.failure)}
           </Text>
-          <RetryButton variant="secondary" clientId={record.clientId} />
+          <Inline wrap align="stretch">
+            <FailureButtons record={record} onEditing={onOpen} />
+          </Inline>
         </View>
       )}
     </Card>

@@ -96,7 +96,12 @@ export function ReportForm({ start, givenArea, onStored, onQueued, onLeave }) {
           onChange={place.setAnswer}
           errors={errors}
         >
-          <Photos value={draft.photos} onChange={draft.setPhotos} onBusy={setPreparingPhotos} />
+          <Photos
+            value={draft.photos}
+            onChange={draft.setPhotos}
+            destination={draft.photoDestination}
+            onBusy={setPreparingPhotos}
+          />
         </QuestionList>
       </Card>
       <NothingToReport

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from "react";
 import { AppState } from "react-native";
 import { createDraftWriter, useOutbox, withAnswer, withNameHidden } from "../../queue";
 
@@ -41,6 +41,14 @@ export function useDraft(start) {
     };
   }, []);
 
+  // It keeps its identity, so that typing does not redraw the photo picker.
+  const latestSave = useRef(save);
+  useEffect(() => void (latestSave.current = save));
+  const photoDestination = useCallback(async () => {
+    const draftId = await latestSave.current();
+    return draftId && { draftId };
+  }, []);
+
   const [setters] = useState(() => {
     const edit = (change) => setDraft((old) => ({ ...old, content: change(old.content) }));
     return {
@@ -57,6 +65,7 @@ export function useDraft(start) {
     photos: draft.photos,
     clientId,
     unsaved,
+    photoDestination,
     save,
     discard: () => store(writer.discard()),
     async submit() {

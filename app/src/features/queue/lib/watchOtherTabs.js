@@ -1,2 +1,0 @@
-/** On a phone nothing else writes to the app's storage. */
-export const watchOtherTabs = () => () => {};
