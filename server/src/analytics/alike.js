@@ -1,3 +1,4 @@
+import { bisectLeft } from "d3-array";
 import { stemsOf } from "../reports/wording.js";
 import { entry } from "../facts/counts.js";
 
@@ -10,10 +11,11 @@ export function createStemmer() {
   const numbers = new Map();
   const words = new Map();
   const numberOf = (stem) => entry(numbers, stem, () => numbers.size);
+  const stemsOfWord = (word) => words.set(word, [...stemsOf(word)].map(numberOf)).get(word);
   return (text) => {
     const stems = [];
     for (const word of text.split(" ")) {
-      for (const stem of entry(words, word, () => [...stemsOf(word)].map(numberOf))) {
+      for (const stem of words.get(word) ?? stemsOfWord(word)) {
         if (!stems.includes(stem)) stems.push(stem);
       }
     }
@@ -22,24 +24,33 @@ export function createStemmer() {
 }
 
 /**
- * Indexes lists of stems, and gives `alikeTo(stems)`: the places of those whose cosine with `stems`
- * is high enough. Only the lists that share a stem with it are looked at.
+ * Indexes lists of stems, and gives `lastAlike(stems, end)`: the last place before `end` whose list
+ * has a high enough cosine with `stems`, or -1. It looks only at lists that share a stem, by
+ * walking back through the places of each stem together.
  */
 export function indexStems(lists) {
   const holders = new Map();
   lists.forEach((stems, place) => {
     for (const stem of stems) entry(holders, stem, newList).push(place);
   });
-  const shared = new Uint16Array(lists.length);
-  return (stems) => {
-    const touched = [];
-    for (const stem of stems) {
-      for (const place of holders.get(stem) ?? []) if (shared[place]++ === 0) touched.push(place);
+  return (stems, end) => {
+    const runs = stems.map((stem) => holders.get(stem)).filter(Boolean);
+    const left = runs.map((run) => bisectLeft(run, end));
+    for (let place = end; place >= 0;) {
+      let shared = 0;
+      let next = -1;
+      for (let at = 0; at < runs.length; at++) {
+        if (left[at] > 0 && runs[at][left[at] - 1] === place) {
+          shared++;
+          left[at]--;
+        }
+        if (left[at] > 0) next = Math.max(next, runs[at][left[at] - 1]);
+      }
+      if (shared > 0 && shared / Math.sqrt(stems.length * lists[place].length) >= LEAST_LIKENESS) {
+        return place;
+      }
+      place = next;
     }
-    return touched.filter((place) => {
-      const likeness = shared[place] / Math.sqrt(stems.length * lists[place].length);
-      shared[place] = 0;
-      return likeness >= LEAST_LIKENESS;
-    });
+    return -1;
   };
 }

@@ -1,3 +1,4 @@
+import { bisectRight } from "d3-array";
 import { DAY } from "../time.js";
 import { createStemmer, indexStems } from "./alike.js";
 import { entry } from "../facts/counts.js";
@@ -8,7 +9,6 @@ const RECENT = 90 * DAY;
 const PROBLEMS = ["unsafe_condition", "hazard", "incident"];
 const NUMBERS_A_READ = 5000;
 
-const newList = () => [];
 const newMap = () => new Map();
 const newCell = () => ({ recent: [], fixed: [] });
 
@@ -57,23 +57,14 @@ async function readFormTitles(db, { orgId }) {
   return new Set(rows.map(({ title }) => title));
 }
 
-const fixedBefore = (report) => (earlier) =>
-  earlier.resolvedAt <= report.submittedAt && earlier.number !== report.number;
-
-/** Gives `latestLike(report)`: the last of the `fixed` with much the same words, fixed before it. */
+/** Gives `latestLike(report)`: of the `fixed` with much the same words, the last fixed before it. */
 function matcherOf(fixed, stems) {
-  const bySummary = new Map();
-  for (const report of fixed) entry(bySummary, report.summary, newList).push(report);
-  const groups = [...bySummary.values()];
-  const alikeTo = indexStems([...bySummary.keys()].map(stems));
-  const alike = new Map();
+  const sorted = fixed.toSorted((a, b) => a.resolvedAt - b.resolvedAt);
+  const times = sorted.map(({ resolvedAt }) => resolvedAt);
+  const lastAlike = indexStems(sorted.map(stems));
   return (report) => {
-    let latest;
-    for (const place of entry(alike, report.summary, () => alikeTo(stems(report.summary)))) {
-      const found = groups[place].findLast(fixedBefore(report));
-      if (found?.number > (latest?.number ?? 0)) latest = found;
-    }
-    return latest;
+    const place = lastAlike(stems(report), bisectRight(times, report.submittedAt));
+    return sorted[sorted[place] === report ? lastAlike(stems(report), place) : place];
   };
 }
 
@@ -114,7 +105,15 @@ export function createRecurring(view, windows) {
       const fixed = !Number.isNaN(resolvedAt);
       const recent = submittedAt >= windows.end - RECENT && !fact.imported;
       if (!fixed && !recent) return;
-      const report = { number, areaId, category, submittedAt, resolvedAt, summary: "" };
+      const report = {
+        number,
+        areaId,
+        category,
+        submittedAt,
+        resolvedAt,
+        summary: "",
+        stems: null,
+      };
       const cell = entry(entry(cells, areaId, newMap), category, newCell);
       if (fixed) cell.fixed.push(report);
       if (recent) cell.recent.push(report);
@@ -128,11 +127,12 @@ export function createRecurring(view, windows) {
         ),
       );
       const stemmer = createStemmer();
-      const stems = (summary) => (titles.has(summary) ? [] : stemmer(summary));
+      const stems = (report) =>
+        (report.stems ??= titles.has(report.summary) ? [] : stemmer(report.summary));
       const wasFixed = ({ number }) => !unfixed.has(number);
       function linkedTo(report) {
         const earlier = reports.get(links.get(report.number));
-        return earlier && wasFixed(earlier) && fixedBefore(report)(earlier) ? earlier : null;
+        return earlier?.resolvedAt <= report.submittedAt && wasFixed(earlier) ? earlier : null;
       }
       const query = queryOf(view);
       return [...cells.values()]
