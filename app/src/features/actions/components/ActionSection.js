@@ -60,16 +60,15 @@ export function ActionSection({ report }) {
             label={t("spot.title")}
             onPress={() => navigation.navigate("SpotFix", { reportId: report.id })}
           />
-          {report.steps.includes("no_fix") && (
-            <Button
-              grow
-              variant="secondary"
-              icon="checkmark-done"
-              label={t("noFix.title")}
-              onPress={() => setChecking(true)}
-            />
-          )}
         </Inline>
+      )}
+      {report.steps.includes("no_fix") && (
+        <Button
+          variant="secondary"
+          icon="checkmark-done"
+          label={t("noFix.title")}
+          onPress={() => setChecking(true)}
+        />
       )}
       {checking && <NoFixDialog report={report} onClose={() => setChecking(false)} />}
       {earlier.length > 0 && (
