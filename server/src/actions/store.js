@@ -1,6 +1,7 @@
 import { v7 as newId } from "uuid";
 import { signal, signalReport } from "../live/signals.js";
 import { firstAlertDay } from "../notifications/actions.js";
+import { countGrowth } from "../reports/growth.js";
 import { insertEvents } from "../reports/store.js";
 import { dayOf } from "../time.js";
 
@@ -57,8 +58,9 @@ export async function updateAction(tx, report, before, patch) {
 }
 
 /** Puts what the user `by` did to an action on its report's timeline. */
-export const recordStep = (tx, by, action, kind, { note, ...data } = {}) =>
-  insertEvents(tx, [
+export async function recordStep(tx, by, action, kind, { note, ...data } = {}) {
+  await countGrowth(tx, action.reportId, by.id, action);
+  return insertEvents(tx, [
     {
       reportId: action.reportId,
       kind,
@@ -67,3 +69,4 @@ export const recordStep = (tx, by, action, kind, { note, ...data } = {}) =>
       data: { actionId: action.id, title: action.title, ...data },
     },
   ]);
+}

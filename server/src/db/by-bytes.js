@@ -24,3 +24,6 @@ export function* runsByBytes(rows) {
   }
   if (run.length > 0) yield run;
 }
+
+/** How many of these rows make the first run; one if there are none. */
+export const pageSizeOf = (rows) => runsByBytes(rows).next().value?.length ?? 1;

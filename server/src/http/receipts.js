@@ -1,5 +1,6 @@
 import { createHash } from "node:crypto";
 import { CompactEncrypt, compactDecrypt } from "jose";
+import { addBytesUsed } from "../db/allowances.js";
 import { Refusal } from "../refusal.js";
 import { DAY, HOUR } from "../time.js";
 
@@ -21,7 +22,18 @@ async function findReceipt(db, { id, secret }) {
   return row[0] && JSON.parse(Buffer.from((await compactDecrypt(row[0].sealed, secret)).plaintext));
 }
 
-async function keepReceipt(ctx, { id, secret, asked }, status, payload) {
+// The reply to one small step is the whole report, so large ones could fill the disk.
+const LARGE_REPLY = 32 * 1024;
+const LARGE_REPLIES_A_DAY = 20 * 1024 * 1024;
+
+async function hasRoomFor(ctx, userId, { length }) {
+  if (length <= LARGE_REPLY) return true;
+  const allowance = { key: `replies ${userId}`, period: String(Math.floor(ctx.now() / DAY)) };
+  return (await addBytesUsed(ctx.db, allowance, length)) <= LARGE_REPLIES_A_DAY;
+}
+
+async function keepReceipt(ctx, { id, secret, asked, userId }, status, payload) {
+  if (payload && !(await hasRoomFor(ctx, userId, payload))) return;
   const row = { sealed: await seal({ asked, status, payload }, secret), at: ctx.now() };
   await ctx.db
     .insertInto("receipts")
@@ -35,7 +47,7 @@ function attemptOf({ user, method, url, headers, body }) {
   if (!key || !user || method === "GET" || Buffer.isBuffer(body)) return null;
   const derive = (purpose) => digest(purpose, user.id, method, url, key);
   const asked = digest(JSON.stringify(body)).toString("base64url");
-  return { id: derive("id").toString("base64url"), secret: derive("secret"), asked };
+  return { id: derive("id").toString("base64url"), secret: derive("secret"), asked, userId: user.id };
 }
 
 const alreadySaved = ({ payload }, fields) =>

@@ -68,12 +68,13 @@ async function waitForTurn(line, request, reply, weight) {
 
 /**
  * Gives `waitToRead(request, reply)` for a `preParsing` hook. A body stays unread in the network
- * until its turn: one for each sender, and `capacity` bytes in all.
+ * until its turn: one for each sender, and about `capacity` bytes in all.
  */
 export function createBodyLine(capacity) {
   const line = createLine({ each: 1, capacity });
   return async function waitToRead(request, reply) {
-    const bytes = Math.min(announcedBytes(request), request.routeOptions.bodyLimit);
+    // No one body takes over half of the room, however slowly it comes.
+    const bytes = Math.min(announcedBytes(request), request.routeOptions.bodyLimit, capacity / 2);
     const leave = await waitForTurn(line, request, reply, Math.max(bytes, LEAST_WEIGHT));
     // A refused body is still read, to be thrown away, and that too is done in turn.
     const ended = bodyEnded(request);

@@ -15,8 +15,8 @@ import {
 } from "./service.js";
 
 const UPLOAD_TYPES = ["application/octet-stream", "image/jpeg", "image/png", "image/webp"];
-// Two of the largest, or some dozens as the app sends them.
-const BYTES_AT_ONCE = 24 * 1024 * 1024;
+// Two of the largest, or two dozen as the app sends them.
+const BYTES_AT_ONCE = 12 * 1024 * 1024;
 
 export default async function photoRoutes(app) {
   const { ctx } = app;

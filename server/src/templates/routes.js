@@ -11,6 +11,7 @@ import {
   templateQuery,
 } from "@osr/domain/forms";
 import { z } from "zod";
+import { bytesOf, pageSizeOf } from "../db/by-bytes.js";
 import { readCursor, toPage } from "../http/paging.js";
 import { idParams } from "../http/schemas.js";
 import { currentTemplates } from "./queries.js";
@@ -39,13 +40,13 @@ export default async function templateRoutes(app) {
     },
     async ({ org, user, query: { limit, cursor } }) => {
       const after = readCursor(cursor, z.tuple([id]));
-      const rows = await currentTemplates(ctx.db, org.id)
+      const forms = currentTemplates(ctx.db, org.id)
         .$if(!can(user, "manageSchedules"), (query) => query.where("active", "=", true))
         .$if(Boolean(after), (query) => query.where("templates.id", ">", after[0]))
-        .orderBy("templates.id")
-        .limit(limit + 1)
-        .execute();
-      return toPage(rows, limit, (row) => [row.id]);
+        .orderBy("templates.id");
+      const sizes = forms.clearSelect().select(bytesOf("questions").as("bytes")).limit(limit);
+      const size = pageSizeOf(await sizes.execute());
+      return toPage(await forms.limit(size + 1).execute(), size, (row) => [row.id]);
     },
   );
 

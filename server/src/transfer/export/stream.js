@@ -1,4 +1,4 @@
-import { runsByBytes } from "../../db/by-bytes.js";
+import { pageSizeOf } from "../../db/by-bytes.js";
 import { matchesFilter } from "../../reports/filter.js";
 import { translatorFor } from "../../texts.js";
 import { addDays, startOfDay } from "../../time.js";
@@ -48,7 +48,7 @@ const viewerFor = ({ user, org, today, language }) => ({
 export async function csvPage(db, { kind, asker, layout, after, most }) {
   const sheet = SHEETS[kind];
   const rest = reportsAfter(db, sheet, asker, after);
-  const [{ length: size } = []] = runsByBytes(await rest.select(sheet.bytes).limit(most).execute());
+  const size = pageSizeOf(await rest.select(sheet.bytes).limit(most).execute());
   const reports = await sheet.select(rest.limit(size), asker.user).execute();
   const rows = await sheet.rows(db, viewerFor(asker), reports, layout);
   const last = reports.at(-1);
