@@ -1,50 +1,16 @@
 import assert from "node:assert/strict";
-import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import sharp from "sharp";
 import { createInventor } from "../bench/invented.js";
-import { createPlant } from "../server/test/support/plant.js";
 import { startServer } from "../server/test/support/server.js";
 import { malformedRequests } from "./support/requests.js";
+import { createWorld } from "./support/world.js";
 
 const SEED = Number(process.env.SEED ?? 7);
 const create = { width: 8, height: 8, channels: 3, background: "red" };
 const PICTURE = await sharp({ create }).jpeg().toBuffer();
 // Its first column has the name that `date` is given below.
 const TABLE = "2026-06-01,x\n2026-05-02,y";
-
-/** An organisation with real records, so that a request gets past "not found" to the database. */
-async function createWorld(server) {
-  const plant = await createPlant(server, { domain: `${randomUUID()}.example` });
-  const { admin, employee, form, warehouse } = plant;
-  const [report, other] = [await plant.report(admin), await plant.report(admin)];
-  const ownerId = employee.user.id;
-  const action = { title: "Mop it", ownerId, dueDate: "2026-07-01" };
-  const schedule = { templateId: form.id, rule: "daily", hourLocal: 9 };
-  const course = { title: "Lifting", ownerId, date: "2026-07-01", reportIds: [other.id] };
-  const records = {
-    reports: report,
-    actions: await admin.post(`/reports/${other.id}/actions`, action),
-    training: await admin.post("/training/courses", course),
-    schedules: await admin.post("/schedules", schedule),
-    templates: form,
-    areas: warehouse,
-    users: employee.user,
-  };
-  const named = {
-    ...{ ownerId, userId: ownerId, attendeeId: ownerId, areaId: warehouse.id, templateId: form.id },
-    ...{ reportId: report.id, originalId: other.id, followUpOfId: other.id, country: "CO" },
-    ...{ timezone: "America/Bogota", code: "000000", date: "2026-06-01" },
-    answers: plant.submission().answers,
-    refreshToken: employee.refreshToken,
-  };
-  const knownIn = (pattern) => (name) => {
-    if (name === "id") return records[pattern.split("/")[1]]?.id;
-    if (name === "clientId") return randomUUID();
-    return name === "email" ? `${randomUUID()}@north.example` : named[name];
-  };
-  return { admin, knownIn };
-}
 
 test("no malformed request gives a 5xx, or a success that the API does not describe", async (t) => {
   const server = await startServer(t, { rateLimit: false });

@@ -28,7 +28,7 @@ const cursorsWith = (id) =>
     .map((values) => Buffer.from(`[${values}]`).toString("base64url"));
 
 /** A value that fits a JSON schema. `known` gives the real thing for a field's name, if any. */
-function soundValue(schema, name, { known, random }) {
+export function soundValue(schema, name, { known, random }) {
   const any = (items) => items[Math.floor(random() * items.length)];
   const inner = (part, partName = name) => soundValue(part, partName, { known, random });
   if (known(name) !== undefined) return known(name);

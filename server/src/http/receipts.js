@@ -47,7 +47,12 @@ function attemptOf({ user, method, url, headers, body }) {
   if (!key || !user || method === "GET" || Buffer.isBuffer(body)) return null;
   const derive = (purpose) => digest(purpose, user.id, method, url, key);
   const asked = digest(JSON.stringify(body)).toString("base64url");
-  return { id: derive("id").toString("base64url"), secret: derive("secret"), asked, userId: user.id };
+  return {
+    id: derive("id").toString("base64url"),
+    secret: derive("secret"),
+    asked,
+    userId: user.id,
+  };
 }
 
 const alreadySaved = ({ payload }, fields) =>

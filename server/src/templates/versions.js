@@ -2,7 +2,10 @@ import { LRUCache } from "lru-cache";
 
 // A version never changes, so no process can hold a stale one.
 const versions = new LRUCache({
- max: 500, maxSize: 4 * 1024 * 1024, sizeCalculation: (form) => JSON.stringify(form).length });
+  max: 500,
+  maxSize: 4 * 1024 * 1024,
+  sizeCalculation: (form) => JSON.stringify(form).length,
+});
 
 /** A form as it was in one version, retired or not; undefined if the organisation has none such. */
 export async function findTemplateVersion(db, orgId, id, version) {

@@ -19,12 +19,17 @@ const server = await startServer(null, { at: "2026-03-02T20:00:00Z", logger: fal
 test.after(server.close);
 const plant = await createPlant(server);
 const { employee, colleague, supervisor } = plant;
-const plain = (width, height) => sharp({ create: { width, height, channels: 3, background: "teal" } });
+const plain = (width, height) =>
+  sharp({ create: { width, height, channels: 3, background: "teal" } });
 const PICTURE = await plain(40, 30).jpeg().toBuffer();
 const photoPath = (report) => `/reports/${report.id}/photos/${randomUUID()}`;
 
 test("a line keeps its limits and serves everyone who stays", async () => {
-  const arrival = fc.record({ key: fc.nat(3), weight: fc.nat({ max: 5 }).map((n) => n + 1), givesUp: fc.boolean() });
+  const arrival = fc.record({
+    key: fc.nat(3),
+    weight: fc.nat({ max: 5 }).map((n) => n + 1),
+    givesUp: fc.boolean(),
+  });
   async function holds(arrivals) {
     const line = createLine({ each: 2, capacity: 8 });
     const inside = new Set();
@@ -61,13 +66,18 @@ test("one person's fifty places do not stand in front of another's one", async (
 
 test("a report that the database refuses fails alone", async () => {
   await plant.report(employee, { text: "Only once" });
-  await sql`create unique index once on reports (summary) where summary = 'Only once'`.execute(server.ctx.db);
+  await sql`create unique index once on reports (summary) where summary = 'Only once'`.execute(
+    server.ctx.db,
+  );
   const people = [employee, colleague, supervisor, plant.manager];
   const texts = Array.from({ length: 16 }, (_, at) => (at % 7 === 3 ? "Only once" : `Leak ${at}`));
   const replies = await Promise.all(
     texts.map((text, at) => people[at % 4].send("POST", "/reports", plant.submission({ text }))),
   );
-  assert.deepEqual(replies.map(({ status }) => status), texts.map((text) => (text === "Only once" ? 500 : 201)));
+  assert.deepEqual(
+    replies.map(({ status }) => status),
+    texts.map((text) => (text === "Only once" ? 500 : 201)),
+  );
   assert.equal((await plant.manager.get("/reports/counts")).submitted, 15);
 });
 
@@ -82,7 +92,11 @@ test("a batch that fails whatever it holds is not tried item by item", async () 
 });
 
 function announcePhoto(person, path) {
-  const headers = { authorization: `Bearer ${person.token}`, "content-type": "image/jpeg", "content-length": 9e6 };
+  const headers = {
+    authorization: `Bearer ${person.token}`,
+    "content-type": "image/jpeg",
+    "content-length": 9e6,
+  };
   const sent = request(server.url + path, { method: "PUT", headers }).on("error", () => {});
   sent.flushHeaders();
   return sent;
@@ -100,7 +114,11 @@ test("a repeated, sixth or forbidden photo is answered before its body is read",
   const paths = Array.from({ length: 5 }, () => photoPath(report));
   for (const path of paths) await employee.put(path, PICTURE);
   const statuses = [];
-  for (const [person, path] of [[employee, paths[0]], [employee, photoPath(report)], [colleague, paths[0]]]) {
+  for (const [person, path] of [
+    [employee, paths[0]],
+    [employee, photoPath(report)],
+    [colleague, paths[0]],
+  ]) {
     statuses.push((await replyBeforeBody(person, path)).statusCode);
   }
   assert.deepEqual(statuses, [200, 409, 404]);
@@ -141,17 +159,21 @@ test("a picture that could only be decoded in hundreds of megabytes is refused",
   assert.equal((await send(plain(4000, 3000).jpeg({ progressive: true }))).status, 201);
 });
 
-test("photos go on after the process that draws them is killed", { skip: process.platform !== "linux" }, async () => {
-  const report = await plant.report(employee);
-  await employee.put(photoPath(report), PICTURE);
-  const [drawer] = childrenOf(process.pid);
-  process.kill(drawer, "SIGKILL");
-  const path = photoPath(report);
-  // The try that meets the death may fail.
-  await employee.send("PUT", path, PICTURE);
-  await employee.put(path, PICTURE);
-  assert.equal((await employee.get(`/reports/${report.id}`)).photos.length, 2);
-});
+test(
+  "photos go on after the process that draws them is killed",
+  { skip: process.platform !== "linux" },
+  async () => {
+    const report = await plant.report(employee);
+    await employee.put(photoPath(report), PICTURE);
+    const [drawer] = childrenOf(process.pid);
+    process.kill(drawer, "SIGKILL");
+    const path = photoPath(report);
+    // The try that meets the death may fail.
+    await employee.send("PUT", path, PICTURE);
+    await employee.put(path, PICTURE);
+    assert.equal((await employee.get(`/reports/${report.id}`)).photos.length, 2);
+  },
+);
 
 test("one person can fill only their own share of a report, which can still be closed", async () => {
   const path = `/reports/${(await plant.report(employee)).id}`;

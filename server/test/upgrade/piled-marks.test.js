@@ -13,8 +13,13 @@ import { FIXTURES } from "./record.js";
 const textWith = (pairs) => `Válvula MC-07 a${"\u0301\u0316".repeat(pairs)} suelta`;
 
 async function storePile(db) {
-  const { id, answers } = await db.selectFrom("reports").selectAll().where("number", "=", 1).executeTakeFirst();
-  answers.find(({ value }) => typeof value === "string" && value.includes(" ")).value = textWith(15_950);
+  const { id, answers } = await db
+    .selectFrom("reports")
+    .selectAll()
+    .where("number", "=", 1)
+    .executeTakeFirst();
+  answers.find(({ value }) => typeof value === "string" && value.includes(" ")).value =
+    textWith(15_950);
   await sql`update reports set summary = ${textWith(15_950)}, answers = ${JSON.stringify(answers)}
     where id = ${id}`.execute(db);
   return id;
@@ -28,11 +33,17 @@ async function assertCut(reader, id) {
 
 test("an upgrade cuts a stored pile of marks, and finds stored codes without their gaps", async (t) => {
   const { database } = inFolder();
-  writeFileSync(database.file, gunzipSync(readFileSync(new URL("1.1.0/database.sqlite.gz", FIXTURES))));
+  writeFileSync(
+    database.file,
+    gunzipSync(readFileSync(new URL("1.1.0/database.sqlite.gz", FIXTURES))),
+  );
   const id = await withDatabase(database, storePile);
   const admin = await (await startServer(t, { database })).signIn("admin@demo.example");
   await assertCut(admin, id);
-  assert.deepEqual((await admin.get("/reports?q=mc07")).items.map((item) => item.id), [id]);
+  assert.deepEqual(
+    (await admin.get("/reports?q=mc07")).items.map((item) => item.id),
+    [id],
+  );
 });
 
 test("the same step cuts a pile on the database that the tests run on", async (t) => {
