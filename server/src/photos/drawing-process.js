@@ -36,7 +36,19 @@ async function redraw(bytes, { pixels, side, quality }) {
   return { image: { width: info.width, height: info.height, thumbnail, full } };
 }
 
-process.on("message", async ({ bytes, limits }) => {
+async function readUpload(length) {
+  const bytes = Buffer.alloc(length);
+  let filled = 0;
+  for await (const chunk of process.stdin.iterator({ destroyOnReturn: false })) {
+    filled += chunk.copy(bytes, filled);
+    if (filled === length) break;
+  }
+  return bytes;
+}
+
+process.on("disconnect", () => process.exit());
+process.on("message", async ({ length, limits }) => {
+  const bytes = await readUpload(length);
   const outcome = await redraw(bytes, limits).catch(() => ({ refused: "not_an_image" }));
   // Little is made here but buffers, which V8 would leave lying for dozens of photos.
   process.send(outcome, () => globalThis.gc());

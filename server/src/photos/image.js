@@ -19,12 +19,14 @@ let lastDrawing = Promise.resolve();
 function startDrawer() {
   const child = fork(new URL("drawing-process.js", import.meta.url), {
     serialization: "advanced",
+    stdio: ["pipe", "inherit", "inherit", "ipc"],
     execArgv: ["--expose-gc", "--max-semi-space-size=1"],
     // With one pool of memory for all its threads, glibc keeps a third as much.
     env: { ...process.env, MALLOC_ARENA_MAX: "1" },
   });
   // It keeps the server from ending only while it draws.
   child.channel?.unref();
+  child.stdin?.on("error", () => {});
   return child.on("error", () => {});
 }
 
@@ -41,7 +43,9 @@ function draw(bytes) {
       idleTimer = setTimeout(() => child.connected && child.disconnect(), IDLE_MS).unref();
       resolve(outcome);
     });
-    child.send({ bytes, limits: PHOTO_LIMITS });
+    // In a message, the picture would be copied twice more.
+    child.send({ length: bytes.length, limits: PHOTO_LIMITS });
+    child.stdin.write(bytes);
   });
 }
 
