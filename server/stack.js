@@ -7,8 +7,9 @@ import { readdirSync } from "node:fs";
 const STACK = [
   ["cli"],
   ["app.js", "demo"],
+  ["payroll"],
   ["context.js", "intake", "transfer", "organisation", "upkeep"],
-  ["triage", "training", "analytics"],
+  ["sign-in", "triage", "training", "analytics"],
   ["photos", "integrity"],
   ["actions"],
   ["workflow"],

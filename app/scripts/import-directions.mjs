@@ -19,7 +19,15 @@ const EARLY_FEATURES = [
 ];
 
 /** The features that only late screens need. They come after the early ones, under the same rule. */
-const LATE_FEATURES = ["transfer", "schedules", "posters", "formEditor", "analytics", "admin"];
+const LATE_FEATURES = [
+  "transfer",
+  "schedules",
+  "posters",
+  "formEditor",
+  "analytics",
+  "enrolment",
+  "admin",
+];
 
 const FEATURES = [...EARLY_FEATURES, ...LATE_FEATURES];
 

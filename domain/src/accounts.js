@@ -57,17 +57,50 @@ const typedCode = z
 
 export const codeRequest = z.object({ email });
 
+/** A worker id as it is stored: dots, commas, spaces, hyphens and case do not matter. */
+export const plainWorkerId = (typed) =>
+  typed
+    .normalize("NFKC")
+    .replace(/[.,\s\p{Pd}\p{Cf}]/gu, "")
+    .toUpperCase();
+
+const workerId = z
+  .string()
+  .max(100)
+  .overwrite(plainWorkerId)
+  .refine((value) => /^[\p{L}\d/_]{1,30}$/u.test(value), { params: problem("worker_id") })
+  .describe("A national id or a payroll number");
+
+const activationCode = z
+  .string()
+  .max(100)
+  // A code has no I, L or O, so whoever typed one has read it for a digit.
+  .overwrite((typed) => plainWorkerId(typed).replace(/[IL]/g, "1").replaceAll("O", "0"));
+
+/** The field that a request to sign in lacks, if any. */
+function missingFrom({ email, workerId, code, password, activationCode, newPassword }) {
+  if (!email && (!workerId || code)) return "email";
+  if (activationCode === "") return "activationCode";
+  if (activationCode) return newPassword ? null : "newPassword";
+  if (code || (password && !newPassword)) return null;
+  if (!email) return newPassword ? "activationCode" : "password";
+  return password === "" ? "password" : "code";
+}
+
 export const signInRequest = z
   .object({
-    email,
+    email: email.optional(),
+    workerId: workerId.optional(),
+    orgId: id.optional().describe("With a worker id, if the server has several organisations"),
     code: typedCode.optional(),
+    activationCode: activationCode.optional().describe("From an administrator; needs newPassword"),
     password: typedPassword.optional(),
-    newPassword: newPassword.optional().describe("With a code: sets or resets the password"),
+    newPassword: newPassword.optional().describe("With either code: sets or resets the password"),
     cookie: z.boolean().default(false).describe("Keep the refresh token in an HttpOnly cookie"),
   })
   .superRefine((value, context) => {
-    if (value.code || (value.password && !value.newPassword)) return;
-    addProblem(context, problem("required"), [value.password === "" ? "password" : "code"]);
+    const missing = missingFrom(value);
+    if (missing) addProblem(context, problem("required"), [missing]);
   });
 
 export const sessionRequest = z.object({
@@ -111,12 +144,17 @@ export const areaChange = z.object({ name: areaName, active: z.boolean() }).part
 export const areaQuery = pageQuery.extend({ limit: pageQuery.shape.limit.unwrap().default(100) });
 
 const placement = { role: role.default("employee"), areaIds: areaIdList.default([]) };
-export const invitation = z.object({
-  email,
-  ...placement,
-  displayName: text(0, 80).optional(),
-  active: z.boolean().default(true),
-});
+export const invitation = z
+  .object({
+    email: email.optional(),
+    workerId: workerId.optional(),
+    ...placement,
+    displayName: text(0, 80).optional(),
+    active: z.boolean().default(true),
+  })
+  .superRefine((value, context) => {
+    if (!value.email && !value.workerId) addProblem(context, problem("required"), ["email"]);
+  });
 export const invitations = z.object({
   emails: z
     .array(z.string().max(1000))
@@ -135,6 +173,7 @@ export function readInvitee(typed) {
 export const userChange = z
   .object({
     email: email.describe("Only its owner can change it"),
+    workerId,
     role,
     areaIds: areaIdList,
     displayName,
@@ -148,7 +187,7 @@ export const memberQuery = pageQuery.extend({
   areaId: id.optional(),
 });
 export const userQuery = memberQuery.extend({
-  q: text(0, 100).optional().describe("Part of a name or address"),
+  q: text(0, 100).optional().describe("Part of a name, an address or a worker id"),
   active: flag.optional(),
   invited: flag.optional(),
 });
@@ -180,11 +219,18 @@ export const member = z.object({ id, displayName: z.string(), role, areaIds: z.a
 export const user = member.extend({
   orgId: id,
   authSubject: z.string().nullable().describe("The account's id, from the first sign-in on"),
-  email: z.string(),
+  email: z.string().nullable(),
+  emailConfirmed: z.boolean().describe("True once the person has entered a code sent to it"),
+  workerId: z.string().nullish().describe("Given to administrators only"),
   active: z.boolean(),
   pushEnabled: z.boolean(),
   language: language.nullable(),
   invited: z.boolean().describe("True until the first sign-in"),
+});
+
+export const invitee = user.extend({
+  activationCode: z.string().optional().describe("For someone with a worker id"),
+  expiresAt: instant.optional().describe("When that code stops working"),
 });
 
 export const signInOptions = z.object({
@@ -201,8 +247,17 @@ export const signedIn = tokenPair.extend({ user: user.nullable() });
 export const me = z.object({
   user: user.nullable(),
   org: organisation.nullable(),
-  email: z.string(),
+  email: z.string().nullable(),
   hasPassword: z.boolean(),
+  resets: z
+    .array(
+      z.object({
+        at: instant,
+        way: z.enum(["activationCode", "email"]),
+        issuedBy: z.string().nullable().describe("The administrator, unless they have left"),
+      }),
+    )
+    .describe("Each time that someone got into this account without its password, newest first"),
   onlyMember: z.boolean().describe("True for an administrator with no other active member"),
   sendsMail: z.boolean().describe("False if codes appear in the operator's terminal instead"),
 });

@@ -41,3 +41,13 @@ export function createBatches(handle, largest) {
       queues.get(key).push({ item, resolve, reject });
     });
 }
+
+/** Works through a long list a batch at a time, letting other requests in between, and joins the results. */
+export async function inBatches(items, size, work) {
+  const results = [];
+  for (let start = 0; start < items.length; start += size) {
+    results.push(...(await work(items.slice(start, start + size))));
+    await nextTurn();
+  }
+  return results;
+}

@@ -24,8 +24,19 @@ export const serverAddress = z
     return origin;
   });
 
-/** The `server` and `email` of an invitation link, where it has them. */
+/** The code follows a `#`, which a browser does not send, so that no proxy's log holds it. */
+export const slipLink = (server, activationCode) =>
+  `${server}/app/sign-in#activation=${activationCode}`;
+
+/** The `server`, `email` and `activationCode` of an invitation's or a slip's link, where it has them. */
 export function invitationIn(link) {
-  const query = new URLSearchParams(link?.split("?")[1]);
-  return { server: query.get("server"), email: query.get("email") };
+  const [address, rest] = link?.split(/[?#]/) ?? [];
+  const query = new URLSearchParams(rest);
+  const activationCode = query.get("activation");
+  const server = query.get("server") ?? (activationCode && originOf(address));
+  return { server, email: query.get("email"), activationCode };
 }
+
+/** Whether no other device can reach the server at this address. */
+export const isLocalOnly = (server) =>
+  /^https?:\/\/(localhost|127(\.\d+){3}|\[::1\])(:|\/|$)/.test(server);

@@ -4,6 +4,7 @@ export default {
     missing: "Missing, or of the wrong type",
     invalid: "This value is not valid",
     choose: "Choose one of the options",
+    worker_id: "Use up to 30 letters and digits",
     email: "Enter an email address such as name@company.com",
     phone: "Enter only the number to dial, such as 123 or +57 601 555 0100",
     date: "Choose a valid date",

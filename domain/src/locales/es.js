@@ -4,6 +4,7 @@ export default {
     missing: "Falta, o no es del tipo esperado",
     invalid: "Este valor no es válido",
     choose: "Elija una de las opciones",
+    worker_id: "Use hasta 30 letras y dígitos",
     email: "Escriba un correo como nombre@empresa.com",
     phone: "Escriba solo el número para llamar, como 123 o +57 601 555 0100",
     date: "Elija una fecha válida",

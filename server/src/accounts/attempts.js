@@ -2,14 +2,20 @@ import { Refusal } from "../refusal.js";
 import { DAY, MINUTE } from "../time.js";
 import { stillLasts } from "./lifetime.js";
 
+const GUESSES = { most: 10, window: 15 * MINUTE };
+
 /*
  * Limits go by account, real or not, and never by network address, which a whole shift can
- * share. Codes and passwords are counted apart, so guessing at one leaves the other open.
+ * share. Codes and passwords are counted apart, so guessing at one leaves the other open. So
+ * are tries by address and by worker id, or using up one would show which id belongs to it.
  */
 const LIMITS = {
   codeRequest: { most: 5, window: 15 * MINUTE },
   codeGuess: { most: 20, window: DAY },
-  passwordGuess: { most: 10, window: 15 * MINUTE },
+  passwordGuess: GUESSES,
+  idPasswordGuess: GUESSES,
+  activation: GUESSES,
+  idActivation: GUESSES,
 };
 
 /**

@@ -1,33 +1,48 @@
+import { v7 } from "uuid";
 import { announceNames } from "../live/names.js";
 import { dropMail } from "../mail/outbox.js";
 import { announcePeople, announceUser } from "./announce.js";
 import { hasOtherMember, keepAnAdmin } from "./users.js";
 
+/** Removes all that lets anyone into a user's account or reaches their devices. */
+export async function closeAccount({ db }, user) {
+  for (const table of ["sessions", "signInCodes", "attempts", "passwords"]) {
+    await db.deleteFrom(table).where("accountId", "=", user.authSubject).execute();
+  }
+  for (const table of ["devices", "activationCodes"]) {
+    await db.deleteFrom(table).where("userId", "=", user.id).execute();
+  }
+}
+
+const erasedAt = (deletedAt) => ({
+  authSubject: null,
+  email: null,
+  workerId: null,
+  displayName: "",
+  nameKey: "",
+  areaIds: "[]",
+  language: null,
+  active: false,
+  pushEnabled: false,
+  deletedAt,
+});
+
+/** Adds a row like the one that a deleted account leaves, and gives its id. */
+export async function addFormerMember({ db, org, now }) {
+  const row = { id: v7(), orgId: org.id, role: "employee", createdAt: now, ...erasedAt(now) };
+  await db.insertInto("users").values(row).execute();
+  return row.id;
+}
+
 /** Leaves a row with nothing personal in it, which the person's reports show as "Former member". */
 export async function eraseUser(tx, user) {
   if (await hasOtherMember(tx, user)) await keepAnAdmin(tx, user);
-  for (const table of ["sessions", "signInCodes", "attempts", "passwords"]) {
-    await tx.db.deleteFrom(table).where("accountId", "=", user.authSubject).execute();
-  }
-  for (const table of ["devices", "notifications"]) {
+  await closeAccount(tx, user);
+  for (const table of ["notifications", "accountResets"]) {
     await tx.db.deleteFrom(table).where("userId", "=", user.id).execute();
   }
   await dropMail(tx, user);
-  await tx.db
-    .updateTable("users")
-    .set({
-      authSubject: null,
-      email: null,
-      displayName: "",
-      nameKey: "",
-      areaIds: "[]",
-      language: null,
-      active: false,
-      pushEnabled: false,
-      deletedAt: tx.now,
-    })
-    .where("id", "=", user.id)
-    .execute();
+  await tx.db.updateTable("users").set(erasedAt(tx.now)).where("id", "=", user.id).execute();
   announceUser(tx, user.id);
   announcePeople(tx, user);
   await announceNames(tx);

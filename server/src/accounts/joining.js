@@ -1,4 +1,5 @@
 import { userByEmail } from "./accounts.js";
+import { dropActivationCode } from "./activation-codes.js";
 import { announcePeople } from "./announce.js";
 
 const hasOrganisation = (db) => db.selectFrom("orgs").select("id").limit(1).executeTakeFirst();
@@ -21,24 +22,36 @@ export const adoptSessions = (db, { authSubject, email }) =>
     .where("email", "=", email)
     .execute();
 
+/** A user's first sign-in, at which `accountId` becomes the id of their account. */
+export async function join(tx, invitee, accountId) {
+  const joining = { authSubject: accountId, joinedAt: invitee.joinedAt ?? tx.now };
+  await tx.db.updateTable("users").set(joining).where("id", "=", invitee.id).execute();
+  announcePeople(tx, invitee);
+  return { ...invitee, ...joining };
+}
+
+/** From then on the person resets their own password, and an admin's code no longer lets anyone in. */
+export async function confirmAddress(db, user) {
+  await db.updateTable("users").set({ emailConfirmed: true }).where("id", "=", user.id).execute();
+  await dropActivationCode(db, user.id);
+  return { ...user, emailConfirmed: true };
+}
+
 /**
- * Gives the user of a proven address, if there is one. At that user's first sign-in, `accountId`
- * becomes the id of their account.
+ * Gives the user of a proven address, who gets `accountId` at their first sign-in. It gives nothing
+ * for an account that was opened with an activation code, since its holder may be someone else.
  */
 export async function acceptInvitation(ctx, { accountId, email }) {
   const found = await userByEmail(ctx.db, email);
-  if (!found || found.authSubject === accountId) return found;
+  if (!found) return undefined;
   return ctx.write(found.orgId, async (tx) => {
-    const current = await userByEmail(tx.db, email);
-    if (current?.id !== found.id) return undefined;
-    const joining = {
-      authSubject: current.authSubject ?? accountId,
-      joinedAt: current.joinedAt ?? tx.now,
-    };
-    await tx.db.updateTable("users").set(joining).where("id", "=", current.id).execute();
-    const user = { ...current, ...joining };
+    const invitee = await userByEmail(tx.db, email);
+    if (invitee?.id !== found.id) return undefined;
+    if (invitee.authSubject && !invitee.emailConfirmed) return undefined;
+    const user = invitee.authSubject
+      ? invitee
+      : await confirmAddress(tx.db, await join(tx, invitee, accountId));
     await adoptSessions(tx.db, user);
-    announcePeople(tx, user);
     return user;
   });
 }

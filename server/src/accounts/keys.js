@@ -7,11 +7,12 @@ const keysByServer = new WeakMap();
 
 /**
  * What this installation signs with. `digest(purpose, ...parts)` can be worked out only with the
- * installation's secret, and one made for one purpose is of no use for another.
+ * installation's secret, and one made for one purpose is of no use for another. Inside a
+ * transaction, pass its `db`.
  */
-export async function keysOf(ctx) {
+export async function keysOf(ctx, db = ctx.db) {
   if (keysByServer.has(ctx)) return keysByServer.get(ctx);
-  const stored = await secretRow(ctx.db).executeTakeFirstOrThrow();
+  const stored = await secretRow(db).executeTakeFirstOrThrow();
   const secret = ctx.config.standIn ? STAND_IN_SECRET : stored.value;
   const digest = (...parts) =>
     createHmac("sha256", secret).update(parts.join("\n")).digest("base64url");

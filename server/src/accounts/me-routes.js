@@ -6,23 +6,44 @@ import {
   passwordChange,
   profileChange,
 } from "@osr/domain/accounts";
-import { presentOrganisation, presentUser } from "./present.js";
+import { presentOrganisation, presentSelf } from "./present.js";
 import { changeUser, findUser, hasOtherMember } from "./users.js";
 import { languageOf } from "../texts.js";
 import { changeAddress, sendAddressCode } from "./address-change.js";
 import { eraseUser } from "./deletion.js";
 import { requirePassword, setPassword, storedPassword } from "./passwords.js";
+import { toIso } from "../time.js";
+import { refuseWeakPassword } from "./weak-passwords.js";
+
+const MOST_RESETS = 50;
+
+async function resetsOf(db, user) {
+  const rows = await db
+    .selectFrom("accountResets")
+    .leftJoin("users", "users.id", "byId")
+    .select(["at", "byId", "displayName", "active"])
+    .where("userId", "=", user.id)
+    .orderBy("accountResets.id", "desc")
+    .limit(MOST_RESETS)
+    .execute();
+  return rows.map(({ at, byId, displayName, active }) => ({
+    at: toIso(at),
+    way: byId ? "activationCode" : "email",
+    issuedBy: active ? displayName : null,
+  }));
+}
 
 export default async function meRoutes(app) {
   const { ctx } = app;
 
   const presentMe = async ({ identity, user, org }) => ({
-    user: user && presentUser(user),
+    user: user && presentSelf(user),
     org: org && presentOrganisation(org),
     email: (user ?? identity).email,
     hasPassword: Boolean(await storedPassword(ctx.db, identity.accountId)),
     onlyMember:
       Boolean(user) && can(user, "manageOrganisation") && !(await hasOtherMember(ctx, user)),
+    resets: user ? await resetsOf(ctx.db, user) : [],
     sendsMail: Boolean(ctx.config.smtpUrl),
   });
 
@@ -50,6 +71,7 @@ export default async function meRoutes(app) {
     async ({ identity, user, body }, reply) => {
       // After a lost reply, the new password is the current one already.
       await requirePassword(ctx, user, body.currentPassword, body.password);
+      if (user.workerId) await refuseWeakPassword("password", body.password, user.workerId);
       await setPassword(ctx, user, body.password, identity.sessionId);
       return reply.code(204).send();
     },

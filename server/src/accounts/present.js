@@ -1,5 +1,14 @@
+import { can } from "@osr/domain/access";
 import { toIso } from "../time.js";
 
-export const presentUser = (row) => ({ ...row, invited: row.joinedAt === null });
+export const presentUser = (row) => ({
+  ...row,
+  invited: row.joinedAt === null,
+  emailConfirmed: Boolean(row.emailConfirmed),
+});
+
+/** A worker id can be a national id, so it is not left on the screen of a shared phone. */
+export const presentSelf = (row) =>
+  presentUser(can(row, "manageOrganisation") ? row : { ...row, workerId: undefined });
 
 export const presentOrganisation = (row) => ({ ...row, createdAt: toIso(row.createdAt) });

@@ -8,7 +8,10 @@ import { changeUser, newUserRow } from "./users.js";
  * Gives a sign-in code, or nothing if the address belongs to another organisation.
  */
 export async function makeAdmin(ctx, orgId, email) {
-  const { user, accountId } = await findAccount(ctx, { email });
+  const {
+    users: [user],
+    accountId,
+  } = await findAccount(ctx, { email });
   if (user && user.orgId !== orgId) return undefined;
   await ctx.write(orgId, async (tx) => {
     await clearAttempts(tx.db, accountId);

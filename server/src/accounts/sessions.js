@@ -10,6 +10,8 @@ export const deactivated = () => new Refusal(403, "accounts:deactivated");
 
 export function checkSession(ctx, session, user) {
   if (user && !user.active) throw deactivated();
+  // Begun just as its account was reset or deleted.
+  if (!user && !session.email) throw notSignedIn();
   const over = session.ended || session.expiresAt <= ctx.now();
   if (over && !ctx.config.standIn) throw notSignedIn();
 }

@@ -1,3 +1,4 @@
+import { plainWorkerId } from "@osr/domain/accounts";
 import { shorten } from "@osr/domain/text";
 import { sql } from "kysely";
 import { v7 } from "uuid";
@@ -5,21 +6,32 @@ import { expireSessions } from "./sessions.js";
 import { announceNames } from "../live/names.js";
 import { signal } from "../live/signals.js";
 import { invalid, notFound, Refusal } from "../refusal.js";
+import { translatorFor } from "../texts.js";
 import { announcePeople, announceUser } from "./announce.js";
 import { checkAreaIds } from "../areas/areas.js";
 import { nameKeyOf, pageByName } from "../areas/by-name.js";
 
-const usersOf = (db, orgId) =>
+export const usersOf = (db, orgId) =>
   db.selectFrom("users").where("orgId", "=", orgId).where("deletedAt", "is", null);
 
-/** A row for `users`, invited but not yet signed in. */
-export function newUserRow(orgId, now, { email, role, areaIds = [], displayName, active = true }) {
-  const name = displayName || shorten(email.split("@")[0], 80);
+/** Colleagues see a name, so a worker id never serves as one. */
+export const nameFor = ({ displayName, workerId }) =>
+  displayName && plainWorkerId(displayName) !== workerId ? displayName : undefined;
+
+/** A row for `users`, invited but not yet signed in. `language` is for a person with no name. */
+export function newUserRow(orgId, now, person, language) {
+  const { email = null, workerId = null, role, areaIds = [], active = true } = person;
+  const id = v7();
+  const name =
+    nameFor(person) ??
+    nameFor({ workerId, displayName: email && shorten(email.split("@")[0], 80) }) ??
+    translatorFor(language)("accounts:unnamed", { mark: id.slice(-4).toUpperCase() });
   return {
-    id: v7(),
+    id,
     orgId,
     authSubject: null,
     email,
+    workerId,
     displayName: name,
     nameKey: nameKeyOf(name),
     role,
@@ -52,7 +64,9 @@ export function listUsers(db, orgId, { q = "", role, areaId, active, invited, ..
   if (active !== undefined) query = query.where("active", "=", active);
   if (invited !== undefined) query = query.where("joinedAt", invited ? "is" : "is not", null);
   for (const word of nameKeyOf(q).split(" ").filter(Boolean)) {
-    query = query.where((eb) => eb.or(searched.map((name) => contains(sql.ref(name), word))));
+    const inColumn = (name) =>
+      contains(sql.ref(name), (name === "workerId" && plainWorkerId(word)) || word);
+    query = query.where((eb) => eb.or(searched.map(inColumn)));
   }
   return pageByName(query, page);
 }
@@ -78,6 +92,14 @@ export async function keepAnAdmin(tx, user) {
   if (!(await admins.executeTakeFirst())) throw new Refusal(409, "accounts:last_admin");
 }
 
+export function workerIdTaken() {
+  const key = "accounts:worker_id_taken";
+  return new Refusal(409, key, { fields: { workerId: { key } } });
+}
+
+export const hasWorkerId = ({ db, org }, workerId) =>
+  usersOf(db, org.id).select("id").where("workerId", "=", workerId).executeTakeFirst();
+
 export async function changeUser(tx, id, { email, ...change }) {
   const before = await findUser(tx, id);
   // Whoever could change an address could sign in as its owner, and read their confidential reports.
@@ -86,6 +108,9 @@ export async function changeUser(tx, id, { email, ...change }) {
   }
   const user = { ...before, ...change };
   await checkAreaIds(tx, change.areaIds);
+  if (user.workerId !== before.workerId && (await hasWorkerId(tx, user.workerId))) {
+    throw workerIdTaken();
+  }
   if (!isActiveAdmin(user)) await keepAnAdmin(tx, before);
   await tx.db
     .updateTable("users")

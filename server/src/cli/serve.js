@@ -108,10 +108,12 @@ export async function demo(options) {
   const app = await build({ ...options, standIn: true });
   console.log("Making up a sample organisation. This takes a few seconds.");
   const { seedDemo } = await import("../demo/index.js");
+  const { enrolWorkers } = await import("../demo/workers.js");
   const addresses = Object.entries(await seedDemo(app, options.language));
   await start(app, options, [
     STAND_IN_NOTE,
     "All its people and reports are invented. Open the address above and sign in as:",
     ...addresses.map(([role, email]) => `  ${role.padEnd(12)}${email}`),
+    ...(await enrolWorkers(app)),
   ]);
 }

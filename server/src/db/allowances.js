@@ -33,3 +33,6 @@ const addedRows = prepared((db, key, period, bytes) =>
 /** Adds to what is used, and gives the new total. */
 export const addBytesUsed = async (db, { key, period }, bytes) =>
   (await addedRows(db, key, period, bytes))[0].bytes;
+
+export const forgetBytesUsed = (db, { key }) =>
+  db.deleteFrom("allowances").where("key", "=", key).execute();

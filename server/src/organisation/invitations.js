@@ -1,5 +1,6 @@
 import { readInvitee } from "@osr/domain/accounts";
 import { problem } from "@osr/domain/fields";
+import { issueActivationCode } from "../accounts/activation-codes.js";
 import { addressTaken } from "../accounts/address-change.js";
 import { eraseUser } from "../accounts/deletion.js";
 import { insertRows } from "../db/insert.js";
@@ -7,40 +8,52 @@ import { dropMail, queueMail } from "../mail/outbox.js";
 import { Refusal } from "../refusal.js";
 import { announcePeople } from "../accounts/announce.js";
 import { checkAreaIds } from "../areas/areas.js";
-import { findUser, newUserRow } from "../accounts/users.js";
+import { findUser, hasWorkerId, newUserRow, workerIdTaken } from "../accounts/users.js";
+import { toIso } from "../time.js";
 
 /** The mail is in the inviter's language, since the invitee has not chosen one yet. */
 function mailInvitations(tx, users, language) {
   const mail = { key: "mail:invitation", values: { org: tx.org.name }, language };
-  const mails = users.filter(({ active }) => active).map(({ id }) => ({ ...mail, userId: id }));
+  const mails = users
+    .filter(({ active, email }) => active && email)
+    .map(({ id }) => ({ ...mail, userId: id }));
   return queueMail(tx, mails);
 }
 
-/** Adds those of `people` whose address no organisation has yet, and gives their users. */
-async function addUsers(tx, people, details, language) {
-  await checkAreaIds(tx, details.areaIds);
-  const rows = people.map((person) => newUserRow(tx.org.id, tx.now, { ...details, ...person }));
+/** Adds those of `people` whose address and worker id are free, and gives their users. */
+export async function addUsers(tx, people, language) {
+  const rows = people.map((person) => newUserRow(tx.org.id, tx.now, person, language));
   const users = await insertRows(tx.db, "users", rows, "on conflict do nothing returning *");
   await mailInvitations(tx, users, language);
   announcePeople(tx);
   return users;
 }
 
-export async function inviteOne(tx, { email, ...details }, language) {
-  const [user] = await addUsers(tx, [{ email }], details, language);
+/** Someone who is enrolled by worker id comes back with an `activationCode`. */
+export async function inviteOne(tx, admin, person, language) {
+  await checkAreaIds(tx, person.areaIds);
+  if (person.workerId && (await hasWorkerId(tx, person.workerId))) throw workerIdTaken();
+  const [user] = await addUsers(tx, [person], language);
   if (!user) throw addressTaken();
-  return user;
+  if (!user.workerId || !user.active) return user;
+  const { activationCode, expiresAt } = await issueActivationCode(tx, admin, user);
+  return { ...user, activationCode, expiresAt: toIso(expiresAt) };
+}
+
+/** Corrects the address of someone who has never signed in, and invites them there. */
+export async function readdressInvitation(tx, invitee, email, language) {
+  await dropMail(tx, invitee);
+  await tx.db.updateTable("users").set({ email }).where("id", "=", invitee.id).execute();
+  await mailInvitations(tx, [{ ...invitee, email }], language);
+  announcePeople(tx);
 }
 
 /** One bad address does not hold up the rest: each skipped one comes back with a message's key. */
 export async function inviteMany(tx, { emails, ...details }, language) {
   const read = emails.map((typed) => ({ typed, ...readInvitee(typed) }));
-  const invited = await addUsers(
-    tx,
-    read.filter(({ email }) => email),
-    details,
-    language,
-  );
+  await checkAreaIds(tx, details.areaIds);
+  const people = read.filter(({ email }) => email).map((person) => ({ ...details, ...person }));
+  const invited = await addUsers(tx, people, language);
   const added = new Set(invited.map(({ email }) => email));
   const skipped = read
     .filter(({ email }) => !added.has(email))

@@ -22,6 +22,7 @@ export async function createOrganisation({ ctx, db, now }, identity, details) {
   const founder = {
     ...newUserRow(org.id, now, { email: identity.email, role: "admin", displayName }),
     authSubject: identity.accountId,
+    emailConfirmed: true,
     joinedAt: now,
   };
   const [added] = await insertRows(db, "users", [founder], "on conflict do nothing returning id");

@@ -2,6 +2,7 @@ import {
   invitation,
   invitationResults,
   invitations,
+  invitee,
   member,
   memberQuery,
   user,
@@ -42,16 +43,22 @@ export default async function userRoutes(app) {
       response: { 200: pageOf(user) },
     }),
     async ({ org, query }) => {
-      const page = await listUsers(ctx.db, org.id, query, ["nameKey", "email"]);
+      const page = await listUsers(ctx.db, org.id, query, ["nameKey", "email", "workerId"]);
       return { ...page, items: page.items.map(presentUser) };
     },
   );
 
   app.post(
     "/users",
-    forAdmins({ summary: "Invite one person", body: invitation, response: { 201: user } }),
-    async ({ org, body, headers }, reply) => {
-      const invited = await ctx.write(org.id, (tx) => inviteOne(tx, body, languageIn(headers)));
+    forAdmins({
+      summary: "Invite one person by email, or enrol them by worker id",
+      body: invitation,
+      response: { 201: invitee },
+    }),
+    async ({ user: admin, org, body, headers }, reply) => {
+      const invited = await ctx.write(org.id, (tx) =>
+        inviteOne(tx, admin, body, languageIn(headers)),
+      );
       return reply.code(201).send(presentUser(invited));
     },
   );

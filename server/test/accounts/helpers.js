@@ -41,3 +41,22 @@ export async function lastingDatabase(t, common) {
     return servers.at(-1);
   };
 }
+
+export const WORKER_PASSWORD = "tres tristes tigres";
+
+/** A client for whoever activates with `body`, with their `user` and `refreshToken`. */
+export async function activateWith(server, body) {
+  const request = { newPassword: WORKER_PASSWORD, ...body };
+  const { accessToken, ...rest } = await server.guest.post("/auth/verify", request);
+  return { ...createClient(server.url, accessToken), ...rest };
+}
+
+/** Enrols someone by worker id and activates them. `reset()` does so again with a new code. */
+export async function hireWorker(server, admin, person) {
+  const { id, workerId, activationCode } = await admin.post("/users", person);
+  async function reset() {
+    const { activationCode } = await admin.post(`/users/${id}/activation`);
+    return activateWith(server, { workerId, activationCode });
+  }
+  return { ...(await activateWith(server, { workerId, activationCode })), workerId, reset };
+}

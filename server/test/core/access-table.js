@@ -57,6 +57,21 @@ export const TABLE = [
   ["PATCH /users/{id}", ownAdmin, "invitee", { role: "supervisor" }],
   ["POST /users/{id}/invitation", ownAdmin, "invitee"],
   ["DELETE /users/{id}/invitation", ownAdmin, "invitee"],
+  ["POST /users/{id}/activation", ownAdmin, "invitee"],
+  ["GET /users/roll-out", admins],
+  ["POST /users/slips", admins, null, {}],
+  [
+    "POST /users/deactivations",
+    ownAdmin,
+    null,
+    async (scene) => ({ userIds: [await scene.make.invitee()] }),
+  ],
+  [
+    "POST /imports/people?workerId=Id&area=Area",
+    admins,
+    null,
+    () => Buffer.from(`Id,Area\n${randomUUID().slice(0, 8)},Yard\n`),
+  ],
 
   ["GET /templates", members],
   ["POST /templates", admins, null, FORM],

@@ -72,13 +72,13 @@ export async function spawnServer(test, args, options) {
   });
   const guest = createClient(url);
 
-  async function signIn(email) {
+  async function askForCode(email) {
     const seen = output().length;
     await guest.post("/auth/code", { email });
     const printed = () => output().slice(seen).split(`Sign-in code for ${email}: `)[1]?.slice(0, 6);
-    const code = (await guest.get("/health")).standIn ? "000000" : await eventually(printed);
-    return signInWith(url, email, code);
+    return (await guest.get("/health")).standIn ? "000000" : eventually(printed);
   }
+  const signIn = async (email) => signInWith(url, email, await askForCode(email));
 
-  return { url, guest, signIn, output, stop, pid: child.pid };
+  return { url, guest, askForCode, signIn, output, stop, pid: child.pid };
 }

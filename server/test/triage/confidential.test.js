@@ -3,8 +3,10 @@ import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { recordQueries } from "@osr/domain/analytics";
 import sharp from "sharp";
+import { findLosses, findStaleDerived } from "../../src/integrity/verify.js";
 import { signalMembers } from "../../src/live/signals.js";
 import { DAY, HOUR } from "../../src/time.js";
+import { hireWorker } from "../accounts/helpers.js";
 import { startMailServer } from "../mail/smtp.js";
 import { listen } from "../notifications/listen.js";
 import { startPlant } from "./support.js";
@@ -222,3 +224,40 @@ test("a link is withheld when a name on one report would give away the other's a
     }
   }
 });
+
+/** All that an admin finds by resetting a worker's account, when `author` wrote the reports. */
+async function foundByReset(t, role, author) {
+  const mail = await startMailServer(t);
+  const plant = await startPlant(t, { smtpUrl: mail.url });
+  const { server, admin, warehouse } = plant;
+  const person = { workerId: "1020304", displayName: "Wilson", role, areaIds: [warehouse.id] };
+  plant.employee = await hireWorker(server, admin, person);
+  const records = await playStory(plant, plant[author], async () => {});
+  const latest = await plant.report(plant[author], { confidential: true, area: warehouse });
+  const named = await plant.report(plant.employee, { followUpOfId: latest.id });
+  records.reports.push(latest, named);
+  const takeDeliveries = await watchDeliveries(t, plant, mail, ["admin", "supervisor"]);
+  await takeDeliveries();
+
+  plant.intruder = await plant.employee.reset();
+  const seen = await takeDeliveries();
+  await admin.post(`/reports/${latest.id}/comments`, { text: "Who gets this?" });
+  const addresses = [...(await addressesOf(plant, records)), "/reports?mine=true&q=oil"];
+  seen.push(...(await readEverything(plant, addresses, ["intruder", "admin"])));
+  const replay = plant.submission({ clientId: latest.clientId });
+  seen.push(`replay ${(await plant.intruder.send("POST", "/reports", replay)).status}`);
+  assert.deepEqual(await findLosses(server.ctx.db), []);
+  assert.deepEqual(await findStaleDerived(server.ctx.db), []);
+  return withoutIds(plant, seen);
+}
+
+for (const role of ["employee", "supervisor"]) {
+  test(`an admin who resets the account of the ${role} who hid their name finds nothing`, async (t) => {
+    const [theirs, anothers] = await Promise.all(
+      ["employee", "colleague"].map((author) => foundByReset(t, role, author)),
+    );
+    theirs.forEach((line, index) => assert.equal(line, anothers[index]));
+    assert.ok(theirs.some((line) => /^intruder \/reports\?mine.* 200 .*Wilson/.test(line)));
+    assert.ok(theirs.includes("replay 201"));
+  });
+}

@@ -1,7 +1,7 @@
 export { AreaDependents } from "./components/AreaDependents";
 export { InvitePreview } from "./components/InvitePreview";
 export { NoMailNotice } from "./components/NoMailNotice";
-export { PlacementFields } from "./components/PlacementFields";
+export { PlacementFields, WorkerIdField } from "./components/PlacementFields";
 export { SetupChecklist } from "./components/SetupChecklist";
 export { MailTrouble, StorageFacts, StorageTrouble } from "./components/Upkeep";
 export { UserSheet } from "./components/UserSheet";

@@ -3,6 +3,7 @@ import actions from "./actions.json";
 import admin from "./admin.json";
 import analytics from "./analytics.json";
 import common from "./common.json";
+import enrolment from "./enrolment.json";
 import forms from "./forms.json";
 import notifications from "./notifications.json";
 import photos from "./photos.json";
@@ -20,6 +21,7 @@ export default {
   admin,
   analytics,
   common,
+  enrolment,
   forms,
   notifications,
   photos,

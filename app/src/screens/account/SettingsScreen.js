@@ -8,6 +8,7 @@ import {
   LanguageSheet,
   PasswordSheet,
   ProfileSheet,
+  ResetRecord,
   SignOutDialog,
   StandInNotice,
 } from "../../features/account";
@@ -27,6 +28,7 @@ export default function SettingsScreen() {
   const push = usePushToggle();
   const [Popup, setPopup] = useState(null);
   const opens = (component) => () => setPopup(() => component);
+  const addressStep = user.emailConfirmed ? "change" : user.email ? "confirmOwn" : "add";
   const placement = [t(`domain:role.${user.role}`), ...areaNames(user.areaIds)].join(" · ");
 
   return (
@@ -35,10 +37,11 @@ export default function SettingsScreen() {
         <Row
           left={<Avatar name={user.displayName} size={56} />}
           label={user.displayName}
-          hint={`${user.email}\n${placement}`}
+          hint={[user.email, placement].filter(Boolean).join("\n")}
           onPress={opens(ProfileSheet)}
         />
       </RowGroup>
+      <ResetRecord />
       <LinkRows title={t("settings.manage")} screens={WORK_SCREENS} />
       <Section quiet title={t("settings.preferences")}>
         <RowGroup>
@@ -54,7 +57,13 @@ export default function SettingsScreen() {
       </Section>
       <Section quiet title={t("settings.account")}>
         <RowGroup>
-          <Row icon="mail" tone="blue" label={t("address.change")} onPress={opens(AddressSheet)} />
+          <Row
+            icon="mail"
+            tone="blue"
+            label={t(`address.${addressStep}`)}
+            hint={!user.emailConfirmed && t("address.why")}
+            onPress={opens(AddressSheet)}
+          />
           <Row
             icon="key"
             tone="amber"

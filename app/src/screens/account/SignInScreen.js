@@ -3,6 +3,7 @@ import { Banner, Button, Inline, Text, TextField, toast } from "../../components
 import {
   CodeField,
   PasswordField,
+  SlipScanner,
   StandInNotice,
   useAwaitsOperator,
   useServerFacts,
@@ -19,12 +20,18 @@ const LINKS = {
   received: ["email"],
   password: ["email", "forgot"],
   forgot: ["password"],
+  worker: ["activate", "email"],
+  activate: ["worker", "email"],
 };
+
+const AS_TYPED = { autoCapitalize: "none", autoCorrect: false };
 
 export default function SignInScreen() {
   const { t, i18n } = useTranslation("account");
-  const { step, goTo, form, resend, endedBecause } = useSignIn();
+  const { step, goTo, fillFrom, form, resend, endedBecause } = useSignIn();
   const awaitsCode = step === "code" || step === "reset";
+  const byWorkerId = step === "worker" || step === "activate";
+  const Fields = byWorkerId ? WorkerFields : AddressFields;
   const otherLanguage = i18n.language === "en" ? "es" : "en";
   // On a phone, only an address that has answered: not each one that is half typed.
   const server = fixedServer() ?? (awaitsCode && serverAddress.safeParse(form.values.server).data);
@@ -46,13 +53,31 @@ export default function SignInScreen() {
           resetting={step === "reset"}
         />
       ) : (
-        <AddressFields input={input} step={step} />
+        <Fields input={input} step={step} errors={form.errors} onScan={fillFrom} />
       )}
       <Problem failure={form.failure} />
       <Button label={t(`signIn.submit.${step}`)} busy={form.busy} onPress={form.submit} />
+      {step === "email" && (
+        <Button
+          variant="secondary"
+          icon="id-card"
+          label={t("signIn.noEmail")}
+          onPress={() => goTo("worker")}
+        />
+      )}
+      {step === "worker" && (
+        <Text variant="caption" color="muted" center>
+          {t("signIn.workerForgot")}
+        </Text>
+      )}
       <Inline wrap gap={0} style={{ justifyContent: "center" }}>
         {LINKS[step]?.map((to) => (
-          <Button key={to} variant="plain" label={t(`signIn.to.${to}`)} onPress={() => goTo(to)} />
+          <Button
+            key={to}
+            variant="plain"
+            label={t(byWorkerId && to === "email" ? "signIn.useEmail" : `signIn.to.${to}`)}
+            onPress={() => goTo(to)}
+          />
         ))}
         {awaitsCode && (
           <>
@@ -77,26 +102,66 @@ export default function SignInScreen() {
   );
 }
 
+function ServerField(field) {
+  const { t } = useTranslation("account");
+  if (fixedServer()) return null;
+  return (
+    <TextField
+      label={t("signIn.server")}
+      help={t("signIn.serverHelp")}
+      inputMode="url"
+      {...AS_TYPED}
+      {...field}
+    />
+  );
+}
+
+function WorkerFields({ input, step, errors, onScan }) {
+  const { t } = useTranslation("account");
+  const activating = step === "activate";
+  return (
+    <>
+      {activating && <Text center>{t("signIn.activateHelp")}</Text>}
+      <SlipScanner onScan={onScan} />
+      <ServerField {...input("server")} />
+      <TextField
+        autoFocus={Boolean(fixedServer())}
+        label={t("workerId")}
+        help={t("signIn.workerIdHelp")}
+        autoComplete="username"
+        {...AS_TYPED}
+        {...input("workerId")}
+        error={errors.workerId ?? errors.email}
+      />
+      {activating ? (
+        <>
+          <TextField
+            label={t("signIn.activationCode")}
+            autoComplete="off"
+            autoCapitalize="characters"
+            autoCorrect={false}
+            {...input("activationCode")}
+          />
+          <PasswordField isNew label={t("password.new")} {...input("newPassword")} />
+        </>
+      ) : (
+        <PasswordField label={t("password.label")} {...input("password")} />
+      )}
+    </>
+  );
+}
+
 function AddressFields({ input, step }) {
   const { t } = useTranslation("account");
-  const plain = { autoCapitalize: "none", autoCorrect: false };
   return (
     <>
       {step === "forgot" && <Text center>{t("signIn.forgotHelp")}</Text>}
-      {!fixedServer() && (
-        <TextField
-          label={t("signIn.server")}
-          help={t("signIn.serverHelp")}
-          inputMode="url"
-          {...plain}
-          {...input("server")}
-        />
-      )}
+      <ServerField {...input("server")} />
       <TextField
         label={t("email")}
         inputMode="email"
         autoComplete="email"
-        {...plain}
+        {...AS_TYPED}
         {...input("email")}
       />
       {step === "password" && <PasswordField label={t("password.label")} {...input("password")} />}

@@ -3,6 +3,7 @@ import { IconTile, Row, RowGroup, Screen } from "../../components";
 import { LinkRows } from "../../components/LinkRows";
 import { MailTrouble, SetupChecklist, StorageFacts, StorageTrouble } from "../../features/admin";
 import { useAreas } from "../../features/areas";
+import { RollOut } from "../../features/enrolment";
 import { useMe } from "../../hooks/useMe";
 
 const MOST_NAMED = 3;
@@ -28,6 +29,7 @@ export default function AdminSetupScreen({ navigation }) {
       <MailTrouble />
       <StorageTrouble />
       <SetupChecklist />
+      <RollOut />
       <LinkRows title={t("setup.people")} screens={["Users", "Areas"]} />
       <LinkRows
         title={t("setup.reporting")}

@@ -1,4 +1,4 @@
-import { invitation, invitations } from "@osr/domain/accounts";
+import { invitation, invitations, profileChange } from "@osr/domain/accounts";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, Card, FormScreen, Segments, Text, TextField, toast } from "../../components";
@@ -10,10 +10,21 @@ import {
   PlacementFields,
   useInviteMany,
   useInviteOne,
+  WorkerIdField,
 } from "../../features/admin";
+import { SlipSheet } from "../../features/enrolment";
 import { useForm } from "../../hooks/useForm";
 
 const ADDRESS_INPUT = { autoCapitalize: "none", autoCorrect: false, autoComplete: "off" };
+
+const MODES = {
+  one: { schema: invitation, read: () => ({ workerId: undefined }) },
+  many: { schema: invitations, read: ({ emails }) => ({ emails: addressesIn(emails) }) },
+  worker: {
+    schema: invitation.safeExtend({ displayName: profileChange.shape.displayName.unwrap() }),
+    read: () => ({ email: undefined }),
+  },
+};
 
 const linesOf = (skipped) => skipped.map(({ email }) => email).join("\n");
 
@@ -22,7 +33,9 @@ export default function InviteScreen({ navigation }) {
   const [mode, setMode] = useState("one");
   const inviteOne = useInviteOne();
   const inviteMany = useInviteMany();
+  const [slip, setSlip] = useState(null);
   const many = mode === "many";
+  const byWorkerId = mode === "worker";
 
   function finish(count) {
     toast.success(t("invite.done", { count }));
@@ -30,10 +43,21 @@ export default function InviteScreen({ navigation }) {
   }
 
   const form = useForm({
-    schema: many ? invitations : invitation,
-    initial: { email: "", displayName: "", emails: "", role: "employee", areaIds: [] },
-    toInput: (values) => ({ ...values, emails: addressesIn(values.emails) }),
+    schema: MODES[mode].schema,
+    initial: {
+      email: "",
+      workerId: "",
+      displayName: "",
+      emails: "",
+      role: "employee",
+      areaIds: [],
+    },
+    toInput: (values) => ({ ...values, ...MODES[mode].read(values) }),
     onSubmit: async (input) => {
+      if (byWorkerId) {
+        const enrolled = await inviteOne.mutateAsync(input);
+        return setSlip({ ...enrolled, usesEmail: false });
+      }
       if (!many) return inviteOne.mutateAsync(input).then(() => finish(1));
       const outcome = await inviteMany.mutateAsync(input);
       if (outcome.skipped.length === 0) return finish(outcome.invited.length);
@@ -50,12 +74,12 @@ export default function InviteScreen({ navigation }) {
     <FormScreen
       title={t("invite.title")}
       form={form}
-      submitLabel={t("invite.submit")}
+      submitLabel={t(byWorkerId ? "invite.enrol" : "invite.submit")}
       unsaved={form.dirty && !onlySkippedRemain}
     >
       <Segments
         label={t("invite.howMany")}
-        options={["one", "many"].map((value) => ({ value, label: t(`invite.${value}`) }))}
+        options={Object.keys(MODES).map((value) => ({ value, label: t(`invite.${value}`) }))}
         value={mode}
         onChange={setMode}
       />
@@ -75,20 +99,30 @@ export default function InviteScreen({ navigation }) {
           </>
         ) : (
           <>
+            {byWorkerId ? (
+              <WorkerIdField required {...form.field("workerId")} />
+            ) : (
+              <TextField
+                required
+                label={t("account:email")}
+                inputMode="email"
+                {...ADDRESS_INPUT}
+                {...form.field("email")}
+              />
+            )}
             <TextField
-              required
-              label={t("account:email")}
-              inputMode="email"
-              {...ADDRESS_INPUT}
-              {...form.field("email")}
+              required={byWorkerId}
+              label={t("users.name")}
+              autoComplete="off"
+              {...form.field("displayName")}
             />
-            <TextField label={t("users.name")} autoComplete="off" {...form.field("displayName")} />
           </>
         )}
         <PlacementFields form={form} />
       </Card>
-      <NoMailNotice />
-      <MailTrouble />
+      {!byWorkerId && <NoMailNotice />}
+      {!byWorkerId && <MailTrouble />}
+      {slip && <SlipSheet slip={slip} onClose={navigation.goBack} />}
     </FormScreen>
   );
 }

@@ -21,10 +21,10 @@ import { useDebounced } from "../../hooks/useDebounced";
 const FILTERS = { all: {}, invited: { invited: true }, deactivated: { active: false } };
 const ROLE_TONES = { employee: "grey", supervisor: "blue", manager: "purple", admin: "brand" };
 
-export default function UsersScreen({ navigation }) {
+export default function UsersScreen({ navigation, route }) {
   const { t } = useTranslation("admin");
   const [search, setSearch] = useState("");
-  const [segment, setSegment] = useState("all");
+  const [segment, setSegment] = useState(route.params?.show === "invited" ? "invited" : "all");
   const [editing, setEditing] = useState(null);
   const q = useDebounced(search.trim()) || undefined;
   const users = useUsers({ ...FILTERS[segment], q });
@@ -87,7 +87,7 @@ function UserCard({ user, areas, onPress }) {
         <Stack grow gap={2}>
           <Text variant="strong">{user.displayName}</Text>
           <Text variant="caption" color="muted">
-            {[user.email, ...areas].join(" · ")}
+            {[user.email, user.workerId, ...areas].filter(Boolean).join(" · ")}
           </Text>
           <Inline wrap gap={6} style={{ marginTop: 4 }}>
             <Chip tone={ROLE_TONES[user.role]} label={t(`domain:role.${user.role}`)} />

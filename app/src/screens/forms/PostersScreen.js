@@ -18,10 +18,9 @@ import {
 import { useAreas } from "../../features/areas";
 import { useTemplates } from "../../features/forms";
 import { ERROR_CORRECTION, posterLink, printPosters } from "../../features/posters";
+import { isLocalOnly } from "../../helpers/server";
 import { useMe } from "../../hooks/useMe";
 import { useSession } from "../../hooks/useSession";
-
-const THIS_DEVICE_ONLY = /^https?:\/\/(localhost|127(\.\d+){3}|\[::1\])(:|\/|$)/;
 
 export default function PostersScreen({ navigation }) {
   const { t } = useTranslation("forms");
@@ -40,7 +39,7 @@ export default function PostersScreen({ navigation }) {
   return (
     <Screen title={t("posters.title")} footer={areas.length > 0 && printAll}>
       <Text color="muted">{t("posters.intro")}</Text>
-      {THIS_DEVICE_ONLY.test(server) && (
+      {isLocalOnly(server) && (
         <Banner
           tone="amber"
           icon="warning"

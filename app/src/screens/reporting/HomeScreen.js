@@ -3,6 +3,7 @@ import { FIXED_STATUSES, OPEN_STATUSES } from "@osr/domain/model";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { FigureCard, Inline, QueryState, Section } from "../../components";
+import { ResetNotice } from "../../features/account";
 import { useActionCounts } from "../../features/actions";
 import { useTemplates } from "../../features/forms";
 import { UnsentBanner } from "../../features/queue";
@@ -33,6 +34,7 @@ export default function HomeScreen({ navigation }) {
       action={offersMain && { label: t("home.main"), onPress: reportUnsafe }}
       onRefresh={refresh}
     >
+      <ResetNotice onPress={() => navigation.navigate("Settings")} />
       <UnsentBanner
         canReport={templates.data?.length > 0}
         onShowAll={showMine("all")}

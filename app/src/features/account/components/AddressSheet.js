@@ -11,7 +11,7 @@ import { PasswordField } from "./PasswordField";
 /** Takes a new address, and then the code that was sent to it. */
 export function AddressSheet({ onClose }) {
   const { t } = useTranslation("account");
-  const { hasPassword, sendsMail } = useMe();
+  const { user, hasPassword, sendsMail } = useMe();
   const [sentTo, setSentTo] = useState(null);
   const request = useAddressCode();
   const change = useChangeAddress();
@@ -29,7 +29,7 @@ export function AddressSheet({ onClose }) {
 
   const form = useForm({
     schema: sentTo ? addressChange : addressCodeRequest,
-    initial: { email: "", currentPassword: "", code: "" },
+    initial: { email: (!user.emailConfirmed && user.email) || "", currentPassword: "", code: "" },
     onSubmit: sentTo ? confirm : askForCode,
   });
   const input = (name) => ({ ...form.field(name), onSubmitEditing: form.submit });
@@ -51,7 +51,7 @@ export function AddressSheet({ onClose }) {
       ) : (
         <>
           <TextField
-            label={t("address.new")}
+            label={t(user.emailConfirmed ? "address.new" : "email")}
             help={t("address.help")}
             inputMode="email"
             autoComplete="email"

@@ -32,7 +32,7 @@ export function ProfileSheet({ onClose }) {
 
 export function PasswordSheet({ onClose }) {
   const { t } = useTranslation("account");
-  const { hasPassword } = useMe();
+  const { user, hasPassword } = useMe();
   const change = useChangePassword();
   const form = useForm({
     schema: passwordChange,
@@ -48,7 +48,7 @@ export function PasswordSheet({ onClose }) {
       {hasPassword && (
         <PasswordField
           label={t("password.current")}
-          help={t("password.currentHelp")}
+          help={user.emailConfirmed && t("password.currentHelp")}
           {...form.field("currentPassword")}
         />
       )}

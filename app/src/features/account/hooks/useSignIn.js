@@ -15,26 +15,60 @@ const withServer = { server: serverAddress };
 const askForCode = codeRequest.extend(withServer);
 const verify = signInRequest.safeExtend(withServer);
 
-/** What each step sends besides the address. A step with `next` asks for a code and moves on. */
+const byEmail = (...secrets) => ({ fields: ["email", ...secrets], blamed: secrets[0] });
+
+/**
+ * What each step sends, and the field that is `blamed` if that proves wrong. A step with `next`
+ * asks for a code and moves on.
+ */
 const STEPS = {
-  email: { next: "code", fields: [] },
-  code: { fields: ["code"] },
+  email: { ...byEmail(), next: "code" },
+  code: byEmail("code"),
   // A phone may close the app while its owner reads the mail.
-  received: { fields: ["code"] },
-  password: { fields: ["password"] },
-  forgot: { next: "reset", fields: [] },
-  reset: { fields: ["code", "newPassword"] },
+  received: byEmail("code"),
+  password: byEmail("password"),
+  forgot: { ...byEmail(), next: "reset" },
+  reset: byEmail("code", "newPassword"),
+  worker: { fields: ["workerId", "password"], blamed: "password" },
+  activate: { fields: ["workerId", "activationCode", "newPassword"], blamed: "activationCode" },
 };
+
+const BLANK = {
+  email: "",
+  workerId: "",
+  code: "",
+  activationCode: "",
+  password: "",
+  newPassword: "",
+};
+
+/** The worker id's field takes an address too, for someone who was invited by email and given a slip. */
+function requestOf(values, fields) {
+  const request = Object.fromEntries(["server", ...fields].map((name) => [name, values[name]]));
+  const { workerId, ...rest } = request;
+  return workerId?.includes("@") ? { ...rest, email: workerId } : request;
+}
+
+/** After a lost reply, or when an old slip is scanned again, the code is spent and the password works. */
+async function signInOrActivate(input) {
+  try {
+    await signIn(input);
+  } catch (error) {
+    const { activationCode, newPassword, ...name } = input;
+    if (!activationCode || error.kind !== "unauthorized") throw error;
+    await signIn({ ...name, password: newPassword }).catch(() => Promise.reject(error));
+  }
+}
 
 export function useSignIn() {
   const { t } = useTranslation("account");
   const session = useSession();
   const [step, setStep] = useState("email");
-  const { next, fields } = STEPS[step];
+  const { next, fields, blamed } = STEPS[step];
 
   function explain(error) {
     const { kind, reason } = error;
-    if (kind === "unauthorized") throw new ApiError(kind, { fields: { [fields[0]]: reason } });
+    if (kind === "unauthorized") throw new ApiError(kind, { fields: { [blamed]: reason } });
     if (kind === "offline") throw new ApiError(kind, { reason: t("signIn.offline") });
     if (kind === "notApi" && !fixedServer()) {
       throw new ApiError(kind, { fields: { server: t("signIn.notOurServer") } });
@@ -44,11 +78,10 @@ export function useSignIn() {
 
   const form = useForm({
     schema: next ? askForCode : verify,
-    initial: { server: session.server ?? "", email: "", code: "", password: "", newPassword: "" },
-    toInput: (values) =>
-      Object.fromEntries(["server", "email", ...fields].map((name) => [name, values[name]])),
+    initial: { server: session.server ?? "", ...BLANK },
+    toInput: (values) => requestOf(values, fields),
     onSubmit: async (input) => {
-      if (!next) return signIn(input).catch(explain);
+      if (!next) return signInOrActivate(input).catch(explain);
       try {
         await requestCode(input);
         goTo(next);
@@ -66,12 +99,18 @@ export function useSignIn() {
     setStep(another);
   }
 
-  const link = useLinkingURL();
-  const accept = useEffectEvent(({ server, email }) => {
+  function fillFrom(link) {
+    const { server, email, activationCode } = invitationIn(link);
     if (server && !fixedServer()) form.set("server", server);
     if (email) form.set("email", email);
-  });
-  useEffect(() => accept(invitationIn(link)), [link]);
+    if (!activationCode) return;
+    form.set("activationCode", activationCode);
+    goTo("activate");
+  }
+
+  const link = useLinkingURL();
+  const followLink = useEffectEvent(fillFrom);
+  useEffect(() => followLink(link), [link]);
 
   const resend = useMutation({
     mutationFn: () => requestCode(askForCode.parse(form.values)).catch(explain),
@@ -84,5 +123,5 @@ export function useSignIn() {
     refetchIntervalInBackground: true,
   });
 
-  return { step, goTo, form, resend, endedBecause: session.endedBecause };
+  return { step, goTo, fillFrom, form, resend, endedBecause: session.endedBecause };
 }

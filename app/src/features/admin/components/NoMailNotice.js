@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { Banner, Text } from "../../../components";
+import { isLocalOnly } from "../../../helpers/server";
 import { useMe } from "../../../hooks/useMe";
 import { useSession } from "../../../hooks/useSession";
-
-const LOOPBACK = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])(:|$)/;
 
 export function NoMailNotice() {
   const { t } = useTranslation("admin");
@@ -14,7 +13,7 @@ export function NoMailNotice() {
       <Text selectable variant="strong" tone="amber" center>
         {`${server}/app/`}
       </Text>
-      {LOOPBACK.test(server) && (
+      {isLocalOnly(server) && (
         <Text variant="caption" tone="amber">
           {t("invite.onlyHere")}
         </Text>

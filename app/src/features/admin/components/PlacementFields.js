@@ -1,7 +1,21 @@
 import { ROLES } from "@osr/domain/model";
 import { useTranslation } from "react-i18next";
-import { QueryState, SelectField } from "../../../components";
+import { QueryState, SelectField, TextField } from "../../../components";
 import { areaOptions, useAreas } from "../../areas";
+
+export function WorkerIdField(field) {
+  const { t } = useTranslation("admin");
+  return (
+    <TextField
+      label={t("account:workerId")}
+      help={t("users.workerIdHelp")}
+      autoCapitalize="characters"
+      autoComplete="off"
+      autoCorrect={false}
+      {...field}
+    />
+  );
+}
 
 /** The `role` and `areaIds` fields of a form. */
 export function PlacementFields({ form }) {

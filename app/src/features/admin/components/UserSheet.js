@@ -4,36 +4,47 @@ import { useTranslation } from "react-i18next";
 import { Button, Dialog, FormSheet, Inline, TextField, toast } from "../../../components";
 import { useForm } from "../../../hooks/useForm";
 import { useMe } from "../../../hooks/useMe";
+import { SlipSheet, useIssueCode } from "../../enrolment";
 import { useChangeUser, useResendInvitation, useWithdrawInvitation } from "../hooks/useUsers";
-import { PlacementFields } from "./PlacementFields";
+import { PlacementFields, WorkerIdField } from "./PlacementFields";
 
 export function UserSheet({ user, onClose }) {
   const { t } = useTranslation("admin");
   const { displayName, role, areaIds } = user;
   const change = useChangeUser();
+  const [slip, setSlip] = useState(null);
   const save = (changes) => change.mutateAsync({ id: user.id, ...changes });
   const form = useForm({
     schema: userChange,
-    record: { displayName, role, areaIds },
+    record: { displayName, workerId: user.workerId ?? "", role, areaIds },
+    // An id can be added or corrected. Emptying it would shut its owner out, so that is refused.
+    toInput: (values) => ({
+      ...values,
+      workerId: values.workerId || (user.workerId ? "" : undefined),
+    }),
     onSubmit: (changes) => save(changes).then(onClose),
   });
+  if (slip) return <SlipSheet slip={slip} onClose={onClose} />;
   return (
-    <FormSheet title={user.email} form={form} onClose={onClose}>
+    <FormSheet title={user.email ?? displayName} form={form} onClose={onClose}>
       <TextField label={t("users.name")} {...form.field("displayName")} />
+      <WorkerIdField {...form.field("workerId")} />
       <PlacementFields form={form} />
-      <AccessButtons user={user} form={form} save={save} onDone={onClose} />
+      <AccessButtons user={user} form={form} save={save} onDone={onClose} onSlip={setSlip} />
     </FormSheet>
   );
 }
 
 /** Each button saves what has been entered in the sheet along with its own step. */
-function AccessButtons({ user, form, save, onDone }) {
+function AccessButtons({ user, form, save, onDone, onSlip }) {
   const { t } = useTranslation("admin");
   const { sendsMail } = useMe();
   // Kept while the dialog is open, since a step whose reply was lost changes the user beneath it.
   const [removal, setRemoval] = useState(null);
   const resend = useResendInvitation();
   const withdraw = useWithdrawInvitation();
+  const issueCode = useIssueCode();
+  const [askingCode, setAskingCode] = useState(false);
   const named = { name: user.displayName };
 
   const steps = {
@@ -60,6 +71,11 @@ function AccessButtons({ user, form, save, onDone }) {
       {...props}
     />
   );
+  const showCode = () =>
+    form.submitTo(async (changes) => {
+      if (form.dirty) await save(changes);
+      onSlip(await issueCode.mutateAsync(user.id));
+    });
   const removing = user.invited ? "withdraw" : "deactivate";
 
   return (
@@ -67,7 +83,21 @@ function AccessButtons({ user, form, save, onDone }) {
       {!user.active && button("reactivate")}
       {user.active && user.invited && sendsMail && button("resend")}
       {user.active &&
+        !user.emailConfirmed &&
+        button("code", { onPress: () => setAskingCode(true) })}
+      {user.active &&
         button(removing, { variant: "plainDanger", onPress: () => setRemoval(removing) })}
+      <Dialog
+        visible={askingCode}
+        icon="key"
+        title={t("users.code.title", named)}
+        message={t(user.invited ? "users.code.first" : "users.code.reset")}
+        error={form.failure ?? Object.values(form.errors)[0]}
+        confirmLabel={t("users.code.confirm")}
+        busy={form.busy}
+        onConfirm={showCode}
+        onClose={() => setAskingCode(false)}
+      />
       {removal && (
         <Dialog
           icon="person-remove"

@@ -17,6 +17,7 @@ export function Readers({ place, confidential, onConfidential }) {
     t(`readers.${recipientsOf(place.area)}`, { area: place.area?.name }),
     place.homeAreaLeftOut && t("readers.areaLeftOut"),
     t(confidential ? "form.nameHidden" : "readers.nameShown"),
+    confidential && !user.emailConfirmed && t("account:resets.warning"),
   ];
   return (
     <Card style={{ gap: 0, paddingTop: 4 }}>

@@ -6,15 +6,15 @@ import {
   signInRequest,
   tokenPair,
 } from "@osr/domain/accounts";
-import { presentUser } from "./present.js";
+import { presentSelf } from "../accounts/present.js";
 import { languageOf } from "../texts.js";
 import { DAY, HOUR } from "../time.js";
 import { clearCookies, intoCookies, readCookies } from "./cookies.js";
 import { limitFlooding } from "./flooding.js";
-import { awaitsOperator } from "./joining.js";
-import { endSession, renewSession } from "./sessions.js";
+import { awaitsOperator } from "../accounts/joining.js";
+import { endSession, renewSession } from "../accounts/sessions.js";
 import { sendSignInCode, signIn } from "./sign-in.js";
-import { readRefreshToken } from "./tokens.js";
+import { readRefreshToken } from "../accounts/tokens.js";
 
 const claimOf = (ctx, request) =>
   request.body.refreshToken
@@ -38,7 +38,7 @@ export default async function authRoutes(app) {
   const { ctx } = app;
   const open = (schema) => ({ config: { access: "public" }, schema });
   const preHandler = ctx.config.rateLimit ? [limitFlooding(app)] : [];
-  const byEmail = (schema) => ({ ...open(schema), preHandler });
+  const byAccount = (schema) => ({ ...open(schema), preHandler });
   ctx.jobs.add("lapsed sign-ins", HOUR, () => removeLapsed(ctx));
 
   app.get(
@@ -49,7 +49,7 @@ export default async function authRoutes(app) {
 
   app.post(
     "/auth/code",
-    byEmail({
+    byAccount({
       summary: "Send a sign-in code; the reply is the same for any address",
       body: codeRequest,
     }),
@@ -61,14 +61,14 @@ export default async function authRoutes(app) {
 
   app.post(
     "/auth/verify",
-    byEmail({
-      summary: "Sign in with a code or a password",
+    byAccount({
+      summary: "Sign in with a code, a password or an activation code",
       body: signInRequest,
       response: { 200: signedIn },
     }),
     async (request, reply) => {
       const { user, ...tokens } = await signIn(ctx, request.body);
-      const answer = { ...tokens, user: user ? presentUser(user) : null };
+      const answer = { ...tokens, user: user ? presentSelf(user) : null };
       if (!request.body.cookie) return answer;
       // Once its cookies are replaced, nothing could end the browser's last session.
       await endSession(ctx, await readCookies(ctx, request));

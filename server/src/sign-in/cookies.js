@@ -1,7 +1,7 @@
 import { PASS_COOKIE } from "@osr/domain/accounts";
 import { DAY } from "../time.js";
-import { keysOf, sameSecret } from "./keys.js";
-import { readRefreshToken, signToken } from "./tokens.js";
+import { keysOf, sameSecret } from "../accounts/keys.js";
+import { readRefreshToken, signToken } from "../accounts/tokens.js";
 
 /*
  * A browser holds its session in two cookies, and needs both to renew it. Scripts cannot read the

@@ -1,0 +1,53 @@
+import { deactivations, rollOut, slip, slipRequest } from "@osr/domain/enrolment";
+import { z } from "zod";
+import { issueActivationCode } from "../accounts/activation-codes.js";
+import { changeUser, findUser } from "../accounts/users.js";
+import { idParams } from "../http/schemas.js";
+import { countRollOut, makeSlips, presentSlip } from "./slips.js";
+
+export default async function enrolmentRoutes(app) {
+  const { ctx } = app;
+  const forAdmins = (schema) => ({ config: { access: "manageOrganisation" }, schema });
+
+  app.get(
+    "/users/roll-out",
+    forAdmins({ summary: "How many people have not signed in yet", response: { 200: rollOut } }),
+    ({ org }) => countRollOut(ctx.db, org.id),
+  );
+
+  app.post(
+    "/users/:id/activation",
+    forAdmins({
+      summary: "Make a new activation code, which replaces the person's last one",
+      params: idParams,
+      response: { 200: slip },
+    }),
+    ({ user: admin, params }) =>
+      ctx.write(admin.orgId, async (tx) => {
+        const user = await findUser(tx, params.id);
+        return presentSlip(user, await issueActivationCode(tx, admin, user));
+      }),
+  );
+
+  app.post(
+    "/users/slips",
+    forAdmins({
+      summary:
+        "Activation codes for all who have not signed in yet; those that still work are kept",
+      body: slipRequest,
+      response: { 200: z.object({ slips: z.array(slip) }) },
+    }),
+    async ({ user, body }) => ({ slips: await makeSlips(ctx, user, body.areaId) }),
+  );
+
+  app.post(
+    "/users/deactivations",
+    forAdmins({ summary: "Deactivate several people: all of them or none", body: deactivations }),
+    async ({ org, body }, reply) => {
+      await ctx.write(org.id, async (tx) => {
+        for (const id of body.userIds) await changeUser(tx, id, { active: false });
+      });
+      return reply.code(204).send();
+    },
+  );
+}
