@@ -44,8 +44,15 @@ function FillForm({ params, navigation }) {
     );
   }
   // Pushed, so that going back from the wrong form keeps a poster's area.
+  const areaId = givenArea?.trouble === "unknown" ? undefined : params.areaId;
   const choose = ({ id, version }) =>
-    navigation.push("FillForm", { ...params, templateId: id, version, clientId: undefined });
+    navigation.push("FillForm", {
+      ...params,
+      areaId,
+      templateId: id,
+      version,
+      clientId: undefined,
+    });
   const missing = confirmed ? "form.retired" : "form.notOnDevice";
   const notice = params.templateId ? t(missing) : params.clientId && t("draft.gone");
   return (

@@ -1,6 +1,6 @@
 const MARGIN = 16;
 // Enough to show that more follows, such as the question about the place under the danger notice.
-const PEEK = 100;
+const PEEK = 130;
 
 const measure = (view) =>
   new Promise((resolve) =>

@@ -60,7 +60,11 @@ export function useFormStart(params) {
   const { loaded, records } = useLocalReports();
   const templates = useTemplates();
   const areas = useAreas();
-  const [fromLink] = useState(!params.version && Boolean(params.templateId || params.areaId));
+  const isChosen = ({ id, version }) =>
+    id === params.templateId && version === Number(params.version);
+  const [fromLink] = useState(
+    Boolean(params.templateId || params.areaId) && !templates.data?.some(isChosen),
+  );
   const confirmation = useConfirmation([templates, areas], fromLink);
   const confirmed = confirmation === "confirmed";
   const waiting = !loaded || areas.isPending || confirmation === "asking";

@@ -30,6 +30,7 @@ export function usePlace({ content, setAnswer, setArea }) {
   const notes = [facts.dangerNow && t("form.whereDanger")];
   if (!area) notes.push(t("form.noArea"));
   else if (asked && !chosenAreaId) notes.push(t("form.ownArea"));
+  else if (area.supervised === false) notes.push(t("readers.unsupervised", { area: area.name }));
   const note = notes.filter(Boolean).join(" ");
   const questions = useMemo(() => {
     const added = { id: ADDED_AREA_QUESTION, kind: "area", label: t("form.area") };
