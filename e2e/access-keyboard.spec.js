@@ -75,6 +75,9 @@ async function report({ page, plant }, look) {
   await press(page.getByRole("switch", { name: "Ocultar mi nombre" }));
   await page.context().setOffline(true);
   await press(button(page, "Enviar"));
+  await expect(focused(page)).toHaveAccessibleDescription(/Indique dónde es/);
+  await look("the question about the place");
+  await press(button(page, "Enviar"));
   await expect(page.getByRole("main")).toContainText("Se enviará cuando haya conexión");
   await look("the waiting report");
 

@@ -16,6 +16,7 @@ const KINDS = {
       hazard_class: "Electricity",
       exposure: "All the time",
       consequence: "Death",
+      danger_now: false,
     },
     facts: ["Hazard classElectricity", "Worst likely harmDeath", "ExposureAll the time"],
   },

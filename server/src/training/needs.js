@@ -1,5 +1,6 @@
 import { valuesOf } from "@osr/domain/answers";
 import { LIMITS } from "@osr/domain/model";
+import { isAreaQuestion, kindOf } from "@osr/domain/question-kinds";
 import { shorten } from "@osr/domain/text";
 import { COURSE_SIZE } from "@osr/domain/training";
 import { sql } from "kysely";
@@ -38,12 +39,12 @@ async function askedIn(db, { orgId, templateId, templateVersion, answers }) {
   const { questions } = await findTemplateVersion(db, orgId, templateId, templateVersion);
   const values = valuesOf(answers);
   return questions
-    .filter(({ id, kind }) => id in values && kind !== "area")
+    .filter((question) => question.id in values && !isAreaQuestion(question))
     .filter(({ meaning }) => !["topic", "own_topic"].includes(meaning))
     .slice(0, MOST_ANSWERS)
     .map(({ id, kind, meaning, label }) => ({
       ...{ kind, meaning, label },
-      value: kind === "text" ? shorten(values[id], LIMITS.summary) : values[id],
+      value: kindOf({ kind }).isTyped ? shorten(values[id], LIMITS.summary) : values[id],
     }));
 }
 

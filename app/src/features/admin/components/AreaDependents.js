@@ -5,7 +5,8 @@ import { useAreaDependents } from "../hooks/useAreaDependents";
 function linesOf(t, { members, withNoOtherArea, openReports, openActions, schedules }) {
   const { count, names } = withNoOtherArea;
   const listed = names.join(", ") + (count > names.length ? "…" : "");
-  const line = (key, number, values) => number > 0 && t(key, { count: number, ...values });
+  const line = (key, number, values) =>
+    number > 0 && t(`areas.dependents.${key}`, { count: number, ...values });
   return [
     line("stranded", count, { names: listed }),
     line("members", members - count),
@@ -17,12 +18,12 @@ function linesOf(t, { members, withNoOtherArea, openReports, openActions, schedu
 
 /** What retiring an area would leave behind. */
 export function AreaDependents({ areaId }) {
-  const { t } = useTranslation("admin", { keyPrefix: "areas.dependents" });
+  const { t } = useTranslation("admin");
   return (
     <QueryState query={useAreaDependents(areaId)}>
       {(dependents) => (
-        <Banner tone="amber" icon="warning" title={t("title")}>
-          {[...linesOf(t, dependents), t("posters")].map((line) => (
+        <Banner tone="amber" icon="warning" title={t("areas.dependents.title")}>
+          {[...linesOf(t, dependents), t("areas.dependents.posters")].map((line) => (
             <Text key={line} variant="caption" tone="amber">
               {line}
             </Text>

@@ -13,7 +13,7 @@ import { QUESTION_FIELDS } from "./QuestionFields";
 function createGuide(scrollRef) {
   const focusers = new Map();
   let justAnswered = null;
-  const show = (box) => scrollRef?.current && box && bringIntoView(scrollRef.current, box);
+  const show = (box) => scrollRef?.current && bringIntoView(scrollRef.current, box);
   return {
     show,
     register: (id, focus) => void focusers.set(id, focus),

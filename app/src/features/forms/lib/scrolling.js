@@ -10,6 +10,8 @@ const measure = (view) =>
 /** Scrolls just far enough to show all of `view`, or its top if it is taller than the frame. */
 export async function bringIntoView(scrollView, view) {
   const parts = [scrollView.getNativeScrollRef(), scrollView.getInnerViewRef(), view];
+  // A view that has left the screen has nothing to measure.
+  if (!parts.every(Boolean)) return;
   const [frame, content, box] = await Promise.all(parts.map(measure));
   const scrolled = frame.top - content.top;
   const topFits = box.top - content.top - MARGIN;

@@ -1,4 +1,5 @@
 import { checkAnswers, factsOf, visibleQuestions } from "@osr/domain/answers";
+import { isAreaQuestion } from "@osr/domain/question-kinds";
 
 /* What a record says and how it moves on. outbox.js describes its shape. */
 
@@ -35,7 +36,7 @@ export const isUntoldDanger = (record) =>
   !isSynced(record) && factsOfContent(record.content).dangerNow;
 
 export const asksForArea = ({ template, values }) =>
-  visibleQuestions(template.questions, values).some(({ kind }) => kind === "area");
+  visibleQuestions(template.questions, values).some(isAreaQuestion);
 
 /*
  * `homeArea` is the answer that the form suggests for its area question, until the author gives
