@@ -31,6 +31,11 @@ const NETWORK = ["axios", "socket.io-client"].map((name) => ({
 }));
 const QUERIES = { name: "@tanstack/react-query", message: "Hooks own queries and their keys." };
 
+const NEEDS_THE_OPEN_APP = {
+  regex: "react|expo|/(api|components|hooks|locales|redux)(/|$)",
+  message: "The queue's store and sender must be able to run with no screen open.",
+};
+
 const COLOUR = String.raw`/^#[0-9a-f]{3,8}$|:\s*#[0-9a-f]{3,8}\b|(rgb|hsl)a?\(/i`;
 const colourLiterals = [`Literal[value=${COLOUR}]`, `TemplateElement[value.raw=${COLOUR}]`].map(
   (selector) => ({ selector, message: "Colours belong in assets/theme." }),
@@ -93,6 +98,16 @@ export default defineConfig([
     ignores: ["app/src/assets/theme/**"],
     languageOptions: { globals: withoutBrowser(["document", "navigator", "window"]) },
     rules: { "no-restricted-syntax": ["error", ...colourLiterals] },
+  },
+  {
+    files: [
+      "app/src/features/queue/lib/{outbox,sender,lane,records,sweepPhotos}.js",
+      "app/src/helpers/{durableStorage.web,strictStore}.js",
+    ],
+    rules: {
+      "no-restricted-globals": ["error", "window", "document", "localStorage"],
+      "no-restricted-imports": ["error", { paths: NETWORK, patterns: [NEEDS_THE_OPEN_APP] }],
+    },
   },
   { files: ["app/**/*.web.js"], languageOptions: { globals: globals.browser } },
   {

@@ -112,6 +112,21 @@ test("a page left open over an upgrade loads the new release when it needs a lat
 test.describe("installed", () => {
   test.use({ serviceWorkers: "allow" });
 
+  test.describe("and too old", () => {
+    test.use({ serverOptions: { oldestApp: "900.0.0" } });
+
+    test("it offers to update, and starts again", async ({ page, plant }) => {
+      await page.goto("");
+      await page.getByLabel("Email").fill(plant.employee.email);
+      await button(page, "Send code").click();
+      await page.getByLabel(/code/i).fill("000000");
+      await button(page, /^Sign in$/).click();
+      await page.waitForFunction(() => navigator.serviceWorker.controller);
+      await Promise.all([page.waitForEvent("load"), button(page, "Update now").click()]);
+      await expect(page.getByRole("dialog", { name: "Update the app" })).toBeVisible();
+    });
+  });
+
   test("the server's bare address opens with the server gone", async ({
     page,
     server,

@@ -1,7 +1,7 @@
 import { tokenPair } from "@osr/domain/accounts";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { durableStorage } from "../helpers/durableStorage";
-import { logError } from "../helpers/log";
+import { clearLog, logError } from "../helpers/log";
 import { fixedServer } from "../helpers/server";
 import { cacheKey, SESSION_KEY } from "../helpers/storage";
 import { upgradeStorage } from "../helpers/upgradeStorage";
@@ -60,6 +60,7 @@ export async function endSession(reason) {
   grant = null;
   const forgetting = Promise.allSettled([
     tokenStore.clear(),
+    clearLog(),
     remember({ server: session.server }),
     AsyncStorage.removeItem(cacheKey(session)),
   ]);

@@ -28,5 +28,8 @@ export function logError(during, error) {
   }).catch(() => {});
 }
 
+/** The times in the log could tell the device's next user when a hidden name's report was written. */
+export const clearLog = () => inTurn(() => AsyncStorage.removeItem(KEY));
+
 export const readLog = async () =>
   (await inTurn(storedEntries)).map(({ at, text }) => `${at} ${text}`);
