@@ -1,4 +1,5 @@
 import sharp from "sharp";
+import { field } from "./support/find.js";
 import {
   button,
   choosePhotos,
@@ -117,9 +118,9 @@ test.describe("installed", () => {
 
     test("it offers to update, and starts again", async ({ page, plant }) => {
       await page.goto("");
-      await page.getByLabel("Email").fill(plant.employee.email);
+      await field(page, "Email").fill(plant.employee.email);
       await button(page, "Send code").click();
-      await page.getByLabel(/code/i).fill("000000");
+      await field(page, "Code").fill("000000");
       await button(page, /^Sign in$/).click();
       await page.waitForFunction(() => navigator.serviceWorker.controller);
       await Promise.all([page.waitForEvent("load"), button(page, "Update now").click()]);

@@ -40,7 +40,7 @@ export const durableEntries = (page) =>
     return keys.map((key, index) => [key, texts[index]]);
   });
 
-export const storedReports = async (page) =>
+const storedReports = async (page) =>
   (await durableEntries(page))
     .filter(([key]) => key.includes(":report:"))
     .map(([, text]) => JSON.parse(text));

@@ -29,7 +29,8 @@ class Boundary extends Component {
 function Crashed({ wholeApp, onRetry }) {
   const { t } = useTranslation();
   return (
-    <Screen title={t("appName")}>
+    // The offline strip needs the query cache, which a crash at the root takes with it.
+    <Screen title={t("appName")} offlineMessage={null}>
       <EmptyState
         icon="alert-circle"
         tone="red"
