@@ -4,7 +4,7 @@ import { ACTION_STATUSES, CONTROL_LEVELS, LIMITS } from "./model.js";
 import { photo } from "./photos.js";
 import { shorten } from "./text.js";
 
-const LONGEST_TITLE = 120;
+export const LONGEST_TITLE = 120;
 const description = text(0, LIMITS.answer).nullish();
 const controlLevel = z.enum(CONTROL_LEVELS).nullish();
 const note = text(0, LIMITS.note).nullish();

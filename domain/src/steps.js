@@ -1,6 +1,6 @@
 import { handlesReport, wroteReport } from "./access.js";
 import { FIXED_STATUSES, OPEN_STATUSES } from "./model.js";
-import { DAY, disputeDeadline, findMove } from "./status.js";
+import { DAY, disputeDeadline, findMove, isHistory } from "./status.js";
 
 const UNFINISHED = [...OPEN_STATUSES, "resolved"];
 
@@ -59,6 +59,6 @@ export const ownsStep = (user, report, name) =>
 export const stepsFor = (user, report, now) =>
   STEP_NAMES.filter((name) => {
     const { during, when } = STEPS[name];
-    const open = !report.imported && during.includes(report.status);
+    const open = !isHistory(report) && during.includes(report.status);
     return open && ownsStep(user, report, name) && (when?.(report, now) ?? true);
   });

@@ -16,6 +16,7 @@ import {
 } from "./model.js";
 import { photo } from "./photos.js";
 import { reportSummary } from "./reports.js";
+import { isHistory } from "./status.js";
 import { STEP_NAMES } from "./steps.js";
 
 export const MOST_WHYS = 5;
@@ -36,7 +37,7 @@ export const closing = z.object({ fixWorked: z.literal([true, false]), note: opt
 export const duplicateMark = z.object({ originalId: id, note: optionalNote });
 
 export const canBeOriginal = (candidate, duplicate) =>
-  candidate.id !== duplicate.id && candidate.status !== "rejected" && !candidate.imported;
+  candidate.id !== duplicate.id && candidate.status !== "rejected" && !isHistory(candidate);
 
 /** A report that was sent after another was resolved is no duplicate of it: the problem is back. */
 export const cameAfterFix = (report, earlier) =>

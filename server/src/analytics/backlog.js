@@ -4,7 +4,7 @@ import { sql } from "kysely";
 import { addDays, startOfDay } from "../time.js";
 import { reportsInView } from "./view.js";
 
-/* Reports that are open today, whatever the range. Imported ones are closed, so never among them. */
+/* Reports that are open today, whatever the range. */
 
 const oneIf = (condition) => sql`case when ${condition} then 1 else 0 end`;
 

@@ -19,7 +19,8 @@ export const PERIOD_FIGURES = {
   serious: (fact) => fact.severity >= SERIOUS || null,
   fixed: (fact) => isFixed(fact) || null,
   responded: (fact) => isAnswered(fact) || null,
-  unanswered: (fact) => (fact.status === "submitted" && !isAnswered(fact)) || null,
+  unanswered: (fact) =>
+    (fact.status === "submitted" && !fact.imported && !isAnswered(fact)) || null,
   severity: (fact) => fact.severity,
   hazardClass: (fact) => fact.hazardClass,
   riskLevel: (fact) => fact.riskLevel,

@@ -47,6 +47,7 @@ const blockOf = (report) => Math.floor(report.number / BLOCK);
 
 function encode(block, report) {
   const start = (report.number % BLOCK) * ROW;
+  if (report.gone) return VACANT.copy(block.bytes, start);
   const values = { disputed: report.round > 1, ...report };
   Object.values(TIMES).forEach((time, field) => {
     block.bytes.writeDoubleLE(time(report), start + 8 * field);
@@ -85,10 +86,11 @@ const storedBlocks = prepared((db, orgId, blocks) =>
   db.selectFrom("reportFacts").selectAll().where("orgId", "=", orgId).where("block", "in", blocks),
 );
 
-/** Brings the facts of new or changed reports up to date, in two statements. */
+/** Brings the facts of new, changed or removed reports up to date, in two statements. */
 export async function recordReportChanges({ db, org }, changes) {
-  const groups = new Map(changes.map(({ after }) => [blockOf(after), []]));
-  for (const { after } of changes) groups.get(blockOf(after)).push(after);
+  const latest = changes.map(({ before, after }) => after ?? { number: before.number, gone: true });
+  const groups = new Map(latest.map((report) => [blockOf(report), []]));
+  for (const report of latest) groups.get(blockOf(report)).push(report);
   const stored = await storedBlocks(db, org.id, [...groups.keys()]);
   const rows = [...groups].map(([number, reports]) => {
     const block = stored.find((row) => row.block === number) ?? emptyBlock(org.id, number);

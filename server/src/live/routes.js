@@ -27,10 +27,10 @@ function relay(ctx, io) {
     .on("userChanged", (userId) => io.in(roomOfUser(userId)).disconnectSockets(true))
     .on("reportsChanged", (changes) => {
       for (const { before, after } of changes) {
-        const resources = after.category === "training_need" ? ["training"] : [];
+        const resources = (after ?? before).category === "training_need" ? ["training"] : [];
         // Notifications name the area, and go with the report to whoever may see it.
-        if (before && before.areaId !== after.areaId) resources.push("notifications");
-        for (const report of before ? [before, after] : [after]) {
+        if (before && after && before.areaId !== after.areaId) resources.push("notifications");
+        for (const report of [before, after].filter(Boolean)) {
           ctx.events.emit("liveSignal", roomsOfReport(report), ["reports", ...resources]);
         }
       }

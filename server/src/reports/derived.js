@@ -1,5 +1,6 @@
 import { SENT_STATUSES } from "@osr/domain/model";
 import { NO_AREA } from "@osr/domain/reports";
+import { isHistory } from "@osr/domain/status";
 import { recordReportChanges, spellFacts } from "../facts/facts.js";
 import { addToTotals } from "../db/insert.js";
 import { findTemplateVersion } from "../templates/versions.js";
@@ -27,7 +28,7 @@ export const derivedColumns = async (db, report, before) => ({
 /** A table that counts reports by status. `keyOf` gives the row in which a report counts, if any. */
 function totals(table, name, keyOf) {
   const step = (report, amount) =>
-    report && !report.imported && { key: keyOf(report), column: report.status, amount };
+    report && !isHistory(report) && { key: keyOf(report), column: report.status, amount };
   function record({ db }, changes) {
     const steps = changes.flatMap(({ before, after }) => [step(before, -1), step(after, 1)]);
     const counted = steps.filter((one) => one?.key);
@@ -59,7 +60,7 @@ export const DERIVED_TABLES = [
   },
 ];
 
-/** Each change is a report as it was `before` (null if it is new) and as it is `after`. */
+/** Each change is a report as it was `before` (null if it is new) and as it is `after` (null if removed). */
 export async function recordDerived(tx, changes) {
   for (const { record } of DERIVED_TABLES) await record(tx, changes);
 }

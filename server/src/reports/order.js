@@ -1,4 +1,5 @@
 import { SEVERITIES } from "@osr/domain/model";
+import { isHistory } from "@osr/domain/status";
 
 /*
  * The Inbox is sorted by one stored number, `inboxKey`, highest first:
@@ -32,7 +33,7 @@ function bandOf({ status, dangerNow }) {
 }
 
 export function inboxKeyOf(report) {
-  const rank = report.imported ? IMPORTED_RANK : bandOf(report) + (report.severity ?? 0);
+  const rank = isHistory(report) ? IMPORTED_RANK : bandOf(report) + (report.severity ?? 0);
   return rank * KEYS_PER_RANK + Math.floor(report.submittedAt / 1000);
 }
 

@@ -89,6 +89,16 @@ export async function changeReport(tx, before, patch) {
   return after;
 }
 
+/** Removes reports that were read in this transaction. Only undoing their import does that. */
+export async function removeReports(tx, reports) {
+  const ids = reports.map(({ id }) => id);
+  await tx.db.deleteFrom("reports").where("id", "in", ids).execute();
+  await recordChanges(
+    tx,
+    reports.map((before) => ({ before, after: null })),
+  );
+}
+
 /**
  * Appends to reports' timelines. `kind` is "status" for a move, with `from` and `to`. `asAuthor`
  * marks what the author did as the author, which a confidential report shows without a name.

@@ -41,7 +41,7 @@ async function addVersion(tx, template, input) {
   return { ...template, ...content };
 }
 
-async function supersede(tx, current, input) {
+export async function supersede(tx, current, input) {
   const version = current.version + 1;
   await updateTemplate(tx, current.id, { version });
   return addVersion(tx, { ...current, version }, input);

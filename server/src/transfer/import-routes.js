@@ -1,3 +1,4 @@
+import { pageOf, pageQuery } from "@osr/domain/fields";
 import {
   fileColumns,
   fileQuery,
@@ -5,70 +6,89 @@ import {
   importProgress,
   importQuery,
   importResult,
+  importReview,
+  pastImport,
+  reviewQuery,
 } from "@osr/domain/transfer";
 import { idParams } from "../http/schemas.js";
 import { notFound } from "../refusal.js";
 import { viewerOf } from "../reports/present.js";
 import { describeColumns } from "./import/columns.js";
-import { importTable } from "./import/run.js";
-import { findProgress } from "./import/store.js";
+import { findImport, listImports } from "./import/history.js";
+import { importTable, previewImport } from "./import/run.js";
+import { presentReview, survey } from "./import/survey.js";
+import { undoImport } from "./import/undo.js";
 import { FILE_BODY, takeFiles, withTable } from "./sheets/table.js";
 
-const config = { access: "importReports" };
+const route = (schema) => ({ config: { access: "importReports" }, schema });
+const fileRoute = (summary, querystring, reply) =>
+  route({ summary, ...FILE_BODY, querystring, response: { 200: reply } });
 
 export default async function importRoutes(app) {
   const { ctx } = app;
-
   takeFiles(app);
+
+  /** A handler that calls `work(viewer, { table, scratch, query })`. */
+  const onTable = (work) => (request) => {
+    const { query } = request;
+    const wanted = IMPORT_FIELDS.map((field) => query[field]).filter(Boolean);
+    return withTable(request, wanted, (table, scratch) =>
+      work(viewerOf(ctx, request), { table, scratch, query }),
+    );
+  };
 
   app.post(
     "/imports/columns",
-    {
-      config,
-      schema: {
-        summary: "List a file's columns, and suggest what each stands for",
-        ...FILE_BODY,
-        querystring: fileQuery,
-        response: { 200: fileColumns },
-      },
-    },
-    (request) => withTable(request, [], describeColumns),
+    fileRoute("List a file's columns, and suggest what each stands for", fileQuery, fileColumns),
+    onTable(({ t }, { table }) => describeColumns(table, t)),
+  );
+
+  app.post(
+    "/imports/review",
+    fileRoute("Say how a file's dates and wordings would be read", reviewQuery, importReview),
+    onTable(async ({ org, t }, { table, query }) =>
+      presentReview(await survey(ctx.db, org, table, query), t),
+    ),
   );
 
   app.post(
     "/imports/reports",
-    {
-      config,
-      schema: {
-        summary: "Import past reports",
-        ...FILE_BODY,
-        querystring: importQuery,
-        response: { 200: importResult },
-      },
-    },
-    (request) => {
-      const { query } = request;
-      const names = IMPORT_FIELDS.map((field) => query[field]).filter(Boolean);
-      return withTable(request, names, (table, scratch) =>
-        importTable(ctx, viewerOf(ctx, request), { table, scratch, query }),
-      );
-    },
+    fileRoute("Import a register, or a newer copy of one", importQuery, importResult),
+    onTable((viewer, upload) =>
+      (upload.query.dryRun ? previewImport : importTable)(ctx, viewer, upload),
+    ),
+  );
+
+  app.get(
+    "/imports",
+    route({
+      summary: "Past imports, newest first",
+      querystring: pageQuery,
+      response: { 200: pageOf(pastImport) },
+    }),
+    (request) => listImports(ctx.db, viewerOf(ctx, request), request.query),
   );
 
   app.get(
     "/imports/:id",
-    {
-      config,
-      schema: {
-        summary: "How far the import with this importId has come",
-        params: idParams,
-        response: { 200: importProgress },
-      },
-    },
+    route({
+      summary: "How far the import with this importId has come",
+      params: idParams,
+      response: { 200: importProgress },
+    }),
     async ({ org, params }) => {
-      const progress = await findProgress(ctx.db, org.id, params.id);
-      if (!progress) throw notFound();
-      return progress;
+      const found = await findImport(ctx.db, org.id, params.id);
+      if (!found) throw notFound();
+      return found;
+    },
+  );
+
+  app.delete(
+    "/imports/:id",
+    route({ summary: "Undo an import", params: idParams }),
+    async ({ org, params }, reply) => {
+      await undoImport(ctx, org.id, params.id);
+      return reply.code(204).send();
     },
   );
 }

@@ -5,7 +5,7 @@ import { insertEvents, insertReports } from "../reports/store.js";
 import { handOverDuplicates, outcomeOf, tellOutcome } from "../workflow/outcome.js";
 
 const CARRIED = `templateId templateVersion authorId confidential areaId category severity dangerNow
-  riskLevel hazardClass topic topicLabel summary original answers`.split(/\s+/);
+  riskLevel hazardClass topic topicLabel summary original answers imported`.split(/\s+/);
 
 /**
  * The report in which the author has already taken a problem up again, if any. One that differs in

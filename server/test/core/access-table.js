@@ -180,7 +180,10 @@ export const TABLE = [
   ["GET /exports/actions.csv", triagers],
   ["POST /imports/columns", admins, null, CSV],
   ["POST /imports/reports?date=Date&dryRun=true", admins, null, CSV],
+  ["POST /imports/review?date=Date", admins, null, CSV],
+  ["GET /imports", admins],
   ["GET /imports/{id}", ownAdmin, "imported"],
+  ["DELETE /imports/{id}", ownAdmin, "imported"],
 
   // These change the caller, so they come last.
   ["POST /me/email/code", members, null, () => ({ email: address() })],

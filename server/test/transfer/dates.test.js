@@ -2,7 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { DateTime } from "luxon";
-import { createOrderWitness, readDate } from "../../src/transfer/sheets/dates.js";
+import { createOrderWitness, usualOrderIn } from "../../src/transfer/import/orders.js";
+import { readDate } from "../../src/transfer/sheets/dates.js";
 
 const DAY_FIRST = ["d/M/yyyy", "dd-MM-yy", "dd.MM.yyyy HH:mm", "d/M/yyyy, h:mm:ss a"];
 const MONTH_FIRST = ["M/d/yyyy", "MM/dd/yy h:mm a"];
@@ -41,14 +42,18 @@ test("what is not a date is not read as one", () => {
 });
 
 test("the order of day and month is taken only from dates that settle it", () => {
-  function verdictOn(...dates) {
+  function orderOf(dates, setting) {
     const witness = createOrderWitness();
     dates.forEach(witness.see);
-    return witness.verdict();
+    return witness.verdict({ usual: usualOrderIn("CO"), ...setting }).order;
   }
-  assert.deepEqual(verdictOn("01/02/2024", "13/02/2024"), { order: "dmy" });
-  assert.deepEqual(verdictOn("01/02/2024", "02/13/2024"), { order: "mdy" });
-  assert.deepEqual(verdictOn("2024-02-13", "01/02/2024"), { doubtful: "01/02/2024" });
-  assert.deepEqual(verdictOn("13/02/2024", "02/13/2024"), { doubtful: "02/13/2024" });
-  assert.ok(verdictOn("05/05/2024", "2024-01-02").order);
+  assert.equal(orderOf(["01/02/2024", "13/02/2024"]), "dmy");
+  assert.equal(orderOf(["01/02/2024", "02/13/2024", "02/14/2024"]), "mdy");
+  assert.equal(orderOf(["01/02/2024", "02/13/2024"]), null);
+  assert.equal(orderOf(["01/02/2024", "02/13/2024"], { usual: usualOrderIn("US") }), "mdy");
+  assert.equal(orderOf(["2024-02-13", "01/02/2024"]), null);
+  assert.equal(orderOf(["01/02/2024"], { inherited: "mdy" }), "mdy");
+  assert.equal(orderOf(["13/02/2024", "02/13/2024"]), null);
+  assert.equal(orderOf(["01/02/2024", "13/02/2024"], { given: "mdy" }), null);
+  assert.ok(orderOf(["05/05/2024", "2024-01-02"]));
 });

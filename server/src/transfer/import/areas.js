@@ -29,3 +29,11 @@ export function areaFinder(areas) {
     },
   };
 }
+
+const UNSTORED = "new:";
+
+/** An area that the file names and that is created only once a report needs it. */
+export const unstoredArea = (name) => ({ id: UNSTORED + name, name });
+
+export const unstoredNameOf = (areaId) =>
+  areaId?.startsWith(UNSTORED) ? areaId.slice(UNSTORED.length) : null;

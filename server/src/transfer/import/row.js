@@ -1,45 +1,16 @@
-import { newArea } from "@osr/domain/accounts";
+import { LONGEST_TITLE } from "@osr/domain/actions";
 import { textProblem } from "@osr/domain/fields";
-import { CATEGORIES, LANGUAGES, LIMITS, SEVERITIES } from "@osr/domain/model";
-import { shorten } from "@osr/domain/text";
-import { translatorFor } from "../../texts.js";
+import { LIMITS } from "@osr/domain/model";
+import { shorten, tidy } from "@osr/domain/text";
 import { DAY, dayOf } from "../../time.js";
-import { momentOf, readDate } from "../sheets/dates.js";
-import { plain } from "../sheets/heading.js";
+import { momentOf, readDate, readTime } from "../sheets/dates.js";
+import { isPlaceholder } from "./vocabulary.js";
 
-const inEveryLanguage = (key) => LANGUAGES.map((language) => plain(translatorFor(language)(key)));
-const lookup = (values, wordsFor) =>
-  new Map(values.flatMap((value) => wordsFor(value).map((word) => [word, value])));
-
-const ROMAN = ["i", "ii", "iii", "iv", "v"];
-// The three- and five-step scales of a risk matrix, with both genders in Spanish.
-const GRADES = {
-  1: ["very low", "muy baja", "muy bajo"],
-  2: ["low", "baja", "bajo"],
-  3: ["medium", "media", "medio", "moderado"],
-  4: ["high", "alta", "alto"],
-  5: ["very high", "muy alta", "muy alto", "muy grave", "critico"],
-};
-const SEVERITY_WORDS = lookup(SEVERITIES, (severity) => [
-  ROMAN[severity - 1],
-  ...GRADES[severity],
-  ...inEveryLanguage(`domain:severity.${severity}`),
-]);
-const SHORT_FORMS = {
-  unsafe_condition: ["unsafe", "condition", "condicion", "cond insegura"],
-  training_need: ["training", "capacitacion", "formacion", "entrenamiento"],
-};
-// Drops a last "e" too, so that "incidente" and "incidentes" meet.
-const stemsOf = (text) => plain(text).replace(/e?s?\b/g, "");
-const CATEGORY_WORDS = lookup(CATEGORIES, (category) =>
-  [
-    category,
-    ...inEveryLanguage(`domain:category.${category}`),
-    ...(SHORT_FORMS[category] ?? []),
-  ].map(stemsOf),
-);
-const NO_AREA_WORDS = inEveryLanguage("domain:noArea");
-const PLACEHOLDER = /^([-–—]+|#?n\/?a)$/i;
+const SHORTEST_TITLE = 3;
+const LONGEST_KEY = 100;
+const LAST_DUE_DATE = "2099-12-31";
+// The export puts an apostrophe before whatever a spreadsheet would run as a formula.
+const GUARDED = /^'(?=[=+\-@])/;
 
 /** Why a row is left out: a key of `transfer:skip` and what its message needs. */
 export class Skip {
@@ -49,68 +20,119 @@ export class Skip {
   }
 }
 
-function severityOf(written) {
-  // "4", "4.0", "IV", "Serious", and a level followed by its name: "4 - High".
-  const [, level = written] = /^(\d|[iv]+)(?:[.,]0+|\W+\p{L}{4}[\p{L} )]*)?$/iu.exec(written) ?? [];
-  const severity = SEVERITY_WORDS.get(plain(level)) ?? (/^\d$/.test(level) && Number(level));
-  if (!SEVERITIES.includes(severity)) throw new Skip("severity", written);
-  return severity;
+const cleaned = (cell) => (cell ? tidy(cell).replace(GUARDED, "") : "");
+
+/** Gives a function from a field to what the row says for it, which is "" if nothing. */
+export const cellReader = (columns, cells) => (field) => {
+  const written = cleaned(cells[columns[field]]);
+  return field !== "text" && isPlaceholder(written) ? "" : written;
+};
+
+// A word such as "Pendiente" can stand where a date is yet to come.
+const triesDate = (written) => /\d/.test(written);
+
+/** The wording that says whether a row with no closing date is closed. */
+export const statusWordOf = (cell) =>
+  triesDate(cell("resolved")) ? "" : cell("status") || cell("resolved");
+
+export function isOpen(cell, words) {
+  const word = statusWordOf(cell);
+  return word ? words.match("status", word).value === "open" : !triesDate(cell("resolved"));
 }
 
-function areaOf(written) {
-  if (NO_AREA_WORDS.includes(plain(written))) return null;
-  const parsed = newArea.shape.name.safeParse(written.replace(/\s+/g, " "));
-  if (!parsed.success) throw new Skip("area", written);
-  return parsed.data;
-}
-
-function textOf(written) {
-  const found = textProblem(written, 0, LIMITS.answer);
+function textOf(written, max = LIMITS.answer) {
+  const found = textProblem(written, 0, max);
   if (found) throw new Skip(found.max ? "too_long" : "characters", written, { max: found.max });
-  return written;
+  return written || null;
+}
+
+function dateReader({ dates }, zone, now) {
+  const orders = Object.fromEntries(dates.map(({ field, order }) => [field, order]));
+  const today = dayOf(now, zone);
+  function dateOf(field, written) {
+    const date = readDate(written);
+    if (!date) throw new Skip(field, written);
+    const day = date[orders[field]];
+    if (!day) throw new Skip(`not_${orders[field]}`, written);
+    if (day < "1970" || day > LAST_DUE_DATE) throw new Skip(field, written);
+    return { day, time: date.time };
+  }
+  /** `timed` is false for a bare day, and for the midnight that programs write in its place. */
+  function pastMoment(field, written, hour) {
+    const { day, time: own } = dateOf(field, written);
+    if (day > today) throw new Skip("future", written);
+    const time = hour ? readTime(hour) : own;
+    if (hour && !time) throw new Skip("time", hour);
+    const at = momentOf(day, time, zone);
+    if (!(at >= DAY)) throw new Skip(field, written);
+    return { at: Math.min(at, now), timed: Boolean(hour || (time && time !== "00:00:00")) };
+  }
+  return { dateOf, pastMoment };
 }
 
 /**
- * Gives a function from a row's cells to the facts of a report; it throws a Skip for a row that
- * cannot be taken. `columns` holds each field's position, and `width` is the header's.
+ * Gives a function from a row's cells to what it says of a report, in the shape of `record.js` but
+ * with null wherever the row is silent. It throws a Skip for a row that cannot be taken.
  */
-export function rowReader({ columns, width, order, zone, now }) {
-  const today = dayOf(now, zone);
+export function rowReader(table, surveyed, { openRows, zone, now, t }) {
+  const { columns, kept, words } = surveyed;
+  const { dateOf, pastMoment } = dateReader(surveyed, zone, now);
+  const width = table.sheet === null ? table.names.length : Infinity;
 
-  function whenOf(written, field) {
-    const date = readDate(written);
-    if (!date?.[order]) throw new Skip(field, written);
-    if (date[order] > today) throw new Skip("future", written);
-    const at = momentOf(date[order], date.time, zone);
-    if (!(at >= DAY)) throw new Skip(field, written);
-    return Math.min(at, now);
+  function closingOf(written, sent) {
+    if (!triesDate(written)) return null;
+    const closed = pastMoment("resolved", written);
+    if (dayOf(closed.at, zone) < dayOf(sent.at, zone)) throw new Skip("resolved_early", written);
+    return { ...closed, at: Math.max(closed.at, sent.at) };
   }
 
-  function resolvedOf(written, submittedAt) {
-    const at = whenOf(written, "resolved");
-    if (dayOf(at, zone) < dayOf(submittedAt, zone)) throw new Skip("resolved_early", written);
-    return Math.max(at, submittedAt);
+  function actionOf(cell) {
+    const written = textOf(cell("action"));
+    if (textProblem(written ?? "", SHORTEST_TITLE, LIMITS.answer)) return null;
+    const title = shorten(written, LONGEST_TITLE);
+    const ownerId = cell("owner") ? words.match("owner", cell("owner")).value : null;
+    const notes = [
+      title !== written && written,
+      cell("owner") &&
+        !ownerId &&
+        t("transfer:owner_in_file", { name: shorten(cell("owner"), 80) }),
+    ];
+    const dueDate = triesDate(cell("due")) ? dateOf("due", cell("due")).day : null;
+    const description = textOf(notes.filter(Boolean).join("\n"));
+    return { title, description, ownerId, dueDate };
   }
 
   return (cells) => {
-    // In CSV, cells past the header come from an unquoted separator, which has cut a text short.
+    // In CSV, cells past the heading come from an unquoted separator, which has cut a text short.
     if (cells.slice(width).some(Boolean)) throw new Skip("extra_cells");
-    const optional = (field, read) => {
-      const written = cells[columns[field]];
-      return written && (field === "text" || !PLACEHOLDER.test(written)) ? read(written) : null;
-    };
-    const submittedAt = optional("date", (written) => whenOf(written, "date"));
-    if (submittedAt === null) throw new Skip("no_date");
-    const wording = optional("category", textOf);
-    const category = wording ? CATEGORY_WORDS.get(stemsOf(wording)) : "general";
+    const cell = cellReader(columns, cells);
+    const matched = (field) => (cell(field) ? words.match(field, cell(field)) : null);
+    if (!cell("date")) throw new Skip("no_date");
+    const sent = pastMoment("date", cell("date"), cell("time"));
+    const [area, severity, category] = ["area", "severity", "category"].map(matched);
+    if (area && !area.known && !area.value) throw new Skip("area", cell("area"));
+    const open = openRows && isOpen(cell, words);
+    const action = open ? actionOf(cell) : null;
+    // What the report has no place for stays on it in the file's own words.
+    const unplaced = [
+      ...(severity?.value === null ? ["severity"] : []),
+      ...(open && !action ? ["owner", "due"].filter(cell) : []),
+    ];
+    const details = [...unplaced.map((field) => columns[field]), ...kept]
+      .map((at) => [table.names[at], textOf(cleaned(cells[at]))])
+      .filter(([, text]) => text);
     return {
-      submittedAt,
-      resolvedAt: optional("resolved", (written) => resolvedOf(written, submittedAt)),
-      area: optional("area", areaOf),
-      text: optional("text", textOf),
-      severity: optional("severity", severityOf),
-      category: category ?? "general",
-      ownCategory: category ? null : wording,
+      sent,
+      closed: closingOf(cell("resolved"), sent),
+      open: openRows && (open || statusWordOf(cell)) ? open : null,
+      key: textOf(cell("key"), LONGEST_KEY),
+      areaId: area?.value ?? null,
+      text: textOf(cell("text")),
+      severity: severity?.value ?? null,
+      category: category?.value ?? null,
+      ownCategory: category?.known === false ? textOf(cell("category")) : null,
+      details,
+      action,
     };
   };
 }

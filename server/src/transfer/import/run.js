@@ -1,17 +1,17 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
-import { shorten } from "@osr/domain/text";
-import { dayOf } from "../../time.js";
-import { areaFinder, storedAreas } from "./areas.js";
-import { rowIds } from "./row-ids.js";
+import { DAYS_TO_ACT } from "@osr/domain/transfer";
+import { v7 as newId } from "uuid";
+import { addDays } from "../../time.js";
+import { exportedNumberColumn, importedBetween, recogniser } from "./earlier.js";
+import { beginImport, finishImport, recordProgress } from "./history.js";
+import { createMatcher } from "./match.js";
+import { planPage } from "./plan.js";
 import { rowReader, Skip } from "./row.js";
-import { recordProgress, storeRows, unstored } from "./store.js";
-import { survey } from "./survey.js";
-import { plain } from "../sheets/heading.js";
+import { storePlans } from "./store.js";
+import { presentDates, requireAnswers, survey } from "./survey.js";
+import { createTally } from "./tally.js";
+import { inTurn } from "./turns.js";
 
-// A submission waits for at most one chunk.
 const CHUNK_ROWS = 200;
-const PREVIEW_ROWS = 5;
-const MOST_WORDINGS = 20;
 
 async function* chunksOf(rows) {
   let chunk = [];
@@ -23,80 +23,77 @@ async function* chunksOf(rows) {
   yield chunk;
 }
 
-function createTally(knownAreas, zone) {
-  const areas = areaFinder(knownAreas);
-  const newAreas = [];
-  const wordings = new Map();
-  const tally = { imported: 0, alreadyImported: 0, otherCategories: 0, skipped: [], preview: [] };
-  let [first, last] = [Infinity, -Infinity];
-  function widenRange({ submittedAt }) {
-    first = Math.min(first, submittedAt);
-    last = Math.max(last, submittedAt);
-  }
-  function countOther(wording) {
-    tally.otherCategories += 1;
-    if (wordings.size === MOST_WORDINGS || wordings.has(plain(wording))) return;
-    wordings.set(plain(wording), shorten(wording, 40));
-  }
-  function addArea(name) {
-    newAreas.push(name);
-    return areas.add({ name });
-  }
-  function countNew(row) {
-    tally.imported += 1;
-    if (row.ownCategory) countOther(row.ownCategory);
-    const area = row.area && (areas.find(row.area) ?? addArea(row.area)).name;
-    if (tally.preview.length === PREVIEW_ROWS) return;
-    const text = row.text && shorten(row.text, 100);
-    tally.preview.push({ ...row, day: dayOf(row.submittedAt, zone), area, text });
-  }
-  return {
-    skip: (row, reason) => tally.skipped.push({ row, reason }),
-    count(readable, fresh) {
-      tally.alreadyImported += readable.length - fresh.length;
-      readable.forEach(widenRange);
-      fresh.forEach(countNew);
-    },
-    result: () => ({
-      ...tally,
-      newAreas,
-      otherWordings: [...wordings.values()],
-      range: first <= last ? { from: dayOf(first, zone), to: dayOf(last, zone) } : null,
-    }),
-  };
-}
-
-/** Imports a table, or with `dryRun` only says what that would do. */
-export async function importTable(ctx, { org, t, now }, { table, scratch, query }) {
-  const knownAreas = await storedAreas(ctx.db, org.id);
-  const { columns, rows, order } = await survey(table, query, knownAreas);
-  const width = table.sheet === null ? table.names.length : Infinity;
-  const read = rowReader({ columns, width, order, zone: org.timezone, now });
-  const idOf = rowIds(scratch, org.id, order);
-  const tally = createTally(knownAreas, org.timezone);
-  let done = 0;
-
-  function readOrSkip({ number, cells }) {
-    try {
-      return Object.assign(read(cells), { row: number, id: idOf(cells) });
-    } catch (error) {
-      if (!(error instanceof Skip)) throw error;
-      tally.skip(number, t(error.key, { replace: error.values }));
-      return [];
+/** Reads every row, and pairs those that it can with the reports that they stand for. */
+async function readRows(db, { org, t, now }, { table, scratch, query }, surveyed, tally) {
+  const zone = org.timezone;
+  const read = rowReader(table, surveyed, { openRows: query.openRows, zone, now, t });
+  const matcher = createMatcher(scratch, { columns: surveyed.columns, zone });
+  const numberAt = exportedNumberColumn(table);
+  for await (const chunk of chunksOf(table.rows())) {
+    const isOurs = await recogniser(
+      db,
+      org,
+      chunk.map(({ cells }) => cells[numberAt]),
+    );
+    for (const { number, cells } of chunk) {
+      try {
+        const row = read(cells);
+        tally.read(row);
+        if (isOurs(cells[numberAt], row.sent)) tally.count({ outcome: "same" });
+        else matcher.add(number, row);
+      } catch (error) {
+        if (!(error instanceof Skip)) throw error;
+        tally.skip(number, t(error.key, { replace: error.values }));
+      }
     }
   }
-
-  const store = (readable) =>
-    ctx.write(org.id, async (tx) => {
-      if (query.importId) await recordProgress(tx, query.importId, { rows, done });
-      return storeRows(tx, readable, t);
-    });
-
-  for await (const chunk of chunksOf(table.rows())) {
-    const readable = chunk.flatMap(readOrSkip);
-    done += chunk.length;
-    await nextTurn();
-    tally.count(readable, await (query.dryRun ? unstored(ctx.db, readable) : store(readable)));
-  }
-  return { ...tally.result(), sheet: table.sheet, sheets: table.sheets };
+  // A row with a number of its own may have had its date corrected to any other.
+  const span = query.key ? { first: 0, last: now } : tally.span;
+  if (span.first <= span.last) await matcher.pairWith(importedBetween(db, org.id, span));
+  return matcher;
 }
+
+/** `carryOut` gives each page's plans to the tally, may store them, and returns the import's id. */
+async function workThrough(ctx, viewer, upload, carryOut) {
+  const { org, user, today, t } = viewer;
+  const { table, query } = upload;
+  const surveyed = await survey(ctx.db, org, table, query);
+  requireAnswers(surveyed);
+  const tally = createTally(surveyed, org.timezone);
+  const matcher = await readRows(ctx.db, viewer, upload, surveyed, tally);
+  const fallback = { ownerId: user.id, dueDate: addDays(today, DAYS_TO_ACT) };
+  const plan = (db, page) => planPage(db, org.id, page, { zone: org.timezone, fallback });
+  const importId = await carryOut({ pages: matcher.pages(), plan, tally, rows: surveyed.rows });
+  const { sheet, sheets } = table;
+  return { ...tally.result(), importId, sheet, sheets, dates: presentDates(surveyed, t) };
+}
+
+/** Says what importing a table would do. */
+export const previewImport = (ctx, viewer, upload) =>
+  workThrough(ctx, viewer, upload, async ({ pages, plan, tally }) => {
+    for await (const page of pages) (await plan(ctx.db, page)).forEach(tally.count);
+    return null;
+  });
+
+/** Imports a table, a page to a transaction, so that a submission waits for at most one page. */
+export const importTable = (ctx, viewer, upload) =>
+  inTurn(ctx, viewer.org.id, (write) =>
+    workThrough(ctx, viewer, upload, async ({ pages, plan, tally, rows }) => {
+      const { importId: id = newId(), fileName } = upload.query;
+      const { skipped, alreadyImported } = tally.result();
+      const start = { id, fileName, rows, skipped: skipped.length };
+      await write((tx) =>
+        beginImport(tx, viewer.user, { ...start, done: skipped.length + alreadyImported }),
+      );
+      for await (const page of pages) {
+        const plans = await write(async (tx) => {
+          const planned = await plan(tx.db, page);
+          await recordProgress(tx, id, planned, await storePlans(tx, id, planned, viewer.t));
+          return planned;
+        });
+        plans.forEach(tally.count);
+      }
+      await write((tx) => finishImport(tx, id));
+      return id;
+    }),
+  );

@@ -126,6 +126,18 @@ export function readDate(written) {
   return (days?.dmy || days?.mdy) && (time || !clock) ? { ...days, time } : null;
 }
 
+/** A written hour, such as "14:30", "2 p. m." or a spreadsheet's 0.25, as `readDate` gives a time. */
+export function readTime(written) {
+  const isFraction = /^0[.,]\d{1,20}$/.test(written);
+  const spelled = isFraction
+    ? serialToText(Number(written.replace(",", ".")))
+    : written.replace(
+        /^(\d\d?)(?:[.h](\d\d))?(?= ?[ap]|$)/i,
+        (all, hour, minute = "00") => `${hour}:${minute}`,
+      );
+  return (readDate(`2000-01-01 ${spelled}`) ?? readDate(written))?.time ?? null;
+}
+
 // Asking Intl for an offset is slow, and most files have many rows to a day.
 const moments = new LRUCache({
   max: 10_000,
@@ -137,21 +149,3 @@ const moments = new LRUCache({
 
 /** A day with no time counts from noon, which keeps it the same day on a phone in another zone. */
 export const momentOf = (day, time, zone) => moments.memo(`${day}T${time ?? "12:00"} ${zone}`);
-
-/** Watches a file's dates, to learn whether they put the day or the month first. */
-export function createOrderWitness() {
-  const only = new Set();
-  let doubtful = null;
-  return {
-    see(written) {
-      const date = readDate(written);
-      if (!date || date.dmy === date.mdy) return;
-      if (date.dmy && date.mdy) doubtful ??= written;
-      else only.add(date.dmy ? "dmy" : "mdy");
-      if (only.size === 2) doubtful ??= written;
-    },
-    /** `{ order }`, or `{ doubtful }` with a date that shows why it cannot be told. */
-    verdict: () =>
-      doubtful && only.size !== 1 ? { doubtful } : { order: only.has("mdy") ? "mdy" : "dmy" },
-  };
-}
