@@ -98,12 +98,11 @@ test("Undo refuses by name, and removes nothing, once people have worked on repo
     (row) => `2026-05-04,Warehouse,${row},`,
   );
   const result = await imported(admin, fileOf(...rows), QUERY);
-  const { items } = await admin.get("/reports");
-  const idOf = (wanted) => items.find(({ number }) => number === wanted).id;
-  await supervisor.post(`/reports/${idOf(1)}/comments`, { text: "It is back" });
-  await supervisor.post(`/reports/${idOf(2)}/status`, { to: "in_review" });
+  const idOf = async (number) => (await admin.get(`/reports?q=${number}`)).items[0].id;
+  await supervisor.post(`/reports/${await idOf(1)}/comments`, { text: "It is back" });
+  await supervisor.post(`/reports/${await idOf(2)}/status`, { to: "in_review" });
   const { id } = await plant.report(plant.employee);
-  await supervisor.post(`/reports/${id}/duplicate`, { originalId: idOf(4) });
+  await supervisor.post(`/reports/${id}/duplicate`, { originalId: await idOf(4) });
 
   const { status, body } = await undo(admin, result);
   assert.equal(status, 409);

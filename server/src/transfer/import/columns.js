@@ -1,3 +1,4 @@
+import { SEVERITIES } from "@osr/domain/model";
 import { shorten } from "@osr/domain/text";
 import { readDate, readTime } from "../sheets/dates.js";
 import { plain } from "../sheets/heading.js";
@@ -90,7 +91,7 @@ const RULES = [
   [
     "severity",
     /^(nivel|level)$|\b(nivel|level)\b.*\b(riesgo|risk)\b|\b(risk|accident) level\b/,
-    some(levelOf),
+    some((value) => SEVERITIES.includes(levelOf(value)?.level)),
   ],
   ["category", /^(category|categoria)$/, prose],
   [

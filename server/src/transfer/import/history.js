@@ -1,7 +1,6 @@
 import { id as anId } from "@osr/domain/fields";
 import { z } from "zod";
 import { readCursor, toPage } from "../../http/paging.js";
-import { signalMembers } from "../../live/signals.js";
 import { presentPerson } from "../../reports/present.js";
 import { toIso } from "../../time.js";
 
@@ -43,11 +42,6 @@ export async function recordProgress(tx, id, plans, areaIds) {
     updated: before.updated + count("updated"),
     areaIds: JSON.stringify([...before.areaIds, ...areaIds]),
   });
-}
-
-export async function finishImport(tx, id) {
-  await changeImport(tx, id, { finished: true });
-  signalMembers(tx, "imports");
 }
 
 /** The imports that changed something and still stand, newest first. */

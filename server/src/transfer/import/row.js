@@ -20,6 +20,10 @@ export class Skip {
   }
 }
 
+/** In CSV, cells past the heading come from an unquoted separator, which has shifted the others. */
+export const spillsOver = ({ sheet, names }, cells) =>
+  sheet === null && cells.slice(names.length).some(Boolean);
+
 const cleaned = (cell) => (cell ? tidy(cell).replace(GUARDED, "") : "");
 
 /** Gives a function from a field to what the row says for it, which is "" if nothing. */
@@ -77,7 +81,6 @@ function dateReader({ dates }, zone, now) {
 export function rowReader(table, surveyed, { openRows, zone, now, t }) {
   const { columns, kept, words } = surveyed;
   const { dateOf, pastMoment } = dateReader(surveyed, zone, now);
-  const width = table.sheet === null ? table.names.length : Infinity;
 
   function closingOf(written, sent) {
     if (!triesDate(written)) return null;
@@ -103,8 +106,7 @@ export function rowReader(table, surveyed, { openRows, zone, now, t }) {
   }
 
   return (cells) => {
-    // In CSV, cells past the heading come from an unquoted separator, which has cut a text short.
-    if (cells.slice(width).some(Boolean)) throw new Skip("extra_cells");
+    if (spillsOver(table, cells)) throw new Skip("extra_cells");
     const cell = cellReader(columns, cells);
     const matched = (field) => (cell(field) ? words.match(field, cell(field)) : null);
     if (!cell("date")) throw new Skip("no_date");

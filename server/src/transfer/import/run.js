@@ -2,7 +2,7 @@ import { DAYS_TO_ACT } from "@osr/domain/transfer";
 import { v7 as newId } from "uuid";
 import { addDays } from "../../time.js";
 import { exportedNumberColumn, importedBetween, recogniser } from "./earlier.js";
-import { beginImport, finishImport, recordProgress } from "./history.js";
+import { beginImport, changeImport, recordProgress } from "./history.js";
 import { createMatcher } from "./match.js";
 import { planPage } from "./plan.js";
 import { rowReader, Skip } from "./row.js";
@@ -93,7 +93,7 @@ export const importTable = (ctx, viewer, upload) =>
         });
         plans.forEach(tally.count);
       }
-      await write((tx) => finishImport(tx, id));
+      await write((tx) => changeImport(tx, id, { finished: true }));
       return id;
     }),
   );

@@ -4,7 +4,7 @@ import { askFor } from "../sheets/refusals.js";
 import { requireColumn } from "../sheets/table.js";
 import { storedAreas } from "./areas.js";
 import { createOrderWitness, usualOrderIn } from "./orders.js";
-import { cellReader, statusWordOf, isOpen } from "./row.js";
+import { cellReader, isOpen, spillsOver, statusWordOf } from "./row.js";
 import { createWords } from "./words.js";
 
 function columnsOf(table, query) {
@@ -40,9 +40,11 @@ export async function survey(db, org, table, query) {
   const witnesses = Object.keys(ORDER_FIELDS)
     .filter((field) => field in columns)
     .map((field) => [field, createOrderWitness()]);
-  let rows = 0;
+  let [rows, readable] = [0, 0];
   for await (const { number, cells } of table.rows()) {
     rows += 1;
+    if (spillsOver(table, cells)) continue;
+    readable += 1;
     const cell = cellReader(columns, cells);
     const open = query.openRows && isOpen(cell, words);
     for (const [field, witness] of witnesses) {
@@ -55,7 +57,7 @@ export async function survey(db, org, table, query) {
     if (open && cell("owner")) words.count("owner", cell("owner"));
   }
   const nameOf = (field) => table.names[columns[field]];
-  if (rows > 0 && !witnesses[0][1].sawDates()) {
+  if (readable > 0 && !witnesses[0][1].sawDates()) {
     throw askFor("date", "no_dates", { column: nameOf("date") });
   }
   const usual = usualOrderIn(org.country);

@@ -155,6 +155,6 @@ export const undoImport = (ctx, orgId, id) =>
     await write(async (tx) => {
       await changeImport(tx, id, { undone: true, fileName: null });
       await removeUnusedAreas(tx);
-      signalMembers(tx, "areas", "imports");
+      signalMembers(tx, "areas");
     });
   });
