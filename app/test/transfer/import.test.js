@@ -11,7 +11,7 @@ test("on a phone, a picked file is read from its copy in the cache and imported"
   const { admin } = await server.createPlant();
   await signInAs(server, admin);
   const file = new File(Paths.cache, "history.csv");
-  file.write("Fecha;Área;Descripción;Tipo\n14/03/2024;Baño;Señal caída;Acto inseguro\n");
+  file.write("Fecha;Área;Descripción;Categoría\n14/03/2024;Baño;Señal caída;Acto inseguro\n");
   const picked = (size) => ({ assets: [{ uri: file.uri, name: "history.csv", size }] });
   getDocumentAsync.mockResolvedValueOnce(picked(2 ** 30)).mockResolvedValueOnce(picked(50));
 
@@ -19,6 +19,7 @@ test("on a phone, a picked file is read from its copy in the cache and imported"
   await press("Choose a file");
   await screen.findByText(/over 100 MB/);
   await press("Choose a file");
+  await press("Continue");
   await press("Preview");
   await screen.findByText("14 Mar 2024 · Baño");
   await screen.findByText(/categories: Acto inseguro/);

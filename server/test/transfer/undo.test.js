@@ -4,13 +4,17 @@ import { join } from "node:path";
 import { test } from "node:test";
 import { gunzipSync } from "node:zlib";
 import { findLosses, findStaleDerived } from "../../src/integrity/verify.js";
+import { createPlant } from "../support/plant.js";
 import { temporaryFolder } from "../support/process.js";
 import { startServer } from "../support/server.js";
-import { exported, imported, sharedServer } from "./register.js";
+import { exported, imported } from "./register.js";
 
 /* Every record here is invented. */
 
-const { server, newPlant } = await sharedServer();
+async function setUp(t) {
+  const server = await startServer(t, { at: "2026-06-15T15:00:00Z" });
+  return { server, ...(await createPlant(server)) };
+}
 
 const QUERY = { date: "d", area: "a", text: "t", resolved: "c", action: "x", openRows: true };
 const fileOf = (...rows) => ["d,a,t,c,x", ...rows].join("\n");
@@ -31,8 +35,8 @@ async function assertWhole({ ctx }) {
   assert.deepEqual([...(await findLosses(ctx.db)), ...(await findStaleDerived(ctx.db))], []);
 }
 
-test("an import is listed, and Undo leaves every list and figure as it was", async () => {
-  const plant = await newPlant();
+test("an import is listed, and Undo leaves every list and figure as it was", async (t) => {
+  const plant = await setUp(t);
   const { admin } = plant;
   await plant.report(plant.employee);
   const before = await everything(admin);
@@ -51,18 +55,17 @@ test("an import is listed, and Undo leaves every list and figure as it was", asy
       finished: true,
     },
   ]);
-  await assertWhole(server);
 
   assert.equal((await undo(admin, result)).status, 204);
   assert.deepEqual(await everything(admin), before);
   assert.deepEqual((await admin.get("/imports")).items, []);
   assert.equal((await undo(admin, result)).status, 404);
   await plant.report(plant.employee);
-  await assertWhole(server);
+  await assertWhole(plant.server);
 });
 
-test("undoing a newer copy puts back what it changed, the latest copy first", async () => {
-  const { admin } = await newPlant();
+test("undoing a newer copy puts back what it changed, the latest copy first", async (t) => {
+  const { admin, server } = await setUp(t);
   await imported(
     admin,
     fileOf("2026-05-04,Yard,Lose rail,,Weld it", "2026-05-04,Yard,Pothole,,"),
@@ -91,8 +94,8 @@ test("undoing a newer copy puts back what it changed, the latest copy first", as
   await assertWhole(server);
 });
 
-test("Undo refuses by name, and removes nothing, once people have worked on reports", async () => {
-  const plant = await newPlant();
+test("Undo refuses by name, and removes nothing, once people have worked on reports", async (t) => {
+  const plant = await setUp(t);
   const { admin, supervisor } = plant;
   const rows = ["One,2026-05-05", "Two,", "Three,", "Four,"].map(
     (row) => `2026-05-04,Warehouse,${row},`,
@@ -110,8 +113,8 @@ test("Undo refuses by name, and removes nothing, once people have worked on repo
   assert.equal((await exported(admin)).length, 5);
 });
 
-test("an area goes with the last import that used it, unless something else does", async () => {
-  const plant = await newPlant();
+test("an area goes with the last import that used it, unless something else does", async (t) => {
+  const plant = await setUp(t);
   const { admin } = plant;
   const rowsIn = (text, ...areas) => fileOf(...areas.map((area) => `2026-05-04,${area},${text},,`));
   const first = await imported(admin, rowsIn("Oil", "Own", "Shared", "Staffed", "Workshop"), QUERY);

@@ -1,7 +1,14 @@
+export { readColumns, upload } from "./api/transfer";
 export { ColumnMatcher } from "./components/ColumnMatcher";
+export { EncodingQuestion } from "./components/EncodingQuestion";
 export { FileIntro } from "./components/FileIntro";
 export { ImportOutcome } from "./components/ImportOutcome";
 export { ImportProgress } from "./components/ImportProgress";
+export { PastImports } from "./components/PastImports";
+export { Questions } from "./components/Questions";
 export { SeparatorField } from "./components/SeparatorField";
+export { SkippedRows } from "./components/SkippedRows";
 export { useExport } from "./hooks/useExport";
 export { useImport } from "./hooks/useImport";
+export { isAnswered } from "./lib/answers";
+export { pickFile } from "./lib/pickFile";

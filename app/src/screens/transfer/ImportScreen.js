@@ -1,30 +1,31 @@
-import { ENCODINGS, IMPORT_FIELDS } from "@osr/domain/transfer";
+import { IMPORT_FIELDS, ORDER_FIELDS } from "@osr/domain/transfer";
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { errorText } from "../../api/errors";
-import {
-  Banner,
-  Button,
-  Card,
-  ChoiceButtons,
-  Row,
-  RowGroup,
-  Screen,
-  Section,
-} from "../../components";
+import { Banner, Button, Row, RowGroup, Screen, Section } from "../../components";
 import {
   ColumnMatcher,
+  EncodingQuestion,
   FileIntro,
   ImportOutcome,
   ImportProgress,
+  isAnswered,
+  PastImports,
+  Questions,
   useImport,
 } from "../../features/transfer";
 
-const SHOWN_BY_THEIR_FIELD = [...IMPORT_FIELDS, "dateOrder", "encoding"];
+const SHOWN_BY_THEIR_FIELD = {
+  file: ["encoding"],
+  columns: [...IMPORT_FIELDS, "keep", "encoding"],
+  review: Object.values(ORDER_FIELDS),
+};
+
+const changesIn = (result) => result.imported + result.updated;
 
 function Actions({ flow, navigation }) {
   const { t } = useTranslation("transfer");
-  const { step, busy } = flow;
+  const { step, busy, choices, result } = flow;
   const aside = (label, onPress) => (
     <Button grow variant="secondary" label={t(label)} disabled={busy} onPress={onPress} />
   );
@@ -33,19 +34,23 @@ function Actions({ flow, navigation }) {
   );
   if (step === "file") return main("chooseFile", flow.pick, { icon: "folder-open" });
   const [first, second] = {
-    columns: [
+    columns: () => [
       aside("otherFile", flow.pick),
-      main("preview", flow.preview, { disabled: !flow.choices.date }),
+      main("next", flow.examine, { disabled: !choices.date }),
     ],
-    preview: [
+    review: () => [
       aside("changeColumns", flow.back),
-      main("import", flow.confirm, { disabled: !flow.result?.imported }),
+      main("preview", flow.preview, { disabled: !isAnswered(choices, flow.review) }),
     ],
-    done: [
-      aside("otherFile", flow.pick),
-      main("seeAnalytics", () => navigation.navigate("Analytics", { ...flow.result.range })),
+    preview: () => [
+      aside("change", flow.back),
+      main("import", flow.confirm, { disabled: changesIn(result) === 0 }),
     ],
-  }[step];
+    done: () => [
+      aside("past.title", flow.back),
+      main("seeAnalytics", () => navigation.navigate("Analytics", { ...result.range })),
+    ],
+  }[step]();
   return (
     <>
       {first}
@@ -54,37 +59,21 @@ function Actions({ flow, navigation }) {
   );
 }
 
-function EncodingQuestion({ flow }) {
-  const { t } = useTranslation("transfer");
-  return (
-    <Card tone="amber">
-      <ChoiceButtons
-        stacked
-        label={t("encoding.label")}
-        help={t("encoding.help")}
-        value={flow.choices.encoding}
-        onChange={(encoding) => flow.reread({ encoding })}
-        options={ENCODINGS.slice(1).map((value) => ({ value, label: t(`encoding.${value}`) }))}
-      />
-    </Card>
-  );
-}
-
 export default function ImportScreen({ navigation }) {
   const { t } = useTranslation("transfer");
   const flow = useImport();
   const { step, file, result, error, storing } = flow;
   const problems = error?.fields ?? {};
-  const failure = !SHOWN_BY_THEIR_FIELD.some((field) => problems[field]) && error;
+  const failure = !SHOWN_BY_THEIR_FIELD[step]?.some((field) => problems[field]) && error;
   const scroller = useRef();
   useEffect(() => {
     scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [step, storing, failure, problems.dateOrder, problems.encoding]);
+  }, [step, storing, error]);
 
   return (
     <Screen
       title={t("title")}
-      onBack={step === "preview" && !storing ? flow.back : undefined}
+      onBack={["review", "preview"].includes(step) && !flow.busy ? flow.back : undefined}
       scrollRef={scroller}
       offlineMessage={t("offline")}
       footer={<Actions {...{ flow, navigation }} />}
@@ -95,23 +84,23 @@ export default function ImportScreen({ navigation }) {
         </RowGroup>
       )}
       {failure ? <Banner tone="red" icon="alert-circle" message={errorText(failure)} /> : null}
-      {problems.encoding && <EncodingQuestion flow={flow} />}
+      {problems.encoding && (
+        <EncodingQuestion
+          value={flow.choices.encoding}
+          onChange={(encoding) => flow.reread({ encoding })}
+        />
+      )}
       {storing && <ImportProgress progress={flow.progress} />}
       {!file && <FileIntro />}
+      {!file && <PastImports />}
       {step === "columns" && (
         <Section title={t("matchColumns")}>
-          <ColumnMatcher
-            {...{ problems }}
-            table={flow.table}
-            choices={flow.choices}
-            orderQuestion={flow.orderQuestion}
-            onChoose={flow.choose}
-            onSheet={(sheet) => flow.reread({ sheet })}
-          />
+          <ColumnMatcher {...{ flow, problems }} />
         </Section>
       )}
+      {step === "review" && <Questions {...{ flow, problems }} />}
       {step === "preview" && !storing && (
-        <Section title={t(result.imported > 0 ? "checkFirst" : "nothingNew")}>
+        <Section title={t(changesIn(result) > 0 ? "checkFirst" : "nothingNew")}>
           {result.imported > 0 && !flow.choices.text && (
             <Banner tone="amber" icon="warning" title={t("noText")} message={t("noTextHint")} />
           )}

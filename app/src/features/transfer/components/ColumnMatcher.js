@@ -1,64 +1,72 @@
-import { DATE_ORDERS, IMPORT_FIELDS } from "@osr/domain/transfer";
+import { IMPORT_LIMITS, OPEN_WORK_FIELDS, REPORT_FIELDS } from "@osr/domain/transfer";
 import { useTranslation } from "react-i18next";
-import { Card, ChoiceButtons, SelectField, Text } from "../../../components";
+import { Banner, Card, SelectField, SwitchRow } from "../../../components";
 
-export function ColumnMatcher({ table, choices, problems, orderQuestion, onChoose, onSheet }) {
+const FIELD_GAP = { gap: 14 };
+
+export function ColumnMatcher({ flow, problems }) {
   const { t } = useTranslation("transfer");
+  const { table, choices } = flow;
   const columns = table.columns.map(({ name, samples }) => ({
     value: name,
     label: name,
     hint: samples.join(" · "),
   }));
   const none = { value: "", label: t("noColumn") };
-  function helpFor(field) {
-    const samples = columns.find(({ value }) => value === choices[field])?.hint;
-    // Some scales make I the worst, so this one is explained even once it is matched.
-    const explained = (!samples || field === "severity") && t(`fieldHelp.${field}`);
-    return [samples, explained].filter(Boolean).join("\n");
-  }
+  const selectFor = (field) => (
+    <SelectField
+      key={field}
+      label={t(`field.${field}`)}
+      required={field === "date"}
+      options={field === "date" ? columns : [none, ...columns]}
+      value={choices[field] ?? ""}
+      onChange={(name) => flow.chooseColumn(field, name)}
+      help={columns.find(({ value }) => value === choices[field])?.hint || t(`fieldHelp.${field}`)}
+      error={problems[field]}
+    />
+  );
+  const keep = choices.keep ?? [];
+  const matched = REPORT_FIELDS.map((field) => choices[field]);
+  const others = columns.filter(({ value }) => keep.includes(value) || !matched.includes(value));
   return (
     <>
-      {orderQuestion && (
-        <Card tone="amber">
-          <Text>{orderQuestion}</Text>
-          <ChoiceButtons
-            label={t("dateOrder.label")}
-            value={choices.dateOrder}
-            onChange={(order) => onChoose("dateOrder", order)}
-            options={DATE_ORDERS.map((value) => ({
-              value,
-              label: t(`dateOrder.${value}`),
-              hint: t(`dateOrder.${value}Example`),
-            }))}
-          />
-        </Card>
-      )}
-      <Card style={{ gap: 14 }}>
+      {table.notice && <Banner tone="amber" icon="calendar" message={table.notice} />}
+      <Card style={FIELD_GAP}>
         {table.sheets.length > 1 && (
           <SelectField
             label={t("sheet")}
             help={t("sheetHelp")}
             value={table.sheet}
             options={table.sheets.map((name) => ({ value: name, label: name }))}
-            onChange={onSheet}
+            onChange={(sheet) => flow.reread({ sheet })}
           />
         )}
-        {IMPORT_FIELDS.map((field) => (
-          <SelectField
-            key={field}
-            label={t(`field.${field}`)}
-            required={field === "date"}
-            options={field === "date" ? columns : [none, ...columns]}
-            value={choices[field] ?? ""}
-            onChange={(name) => onChoose(field, name)}
-            help={helpFor(field)}
-            error={problems[field]}
-          />
-        ))}
-        <Text variant="caption" color="muted">
-          {t("otherColumns")}
-        </Text>
+        {REPORT_FIELDS.map(selectFor)}
       </Card>
+      <Card style={FIELD_GAP}>
+        <SwitchRow
+          flush
+          label={t("openRows.label")}
+          hint={t("openRows.hint")}
+          value={choices.openRows}
+          onChange={(on) => flow.choose("openRows", on)}
+        />
+        {choices.openRows && OPEN_WORK_FIELDS.map(selectFor)}
+      </Card>
+      {others.length > 0 && (
+        <Card>
+          <SelectField
+            multiple
+            label={t("keep.label")}
+            help={t("keep.help", IMPORT_LIMITS)}
+            options={others}
+            value={keep}
+            valueLabel={t("noColumn")}
+            onChange={(names) => flow.choose("keep", names)}
+            error={problems.keep}
+          />
+        </Card>
+      )}
     </>
   );
 }

@@ -1,111 +1,99 @@
-import { useState } from "react";
+import { DAYS_TO_ACT } from "@osr/domain/transfer";
 import { useTranslation } from "react-i18next";
-import {
-  Banner,
-  Button,
-  CategoryTile,
-  FigureCard,
-  Inline,
-  Row,
-  RowGroup,
-  Section,
-  SeverityChip,
-  toast,
-} from "../../../components";
+import { Banner, FigureCard, Inline, Row, RowGroup } from "../../../components";
 import { formatDay } from "../../../helpers/dates";
 import { formatNumber } from "../../../helpers/numbers";
-import { saveFile } from "../../../helpers/saveFile";
+import { FirstReports } from "./FirstReports";
+import { SkippedRows } from "./SkippedRows";
 
-const ROWS_AT_A_TIME = 25;
 const MOST_NAMED = 12;
 
 const firstOf = (names) =>
   names.slice(0, MOST_NAMED).join(" · ") + (names.length > MOST_NAMED ? " …" : "");
 
-function SkippedRows({ skipped }) {
+function Figures({ result, done }) {
   const { t } = useTranslation("transfer");
-  const [shown, setShown] = useState(ROWS_AT_A_TIME);
-  function save() {
-    const data = skipped.map(({ row, reason }) => `${t("row", { row })}: ${reason}\r\n`).join("");
-    const name = `${t("fileName.skipped")}.txt`;
-    saveFile({ name, mimeType: "text/plain", data }).catch(toast.error);
-  }
-  return (
-    <Section
-      title={t("skippedRows")}
-      action={<Button variant="plain" icon="download" label={t("saveList")} onPress={save} />}
-    >
-      <RowGroup>
-        {skipped.slice(0, shown).map(({ row, reason }) => (
-          <Row key={row} label={t("row", { row })} hint={reason} />
-        ))}
-      </RowGroup>
-      {shown < skipped.length && (
-        <Button
-          variant="secondary"
-          label={t("common:showMore")}
-          onPress={() => setShown(shown + ROWS_AT_A_TIME)}
+  const skipped = result.skipped.length;
+  const figures = [
+    [done ? "imported" : "toImport", result.imported, "checkmark-circle", "green"],
+    [done ? "updated" : "toUpdate", result.updated, "create", "purple"],
+    ["already", result.alreadyImported, "repeat", "blue"],
+    ["skipped", skipped, "alert-circle", skipped > 0 ? "red" : "grey"],
+  ];
+  return [figures.slice(0, 2), figures.slice(2)].map((pair, at) => (
+    <Inline key={at} wrap align="stretch">
+      {pair.map(([name, count, icon, tone]) => (
+        <FigureCard
+          key={name}
+          {...{ icon, tone }}
+          label={t(`figure.${name}`)}
+          value={formatNumber(count)}
         />
-      )}
-    </Section>
-  );
+      ))}
+    </Inline>
+  ));
 }
 
-function FirstReports({ preview }) {
+/** What the whole file comes to. A date that was misread shows here first. */
+function FileFacts({ result: { range, avgDaysToClose, dates } }) {
   const { t } = useTranslation("transfer");
+  if (!range) return null;
   return (
-    <Section title={t("firstReports")}>
-      <RowGroup>
-        {preview.map(({ row, day, area, text, severity, category }) => (
-          <Row
-            key={row}
-            left={<CategoryTile category={category} />}
-            label={`${formatDay(day)} · ${area ?? t("domain:noArea")}`}
-            hint={text ?? t(`domain:category.${category}`)}
-            right={severity && <SeverityChip severity={severity} />}
-          />
-        ))}
-      </RowGroup>
-    </Section>
+    <RowGroup>
+      <Row
+        icon="calendar"
+        label={`${formatDay(range.from)} – ${formatDay(range.to)}`}
+        hint={t("range")}
+      />
+      {avgDaysToClose !== null && (
+        <Row icon="timer" label={t("daysToClose", { days: formatNumber(avgDaysToClose, 2) })} />
+      )}
+      {dates.map(({ field, column, order, example }) => (
+        <Row
+          key={field}
+          icon="swap-horizontal"
+          label={`${column}: ${t(`dateOrder.${order}`)}`}
+          hint={
+            example[order] &&
+            t("dateOrder.means", { written: example.written, day: formatDay(example[order]) })
+          }
+        />
+      ))}
+    </RowGroup>
   );
 }
 
 /** What an import would do or, when `done`, has done. */
 export function ImportOutcome({ result, done }) {
   const { t } = useTranslation("transfer");
-  const { imported, alreadyImported, otherCategories, newAreas, preview, skipped } = result;
-  const figures = [
-    [done ? "imported" : "toImport", imported, "checkmark-circle", "green"],
-    ["skipped", skipped.length, "alert-circle", skipped.length > 0 ? "red" : "grey"],
-    ["already", alreadyImported, "repeat", "blue"],
+  const { newAreas, preview, skipped } = result;
+  const notices = [
+    ["open", result.open, "blue", "file-tray"],
+    ["actionsWithoutOwner", result.actionsWithoutOwner, "amber", "person"],
+    ["actionsWithoutDate", result.actionsWithoutDate, "amber", "calendar"],
+    ["workedOn", result.workedOn, "amber", "lock-closed"],
+    ["newAreas", newAreas.length, "blue", "location", firstOf(newAreas)],
+    [
+      "otherCategories",
+      result.otherCategories,
+      "amber",
+      undefined,
+      t("otherWordings", { wordings: firstOf(result.otherWordings) }),
+    ],
   ];
   return (
     <>
-      <Inline wrap align="stretch">
-        {figures.map(([name, count, icon, tone]) => (
-          <FigureCard
+      <Figures {...{ result, done }} />
+      <FileFacts result={result} />
+      {notices
+        .filter(([, count]) => count > 0)
+        .map(([name, count, tone, icon, message]) => (
+          <Banner
             key={name}
-            {...{ icon, tone }}
-            label={t(`figure.${name}`)}
-            value={formatNumber(count)}
+            {...{ tone, icon, message }}
+            title={t(name, { count, days: DAYS_TO_ACT })}
           />
         ))}
-      </Inline>
-      {newAreas.length > 0 && (
-        <Banner
-          tone="blue"
-          icon="location"
-          title={t("newAreas", { count: newAreas.length })}
-          message={firstOf(newAreas)}
-        />
-      )}
-      {otherCategories > 0 && (
-        <Banner
-          tone="amber"
-          title={t("otherCategories", { count: otherCategories })}
-          message={t("otherWordings", { wordings: firstOf(result.otherWordings) })}
-        />
-      )}
       {!done && preview.length > 0 && <FirstReports preview={preview} />}
       {skipped.length > 0 && <SkippedRows skipped={skipped} />}
     </>

@@ -1,26 +1,11 @@
-import { IMPORT_LIMITS, MEGABYTE } from "@osr/domain/transfer";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
-import { getDocumentAsync } from "expo-document-picker";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import { ApiError } from "../../../api/errors";
+import { catchUp } from "../../../api/catchUp";
 import { newId } from "../../../helpers/newId";
-import { fetchImportProgress, importReports, readColumns } from "../api/transfer";
-import { readPickedFile } from "../lib/readPickedFile";
-
-const CHANGED_BY_IMPORT = ["analytics", "areas", "reports"];
-
-/** The picked file as `{ name, bytes }`, or null if the user backs out. */
-async function pickFile(t) {
-  // Phones give CSV files all sorts of types, so the server is the one to judge.
-  const { assets } = await getDocumentAsync({ base64: false });
-  const asset = assets?.[0];
-  if (!asset) return null;
-  if (asset.size > IMPORT_LIMITS.megabytes * MEGABYTE) {
-    throw new ApiError("refused", { reason: t("tooLarge", IMPORT_LIMITS) });
-  }
-  return { name: asset.name, bytes: await readPickedFile(asset) };
-}
+import { fetchImportProgress, importReports, readColumns, reviewImport } from "../api/transfer";
+import { hasQuestions, withOrders, withoutAnswers } from "../lib/answers";
+import { pickFile } from "../lib/pickFile";
+import { CHANGED_BY_IMPORT } from "./usePastImports";
 
 function useProgress(importId) {
   const { data } = useQuery({
@@ -35,18 +20,16 @@ function useProgress(importId) {
 }
 
 /**
- * The steps of an import: "file", "columns", "preview" and "done". `choices` is what the server is
- * told: how to read the file, and which column stands for what.
+ * The steps of an import: "file", "columns", "review", "preview" and "done". `choices` is what the
+ * server is told: how to read the file, which column stands for what, and the answers to its questions.
  */
 export function useImport() {
-  const { t } = useTranslation("transfer");
   const queryClient = useQueryClient();
   const [state, setState] = useState({ step: "file" });
   const change = (changes) => setState((before) => ({ ...before, ...changes }));
-  const { file, choices } = state;
-  const task = useMutation({ mutationFn: ({ work }) => work(), gcTime: 0 });
-  const start = (work, importId) => task.mutate({ work, importId });
-  const importId = task.isPending ? task.variables.importId : undefined;
+  const { step, file, choices, review, importId } = state;
+  const task = useMutation({ mutationFn: (work) => work(), gcTime: 0 });
+  const storing = task.isPending && step === "preview";
 
   async function open(picked, reading) {
     change({ file: picked, choices: reading });
@@ -56,26 +39,31 @@ export function useImport() {
   }
 
   async function pick() {
-    const picked = await pickFile(t);
+    const picked = await pickFile();
     if (!picked) return;
     setState({ step: "file" });
     await open(picked, {});
   }
 
-  async function preview() {
-    const result = await importReports(file.bytes, { ...choices, dryRun: true }).catch((error) => {
-      if (error.fields?.dateOrder) change({ orderQuestion: error.fields.dateOrder });
-      throw error;
-    });
-    change({ step: "preview", result });
+  async function preview(reviewed) {
+    const settled = withOrders(choices, reviewed);
+    const result = await importReports(file.bytes, { ...settled, dryRun: true });
+    // One id for every try, so that a repeat after a lost reply is listed as the same import.
+    change({ step: "preview", review: reviewed, result, importId: newId() });
   }
 
-  async function store(id) {
+  async function examine(given) {
+    const reviewed = await reviewImport(file.bytes, given);
+    if (hasQuestions(reviewed)) change({ step: "review", review: reviewed, choices: given });
+    else await preview(reviewed);
+  }
+
+  async function store() {
+    const given = { ...withOrders(choices, review), importId, fileName: file.name };
     try {
-      const result = await importReports(file.bytes, { ...choices, importId: id });
-      change({ step: "done", result });
+      change({ step: "done", result: await importReports(file.bytes, given) });
     } finally {
-      for (const key of CHANGED_BY_IMPORT) queryClient.invalidateQueries({ queryKey: [key] });
+      catchUp(queryClient, CHANGED_BY_IMPORT);
     }
   }
 
@@ -84,20 +72,33 @@ export function useImport() {
     change(changes);
   }
 
+  const stepBefore = {
+    columns: "file",
+    review: "columns",
+    preview: review && hasQuestions(review) ? "review" : "columns",
+    done: "file",
+  }[step];
+
   return {
     ...state,
     busy: task.isPending,
     error: task.error,
-    storing: Boolean(importId),
-    progress: useProgress(importId),
-    pick: () => start(pick),
-    reread: (reading) => start(() => open(file, reading)),
-    choose: (name, value) => edit({ choices: { ...choices, [name]: value || undefined } }),
-    preview: () => start(preview),
-    back: () => edit({ step: "columns" }),
-    confirm() {
-      const id = newId();
-      start(() => store(id), id);
+    storing,
+    progress: useProgress(storing ? importId : undefined),
+    pick: () => task.mutate(pick),
+    reread: (reading) => task.mutate(() => open(file, reading)),
+    choose: (name, value) => edit({ choices: { ...choices, [name]: value } }),
+    chooseColumn: (field, name) =>
+      edit({ choices: { ...withoutAnswers(choices, field), [field]: name || undefined } }),
+    chooseWorst: (worstLevel) => task.mutate(() => examine({ ...choices, worstLevel })),
+    matchWord(field, word, value) {
+      const words = { ...choices.words, [field]: { ...choices.words?.[field], [word]: value } };
+      edit({ choices: { ...choices, words } });
     },
+    examine: () => task.mutate(() => examine(choices)),
+    preview: () => task.mutate(() => preview(review)),
+    confirm: () => task.mutate(store),
+    back: () =>
+      edit({ step: stepBefore, ...(stepBefore === "file" && { file: null, table: null }) }),
   };
 }

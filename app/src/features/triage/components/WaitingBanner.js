@@ -58,7 +58,7 @@ function whenEnded(t, report) {
       message: report.events.at(-1).note,
     };
   }
-  if (report.imported) {
+  if (report.imported && report.events.length === 0) {
     const day = report.resolvedAt && formatDay(report.resolvedAt);
     return {
       icon: "archive",
