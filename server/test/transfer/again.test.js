@@ -68,9 +68,10 @@ test("a row's own number finds its report, but not one of another register that 
     assert.deepEqual(countsOf(await imported(admin, file, KEYED)).slice(0, 2), [0, 0]);
   }
   assert.deepEqual(
-    countsOf(await imported(admin, fileOf("9,2025-01-08,Yard,Ice,"), KEYED)),
+    countsOf(await imported(admin, fileOf("9.0,2025-01-08,Yard,Ice,"), KEYED)),
     [1, 0, 0],
   );
+  assert.equal((await imported(admin, fileOf("9,2025-01-08,Yard,Ice,"), KEYED)).imported, 0);
 });
 
 test("rows that were numbered anew after an insertion keep their reports", async () => {

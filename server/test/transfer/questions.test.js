@@ -139,6 +139,7 @@ test("a rare number off the scale is no question, but another scale is", async (
     [result.imported, result.preview[0].details],
     [100, [{ label: "s", text: "44" }]],
   );
+  assert.equal((await preview("d,s\n2025-01-02,4\nTotal,14", query)).imported, 1);
   assert.ok((await questionsOn("d,s\n2025-01-02,8\n2025-01-03,4", query)).words);
 });
 

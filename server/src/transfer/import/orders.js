@@ -12,11 +12,9 @@ export function usualOrderIn(country) {
 /** Watches one column's dates, to learn whether they put the day or the month first. */
 export function createOrderWitness() {
   const seen = { dmy: { count: 0 }, mdy: { count: 0 }, either: { count: 0 } };
-  let dated = false;
 
   function see(written, row) {
     const date = readDate(written);
-    dated ||= Boolean(date);
     if (!date || date.dmy === date.mdy) return;
     const kind = seen[date.dmy && date.mdy ? "either" : date.dmy ? "dmy" : "mdy"];
     kind.count += 1;
@@ -61,7 +59,6 @@ export function createOrderWitness() {
   return {
     see,
     verdict,
-    sawDates: () => dated,
     /** A date whose meaning depends on the order, if the column has one. */
     example: () => seen.either.first ?? seen.dmy.first ?? seen.mdy.first,
   };

@@ -8,6 +8,7 @@ import { isPlaceholder } from "./vocabulary.js";
 
 const SHORTEST_TITLE = 3;
 const LONGEST_KEY = 100;
+const WHOLE_NUMBER = /^(\d+)[.,]0$/;
 const LAST_DUE_DATE = "2099-12-31";
 // The export puts an apostrophe before whatever a spreadsheet would run as a formula.
 const GUARDED = /^'(?=[=+\-@])/;
@@ -127,7 +128,7 @@ export function rowReader(table, surveyed, { openRows, zone, now, t }) {
       sent,
       closed: closingOf(cell("resolved"), sent),
       open: openRows && (open || statusWordOf(cell)) ? open : null,
-      key: textOf(cell("key"), LONGEST_KEY),
+      key: textOf(cell("key").replace(WHOLE_NUMBER, "$1"), LONGEST_KEY),
       areaId: area?.value ?? null,
       text: textOf(cell("text")),
       severity: severity?.value ?? null,

@@ -1,5 +1,6 @@
 import { IMPORT_FIELDS, OPEN_WORK_FIELDS, ORDER_FIELDS } from "@osr/domain/transfer";
 import { Refusal } from "../../refusal.js";
+import { readDate } from "../sheets/dates.js";
 import { askFor } from "../sheets/refusals.js";
 import { requireColumn } from "../sheets/table.js";
 import { storedAreas } from "./areas.js";
@@ -40,12 +41,14 @@ export async function survey(db, org, table, query) {
   const witnesses = Object.keys(ORDER_FIELDS)
     .filter((field) => field in columns)
     .map((field) => [field, createOrderWitness()]);
-  let [rows, readable] = [0, 0];
+  let [rows, dated] = [0, false];
   for await (const { number, cells } of table.rows()) {
     rows += 1;
-    if (spillsOver(table, cells)) continue;
-    readable += 1;
     const cell = cellReader(columns, cells);
+    // A row that will be left out, such as one of totals, raises no question.
+    if (!readDate(cell("date"))) continue;
+    dated = true;
+    if (spillsOver(table, cells)) continue;
     const open = query.openRows && isOpen(cell, words);
     for (const [field, witness] of witnesses) {
       if (cell(field) && (open || field !== "due")) witness.see(cell(field), number);
@@ -57,7 +60,7 @@ export async function survey(db, org, table, query) {
     if (open && cell("owner")) words.count("owner", cell("owner"));
   }
   const nameOf = (field) => table.names[columns[field]];
-  if (readable > 0 && !witnesses[0][1].sawDates()) {
+  if (rows > 0 && !dated) {
     throw askFor("date", "no_dates", { column: nameOf("date") });
   }
   const usual = usualOrderIn(org.country);

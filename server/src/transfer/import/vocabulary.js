@@ -1,4 +1,5 @@
 import { CATEGORIES, LANGUAGES, SEVERITIES } from "@osr/domain/model";
+import { fold } from "@osr/domain/text";
 import { translatorFor } from "../../texts.js";
 import { plain } from "../sheets/heading.js";
 
@@ -24,12 +25,12 @@ const SEVERITY_WORDS = lookup(SEVERITIES, (severity) => [
   ...inEveryLanguage(`domain:severity.${severity}`),
 ]);
 // "4", "4.0", "IV", and a level followed by its name: "4 - High".
-const LEVEL = /^(\d+|[ivx]+)(?:[.,]0+|\W+(\p{L}{2}[\p{L} )]*))?$/iu;
+const LEVEL = /^(\d+|[ivx]+)(?:[.,]0+|\W+(\p{L}{2}[\p{L} )]*))?$/u;
 
 /** A severity's wording as `{ level, counted, roman }`, where the level may lie off the scale. */
 export function levelOf(written) {
-  const [, count, name] = LEVEL.exec(written) ?? [];
-  const roman = ROMAN.indexOf(count?.toLowerCase()) + 1;
+  const [, count, name] = LEVEL.exec(fold(written)) ?? [];
+  const roman = ROMAN.indexOf(count) + 1;
   const level = roman || Number(count);
   const named = SEVERITY_WORDS.get(plain(count ? (name ?? "") : written));
   if (Number.isNaN(level)) return named && { level: named };
