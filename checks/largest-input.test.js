@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { bytesOf, filledValue, fitting, formOf, reportOf, WRITERS } from "./support/largest.js";
-import { soundValue } from "./support/requests.js";
+import { placesIn, soundValue, spoilt } from "./support/requests.js";
 import { watchedServer } from "./support/watched.js";
 
 const MEGABYTE = 1024 * 1024;
@@ -15,6 +15,9 @@ const MOST_MEMORY = 450;
 /** Their bodies are the ones that can be large, so a refusal must not pass for being cheap. */
 const MUST_BE_TAKEN =
   /^(POST \/reports(\/{id}\/(comments|actions))?|POST \/templates|PUT \/templates\/{id})$/;
+
+/** The rest needs those sessions, and these bodies are only a short code. */
+const ENDS_SESSIONS = /^\/auth\/(refresh|sign-out)|^\/me\/deletion/;
 
 const operationsOf = (paths) =>
   Object.entries(paths).flatMap(([pattern, verbs]) =>
@@ -59,8 +62,7 @@ test("no route's largest legal input costs much, makes danger wait, or is dear t
   for (const operation of operations) {
     const { method, pattern, requestBody } = operation;
     const schema = requestBody?.content["application/json"]?.schema;
-    // These would end the sessions that the rest needs, and their bodies are a few short codes.
-    if (!schema || /^\/auth\/(refresh|sign-out)|^\/me\/deletion/.test(pattern)) continue;
+    if (!schema || ENDS_SESSIONS.test(pattern)) continue;
     const known = world.knownIn(pattern);
     const name = `${method} ${pattern}`;
     function bodyOf(write, size) {
@@ -104,6 +106,30 @@ test("no route's largest legal input costs much, makes danger wait, or is dear t
     );
   }
   assertMemoryUnder(MOST_MEMORY);
+});
+
+test("a megabyte of marks in any one field is turned away at little cost", async (t) => {
+  const { server, world, watch } = await watchedServer(t);
+  const pile = JSON.stringify(`a@a${"\u0301\u0316".repeat(250_000)}`);
+  for (const operation of operationsOf((await server.guest.get("/openapi.json")).paths)) {
+    const schema = operation.requestBody?.content["application/json"]?.schema;
+    if (!schema || ENDS_SESSIONS.test(operation.pattern)) continue;
+    const known = world.knownIn(operation.pattern);
+    const sound = soundValue(schema, "", { known, random: () => 0 });
+    const isText = (place) => typeof place.reduce((value, key) => value[key], sound) === "string";
+    const places = [...placesIn(sound)].filter(isText);
+    const json = { "content-type": "application/json" };
+    const send = (place) =>
+      world.admin.send(
+        operation.method,
+        pathOf(operation, known),
+        Buffer.from(spoilt(sound, place, pile)),
+        json,
+      );
+    const name = `${operation.method} ${operation.pattern}`;
+    const { seconds } = await watch(name, () => Promise.all(places.map(send)));
+    assert.ok(seconds < MOST_CPU_SECONDS, `${name} took ${seconds} s of processor time`);
+  }
 });
 
 test("a hundred of the largest reports at once, and several exports of them, fit in memory", async (t) => {

@@ -52,7 +52,7 @@ export function soundValue(schema, name, { known, random }) {
   return formats[schema.format] ?? `Some words ${Math.floor(random() * 1e6)}`;
 }
 
-function* placesIn(value, path = []) {
+export function* placesIn(value, path = []) {
   yield path;
   if (typeof value !== "object" || value === null) return;
   for (const key of Object.keys(value)) yield* placesIn(value[key], [...path, key]);
@@ -60,7 +60,7 @@ function* placesIn(value, path = []) {
 
 const HOLE = "<<hole>>";
 
-function spoilt(value, path, bad) {
+export function spoilt(value, path, bad) {
   const root = { value: structuredClone(value) };
   const keys = ["value", ...path];
   const parent = keys.slice(0, -1).reduce((at, key) => at?.[key], root);

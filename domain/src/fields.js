@@ -62,7 +62,7 @@ export const email = z
   .string()
   .trim()
   .toLowerCase()
-  .max(254)
+  .max(254, { abort: true })
   .overwrite(readableAddress)
   .check(z.email({ pattern: ADDRESS }));
 export const person = z.object({ id: id.nullable(), displayName: z.string() });
