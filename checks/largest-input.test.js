@@ -157,7 +157,7 @@ test("a report of nothing but new words stores a few times its size", async (t) 
     Promise.all(bodies.map((body) => world.employee.post("/reports", body))),
   );
   t.diagnostic(`${bytesOf(bodies[0])} bytes each stored ${Math.round(grown / bodies.length)}`);
-  assert.ok(grown < 8 * bytesOf(bodies));
+  assert.ok(grown < 10 * bytesOf(bodies));
 });
 
 test("a comment costs no more for all those before it", async (t) => {

@@ -1,5 +1,6 @@
 import { fork } from "node:child_process";
 import { PHOTO_LIMITS } from "@osr/domain/photos";
+import limitTo from "p-limit";
 import { Refusal } from "../refusal.js";
 
 /*
@@ -11,10 +12,10 @@ import { Refusal } from "../refusal.js";
 // JPEG, PNG and WebP. Checked first, so that no other decoder (SVG, TIFF, …) ever sees an upload.
 const SIGNATURES = /^(ffd8ff|89504e47|52494646.{8}57454250)/;
 const IDLE_MS = 60_000;
+const inTurn = limitTo(1);
 
 let drawer;
 let idleTimer;
-let lastDrawing = Promise.resolve();
 
 function startDrawer() {
   const child = fork(new URL("drawing-process.js", import.meta.url), {
@@ -59,9 +60,7 @@ export async function prepareImage(bytes) {
   if (!Buffer.isBuffer(bytes) || !SIGNATURES.test(bytes.toString("hex", 0, 12))) {
     throw refusal("not_an_image");
   }
-  const drawing = lastDrawing.then(() => draw(bytes));
-  lastDrawing = drawing.catch(() => {});
-  const { image, refused } = await drawing;
+  const { image, refused } = await inTurn(draw, bytes);
   if (refused) throw refusal(refused);
   return image;
 }
