@@ -37,7 +37,7 @@ const requestText = (t, { number, areaName, submittedAt, topicLabel, summary, as
     summary !== topicLabel && !asked.some(({ value }) => value === summary) && summary,
     ...asked.map(({ kind, meaning, label, value }) => {
       const name = meaning ? t(`forms:meaning.${meaning}`) : label;
-      return `${name}${/[?:]$/.test(name) ? "" : ":"} ${answerText(kind, value)}`;
+      return `${name}${/[?:]$/.test(name) ? "" : ":"} ${answerText({ kind }, value)}`;
     }),
   ]
     .filter(Boolean)
