@@ -10,6 +10,7 @@ const manager = [
   ...supervisor,
   "seeAllAreas",
   "handleAllAreas",
+  "seeManagementOnly",
   "manageSchedules",
   "setResponseTimes",
 ];
@@ -28,10 +29,12 @@ export const assignedAreas = (user) => (can(user, "triage") ? user.areaIds : [])
  * @typedef {object} Reach
  * @property {string} orgId
  * @property {(string | null)[] | null} areaIds null for every report; `[null]` for "No area"
+ * @property {boolean} withManagementOnly whether it holds reports that are for management only
  */
 const reachOf = (user, everyArea) => ({
   orgId: user.orgId,
   areaIds: everyArea ? null : assignedAreas(user),
+  withManagementOnly: can(user, "seeManagementOnly"),
 });
 
 /** The reports that a person reads, whoever wrote them. */
@@ -48,22 +51,32 @@ export function narrowToArea(reach, filter) {
 }
 
 /** Whether a reach leaves none of its organisation's reports out. */
-export const isEverything = (reach) => reach.areaIds === null;
+export const isEverything = (reach) => reach.areaIds === null && reach.withManagementOnly;
 
 /** The fields of a report that the rule reads. Whatever stands in for a report must carry them. */
-export const ACCESS_FIELDS = ["orgId", "areaId", "authorId"];
+export const ACCESS_FIELDS = ["orgId", "areaId", "authorId", "managementOnly"];
 
 export const isWithin = (reach, report) =>
-  reach.orgId === report.orgId && (reach.areaIds?.includes(report.areaId) ?? true);
+  reach.orgId === report.orgId &&
+  (reach.areaIds?.includes(report.areaId) ?? true) &&
+  (reach.withManagementOnly || !report.managementOnly);
+
+/** Whether a change to a report alters who may read it, its author aside. */
+export const changesReaders = (before, after) =>
+  before.areaId !== after.areaId || before.managementOnly !== after.managementOnly;
+
+const forManagement = (audience) => `management:${audience}`;
 
 /** Names for live signals: a report is within a reach exactly when the two share an audience. */
-export const audiencesOfReach = ({ orgId, areaIds }) =>
-  areaIds?.map((areaId) => `area:${areaId}`) ?? [`everyArea:${orgId}`];
+export function audiencesOfReach({ orgId, areaIds, withManagementOnly }) {
+  const places = areaIds?.map((areaId) => `area:${areaId}`) ?? [`everyArea:${orgId}`];
+  return withManagementOnly ? [...places, ...places.map(forManagement)] : places;
+}
 
-export const audiencesOfReport = ({ orgId, areaId }) => [
-  `everyArea:${orgId}`,
-  ...(areaId ? [`area:${areaId}`] : []),
-];
+export function audiencesOfReport({ orgId, areaId, managementOnly }) {
+  const places = [`everyArea:${orgId}`, ...(areaId ? [`area:${areaId}`] : [])];
+  return managementOnly ? places.map(forManagement) : places;
+}
 
 export const wroteReport = (user, report) => report.authorId === user.id;
 

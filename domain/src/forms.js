@@ -46,6 +46,7 @@ export const template = z.object({
   category: z.enum(CATEGORIES),
   version: z.number(),
   active: z.boolean(),
+  managementOnly: z.boolean().default(false),
   starter: z.enum(STARTERS).nullable().describe("The starter form that it began as"),
   language: z.enum(LANGUAGES).nullable().describe("That of the starter form"),
   questions: z.array(question),
@@ -112,6 +113,10 @@ export const templateInput = z.object({
   title: text(1, 120),
   description: text(0, 300).nullish(),
   category: z.enum(CATEGORIES),
+  managementOnly: z
+    .boolean()
+    .optional()
+    .describe("Keeps all its reports from supervisors; an edit that leaves it out changes nothing"),
   questions: z
     .array(questionInput)
     .min(1)

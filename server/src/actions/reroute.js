@@ -1,11 +1,12 @@
+import { changesReaders } from "@osr/domain/access";
 import { signal, signalReport } from "../live/signals.js";
 
-/** Takes a report's actions along to its new area. */
+/** Takes a report's actions along to its new readers. */
 export async function rerouteActions(tx, before, after) {
-  if (before.areaId === after.areaId) return;
+  if (!changesReaders(before, after)) return;
   const moved = await tx.db
     .updateTable("actions")
-    .set({ areaId: after.areaId })
+    .set({ areaId: after.areaId, managementOnly: after.managementOnly })
     .where("reportId", "=", after.id)
     .returning("ownerId")
     .execute();

@@ -20,6 +20,7 @@ export async function insertAction(tx, report, given) {
     orgId: report.orgId,
     reportId: report.id,
     areaId: report.areaId,
+    managementOnly: report.managementOnly,
     round: report.round,
     clientId: given.clientId ?? null,
     courseId: given.courseId ?? null,

@@ -6,7 +6,7 @@ import { prepared } from "../db/prepared.js";
 import { entry } from "./counts.js";
 
 /*
- * What analytics needs of a report fits in 35 bytes. `reportFacts` keeps those bytes for each run of
+ * What analytics needs of a report fits in 37 bytes. `reportFacts` keeps those bytes for each run of
  * 512 report numbers in one row, written in the report's own transaction, so five years are a few
  * thousand rows to read. Unlike totals by day they give exact medians and know no time zone.
  * The layout is stored data: changing it takes a migration that asks for a rebuild.
@@ -36,6 +36,8 @@ const CODED = [
   "cause",
   "fixWorked",
   "disputed",
+  "managementOnly",
+  "secondLook",
 ];
 
 // The area takes two bytes and the others one.
@@ -48,7 +50,11 @@ const blockOf = (report) => Math.floor(report.number / BLOCK);
 function encode(block, report) {
   const start = (report.number % BLOCK) * ROW;
   if (report.gone) return VACANT.copy(block.bytes, start);
-  const values = { disputed: report.round > 1, ...report };
+  const values = {
+    disputed: report.round > 1,
+    secondLook: Boolean(report.secondLookOfId),
+    ...report,
+  };
   Object.values(TIMES).forEach((time, field) => {
     block.bytes.writeDoubleLE(time(report), start + 8 * field);
   });

@@ -25,7 +25,10 @@ function strayAnswers({ questions }, answers) {
 }
 
 /** The new report that a submission asks for, or the refusal that names what is wrong with it. */
-export function reportFrom({ user, body, template, seesEarlier }, { areas, now }) {
+export function reportFrom(
+  { user, body, template, seesEarlier },
+  { areas, managementFormIds, now },
+) {
   if (!template) return invalid({ templateId: problem("unknown_form") });
   const isArea = (id) => areas.has(id);
   const { answers, problems } = checkAnswers(template.questions, valuesOf(body.answers), isArea);
@@ -36,11 +39,15 @@ export function reportFrom({ user, body, template, seesEarlier }, { areas, now }
 
   const content = contentOf(template, answers);
   const choice = { chosenAreaId: content.areaId ?? body.areaId, confidential: body.confidential };
+  // A report that waited on a phone follows the stricter of its own version and today's.
+  const wholeForm = template.managementOnly || managementFormIds.includes(template.id);
   return Object.assign(content, {
     areaId: areaOfReport(choice, user, (id) => areas.get(id)?.active),
     clientId: body.clientId,
     authorId: user.id,
     confidential: body.confidential,
+    managementOnly: wholeForm || body.managementOnly,
+    passOn: wholeForm ? "never" : null,
     submittedAt: submissionTime(body, now),
     // Losing sight of the earlier report while this one waited is no reason to refuse it.
     followUpOfId: seesEarlier ? body.followUpOfId : null,

@@ -5,6 +5,7 @@ import { dialectOf } from "../db/dialect.js";
 import { prepared } from "../db/prepared.js";
 import { notifySubmitted } from "../notifications/reports.js";
 import { fulfilReminders } from "../reminders/fulfil.js";
+import { managementForms } from "../templates/queries.js";
 import { findTemplateVersion } from "../templates/versions.js";
 import { detailOfNew, loadDetail } from "../triage/detail.js";
 import { findReport, insertEvents, insertReports } from "../reports/store.js";
@@ -33,13 +34,14 @@ const areasOf = prepared((db, orgId) =>
 async function storeBatch(tx, submissions) {
   const stored = await storedIds(tx.db, submissions);
   const areas = new Map((await areasOf(tx.db, tx.org.id)).map((area) => [area.id, area]));
+  const managementFormIds = (await managementForms(tx.db, tx.org.id)).map(({ id }) => id);
 
   const accepted = new Map();
   const refusals = new Map();
   for (const submission of submissions) {
     const key = keyOf(submission);
     if (stored.has(key) || accepted.has(key)) continue;
-    const outcome = reportFrom(submission, { areas, now: tx.now });
+    const outcome = reportFrom(submission, { areas, managementFormIds, now: tx.now });
     if (outcome instanceof Error) refusals.set(submission, outcome);
     else accepted.set(key, { submission, outcome });
   }

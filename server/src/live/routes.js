@@ -1,3 +1,4 @@
+import { changesReaders } from "@osr/domain/access";
 import { Server } from "socket.io";
 import { notSignedIn, Refusal } from "../refusal.js";
 import { HOUR } from "../time.js";
@@ -29,7 +30,7 @@ function relay(ctx, io) {
       for (const { before, after } of changes) {
         const resources = (after ?? before).category === "training_need" ? ["training"] : [];
         // Notifications name the area, and go with the report to whoever may see it.
-        if (before && after && before.areaId !== after.areaId) resources.push("notifications");
+        if (before && after && changesReaders(before, after)) resources.push("notifications");
         for (const report of [before, after].filter(Boolean)) {
           ctx.events.emit("liveSignal", roomsOfReport(report), ["reports", ...resources]);
         }

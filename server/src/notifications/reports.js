@@ -1,3 +1,4 @@
+import { changesReaders } from "@osr/domain/access";
 import { OPEN_STATUSES } from "@osr/domain/model";
 import { isUrgent, responseLevel } from "@osr/domain/notifications";
 import { insertRows } from "../db/insert.js";
@@ -8,7 +9,7 @@ import { notesFor, notify } from "./store.js";
 
 function arrivalKind(report, attended) {
   if (isUrgent(report)) return "urgent_report";
-  return attended ? "new_report" : "unattended_report";
+  return attended || report.managementOnly ? "new_report" : "unattended_report";
 }
 
 const awaitedRow = (report) => ({
@@ -107,7 +108,7 @@ export async function notifyCorrected(tx, before, after, by) {
       .where("since", ">=", since)
       .execute();
   }
-  const rerouted = before.areaId !== after.areaId;
+  const rerouted = changesReaders(before, after);
   const urgent = isUrgent(after) && OPEN_STATUSES.includes(after.status);
   const raised = urgent && !isUrgent(before);
   if (!rerouted && !raised) return;

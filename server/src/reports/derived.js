@@ -43,11 +43,12 @@ function totals(table, name, keyOf) {
  * nothing for a row that is as good as absent. `keepsMore` allows rows that no report accounts for.
  */
 export const DERIVED_TABLES = [
-  totals("reportCounts", "totals by area", ({ orgId, areaId, category, severity }) => ({
-    orgId,
-    areaKey: areaId ?? NO_AREA,
-    category,
-    severity: severity ?? 0,
+  totals("reportCounts", "totals by area", (report) => ({
+    orgId: report.orgId,
+    areaKey: report.areaId ?? NO_AREA,
+    category: report.category,
+    severity: report.severity ?? 0,
+    managementOnly: report.managementOnly,
   })),
   totals("authorCounts", "totals by author", ({ authorId }) => authorId && { authorId }),
   { table: "reportFacts", name: "analytics facts", record: recordReportChanges, spell: spellFacts },

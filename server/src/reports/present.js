@@ -23,7 +23,7 @@ export function presentPerson(viewer, person, { hidden = false } = {}) {
 const SUMMARY_COLUMNS = `seq id orgId number clientId templateId templateVersion authorId
   confidential imported areaId category severity status inboxKey summary dangerNow hazardClass topic
   topicLabel riskLevel nextDueDate needsAction duplicateOfId round fixWorked noFix submittedAt receivedAt
-  resolvedAt`
+  resolvedAt managementOnly secondLookOfId`
   .split(/\s+/)
   .map((column) => `reports.${column}`);
 
@@ -72,6 +72,8 @@ export function presentSummary(viewer, row) {
     author,
     mine,
     confidential: row.confidential,
+    managementOnly: row.managementOnly,
+    secondLook: row.secondLookOfId !== null,
     imported: row.imported,
     areaId: row.areaId,
     areaName: row.areaName,

@@ -29,8 +29,11 @@ function placeOf(eb, { orgId, areaIds }, { table, areaColumn, byAreaIndex }) {
  */
 export const within =
   (reach, table = "reports", { areaColumn = "areaId", byAreaIndex = false } = {}) =>
-  (eb) =>
-    placeOf(eb, reach, { table, areaColumn, byAreaIndex });
+  (eb) => {
+    const inPlace = placeOf(eb, reach, { table, areaColumn, byAreaIndex });
+    if (reach.withManagementOnly) return inPlace;
+    return eb.and([inPlace, eb.not(eb.ref(`${table}.managementOnly`))]);
+  };
 
 /** Makes a condition one that is never null and chooses no index, so that a better index is used. */
 export const rowByRow = (condition) => (eb) => eb.fn.coalesce(condition(eb), eb.lit(false));

@@ -1,4 +1,5 @@
 import { STARTERS } from "@osr/domain/forms";
+import { prepared } from "../db/prepared.js";
 
 /** An organisation's forms at their latest version, without the internal ones that hold imports. */
 export const currentTemplates = (db, orgId) =>
@@ -10,9 +11,17 @@ export const currentTemplates = (db, orgId) =>
         .onRef("templateVersions.version", "=", "templates.version"),
     )
     .select(["templates.id", "orgId", "templates.version", "active", "starter", "language"])
-    .select(["title", "description", "category", "questions"])
+    .select(["title", "description", "category", "managementOnly", "questions"])
     .where("orgId", "=", orgId)
     .where((eb) => eb.or([eb("starter", "is", null), eb("starter", "in", STARTERS)]));
 
 export const findTemplate = (db, orgId, id) =>
   currentTemplates(db, orgId).where("templates.id", "=", id).executeTakeFirst();
+
+/** The `id` of each form that is for management only today. */
+export const managementForms = prepared((db, orgId) =>
+  currentTemplates(db, orgId)
+    .clearSelect()
+    .select("templates.id")
+    .where("managementOnly", "=", true),
+);

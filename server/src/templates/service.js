@@ -19,6 +19,7 @@ const contentOf = (template, input) => ({
   title: input.title,
   description: input.description || null,
   category: input.category,
+  managementOnly: input.managementOnly ?? template.managementOnly ?? false,
   questions: storedQuestions(template.id, input.questions, template.questions),
 });
 

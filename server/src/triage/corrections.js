@@ -51,13 +51,18 @@ export async function correctReport(tx, user, report, { note, ...wanted }) {
   await refile(tx, user, report, { patch, areas, kind: "corrected", note });
 }
 
-/** Gives a report the severity and "danger now" of its `duplicate`, where those are higher. */
-export async function raiseUrgency(tx, user, report, duplicate) {
+/** The severity and "danger now" of a report's `duplicate` where those are higher, or else null. */
+export function higherUrgency(report, duplicate) {
   const patch = {
     ...(duplicate.severity > report.severity && { severity: duplicate.severity }),
     ...(duplicate.dangerNow && !report.dangerNow && { dangerNow: true }),
   };
-  if (Object.keys(patch).length === 0) return;
+  return Object.keys(patch).length > 0 ? patch : null;
+}
+
+export async function raiseUrgency(tx, user, report, duplicate) {
+  const patch = higherUrgency(report, duplicate);
+  if (!patch) return;
   const areas = await areasWith(tx, report.areaId);
   await refile(tx, user, report, { patch, areas, kind: "urgency_raised" });
 }

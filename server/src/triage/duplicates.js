@@ -1,10 +1,10 @@
-import { handlesReport } from "@osr/domain/access";
+import { handlesReport, seesReport } from "@osr/domain/access";
 import { FIXED_STATUSES } from "@osr/domain/model";
 import { cameAfterFix, canBeOriginal } from "@osr/domain/triage";
 import { signalReport } from "../live/signals.js";
 import { invalid } from "../refusal.js";
 import { changeReport, findReport, insertEvents } from "../reports/store.js";
-import { raiseUrgency } from "./corrections.js";
+import { higherUrgency, raiseUrgency } from "./corrections.js";
 import { requireStep } from "./guard.js";
 import { moveReport } from "../workflow/moves.js";
 import { handOverDuplicates, outcomeOf, tellOutcome } from "../workflow/outcome.js";
@@ -14,8 +14,18 @@ async function findCounterpart(tx, user, report, id) {
   return other && handlesReport(user, other) && canBeOriginal(other, report) ? other : null;
 }
 
+/** Whether a trace of `report` on `other` would be read by supervisors, to whom it must not exist. */
+const wouldShowOn = (report, other) => report.managementOnly && !other.managementOnly;
+
+/** The other report's list of links has changed, but only for those who see both. */
+const signalLinked = (tx, other, report) =>
+  signalReport(tx, wouldShowOn(report, other) ? report : other, "reports");
+
 function problemWith(original, report) {
   if (!original) return "triage:not_an_original";
+  if (wouldShowOn(original, report)) return "triage:would_show_other";
+  if (wouldShowOn(report, original) && higherUrgency(original, report))
+    return "triage:would_show_urgency";
   if (original.fixWorked === false) return "triage:original_continues";
   return cameAfterFix(report, original) ? "triage:original_fixed_before" : null;
 }
@@ -27,14 +37,15 @@ export async function markDuplicate(tx, user, report, { originalId, note }) {
   if (key) throw invalid({ originalId: { key } });
   const patch = { duplicateOfId: original.id };
   const waiting = await handOverDuplicates(tx, report, original);
-  if (waiting.some((each) => cameAfterFix(each, original))) {
+  const mayKnowOf = (each) => !each.managementOnly || seesReport(user, each);
+  if (waiting.some((each) => mayKnowOf(each) && cameAfterFix(each, original))) {
     throw invalid({ originalId: { key: "triage:duplicate_came_later" } });
   }
 
   const data = { reason: "duplicate" };
   waiting.push(await moveReport(tx, report, "rejected", { by: user, note, data, patch }));
   await raiseUrgency(tx, user, original, report);
-  signalReport(tx, original, "reports");
+  signalLinked(tx, original, report);
   if (FIXED_STATUSES.includes(original.status)) {
     await tellOutcome(tx, waiting, outcomeOf(original), user);
   }
@@ -50,7 +61,9 @@ export async function linkRepeat(tx, user, report, { earlierId }) {
   if (!earlier || !FIXED_STATUSES.includes(earlier.status)) {
     throw invalid({ earlierId: { key: "triage:not_resolved" } });
   }
+  if (wouldShowOn(earlier, report))
+    throw invalid({ earlierId: { key: "triage:would_show_other" } });
   await changeReport(tx, report, { repeatOfId: earlier.id });
   await insertEvents(tx, [{ reportId: report.id, kind: "linked_repeat", byUserId: user.id }]);
-  signalReport(tx, earlier, "reports");
+  signalLinked(tx, earlier, report);
 }

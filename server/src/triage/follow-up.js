@@ -5,11 +5,14 @@ import { insertEvents, insertReports } from "../reports/store.js";
 import { handOverDuplicates, outcomeOf, tellOutcome } from "../workflow/outcome.js";
 
 const CARRIED = `templateId templateVersion authorId confidential areaId category severity dangerNow
-  riskLevel hazardClass topic topicLabel summary original answers imported`.split(/\s+/);
+  riskLevel hazardClass topic topicLabel summary original answers imported managementOnly`.split(
+  /\s+/,
+);
 
 /**
  * The report in which the author has already taken a problem up again, if any. One that differs in
- * hiding the name is passed over: using it would show that both have the same author.
+ * hiding the name is passed over: using it would show that both have the same author. So is one that
+ * differs in being for management only, which a supervisor would notice by the missing follow-up.
  */
 async function successorOf(tx, earlier) {
   const next = await tx.db
@@ -19,9 +22,10 @@ async function successorOf(tx, earlier) {
     .where("followUpOfId", "=", earlier.id)
     .execute();
   const found = next.findLast(
-    ({ authorId, confidential, status }) =>
+    ({ authorId, confidential, managementOnly, status }) =>
       authorId === earlier.authorId &&
       confidential === earlier.confidential &&
+      managementOnly === earlier.managementOnly &&
       status !== "rejected",
   );
   return found?.fixWorked === false ? successorOf(tx, found) : found;
@@ -35,8 +39,9 @@ async function openFollowUp(tx, user, earlier, note) {
   const carried = Object.fromEntries(CARRIED.map((column) => [column, earlier[column]]));
   const risk = earlier.assessment?.risk;
   const assessment = risk ? { risk } : null;
+  const passOn = earlier.passOn === "never" ? "never" : null;
   const [report] = await insertReports(tx, [
-    { ...carried, assessment, submittedAt: tx.now, followUpOfId: earlier.id },
+    { ...carried, passOn, assessment, submittedAt: tx.now, followUpOfId: earlier.id },
   ]);
   await insertEvents(tx, [
     {

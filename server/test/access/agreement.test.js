@@ -39,6 +39,7 @@ const story = fc.record({
   author: name,
   area: fc.option(area, { freq: 4 }),
   confidential: fc.boolean(),
+  managementOnly: fc.boolean(),
   danger: fc.boolean(),
   training: fc.boolean(),
   owner: fc.option(name, { freq: 2 }),
@@ -91,10 +92,13 @@ function mayBeTold(user, note, { reports, actions }) {
 }
 
 /** Sends a report, and checks who is signalled and notified of it before anything else happens. */
-async function send(world, { author, area: index, training, confidential, danger }) {
+async function send(
+  world,
+  { author, area: index, training, confidential, managementOnly, danger },
+) {
   world.signals.length = 0;
   const template = training ? world.trainingForm : world.form;
-  const given = { area: world.areas[index], template, confidential, danger };
+  const given = { area: world.areas[index], template, confidential, managementOnly, danger };
   const { id } = await world.report(world[author], given);
   const stored = await world.records();
   const report = stored.reports.find((each) => each.id === id);
