@@ -1,8 +1,8 @@
 import { prepared } from "./prepared.js";
 
 /*
- * How many bytes someone has stored under a `key`. The count starts again when its `period` changes,
- * so no row needs clearing and a corrected clock does no harm.
+ * How many bytes someone has stored under a `key`, which ends in a space and their id. The count
+ * starts again when its `period` changes, so no row needs clearing and a corrected clock does no harm.
  */
 
 const usedRows = prepared((db, key, period) =>
@@ -34,5 +34,6 @@ const addedRows = prepared((db, key, period, bytes) =>
 export const addBytesUsed = async (db, { key, period }, bytes) =>
   (await addedRows(db, key, period, bytes))[0].bytes;
 
-export const forgetBytesUsed = (db, { key }) =>
-  db.deleteFrom("allowances").where("key", "=", key).execute();
+/** What someone has used can tell which reports they added to, and how much. */
+export const forgetAllowances = ({ db }, user) =>
+  db.deleteFrom("allowances").where("key", "like", `% ${user.id}`).execute();

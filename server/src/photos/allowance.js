@@ -1,5 +1,5 @@
 import { PHOTO_LIMITS } from "@osr/domain/photos";
-import { addBytesUsed, bytesUsed, forgetBytesUsed } from "../db/allowances.js";
+import { addBytesUsed, bytesUsed } from "../db/allowances.js";
 import { Refusal } from "../refusal.js";
 import { addDays, dayOf, startOfDay } from "../time.js";
 
@@ -18,5 +18,3 @@ export async function requireAllowance({ db, org, now }, user) {
 
 export const chargeAllowance = (tx, user, { thumbnail, full }) =>
   addBytesUsed(tx.db, allowanceOf(tx, user), thumbnail.length + full.length);
-
-export const forgetAllowance = (tx, user) => forgetBytesUsed(tx.db, allowanceOf(tx, user));

@@ -1,6 +1,6 @@
 import { addFormerMember } from "../accounts/deletion.js";
+import { forgetAllowances } from "../db/allowances.js";
 import { dropMail } from "../mail/outbox.js";
-import { forgetAllowance } from "../photos/allowance.js";
 import { fulfilReminders } from "../reminders/fulfil.js";
 import { recordDerived } from "../reports/derived.js";
 import { DAY } from "../time.js";
@@ -80,7 +80,7 @@ async function recountReminders(tx, user) {
   await fulfilReminders(tx, kept, [user]);
 }
 
-const STEPS = [unlinkFollowUps, disownReports, forgetNews, forgetAllowance, recountReminders];
+const STEPS = [unlinkFollowUps, disownReports, forgetNews, forgetAllowances, recountReminders];
 
 /**
  * Parts a user for good from what they sent in confidence. Whatever else must not be found through

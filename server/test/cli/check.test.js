@@ -3,6 +3,7 @@ import { closeSync, openSync, statSync, writeSync } from "node:fs";
 import { test } from "node:test";
 import { sql } from "kysely";
 import { withDatabase } from "../../src/cli/storage.js";
+import { cutLoose } from "../../src/sign-in/cut-loose.js";
 import { createPlant } from "../support/plant.js";
 import { inFolder, lastingDatabase, osr } from "../support/process.js";
 import { startServer } from "../support/server.js";
@@ -58,6 +59,25 @@ test("check names each kind of derived data that is out of step, and repair rest
   assert.equal(repaired.code, 0, repaired.output);
   assert.deepEqual(await replies(), before);
   await server.close();
+});
+
+test("the data stays sound through an undone import and a report parted from its author", async (t) => {
+  const place = await lastingDatabase(t);
+  const { server, org, admin, employee, report } = await servePlant(t, place);
+  const file = Buffer.from("Date,What\n2026-01-05,Loose rail\n2026-01-06,Dim lamp\n");
+  const { importId } = await admin.post("/imports/reports?date=Date&text=What&openRows=true", file);
+  const hidden = await report(employee, { confidential: true });
+  await employee.post(`/reports/${hidden.id}/comments`, { text: "Still there" });
+  await admin.delete(`/imports/${importId}`);
+  await server.ctx.write(org.id, (tx) => cutLoose(tx, employee.user));
+  const allowances = await server.ctx.db.selectFrom("allowances").select("key").execute();
+  assert.deepEqual(
+    allowances.filter(({ key }) => key.includes(employee.user.id)),
+    [],
+  );
+  await server.close();
+  const { code, output } = await osr(["check"], place);
+  assert.equal(code, 0, output);
 });
 
 test("a lost report fails the check, with or without repair", async (t) => {
