@@ -80,6 +80,10 @@ export function audiencesOfReport({ orgId, areaId, managementOnly }) {
 
 export const wroteReport = (user, report) => report.authorId === user.id;
 
+/** Its author, or whoever entered it on their behalf. */
+export const sentReport = (user, report) =>
+  wroteReport(user, report) || report.enteredById === user.id;
+
 export const overseesReport = (user, report) => isWithin(readingReach(user), report);
 
 export const handlesReport = (user, report) => isWithin(handlingReach(user), report);
@@ -124,6 +128,7 @@ const VERBS = {
     read: seesReport,
     handle: handlesReport,
     actAsAuthor: wroteReport,
+    addPhoto: sentReport,
     takePart: (user, report) => wroteReport(user, report) || handlesReport(user, report),
   },
   action: { read: seesAction, work: worksOn },

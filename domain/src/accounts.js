@@ -132,6 +132,7 @@ export const organisationChange = z
     name: orgName,
     country,
     timezone: timeZone,
+    guestReports: z.boolean(),
     emergencyInstruction: text(0, 300).nullable(),
     emergencyPhone: text(0, 30)
       .refine((typed) => typed === "" || dialLink(typed) !== null, { params: problem("phone") })
@@ -199,6 +200,7 @@ export const organisation = z.object({
   timezone: z.string(),
   emergencyInstruction: z.string().nullable(),
   emergencyPhone: z.string().nullable(),
+  guestReports: z.boolean().describe("Whether a poster's key lets someone report with no account"),
   namesVersion: z.number().describe("Rises when the name of a person or an area changes or goes"),
   createdAt: instant,
 });
@@ -225,6 +227,7 @@ export const user = member.extend({
   active: z.boolean(),
   pushEnabled: z.boolean(),
   language: language.nullable(),
+  guest: z.boolean().describe("True for someone who came in by a poster, with no account"),
   invited: z.boolean().describe("True until the first sign-in"),
 });
 

@@ -17,6 +17,7 @@ const ALSO_FOLLOWS = {
   me: [],
   members: [],
   notifications: ["actions"],
+  posters: [],
   reminders: [],
   reports: [],
   responseTimes: [],

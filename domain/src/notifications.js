@@ -7,6 +7,7 @@ const NOTIFICATION_KINDS = [
   "urgent_report",
   "unattended_report",
   "rerouted",
+  "on_behalf",
   "status",
   "comment",
   "dispute",

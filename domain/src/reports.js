@@ -3,6 +3,8 @@ import { flag, id, instant, listOf, pageQuery, person, text } from "./fields.js"
 import { answerValue } from "./forms.js";
 import { CATEGORIES, LIMITS, RISK_LEVELS, SENT_STATUSES, SEVERITIES } from "./model.js";
 
+export const GUEST_NAME_LENGTH = 80;
+
 export const submission = z.object({
   clientId: id,
   templateId: id,
@@ -16,6 +18,9 @@ export const submission = z.object({
   submittedAt: instant.nullish(),
   sentAt: instant.nullish(),
   followUpOfId: id.nullish(),
+  onBehalfOfId: id.nullish().describe("The member whose report a supervisor is entering"),
+  guestName: text(0, GUEST_NAME_LENGTH).nullish().describe("From a guest; for this report only"),
+  guestCompany: text(0, GUEST_NAME_LENGTH).nullish().describe("From a guest"),
 });
 
 export const NO_AREA = "none";
@@ -41,7 +46,7 @@ export const reportSummary = z.object({
   id,
   orgId: id,
   number: z.number(),
-  clientId: id.nullable().describe("Null for anyone but the author"),
+  clientId: id.nullable().describe("Null for anyone but the author and whoever entered it"),
   syncState: z.literal("synced"),
   templateId: id,
   templateVersion: z.number(),
@@ -53,6 +58,7 @@ export const reportSummary = z.object({
   managementOnly: z.boolean().default(false),
   secondLook: z.boolean().default(false).describe("Opened to look again at a rejected report"),
   imported: z.boolean(),
+  guest: z.boolean().default(false).describe("Sent from a poster, with no account"),
   areaId: id.nullable(),
   areaName: z.string().nullable(),
   category: z.enum(CATEGORIES),

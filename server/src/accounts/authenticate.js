@@ -4,7 +4,7 @@ import { fixed, prepared } from "../db/prepared.js";
 import { notSignedIn } from "../refusal.js";
 import { acceptInvitation } from "./joining.js";
 import { checkSession } from "./sessions.js";
-import { readAccessToken } from "./tokens.js";
+import { readAccessToken, readSendingPass } from "./tokens.js";
 
 const columnsOf = (table, names) => names.map((name) => [`${table}_${name}`, [table, name]]);
 
@@ -49,12 +49,14 @@ async function lookUp(ctx, key) {
 export async function authenticate(ctx, request) {
   const [, token] = /^Bearer (\S+)$/i.exec(request.headers.authorization) ?? [];
   if (!token) throw notSignedIn();
-  const [session, user, org] = await lookUp(ctx, await readAccessToken(ctx, token));
+  const pass = await readSendingPass(ctx, token);
+  const [session, user, org] = await lookUp(ctx, pass ?? (await readAccessToken(ctx, token)));
   checkSession(ctx, session, user);
   const identity = {
     sessionId: session.id,
     accountId: session.accountId,
     email: (user ?? session).email,
+    sendsOnly: Boolean(pass),
   };
   const invitedMeanwhile = !user && (await acceptInvitation(ctx, identity));
   return invitedMeanwhile ? authenticate(ctx, request) : { identity, user, org };

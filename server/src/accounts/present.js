@@ -4,6 +4,7 @@ import { toIso } from "../time.js";
 export const presentUser = (row) => ({
   ...row,
   invited: row.joinedAt === null,
+  guest: Boolean(row.guestKey),
   emailConfirmed: Boolean(row.emailConfirmed),
 });
 
@@ -11,4 +12,8 @@ export const presentUser = (row) => ({
 export const presentSelf = (row) =>
   presentUser(can(row, "manageOrganisation") ? row : { ...row, workerId: undefined });
 
-export const presentOrganisation = (row) => ({ ...row, createdAt: toIso(row.createdAt) });
+export const presentOrganisation = (row) => ({
+  ...row,
+  guestReports: Boolean(row.guestReports),
+  createdAt: toIso(row.createdAt),
+});

@@ -2,7 +2,7 @@ import { v7 } from "uuid";
 import { announceUser } from "./announce.js";
 import { notSignedIn, Refusal } from "../refusal.js";
 import { DAY } from "../time.js";
-import { issueTokens } from "./tokens.js";
+import { issueTokens, signSendingPass } from "./tokens.js";
 
 const IDLE_LIFE = 90 * DAY;
 
@@ -16,8 +16,7 @@ export function checkSession(ctx, session, user) {
   if (over && !ctx.config.standIn) throw notSignedIn();
 }
 
-/** `founder` is the `{ accountId, email }` of someone who has no user yet. */
-export async function startSession(ctx, user, founder) {
+async function addSession(ctx, user, founder) {
   const session = {
     id: v7(),
     ...(user ? { accountId: user.authSubject } : founder),
@@ -25,8 +24,18 @@ export async function startSession(ctx, user, founder) {
     expiresAt: ctx.now() + IDLE_LIFE,
   };
   await ctx.db.insertInto("sessions").values(session).execute();
+  return session;
+}
+
+/** `founder` is the `{ accountId, email }` of someone who has no user yet. */
+export async function startSession(ctx, user, founder) {
+  const session = await addSession(ctx, user, founder);
   return { ...(await issueTokens(ctx, session)), userId: user?.id ?? null };
 }
+
+/** A pass has a session of its own, which outlives a sign-out and ends with the account's others. */
+export const startSendingPass = async (ctx, user) =>
+  signSendingPass(ctx, await addSession(ctx, user));
 
 /** A claim is what a refresh token or a browser's cookies prove, or null. */
 const findSession = (ctx, claim) =>

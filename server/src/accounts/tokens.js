@@ -37,6 +37,16 @@ export async function readAccessToken(ctx, token) {
   return id;
 }
 
+const SENDING = "sending";
+
+/** A pass lasts as long as its session. It names the session as an access token does. */
+export const signSendingPass = (ctx, { id, accountId }) =>
+  signToken(ctx, SENDING, SENDING, ctx.config.standIn ? accountId : id);
+
+/** Like `readAccessToken` for a sending pass. It gives nothing for any other token. */
+export const readSendingPass = async (ctx, token) =>
+  token.startsWith(SENDING) ? (await readToken(ctx, SENDING, token))?.[1] : undefined;
+
 /** The session and generation that a refresh token or a cookie names, or null if it is not ours. */
 export async function readRefreshToken(ctx, token, purpose = "refresh") {
   const [id, generation] = (await readToken(ctx, purpose, token)) ?? [];

@@ -11,8 +11,11 @@ import { announcePeople, announceUser } from "./announce.js";
 import { checkAreaIds } from "../areas/areas.js";
 import { nameKeyOf, pageByName } from "../areas/by-name.js";
 
+/** A condition on `users`. Guests have rows there too, and belong in no list or count of people. */
+export const isMember = (eb) => eb("users.guestKey", "is", null);
+
 export const usersOf = (db, orgId) =>
-  db.selectFrom("users").where("orgId", "=", orgId).where("deletedAt", "is", null);
+  db.selectFrom("users").where("orgId", "=", orgId).where("deletedAt", "is", null).where(isMember);
 
 /** Colleagues see a name, so a worker id never serves as one. */
 export const nameFor = ({ displayName, workerId }) =>

@@ -1,6 +1,7 @@
 import { verbsOn } from "../http/guard.js";
 import { invalid } from "../refusal.js";
 import { selectActions } from "./present.js";
+import { isMember } from "../accounts/users.js";
 
 export const findAction = (db, id) =>
   selectActions(db).where("actions.id", "=", id).executeTakeFirst();
@@ -13,6 +14,7 @@ export async function checkOwner(tx, ownerId) {
     .selectFrom("users")
     .select("id")
     .where((eb) => eb.and({ id: ownerId, orgId: tx.org.id, active: true }))
+    .where(isMember)
     .executeTakeFirst();
   if (!owner) throw invalid({ ownerId: { key: "actions:not_a_member" } });
 }

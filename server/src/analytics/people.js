@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { inArea } from "../accounts/users.js";
+import { inArea, isMember } from "../accounts/users.js";
 import { entry } from "../facts/counts.js";
 import { inAreas, rowByRow, within } from "../reports/scope.js";
 import { inCategory, reportsInView, spanOf, submittedInRange } from "./view.js";
@@ -58,6 +58,7 @@ const staffOf = (db, orgId, areas) =>
     .selectFrom("users")
     .where("users.orgId", "=", orgId)
     .where("users.active", "=", true)
+    .where(isMember)
     .$if(areas !== null, (query) => query.where((eb) => eb.or(areas.filter(Boolean).map(inArea))));
 
 /** The staff of `areas`, each with the `number` of their latest named report in view, or null. */

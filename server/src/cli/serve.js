@@ -109,11 +109,14 @@ export async function demo(options) {
   console.log("Making up a sample organisation. This takes a few seconds.");
   const { seedDemo } = await import("../demo/index.js");
   const { enrolWorkers } = await import("../demo/workers.js");
+  const { admitGuests } = await import("../demo/guests.js");
   const addresses = Object.entries(await seedDemo(app, options.language));
+  const poster = await admitGuests(app);
   await start(app, options, [
     STAND_IN_NOTE,
     "All its people and reports are invented. Open the address above and sign in as:",
     ...addresses.map(([role, email]) => `  ${role.padEnd(12)}${email}`),
     ...(await enrolWorkers(app)),
   ]);
+  console.log(`With no account, open a poster's link:\n  ${app.ctx.config.publicUrl}${poster}`);
 }

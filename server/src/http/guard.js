@@ -1,5 +1,6 @@
 import { can, may } from "@osr/domain/access";
 import { notAllowed, notFound, Refusal } from "../refusal.js";
+import { isOpenToSession } from "./narrow-sessions.js";
 
 /**
  * Lets a request in by its route's `config.access`: "public", "identity" (signed in, perhaps with
@@ -9,6 +10,7 @@ async function admit(request) {
   const { access = "member" } = request.routeOptions.config;
   if (access === "public" || request.is404) return;
   Object.assign(request, await request.server.authenticate(request));
+  if (!isOpenToSession(request)) throw notAllowed();
   if (access === "identity") return;
   if (!request.user) throw new Refusal(403, "core:no_organisation");
   if (access !== "member" && !can(request.user, access)) throw notAllowed();

@@ -1,9 +1,11 @@
+import { handlesReport } from "@osr/domain/access";
 import { checkAnswers, valuesOf } from "@osr/domain/answers";
 import { problem } from "@osr/domain/fields";
 import { areaOfReport } from "@osr/domain/routing";
 import { invalid } from "../refusal.js";
 import { DAY } from "../time.js";
 import { contentOf } from "../reports/content.js";
+import { notOwnArea } from "./on-behalf.js";
 
 const LONGEST_WAIT = 90 * DAY;
 
@@ -24,9 +26,12 @@ function strayAnswers({ questions }, answers) {
   return problems;
 }
 
+const guestNameIn = ({ guestName, guestCompany, confidential }) =>
+  (!confidential && [guestName, guestCompany].filter(Boolean).join(", ")) || null;
+
 /** The new report that a submission asks for, or the refusal that names what is wrong with it. */
 export function reportFrom(
-  { user, body, template, seesEarlier },
+  { user, author, body, template, seesEarlier },
   { areas, managementFormIds, now },
 ) {
   if (!template) return invalid({ templateId: problem("unknown_form") });
@@ -41,12 +46,20 @@ export function reportFrom(
   const choice = { chosenAreaId: content.areaId ?? body.areaId, confidential: body.confidential };
   // A report that waited on a phone follows the stricter of its own version and today's.
   const wholeForm = template.managementOnly || managementFormIds.includes(template.id);
+  const managementOnly = wholeForm || body.managementOnly;
+  const areaId = areaOfReport(choice, author, (id) => areas.get(id)?.active);
+  const onBehalf = author !== user;
+  if (onBehalf && !handlesReport(user, { orgId: user.orgId, areaId, managementOnly }))
+    return notOwnArea();
   return Object.assign(content, {
-    areaId: areaOfReport(choice, user, (id) => areas.get(id)?.active),
+    areaId,
     clientId: body.clientId,
-    authorId: user.id,
+    authorId: author.id,
+    enteredById: onBehalf ? user.id : null,
+    guest: Boolean(user.guestKey),
+    guestName: user.guestKey ? guestNameIn(body) : null,
     confidential: body.confidential,
-    managementOnly: wholeForm || body.managementOnly,
+    managementOnly,
     passOn: wholeForm ? "never" : null,
     submittedAt: submissionTime(body, now),
     // Losing sight of the earlier report while this one waited is no reason to refuse it.

@@ -10,6 +10,8 @@ import { findTemplateVersion } from "../templates/versions.js";
 import { detailOfNew, loadDetail } from "../triage/detail.js";
 import { findReport, insertEvents, insertReports } from "../reports/store.js";
 import { reportFrom } from "./submission.js";
+import { countForGuest, refusalForGuest } from "../posters/limits.js";
+import { findAuthor } from "./on-behalf.js";
 
 const LARGEST_BATCH = 64;
 
@@ -42,7 +44,9 @@ async function storeBatch(tx, submissions) {
     const key = keyOf(submission);
     if (stored.has(key) || accepted.has(key)) continue;
     const outcome = reportFrom(submission, { areas, managementFormIds, now: tx.now });
-    if (outcome instanceof Error) refusals.set(submission, outcome);
+    const refusal =
+      outcome instanceof Error ? outcome : await refusalForGuest(tx, submission.user, "reports");
+    if (refusal) refusals.set(submission, refusal);
     else accepted.set(key, { submission, outcome });
   }
 
@@ -53,22 +57,22 @@ async function storeBatch(tx, submissions) {
   );
   const events = await insertEvents(
     tx,
-    reports.map(({ id, authorId, submittedAt }) => ({
+    reports.map(({ id, authorId, enteredById, submittedAt }) => ({
       reportId: id,
       from: "draft",
       to: "submitted",
-      byUserId: authorId,
-      asAuthor: true,
+      byUserId: enteredById ?? authorId,
+      asAuthor: !enteredById,
+      data: enteredById && { reason: "on_behalf" },
       at: submittedAt,
     })),
   );
   if (reports.length > 0) {
-    await notifySubmitted(tx, reports);
-    await fulfilReminders(
-      tx,
-      reports,
-      submissions.map(({ user }) => user),
-    );
+    const authors = submissions.map(({ author }) => author);
+    const authorOf = ({ authorId }) => authors.find(({ id }) => id === authorId);
+    const mayMail = (report) => !report.guest || countForGuest(tx, authorOf(report), "urgentMail");
+    await notifySubmitted(tx, reports, mayMail);
+    await fulfilReminders(tx, reports, authors);
   }
 
   const created = new Map();
@@ -96,10 +100,11 @@ export function createSubmit(ctx) {
     const template = await findTemplateVersion(ctx.db, user.orgId, templateId, templateVersion);
     const earlier = followUpOfId && (await findReport(ctx.db, followUpOfId));
     const seesEarlier = earlier && may(user, "takePart", "report", earlier);
-    const submission = { authorId: user.id, clientId, user, body, template, seesEarlier };
+    const author = await findAuthor(ctx.db, user, body.onBehalfOfId);
+    const submission = { authorId: author.id, clientId, user, author, body, template, seesEarlier };
     const { id, report, event, areaName } = await store(user.orgId, submission);
     if (!report) return { created: false, detail: await loadDetail(ctx.db, viewer, id) };
-    const named = { authorName: user.displayName, authorActive: true, areaName, ...report };
+    const named = { authorName: author.displayName, authorActive: true, areaName, ...report };
     return { created: true, detail: detailOfNew(viewer, { report: named, template, event }) };
   };
 }

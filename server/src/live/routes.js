@@ -11,8 +11,9 @@ const ROOMS_A_MESSAGE = 100;
 async function admit(app, socket) {
   const { token } = socket.handshake.auth;
   if (typeof token !== "string") throw notSignedIn();
-  const { user } = await app.authenticate({ headers: { authorization: `Bearer ${token}` } });
-  if (!user) throw notSignedIn();
+  const headers = { authorization: `Bearer ${token}` };
+  const { identity, user } = await app.authenticate({ headers });
+  if (!user || identity.sendsOnly) throw notSignedIn();
   socket.data.rooms = roomsOfUser(user);
 }
 

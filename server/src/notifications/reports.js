@@ -32,8 +32,11 @@ const mailsFor = (report, notes) =>
 const alerted = (staff, report) =>
   idsOf([...staff.handlersOf(report), ...(isUrgent(report) ? staff.managers : [])]);
 
-/** Tells whoever is in charge of each new report, and starts its response time. */
-export async function notifySubmitted(tx, reports) {
+/**
+ * Tells whoever is in charge of each new report, and starts its response time. `mayMail(report)`
+ * can hold back an urgent report's mail, and leaves its notifications.
+ */
+export async function notifySubmitted(tx, reports, mayMail = () => true) {
   if (reports.length === 0) return;
   const staff = await loadStaff(tx);
   const notes = [];
@@ -41,9 +44,10 @@ export async function notifySubmitted(tx, reports) {
   for (const report of reports) {
     const attended = staff.isAttended(report.areaId);
     const note = { kind: arrivalKind(report, attended), reportId: report.id };
-    const own = notesFor(alerted(staff, report), report.authorId, note);
+    const own = notesFor(alerted(staff, report), report.enteredById ?? report.authorId, note);
     notes.push(...own);
-    if (isUrgent(report)) mails.push(...mailsFor(report, own));
+    if (report.enteredById) notes.push({ ...note, kind: "on_behalf", userId: report.authorId });
+    if (isUrgent(report) && (await mayMail(report))) mails.push(...mailsFor(report, own));
   }
   await notify(tx, notes);
   await queueMail(tx, mails);

@@ -1,6 +1,6 @@
 import { areaDependents } from "@osr/domain/area-dependents";
 import { OPEN_STATUSES } from "@osr/domain/model";
-import { inArea } from "../accounts/users.js";
+import { inArea, isMember } from "../accounts/users.js";
 import { areasOf } from "../areas/areas.js";
 import { idParams } from "../http/schemas.js";
 import { notFound } from "../refusal.js";
@@ -18,6 +18,7 @@ async function dependentsOf(db, orgId, areaId) {
     .selectFrom("users")
     .select(["displayName", "areaIds"])
     .where((eb) => eb.and({ orgId, active: true }))
+    .where(isMember)
     .where(inArea(areaId))
     .orderBy("nameKey")
     .execute();

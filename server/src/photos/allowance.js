@@ -4,7 +4,8 @@ import { Refusal } from "../refusal.js";
 import { addDays, dayOf, startOfDay } from "../time.js";
 
 const allowanceOf = ({ org, now }, user) => ({
-  key: `photos ${user.id}`,
+  // Guests share their poster's, since anyone can become another guest.
+  key: `photos ${user.guestKey ?? user.id}`,
   period: dayOf(now, org.timezone),
 });
 

@@ -56,8 +56,8 @@ export default async function photoRoutes(app) {
   }
   upload(
     "/reports/:id/photos/:clientId",
-    "Add a photo to one's own report",
-    onReport("actAsAuthor"),
+    "Add a photo to a report that one sent",
+    onReport("addPhoto"),
     placeOnReport,
   );
   upload(

@@ -15,7 +15,7 @@ function periodAt(schedule, time) {
 }
 
 export const isFor = ({ areaIds }, user) =>
-  areaIds.length === 0 || areaIds.some((id) => user.areaIds.includes(id));
+  !user.guestKey && (areaIds.length === 0 || areaIds.some((id) => user.areaIds.includes(id)));
 
 /** Nobody owes an occurrence from before the schedule began, or before they were invited. */
 export const owes = (schedule, user, dueAt) =>

@@ -7,6 +7,7 @@ import { lastOccurrence, nextOccurrence } from "./occurrences.js";
 import { schedulesOf } from "./queries.js";
 import { startingAt } from "./schedules.js";
 import { dropTallies, groupingOf, writeTallies } from "./tallies.js";
+import { isMember } from "../accounts/users.js";
 
 // Submissions wait for the transaction under way, so each is short and leaves room after it.
 const USERS_A_STEP = 50;
@@ -32,6 +33,7 @@ async function deliverToNextUsers(tx, schedule) {
     .selectFrom("users")
     .select(["id", "areaIds", "createdAt", "joinedAt", "active"])
     .where("orgId", "=", tx.org.id)
+    .where(isMember)
     .where("id", ">", resumed ? schedule.deliveredTo : "")
     .orderBy("id")
     .limit(USERS_A_STEP)

@@ -1,4 +1,4 @@
-import { wroteReport } from "@osr/domain/access";
+import { sentReport, wroteReport } from "@osr/domain/access";
 import { translatorFor } from "../texts.js";
 import { dayOf, toIso } from "../time.js";
 
@@ -16,14 +16,30 @@ export function presentPerson(viewer, person, { hidden = false } = {}) {
   if (hidden && person?.id !== viewer.user.id) {
     return { id: null, displayName: viewer.t("domain:nameHidden") };
   }
+  if (viewer.user?.guestKey) return { id: null, displayName: viewer.t("guests:staff") };
   if (!person?.active) return { id: null, displayName: viewer.t("domain:formerMember") };
   return { id: person.id, displayName: person.displayName };
+}
+
+/**
+ * A report's author, who is a `person` unless they are a guest. A guest gives a name with each
+ * report or none, so others get no id by which to connect two of them.
+ */
+export function presentAuthor(viewer, report, person) {
+  const hidden = report.confidential;
+  const id = person.id && person.id === viewer.user?.id ? person.id : null;
+  if (!report.guest || (hidden && !id)) return presentPerson(viewer, person, { hidden });
+  const name = report.guestName;
+  return {
+    id,
+    displayName: name ? viewer.t("guests:named", { name }) : viewer.t("guests:unnamed"),
+  };
 }
 
 const SUMMARY_COLUMNS = `seq id orgId number clientId templateId templateVersion authorId
   confidential imported areaId category severity status inboxKey summary dangerNow hazardClass topic
   topicLabel riskLevel nextDueDate needsAction duplicateOfId round fixWorked noFix submittedAt receivedAt
-  resolvedAt managementOnly secondLookOfId`
+  resolvedAt managementOnly secondLookOfId guest guestName enteredById`
   .split(/\s+/)
   .map((column) => `reports.${column}`);
 
@@ -58,12 +74,12 @@ export const summariesOf = (db, page) =>
 export function presentSummary(viewer, row) {
   const mine = wroteReport(viewer.user, row);
   const writer = { id: row.authorId, displayName: row.authorName, active: row.authorActive };
-  const author = row.imported ? null : presentPerson(viewer, writer, { hidden: row.confidential });
+  const author = row.imported ? null : presentAuthor(viewer, row, writer);
   return {
     id: row.id,
     orgId: row.orgId,
     number: row.number,
-    clientId: mine ? row.clientId : null,
+    clientId: sentReport(viewer.user, row) ? row.clientId : null,
     syncState: "synced",
     templateId: row.templateId,
     templateVersion: row.templateVersion,
@@ -75,6 +91,7 @@ export function presentSummary(viewer, row) {
     managementOnly: row.managementOnly,
     secondLook: row.secondLookOfId !== null,
     imported: row.imported,
+    guest: Boolean(row.guest),
     areaId: row.areaId,
     areaName: row.areaName,
     category: row.category,

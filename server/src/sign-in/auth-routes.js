@@ -6,10 +6,9 @@ import {
   signInRequest,
   tokenPair,
 } from "@osr/domain/accounts";
-import { presentSelf } from "../accounts/present.js";
 import { languageOf } from "../texts.js";
 import { DAY, HOUR } from "../time.js";
-import { clearCookies, intoCookies, readCookies } from "./cookies.js";
+import { clearCookies, intoCookies, readCookies, replySignedIn } from "./cookies.js";
 import { limitFlooding } from "./flooding.js";
 import { awaitsOperator } from "../accounts/joining.js";
 import { endSession, renewSession } from "../accounts/sessions.js";
@@ -66,14 +65,7 @@ export default async function authRoutes(app) {
       body: signInRequest,
       response: { 200: signedIn },
     }),
-    async (request, reply) => {
-      const { user, ...tokens } = await signIn(ctx, request.body);
-      const answer = { ...tokens, user: user ? presentSelf(user) : null };
-      if (!request.body.cookie) return answer;
-      // Once its cookies are replaced, nothing could end the browser's last session.
-      await endSession(ctx, await readCookies(ctx, request));
-      return intoCookies(ctx, reply, answer);
-    },
+    async (request, reply) => replySignedIn(ctx, request, reply, await signIn(ctx, request.body)),
   );
 
   app.post(

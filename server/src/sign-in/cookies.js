@@ -2,6 +2,8 @@ import { PASS_COOKIE } from "@osr/domain/accounts";
 import { DAY } from "../time.js";
 import { keysOf, sameSecret } from "../accounts/keys.js";
 import { readRefreshToken, signToken } from "../accounts/tokens.js";
+import { presentSelf } from "../accounts/present.js";
+import { endSession } from "../accounts/sessions.js";
 
 /*
  * A browser holds its session in two cookies, and needs both to renew it. Scripts cannot read the
@@ -26,6 +28,15 @@ export async function intoCookies(ctx, reply, tokens) {
   };
   for (const name in OPTIONS) reply.setCookie(name, cookies[name], OPTIONS[name]);
   return { ...tokens, refreshToken: null };
+}
+
+/** The reply to a sign-in, whose refresh token goes into cookies if the request asks for that. */
+export async function replySignedIn(ctx, request, reply, { user, ...tokens }) {
+  const answer = { ...tokens, user: user ? presentSelf(user) : null };
+  if (!request.body.cookie) return answer;
+  // Once its cookies are replaced, nothing could end the browser's last session.
+  await endSession(ctx, await readCookies(ctx, request));
+  return intoCookies(ctx, reply, answer);
 }
 
 export function clearCookies(reply) {

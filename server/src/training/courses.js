@@ -11,6 +11,7 @@ import { listUsers } from "../accounts/users.js";
 import { Refusal } from "../refusal.js";
 import { presentPerson } from "../reports/present.js";
 import { courseSeenBy } from "../reports/scope.js";
+import { isMember } from "../accounts/users.js";
 
 const selectCourses = (db) =>
   db
@@ -70,6 +71,7 @@ export const findPeople = async (db, orgId, ids) =>
         .selectFrom("users")
         .select(["id", "displayName", "active"])
         .where("orgId", "=", orgId)
+        .where(isMember)
         .where("id", "in", ids)
         .orderBy("active", "desc")
         .orderBy("displayName")

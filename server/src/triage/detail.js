@@ -42,7 +42,7 @@ function presentDetail(viewer, report, parts) {
 
 /** The detail of a report that was stored a moment ago, with no query. */
 export function detailOfNew(viewer, { report, template, event }) {
-  const events = [{ displayName: report.authorName, active: report.authorActive, ...event }];
+  const events = [{ displayName: viewer.user.displayName, active: true, ...event }];
   return presentDetail(viewer, report, { template, events });
 }
 

@@ -5,9 +5,8 @@ import { insertEvents, insertReports } from "../reports/store.js";
 import { handOverDuplicates, outcomeOf, tellOutcome } from "../workflow/outcome.js";
 
 const CARRIED = `templateId templateVersion authorId confidential areaId category severity dangerNow
-  riskLevel hazardClass topic topicLabel summary original answers imported managementOnly`.split(
-  /\s+/,
-);
+  riskLevel hazardClass topic topicLabel summary original answers imported managementOnly
+  guest guestName`.split(/\s+/);
 
 /**
  * The report in which the author has already taken a problem up again, if any. One that differs in

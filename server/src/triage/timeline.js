@@ -1,5 +1,5 @@
 import { fixed, prepared } from "../db/prepared.js";
-import { presentPerson } from "../reports/present.js";
+import { presentAuthor, presentPerson } from "../reports/present.js";
 import { toIso } from "../time.js";
 
 /*
@@ -8,12 +8,12 @@ import { toIso } from "../time.js";
  */
 const isHidden = (report, row) => report.confidential && row.asAuthor;
 
-const personOf = (viewer, report, row, id) =>
-  presentPerson(
-    viewer,
-    { id, displayName: row.displayName, active: row.active },
-    { hidden: isHidden(report, row) },
-  );
+function personOf(viewer, report, row, id) {
+  const person = { id, displayName: row.displayName, active: row.active };
+  const isGuest = report.guest && id === report.authorId;
+  if (isGuest) return presentAuthor(viewer, report, person);
+  return presentPerson(viewer, person, { hidden: isHidden(report, row) });
+}
 
 const rowsWithPeople = prepared((db, table, personColumn, reportId) =>
   db

@@ -73,6 +73,22 @@ export const TABLE = [
     () => Buffer.from(`Id,Area\n${randomUUID().slice(0, 8)},Yard\n`),
   ],
 
+  ["GET /posters", admins],
+  [
+    "POST /posters",
+    { ok: ["admin"], invalid: ["foreignAdmin"] },
+    null,
+    (scene) => ({ areaId: scene.warehouse.id }),
+  ],
+  ["DELETE /posters/{key}", ownAdmin, "poster"],
+  [
+    "PUT /me/poster",
+    { ok: ["visitor"] },
+    null,
+    async (scene) => ({ key: await scene.make.poster() }),
+  ],
+  ["POST /me/sending-pass", members],
+
   ["GET /templates", members],
   ["POST /templates", admins, null, FORM],
   ["GET /templates/starters", admins],
@@ -207,6 +223,8 @@ export const TABLE = [
 export const PUBLIC = [
   "GET /health",
   "GET /auth/options",
+  "GET /auth/guest",
+  "POST /auth/guest",
   "POST /auth/code",
   "POST /auth/verify",
   "POST /auth/refresh",

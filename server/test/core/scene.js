@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import sharp from "sharp";
 import { createPlant } from "../support/plant.js";
+import { addPoster, enterAsGuest } from "../guests/support.js";
 
 export const SECRET = "Warehouse secret";
 
@@ -35,6 +36,7 @@ export async function createScene(server) {
   /** Each gives the id of a new record. */
   const make = {
     anyId: randomUUID,
+    poster: () => addPoster(plant),
     area: () => plant.workshop.id,
     invitee: () =>
       idOf(admin.post("/users", { email: `${randomUUID()}@north.example`, role: "employee" })),
@@ -70,6 +72,7 @@ export async function createScene(server) {
     author,
     owner,
     newcomer,
+    visitor: await enterAsGuest(server, await addPoster(plant)),
     foreignAdmin: foreign.admin,
     guest: server.guest,
   };
@@ -82,7 +85,7 @@ export async function prepareCall(scene, name, [route, , record, given]) {
   const [method, pattern] = route.split(" ");
   const input = typeof given === "function" ? await given(scene, caller) : given;
   const path = pattern
-    .replace("{id}", await scene.make[record]?.())
+    .replace(/{(id|key)}/, await scene.make[record]?.())
     .replace("{clientId}", randomUUID());
   if (method === "GET") return () => caller.send(method, `${path}?${new URLSearchParams(input)}`);
   return (headers) => caller.send(method, path, input, headers);

@@ -1,4 +1,4 @@
-import { presentPerson } from "../../reports/present.js";
+import { presentAuthor, presentPerson } from "../../reports/present.js";
 import { localIso } from "../../time.js";
 
 const LIKE_A_FORMULA = /^[=+\-@\t\r＝＋－＠]/;
@@ -27,6 +27,7 @@ export function wordingFor(viewer) {
     code: (group, code) => code && t(`domain:${group}.${code}`),
     flag: (value) => (value === null ? null : t(value ? "domain:yes" : "domain:no")),
     moment: (time) => time && localIso(time, viewer.org.timezone).slice(0, 16).replace("T", " "),
+    guest: (report) => presentAuthor(viewer, report, {}).displayName,
     person: (person) => presentPerson(names, person).displayName,
   };
 }

@@ -9,6 +9,7 @@ import { headingsOf, rowMaker, wordingFor } from "./cells.js";
 function authorOf(row, say) {
   if (row.imported) return null;
   if (row.confidential) return say.t("domain:nameHidden");
+  if (row.guest) return say.guest(row);
   return say.person({ displayName: row.authorName, active: row.authorActive });
 }
 
@@ -33,10 +34,11 @@ const COLUMNS = {
 };
 const FIXED = Object.keys(COLUMNS).length;
 
-const SELECTED = `number category severity status confidential imported riskLevel cause
+const SELECTED =
+  `number category severity status confidential imported guest guestName riskLevel cause
   firstResponseAt resolvedAt fixWorked summary duplicateOfId templateId templateVersion answers`
-  .split(/\s+/)
-  .map((column) => `reports.${column}`);
+    .split(/\s+/)
+    .map((column) => `reports.${column}`);
 
 // Not `seenBy`: the number of an original that the asker sees only as its author would give them away.
 const originalNumber = (user) => (eb) =>

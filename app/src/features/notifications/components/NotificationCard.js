@@ -14,6 +14,7 @@ const LOOKS = {
   urgent_report: { tone: "red", icon: "warning" },
   unattended_report: { tone: "amber", icon: "help-circle" },
   rerouted: { tone: "blue", icon: "swap-horizontal" },
+  on_behalf: { tone: "blue", icon: "create" },
   comment: { tone: "teal", icon: "chatbubble" },
   dispute: { tone: "red", icon: "arrow-undo" },
   confirmation: { tone: "green", icon: "thumbs-up" },

@@ -1,0 +1,28 @@
+/* Two kinds of session are narrow: every route is closed to them unless it is listed here. */
+
+const SENDING = ["POST /reports", "PUT /reports/:id/photos/:clientId"];
+
+/** Anyone who has seen a poster can be a guest, so none of these may show people or figures. */
+const FOR_GUESTS = [
+  ...SENDING,
+  "GET /me",
+  "PUT /me/poster",
+  "GET /areas",
+  "GET /templates",
+  "GET /reports",
+  "GET /reports/counts",
+  "GET /reports/:id",
+  "POST /reports/:id/comments",
+  "POST /reports/:id/status",
+  "POST /reports/:id/confirmation",
+  "GET /photos/:id",
+  "GET /notifications",
+  "GET /notifications/unread",
+  "POST /notifications/read",
+];
+
+/** Whether the request's route is open to its kind of session. */
+export function isOpenToSession({ identity, user, method, routeOptions }) {
+  if (!identity.sendsOnly && !user?.guestKey) return true;
+  return (identity.sendsOnly ? SENDING : FOR_GUESTS).includes(`${method} ${routeOptions.url}`);
+}

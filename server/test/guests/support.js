@@ -1,0 +1,27 @@
+import { createClient } from "../support/server.js";
+
+/** Switches guest reports on, and gives the key of a new poster. */
+export async function addPoster({ admin, warehouse }, area = warehouse) {
+  await admin.patch("/org", { guestReports: true });
+  return (await admin.post("/posters", { areaId: area.id })).key;
+}
+
+export async function enterAsGuest({ url }, key) {
+  const { accessToken, ...rest } = await createClient(url).post("/auth/guest", { key });
+  return { ...createClient(url, accessToken), ...rest };
+}
+
+/** The routes that let this client past the guard, of those that need a token. */
+export async function routesOpenTo(client) {
+  const { paths } = await client.get("/openapi.json");
+  const open = [];
+  for (const [path, methods] of Object.entries(paths)) {
+    for (const [method, { security }] of Object.entries(methods)) {
+      if (security.length === 0) continue;
+      const verb = method.toUpperCase();
+      const { status } = await client.send(verb, path.replace(/{\w+}/g, "unknown"));
+      if (status !== 403) open.push(`${verb} ${path}`);
+    }
+  }
+  return open.sort();
+}
