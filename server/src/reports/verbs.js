@@ -1,5 +1,5 @@
 import { verbsOn } from "../http/guard.js";
 import { findReport } from "./store.js";
 
-/** For a route's `config.needs`: "read", "takePart", "actAsAuthor" or "handle". */
+/** For a route's `config.needs`: "read", "takePart", "actAsAuthor", "addPhoto" or "handle". */
 export const onReport = verbsOn("report", findReport);
