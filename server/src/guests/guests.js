@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { v7 } from "uuid";
 import { signal } from "../live/signals.js";
 import { posterClosed, requireOpenPoster } from "../posters/keys.js";
-import { refusalForGuest } from "../posters/limits.js";
+import { requireRoomForGuest } from "../posters/limits.js";
 import { DAY } from "../time.js";
 
 /*
@@ -13,8 +13,7 @@ import { DAY } from "../time.js";
 const atPoster = ({ key, areaId }) => ({ guestKey: key, areaIds: JSON.stringify([areaId]) });
 
 export async function addGuest(tx, poster) {
-  const refusal = await refusalForGuest(tx, { guestKey: poster.key }, "guests");
-  if (refusal) throw refusal;
+  await requireRoomForGuest(tx, { guestKey: poster.key }, "sessions");
   return tx.db
     .insertInto("users")
     .values({

@@ -6,6 +6,7 @@ import { notAllowed } from "../refusal.js";
 import { replySignedIn } from "../sign-in/cookies.js";
 import { DAY } from "../time.js";
 import { addGuest, moveGuest, removeIdleGuests } from "./guests.js";
+import { requireRoomForGuest } from "../posters/limits.js";
 
 const config = { access: "public" };
 
@@ -61,6 +62,11 @@ export default async function guestRoutes(app) {
         response: { 201: sendingPass },
       },
     },
-    async ({ user }, reply) => reply.code(201).send({ token: await startSendingPass(ctx, user) }),
+    async ({ user }, reply) => {
+      // A pass is a session, so a guest's counts toward the poster's limit.
+      if (user.guestKey)
+        await ctx.write(user.orgId, (tx) => requireRoomForGuest(tx, user, "sessions"));
+      return reply.code(201).send({ token: await startSendingPass(ctx, user) });
+    },
   );
 }

@@ -7,6 +7,7 @@ const FOR_GUESTS = [
   ...SENDING,
   "GET /me",
   "PUT /me/poster",
+  "POST /me/sending-pass",
   "GET /areas",
   "GET /templates",
   "GET /reports",

@@ -8,7 +8,7 @@ import { findOpenPoster, posterClosed } from "./keys.js";
  * which a whole crew can share. The smaller limit for each guest keeps one phone from using them up.
  */
 const EACH_HOUR = {
-  guests: { poster: 300 },
+  sessions: { poster: 300 },
   reports: { poster: 200, guest: 20 },
   comments: { poster: 300, guest: 30 },
   urgentMail: { poster: 5, guest: 2 },
@@ -37,4 +37,9 @@ export async function refusalForGuest(tx, user, kind) {
   const wait = HOUR - (tx.now % HOUR);
   const values = { minutes: Math.ceil(wait / MINUTE) };
   return new Refusal(429, "guests:poster_busy", { retryAfter: wait / 1000, values });
+}
+
+export async function requireRoomForGuest(tx, user, kind) {
+  const refusal = await refusalForGuest(tx, user, kind);
+  if (refusal) throw refusal;
 }

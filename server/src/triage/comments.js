@@ -6,7 +6,7 @@ import { notifyCommented } from "../notifications/reports.js";
 import { countGrowth } from "../reports/growth.js";
 import { changeReport } from "../reports/store.js";
 import { firstResponseAfter } from "../workflow/moves.js";
-import { refusalForGuest } from "../posters/limits.js";
+import { requireRoomForGuest } from "../posters/limits.js";
 
 const sentBefore = prepared((db, key) =>
   db
@@ -37,8 +37,7 @@ export async function addComment(tx, user, report, { text, clientId = null, asHa
     : [];
   if (sent) return { comment: sent, created: false };
 
-  const refusal = await refusalForGuest(tx, user, "comments");
-  if (refusal) throw refusal;
+  await requireRoomForGuest(tx, user, "comments");
 
   const asAuthor = wroteReport(user, report) && !(asHandler && handlesReport(user, report));
   const comment = {

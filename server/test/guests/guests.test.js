@@ -37,7 +37,7 @@ test("a guest's session is closed to every route but those for one's own reports
   assert.deepEqual(await routesOpenTo(guest), [
     ...["GET /areas", "GET /me", "GET /notifications", "GET /notifications/unread"],
     ...["GET /photos/{id}", "GET /reports", "GET /reports/counts", "GET /reports/{id}"],
-    ...["GET /templates", "POST /notifications/read", "POST /reports"],
+    ...["GET /templates", "POST /me/sending-pass", "POST /notifications/read", "POST /reports"],
     ...["comments", "confirmation", "status"].map((step) => `POST /reports/{id}/${step}`),
     ...["PUT /me/poster", "PUT /reports/{id}/photos/{clientId}"],
   ]);
