@@ -7,11 +7,10 @@ import { presentAction, selectActions } from "../actions/present.js";
 import { cancellingResolves } from "../actions/settle.js";
 import { verbsOn } from "../http/guard.js";
 import { readCursor, toPage } from "../http/paging.js";
-import { listUsers } from "../accounts/users.js";
+import { isMember, listUsers } from "../accounts/users.js";
 import { Refusal } from "../refusal.js";
 import { presentPerson } from "../reports/present.js";
 import { courseSeenBy } from "../reports/scope.js";
-import { isMember } from "../accounts/users.js";
 
 const selectCourses = (db) =>
   db
