@@ -95,3 +95,38 @@ test("a worker is enrolled, hides their name, forgets the password and sees the 
   await page.getByRole("tab", { name: "My reports" }).click();
   await expect(page.getByText("You have not sent any reports.")).toBeVisible();
 });
+
+test("a payroll is previewed and imported, and those who have left are deactivated", async ({
+  page,
+  plant,
+  signIn,
+}) => {
+  const earlier = "Id,Name\n1001,Luz Gómez\n1002,Jairo Quintero\n1003,Paola Benítez";
+  await plant.admin.post("/imports/people?workerId=Id&name=Name", Buffer.from(earlier));
+  const csv = `Tipo de documento;Cédula;Nombres;Apellidos;Cargo;Área;Rol
+CC;1.001;Luz;Gómez;Jefa de patio;Muelle;Supervisora
+CC;1.004;Óscar;Valencia;Soldador;Workshop;
+CC;;Sin;Cédula;Auxiliar;Workshop;`;
+  await signIn(plant.admin, "admin");
+  await button(page, /^Import payroll/).click();
+  const chooser = page.waitForEvent("filechooser");
+  await button(page, "Choose a file").click();
+  const buffer = Buffer.from(csv, "latin1");
+  await (await chooser).setFiles({ name: "nómina.csv", mimeType: "text/csv", buffer });
+  await page.getByRole("radio", { name: /Excel on Windows/ }).click();
+  await expect(button(page, "Worker ID: Cédula")).toBeVisible();
+  await button(page, "Preview").click();
+  for (const text of ["Employee › Supervisor · Muelle", "Óscar Valencia", "no worker ID or email"]) {
+    await expect(page.getByText(text)).toBeVisible();
+  }
+  await expectAccessible(page);
+  await button(page, "Import").click();
+  await page.getByRole("switch", { name: "Paola Benítez" }).click();
+  await button(page, "Deactivate 1 person").click();
+  await button(page, "Deactivate").click();
+  await expect(page.getByText("1 person is deactivated")).toBeVisible();
+  const { items } = await plant.admin.get("/users?active=false");
+  expect(items.map(({ displayName }) => displayName)).toEqual(["Jairo Quintero"]);
+  await button(page, "Print slips").click();
+  await expect(button(page, "Print all 3 slips")).toBeVisible();
+});

@@ -29,6 +29,7 @@ export const VISITS = {
     AdminSetup: "admin",
     Users: "admin/users",
     Invite: "admin/invite",
+    Payroll: "admin/payroll",
     Slips: "admin/slips",
     Areas: "admin/areas",
     Organisation: "admin/organisation",

@@ -7,6 +7,7 @@ import { Row, RowGroup, Section } from ".";
 const LINKS = {
   AdminSetup: { icon: "business", tone: "brand", needs: "manageOrganisation" },
   Users: { icon: "people", tone: "blue", needs: "manageOrganisation" },
+  Payroll: { icon: "id-card", tone: "purple", needs: "manageOrganisation" },
   Areas: { icon: "location", tone: "green", needs: "manageOrganisation" },
   Templates: { icon: "document-text", tone: "brand", needs: "manageForms" },
   Posters: { icon: "qr-code", tone: "teal", needs: "manageForms" },

@@ -5,6 +5,7 @@ export default {
     { name: "AdminSetup", path: "admin", needs, parent: () => "settings" },
     { name: "Users", path: "admin/users", needs, parent: () => "admin" },
     { name: "Invite", path: "admin/invite", needs, parent: () => "admin/users" },
+    { name: "Payroll", path: "admin/payroll", needs, parent: () => "admin" },
     { name: "Slips", path: "admin/slips", needs, parent: () => "admin" },
     { name: "Areas", path: "admin/areas", needs, parent: () => "admin" },
     { name: "Organisation", path: "admin/organisation", needs, parent: () => "admin" },

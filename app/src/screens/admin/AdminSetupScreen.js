@@ -30,7 +30,7 @@ export default function AdminSetupScreen({ navigation }) {
       <StorageTrouble />
       <SetupChecklist />
       <RollOut />
-      <LinkRows title={t("setup.people")} screens={["Users", "Areas"]} />
+      <LinkRows title={t("setup.people")} screens={["Users", "Payroll", "Areas"]} />
       <LinkRows
         title={t("setup.reporting")}
         screens={["Templates", "Schedules", "Posters", "ResponseTimes", "Import"]}

@@ -2,6 +2,7 @@ import { invitation, invitations, profileChange } from "@osr/domain/accounts";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, Card, FormScreen, Segments, Text, TextField, toast } from "../../components";
+import { LinkRows } from "../../components/LinkRows";
 import {
   addressesIn,
   InvitePreview,
@@ -120,6 +121,7 @@ export default function InviteScreen({ navigation }) {
         )}
         <PlacementFields form={form} />
       </Card>
+      {mode !== "one" && <LinkRows title={t("invite.wholeWorkforce")} screens={["Payroll"]} />}
       {!byWorkerId && <NoMailNotice />}
       {!byWorkerId && <MailTrouble />}
       {slip && <SlipSheet slip={slip} onClose={navigation.goBack} />}

@@ -1,6 +1,7 @@
-import { rollOut, slip } from "@osr/domain/enrolment";
+import { payrollResult, rollOut, slip } from "@osr/domain/enrolment";
 import { z } from "zod";
 import { api } from "../../../api/client";
+import { upload } from "../../transfer";
 
 const slips = z.object({ slips: z.array(slip) });
 
@@ -8,3 +9,6 @@ export const fetchRollOut = () => api.get("/users/roll-out", rollOut);
 export const issueCode = (userId) => api.post(`/users/${userId}/activation`, {}, slip);
 export const makeSlips = async (areaId) =>
   (await api.post("/users/slips", { areaId }, slips, { timeout: 120_000 })).slips;
+export const importPayroll = (bytes, choices) =>
+  upload("/imports/people", bytes, payrollResult, choices);
+export const deactivateAll = (userIds) => api.post("/users/deactivations", { userIds }, null);
