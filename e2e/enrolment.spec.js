@@ -43,6 +43,7 @@ test("a person with no email gets from a printed slip to a sent report in at mos
   await phone.getByRole("radio", { name: /^3/ }).click();
   await button(phone, "Submit").click();
   await expect.poll(async () => (await plant.supervisor.get("/reports")).items.length).toBe(1);
+  expect(phone.url()).not.toContain("activation");
   expect(await taps()).toBeLessThanOrEqual(8);
   await device.close();
 });
@@ -116,7 +117,11 @@ CC;;Sin;Cédula;Auxiliar;Workshop;`;
   await page.getByRole("radio", { name: /Excel on Windows/ }).click();
   await expect(button(page, "Worker ID: Cédula")).toBeVisible();
   await button(page, "Preview").click();
-  for (const text of ["Employee › Supervisor · Muelle", "Óscar Valencia", "no worker ID or email"]) {
+  for (const text of [
+    "Employee › Supervisor · Muelle",
+    "Óscar Valencia",
+    "no worker ID or email",
+  ]) {
     await expect(page.getByText(text)).toBeVisible();
   }
   await expectAccessible(page);

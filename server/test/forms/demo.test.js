@@ -8,6 +8,7 @@ import {
   SENT_STATUSES,
 } from "@osr/domain/model";
 import { seedDemo } from "../../src/demo/index.js";
+import { enrolWorkers } from "../../src/demo/workers.js";
 import { startServer } from "../support/server.js";
 
 // A Monday before the first shift: the longest that the staged reports can have been left waiting.
@@ -107,5 +108,17 @@ test("in Spanish the demo has the same reports and patterns, and none of the Eng
       texts.filter((text) => english.includes(text)),
       [],
     );
+  }
+});
+
+test("the demo's two ways in with no email work as it says", async () => {
+  const said = (await enrolWorkers(server.app)).join("\n");
+  const [, first, password] = /ID (\d+) with the password (\S+)/.exec(said);
+  const [, second, activationCode] = /ID (\d+) with the activation code (\S+)/.exec(said);
+  for (const body of [
+    { workerId: first, password },
+    { workerId: second, activationCode, newPassword: "tres tristes tigres" },
+  ]) {
+    assert.equal((await server.guest.post("/auth/verify", body)).user.email, null);
   }
 });

@@ -17,7 +17,7 @@ import { chooseLanguage } from "../../locales/preference";
 /** The steps that each step's links lead to. */
 const LINKS = {
   email: ["password", "received"],
-  received: ["email"],
+  received: ["email", "activate"],
   password: ["email", "forgot"],
   forgot: ["password"],
   worker: ["activate", "email"],

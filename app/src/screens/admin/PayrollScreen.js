@@ -13,11 +13,22 @@ function Actions({ flow, navigation }) {
   const { t } = useTranslation("transfer");
   const [aside, main] = {
     file: [null, ["chooseFile", flow.pick]],
-    columns: [["otherFile", flow.pick], ["preview", flow.preview]],
-    preview: [["changeColumns", flow.back], ["import", flow.confirm]],
-    done: [["otherFile", flow.pick], ["enrolment:payroll.printSlips", () => navigation.navigate("Slips")]],
+    columns: [
+      ["otherFile", flow.pick],
+      ["preview", flow.preview],
+    ],
+    preview: [
+      ["changeColumns", flow.back],
+      ["import", flow.confirm],
+    ],
+    done: [
+      ["otherFile", flow.pick],
+      ["enrolment:payroll.printSlips", () => navigation.navigate("Slips")],
+    ],
   }[flow.step];
-  const button = ([label, onPress], more) => <Button grow label={t(label)} onPress={onPress} {...more} />;
+  const button = ([label, onPress], more) => (
+    <Button grow label={t(label)} onPress={onPress} {...more} />
+  );
   return (
     <>
       {aside && button(aside, { variant: "secondary", disabled: flow.busy })}
@@ -50,13 +61,21 @@ export default function PayrollScreen({ navigation }) {
           <Row icon="document-text" tone="green" label={file.name} hint={flow.table?.sheet} />
         ) : (
           Object.entries(INTRO).map(([name, icon]) => (
-            <Row key={name} icon={icon} label={t(`payroll.intro.${name}`)} hint={t(`payroll.intro.${name}Hint`)} />
+            <Row
+              key={name}
+              icon={icon}
+              label={t(`payroll.intro.${name}`)}
+              hint={t(`payroll.intro.${name}Hint`)}
+            />
           ))
         )}
       </RowGroup>
       {failure ? <Banner tone="red" icon="alert-circle" message={errorText(failure)} /> : null}
       {problems.encoding && (
-        <EncodingQuestion value={flow.choices.encoding} onChange={(encoding) => flow.reread({ encoding })} />
+        <EncodingQuestion
+          value={flow.choices.encoding}
+          onChange={(encoding) => flow.reread({ encoding })}
+        />
       )}
       {step === "columns" && (
         <Section title={t("transfer:matchColumns")}>

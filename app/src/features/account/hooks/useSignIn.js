@@ -4,6 +4,7 @@ import { useLinkingURL } from "expo-linking";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ApiError } from "../../../api/errors";
+import { forgetLink } from "../../../helpers/incomingLink";
 import { fixedServer, invitationIn, serverAddress } from "../../../helpers/server";
 import { useForm } from "../../../hooks/useForm";
 import { useSession } from "../../../hooks/useSession";
@@ -63,6 +64,7 @@ async function signInOrActivate(input) {
 export function useSignIn() {
   const { t } = useTranslation("account");
   const session = useSession();
+  const link = useLinkingURL();
   const [step, setStep] = useState("email");
   const { next, fields, blamed } = STEPS[step];
 
@@ -81,6 +83,8 @@ export function useSignIn() {
     initial: { server: session.server ?? "", ...BLANK },
     toInput: (values) => requestOf(values, fields),
     onSubmit: async (input) => {
+      // A slip's code should not stay in the address bar.
+      if (invitationIn(link).activationCode) forgetLink();
       if (!next) return signInOrActivate(input).catch(explain);
       try {
         await requestCode(input);
@@ -99,8 +103,8 @@ export function useSignIn() {
     setStep(another);
   }
 
-  function fillFrom(link) {
-    const { server, email, activationCode } = invitationIn(link);
+  function fillFrom(anyLink) {
+    const { server, email, activationCode } = invitationIn(anyLink);
     if (server && !fixedServer()) form.set("server", server);
     if (email) form.set("email", email);
     if (!activationCode) return;
@@ -108,7 +112,6 @@ export function useSignIn() {
     goTo("activate");
   }
 
-  const link = useLinkingURL();
   const followLink = useEffectEvent(fillFrom);
   useEffect(() => followLink(link), [link]);
 

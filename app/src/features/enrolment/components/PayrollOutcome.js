@@ -2,7 +2,20 @@ import { MOST_DEACTIVATIONS } from "@osr/domain/enrolment";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { errorText } from "../../../api/errors";
-import { Banner, Button, Chip, Dialog, FigureCard, Inline, Row, RowGroup, Section, SwitchRow, Text, toast } from "../../../components";
+import {
+  Banner,
+  Button,
+  Chip,
+  Dialog,
+  FigureCard,
+  Inline,
+  Row,
+  RowGroup,
+  Section,
+  SwitchRow,
+  Text,
+  toast,
+} from "../../../components";
 import { formatNumber } from "../../../helpers/numbers";
 import { useAreaNames } from "../../areas";
 import { SkippedRows } from "../../transfer";
@@ -22,14 +35,29 @@ export function PayrollOutcome({ result, done }) {
     <>
       <Inline wrap align="stretch">
         {FIGURES.map(([name, icon, tone]) => (
-          <FigureCard key={name} {...{ icon, tone }} label={t(`payroll.figure.${name}`)} value={formatNumber(result[name])} />
+          <FigureCard
+            key={name}
+            {...{ icon, tone }}
+            label={t(`payroll.figure.${name}`)}
+            value={formatNumber(result[name])}
+          />
         ))}
       </Inline>
       {newAreas.length > 0 && (
-        <Banner tone="blue" icon="location" title={t("transfer:newAreas", { count: newAreas.length })} message={newAreas.join(" · ")} />
+        <Banner
+          tone="blue"
+          icon="location"
+          title={t("transfer:newAreas", { count: newAreas.length })}
+          message={newAreas.join(" · ")}
+        />
       )}
       {!done && missing.length > 0 && (
-        <Banner tone="amber" icon="person-remove" title={t("payroll.missing", { count: missing.length })} message={t("payroll.missingLater")} />
+        <Banner
+          tone="amber"
+          icon="person-remove"
+          title={t("payroll.missing", { count: missing.length })}
+          message={t("payroll.missingLater")}
+        />
       )}
       {done && <Leavers people={missing} />}
       {skipped.length > 0 && <SkippedRows skipped={skipped} />}
@@ -50,7 +78,12 @@ function FirstPeople({ people }) {
             key={person.row}
             label={person.displayName}
             hint={[rolesOf(person).join(" › "), ...person.areas].join(" · ")}
-            right={<Chip tone={person.isNew ? "green" : "blue"} label={t(person.isNew ? "payroll.new" : "payroll.changed")} />}
+            right={
+              <Chip
+                tone={person.isNew ? "green" : "blue"}
+                label={t(person.isNew ? "payroll.new" : "payroll.changed")}
+              />
+            }
           />
         ))}
       </RowGroup>
@@ -91,7 +124,11 @@ function Leavers({ people }) {
         ))}
       </RowGroup>
       {chosen.length > 0 && (
-        <Button variant="danger" label={t("payroll.deactivate", counted)} onPress={() => setAsking(true)} />
+        <Button
+          variant="danger"
+          label={t("payroll.deactivate", counted)}
+          onPress={() => setAsking(true)}
+        />
       )}
       <Dialog
         visible={asking}

@@ -25,7 +25,11 @@ export function usePayroll() {
     setState({ step: "file", file: picked, choices: reading });
     const table = await readColumns(picked.bytes, reading);
     const sheet = table.sheet ?? undefined;
-    change({ step: "columns", table, choices: { ...reading, sheet, ...suggestColumns(table.columns) } });
+    change({
+      step: "columns",
+      table,
+      choices: { ...reading, sheet, ...suggestColumns(table.columns) },
+    });
   }
 
   async function pick() {

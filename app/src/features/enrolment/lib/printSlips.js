@@ -12,7 +12,7 @@ const CSS = `
   @page { margin: 10mm; }
   section { display: grid; grid-template-columns: 95mm 95mm; grid-auto-rows: 62mm; break-after: page; }
   section:last-child { break-after: auto; }
-  article { box-sizing: border-box; padding: 3mm 4mm; overflow: hidden; font-size: 9pt;
+  article { box-sizing: border-box; padding: 3mm 4mm; overflow: hidden; font-size: 8pt;
     line-height: 1.25; border: 0.2mm dashed ${printTheme.colors.outline}; }
   h2, .place { margin: 0; overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
   h2 { font-size: 12pt; }

@@ -8,7 +8,8 @@ const NAMES = {
   // A job title, such as "Cargo", is not a role.
   role: /^(role|rol)$/,
   name: /\b(names?|nombres?)\b/,
-  workerId: /^(?!.*\b(tipo|type)\b).*\b(id|cedula|cc|c|documento|identificacion|dni|payroll|nomina|codigo|number)\b/,
+  workerId:
+    /^(?!.*\b(tipo|type)\b).*\b(id|cedula|cc|c|documento|identificacion|dni|payroll|nomina|codigo|number)\b/,
 };
 
 /** A guess at the column that each of a payroll's fields is in. */
