@@ -29,34 +29,35 @@ const INDEXES = `
   create index storedByKey on stored (key, text, day) where key <> '';
   create index storedByContent on stored (free, day, area, text)`;
 
-function rulesFor(scratch, agreeing) {
-  const select = (condition, limit) =>
-    scratch.prepare(`select rowid, * from stored where ${condition} limit ${limit}`);
+/** The rules that can apply: `keyed` if the file has row numbers, `sparse` if a report lacks a field. */
+function rulesFor(scratch, { keyed, sparse, agreeing }) {
+  const firstWhere = (condition, limit) =>
+    `select rowid, * from stored where ${condition} limit ${limit}`;
+  const select = (condition, limit) => scratch.prepare(firstWhere(condition, limit));
   const sameKey = select("key = :key and key <> '' and text = :text and day = :day", 1);
   const sameContent = select("free = 1 and day = :day and area = :area and text = :text", 1);
   const withKey = select("key = :key and key <> ''", MOST_CANDIDATES);
-  const nearby = select("free = 1 and day = :day and area = :area", MOST_CANDIDATES + 1);
+  const nearby = scratch.prepare(`select * from
+    (${firstWhere("free = 1 and day = :day and area = :area", MOST_CANDIDATES)})
+    where marks = :marks and abs(length(text) - length(:text)) <= 2 + length(text) * ${TYPO_SHARE}`);
   const hasTypoOf = (row) => (stored) =>
     stored.marks === row.marks && isTypo(stored.text, row.text);
   const agreesWith = (row) => (stored) =>
     (stored.day === row.day && stored.area === row.area) || (row.text && hasTypoOf(row)(stored));
-  const keyed = (rule) => (row) => row.key && rule(row);
   return [
-    keyed((row) => sameKey.get(row)),
+    keyed && ((row) => sameKey.get(row)),
     (row) => sameContent.get(row),
-    keyed((row) => withKey.all(row).find(agreesWith(row))),
+    keyed && ((row) => withKey.all(row).find(agreesWith(row))),
     // Every year's sheet may count from 1, so a number alone pairs only within the same register.
-    keyed((row) => withKey.all(row).find(({ importId }) => agreeing(importId))),
+    keyed && ((row) => withKey.all(row).find(({ importId }) => agreeing(importId))),
     // The earlier import may have gone without the description, the area or both.
-    (row) =>
-      sameContent.get({ ...row, text: "" }) ??
-      sameContent.get({ ...row, area: "" }) ??
-      sameContent.get({ ...row, area: "", text: "" }),
-    (row) => {
-      const candidates = nearby.all(row);
-      return candidates.length <= MOST_CANDIDATES && candidates.find(hasTypoOf(row));
-    },
-  ];
+    sparse &&
+      ((row) =>
+        sameContent.get({ ...row, text: "" }) ??
+        sameContent.get({ ...row, area: "" }) ??
+        sameContent.get({ ...row, area: "", text: "" })),
+    (row) => nearby.all(row).find(hasTypoOf(row)),
+  ].filter(Boolean);
 }
 
 export function createMatcher(scratch, { columns, zone }) {
@@ -113,18 +114,21 @@ export function createMatcher(scratch, { columns, zone }) {
     /** `candidates` yields pages of `{ id, importId, submittedAt, key, areaId, text }`. */
     async pairWith(candidates) {
       scratch.exec(`create index rowsByKey on rows (key) where key <> ''; ${INDEXES}`);
-      let any = false;
+      let [any, sparse] = [false, false];
       for await (const page of candidates) {
         for (const report of page) {
           const seen = comparable(report.submittedAt, report);
           const free = !seen.key || hasKey.get(seen.key) ? 1 : 0;
           addStored.run({ reportId: report.id, importId: report.importId, free, ...seen });
           any = true;
+          sparse ||= !seen.text || !seen.area;
         }
         await nextTurn();
       }
       const { note, agreeing } = createAgreement();
-      for (const rule of any ? rulesFor(scratch, agreeing) : []) {
+      for (const rule of any
+        ? rulesFor(scratch, { keyed: "key" in columns, sparse, agreeing })
+        : []) {
         for await (const page of pagesOf("key, day, area, text, marks", "reportId is null")) {
           for (const row of page) {
             const stored = rule(row);

@@ -111,12 +111,7 @@ function timeOf([, hours, minute, second = "00", half, zoneName, zoneDigits]) {
   return `${String(hour).padStart(2, "0")}:${minute}:${second}${zone}`;
 }
 
-/**
- * A written date as `{ dmy, mdy, time }`: the day that it names under each order (null where it
- * does not fit that order) and its time, if any. Null if it is no date at all.
- */
-export function readDate(written) {
-  if (written.length > LONGEST) return null;
+function parseDate(written) {
   const isSerial = /^\d{5}([.,]\d+)?$/.test(written);
   const spelled = isSerial ? (serialToText(Number(written.replace(",", "."))) ?? "") : written;
   const text = fold(spelled).replace(/\s+/g, " ").replace(/^'/, "").replace(WEEKDAY, "");
@@ -125,6 +120,15 @@ export function readDate(written) {
   const days = daysOf(clock ? text.slice(0, clock.index) : text);
   return (days?.dmy || days?.mdy) && (time || !clock) ? { ...days, time } : null;
 }
+
+// An import reads each date several times, and most files have many rows to a day.
+const parsed = new LRUCache({ max: 5000, memoMethod: (written) => parseDate(written) ?? false });
+
+/**
+ * A written date as `{ dmy, mdy, time }`: the day that it names under each order (null where it
+ * does not fit that order) and its time, if any. Null if it is no date at all.
+ */
+export const readDate = (written) => (written.length <= LONGEST && parsed.memo(written)) || null;
 
 /** A written hour, such as "14:30", "2 p. m." or a spreadsheet's 0.25, as `readDate` gives a time. */
 export function readTime(written) {

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Row, RowGroup, Text } from "../../../components";
 import { formatNumber } from "../../../helpers/numbers";
 
-const POINTS = { file: "document-text", history: "stats-chart", again: "repeat" };
+const POINTS = { file: "document-text", history: "arrow-undo", again: "repeat" };
 
 export function FileIntro() {
   const { t } = useTranslation("transfer");
