@@ -66,14 +66,14 @@ export const plainWorkerId = (typed) =>
 
 const workerId = z
   .string()
-  .max(100)
+  .max(100, { abort: true })
   .overwrite(plainWorkerId)
   .refine((value) => /^[\p{L}\d/_]{1,30}$/u.test(value), { params: problem("worker_id") })
   .describe("A national id or a payroll number");
 
 const activationCode = z
   .string()
-  .max(100)
+  .max(100, { abort: true })
   // A code has no I, L or O, so whoever typed one has read it for a digit.
   .overwrite((typed) => plainWorkerId(typed).replace(/[IL]/g, "1").replaceAll("O", "0"));
 
