@@ -69,7 +69,7 @@ test("a form with no area question says who is sending and who gets it, and lets
   await expect(button(page, "Work area: Warehouse")).toBeVisible();
 
   await hideName(page).click();
-  await expect(shown(page, "It goes to management only")).toBeVisible();
+  await expect(shown(page, "With no work area it goes to management")).toBeVisible();
   await button(page, /^Work area/).click();
   await radio(page, "Lab").click();
   await expect(shown(page, "since Lab has no supervisor yet")).toHaveCount(2);

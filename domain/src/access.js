@@ -91,6 +91,20 @@ export const handlesReport = (user, report) => isWithin(handlingReach(user), rep
 export const seesReport = (user, report) =>
   wroteReport(user, report) || overseesReport(user, report);
 
+/**
+ * An internal note is for the report's handlers, but never for its author, unless they wrote the
+ * note too. One written while the report was for management only stays so if it is passed on.
+ */
+export function readsComment(user, report, { internalTo, authorId }) {
+  if (!internalTo) return true;
+  if (wroteReport(user, report) && authorId !== user.id) return false;
+  return handlesReport(user, { ...report, managementOnly: internalTo === "management" });
+}
+
+/** A supervisor to whom a report is passed on is not shown that its author first went past them. */
+export const readsEvent = (user, report, { kind }) =>
+  !kind.startsWith("pass_on_") || wroteReport(user, report) || can(user, "seeManagementOnly");
+
 /* An action is judged together with its report's `ACCESS_FIELDS`. */
 const ownsAction = (user, action) => action.ownerId === user.id;
 

@@ -48,6 +48,7 @@ const FIGURES = {
     "unanswered",
     "fixWorked",
     "disputed",
+    "secondLook",
     "backlog",
     "openSerious",
     "stalled",
@@ -123,6 +124,14 @@ export const overview = period.extend({
   daysToClose: spread,
   fixesWorked: share,
   disputes: share,
+  rejections: z
+    .array(
+      areaCount.extend({
+        secondLooks: z.object({ waiting: count, takenUp: count, upheld: count }),
+      }),
+    )
+    .default([])
+    .describe("By area: the rejected reports, and the second looks by their outcome"),
   actionsOnTime: share,
   byControlLevel: z.array(keyCount),
   overdueActions: count,

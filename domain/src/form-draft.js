@@ -38,6 +38,7 @@ export const toDraft = (template) => ({
   title: template?.title ?? "",
   description: template?.description ?? "",
   category: template?.category ?? "unsafe_condition",
+  managementOnly: template?.managementOnly ?? false,
   questions: template?.questions.map(draftQuestion) ?? [],
 });
 

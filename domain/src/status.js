@@ -1,5 +1,5 @@
 export const DAY = 86_400_000;
-const DISPUTE_DAYS = 14;
+const DAYS_TO_OBJECT = 14;
 
 /**
  * Every move there is. `by` is who makes it: the report's author, someone who handles its area, or
@@ -17,8 +17,14 @@ const MOVES = [
 
 export const findMove = (from, to) => MOVES.find((move) => move.from === from && move.to === to);
 
-/** The last moment, in epoch milliseconds, at which the author can dispute a fix. */
-export const disputeDeadline = (resolvedAt) => resolvedAt + DISPUTE_DAYS * DAY;
+/** The last moment, in epoch milliseconds, at which the author can object to a fix or a rejection. */
+export const disputeDeadline = (decidedAt) => decidedAt + DAYS_TO_OBJECT * DAY;
+
+/** Whole days, rounded up, until that moment; null once it has passed. */
+export function daysLeft(decidedAt, now) {
+  const left = disputeDeadline(decidedAt) - now;
+  return left < 0 ? null : Math.max(1, Math.ceil(left / DAY));
+}
 
 /** Whether the actions of a report's current round resolve it. */
 export const actionsResolve = (actions) =>

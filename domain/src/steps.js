@@ -1,6 +1,6 @@
 import { handlesReport, wroteReport } from "./access.js";
 import { FIXED_STATUSES, OPEN_STATUSES } from "./model.js";
-import { DAY, disputeDeadline, findMove, isHistory } from "./status.js";
+import { daysLeft, findMove, isHistory } from "./status.js";
 
 const UNFINISHED = [...OPEN_STATUSES, "resolved"];
 
@@ -10,11 +10,8 @@ function moveStep(from, to) {
 }
 
 /** Whole days, rounded up, for which the author can still answer a fix; null once they cannot. */
-export function disputeDaysLeft(report, now) {
-  if (report.status !== "resolved") return null;
-  const left = disputeDeadline(report.resolvedAt) - now;
-  return left < 0 ? null : Math.max(1, Math.ceil(left / DAY));
-}
+export const disputeDaysLeft = (report, now) =>
+  report.status === "resolved" ? daysLeft(report.resolvedAt, now) : null;
 
 const inTime = (report, now) => disputeDaysLeft(report, now) !== null;
 
@@ -46,6 +43,21 @@ export const STEPS = {
     during: FIXED_STATUSES,
     // A fix that failed already has its new report.
     when: (report, now) => !inTime(report, now) && report.fixWorked !== false,
+  },
+  ask_to_pass_on: {
+    by: "handler",
+    during: OPEN_STATUSES,
+    when: (report) => Boolean(report.managementOnly && report.areaId) && report.passOn === null,
+  },
+  pass_on: {
+    by: "author",
+    during: OPEN_STATUSES,
+    when: (report) => ["asked", "declined"].includes(report.passOn),
+  },
+  keep_with_management: {
+    by: "author",
+    during: OPEN_STATUSES,
+    when: (report) => report.passOn === "asked",
   },
 };
 

@@ -74,6 +74,7 @@ export const newComment = z.object({
     .boolean()
     .default(false)
     .describe("Lets a confidential author who handles the report comment under their own name"),
+  internal: z.boolean().default(false).describe("A note for handlers, which the author never gets"),
 });
 
 export const comment = z.object({
@@ -83,6 +84,7 @@ export const comment = z.object({
   author: person,
   mine: z.boolean(),
   nameHidden: z.boolean(),
+  internal: z.boolean().default(false),
   text: z.string(),
   at: instant,
 });
@@ -113,7 +115,16 @@ const link = z.object({
   number: z.number(),
   status: z.enum(SENT_STATUSES),
   summary: z.string(),
-  relation: z.enum(["original", "duplicate", "earlier", "follow_up", "repeated", "repeat"]),
+  relation: z.enum([
+    "original",
+    "duplicate",
+    "earlier",
+    "follow_up",
+    "repeated",
+    "repeat",
+    "first_look",
+    "second_look",
+  ]),
 });
 
 export const reportDetail = reportSummary.extend({
@@ -128,6 +139,16 @@ export const reportDetail = reportSummary.extend({
   confirmedAt: instant.nullable(),
   fixWorked: z.boolean().nullable(),
   disputeDaysLeft: z.number().nullable().describe("Null too once a named author has left"),
+  secondLookDaysLeft: z
+    .number()
+    .nullable()
+    .default(null)
+    .describe("Null unless the caller can ask for a second look"),
+  passOn: z
+    .enum(["asked", "declined", "never"])
+    .nullable()
+    .default(null)
+    .describe("Where passing a management-only report to the supervisor stands"),
   handled: z.boolean().describe("Whether the caller triages this report"),
   steps: z.array(z.enum(STEP_NAMES)).describe("What the caller can do now"),
   links: z.array(link).describe("Related reports that the caller can see"),

@@ -7,6 +7,7 @@ import { countParticipation, countTopics } from "./people.js";
 import { createCharts, createHeadlines, isAccepted } from "./period.js";
 import { createRates, windowsOf } from "./rates.js";
 import { createRecurring } from "./recurring.js";
+import { createRejections } from "./rejections.js";
 import { periodBefore, queryOf, spanOf } from "./view.js";
 
 const LEAST_STALLED = 3;
@@ -20,6 +21,7 @@ async function readFacts(db, view, windows) {
   const previousStart = spanOf(before).start;
   const [current, previous] = [createHeadlines(view), createHeadlines(before)];
   const charts = createCharts(view);
+  const rejections = createRejections();
   const rates = createRates(view, windows);
   const recurring = createRecurring(view, windows);
   await eachFact(db, view, { start: Math.min(previousStart, windows.start), end }, (fact) => {
@@ -27,6 +29,7 @@ async function readFacts(db, view, windows) {
     if (time >= start) {
       current.add(fact);
       charts.add(fact);
+      rejections.add(fact);
     } else if (time >= previousStart) previous.add(fact);
     if (time >= windows.start && time < windows.end && isAccepted(fact)) {
       rates.add(fact);
@@ -37,6 +40,7 @@ async function readFacts(db, view, windows) {
   const figures = {
     ...current.result(),
     ...charts.result(),
+    rejections: rejections.result(),
     daysToClose: current.daysToClose(),
     previous: previous.result(),
   };
@@ -72,16 +76,16 @@ export async function computeOverview(db, { view, noArea }) {
   const isActive = (areaId) => Boolean(areas.get(areaId)?.active);
   const named = (row) => ({ ...row, name: areas.get(row.areaId)?.name ?? noArea });
   const byName = (a, b) => a.name.localeCompare(b.name);
+  const byCount = (a, b) => b.count - a.count || byName(a, b);
   const areaRanking = (rows) =>
-    rows
-      .map(({ key, count }) => named({ areaId: key, count }))
-      .sort((a, b) => b.count - a.count || byName(a, b));
+    rows.map(({ key, count }) => named({ areaId: key, count })).sort(byCount);
   const { overdueByArea, ...actionFigures } = actions;
   return {
     ...facts.figures,
     ...actionFigures,
     today: view.today,
     byArea: areaRanking(facts.figures.byArea),
+    rejections: facts.figures.rejections.map(named).sort(byCount),
     openSerious: areaRanking(ranked(open.filter(BACKLOG_FIGURES.openSerious), (row) => row.areaId)),
     backlog: inOrder(
       Object.keys(BACKLOG_AGES),

@@ -12,12 +12,14 @@ import { inCategory, reportsInView, spanOf, submittedInRange } from "./view.js";
 const MOST_TOPICS = 20;
 
 /**
- * A follow-up that a supervisor opened on closing keeps the first author, who did not send it.
- * Those few are left out by number, so that the topics are still counted from their index alone.
+ * A follow-up that a supervisor opened on closing keeps the first author, who did not send it, and
+ * a second look asks nothing new. Those few
+ * are left out by number, so that the topics are still counted from their index alone.
  */
 const sentByAuthor = ({ orgId }) =>
   sql`number not in (select number from reports
-    where "orgId" = ${orgId} and "followUpOfId" is not null and "clientId" is null)`;
+    where "orgId" = ${orgId} and "followUpOfId" is not null and "clientId" is null
+    union all select number from reports where "orgId" = ${orgId} and "secondLookOfId" is not null)`;
 
 /** One row for each topic and person asking, with their latest report. A hidden name counts by itself. */
 export const topicAskers = (db, view) =>

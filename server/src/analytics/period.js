@@ -8,6 +8,8 @@ const isFixed = (fact) => !Number.isNaN(fact.timeToClose);
 const isAnswered = (fact) => !fact.imported && !Number.isNaN(fact.timeToRespond);
 export const isAccepted = (fact) => fact.status !== "rejected";
 
+const SECOND_LOOK_OUTCOMES = { submitted: "waiting", rejected: "upheld" };
+
 /**
  * The figures over the reports in range. Each says under which key it counts a report, or null if
  * it does not. The overview adds these up and a drill-down lists them, so the two cannot differ.
@@ -27,6 +29,7 @@ export const PERIOD_FIGURES = {
   cause: (fact) => fact.cause,
   fixWorked: (fact) => fact.fixWorked,
   disputed: (fact) => (fact.disputed || (isFixed(fact) && !fact.imported) ? fact.disputed : null),
+  secondLook: (fact) => (fact.secondLook ? (SECOND_LOOK_OUTCOMES[fact.status] ?? "takenUp") : null),
 };
 
 const newCounter = () => ({ count: 0 });

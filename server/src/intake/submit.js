@@ -71,7 +71,7 @@ async function storeBatch(tx, submissions) {
     const authors = submissions.map(({ author }) => author);
     const authorOf = ({ authorId }) => authors.find(({ id }) => id === authorId);
     const mayMail = (report) => !report.guest || countForGuest(tx, authorOf(report), "urgentMail");
-    await notifySubmitted(tx, reports, mayMail);
+    await notifySubmitted(tx, reports, { mayMail });
     await fulfilReminders(tx, reports, authors);
   }
 

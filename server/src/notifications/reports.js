@@ -1,14 +1,16 @@
-import { changesReaders } from "@osr/domain/access";
+import { changesReaders, readsComment } from "@osr/domain/access";
 import { OPEN_STATUSES } from "@osr/domain/model";
 import { isUrgent, responseLevel } from "@osr/domain/notifications";
 import { insertRows } from "../db/insert.js";
-import { signalReport } from "../live/signals.js";
+import { signal, signalReport } from "../live/signals.js";
 import { queueMail } from "../mail/outbox.js";
+import { notifyRejected } from "./management.js";
 import { idsOf, loadStaff } from "./staff.js";
 import { notesFor, notify } from "./store.js";
 
 function arrivalKind(report, attended) {
   if (isUrgent(report)) return "urgent_report";
+  if (report.secondLookOfId) return "second_look";
   return attended || report.managementOnly ? "new_report" : "unattended_report";
 }
 
@@ -34,9 +36,10 @@ const alerted = (staff, report) =>
 
 /**
  * Tells whoever is in charge of each new report, and starts its response time. `mayMail(report)`
- * can hold back an urgent report's mail, and leaves its notifications.
+ * can hold back an urgent report's mail, and leaves its notifications. The user whose id is `spared`
+ * is told only if nobody else would be.
  */
-export async function notifySubmitted(tx, reports, mayMail = () => true) {
+export async function notifySubmitted(tx, reports, { mayMail = () => true, spared } = {}) {
   if (reports.length === 0) return;
   const staff = await loadStaff(tx);
   const notes = [];
@@ -44,7 +47,9 @@ export async function notifySubmitted(tx, reports, mayMail = () => true) {
   for (const report of reports) {
     const attended = staff.isAttended(report.areaId);
     const note = { kind: arrivalKind(report, attended), reportId: report.id };
-    const own = notesFor(alerted(staff, report), report.enteredById ?? report.authorId, note);
+    const all = notesFor(alerted(staff, report), report.enteredById ?? report.authorId, note);
+    const others = all.filter(({ userId }) => userId !== spared);
+    const own = others.length > 0 ? others : all;
     notes.push(...own);
     if (report.enteredById) notes.push({ ...note, kind: "on_behalf", userId: report.authorId });
     if (isUrgent(report) && (await mayMail(report))) mails.push(...mailsFor(report, own));
@@ -90,15 +95,24 @@ export async function notifyMoved(tx, before, after, by) {
     .where("at", "=", tx.now)
     .execute();
   await notify(tx, notesFor([after.authorId], by.id, { kind: newsKind(after), ...about }));
+  if (after.status === "rejected") await notifyRejected(tx, after, by);
 }
 
 /** Tells the author, those in charge and the earlier commenters in `alsoIds` who still handle it. */
-export async function notifyCommented(tx, report, by, alsoIds = []) {
+export async function notifyCommented(tx, report, comment, alsoIds = []) {
   const staff = await loadStaff(tx);
   const handlers = [...staff.handlersOf(report), ...staff.handlersAmong(alsoIds, report)];
-  const readers = [report.authorId, ...idsOf(handlers)];
-  await notify(tx, notesFor(readers, by.id, { kind: "comment", reportId: report.id }));
-  signalReport(tx, report, "reports");
+  const tell = (userIds, kind) =>
+    notify(tx, notesFor(userIds, comment.authorId, { kind, reportId: report.id }));
+  if (!comment.internalTo) {
+    signalReport(tx, report, "reports");
+    return tell([report.authorId, ...idsOf(handlers)], "comment");
+  }
+  // The report's own signal would reach its author, so each reader of the note gets one instead.
+  const readersAmong = (users) =>
+    idsOf(users.filter((user) => readsComment(user, report, comment)));
+  signal(tx, readersAmong(staff.everyone), "reports");
+  await tell(readersAmong(handlers), "internal_note");
 }
 
 /** After a change of area, severity or "danger now". */

@@ -24,6 +24,7 @@ export async function loadStaff(tx) {
   const assignedTo = (areaId) => staff.filter((user) => assignedAreas(user).includes(areaId));
 
   return {
+    everyone: staff,
     managers,
 
     /** Whether the area has a supervisor who has signed in. */

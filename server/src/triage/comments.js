@@ -3,6 +3,7 @@ import { sql } from "kysely";
 import { v7 as newId } from "uuid";
 import { prepared } from "../db/prepared.js";
 import { notifyCommented } from "../notifications/reports.js";
+import { notAllowed } from "../refusal.js";
 import { countGrowth } from "../reports/growth.js";
 import { changeReport } from "../reports/store.js";
 import { firstResponseAfter } from "../workflow/moves.js";
@@ -31,7 +32,10 @@ const commentersOf = prepared((db, reportId) => {
 });
 
 /** Gives the comment, and whether it is new: a repeated `clientId` finds the first one. */
-export async function addComment(tx, user, report, { text, clientId = null, asHandler }) {
+export async function addComment(tx, user, report, given) {
+  const { text, clientId = null, asHandler, internal } = given;
+  const handles = handlesReport(user, report);
+  if (internal && !handles) throw notAllowed();
   const [sent] = clientId
     ? await sentBefore(tx.db, { reportId: report.id, authorId: user.id, clientId })
     : [];
@@ -39,25 +43,30 @@ export async function addComment(tx, user, report, { text, clientId = null, asHa
 
   await requireRoomForGuest(tx, user, "comments");
 
-  const asAuthor = wroteReport(user, report) && !(asHandler && handlesReport(user, report));
+  const asAuthor = wroteReport(user, report) && !((asHandler || internal) && handles);
+  const circle = report.managementOnly ? "management" : "handlers";
   const comment = {
     id: newId(),
     reportId: report.id,
     authorId: user.id,
     asAuthor,
+    internalTo: internal ? circle : null,
     clientId,
     text,
     at: tx.now,
   };
   await countGrowth(tx, report.id, user.id, comment);
   await tx.db.insertInto("comments").values(comment).execute();
-  await changeReport(tx, report, {
-    firstResponseAt: firstResponseAfter(tx, report, user, asAuthor),
-  });
+  // A note that the author never gets is no response to them.
+  if (!internal) {
+    await changeReport(tx, report, {
+      firstResponseAt: firstResponseAfter(tx, report, user, asAuthor),
+    });
+  }
   await notifyCommented(
     tx,
     report,
-    user,
+    comment,
     (await commentersOf(tx.db, report.id)).map(({ id }) => id),
   );
   return { comment, created: true };

@@ -1,4 +1,5 @@
-import { handlesReport } from "@osr/domain/access";
+import { handlesReport, wroteReport } from "@osr/domain/access";
+import { secondLookDaysLeft } from "@osr/domain/second-look";
 import { disputeDaysLeft, stepsFor } from "@osr/domain/steps";
 import { actionsOfReport } from "../actions/present.js";
 import { prepared } from "../db/prepared.js";
@@ -30,6 +31,10 @@ function presentDetail(viewer, report, parts) {
     confirmedAt: toIso(report.confirmedAt),
     fixWorked: report.fixWorked,
     disputeDaysLeft: mayAnswer(report) ? disputeDaysLeft(report, viewer.now) : null,
+    secondLookDaysLeft: wroteReport(viewer.user, report)
+      ? secondLookDaysLeft(report, { events, links }, viewer.now)
+      : null,
+    passOn: report.passOn,
     handled: handlesReport(viewer.user, report),
     steps: stepsFor(viewer.user, report, viewer.now),
     links,
@@ -60,7 +65,7 @@ export async function detailOf(db, viewer, report) {
   return presentDetail(viewer, report, {
     template: await findTemplateVersion(db, orgId, templateId, templateVersion),
     events: await eventRows(db, id),
-    comments: await commentRows(db, id),
+    comments: await commentRows(db, viewer.user, report),
     links: await linksOf(db, viewer.user, report),
     actions: await actionsOfReport(db, viewer, report),
     photos: await photosOf(db, id),

@@ -4,12 +4,20 @@ import { prepared } from "../db/prepared.js";
 const MOST_LINKS = 50;
 const COLUMNS = ["id", "number", "status", "summary", ...ACCESS_FIELDS];
 
+/** Each column that points at another report: what that one is to this, and what this is to that. */
+const RELATIONS = {
+  duplicateOfId: ["original", "duplicate"],
+  repeatOfId: ["repeated", "repeat"],
+  followUpOfId: ["earlier", "follow_up"],
+  secondLookOfId: ["first_look", "second_look"],
+};
+const POINTERS = Object.keys(RELATIONS);
+
 function relationOf(report, other) {
-  if (other.id === report.duplicateOfId) return "original";
-  if (other.duplicateOfId === report.id) return "duplicate";
-  if (other.id === report.repeatOfId) return "repeated";
-  if (other.repeatOfId === report.id) return "repeat";
-  return other.id === report.followUpOfId ? "earlier" : "follow_up";
+  for (const [column, [pointedAt, pointing]] of Object.entries(RELATIONS)) {
+    if (report[column] === other.id) return pointedAt;
+    if (other[column] === report.id) return pointing;
+  }
 }
 
 /** A follow-up mostly shares its author with the earlier report, so a name on one would betray the other. */
@@ -21,19 +29,17 @@ function mayShow(user, report, other) {
 }
 
 const tiedTo = prepared((db, orgId, id, pointedAt) => {
-  const linked = db
-    .selectFrom("reports")
-    .select([...COLUMNS, "confidential", "duplicateOfId", "followUpOfId", "repeatOfId"]);
+  const linked = db.selectFrom("reports").select([...COLUMNS, "confidential", ...POINTERS]);
   const pointingHere = (column) => linked.where("orgId", "=", orgId).where(column, "=", id);
-  return pointingHere("duplicateOfId")
-    .union(pointingHere("followUpOfId"))
-    .union(pointingHere("repeatOfId"))
+  const [first, ...rest] = POINTERS.map(pointingHere);
+  return first
+    .union(rest)
     .$if(pointedAt.length > 0, (query) => query.union(linked.where("id", "in", pointedAt)));
 });
 
 /** The reports tied to this one, as far as the user may know of them. */
 export async function linksOf(db, user, report) {
-  const pointedAt = [report.duplicateOfId, report.followUpOfId, report.repeatOfId].filter(Boolean);
+  const pointedAt = POINTERS.map((column) => report[column]).filter(Boolean);
   const rows = await tiedTo(db, report.orgId, report.id, pointedAt);
   return rows
     .map((other) => ({ ...other, relation: relationOf(report, other) }))

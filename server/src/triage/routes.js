@@ -3,6 +3,7 @@ import {
   comment,
   correction,
   duplicateMark,
+  moveReason,
   newComment,
   repeatLink,
   reportDetail,
@@ -17,6 +18,8 @@ import { addComment } from "./comments.js";
 import { correctReport } from "./corrections.js";
 import { detailAfterStep, detailOf, onNamedReport } from "./detail.js";
 import { linkRepeat, markDuplicate } from "./duplicates.js";
+import { askToPassOn, keepWithManagement, passOn } from "./pass-on.js";
+import { askSecondLook } from "./second-look.js";
 import { changeStatus, confirmFix } from "./status.js";
 import { presentComment } from "./timeline.js";
 
@@ -54,6 +57,27 @@ const STEP_ROUTES = [
     "Assess the risk left after the fix",
   ],
   ["PUT /cause", "handle", saveCause, causeAnalysis, "Record the cause"],
+  [
+    "POST /pass-on/request",
+    "handle",
+    askToPassOn,
+    null,
+    "Ask the author to let the supervisor have a management-only report",
+  ],
+  [
+    "POST /pass-on/agreement",
+    "actAsAuthor",
+    passOn,
+    null,
+    "Agree, as the author, and so pass the report to the supervisor",
+  ],
+  [
+    "POST /pass-on/refusal",
+    "actAsAuthor",
+    keepWithManagement,
+    null,
+    "Keep the report for management only",
+  ],
 ];
 
 export default async function triageRoutes(app) {
@@ -86,6 +110,25 @@ export default async function triageRoutes(app) {
         }),
     });
   }
+
+  app.post(
+    "/reports/:id/appeal",
+    {
+      config: { needs: onReport("actAsAuthor") },
+      schema: {
+        summary: "Ask for a second look at a rejected report; gives the new report that it opens",
+        params: idParams,
+        body: moveReason,
+        response: { 201: reportDetail },
+      },
+    },
+    (request, reply) =>
+      writeReport(request, async (tx, report) => {
+        const { id } = await askSecondLook(tx, request.user, report, request.body);
+        reply.code(201);
+        return detailAfterStep(tx.db, viewerOf(ctx, request), id);
+      }),
+  );
 
   app.post(
     "/reports/:id/comments",

@@ -1,3 +1,4 @@
+import { readsComment, readsEvent } from "@osr/domain/access";
 import { fixed, prepared } from "../db/prepared.js";
 import { presentAuthor, presentPerson } from "../reports/present.js";
 import { toIso } from "../time.js";
@@ -44,12 +45,16 @@ function presentData(viewer, { data, owner }) {
   return { ...data, ownerId: shown.id, owner: shown };
 }
 
-export const commentRows = (db, reportId) =>
-  rowsWithPeople(db, fixed("comments"), fixed("authorId"), reportId);
+/** The comments that a user may read, on a report that they see. Nothing else reads their text. */
+export async function commentRows(db, user, report) {
+  const rows = await rowsWithPeople(db, fixed("comments"), fixed("authorId"), report.id);
+  return rows.filter((row) => readsComment(user, report, row));
+}
 
 /** `events` are the status moves and `entries` the rest. */
 export function presentTimeline(viewer, report, rows) {
-  const items = rows.map((row, order) => {
+  const shown = rows.filter((row) => readsEvent(viewer.user, report, row));
+  const items = shown.map((row, order) => {
     // This entry tells of another report, whose people the reader may have no right to know.
     const by = row.kind === "original_ended" ? null : personOf(viewer, report, row, row.byUserId);
     return {
@@ -82,6 +87,7 @@ export function presentComment(viewer, report, row) {
     author,
     mine: row.authorId === viewer.user.id,
     nameHidden: isHidden(report, row),
+    internal: row.internalTo !== null,
     text: row.text,
     at: toIso(row.at),
   };

@@ -20,6 +20,8 @@ const ownAdmin = { ok: ["admin"], hidden: ["foreignAdmin"] };
 const readers = { ok: [...HANDLERS, "author"], hidden: [...OUTSIDERS, "owner"] };
 const handlers = { ...readers, ok: HANDLERS };
 const author = { ...readers, ok: ["author"] };
+const management = { ok: MANAGERS, hidden: [...readers.hidden, "supervisor"] };
+const authorPastSupervisor = { ...management, ok: ["author"] };
 const actionReaders = { ok: [...HANDLERS, "author", "owner"], hidden: OUTSIDERS };
 const actionWorkers = { ...actionReaders, ok: [...HANDLERS, "owner"] };
 const courseWorkers = { ok: [...HANDLERS, "owner"], hidden: [...OUTSIDERS, "author"] };
@@ -129,6 +131,11 @@ export const TABLE = [
   ["PUT /reports/{id}/remaining-risk", handlers, "resolved", RISK],
   ["PUT /reports/{id}/cause", handlers, "planned", { cause: "design", whys: [] }],
   ["POST /reports/{id}/comments", readers, "report", { text: "Noted" }],
+  ["POST /reports/{id}/comments", handlers, "report", { text: "Noted", internal: true }],
+  ["POST /reports/{id}/appeal", author, "rejected", { note: "It is still there" }],
+  ["POST /reports/{id}/pass-on/request", management, "forManagement"],
+  ["POST /reports/{id}/pass-on/agreement", authorPastSupervisor, "askedToPassOn"],
+  ["POST /reports/{id}/pass-on/refusal", authorPastSupervisor, "askedToPassOn"],
   ["PUT /reports/{id}/photos/{clientId}", author, "report", (scene) => scene.picture],
   ["GET /photos/{id}", readers, "reportPhoto"],
   ["GET /photos/{id}", actionReaders, "actionPhoto"],

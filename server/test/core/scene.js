@@ -43,6 +43,10 @@ export async function createScene(server) {
     form: () => idOf(plant.addForm("Spare", "general")),
     report: () => idOf(plant.report(author, { text: SECRET })),
     reviewed: () => idOf(withAction("status", { to: "in_review" })()),
+    rejected: () => idOf(withAction("status", { to: "rejected", note: SECRET })()),
+    forManagement: () => idOf(plant.report(author, { text: SECRET, managementOnly: true })),
+    askedToPassOn: async () =>
+      idOf(admin.post(`/reports/${await make.forManagement()}/pass-on/request`)),
     planned: async () => (await planning()).reportId,
     resolved: async () => (await fixing()).reportId,
     action: () => idOf(planning()),

@@ -72,6 +72,19 @@ test("the demo has a year of every kind of report, flag and control", async () =
   assert.ok(actions.some(({ courseId, status }) => courseId && status === "open"));
 });
 
+test("the demo has reports for management only, a second look and an internal note", async () => {
+  const { employee, supervisor, manager } = people;
+  const { items } = await employee.get("/reports?mine=true&limit=20");
+  const detailsFor = (person) =>
+    Promise.all(items.map(({ id }) => person.send("GET", `/reports/${id}`)));
+  const has = async (person, isIt) =>
+    (await detailsFor(person)).some(({ status, body }) => status === 200 && isIt(body));
+  assert.ok(await has(employee, ({ steps }) => steps.includes("pass_on")));
+  assert.ok(await has(employee, ({ secondLookDaysLeft }) => secondLookDaysLeft));
+  assert.ok(await has(manager, ({ secondLook }) => secondLook));
+  assert.ok(await has(supervisor, ({ comments }) => comments.some(({ internal }) => internal)));
+});
+
 async function patternsFor(manager) {
   const { patterns } = await manager.get("/analytics");
   return patterns.map(({ kind, name }) => `${kind} ${name}`).sort();

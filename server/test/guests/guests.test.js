@@ -38,7 +38,9 @@ test("a guest's session is closed to every route but those for one's own reports
     ...["GET /areas", "GET /me", "GET /notifications", "GET /notifications/unread"],
     ...["GET /photos/{id}", "GET /reports", "GET /reports/counts", "GET /reports/{id}"],
     ...["GET /templates", "POST /me/sending-pass", "POST /notifications/read", "POST /reports"],
-    ...["comments", "confirmation", "status"].map((step) => `POST /reports/{id}/${step}`),
+    ...["appeal", "comments", "confirmation", "pass-on/agreement", "pass-on/refusal", "status"].map(
+      (step) => `POST /reports/{id}/${step}`,
+    ),
     ...["PUT /me/poster", "PUT /reports/{id}/photos/{clientId}"],
   ]);
 });

@@ -14,6 +14,7 @@ export {
   factsOfContent,
   hasFailed,
   isDraft,
+  isForManagement,
   isQueued,
   isRefused,
   isSynced,

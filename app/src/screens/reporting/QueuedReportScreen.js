@@ -20,6 +20,7 @@ import {
   FailureButtons,
   failureText,
   isDraft,
+  isForManagement,
   isQueued,
   isRefused,
   OtherAddressBanner,
@@ -107,6 +108,9 @@ function Queued({ record, onDone }) {
       {state === "otherAddress" && <OtherAddressBanner />}
       {dangerNow && !failed && <Button variant="secondary" {...done} />}
       {content.confidential && <Banner tone="grey" icon="eye-off" message={t("form.nameHidden")} />}
+      {isForManagement(content) && (
+        <Banner tone="purple" icon="lock-closed" message={t("readers.managementOnly")} />
+      )}
       <AnswerList report={report} />
       {photos.length > 0 && (
         <Section title={t("photos:label")}>

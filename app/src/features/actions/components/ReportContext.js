@@ -20,6 +20,11 @@ export function ReportContext({ report, meaning, onUse }) {
           </Text>
         </Stack>
       </Inline>
+      {report.managementOnly && (
+        <Text variant="caption" tone="purple">
+          {t("said.managementOnly")}
+        </Text>
+      )}
       {said ? (
         <Inline wrap>
           <Stack gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 180 }}>

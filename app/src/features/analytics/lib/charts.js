@@ -1,6 +1,7 @@
 import { CATEGORIES, TOPICS } from "@osr/domain/model";
 import { NO_AREA } from "@osr/domain/reports";
 import { formatNumber } from "../../../helpers/numbers";
+import { rejectionShares, secondLooksByArea } from "./rejections";
 import { formatDays, formatHours, formatShare, say } from "./words";
 
 /*
@@ -136,6 +137,18 @@ function subjects(overview) {
   ];
 }
 
+/** Only charts with something in them: second looks are out of a supervisor's sight. */
+function rejections(overview) {
+  const rejected = rejectionShares(overview).map(({ name, share, drill }) => ({
+    ...shareRow(name, share, drill),
+    tone: "grey",
+  }));
+  const secondLooks = countRows(secondLooksByArea(overview), (row) => ({ ...row, tone: "purple" }));
+  return [chart("rejectedByArea", rejected), chart("secondLook", secondLooks)].filter(
+    ({ rows }) => rows.length > 0,
+  );
+}
+
 /** The sections below the patterns. With no report in range, only what stands open today. */
 export function sectionsOf(overview) {
   const section = (id, charts) => ({ id, title: say(`section.${id}`), charts });
@@ -169,9 +182,10 @@ export function sectionsOf(overview) {
       backlog,
       breakdown("controlLevel", overview.byControlLevel, term("controlLevel"), "actions"),
     ]),
+    section("rejections", rejections(overview)),
     section("who", [
       participation("reporters", overview.participation, "reporters"),
       participation("answered", overview.participation, "reminders", "reminders"),
     ]),
-  ];
+  ].filter(({ charts }) => charts.length > 0);
 }

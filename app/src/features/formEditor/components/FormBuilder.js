@@ -1,7 +1,15 @@
 import { newQuestion } from "@osr/domain/form-draft";
 import { CATEGORIES, LIMITS } from "@osr/domain/model";
 import { useTranslation } from "react-i18next";
-import { Button, Card, FieldError, SelectField, Text, TextField } from "../../../components";
+import {
+  Button,
+  Card,
+  FieldError,
+  SelectField,
+  SwitchRow,
+  Text,
+  TextField,
+} from "../../../components";
 import { categoryLook } from "../../../constants/appearance";
 import { newId } from "../../../helpers/newId";
 import { QuestionCard } from "./QuestionCard";
@@ -36,6 +44,13 @@ export function FormBuilder({ editor, openId, onOpen, openRef }) {
           label={t("editor.category")}
           options={CATEGORIES.map(asOption)}
           {...form.field("category")}
+        />
+        <SwitchRow
+          flush
+          label={t("editor.managementOnly")}
+          hint={t("editor.managementOnlyHint")}
+          value={form.values.managementOnly}
+          onChange={(value) => form.set("managementOnly", value)}
         />
       </Card>
       {questions.length > 0 && (

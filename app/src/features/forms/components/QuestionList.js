@@ -32,13 +32,14 @@ function createGuide(scrollRef) {
  * A form's questions, with `children` before the optional ones that end it. `errors` maps a
  * question's id to a message. While `onChange(id, value)` stays the same function, an answer
  * redraws only its own field. With the screen's `scrollRef`, what an answer calls up is scrolled
- * into view. The ref has `focus(id)`.
+ * into view. `below` maps a question's meaning to something shown under it. The ref has `focus(id)`.
  */
 export function QuestionList({
   questions,
   values,
   onChange,
   errors = {},
+  below = {},
   scrollRef,
   children,
   ref,
@@ -54,6 +55,7 @@ export function QuestionList({
       key={question.id}
       value={values[question.id]}
       error={errors[question.id]}
+      below={below[question.meaning]}
       {...{ question, onChange, guide }}
     />
   );
@@ -71,7 +73,7 @@ export function QuestionList({
   );
 }
 
-const Question = memo(function Question({ question, value, error, onChange, guide }) {
+const Question = memo(function Question({ question, value, error, below, onChange, guide }) {
   const { id, kind, label, help, required, showIf } = question;
   const box = useRef(null);
   const control = useRef(null);
@@ -92,7 +94,7 @@ const Question = memo(function Question({ question, value, error, onChange, guid
     guide.noteAnswer(id);
     onChange(id, answer);
   }
-  const calledUpBy = danger ? id : showIf?.questionId;
+  const calledUpBy = danger || below ? id : showIf?.questionId;
 
   return (
     <Stack
@@ -107,6 +109,7 @@ const Question = memo(function Question({ question, value, error, onChange, guid
         {...{ question, label, help, required, value, error }}
       />
       {danger && <DangerNotice />}
+      {below}
     </Stack>
   );
 });

@@ -26,6 +26,13 @@ const LOOKS = {
   original_no_fix: { tone: "amber", icon: "checkmark-done" },
   no_fix: { tone: "teal", icon: "checkmark-done" },
   report_escalated: { tone: "red", icon: "hourglass" },
+  supervisor_rejected: { tone: "amber", icon: "close-circle" },
+  supervisor_marked_duplicate: { tone: "amber", icon: "copy" },
+  second_look: { tone: "purple", icon: "eye" },
+  internal_note: { tone: "amber", icon: "lock-closed" },
+  pass_on_asked: { tone: "purple", icon: "help-circle" },
+  pass_on_agreed: { tone: "purple", icon: "lock-open" },
+  pass_on_declined: { tone: "purple", icon: "lock-closed" },
   assignment: statusLook.action_planned,
   action_changed: { tone: "purple", icon: "create" },
   action_cancelled: { tone: "grey", icon: "close" },
@@ -59,7 +66,7 @@ export const NotificationCard = memo(function NotificationCard({ notification })
   const open = () =>
     navigation.navigate(actionId ? "ActionDetail" : "ReportDetail", {
       id: actionId ?? reportId,
-      ...(kind === "comment" && { show: "comments" }),
+      ...(["comment", "internal_note"].includes(kind) && { show: "comments" }),
     });
   return (
     <Card onPress={kind === "action_withdrawn" ? dismiss : open}>

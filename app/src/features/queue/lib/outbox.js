@@ -9,7 +9,8 @@ import { isDraft } from "./records";
  *   failed   the same, with a `failure`, shown with Retry
  *   synced   on the server but for its photos: { reportId, number, photos }
  * The photos of an action's result are a synced record too: { actionId, title, photos }.
- * `content` is { template, values, areaId, homeArea?, confidential, followUpOfId }. It holds the
+ * `content` is { template, values, areaId, homeArea?, confidential, managementOnly?,
+ * followUpOfId }. It holds the
  * whole form, so that an edit of the form changes nothing here. A photo is
  * { clientId, tries?, failure?, held? }, and is `held` back until its action is marked done.
  * Every record but a draft names the `server` address that it was queued for, and goes to no other.

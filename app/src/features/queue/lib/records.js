@@ -54,6 +54,9 @@ export const withAnswer = (content, id, value) => ({
   homeArea: content.homeArea?.[id] ? null : content.homeArea,
 });
 
+export const isForManagement = (content) =>
+  Boolean(content.managementOnly || content.template.managementOnly);
+
 /** The body of POST /reports. Both times are by the device's clock, whose error thus cancels out. */
 export const submissionOf = ({ clientId, content, submittedAt }) => ({
   clientId,
@@ -62,6 +65,7 @@ export const submissionOf = ({ clientId, content, submittedAt }) => ({
   answers: checkContent(content).answers,
   areaId: asksForArea(content) ? null : content.areaId,
   confidential: content.confidential,
+  managementOnly: isForManagement(content),
   followUpOfId: content.followUpOfId,
   submittedAt,
   sentAt: new Date().toISOString(),

@@ -3,12 +3,14 @@ import { useTranslation } from "react-i18next";
 import { Banner, Card, IconButton, LeaveGuard, Screen, toast } from "../../../components";
 import { QuestionList } from "../../forms";
 import { PhotoPicker } from "../../photos";
+import { factsOfContent } from "../../queue";
 import { useAnswerErrors } from "../hooks/useAnswerErrors";
 import { useDraft } from "../hooks/useDraft";
 import { usePlace } from "../hooks/usePlace";
 import { DeleteDraftDialog } from "./DeleteDraftDialog";
 import { FormButtons } from "./FormButtons";
 import { GivenArea } from "./GivenArea";
+import { ManagementSuggestion } from "./ManagementSuggestion";
 import { NothingToReport } from "./NothingToReport";
 import { Readers } from "./Readers";
 
@@ -19,7 +21,7 @@ export function ReportForm({ start, givenArea, onStored, onQueued, onLeave }) {
   const { t } = useTranslation("reporting");
   const draft = useDraft(start);
   const { content, clientId, unsaved } = draft;
-  const { template, confidential } = content;
+  const { template } = content;
   const place = usePlace(draft);
   const { errors, refusal, check } = useAnswerErrors(start, content, place.unplaced);
   const [preparingPhotos, setPreparingPhotos] = useState(false);
@@ -51,6 +53,15 @@ export function ReportForm({ start, givenArea, onStored, onQueued, onLeave }) {
     setDeleting(false);
     finish(draft.discard(), leaveSaying(t("draft.deleted")));
   }
+
+  const suggests =
+    !template.managementOnly && factsOfContent(content).hazardClass === "psychosocial";
+  const suggestion = suggests && (
+    <ManagementSuggestion
+      taken={content.managementOnly}
+      onTake={() => draft.setManagementOnly(true)}
+    />
+  );
 
   return (
     <Screen
@@ -86,7 +97,7 @@ export function ReportForm({ start, givenArea, onStored, onQueued, onLeave }) {
       )}
       {content.followUpOfId && <Banner tone="blue" icon="link" message={t("form.followUp")} />}
       {givenArea?.trouble && <GivenArea given={givenArea} />}
-      <Readers {...{ place, confidential }} onConfidential={draft.setConfidential} />
+      <Readers {...{ place, draft }} />
       <Card>
         <QuestionList
           ref={questions}
@@ -95,6 +106,7 @@ export function ReportForm({ start, givenArea, onStored, onQueued, onLeave }) {
           values={place.values}
           onChange={place.setAnswer}
           errors={errors}
+          below={{ hazard_class: suggestion }}
         >
           <Photos
             value={draft.photos}

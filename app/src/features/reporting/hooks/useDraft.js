@@ -55,6 +55,7 @@ export function useDraft(start) {
       setAnswer: (id, value) => edit((content) => withAnswer(content, id, value)),
       setArea: (areaId) => edit((content) => ({ ...content, areaId })),
       setConfidential: (hidden) => edit((content) => withNameHidden(content, hidden)),
+      setManagementOnly: (managementOnly) => edit((content) => ({ ...content, managementOnly })),
       setPhotos: (photos) => setDraft((old) => ({ ...old, photos })),
     };
   });

@@ -42,6 +42,7 @@ function blankDraft(template, params, givenArea, homeAreaId) {
     values: question && areaId ? { [question.id]: areaId } : {},
     areaId,
     homeArea: question && !areaId && homeAreaId ? { [question.id]: homeAreaId } : null,
+    managementOnly: params.managementOnly === "true",
     followUpOfId: params.followUpOf ?? null,
   };
   const content = withNameHidden(blank, params.confidential === "true");

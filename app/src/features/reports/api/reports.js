@@ -34,11 +34,15 @@ const STEP_CALLS = {
   assess_risk: ["put", "/risk"],
   assess_remaining_risk: ["put", "/remaining-risk"],
   find_cause: ["put", "/cause"],
+  ask_to_pass_on: ["post", "/pass-on/request"],
+  pass_on: ["post", "/pass-on/agreement"],
+  keep_with_management: ["post", "/pass-on/refusal"],
+  second_look: ["post", "/appeal"],
 };
 
 /** A move names the status that it starts from, so one made from a stale screen is refused. */
 export function sendStep(id, name, body = {}) {
-  const { during, to } = STEPS[name];
+  const { during, to } = STEPS[name] ?? {};
   const [method, path] = to ? ["post", "/status"] : STEP_CALLS[name];
   const move = to && { from: during[0], to };
   return api[method](`/reports/${id}${path}`, { ...body, ...move }, reportDetail);

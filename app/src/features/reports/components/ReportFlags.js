@@ -27,6 +27,10 @@ export function ReportFlags({ report }) {
       {report.fixFailed && <Chip label={t("flag.fixFailed")} tone="amber" />}
       {report.noFix && !report.fixFailed && <Chip label={t("flag.noFix")} />}
       {report.needsAction && <Chip label={t("flag.needsAction")} tone="amber" />}
+      {report.secondLook && <Chip label={t("flag.secondLook")} tone="purple" />}
+      {report.managementOnly && (
+        <Chip icon="lock-closed" label={t("flag.managementOnly")} tone="purple" />
+      )}
       {report.imported && <Chip label={t("flag.imported")} />}
     </>
   );

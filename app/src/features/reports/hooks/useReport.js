@@ -41,9 +41,10 @@ export function useReportStep(id, name) {
   const client = useQueryClient();
   return useWrite((body) => sendStep(id, name, body), {
     changes: ["reports"],
+    // The reply to a second look is the new report.
     async onSuccess(report) {
-      await client.cancelQueries({ queryKey: reportKey(id) });
-      client.setQueryData(reportKey(id), report);
+      await client.cancelQueries({ queryKey: reportKey(report.id) });
+      client.setQueryData(reportKey(report.id), report);
     },
   });
 }

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { makeStyles, radius } from "../../../assets/theme";
 import {
   Avatar,
+  Icon,
   IconButton,
   Inline,
   Section,
@@ -38,12 +39,20 @@ export function Comments({ report, latestRef }) {
 function Comment({ comment, ref }) {
   const { t } = useTranslation("triage");
   const styles = useStyles();
-  const { author, nameHidden, text, at } = comment;
+  const { author, nameHidden, internal, text, at } = comment;
   return (
     <Inline ref={ref} collapsable={false} role="listitem" align="flex-start">
       <Avatar size={36} name={author.id && !nameHidden ? author.displayName : undefined} />
       <Stack grow gap={2}>
-        <View style={styles.bubble}>
+        <View style={[styles.bubble, internal && styles.internal]}>
+          {internal && (
+            <Inline gap={4}>
+              <Icon name="lock-closed" size={13} tone="amber" />
+              <Text variant="tag" tone="amber" style={styles.mark}>
+                {t("comments.internalMark")}
+              </Text>
+            </Inline>
+          )}
           <Text variant="label">{nameOnScreen(t, author, nameHidden)}</Text>
           <Text selectable>{text}</Text>
         </View>
@@ -59,11 +68,12 @@ function Composer({ report }) {
   const { t } = useTranslation("triage");
   const composer = useComposer(report.id);
   const hidden = report.mine && report.confidential;
+  const prompt = t(composer.internal ? "comments.addInternal" : "comments.add");
   const sendButton = (
     <IconButton
       icon="send"
       color="link"
-      label={t("comments.send")}
+      label={t(composer.internal ? "comments.sendInternal" : "comments.send")}
       disabled={!composer.text.trim()}
       busy={composer.busy}
       onPress={composer.send}
@@ -76,14 +86,23 @@ function Composer({ report }) {
         multiline
         rows={composer.text ? 4 : 1}
         hideLabel
-        label={t("comments.add")}
-        placeholder={t("comments.add")}
+        label={prompt}
+        placeholder={prompt}
         help={hidden && !composer.asHandler ? t("comments.hiddenHint") : undefined}
         value={composer.text}
         error={composer.error}
         onChange={composer.setText}
         right={sendButton}
       />
+      {(composer.internal || (report.handled && !report.mine)) && (
+        <SwitchRow
+          flush
+          label={t("comments.internal")}
+          hint={t("comments.internalHint")}
+          value={composer.internal}
+          onChange={composer.setInternal}
+        />
+      )}
       {hidden && report.handled && (
         <SwitchRow
           flush
@@ -97,7 +116,7 @@ function Composer({ report }) {
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, tones }) => ({
   bubble: {
     alignSelf: "flex-start",
     maxWidth: "100%",
@@ -107,5 +126,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.track,
   },
+  internal: { backgroundColor: tones.amber.fill },
+  mark: { flexShrink: 1 },
   time: { marginLeft: 12 },
 }));

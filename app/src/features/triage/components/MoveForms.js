@@ -5,7 +5,13 @@ import { useForm } from "../../../hooks/useForm";
 import { keptField, useKeptText } from "../../../hooks/useKeptText";
 import { successorOf, wordingOf } from "../lib/outcome";
 
-/** Rejecting and disputing: both need a reason, which outlasts Cancel. */
+const NOTE_LOOKS = {
+  reject: { icon: "close-circle", tone: "red" },
+  dispute: { icon: "arrow-undo", tone: "amber" },
+  second_look: { icon: "eye", tone: "purple" },
+};
+
+/** The steps that need a reason, which outlasts Cancel. */
 export function NoteDialog({ report, step, onSend, onClose }) {
   const { t } = useTranslation("triage");
   const kept = useKeptText(`${report.id}:${step}`);
@@ -20,8 +26,7 @@ export function NoteDialog({ report, step, onSend, onClose }) {
     step === "reject" && report.links.some(({ relation }) => relation === "duplicate");
   return (
     <Dialog
-      icon={step === "reject" ? "close-circle" : "arrow-undo"}
-      tone={step === "reject" ? "red" : "amber"}
+      {...NOTE_LOOKS[step]}
       title={t(`${step}.title`, wordingOf(report))}
       message={[t(`${step}.message`), promised && t("reject.duplicates")].filter(Boolean).join(" ")}
       note={{ ...keptField(form, "note", kept), label: t(`${step}.note`), required: true }}

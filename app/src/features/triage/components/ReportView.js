@@ -10,6 +10,7 @@ import { useLatestComment } from "../hooks/useLatestComment";
 import { useSteps } from "../hooks/useSteps";
 import { Comments } from "./Comments";
 import { Findings } from "./Findings";
+import { PassOnBanner, SecondLookBanner } from "./ManagementBanners";
 import { LinkedReports, SimilarReports } from "./RelatedReports";
 import { ReportHead } from "./ReportHead";
 import { MainSteps, mainStepsOf, OtherSteps } from "./StepButtons";
@@ -65,7 +66,9 @@ export function ReportView({ id, onOpen, onLeave, inPane, atComments }) {
               <DangerNotice arrived />
             )}
             <ReportHead report={report} />
+            <PassOnBanner report={report} steps={steps} />
             <WaitingBanner report={report} />
+            <SecondLookBanner report={report} steps={steps} />
             {saysMoreThanHead(report) && <AnswerList report={report} />}
             <ActionSection report={report} />
             <Findings report={report} />
@@ -77,7 +80,13 @@ export function ReportView({ id, onOpen, onLeave, inPane, atComments }) {
             <Timeline report={report} />
             <Comments report={report} latestRef={latestComment} />
             {!saysMoreThanHead(report) && <AnswerList report={report} />}
-            <StepForm report={report} step={steps.open} onClose={steps.close} onLeave={onLeave} />
+            <StepForm
+              report={report}
+              step={steps.open}
+              onClose={steps.close}
+              onOpen={onOpen}
+              onLeave={onLeave}
+            />
           </>
         )}
       </QueryState>

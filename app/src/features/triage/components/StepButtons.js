@@ -9,6 +9,7 @@ const ICONS = {
   assess_remaining_risk: "speedometer-outline",
   find_cause: "git-branch-outline",
   correct: "create-outline",
+  ask_to_pass_on: "lock-open-outline",
   duplicate: "copy-outline",
   reject: "close-circle-outline",
   close: "lock-closed-outline",

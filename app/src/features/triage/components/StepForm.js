@@ -6,11 +6,15 @@ import { CauseSheet } from "./CauseSheet";
 import { CorrectionSheet } from "./CorrectionSheet";
 import { DuplicateSheet } from "./DuplicateSheet";
 import { CloseSheet, NoteDialog } from "./MoveForms";
+import { PassOnDialog } from "./PassOnDialog";
 import { RiskSheet } from "./RiskSheet";
 
 const FORMS = {
   reject: NoteDialog,
   dispute: NoteDialog,
+  second_look: NoteDialog,
+  ask_to_pass_on: PassOnDialog,
+  pass_on: PassOnDialog,
   close: CloseSheet,
   duplicate: DuplicateSheet,
   correct: CorrectionSheet,
@@ -20,7 +24,7 @@ const FORMS = {
 };
 
 /** The dialog or sheet of a step. It stays open on a failure, even once the step is no longer possible. */
-export function StepForm({ report, step, onClose, onLeave }) {
+export function StepForm({ report, step, onClose, onOpen, onLeave }) {
   const { t } = useTranslation("triage");
   const mutation = useReportStep(report.id, step);
   const Form = FORMS[step];
@@ -33,6 +37,7 @@ export function StepForm({ report, step, onClose, onLeave }) {
     toast.success(t(`done.${outcome}`, { area: changed.areaName }));
     onClose();
     if (gone) onLeave();
+    else if (changed.id !== report.id) onOpen(changed);
   }
 
   return Form ? <Form report={report} step={step} onSend={send} onClose={onClose} /> : null;

@@ -80,7 +80,7 @@ const WORDING = { resolved: whileResolved, closed: whenEnded, rejected: whenEnde
 /** Who is being waited for, and for what; or how the report ended. */
 export function WaitingBanner({ report }) {
   const { t } = useTranslation("triage");
-  const toManagers = useUnsupervised(report.areaId) || !report.areaName;
+  const toManagers = useUnsupervised(report.areaId) || !report.areaName || report.managementOnly;
   const who = report.handled ? "you" : toManagers ? "manager" : "supervisor";
   const handler = t(`waiting.${who}`, { area: report.areaName });
   const words = (WORDING[report.status] ?? whileOpen)(t, report, handler);

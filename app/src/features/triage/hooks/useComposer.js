@@ -8,6 +8,9 @@ import { useAddComment } from "../../reports";
 export function useComposer(reportId) {
   const [text, keepText] = useKeptText(`${reportId}:comment`);
   const [asHandler, setAsHandler] = useState(false);
+  // Kept like the text, or a note that was left half written would come back as an open comment.
+  const [keptInternal, keepInternal] = useKeptText(`${reportId}:internal`);
+  const internal = Boolean(keptInternal);
   const add = useAddComment(reportId);
   const latest = useRef(text);
   useEffect(() => {
@@ -17,7 +20,7 @@ export function useComposer(reportId) {
   const form = useForm({
     schema: newComment,
     initial: { text: "" },
-    toInput: () => ({ text, asHandler }),
+    toInput: () => ({ text, asHandler, internal }),
     async onSubmit(comment) {
       await add.mutateAsync(comment);
       // Whatever was typed while it was on its way is the start of the next one.
@@ -30,6 +33,8 @@ export function useComposer(reportId) {
     text,
     asHandler,
     setAsHandler,
+    internal,
+    setInternal: (on) => keepInternal(on ? "on" : ""),
     busy: form.busy,
     error: form.errors.text ?? form.failure,
     send: form.submit,

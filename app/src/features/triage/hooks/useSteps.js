@@ -9,7 +9,11 @@ export function useSteps(id, report) {
   const { t } = useTranslation("triage");
   const navigation = useNavigation();
   const [open, setOpen] = useState(null);
-  const atOnce = { review: useReportStep(id, "review"), confirm: useReportStep(id, "confirm") };
+  const atOnce = {
+    review: useReportStep(id, "review"),
+    confirm: useReportStep(id, "confirm"),
+    keep_with_management: useReportStep(id, "keep_with_management"),
+  };
 
   function take(name) {
     if (name in atOnce) {
@@ -23,6 +27,7 @@ export function useSteps(id, report) {
         followUpOf: id,
         ...(report.areaId && { areaId: report.areaId }),
         ...(report.confidential && { confidential: "true" }),
+        ...(report.managementOnly && { managementOnly: "true" }),
       });
     } else {
       setOpen(name);

@@ -118,10 +118,13 @@ export function caseFile(t, org, report) {
     )}
     ${section(
       t("comments.title"),
-      report.comments.map(({ at, author, nameHidden, text }) => [
-        joined(moment(at), nameOf(t, author, nameHidden)),
-        text,
-      ]),
+      // Paper can reach the author, so internal notes stay off it.
+      report.comments
+        .filter(({ internal }) => !internal)
+        .map(({ at, author, nameHidden, text }) => [
+          joined(moment(at), nameOf(t, author, nameHidden)),
+          text,
+        ]),
     )}
   `;
   return { title, body, css: CSS };

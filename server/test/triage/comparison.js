@@ -1,0 +1,111 @@
+import assert from "node:assert/strict";
+import { recordQueries } from "@osr/domain/analytics";
+import { signalMembers } from "../../src/live/signals.js";
+import { startMailServer } from "../mail/smtp.js";
+import { listen } from "../notifications/listen.js";
+import { startPlant } from "./support.js";
+
+/*
+ * Searching replies for a secret cannot find a leak by omission, by a count or by a signal. So a
+ * story is played in two plants that differ only in the secret, and whoever must not learn it has to
+ * get the same replies, mail and live events in both.
+ */
+
+const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+
+/** Every GET route of the API, for each record of the story and each figure that can be opened. */
+export async function addressesOf({ server }, records) {
+  const { paths } = await server.guest.get("/openapi.json");
+  const readable = Object.keys(paths).filter((path) => paths[path].get);
+  return readable.flatMap((path) => {
+    const [, figures] = /^\/analytics\/(\w+)$/.exec(path) ?? [];
+    if (figures)
+      return recordQueries[figures].shape.figure.options.map(
+        (figure) => `${path}?figure=${figure}`,
+      );
+    const [, resource] = /(\w+)\/\{id\}/.exec(path) ?? [];
+    if (!resource) return path === "/reports" ? [path, `${path}?q=Elena`, `${path}?q=oil`] : [path];
+    assert.ok(records[resource], `the story needs a record for ${path}`);
+    return records[resource].map(({ id }) => path.replace("{id}", id));
+  });
+}
+
+/** What each reader gets, a line an address. */
+export async function readEverything(plant, addresses, readers) {
+  const lines = [];
+  for (const reader of readers) {
+    for (const address of addresses) {
+      const { status, body } = await plant[reader].send("GET", address);
+      const text = Buffer.isBuffer(body)
+        ? body.toString("latin1")
+        : JSON.stringify(body, (key, value) => (key === "nextCursor" ? Boolean(value) : value));
+      lines.push(`${reader} ${address} ${status} ${text}`);
+    }
+  }
+  return lines;
+}
+
+/** Gives a function that returns what has been sent to the readers, unasked, since its last call. */
+export async function watchDeliveries(t, plant, mail, readers) {
+  const { server } = plant;
+  const events = new Set();
+  const lines = await Promise.all(readers.map((reader) => listen(t, server, plant[reader])));
+  lines.forEach(({ socket }, index) =>
+    socket.onAny((...event) => events.add(`${readers[index]} live ${JSON.stringify(event)}`)),
+  );
+  let scene = 0;
+  return async () => {
+    await server.runJobs();
+    // Signals keep their order, so once this one is heard, all before it have been.
+    const marker = `scene ${scene++}`;
+    await server.ctx.write(plant.org.id, (tx) => signalMembers(tx, marker));
+    await Promise.all(lines.map((line) => line.hears(marker)));
+    const mails = mail.inbox
+      .splice(0)
+      .filter(({ to }) => readers.some((reader) => plant[reader].email === to))
+      .map(({ to, subject, text }) => `${to} mail ${subject} ${text.replaceAll(server.url, "")}`);
+    const delivered = [...events, ...mails].sort();
+    events.clear();
+    return delivered;
+  };
+}
+
+/** People's ids become their names, and other ids are numbered as they first appear. */
+export function withoutIds(plant, lines) {
+  const people = Object.entries(plant).filter(([, value]) => value.user);
+  const names = new Map(people.map(([name, { user }]) => [user.id, name]));
+  const nameOf = (id) => names.get(id) ?? names.set(id, `id${names.size}`).get(id);
+  return lines.map((line) => line.replace(UUID, nameOf));
+}
+
+/**
+ * All that reaches `readers`, as lines, while `play(plant, { endScene, look })` runs in a new plant.
+ * `look(records)` reads every route for the lists in `records`, such as `reports`. Signals of one
+ * kind count once in a scene, so give each secret step a scene of its own with `endScene()`.
+ */
+export async function observe(t, readers, play) {
+  const mail = await startMailServer(t);
+  const plant = await startPlant(t, { smtpUrl: mail.url, mailFrom: "safety@north.example" });
+  const takeDeliveries = await watchDeliveries(t, plant, mail, readers);
+  await takeDeliveries();
+  const seen = [];
+  const endScene = async () => void seen.push(...(await takeDeliveries()));
+  async function look(records, { by = readers, only = /./ } = {}) {
+    const addresses = (await addressesOf(plant, records)).filter((address) => only.test(address));
+    seen.push(...(await readEverything(plant, addresses, by)));
+  }
+  await play(plant, { endScene, look });
+  return withoutIds(plant, seen);
+}
+
+/** Requires two observations to be the same, and the first to hold a line for each of `expected`. */
+export function assertSame([lines, others], expected) {
+  lines.forEach((line, index) => assert.equal(line, others[index]));
+  assert.equal(lines.length, others.length);
+  for (const pattern of expected) {
+    assert.ok(
+      lines.some((line) => pattern.test(line)),
+      `${pattern} was really seen`,
+    );
+  }
+}
