@@ -5,6 +5,7 @@ import { idParams } from "../http/schemas.js";
 import { createBodyLine } from "../http/turns.js";
 import { notFound } from "../refusal.js";
 import { onReport } from "../reports/verbs.js";
+import { readUpload } from "./body.js";
 import {
   addPhoto,
   onPhoto,
@@ -20,7 +21,7 @@ const BYTES_AT_ONCE = 12 * 1024 * 1024;
 
 export default async function photoRoutes(app) {
   const { ctx } = app;
-  app.addContentTypeParser(UPLOAD_TYPES, { parseAs: "buffer" }, async (request, body) => body);
+  app.addContentTypeParser(UPLOAD_TYPES, readUpload);
 
   const waitToRead = createBodyLine(BYTES_AT_ONCE);
 

@@ -124,6 +124,19 @@ test("a repeated, sixth or forbidden photo is answered before its body is read",
   assert.deepEqual(statuses, [200, 409, 404]);
 });
 
+test("a photo of unannounced length is taken, or refused once it passes the limit", async () => {
+  const report = await plant.report(employee);
+  async function statusOf(bytes) {
+    const headers = { authorization: `Bearer ${employee.token}`, "content-type": "image/jpeg" };
+    const sent = request(server.url + photoPath(report), { method: "PUT", headers });
+    sent.write(bytes);
+    const [reply] = await once(sent.end(), "response");
+    return reply.resume().statusCode;
+  }
+  assert.equal(await statusOf(Buffer.concat([PICTURE], 2 * PHOTO_LIMITS.bytes)), 413);
+  assert.equal(await statusOf(PICTURE), 201);
+});
+
 test("an upload that hangs delays nobody else's photo, nor its sender's report", async () => {
   const hanging = announcePhoto(employee, photoPath(await plant.report(employee)));
   hanging.write(PICTURE);
