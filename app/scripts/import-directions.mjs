@@ -10,6 +10,8 @@ const EARLY_FEATURES = [
   "reports",
   "queue",
   "account",
+  "guests",
+  "sharedDevice",
   "actions",
   "training",
   "notifications",

@@ -55,3 +55,10 @@ export const api = {
   patch: withBody("patch"),
   bytes: (url, options) => request({ method: "get", url, schema: BYTES, ...options }),
 };
+
+/** The `post` and `put` of `api` under a token of their own, whoever is signed in. */
+export function apiWithToken(server, token) {
+  const sending = (method) => (url, data, schema, options) =>
+    send({ server, token, method, url, data, schema, ...options });
+  return { post: sending("post"), put: sending("put") };
+}

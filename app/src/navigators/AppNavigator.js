@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { useTheme } from "../assets/theme";
 import { TaskBoundary } from "../features/support";
 import { navigationRef } from "../helpers/openScreen";
+import { guestTable } from "./guestTable";
 import { linkingFor } from "./linking";
 import { ScreenHost } from "./ScreenHost";
 import { TAB_BAR_POSITION, TabBar } from "./TabBar";
@@ -16,11 +17,12 @@ const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 
 function planFor(user) {
-  const allowed = screens.filter(({ needs }) => !needs || can(user, needs));
+  const table = user.guest ? guestTable : { screens, background };
+  const allowed = table.screens.filter(({ needs }) => !needs || can(user, needs));
   const isTab = ({ tab }) => tab && (tab.when?.(user) ?? true);
   const tabs = allowed.filter(isTab).sort((a, b) => a.tab.order - b.tab.order);
   const pushed = allowed.filter((screen) => !isTab(screen));
-  return { tabs, pushed, linking: linkingFor(user, tabs, pushed) };
+  return { tabs, pushed, tasks: table.background, linking: linkingFor(user, tabs, pushed) };
 }
 
 /** A screen is a tab for one role and pushed for another, so callers name only the screen. */
@@ -41,7 +43,7 @@ export function AppNavigator({ user }) {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   const base = scheme === "dark" ? DarkTheme : DefaultTheme;
-  const [{ tabs, pushed, linking }] = useState(() => planFor(user));
+  const [{ tabs, pushed, tasks, linking }] = useState(() => planFor(user));
   const [ready, setReady] = useState(false);
   return (
     <>
@@ -70,7 +72,7 @@ export function AppNavigator({ user }) {
         </Stack.Navigator>
       </NavigationContainer>
       {ready &&
-        background.map((Task, index) => (
+        tasks.map((Task, index) => (
           <TaskBoundary key={index}>
             <Task />
           </TaskBoundary>

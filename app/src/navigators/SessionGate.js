@@ -6,6 +6,7 @@ import { createUserCache } from "../api/cache";
 import { QueryState, Screen } from "../components";
 import { SignOutButton, useStartup } from "../features/account";
 import { QueueSender } from "../features/queue";
+import { LeftReportsSender, SharedSession } from "../features/sharedDevice";
 import { AppBoundary, TaskBoundary, UpdateNotice } from "../features/support";
 import { storagePrefix } from "../helpers/storage";
 import { meQuery } from "../hooks/useMe";
@@ -13,6 +14,7 @@ import { useOnline } from "../hooks/useOnline";
 import { useSession } from "../hooks/useSession";
 import CreateOrganisationScreen from "../screens/account/CreateOrganisationScreen";
 import SignInScreen from "../screens/account/SignInScreen";
+import PosterScreen from "../screens/guests/PosterScreen";
 import { AppNavigator } from "./AppNavigator";
 
 const PROBE_EVERY_MS = 10_000;
@@ -25,18 +27,27 @@ export function SessionGate() {
   const ready = useStartup();
   const session = useSession();
   if (!ready) return null;
+  const leftReports = (
+    <TaskBoundary>
+      <LeftReportsSender />
+    </TaskBoundary>
+  );
   if (!session.signedIn)
     return (
       <UserCache key="nobody" session={session}>
-        <SignInScreen />
+        {leftReports}
+        <PosterScreen signIn={<SignInScreen />} />
       </UserCache>
     );
   return (
     <UserCache key={storagePrefix(session)} session={session}>
       {/* Outside the screens, so that the queue empties even when they cannot be shown. */}
       <TaskBoundary>{session.userId && <QueueSender />}</TaskBoundary>
+      {leftReports}
       <AppBoundary>
-        <SignedIn />
+        <SharedSession>
+          <SignedIn />
+        </SharedSession>
       </AppBoundary>
       <UpdateNotice />
     </UserCache>

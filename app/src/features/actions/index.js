@@ -11,4 +11,5 @@ export { useAction, useAddAction, useAddSpotFix, useChangeAction } from "./hooks
 export { useActionCounts, useActions } from "./hooks/useActions";
 export { useEditForm } from "./hooks/useEditForm";
 export { useFollowUpStep } from "./hooks/useFollowUpStep";
+export { usePeopleSearch } from "./hooks/usePeopleSearch";
 export { dueText, placeText, topicText } from "./lib/wording";

@@ -1,1 +1,4 @@
-export { ERROR_CORRECTION, posterLink, printPosters } from "./lib/printPosters";
+export { GuestSwitch } from "./components/GuestSwitch";
+export { PosterRow } from "./components/PosterRow";
+export { usePosterKeys } from "./hooks/usePosterKeys";
+export { printPosters } from "./lib/printPosters";

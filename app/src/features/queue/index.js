@@ -8,6 +8,7 @@ export { useActionPhotos } from "./hooks/useActionPhotos";
 export { useLocalReports, useOutbox, useSentLocally } from "./hooks/useOutbox";
 export { useUnsent } from "./hooks/useUnsent";
 export { createDraftWriter } from "./lib/draftWriter";
+export { createPassSender } from "./lib/passSender";
 export {
   asksForArea,
   checkContent,

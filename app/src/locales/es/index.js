@@ -5,8 +5,10 @@ import analytics from "./analytics.json";
 import common from "./common.json";
 import enrolment from "./enrolment.json";
 import forms from "./forms.json";
+import guests from "./guests.json";
 import notifications from "./notifications.json";
 import photos from "./photos.json";
+import posterKeys from "./posterKeys.json";
 import queue from "./queue.json";
 import reminders from "./reminders.json";
 import reporting from "./reporting.json";
@@ -23,8 +25,10 @@ export default {
   common,
   enrolment,
   forms,
+  guests,
   notifications,
   photos,
+  posterKeys,
   queue,
   reminders,
   reporting,

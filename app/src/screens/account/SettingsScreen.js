@@ -14,6 +14,7 @@ import {
 } from "../../features/account";
 import { useAreaNames } from "../../features/areas";
 import { usePushToggle } from "../../features/reminders";
+import { SharedDeviceSection } from "../../features/sharedDevice";
 import { SupportSection } from "../../features/support";
 import { useMe } from "../../hooks/useMe";
 import { useSession } from "../../hooks/useSession";
@@ -86,6 +87,7 @@ export default function SettingsScreen() {
           />
         </RowGroup>
       </Section>
+      <SharedDeviceSection />
       <SupportSection />
       <StandInNotice server={server} />
       <Text variant="caption" color="muted" center>

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { Banner, Button, Inline, Text, TextField, toast } from "../../components";
 import {
   CodeField,
+  LanguageButton,
   PasswordField,
   SlipScanner,
   StandInNotice,
@@ -10,9 +11,10 @@ import {
   useSignIn,
   WelcomeFrame,
 } from "../../features/account";
+import { OpenInApp } from "../../features/guests";
+import { SharedDeviceNotice } from "../../features/sharedDevice";
 import { fixedServer, serverAddress } from "../../helpers/server";
 import { useOnline } from "../../hooks/useOnline";
-import { chooseLanguage } from "../../locales/preference";
 
 /** The steps that each step's links lead to. */
 const LINKS = {
@@ -27,12 +29,11 @@ const LINKS = {
 const AS_TYPED = { autoCapitalize: "none", autoCorrect: false };
 
 export default function SignInScreen() {
-  const { t, i18n } = useTranslation("account");
+  const { t } = useTranslation("account");
   const { step, goTo, fillFrom, form, resend, endedBecause } = useSignIn();
   const awaitsCode = step === "code" || step === "reset";
   const byWorkerId = step === "worker" || step === "activate";
   const Fields = byWorkerId ? WorkerFields : AddressFields;
-  const otherLanguage = i18n.language === "en" ? "es" : "en";
   // On a phone, only an address that has answered: not each one that is half typed.
   const server = fixedServer() ?? (awaitsCode && serverAddress.safeParse(form.values.server).data);
   const input = (name) => ({ ...form.field(name), pill: true, onSubmitEditing: form.submit });
@@ -45,6 +46,7 @@ export default function SignInScreen() {
   return (
     <WelcomeFrame title={t("common:appName")} subtitle={t("signIn.tagline")}>
       {endedBecause && <Banner tone="blue" message={t(`ended.${endedBecause}`)} />}
+      <SharedDeviceNotice />
       {awaitsCode ? (
         <CodeFields
           server={server}
@@ -92,12 +94,8 @@ export default function SignInScreen() {
         )}
       </Inline>
       <StandInNotice server={server} />
-      <Button
-        variant="plain"
-        icon="language"
-        label={t(`language.${otherLanguage}`)}
-        onPress={() => chooseLanguage(otherLanguage)}
-      />
+      <OpenInApp />
+      <LanguageButton />
     </WelcomeFrame>
   );
 }

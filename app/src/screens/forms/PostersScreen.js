@@ -1,14 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import QRCode from "react-native-qrcode-svg";
 import {
   Banner,
   Button,
   EmptyState,
-  IconButton,
   QueryState,
-  Row,
   RowGroup,
   Screen,
   SelectField,
@@ -17,7 +13,7 @@ import {
 } from "../../components";
 import { useAreas } from "../../features/areas";
 import { useTemplates } from "../../features/forms";
-import { ERROR_CORRECTION, posterLink, printPosters } from "../../features/posters";
+import { GuestSwitch, PosterRow, printPosters, usePosterKeys } from "../../features/posters";
 import { isLocalOnly } from "../../helpers/server";
 import { useMe } from "../../hooks/useMe";
 import { useSession } from "../../hooks/useSession";
@@ -31,8 +27,12 @@ export default function PostersScreen({ navigation }) {
   const templates = useTemplates().data ?? [];
   const forms = templates.map(({ id, title }) => ({ value: id, label: title }));
   const [templateId, setTemplateId] = useState(null);
-  const target = { server, form: templates.find(({ id }) => id === templateId) };
-  const print = (chosen) => printPosters(target, org, chosen).catch(toast.error);
+  const { keys, keysFor } = usePosterKeys();
+  const target = { server, keys, form: templates.find(({ id }) => id === templateId) };
+  const print = (chosen) =>
+    keysFor(chosen)
+      .then((keys) => printPosters({ ...target, keys }, org, chosen))
+      .catch(toast.error);
   const printAll = (
     <Button grow icon="print" label={t("posters.printAll")} onPress={() => print(areas)} />
   );
@@ -47,6 +47,7 @@ export default function PostersScreen({ navigation }) {
           message={t("posters.localMessage", { server })}
         />
       )}
+      <GuestSwitch />
       <SelectField
         label={t("posters.opens")}
         options={[{ value: null, label: t("posters.anyForm") }, ...forms]}
@@ -74,28 +75,3 @@ export default function PostersScreen({ navigation }) {
     </Screen>
   );
 }
-
-function PosterRow({ target, area, onPrint }) {
-  const { t } = useTranslation("forms");
-  const { name } = area;
-  return (
-    <Row
-      label={name}
-      left={
-        <View role="img" aria-label={t("posters.code", { name })} style={styles.code}>
-          <QRCode value={posterLink(target, area)} ecl={ERROR_CORRECTION} size={88} quietZone={8} />
-        </View>
-      }
-      right={
-        <IconButton
-          icon="print-outline"
-          color="link"
-          label={t("posters.printArea", { name })}
-          onPress={onPrint}
-        />
-      }
-    />
-  );
-}
-
-const styles = StyleSheet.create({ code: { borderRadius: 6, overflow: "hidden" } });

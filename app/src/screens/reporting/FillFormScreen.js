@@ -1,6 +1,7 @@
 import { useCallback, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, LoadingState, QueryState, Screen } from "../../components";
+import { usePosterKey } from "../../features/guests";
 import { isDraft } from "../../features/queue";
 import { FormList, GivenArea, ReportForm, useFormStart } from "../../features/reporting";
 
@@ -19,6 +20,7 @@ function close(navigation) {
 function FillForm({ params, navigation }) {
   const { t } = useTranslation("reporting");
   const { start, templates, givenArea, waiting, confirmed } = useFormStart(params);
+  usePosterKey(params.poster);
   const frozenId = start?.clientId && !isDraft(start) ? start.clientId : null;
 
   // With the draft in the address, a reload comes back to it.

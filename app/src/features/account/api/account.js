@@ -26,13 +26,16 @@ function revoke(server, refreshToken) {
   return revoking;
 }
 
-export async function signIn({ server, ...credentials }) {
+async function signInAt(url, { server, ...credentials }) {
   // In a browser, a late reply to the last sign-out would clear the new cookies.
   await revoking?.catch(() => {});
   const data = { ...credentials, ...tokenStore.delivery };
-  const reply = await send({ server, method: "post", url: "/auth/verify", data, schema: signedIn });
+  const reply = await send({ server, method: "post", url, data, schema: signedIn });
   await beginSession(server, reply);
 }
+
+export const signIn = (credentials) => signInAt("/auth/verify", credentials);
+export const signInAsGuest = (poster) => signInAt("/auth/guest", poster);
 
 /** The device forgets the session at once, whether or not the server hears of it. */
 export async function signOut() {

@@ -46,7 +46,7 @@ export function DeletionDialog({ onClose }) {
   );
 }
 
-function UnsentWarning({ message }) {
+export function UnsentWarning({ message }) {
   const { t } = useTranslation("account");
   const { count, sending, sendNow } = useUnsent();
   const [tried, setTried] = useState(false);

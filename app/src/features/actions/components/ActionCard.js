@@ -17,7 +17,7 @@ function whenText(t, action, timezone) {
 export const ActionCard = memo(function ActionCard({ action, inReport, photoCount }) {
   const { t } = useTranslation("actions");
   const navigation = useNavigation();
-  const { org } = useMe();
+  const { org, user } = useMe();
   const { controlLevel, overdue } = action;
   const context = inReport
     ? controlLevel && t(`domain:controlLevel.${controlLevel}`)
@@ -26,7 +26,9 @@ export const ActionCard = memo(function ActionCard({ action, inReport, photoCoun
   return (
     <Card
       tone={overdue ? "red" : undefined}
-      onPress={() => navigation.navigate("ActionDetail", { id: action.id })}
+      onPress={
+        user.guest ? undefined : () => navigation.navigate("ActionDetail", { id: action.id })
+      }
     >
       <Inline gap={10}>
         <StateTile of={action} training={Boolean(action.courseId)} />
@@ -46,7 +48,7 @@ export const ActionCard = memo(function ActionCard({ action, inReport, photoCoun
       {ending ? <Text numberOfLines={3}>{ending}</Text> : null}
       <Inline wrap gap={6}>
         <StateChip of={action} />
-        {action.status === "open" && !action.ownerId && (
+        {action.status === "open" && !action.ownerId && !user.guest && (
           <Chip tone="amber" label={t("ownerLeft")} />
         )}
         <Text variant="caption" color={overdue ? "danger" : "muted"} style={{ marginLeft: "auto" }}>

@@ -5,9 +5,9 @@ import { jpegDataUri } from "../lib/jpegDataUri";
 // Time for a few hundred kilobytes on a weak signal.
 const UPLOAD = { timeout: 120_000, headers: { "Content-Type": "image/jpeg" } };
 
-export function uploadPhoto({ reportId, actionId }, clientId, bytes) {
+export function uploadPhoto({ reportId, actionId }, clientId, bytes, client = api) {
   const place = actionId ? `/actions/${actionId}` : `/reports/${reportId}`;
-  return api.put(`${place}/photos/${clientId}`, bytes, photo, UPLOAD);
+  return client.put(`${place}/photos/${clientId}`, bytes, photo, UPLOAD);
 }
 
 /** An image tag cannot send the access token, so a photo is fetched and shown from memory. */

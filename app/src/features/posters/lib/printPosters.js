@@ -6,9 +6,11 @@ import { i18n } from "../../../locales/i18n";
 /** A quarter of the code may be stained or torn and it still scans. */
 export const ERROR_CORRECTION = "Q";
 
-/** Without a `form` the worker chooses one. */
-export const posterLink = ({ server, form }, area) =>
-  `${server}/app/report?areaId=${area.id}${form ? `&templateId=${form.id}` : ""}`;
+/** Without a `form` the worker chooses one. If `keys` has one for the area, it lets guests in. */
+export function posterLink({ server, form, keys }, area) {
+  const parts = Object.entries({ areaId: area.id, templateId: form?.id, poster: keys[area.id] });
+  return `${server}/app/report?${new URLSearchParams(parts.filter(([, value]) => value))}`;
+}
 
 const LONG_TITLE = 36;
 const { colors, tones } = printTheme;
@@ -44,6 +46,9 @@ function emergencyNote({ emergencyInstruction, emergencyPhone }) {
 async function poster(target, org, area) {
   const { form } = target;
   const link = posterLink(target, area);
+  const answering = target.keys[area.id]
+    ? [i18n.t("posterKeys:answer"), i18n.t("posterKeys:paper")]
+    : [words(form ? "fillIn" : "describe"), words("hideName")];
   const code = await drawCode(link, { type: "svg", errorCorrectionLevel: ERROR_CORRECTION });
   return html`<section>
     <header>
@@ -57,7 +62,7 @@ async function poster(target, org, area) {
     ${trusted(code)}
     <ol>
       <li>${words("scan")}</li>
-      <li>${words(form ? "fillIn" : "describe")} ${words("hideName")}</li>
+      <li>${answering.join(" ")}</li>
       <li>${words("follow")}</li>
     </ol>
     ${emergencyNote(org)}

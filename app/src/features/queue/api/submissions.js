@@ -6,8 +6,8 @@ import { ApiError } from "../../../api/errors";
 const receipt = reportSummary.pick({ id: true, number: true, clientId: true }).loose();
 
 /** Resolves only on a reply that is this very report, since the device then lets go of it. */
-export async function submitReport(submission) {
-  const report = await api.post("/reports", submission, receipt);
+export async function submitReport(submission, client = api) {
+  const report = await client.post("/reports", submission, receipt);
   if (report.clientId !== submission.clientId) throw new ApiError("malformed");
   return report;
 }

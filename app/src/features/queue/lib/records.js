@@ -67,6 +67,9 @@ export const submissionOf = ({ clientId, content, submittedAt }) => ({
   confidential: content.confidential,
   managementOnly: isForManagement(content),
   followUpOfId: content.followUpOfId,
+  onBehalfOfId: content.onBehalfOf?.id,
+  guestName: content.guestName,
+  guestCompany: content.guestCompany,
   submittedAt,
   sentAt: new Date().toISOString(),
 });

@@ -41,7 +41,7 @@ export function HomeHeader({ action }) {
           <Inline>
             <View style={styles.place}>
               <Text variant="label" color="onGradient">
-                {t("signedInAs", { name: user.displayName })}
+                {user.guest ? t("guests:asGuest") : t("signedInAs", { name: user.displayName })}
               </Text>
               <Text variant="caption" color="onGradient">
                 {place}

@@ -1,7 +1,9 @@
+import { can } from "@osr/domain/access";
 import { useTranslation } from "react-i18next";
 import { Card, SwitchRow, Text } from "../../../components";
 import { useMe } from "../../../hooks/useMe";
 import { isForManagement } from "../../queue";
+import { OnBehalf } from "./OnBehalf";
 
 /** Managers stand in wherever no supervisor would get the report. */
 function recipientsOf(content, area) {
@@ -12,29 +14,39 @@ function recipientsOf(content, area) {
   return area.supervised === false ? "unsupervised" : "supervisor";
 }
 
+function namingOf(user, { confidential, onBehalfOf }) {
+  if (user.guest) return "guests:form.nameOptional";
+  if (onBehalfOf) return confidential ? "guests:behalf.hidden" : "guests:behalf.named";
+  return confidential ? "form.nameHidden" : "readers.nameShown";
+}
+
 /** Who is sending, who gets the report, and whether they see the name. `place` is from usePlace. */
 export function Readers({ place, draft }) {
   const { t } = useTranslation("reporting");
   const { user } = useMe();
   const { content } = draft;
-  const { confidential, template } = content;
+  const { confidential, template, onBehalfOf } = content;
   const sentences = [
     t(`readers.${recipientsOf(content, place.area)}`, { area: place.area?.name }),
     place.homeAreaLeftOut && t("readers.areaLeftOut"),
-    t(confidential ? "form.nameHidden" : "readers.nameShown"),
-    confidential && !user.emailConfirmed && t("account:resets.warning"),
+    t(namingOf(user, content)),
+    confidential && !onBehalfOf && !user.emailConfirmed && t("account:resets.warning"),
   ];
   return (
     <Card style={{ gap: 0, paddingTop: 4 }}>
-      <SwitchRow
-        flush
-        icon={confidential ? "eye-off" : "person"}
-        tone="grey"
-        label={t("form.hideName")}
-        hint={t("signedInAs", { name: user.displayName })}
-        value={confidential}
-        onChange={draft.setConfidential}
-      />
+      {!user.guest && (
+        <SwitchRow
+          flush
+          icon={confidential ? "eye-off" : "person"}
+          tone="grey"
+          label={t(onBehalfOf ? "guests:behalf.hideName" : "form.hideName")}
+          hint={t(onBehalfOf ? "guests:behalf.for" : "signedInAs", {
+            name: (onBehalfOf ?? user).displayName,
+          })}
+          value={confidential}
+          onChange={draft.setConfidential}
+        />
+      )}
       {!template.managementOnly && (
         <SwitchRow
           flush
@@ -49,6 +61,12 @@ export function Readers({ place, draft }) {
       <Text variant="caption" color="muted" aria-live="polite">
         {sentences.filter(Boolean).join(" ")}
       </Text>
+      {can(user, "triage") && (
+        <OnBehalf
+          person={onBehalfOf}
+          onChange={(person) => draft.setSender({ onBehalfOf: person })}
+        />
+      )}
     </Card>
   );
 }

@@ -1,7 +1,9 @@
 import { memo, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, Card, IconButton, LeaveGuard, Screen, toast } from "../../../components";
+import { useMe } from "../../../hooks/useMe";
 import { QuestionList } from "../../forms";
+import { GuestNameFields } from "../../guests";
 import { PhotoPicker } from "../../photos";
 import { factsOfContent } from "../../queue";
 import { useAnswerErrors } from "../hooks/useAnswerErrors";
@@ -19,6 +21,7 @@ const Photos = memo(PhotoPicker);
 /** One draft being filled in. `onStored` and `onQueued` get its clientId. */
 export function ReportForm({ start, givenArea, onStored, onQueued, onLeave }) {
   const { t } = useTranslation("reporting");
+  const { user } = useMe();
   const draft = useDraft(start);
   const { content, clientId, unsaved } = draft;
   const { template } = content;
@@ -116,16 +119,20 @@ export function ReportForm({ start, givenArea, onStored, onQueued, onLeave }) {
           />
         </QuestionList>
       </Card>
-      <NothingToReport
-        templateId={template.id}
-        begun={
-          Boolean(clientId) ||
-          content !== start.content ||
-          preparingPhotos ||
-          draft.photos.length > 0
-        }
-        onAnswered={() => finish(draft.discard(), onLeave)}
-      />
+      {user.guest ? (
+        <GuestNameFields content={content} onChange={draft.setSender} />
+      ) : (
+        <NothingToReport
+          templateId={template.id}
+          begun={
+            Boolean(clientId) ||
+            content !== start.content ||
+            preparingPhotos ||
+            draft.photos.length > 0
+          }
+          onAnswered={() => finish(draft.discard(), onLeave)}
+        />
+      )}
       <DeleteDraftDialog
         visible={deleting}
         onConfirm={discard}

@@ -56,6 +56,7 @@ export function useDraft(start) {
       setArea: (areaId) => edit((content) => ({ ...content, areaId })),
       setConfidential: (hidden) => edit((content) => withNameHidden(content, hidden)),
       setManagementOnly: (managementOnly) => edit((content) => ({ ...content, managementOnly })),
+      setSender: (fields) => edit((content) => ({ ...content, ...fields })),
       setPhotos: (photos) => setDraft((old) => ({ ...old, photos })),
     };
   });

@@ -18,13 +18,14 @@ const ADDED_AREA_QUESTION = "areaId";
 export function usePlace({ content, setAnswer, setArea }) {
   const { t } = useTranslation("reporting");
   const { user } = useMe();
+  const author = content.onBehalfOf ?? user;
   const areas = useAreas().data;
   const isInUse = isInUseAmong(areas);
   const { template, confidential } = content;
   const asked = asksForArea(content);
   const facts = factsOfContent(content);
   const chosenAreaId = asked ? facts.areaId : content.areaId;
-  const areaId = areaOfReport({ chosenAreaId, confidential }, user, isInUse);
+  const areaId = areaOfReport({ chosenAreaId, confidential }, author, isInUse);
   const area = areaId && (areas?.find(({ id }) => id === areaId) ?? { id: areaId });
 
   const notes = [facts.dangerNow && t("form.whereDanger")];
@@ -45,7 +46,7 @@ export function usePlace({ content, setAnswer, setArea }) {
   const areaQuestion = asked ? questions.find(isAreaQuestion) : questions.at(-1);
   return {
     area,
-    homeAreaLeftOut: confidential && !area && homeAreaOf(user, isInUse) !== null,
+    homeAreaLeftOut: confidential && !area && homeAreaOf(author, isInUse) !== null,
     unplaced: facts.dangerNow && !placed ? areaQuestion.id : null,
     questions,
     values,

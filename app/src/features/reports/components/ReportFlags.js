@@ -31,6 +31,7 @@ export function ReportFlags({ report }) {
       {report.managementOnly && (
         <Chip icon="lock-closed" label={t("flag.managementOnly")} tone="purple" />
       )}
+      {report.guest && <Chip label={t("guests:guest")} />}
       {report.imported && <Chip label={t("flag.imported")} />}
     </>
   );

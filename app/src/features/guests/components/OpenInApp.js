@@ -1,0 +1,2 @@
+/** Only a browser has an app to hand over to. */
+export const OpenInApp = () => null;

@@ -1,0 +1,3 @@
+export { LeftReportsSender, SharedDeviceNotice } from "./components/LeftReports";
+export { SharedDeviceSection } from "./components/SharedDeviceSection";
+export { SharedSession } from "./components/SharedSession";
