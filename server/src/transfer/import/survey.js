@@ -1,4 +1,5 @@
 import { IMPORT_FIELDS, OPEN_WORK_FIELDS, ORDER_FIELDS } from "@osr/domain/transfer";
+import { usersOf } from "../../accounts/users.js";
 import { Refusal } from "../../refusal.js";
 import { readDate } from "../sheets/dates.js";
 import { askFor } from "../sheets/refusals.js";
@@ -15,11 +16,7 @@ function columnsOf(table, query) {
 }
 
 const activePeople = (db, orgId) =>
-  db
-    .selectFrom("users")
-    .select(["id", "displayName", "email"])
-    .where((eb) => eb.and({ orgId, active: true }))
-    .execute();
+  usersOf(db, orgId).select(["id", "displayName", "email"]).where("active", "=", true).execute();
 
 function judgeOrder(field, witness, { query, column, usual }) {
   const given = query[ORDER_FIELDS[field]];
