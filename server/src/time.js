@@ -31,3 +31,6 @@ export const dayOf = (time, zone) => localIso(time, zone).slice(0, 10);
 export const addDays = (day, days) => toIso(Date.parse(day) + days * DAY).slice(0, 10);
 
 export const startOfDay = (day, zone) => DateTime.fromISO(day, { zone }).toMillis();
+
+/** 1 is Monday and 7 is Sunday. */
+export const weekdayOf = (day) => new Date(day).getUTCDay() || 7;
