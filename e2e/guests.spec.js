@@ -53,7 +53,7 @@ test("a guest gets from a printed poster to a sent report in six taps, and reads
   await plant.supervisor.post(`/reports/${report.id}/actions`, fix);
   await expect(shown(page, "Which exit?")).toBeVisible();
   await expect(shown(page, /^Move the pallet$/)).toBeVisible();
-  await expect(page.getByText(/Sara|Carlos/)).toHaveCount(0);
+  await expect(page.getByText(/Sara|Carlos|has left/)).toHaveCount(0);
 
   await page.goto("notifications");
   await expect(shown(page, "New comment")).toBeVisible();

@@ -36,6 +36,7 @@ export function presentAction(viewer, row) {
     controlLevel: row.controlLevel,
     ownerId: owner.id,
     owner,
+    ownerLeft: !row.ownerActive,
     dueDate: row.dueDate,
     firstDueDate: row.firstDueDate,
     overdue: isOverdue(row, viewer.today),

@@ -72,6 +72,7 @@ test("a guest follows a report to its fix, and learns nobody's name or id", asyn
     detail.comments.map(({ author }) => author.displayName),
     ["Staff", "Guest"],
   );
+  assert.equal(detail.actions[0].ownerLeft, false);
   assert.ok(news.items.some(({ kind }) => kind === "comment"));
   assert.deepEqual([counts.submitted, counts.resolved], [0, 1]);
   for (const { user } of [supervisor, colleague, employee, plant.admin]) {

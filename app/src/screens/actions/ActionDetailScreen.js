@@ -144,7 +144,7 @@ function Action({ action, kept, navigation, onRefresh }) {
       icon="checkmark"
       submitLabel={action.canFinish ? t("detail.finish") : undefined}
     >
-      {action.canEdit && !action.ownerId && (
+      {action.canEdit && action.ownerLeft && (
         <Banner tone="amber" title={t("ownerLeft")} message={t("detail.reassign")} onPress={edit} />
       )}
       {overtaken && <UnsavedNote kept={kept} />}

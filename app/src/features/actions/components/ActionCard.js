@@ -48,7 +48,7 @@ export const ActionCard = memo(function ActionCard({ action, inReport, photoCoun
       {ending ? <Text numberOfLines={3}>{ending}</Text> : null}
       <Inline wrap gap={6}>
         <StateChip of={action} />
-        {action.status === "open" && !action.ownerId && !user.guest && (
+        {action.status === "open" && action.ownerLeft && (
           <Chip tone="amber" label={t("ownerLeft")} />
         )}
         <Text variant="caption" color={overdue ? "danger" : "muted"} style={{ marginLeft: "auto" }}>

@@ -6,7 +6,7 @@ import { useUnsupervised } from "../../areas";
 import { wordingOf } from "../lib/outcome";
 
 function whileActing(t, open, handler) {
-  if (open.some(({ ownerId }) => !ownerId)) {
+  if (open.some(({ ownerLeft }) => ownerLeft)) {
     return { tone: "amber", title: handler, message: t("waiting.toReassign") };
   }
   const names = [...new Set(open.map(({ owner }) => owner.displayName))].join(", ");
