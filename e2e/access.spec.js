@@ -26,6 +26,9 @@ async function furnish(plant) {
   await supervisor.post(`/reports/${report.id}/comments`, { text: "Ya pedimos el repuesto" });
   const fix = await assign(await send("Aceite en la rampa"), employee);
   await employee.patch(`/actions/${fix.id}`, { status: "done" });
+  await admin.post("/board", { reportId: fix.reportId, title: "La rampa quedó limpia" });
+  const plan = { reportId: report.id, title: "Piso resbaloso", text: "Cambiaremos la manguera" };
+  const entry = await admin.post("/board", plan);
   await send("Aceite en el pasillo", { severity: 4, confidential: true });
   await send("Cable pelado", { area: workshop, severity: 5, danger: true });
 
@@ -37,7 +40,13 @@ async function furnish(plant) {
     date: PAST,
     reportIds: [(await send("Trabajo en alturas", { template })).id],
   });
-  return { report: report.id, action: action.id, course: course.id, template: forms[1].id };
+  return {
+    report: report.id,
+    action: action.id,
+    course: course.id,
+    entry: entry.id,
+    template: forms[1].id,
+  };
 }
 
 /** Opens each screen in turn, from Sign in onwards, and calls `check(name)` once it has loaded. */

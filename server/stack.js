@@ -13,7 +13,7 @@ const STACK = [
   ["photos", "integrity"],
   ["actions"],
   ["workflow"],
-  ["reminders"],
+  ["reminders", "board"],
   ["notifications"],
   ["reports"],
   ["accounts", "templates", "facts", "posters"],

@@ -16,6 +16,7 @@ const EARLY_FEATURES = [
   "training",
   "notifications",
   "reminders",
+  "board",
   "triage",
   "reporting",
 ];
@@ -25,6 +26,7 @@ const LATE_FEATURES = [
   "transfer",
   "schedules",
   "posters",
+  "publishing",
   "formEditor",
   "analytics",
   "enrolment",

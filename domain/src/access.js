@@ -136,6 +136,9 @@ const handlesCourse = (user, course) =>
 const worksOnCourse = (user, course) =>
   course.ownerId === user.id || plannedBy(user, course) || onEveryAction(worksOn, user, course);
 
+/** The board is for every member, and not for a guest. An entry carries its report's fields. */
+const seesBoard = (user, { orgId }) => user.orgId === orgId && !user.guestKey;
+
 /** What a route can need on each kind of record. Only `read` follows from sight. */
 const VERBS = {
   report: {
@@ -148,7 +151,10 @@ const VERBS = {
   action: { read: seesAction, work: worksOn },
   course: { read: seesCourse, work: worksOnCourse, handle: handlesCourse },
   // A photo carries the `ownerId` of the action that it shows, if it shows one.
-  photo: { read: seesAction },
+  photo: {
+    read: (user, photo) => seesAction(user, photo) || (photo.onBoard && seesBoard(user, photo)),
+  },
+  entry: { read: seesBoard, handle: handlesReport },
 };
 
 export const may = (user, verb, kind, record) => VERBS[kind][verb](user, record);

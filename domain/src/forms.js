@@ -6,7 +6,14 @@ import { fold } from "./text.js";
 
 export const OPTION_LIMITS = { min: 2, max: 50 };
 
-export const STARTERS = ["unsafe_condition", "hazard", "training_need", "incident", "weekly_check"];
+export const STARTERS = [
+  "unsafe_condition",
+  "hazard",
+  "training_need",
+  "incident",
+  "idea",
+  "weekly_check",
+];
 
 /** The group in locales/ that words each meaning's codes. */
 export const CODE_WORDS = {

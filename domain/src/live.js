@@ -14,6 +14,7 @@ export const resourceOf = (path) =>
 const ALSO_FOLLOWS = {
   actions: [],
   areas: [],
+  board: [],
   me: [],
   members: [],
   notifications: ["actions"],

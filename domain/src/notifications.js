@@ -34,6 +34,11 @@ const NOTIFICATION_KINDS = [
   "due_soon",
   "overdue",
   "action_escalated",
+  "photo_request",
+  "board_fixed",
+  "board_reopened",
+  "board_ended",
+  "board_removed",
 ];
 
 export const notification = z.object({
@@ -43,7 +48,8 @@ export const notification = z.object({
   reportNumber: z.number(),
   areaName: z.string().nullable(),
   actionId: id.nullable(),
-  subject: z.string().describe("The action's title, or else the report's summary"),
+  entryId: id.nullable().default(null).describe("A followed entry, while it is on the board"),
+  subject: z.string().describe("The entry's or action's title, or else the report's summary"),
   status: z.enum(SENT_STATUSES).nullable().describe("What the report moved to"),
   dueDate: day.nullable(),
   changed: z.array(z.string()).default([]).describe("The fields of an action that were changed"),

@@ -10,6 +10,7 @@ export const VISITS = {
     QueuedReport: "queued/:report",
     Notifications: "notifications",
     Actions: "actions",
+    Board: "board",
   },
   admin: {
     Inbox: "inbox",
@@ -17,6 +18,8 @@ export const VISITS = {
     ActionEditor: "action-editor?reportId=:report",
     ActionDetail: "actions/:action",
     SpotFix: "reports/:report/spot-fix",
+    BoardEntry: "board/:entry",
+    BoardEditor: "reports/:report/board",
     Training: "training",
     CourseEditor: "course-editor?courseId=:course",
     Course: "training/:course",

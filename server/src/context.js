@@ -80,6 +80,8 @@ export async function createContext(config, log) {
     offload: offload.run,
     health: createHealth(db),
     jobs: createJobs(log, config.now),
+    /** Each `(tx, changes)` runs inside every transaction that changes reports. */
+    reportWatchers: [],
     /** Tells other features of this process what was committed. */
     events: new EventEmitter(),
     async close() {

@@ -2,6 +2,7 @@ import account from "./screens/account";
 import actions from "./screens/actions";
 import admin from "./screens/admin";
 import analytics from "./screens/analytics";
+import board from "./screens/board";
 import forms from "./screens/forms";
 import notifications from "./screens/notifications";
 import reminders from "./screens/reminders";
@@ -22,6 +23,7 @@ const areas = [
   actions,
   admin,
   analytics,
+  board,
   forms,
   notifications,
   reminders,

@@ -19,6 +19,8 @@ const FOR_GUESTS = [
   "POST /reports/:id/appeal",
   "POST /reports/:id/pass-on/agreement",
   "POST /reports/:id/pass-on/refusal",
+  "GET /reports/:id/board",
+  "PUT /reports/:id/board/agreement",
   "GET /photos/:id",
   "GET /notifications",
   "GET /notifications/unread",

@@ -16,6 +16,8 @@ const visibleTo = (db, user) =>
     .where((eb) =>
       eb
         .case()
+        .when("note.entryId", "is not", null)
+        .then(eb("reports.id", "is not", null))
         .when("note.actionId", "is", null)
         .then(seenBy(user)(eb))
         .when("note.kind", "=", "action_withdrawn")
@@ -24,13 +26,20 @@ const visibleTo = (db, user) =>
         .end(),
     );
 
+/** Someone who follows an entry of the board may not read its report, so only the entry speaks. */
+const aboutEntry = ({ entryId, entryTitle, areaName }) =>
+  entryTitle
+    ? { entryId, subject: entryTitle, areaName }
+    : { entryId: null, subject: "", areaName: null };
+
 export async function listNotifications(db, user, { limit, cursor }) {
   const after = readCursor(cursor, z.tuple([id]));
   const rows = await visibleTo(db, user)
     .leftJoin("areas", "areas.id", "reports.areaId")
+    .leftJoin("boardEntries", "boardEntries.id", "note.entryId")
     .selectAll("note")
     .select(["reports.number as reportNumber", "reports.summary", "areas.name as areaName"])
-    .select(["actions.title", "actions.dueDate"])
+    .select(["actions.title", "actions.dueDate", "boardEntries.title as entryTitle"])
     .$if(Boolean(after), (query) => query.where("note.id", "<", after[0]))
     .orderBy("note.id", "desc")
     .limit(limit + 1)
@@ -42,6 +51,7 @@ export async function listNotifications(db, user, { limit, cursor }) {
     dueDate: row.kind === "action_withdrawn" ? null : (row.data?.dueDate ?? row.dueDate),
     read: !row.unread,
     at: toIso(row.at),
+    ...(row.entryId && aboutEntry(row)),
   }));
   return toPage(items, limit, (item) => [item.id]);
 }

@@ -1,5 +1,6 @@
 import { LIMITS } from "@osr/domain/model";
 import { v7 as newId } from "uuid";
+import { isOnBoard } from "../board/queries.js";
 import { verbsOn } from "../http/guard.js";
 import { signal, signalReport } from "../live/signals.js";
 import { notFound, Refusal } from "../refusal.js";
@@ -58,16 +59,20 @@ export async function addPhoto(ctx, { user, clientId, findPlace }, bytes) {
   });
 }
 
-/** A photo is for those who see its report, and for the owner of the action that it shows. */
-export const onPhoto = verbsOn("photo", (db, id) =>
-  db
+/**
+ * A photo is for those who see its report, for the owner of the action that it shows, and for all
+ * members while the board shows it.
+ */
+export const onPhoto = verbsOn("photo", async (db, id) => {
+  const photo = await db
     .selectFrom("photos")
     .innerJoin("reports", "reports.id", "photos.reportId")
     .leftJoin("actions", "actions.id", "photos.actionId")
-    .select(["photos.id", "actions.ownerId", ...ACCESS_COLUMNS])
+    .select(["photos.id", "photos.reportId", "actions.ownerId", ...ACCESS_COLUMNS])
     .where("photos.id", "=", id)
-    .executeTakeFirst(),
-);
+    .executeTakeFirst();
+  return photo && { ...photo, onBoard: await isOnBoard(db, photo) };
+});
 
 export async function readPicture(db, { id }, size) {
   const photo = db.selectFrom("photos").select(size).where("id", "=", id);

@@ -16,6 +16,7 @@ function toColumns(report) {
 
 async function recordChanges(tx, changes) {
   await recordDerived(tx, changes);
+  for (const watch of tx.ctx.reportWatchers) await watch(tx, changes);
   tx.afterCommit(() => tx.ctx.events.emit("reportsChanged", changes));
 }
 

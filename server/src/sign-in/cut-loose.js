@@ -1,4 +1,5 @@
 import { addFormerMember } from "../accounts/deletion.js";
+import { disownVoices } from "../board/voices.js";
 import { forgetAllowances } from "../db/allowances.js";
 import { dropMail } from "../mail/outbox.js";
 import { fulfilReminders } from "../reminders/fulfil.js";
@@ -80,7 +81,14 @@ async function recountReminders(tx, user) {
   await fulfilReminders(tx, kept, [user]);
 }
 
-const STEPS = [unlinkFollowUps, disownReports, forgetNews, forgetAllowances, recountReminders];
+const STEPS = [
+  unlinkFollowUps,
+  disownReports,
+  disownVoices,
+  forgetNews,
+  forgetAllowances,
+  recountReminders,
+];
 
 /**
  * Parts a user for good from what they sent in confidence. Whatever else must not be found through

@@ -76,6 +76,15 @@ const OUTLINES = {
       { name: "area", kind: "area" },
     ],
   },
+  idea: {
+    category: "general",
+    questions: [
+      { name: "summary", required },
+      { name: "area", kind: "area" },
+      { name: "benefit", kind: "choice" },
+      { name: "suggested_fix" },
+    ],
+  },
 };
 
 function optionsOf(name, { options = [], hints }, domain) {

@@ -1,3 +1,4 @@
+import { handOverEntry } from "../board/follow.js";
 import { signalReport } from "../live/signals.js";
 import { notifyAuthors } from "../notifications/reports.js";
 import { changeReport, insertEvents } from "../reports/store.js";
@@ -10,8 +11,12 @@ export const duplicatesOf = (tx, report) =>
     .where("duplicateOfId", "=", report.id)
     .execute();
 
-/** Makes the duplicates of one report those of another, so that their authors hear its outcome. */
+/**
+ * Makes the duplicates of one report those of another, so that their authors hear its outcome.
+ * Its entry on the board goes along, for those who said "Me too".
+ */
 export async function handOverDuplicates(tx, from, to) {
+  await handOverEntry(tx, from, to);
   const moved = [];
   for (const duplicate of await duplicatesOf(tx, from)) {
     moved.push(await changeReport(tx, duplicate, { duplicateOfId: to.id }));

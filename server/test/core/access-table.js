@@ -15,6 +15,10 @@ const members = { ok: MEMBERS };
 const triagers = { ok: TRIAGERS };
 const managers = { ok: [...MANAGERS, "foreignAdmin"] };
 const admins = { ok: ["admin", "foreignAdmin"] };
+const ownMembers = {
+  ok: MEMBERS.filter((name) => name !== "foreignAdmin"),
+  hidden: ["foreignAdmin"],
+};
 const ownManagers = { ok: MANAGERS, hidden: ["foreignAdmin"] };
 const ownAdmin = { ok: ["admin"], hidden: ["foreignAdmin"] };
 const readers = { ok: [...HANDLERS, "author"], hidden: [...OUTSIDERS, "owner"] };
@@ -165,6 +169,21 @@ export const TABLE = [
   ["GET /training/courses/{id}", courseWorkers, "course"],
   ["GET /training/courses/{id}/members", courseWorkers, "course"],
   ["PATCH /training/courses/{id}", courseWorkers, "course", { status: "done", attendeeIds: [] }],
+
+  ["GET /board", members],
+  [
+    "POST /board",
+    { ok: HANDLERS, hidden: ["otherSupervisor", "foreignAdmin"] },
+    null,
+    async (scene) => ({ reportId: await scene.make.resolved(), title: "Floor cleaned" }),
+  ],
+  ["GET /board/{id}", ownMembers, "entry"],
+  ["PATCH /board/{id}", { ...ownMembers, ok: HANDLERS }, "entry", { title: "Another title" }],
+  ["DELETE /board/{id}", { ...ownMembers, ok: HANDLERS }, "entry"],
+  ["PUT /board/{id}/me-too", ownMembers, "entry"],
+  ["DELETE /board/{id}/me-too", ownMembers, "entry"],
+  ["GET /reports/{id}/board", readers, "report"],
+  ["PUT /reports/{id}/board/agreement", author, "posted", { agree: false }],
 
   ["GET /notifications", members],
   ["GET /notifications/unread", members],

@@ -32,6 +32,11 @@ export async function createScene(server) {
     supervisor.post(`/reports/${await make.report()}/${path}`, body);
   const planning = withAction("actions", newAction);
   const fixing = withAction("spot-fix", { title: SECRET });
+  async function posting() {
+    const given = { text: SECRET, confidential: true, area: plant.warehouse };
+    const reportId = await idOf(plant.report(author, given));
+    return supervisor.post("/board", { reportId, title: "Wet floor" });
+  }
 
   /** Each gives the id of a new record. */
   const make = {
@@ -55,6 +60,8 @@ export async function createScene(server) {
     actionPhoto: async () =>
       idOf(owner.put(`/actions/${await make.action()}/photos/${randomUUID()}`, picture)),
     course: async () => idOf(supervisor.post("/training/courses", await newCourse(supervisor))),
+    entry: () => idOf(posting()),
+    posted: async () => (await posting()).reportId,
     schedule: () => idOf(admin.post("/schedules", newSchedule)),
     async reminder() {
       await make.schedule();

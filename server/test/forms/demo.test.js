@@ -104,6 +104,15 @@ test("a reminder and an action wait on the demo employee's Home", async () => {
   assert.ok((await people.employee.get("/actions/counts")).mine.open > 0);
 });
 
+test("the demo's board has a pictured fix, an idea, a plan with voices and a question", async () => {
+  const entries = await everyItem("/board");
+  assert.ok(entries.some(({ beforePhotoId, afterPhotoId }) => beforePhotoId && afterPhotoId));
+  assert.ok(entries.some(({ category, state }) => category === "general" && state === "fixed"));
+  assert.ok(entries.some(({ state, voices }) => state === "planned" && voices > 0));
+  const news = await everyItem("/notifications", people.employee);
+  assert.ok(news.some(({ kind }) => kind === "photo_request"));
+});
+
 test("in Spanish the demo has the same reports and patterns, and none of the English texts", async (t) => {
   const spanish = await startServer(t, { at: NOW });
   const manager = await spanish.signIn((await seedDemo(spanish.app, "es")).manager);

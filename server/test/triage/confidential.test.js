@@ -50,6 +50,10 @@ async function playStory(plant, author, endScene) {
     .jpeg()
     .toBuffer();
   const photo = await author.put(`${path}/photos/${randomUUID()}`, picture);
+  const posting = { reportId: report.id, title: "Oil leak", beforePhotoId: photo.id };
+  const entry = await supervisor.post("/board", posting);
+  await author.put(`/board/${entry.id}/me-too`);
+  await author.put(`${path}/board/agreement`, { agree: true, photoIds: [photo.id] });
   await author.post(`${path}/comments`, { text: "It is getting worse", clientId: randomUUID() });
   await endScene();
   await later(HOUR);
@@ -97,6 +101,7 @@ async function playStory(plant, author, endScene) {
     actions: [action],
     photos: [photo],
     courses: [course],
+    board: [entry],
     templates: [template],
     areas: [warehouse],
     imports: [],

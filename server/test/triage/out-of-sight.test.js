@@ -15,7 +15,7 @@ const picture = await sharp({ create }).jpeg().toBuffer();
 
 const recordsOf = ({ form, warehouse }, given) => {
   const none = () => [{ id: randomUUID() }];
-  const empty = { actions: none(), photos: none(), courses: none(), imports: [] };
+  const empty = { actions: none(), photos: none(), courses: none(), board: none(), imports: [] };
   return { ...empty, templates: [form], areas: [warehouse], ...given };
 };
 

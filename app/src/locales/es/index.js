@@ -2,6 +2,7 @@ import account from "./account.json";
 import actions from "./actions.json";
 import admin from "./admin.json";
 import analytics from "./analytics.json";
+import board from "./board.json";
 import common from "./common.json";
 import enrolment from "./enrolment.json";
 import forms from "./forms.json";
@@ -9,6 +10,7 @@ import guests from "./guests.json";
 import notifications from "./notifications.json";
 import photos from "./photos.json";
 import posterKeys from "./posterKeys.json";
+import publishing from "./publishing.json";
 import queue from "./queue.json";
 import reminders from "./reminders.json";
 import reporting from "./reporting.json";
@@ -22,6 +24,7 @@ export default {
   actions,
   admin,
   analytics,
+  board,
   common,
   enrolment,
   forms,
@@ -29,6 +32,7 @@ export default {
   notifications,
   photos,
   posterKeys,
+  publishing,
   queue,
   reminders,
   reporting,

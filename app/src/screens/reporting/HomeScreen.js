@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { FigureCard, Inline, QueryState, Section } from "../../components";
 import { ResetNotice } from "../../features/account";
 import { useActionCounts } from "../../features/actions";
+import { LatestFixes, LatestPlans } from "../../features/board";
 import { useTemplates } from "../../features/forms";
 import { UnsentBanner } from "../../features/queue";
 import { ReminderList } from "../../features/reminders";
@@ -67,11 +68,13 @@ export default function HomeScreen({ navigation }) {
         />
       </Inline>
       <ReminderList />
+      <LatestFixes />
       <Section title={t("home.send")}>
         <QueryState query={templates}>
           {(forms) => <FormList templates={forms} onChoose={fill} />}
         </QueryState>
       </Section>
+      <LatestPlans />
     </HomeFrame>
   );
 }

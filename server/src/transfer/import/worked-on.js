@@ -3,6 +3,7 @@ const TRACES = [
   ["reportEvents", "reportId"],
   ["comments", "reportId"],
   ["photos", "reportId"],
+  ["boardEntries", "reportId"],
   ["reports", "duplicateOfId"],
   ["reports", "followUpOfId"],
 ];

@@ -33,6 +33,11 @@ const LOOKS = {
   pass_on_asked: { tone: "purple", icon: "help-circle" },
   pass_on_agreed: { tone: "purple", icon: "lock-open" },
   pass_on_declined: { tone: "purple", icon: "lock-closed" },
+  photo_request: { tone: "amber", icon: "images" },
+  board_fixed: statusLook.resolved,
+  board_reopened: { tone: "amber", icon: "refresh-circle" },
+  board_ended: { tone: "amber", icon: "close-circle" },
+  board_removed: { tone: "grey", icon: "megaphone" },
   assignment: statusLook.action_planned,
   action_changed: { tone: "purple", icon: "create" },
   action_cancelled: { tone: "grey", icon: "close" },
@@ -68,8 +73,15 @@ export const NotificationCard = memo(function NotificationCard({ notification })
       id: actionId ?? reportId,
       ...(["comment", "internal_note"].includes(kind) && { show: "comments" }),
     });
+  // Someone who follows an entry of the board may not be able to read its report.
+  const followed = kind.startsWith("board_");
+  function openEntry() {
+    dismiss();
+    if (notification.entryId) navigation.navigate("BoardEntry", { id: notification.entryId });
+  }
+  const place = followed ? notification.areaName : placeText(t, notification);
   return (
-    <Card onPress={kind === "action_withdrawn" ? dismiss : open}>
+    <Card onPress={followed ? openEntry : kind === "action_withdrawn" ? dismiss : open}>
       <Inline gap={10} align="flex-start">
         <IconTile name={icon} tone={read ? "grey" : tone} />
         <Stack grow gap={2}>
@@ -79,7 +91,7 @@ export const NotificationCard = memo(function NotificationCard({ notification })
           </Text>
           {change ? <Text variant="caption">{change}</Text> : null}
           <Text variant="caption" color="muted">
-            {`${placeText(t, notification)} · ${formatInstant(notification.at)}`}
+            {[place, formatInstant(notification.at)].filter(Boolean).join(" · ")}
           </Text>
         </Stack>
         {!read && <View accessible role="img" aria-label={t("unread")} style={styles.dot} />}

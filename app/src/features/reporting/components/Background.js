@@ -1,4 +1,5 @@
 import { useAreas } from "../../areas";
+import { usePlans } from "../../board";
 import { useTemplates } from "../../forms";
 import { useOwnReportsAhead } from "../../reports";
 
@@ -6,6 +7,7 @@ import { useOwnReportsAhead } from "../../reports";
 export function OfflineSupplies() {
   useTemplates();
   useAreas();
+  usePlans();
   useOwnReportsAhead();
   return null;
 }

@@ -2,6 +2,7 @@ import { memo, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, Card, IconButton, LeaveGuard, Screen, toast } from "../../../components";
 import { useMe } from "../../../hooks/useMe";
+import { KnownProblems } from "../../board";
 import { QuestionList } from "../../forms";
 import { GuestNameFields } from "../../guests";
 import { PhotoPicker } from "../../photos";
@@ -66,6 +67,16 @@ export function ReportForm({ start, givenArea, onStored, onQueued, onLeave }) {
     />
   );
 
+  // They show where the eye is: on top for the area that the form began with, else by its question.
+  const [firstAreaId] = useState(place.area?.id);
+  const areaChanged = place.area?.id !== firstAreaId;
+  const known = (
+    <KnownProblems
+      areaId={place.area?.id}
+      onEnough={clientId ? () => setDeleting(true) : onLeave}
+    />
+  );
+
   return (
     <Screen
       title={template.title}
@@ -101,6 +112,7 @@ export function ReportForm({ start, givenArea, onStored, onQueued, onLeave }) {
       {content.followUpOfId && <Banner tone="blue" icon="link" message={t("form.followUp")} />}
       {givenArea?.trouble && <GivenArea given={givenArea} />}
       <Readers {...{ place, draft }} />
+      {!areaChanged && known}
       <Card>
         <QuestionList
           ref={questions}
@@ -111,6 +123,7 @@ export function ReportForm({ start, givenArea, onStored, onQueued, onLeave }) {
           errors={errors}
           below={{ hazard_class: suggestion }}
         >
+          {areaChanged && known}
           <Photos
             value={draft.photos}
             onChange={draft.setPhotos}

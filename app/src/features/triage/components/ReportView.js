@@ -2,6 +2,7 @@ import { kindOf } from "@osr/domain/question-kinds";
 import { useTranslation } from "react-i18next";
 import { IconButton, QueryState, Screen } from "../../../components";
 import { ActionSection } from "../../actions";
+import { PhotoAgreement, ReportOnBoard } from "../../board";
 import { AnswerList, DangerNotice } from "../../forms";
 import { useMarkSeen } from "../../notifications";
 import { useReport } from "../../reports";
@@ -65,12 +66,14 @@ export function ReportView({ id, onOpen, onLeave, inPane, atComments }) {
             {report.mine && report.dangerNow && report.status === "submitted" && (
               <DangerNotice arrived />
             )}
+            <PhotoAgreement report={report} />
             <ReportHead report={report} />
             <PassOnBanner report={report} steps={steps} />
             <WaitingBanner report={report} />
             <SecondLookBanner report={report} steps={steps} />
             {saysMoreThanHead(report) && <AnswerList report={report} />}
             <ActionSection report={report} />
+            <ReportOnBoard report={report} />
             <Findings report={report} />
             <OtherSteps report={report} steps={steps} />
             {report.steps.includes("add_action") && (
