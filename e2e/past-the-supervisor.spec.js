@@ -8,7 +8,7 @@ import {
   shown,
 } from "./support/reporting.js";
 import { expect, expectAccessible, test } from "./support/test.js";
-import { cards, dialog, radio, textbox, timeline } from "./support/triage.js";
+import { cards, dialog, pick, textbox, timeline } from "./support/triage.js";
 
 const toggle = (page, name) => page.getByRole("switch", { name });
 
@@ -52,7 +52,7 @@ test("a psychosocial hazard suggests management only, and an admin can set it fo
 }) => {
   const hazard = await addStarter(plant, "hazard");
   await signIn(plant.employee, `report?templateId=${hazard.id}`);
-  await radio(page, /^Stress, workload/).click();
+  await pick(page, "What kind of hazard", /^Stress, workload/);
   await button(page, "Send to management only").click();
   await expect(toggle(page, /^Management only/)).toBeChecked();
 

@@ -1,3 +1,4 @@
+import { can } from "./access.js";
 import { SERIOUS } from "./model.js";
 import { daysLeft } from "./status.js";
 
@@ -5,9 +6,10 @@ import { daysLeft } from "./status.js";
 export const highestSeverity = ({ severity, original }) =>
   Math.max(severity ?? 0, original?.severity ?? 0) || null;
 
-/** Whether management hears of it when a supervisor rejects this report. */
-export const isWatched = (report) =>
-  report.dangerNow || report.confidential || highestSeverity(report) >= SERIOUS;
+/** Whether management hears of it when this person rejects this report. */
+export const isRejectionWatched = (user, report) =>
+  !can(user, "handleAllAreas") &&
+  (report.dangerNow || report.confidential || highestSeverity(report) >= SERIOUS);
 
 /**
  * Whole days, rounded up, in which the author can still ask for a second look; null if they cannot.

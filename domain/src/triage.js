@@ -115,6 +115,7 @@ const link = z.object({
   number: z.number(),
   status: z.enum(SENT_STATUSES),
   summary: z.string(),
+  managementOnly: z.boolean().default(false),
   relation: z.enum([
     "original",
     "duplicate",

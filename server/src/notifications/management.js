@@ -1,5 +1,4 @@
-import { can } from "@osr/domain/access";
-import { isWatched } from "@osr/domain/second-look";
+import { isRejectionWatched } from "@osr/domain/second-look";
 import { idsOf, loadStaff } from "./staff.js";
 import { notesFor, notify } from "./store.js";
 
@@ -10,7 +9,7 @@ export async function notifyManagers(tx, report, by, kind) {
 
 /** Marking a duplicate counts too, since it ends a report just as well. */
 export async function notifyRejected(tx, report, by) {
-  if (can(by, "handleAllAreas") || !isWatched(report)) return;
+  if (!isRejectionWatched(by, report)) return;
   const kind = report.duplicateOfId ? "supervisor_marked_duplicate" : "supervisor_rejected";
   await notifyManagers(tx, report, by, kind);
 }

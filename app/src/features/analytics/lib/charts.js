@@ -143,7 +143,10 @@ function rejections(overview) {
     ...shareRow(name, share, drill),
     tone: "grey",
   }));
-  const secondLooks = countRows(secondLooksByArea(overview), (row) => ({ ...row, tone: "purple" }));
+  const secondLooks = secondLooksByArea(overview).map((row) => ({
+    ...row,
+    value: formatNumber(row.count),
+  }));
   return [chart("rejectedByArea", rejected), chart("secondLook", secondLooks)].filter(
     ({ rows }) => rows.length > 0,
   );

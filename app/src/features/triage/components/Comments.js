@@ -81,6 +81,15 @@ function Composer({ report }) {
   );
   return (
     <>
+      {(composer.internal || (report.handled && !report.mine)) && (
+        <SwitchRow
+          flush
+          label={t("comments.internal")}
+          hint={t("comments.internalHint")}
+          value={composer.internal}
+          onChange={composer.setInternal}
+        />
+      )}
       <TextField
         pill
         multiline
@@ -94,15 +103,6 @@ function Composer({ report }) {
         onChange={composer.setText}
         right={sendButton}
       />
-      {(composer.internal || (report.handled && !report.mine)) && (
-        <SwitchRow
-          flush
-          label={t("comments.internal")}
-          hint={t("comments.internalHint")}
-          value={composer.internal}
-          onChange={composer.setInternal}
-        />
-      )}
       {hidden && report.handled && (
         <SwitchRow
           flush

@@ -1,8 +1,10 @@
+import { isRejectionWatched } from "@osr/domain/second-look";
 import { closing, moveReason } from "@osr/domain/triage";
 import { useTranslation } from "react-i18next";
 import { Banner, ChoiceButtons, Dialog, FormSheet, TextField } from "../../../components";
 import { useForm } from "../../../hooks/useForm";
 import { keptField, useKeptText } from "../../../hooks/useKeptText";
+import { useMe } from "../../../hooks/useMe";
 import { successorOf, wordingOf } from "../lib/outcome";
 
 const NOTE_LOOKS = {
@@ -14,6 +16,7 @@ const NOTE_LOOKS = {
 /** The steps that need a reason, which outlasts Cancel. */
 export function NoteDialog({ report, step, onSend, onClose }) {
   const { t } = useTranslation("triage");
+  const { user } = useMe();
   const kept = useKeptText(`${report.id}:${step}`);
   const [note, keepNote] = kept;
   const form = useForm({
@@ -24,11 +27,17 @@ export function NoteDialog({ report, step, onSend, onClose }) {
   });
   const promised =
     step === "reject" && report.links.some(({ relation }) => relation === "duplicate");
+  const watched = step === "reject" && isRejectionWatched(user, report);
+  const sentences = [
+    t(`${step}.message`),
+    promised && t("reject.duplicates"),
+    watched && t("reject.watched"),
+  ];
   return (
     <Dialog
       {...NOTE_LOOKS[step]}
       title={t(`${step}.title`, wordingOf(report))}
-      message={[t(`${step}.message`), promised && t("reject.duplicates")].filter(Boolean).join(" ")}
+      message={sentences.filter(Boolean).join(" ")}
       note={{ ...keptField(form, "note", kept), label: t(`${step}.note`), required: true }}
       error={form.failure}
       confirmLabel={t(`${step}.confirm`)}

@@ -2,5 +2,10 @@
 export const wordingOf = ({ noFix }) => ({ context: noFix ? "noFix" : undefined });
 
 /** The link to the report in which the author has already taken the problem up again, if any. */
-export const successorOf = ({ links }) =>
-  links.findLast(({ relation, status }) => relation === "follow_up" && status !== "rejected");
+export const successorOf = ({ links, managementOnly }) =>
+  links.findLast(
+    (link) =>
+      link.relation === "follow_up" &&
+      link.status !== "rejected" &&
+      link.managementOnly === managementOnly,
+  );
