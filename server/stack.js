@@ -9,6 +9,7 @@ const STACK = [
   ["app.js", "demo"],
   ["payroll"],
   ["context.js", "intake", "transfer", "organisation", "upkeep", "guests"],
+  ["duty"],
   ["sign-in", "triage", "training", "analytics"],
   ["photos", "integrity"],
   ["actions"],

@@ -22,7 +22,20 @@ export const can = (user, capability) =>
   CAPABILITIES[user.role].includes(capability) || (user.grants?.includes(capability) ?? false);
 
 /** The areas that are in a person's own charge, which is none for someone who does not triage. */
-export const assignedAreas = (user) => (can(user, "triage") ? user.areaIds : []);
+export const ownAreas = (user) => (can(user, "triage") ? user.areaIds : []);
+
+/** Those, and the own areas of the colleagues whom they cover today. */
+export const assignedAreas = (user) =>
+  user.coveredAreaIds?.length > 0 && can(user, "triage")
+    ? [...new Set([...ownAreas(user), ...user.coveredAreaIds])]
+    : ownAreas(user);
+
+/** Managers arrange anyone's cover, and a supervisor their own. */
+export const arrangesCover = (user, { userId }) =>
+  userId === user.id || can(user, "handleAllAreas");
+
+/** The colleague who covers may call it off too. */
+export const endsCover = (user, cover) => cover.coverId === user.id || arrangesCover(user, cover);
 
 /**
  * A reach is a set of an organisation's reports, as plain data.

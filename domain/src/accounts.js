@@ -228,6 +228,7 @@ export const user = member.extend({
   pushEnabled: z.boolean(),
   language: language.nullable(),
   guest: z.boolean().describe("True for someone who came in by a poster, with no account"),
+  coveredAreaIds: z.array(id).optional().describe("In GET /me, while covering for a colleague"),
   invited: z.boolean().describe("True until the first sign-in"),
 });
 

@@ -13,8 +13,10 @@ export const resourceOf = (path) =>
  */
 const ALSO_FOLLOWS = {
   actions: [],
-  areas: [],
   board: [],
+  areas: ["covers"],
+  covers: ["members"],
+  handlers: ["members", "covers", "areas"],
   me: [],
   members: [],
   notifications: ["actions"],
@@ -36,4 +38,10 @@ export const outdates = (signal, resource) =>
  * kept may hold a name that is gone or a record that is no longer theirs to see.
  */
 export const stampOf = ({ user, org }) =>
-  JSON.stringify([org.namesVersion, org.timezone, user.role, user.areaIds]);
+  JSON.stringify([
+    org.namesVersion,
+    org.timezone,
+    user.role,
+    user.areaIds,
+    user.coveredAreaIds ?? [],
+  ]);

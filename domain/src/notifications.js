@@ -7,6 +7,8 @@ const NOTIFICATION_KINDS = [
   "urgent_report",
   "unattended_report",
   "rerouted",
+  "handed_on",
+  "handler_left",
   "on_behalf",
   "status",
   "comment",

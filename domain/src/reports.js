@@ -32,6 +32,8 @@ export const reportFilter = z.object({
   areaId: z.union([id, z.literal(NO_AREA)]).optional(),
   severity: z.coerce.number().pipe(z.literal(SEVERITIES)).optional(),
   overdue: flag.optional(),
+  templateId: id.optional(),
+  handler: z.enum(["me", "nobody"]).optional(),
   mine: flag.optional().describe("Only one's own reports, newest first"),
   inbox: flag.optional().describe("Only reports that one handles"),
 });
@@ -53,6 +55,7 @@ export const reportSummary = z.object({
   formTitle: z.string().nullable().default(null).describe("Null on imported reports"),
   authorId: id.nullable(),
   author: person.nullable().describe("Null on imported reports"),
+  handler: person.nullable().default(null).describe("Who has it, until it is closed or rejected"),
   mine: z.boolean(),
   confidential: z.boolean(),
   managementOnly: z.boolean().default(false),

@@ -5,6 +5,7 @@ import { createHealth, requireWritable } from "./db/health.js";
 import { migrate } from "./integrity/migrate.js";
 import { createOffload } from "./db/offload.js";
 import { prepared } from "./db/prepared.js";
+import { followAccess } from "./duty/access.js";
 import { createJobs } from "./jobs.js";
 
 const DEFAULTS = {
@@ -59,7 +60,11 @@ export async function createContext(config, log) {
     const result = await db.transaction().execute(async (transaction) => {
       const org = orgId && (await lockOrg(transaction, orgId))[0];
       const afterCommit = (step) => committed.push(step);
-      return work({ ctx, db: transaction, org, now: ctx.now(), afterCommit });
+      const accessChanged = new Set();
+      const tx = { ctx, db: transaction, org, now: ctx.now(), afterCommit, accessChanged };
+      const outcome = await work(tx);
+      if (accessChanged.size > 0) await followAccess(tx);
+      return outcome;
     });
     for (const step of committed) {
       try {

@@ -4,6 +4,8 @@ export default {
     missing: "Missing, or of the wrong type",
     invalid: "This value is not valid",
     choose: "Choose one of the options",
+    cover_order: "The last day cannot come before the first",
+    someone_else: "Choose another person",
     worker_id: "Use up to 30 letters and digits",
     email: "Enter an email address such as name@company.com",
     phone: "Enter only the number to dial, such as 123 or +57 601 555 0100",

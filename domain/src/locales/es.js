@@ -4,6 +4,8 @@ export default {
     missing: "Falta, o no es del tipo esperado",
     invalid: "Este valor no es válido",
     choose: "Elija una de las opciones",
+    cover_order: "El último día no puede ser anterior al primero",
+    someone_else: "Elija a otra persona",
     worker_id: "Use hasta 30 letras y dígitos",
     email: "Escriba un correo como nombre@empresa.com",
     phone: "Escriba solo el número para llamar, como 123 o +57 601 555 0100",

@@ -2,6 +2,8 @@ import { organisation } from "@osr/domain/accounts";
 import { createBatches } from "../batches.js";
 import { fixed, prepared } from "../db/prepared.js";
 import { notSignedIn } from "../refusal.js";
+import { dayOf } from "../time.js";
+import { withCovers } from "./covers.js";
 import { acceptInvitation } from "./joining.js";
 import { checkSession } from "./sessions.js";
 import { readAccessToken, readSendingPass } from "./tokens.js";
@@ -21,6 +23,13 @@ const findSessions = prepared((db, column, keys) =>
     .leftJoin("orgs", "orgs.id", "users.orgId")
     .selectAll("users")
     .select([...JOINED].map(([alias, joined]) => `${joined.join(".")} as ${alias}`))
+    .select((eb) =>
+      eb
+        .selectFrom("covers")
+        .select((cover) => cover.fn.min("covers.from").as("first"))
+        .whereRef("covers.coverId", "=", "users.id")
+        .as("coversFrom"),
+    )
     .where(`sessions.${column}`, "in", keys),
 );
 
@@ -41,8 +50,13 @@ async function lookUp(ctx, key) {
     const [table, name] = JOINED.get(column) ?? ["users", column];
     parts[table][name] = row[column];
   }
-  const member = row.id !== null;
-  return [parts.sessions, member ? parts.users : null, member ? parts.orgs : null];
+  if (row.id === null) return [parts.sessions, null, null];
+  const { sessions, users, orgs } = parts;
+  // Few people ever cover, and the others are spared the query.
+  const [user] = row.coversFrom
+    ? await withCovers(ctx.db, orgs.id, [users], dayOf(ctx.now(), orgs.timezone))
+    : [users];
+  return [sessions, user, orgs];
 }
 
 /** Who sent a request, read afresh so that a change of role or a sign-out bites at once. */

@@ -1,7 +1,7 @@
 import { v7 } from "uuid";
 import { announceNames } from "../live/names.js";
 import { dropMail } from "../mail/outbox.js";
-import { announcePeople, announceUser } from "./announce.js";
+import { announceAccess, announcePeople } from "./announce.js";
 import { hasOtherMember, keepAnAdmin } from "./users.js";
 
 /** Removes all that lets anyone into a user's account or reaches their devices. */
@@ -43,7 +43,7 @@ export async function eraseUser(tx, user) {
   }
   await dropMail(tx, user);
   await tx.db.updateTable("users").set(erasedAt(tx.now)).where("id", "=", user.id).execute();
-  announceUser(tx, user.id);
+  announceAccess(tx, [user.id]);
   announcePeople(tx, user);
   await announceNames(tx);
 }

@@ -61,7 +61,7 @@ export default async function meRoutes(app) {
     { schema: { summary: "Change one's own profile", body: profileChange, response: { 200: me } } },
     async ({ identity, user, org, body }) => {
       const changed = await ctx.write(org.id, (tx) => changeUser(tx, user.id, body));
-      return presentMe({ identity, user: changed, org });
+      return presentMe({ identity, user: { ...user, ...changed }, org });
     },
   );
 
@@ -102,7 +102,7 @@ export default async function meRoutes(app) {
       },
     },
     async ({ identity, user, org, body }) =>
-      presentMe({ identity, user: await changeAddress(ctx, user, body), org }),
+      presentMe({ identity, user: { ...user, ...(await changeAddress(ctx, user, body)) }, org }),
   );
 
   app.post(

@@ -7,7 +7,7 @@ import { announceNames } from "../live/names.js";
 import { signal } from "../live/signals.js";
 import { invalid, notFound, Refusal } from "../refusal.js";
 import { translatorFor } from "../texts.js";
-import { announcePeople, announceUser } from "./announce.js";
+import { announceAccess, announcePeople } from "./announce.js";
 import { checkAreaIds } from "../areas/areas.js";
 import { nameKeyOf, pageByName } from "../areas/by-name.js";
 
@@ -121,7 +121,7 @@ export async function changeUser(tx, id, { email, ...change }) {
     .where("id", "=", id)
     .execute();
   if (before.active && !user.active) await expireSessions(tx, user);
-  else if (change.role || change.areaIds) announceUser(tx, id);
+  if (change.role || change.areaIds || user.active !== before.active) announceAccess(tx, [id]);
   signal(tx, [id], "me");
   announcePeople(tx, before, user);
   if (user.displayName !== before.displayName || user.active !== before.active) {

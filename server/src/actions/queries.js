@@ -9,12 +9,12 @@ export const findAction = (db, id) =>
 /** For a route's `config.needs`: "read" or "work". */
 export const onAction = verbsOn("action", findAction);
 
-export async function checkOwner(tx, ownerId) {
+export async function checkOwner(tx, ownerId, field = "ownerId") {
   const owner = await tx.db
     .selectFrom("users")
     .select("id")
     .where((eb) => eb.and({ id: ownerId, orgId: tx.org.id, active: true }))
     .where(isMember)
     .executeTakeFirst();
-  if (!owner) throw invalid({ ownerId: { key: "actions:not_a_member" } });
+  if (!owner) throw invalid({ [field]: { key: "actions:not_a_member" } });
 }

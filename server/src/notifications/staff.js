@@ -1,6 +1,8 @@
 import { assignedAreas, can, handlesReport } from "@osr/domain/access";
 import { ROLES } from "@osr/domain/model";
+import { withCovers } from "../accounts/covers.js";
 import { prepared } from "../db/prepared.js";
+import { dayOf } from "../time.js";
 
 const TRIAGE_ROLES = ROLES.filter((role) => can({ role }, "triage"));
 
@@ -9,7 +11,7 @@ export const idsOf = (users) => users.map((user) => user.id);
 const staffOf = prepared((db, orgId) =>
   db
     .selectFrom("users")
-    .select(["id", "orgId", "role", "areaIds", "joinedAt"])
+    .select(["id", "orgId", "displayName", "role", "areaIds", "joinedAt"])
     .where("orgId", "=", orgId)
     .where("role", "in", TRIAGE_ROLES)
     .where("active", "=", true),
@@ -17,9 +19,9 @@ const staffOf = prepared((db, orgId) =>
 
 const attends = (user) => user.role === "supervisor" && user.joinedAt !== null;
 
-/** The organisation's active managers, and whom to tell about each report, from one query. */
-export async function loadStaff(tx) {
-  const staff = await staffOf(tx.db, tx.org.id);
+/** The organisation's active managers, and whom to tell about each report. */
+export async function loadStaff({ db, org, now }) {
+  const staff = await withCovers(db, org.id, await staffOf(db, org.id), dayOf(now, org.timezone));
   const managers = staff.filter((user) => can(user, "handleAllAreas"));
   const assignedTo = (areaId) => staff.filter((user) => assignedAreas(user).includes(areaId));
 
@@ -30,10 +32,13 @@ export async function loadStaff(tx) {
     /** Whether the area has a supervisor who has signed in. */
     isAttended: (areaId) => assignedTo(areaId).some(attends),
 
-    /** Those of the report's area who handle it, and every manager unless one of those attends. */
+    find: (userId) => staff.find(({ id }) => id === userId),
+
+    /** Whoever has the report, those of its area, and every manager unless one of those attends. */
     handlersOf(report) {
       const assigned = assignedTo(report.areaId).filter((user) => handlesReport(user, report));
-      return assigned.some(attends) ? assigned : [...assigned, ...managers];
+      const holding = staff.filter(({ id }) => id === report.handlerId);
+      return [...new Set([...assigned, ...holding, ...(assigned.some(attends) ? [] : managers)])];
     },
 
     /** Those of these users who handle the report today. */

@@ -67,7 +67,7 @@ export default async function organisationRoutes(app) {
     },
     async ({ org, query }) => {
       const page = await pageByName(areasOf(ctx.db, org.id), query);
-      const { isAttended } = await loadStaff({ db: ctx.db, org });
+      const { isAttended } = await loadStaff({ db: ctx.db, org, now: ctx.now() });
       for (const item of page.items) item.supervised = isAttended(item.id);
       return page;
     },

@@ -1,6 +1,6 @@
 import { SENT_STATUSES } from "@osr/domain/model";
 import { NO_AREA } from "@osr/domain/reports";
-import { prepared } from "../db/prepared.js";
+import { fixed, prepared } from "../db/prepared.js";
 import { asArgument, isSelected, isSelectedAsOwn, selectionOf, statusesOf } from "./filter.js";
 import { within } from "./scope.js";
 
@@ -19,12 +19,12 @@ const countingOneByOne = (conditionOf) =>
 const countSelected = countingOneByOne(isSelected);
 const countOwn = countingOneByOne(isSelectedAsOwn);
 
-const totalsWithin = prepared((db, reach, { category, severity }) =>
+const totalsWithin = prepared((db, table, reach, columns) =>
   db
-    .selectFrom("reportCounts")
+    .selectFrom(table)
     .select((eb) => SENT_STATUSES.map((status) => eb.fn.sum(status).as(status)))
-    .where(within(reach, "reportCounts", { areaColumn: "areaKey" }))
-    .where((eb) => eb.and({ category, severity })),
+    .where(within(reach, table, { areaColumn: "areaKey" }))
+    .where((eb) => eb.and(columns)),
 );
 
 const totalsOfAuthor = prepared((db, orgId, authorId) => {
@@ -46,18 +46,37 @@ const totalsOfAuthor = prepared((db, orgId, authorId) => {
     .where("authorId", "=", authorId);
 });
 
-function countWithinReach(db, selection) {
+const negated = (row) =>
+  Object.fromEntries(Object.entries(row).map(([status, count]) => [status, -count]));
+
+async function countWithinReach(db, selection) {
   const { reach, criteria } = selection;
   if (!reach || reach.areaIds?.length === 0) return [];
   if (criteria.overdue) return countSelected(db, asArgument({ ...selection, authorId: null }));
   const areaIds = reach.areaIds?.map((areaId) => areaId ?? NO_AREA) ?? null;
-  return totalsWithin(db, { ...reach, areaIds }, criteria);
+  const totalsIn = (table) =>
+    totalsWithin(
+      db,
+      fixed(table),
+      { ...reach, areaIds },
+      {
+        category: criteria.category,
+        severity: criteria.severity,
+        templateId: selection.templateId ?? undefined,
+        handlerId: selection.handlerId ?? undefined,
+      },
+    );
+  if (selection.handlerId) return totalsIn("heldCounts");
+  const held = criteria.unheld ? await totalsIn("heldCounts") : [];
+  return [...(await totalsIn("reportCounts")), ...held.map(negated)];
 }
 
 function countAsAuthor(db, selection) {
-  const { reach, authorId, areaIds, criteria } = selection;
+  const { reach, authorId, areaIds, criteria, templateId, handlerId } = selection;
   if (!authorId) return [];
-  const narrowed = reach || areaIds || Object.values(criteria).some(Boolean);
+  const narrowed = [reach, areaIds, templateId, handlerId, ...Object.values(criteria)].some(
+    Boolean,
+  );
   return narrowed
     ? countOwn(db, asArgument(selection))
     : totalsOfAuthor(db, selection.orgId, authorId);

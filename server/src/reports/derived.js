@@ -38,18 +38,26 @@ function totals(table, name, keyOf) {
   return { table, name, record, spell };
 }
 
+const filingOf = (report) => ({
+  orgId: report.orgId,
+  areaKey: report.areaId ?? NO_AREA,
+  category: report.category,
+  severity: report.severity ?? 0,
+  managementOnly: report.managementOnly,
+  templateId: report.templateId,
+});
+
 /**
  * `record({ db, org }, changes)` writes to the table, and `spell(row)` says what a row means, or
  * nothing for a row that is as good as absent. `keepsMore` allows rows that no report accounts for.
  */
 export const DERIVED_TABLES = [
-  totals("reportCounts", "totals by area", (report) => ({
-    orgId: report.orgId,
-    areaKey: report.areaId ?? NO_AREA,
-    category: report.category,
-    severity: report.severity ?? 0,
-    managementOnly: report.managementOnly,
-  })),
+  totals("reportCounts", "totals by area", filingOf),
+  totals(
+    "heldCounts",
+    "totals by handler",
+    (report) => report.handlerId && { ...filingOf(report), handlerId: report.handlerId },
+  ),
   totals("authorCounts", "totals by author", ({ authorId }) => authorId && { authorId }),
   { table: "reportFacts", name: "analytics facts", record: recordReportChanges, spell: spellFacts },
   {

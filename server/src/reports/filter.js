@@ -2,7 +2,7 @@ import { handlingReach, isEverything, narrowToArea, readingReach } from "@osr/do
 import { SENT_STATUSES } from "@osr/domain/model";
 import { NO_AREA } from "@osr/domain/reports";
 import { fixed } from "../db/prepared.js";
-import { inAreas, outside, within } from "./scope.js";
+import { inAreas, outside, rowByRow, within } from "./scope.js";
 
 // Only a report in this status has open actions.
 const PLANNED = "action_planned";
@@ -21,7 +21,9 @@ export function selectionOf({ user, today }, filter) {
     reach: mine ? null : narrowToArea(reach, areaId),
     authorId: addsOwn ? user.id : null,
     areaIds: areaId ? [areaId === NO_AREA ? null : areaId] : null,
-    criteria: { status, category, severity, overdue },
+    criteria: { status, category, severity, overdue, unheld: filter.handler === "nobody" },
+    templateId: filter.templateId ?? null,
+    handlerId: filter.handler === "me" ? user.id : null,
     today,
   };
 }
@@ -35,8 +37,9 @@ export const statusesOf = ({ status = SENT_STATUSES, overdue }) =>
 
 /** The condition that a report belongs to a selection. */
 export const isSelected =
-  ({ reach, authorId, areaIds, criteria: { status, category, severity, overdue }, today }) =>
+  ({ reach, authorId, areaIds, criteria, templateId, handlerId, today }) =>
   (eb) => {
+    const { status, category, severity, overdue, unheld } = criteria;
     const sources = [reach && within(reach)(eb), authorId && eb("reports.authorId", "=", authorId)];
     return eb.and(
       [
@@ -45,6 +48,9 @@ export const isSelected =
         status && eb("reports.status", "in", status),
         category && eb("reports.category", "=", category),
         severity && eb("reports.severity", "=", severity),
+        templateId && rowByRow(() => eb("reports.templateId", "=", templateId))(eb),
+        handlerId && eb("reports.handlerId", "=", handlerId),
+        unheld && eb("reports.handlerId", "is", null),
         overdue && eb("reports.status", "=", PLANNED).and("reports.nextDueDate", "<", today),
       ].filter(Boolean),
     );

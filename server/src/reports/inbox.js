@@ -4,14 +4,28 @@ import { fixed, prepared } from "../db/prepared.js";
 import { asArgument, isSelectedAsOwn, statusesOf } from "./filter.js";
 import { INBOX_KEYS, keyRanges } from "./order.js";
 import { summariesOf } from "./present.js";
-import { indexRangesOf } from "./scope.js";
+import { inAreas, indexRangesOf, rowByRow, within } from "./scope.js";
 
 // Past this many areas, one scan of the organisation's reports beats one scan for each area.
 const MOST_AREA_SCANS = 8;
 const IN_ORDER = sql`order by "inboxKey" desc, seq desc`;
 
+/** Conditions that each start an index: the handler's or the form's if one is asked for, else the areas'. */
+function rangesOf({ reach, handlerId, templateId }) {
+  if (!handlerId && !templateId) return indexRangesOf(reach, "reports", MOST_AREA_SCANS);
+  const ofForm = (eb) => eb("templateId", "=", templateId);
+  const conditions = [
+    handlerId ? (eb) => eb("handlerId", "=", handlerId) : ofForm,
+    handlerId && templateId && rowByRow(ofForm),
+    // The form's index holds the area, so other areas' reports are passed over unread.
+    reach.areaIds && rowByRow(inAreas("areaId", reach.areaIds)),
+    rowByRow(within(reach)),
+  ];
+  return [(eb) => eb.and(conditions.filter(Boolean).map((condition) => condition(eb)))];
+}
+
 const mergedScans = prepared((db, selection, { after, size }) => {
-  const { reach, criteria } = selection;
+  const { criteria } = selection;
   const eb = expressionBuilder();
   const scan = (condition, { from, to }) => {
     const [key, seq] = after?.[0] < to ? after : [to, 0];
@@ -22,10 +36,11 @@ const mergedScans = prepared((db, selection, { after, size }) => {
 
   const ofCategory = criteria.category ? sql`and category = ${criteria.category}` : sql``;
   const late = criteria.overdue ? sql`and "nextDueDate" < ${selection.today}` : sql``;
-  const scans = indexRangesOf(reach, "reports", MOST_AREA_SCANS).flatMap((inRange) =>
+  const unheld = criteria.unheld ? sql`and "handlerId" is null` : sql``;
+  const scans = rangesOf(selection).flatMap((inRange) =>
     statusesOf(criteria).flatMap((status) =>
       keyRanges(status, criteria.severity).map((keys) =>
-        scan(sql`${inRange(eb)} and status = ${status} ${ofCategory} ${late}`, keys),
+        scan(sql`${inRange(eb)} and status = ${status} ${ofCategory} ${late} ${unheld}`, keys),
       ),
     ),
   );

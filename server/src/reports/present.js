@@ -39,17 +39,18 @@ export function presentAuthor(viewer, report, person) {
 const SUMMARY_COLUMNS = `seq id orgId number clientId templateId templateVersion authorId
   confidential imported areaId category severity status inboxKey summary dangerNow hazardClass topic
   topicLabel riskLevel nextDueDate needsAction duplicateOfId round fixWorked noFix submittedAt receivedAt
-  resolvedAt managementOnly secondLookOfId guest guestName enteredById`
+  resolvedAt managementOnly secondLookOfId guest guestName enteredById handlerId`
   .split(/\s+/)
   .map((column) => `reports.${column}`);
 
-/** Joins a query on `reports` to the names of author and area. */
+/** Joins a query on `reports` to the names of author, handler and area. */
 export const withNames = (query) =>
   query
     .leftJoin("users as author", "author.id", "reports.authorId")
+    .leftJoin("users as handler", "handler.id", "reports.handlerId")
     .leftJoin("areas as area", "area.id", "reports.areaId")
     .select(["author.displayName as authorName", "author.active as authorActive"])
-    .select("area.name as areaName");
+    .select(["area.name as areaName", "handler.displayName as handlerName"]);
 
 /** Makes a query on `reports` give the rows that `presentSummary` takes. */
 export const withSummary = (query) =>
@@ -74,6 +75,7 @@ export const summariesOf = (db, page) =>
 export function presentSummary(viewer, row) {
   const mine = wroteReport(viewer.user, row);
   const writer = { id: row.authorId, displayName: row.authorName, active: row.authorActive };
+  const holder = { id: row.handlerId, displayName: row.handlerName, active: true };
   const author = row.imported ? null : presentAuthor(viewer, row, writer);
   return {
     id: row.id,
@@ -86,6 +88,8 @@ export function presentSummary(viewer, row) {
     formTitle: row.imported ? null : row.formTitle,
     authorId: author?.id ?? null,
     author,
+    // A handler is named even if they are the hidden author, since a gap would point at them.
+    handler: row.handlerId && presentPerson(viewer, holder),
     mine,
     confidential: row.confidential,
     managementOnly: row.managementOnly,

@@ -33,6 +33,7 @@ const newReport = (tx, number, given) => ({
   guest: false,
   guestName: null,
   enteredById: null,
+  handlerId: null,
   areaId: null,
   severity: null,
   status: "submitted",

@@ -1,6 +1,7 @@
 import { problem } from "@osr/domain/fields";
 import { rerouteActions } from "../actions/reroute.js";
 import { notifyCorrected } from "../notifications/reports.js";
+import { loadStaff } from "../notifications/staff.js";
 import { invalid } from "../refusal.js";
 import { changeReport, insertEvents } from "../reports/store.js";
 import { requireStep } from "./guard.js";
@@ -22,11 +23,21 @@ const areasWith = (tx, ...ids) =>
     .where((eb) => eb.or(ids.filter(Boolean).map((id) => eb("id", "=", id))))
     .execute();
 
+/** A handler keeps a report unless it leaves their areas. */
+async function handlerAfter(tx, report) {
+  const kept = report.handlerId && (await loadStaff(tx)).handlersAmong([report.handlerId], report);
+  return kept?.length > 0 ? report.handlerId : null;
+}
+
 /** Changes how a report is filed, keeps what its author sent, and tells whoever must know. */
 async function refile(tx, user, report, { patch, areas, kind, note }) {
   const changed = Object.keys(patch);
   const before = filingOf(report, areas);
-  const after = await changeReport(tx, report, { ...patch, original: report.original ?? before });
+  const after = await changeReport(tx, report, {
+    ...patch,
+    original: report.original ?? before,
+    handlerId: await handlerAfter(tx, { ...report, ...patch }),
+  });
   const data = { changed, before, after: filingOf(after, areas) };
   await insertEvents(tx, [
     { reportId: report.id, kind, byUserId: user.id, note: note || null, data },

@@ -1,3 +1,4 @@
+import { canBeHeld } from "@osr/domain/duty";
 import { findMove } from "@osr/domain/status";
 import { notifyMoved } from "../notifications/reports.js";
 import { Refusal } from "../refusal.js";
@@ -15,7 +16,9 @@ export function firstResponseAfter(tx, report, user, asAuthor) {
   return report.firstResponseAt ?? (own || report.imported ? null : tx.now);
 }
 
-function columnsAfter(tx, report, to) {
+function columnsAfter(tx, report, to, by) {
+  if (!canBeHeld({ status: to })) return { handlerId: null };
+  if (report.status === "submitted") return { handlerId: by.id };
   if (to === "resolved") return { resolvedAt: tx.now };
   if (to === "in_review" && report.status === "resolved") {
     return { resolvedAt: null, confirmedAt: null, noFix: null, round: report.round + 1 };
@@ -33,7 +36,7 @@ export async function moveReport(tx, report, to, { by, note, data = null, patch 
   const asAuthor = move.by === "author";
   const moved = await changeReport(tx, report, {
     ...patch,
-    ...columnsAfter(tx, report, to),
+    ...columnsAfter(tx, report, to, by),
     status: to,
     firstResponseAt: firstResponseAfter(tx, report, by, asAuthor),
   });

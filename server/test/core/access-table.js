@@ -184,6 +184,18 @@ export const TABLE = [
   ["DELETE /board/{id}/me-too", ownMembers, "entry"],
   ["GET /reports/{id}/board", readers, "report"],
   ["PUT /reports/{id}/board/agreement", author, "posted", { agree: false }],
+  ["GET /handlers", triagers],
+  [
+    "PUT /reports/{id}/handler",
+    handlers,
+    "report",
+    (scene) => ({ handlerId: scene.manager.user.id }),
+  ],
+  ["GET /covers", triagers],
+  ["POST /covers", { ok: HANDLERS, invalid: ["foreignAdmin"] }, null, (scene) => scene.newCover()],
+  ["DELETE /covers/{id}", { ok: HANDLERS, hidden: ["foreignAdmin"] }, "cover"],
+  ["GET /workload", ownAdmin, null, (scene) => ({ userId: scene.supervisor.user.id })],
+  ["POST /users/{id}/handover", ownAdmin, "invitee", (scene) => ({ toId: scene.manager.user.id })],
 
   ["GET /notifications", members],
   ["GET /notifications/unread", members],

@@ -28,6 +28,12 @@ export async function createScene(server) {
     ownerId: planner.user?.orgId === foreign.org.id ? planner.user.id : owner.user.id,
     reportIds: [await idOf(plant.report(author, { text: SECRET, template: trainingForm }))],
   });
+  const newCover = () => ({
+    userId: supervisor.user.id,
+    coverId: plant.manager.user.id,
+    from: "2020-01-01",
+    to: "2099-01-01",
+  });
   const withAction = (path, body) => async () =>
     supervisor.post(`/reports/${await make.report()}/${path}`, body);
   const planning = withAction("actions", newAction);
@@ -62,6 +68,7 @@ export async function createScene(server) {
     course: async () => idOf(supervisor.post("/training/courses", await newCourse(supervisor))),
     entry: () => idOf(posting()),
     posted: async () => (await posting()).reportId,
+    cover: () => idOf(admin.post("/covers", newCover())),
     schedule: () => idOf(admin.post("/schedules", newSchedule)),
     async reminder() {
       await make.schedule();
@@ -87,7 +94,7 @@ export async function createScene(server) {
     foreignAdmin: foreign.admin,
     guest: server.guest,
   };
-  return { ...plant, people, make, picture, newAction, newSchedule, newCourse };
+  return { ...plant, people, make, picture, newAction, newSchedule, newCourse, newCover };
 }
 
 /** Makes the record and the body that a row needs, and gives a function that sends its request. */

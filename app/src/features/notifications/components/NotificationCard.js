@@ -14,6 +14,8 @@ const LOOKS = {
   urgent_report: { tone: "red", icon: "warning" },
   unattended_report: { tone: "amber", icon: "help-circle" },
   rerouted: { tone: "blue", icon: "swap-horizontal" },
+  handed_on: { tone: "blue", icon: "hand-right" },
+  handler_left: { tone: "amber", icon: "help-circle" },
   on_behalf: { tone: "blue", icon: "create" },
   comment: { tone: "teal", icon: "chatbubble" },
   dispute: { tone: "red", icon: "arrow-undo" },
