@@ -21,8 +21,9 @@ const CAPABILITIES = { employee: [], supervisor, manager, admin };
 export const can = (user, capability) =>
   CAPABILITIES[user.role].includes(capability) || (user.grants?.includes(capability) ?? false);
 
-/** The areas that are in a person's own charge, which is none for someone who does not triage. */
-export const ownAreas = (user) => (can(user, "triage") ? user.areaIds : []);
+/** The areas that are in a person's own charge, singly or by site. Someone who does not triage has none. */
+export const ownAreas = (user) =>
+  can(user, "triage") ? [...new Set([...user.areaIds, ...(user.siteAreaIds ?? [])])] : [];
 
 /** Those, and the own areas of the colleagues whom they cover today. */
 export const assignedAreas = (user) =>
@@ -56,12 +57,26 @@ export const readingReach = (user) => reachOf(user, can(user, "seeAllAreas"));
 /** The reports that a person acts on. It never goes beyond what they read. */
 export const handlingReach = (user) => reachOf(user, can(user, "handleAllAreas"));
 
-/** What an area filter leaves of a reach. The filter is an area's id, `NO_AREA` or absent. */
-export function narrowToArea(reach, filter) {
-  if (!filter) return reach;
-  const areaId = filter === NO_AREA ? null : filter;
-  return { ...reach, areaIds: (reach.areaIds?.includes(areaId) ?? true) ? [areaId] : [] };
-}
+/** The ids that are in both lists, where null stands for every area. */
+const inBoth = (some, others) => some?.filter((id) => others?.includes(id) ?? true) ?? others;
+
+/**
+ * The areas that a filter asks for, or null for all. `areaId` is an area's id or `NO_AREA`, and
+ * `siteAreaIds` are the areas of the filter's site.
+ */
+export const areasInFilter = ({ areaId, siteAreaIds = null }) =>
+  inBoth(areaId ? [areaId === NO_AREA ? null : areaId] : null, siteAreaIds);
+
+/** What a filter's area and site leave of a reach. */
+export const narrowToPlace = (reach, filter) => ({
+  ...reach,
+  areaIds: inBoth(areasInFilter(filter), reach.areaIds),
+});
+
+/** Whether a filter names an area or a site of which the reach holds nothing. */
+export const asksBeyond = (reach, filter) =>
+  Boolean(filter.areaId || (filter.siteId && reach.areaIds)) &&
+  narrowToPlace(reach, filter).areaIds.length === 0;
 
 /** Whether a reach leaves none of its organisation's reports out. */
 export const isEverything = (reach) => reach.areaIds === null && reach.withManagementOnly;

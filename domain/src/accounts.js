@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { area, emergencyFields, placeName } from "./areas.js";
 import {
   addProblem,
   email,
@@ -11,7 +12,6 @@ import {
   textProblem,
 } from "./fields.js";
 import { LANGUAGES, ROLES } from "./model.js";
-import { dialLink } from "./phone.js";
 
 export const PASSWORD_LENGTH = { min: 8, max: 200 };
 /** The one of a browser's two session cookies that the app can destroy. */
@@ -31,7 +31,6 @@ export const timeZone = z.string().trim().max(64).refine(isTimeZone);
 const role = z.enum(ROLES);
 const language = z.enum(LANGUAGES);
 const displayName = text(1, 80);
-const areaName = text(1, 60);
 const orgName = text(2, 80);
 const country = z
   .string()
@@ -116,13 +115,13 @@ export const addressCodeRequest = z.object({ email, currentPassword });
 export const addressChange = z.object({ email, code: typedCode.min(1) });
 
 export const profileChange = z
-  .object({ displayName, language, pushEnabled: z.boolean() })
+  .object({ displayName, language, pushEnabled: z.boolean(), shiftId: id.nullable() })
   .partial();
 
 export const newOrganisation = z.object({
   name: orgName,
   country,
-  firstArea: areaName,
+  firstArea: placeName,
   timezone: timeZone.default("America/Bogota"),
   displayName: displayName.optional().describe("The founder's own name"),
 });
@@ -133,18 +132,17 @@ export const organisationChange = z
     country,
     timezone: timeZone,
     guestReports: z.boolean(),
-    emergencyInstruction: text(0, 300).nullable(),
-    emergencyPhone: text(0, 30)
-      .refine((typed) => typed === "" || dialLink(typed) !== null, { params: problem("phone") })
-      .nullable(),
+    ...emergencyFields,
   })
   .partial();
 
-export const newArea = z.object({ name: areaName, active: z.boolean().default(true) });
-export const areaChange = z.object({ name: areaName, active: z.boolean() }).partial();
-export const areaQuery = pageQuery.extend({ limit: pageQuery.shape.limit.unwrap().default(100) });
-
-const placement = { role: role.default("employee"), areaIds: areaIdList.default([]) };
+const siteIds = areaIdList.describe("Sites whose every area a supervisor handles");
+const placement = {
+  role: role.default("employee"),
+  areaIds: areaIdList.default([]),
+  siteIds: siteIds.optional(),
+  shiftId: id.nullish(),
+};
 export const invitation = z
   .object({
     email: email.optional(),
@@ -177,6 +175,8 @@ export const userChange = z
     workerId,
     role,
     areaIds: areaIdList,
+    siteIds,
+    shiftId: id.nullable(),
     displayName,
     active: z.boolean(),
   })
@@ -205,21 +205,13 @@ export const organisation = z.object({
   createdAt: instant,
 });
 
-export const area = z.object({
-  id,
-  orgId: id,
-  name: z.string(),
-  active: z.boolean(),
-  supervised: z
-    .boolean()
-    .optional()
-    .describe("In lists: whether an active supervisor of it has signed in"),
-});
-
 export const member = z.object({ id, displayName: z.string(), role, areaIds: z.array(id) });
 
 export const user = member.extend({
   orgId: id,
+  siteIds: z.array(id).default([]),
+  siteAreaIds: z.array(id).optional().describe("On one's own user: the areas of those sites"),
+  shiftId: id.nullable().default(null),
   authSubject: z.string().nullable().describe("The account's id, from the first sign-in on"),
   email: z.string().nullable(),
   emailConfirmed: z.boolean().describe("True once the person has entered a code sent to it"),

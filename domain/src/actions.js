@@ -51,6 +51,7 @@ export const actionQuery = z.object({
   overdue: flag.optional(),
   ownerLeft: flag.optional().describe("Only open actions whose owner is no longer a member"),
   areaId: id.optional(),
+  siteId: id.optional(),
 });
 
 export const action = z.object({

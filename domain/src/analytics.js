@@ -9,17 +9,19 @@ export const DEFAULT_RANGE_DAYS = 90;
 /** The bands of the backlog, each with the greatest age in calendar days that it holds. */
 export const BACKLOG_AGES = { week: 7, month: 30, quarter: 90, older: null };
 
-export const overviewQuery = reportFilter.pick({ areaId: true, category: true }).extend({
-  from: day.optional(),
-  to: day.optional().describe("By default today"),
-  days: z.coerce
-    .number()
-    .int()
-    .min(1)
-    .max(3660)
-    .default(DEFAULT_RANGE_DAYS)
-    .describe("The length of the range when `from` is not given"),
-});
+export const overviewQuery = reportFilter
+  .pick({ areaId: true, siteId: true, category: true })
+  .extend({
+    from: day.optional(),
+    to: day.optional().describe("By default today"),
+    days: z.coerce
+      .number()
+      .int()
+      .min(1)
+      .max(3660)
+      .default(DEFAULT_RANGE_DAYS)
+      .describe("The length of the range when `from` is not given"),
+  });
 
 export const dayRange = z.object({ from: day, to: day }).superRefine(({ from, to }, context) => {
   if (from > to) addProblem(context, { key: "analytics:from_after_to" }, ["from"]);

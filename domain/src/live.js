@@ -25,6 +25,8 @@ const ALSO_FOLLOWS = {
   reports: [],
   responseTimes: [],
   schedules: ["templates"],
+  shifts: [],
+  sites: ["areas"],
   templates: [],
   training: ["members"],
   users: [],
@@ -43,5 +45,6 @@ export const stampOf = ({ user, org }) =>
     org.timezone,
     user.role,
     user.areaIds,
+    user.siteAreaIds ?? [],
     user.coveredAreaIds ?? [],
   ]);

@@ -15,11 +15,24 @@ export const REMINDER_EVENT = "reminder";
 
 const DAY_FIELD = { weekly: "weekday", monthly: "dayOfMonth" };
 
+const weekday = z.int().min(1).max(7).describe("1 is Monday");
+
 const fields = z.object({
   templateId: id,
   areaIds: areaIdList.describe("Empty for everyone"),
+  shiftIds: areaIdList.optional().describe("Empty for every shift, and for those on none"),
   rule: z.enum(RULES),
-  weekday: z.int().min(1).max(7).nullish().describe("1 is Monday"),
+  weekdays: z
+    .array(weekday)
+    .max(7)
+    .overwrite((days) => [...new Set(days)].sort())
+    .nullish()
+    .describe("Of a daily schedule; every day unless given"),
+  skipHolidays: z
+    .boolean()
+    .optional()
+    .describe("For a daily one: skip the country's public holidays"),
+  weekday: weekday.nullish(),
   dayOfMonth: z.int().min(1).max(31).nullish().describe("In a shorter month, its last day"),
   hourLocal: z.int().min(0).max(23),
   timezone: timeZone.optional().describe("The organisation's unless given"),
@@ -33,9 +46,15 @@ export const wholeSchedule = fields
   .superRefine((value, context) => {
     const needed = DAY_FIELD[value.rule];
     if (needed && !value[needed]) addProblem(context, problem("choose"), [needed]);
+    if (value.rule === "daily" && value.weekdays?.length === 0) {
+      addProblem(context, problem("choose"), ["weekdays"]);
+    }
   })
   .overwrite((value) => ({
     ...value,
+    shiftIds: value.shiftIds ?? [],
+    weekdays: (value.rule === "daily" && value.weekdays) || null,
+    skipHolidays: value.rule === "daily" && Boolean(value.skipHolidays),
     weekday: null,
     dayOfMonth: null,
     ...(DAY_FIELD[value.rule] && { [DAY_FIELD[value.rule]]: value[DAY_FIELD[value.rule]] }),
@@ -50,7 +69,10 @@ export const schedule = z.object({
   templateTitle: z.string(),
   formRetired: z.boolean().describe("A retired form pauses its schedules"),
   areaIds: z.array(id),
+  shiftIds: z.array(id).default([]),
   rule: z.enum(RULES),
+  weekdays: z.array(z.number()).nullable().default(null),
+  skipHolidays: z.boolean().default(false),
   weekday: z.number().nullable(),
   dayOfMonth: z.number().nullable(),
   hourLocal: z.number(),

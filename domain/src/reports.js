@@ -30,6 +30,7 @@ export const reportFilter = z.object({
   status: listOf(z.enum(SENT_STATUSES)).optional(),
   category: z.enum(CATEGORIES).optional(),
   areaId: z.union([id, z.literal(NO_AREA)]).optional(),
+  siteId: id.optional().describe("Only the areas that this site has today"),
   severity: z.coerce.number().pipe(z.literal(SEVERITIES)).optional(),
   overdue: flag.optional(),
   templateId: id.optional(),

@@ -183,8 +183,13 @@ export const pastImport = z.object({
   finished: z.boolean(),
 });
 
-export const exportQuery = reportFilter.pick({ areaId: true, category: true }).extend({
-  from: day.optional(),
-  to: day.optional(),
-  separator: z.enum(SEPARATORS).default(",").describe("Where decimals take a comma, Excel wants ;"),
-});
+export const exportQuery = reportFilter
+  .pick({ areaId: true, siteId: true, category: true })
+  .extend({
+    from: day.optional(),
+    to: day.optional(),
+    separator: z
+      .enum(SEPARATORS)
+      .default(",")
+      .describe("Where decimals take a comma, Excel wants ;"),
+  });

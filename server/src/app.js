@@ -5,6 +5,7 @@ import rateLimit from "@fastify/rate-limit";
 import Fastify from "fastify";
 import helmet from "helmet";
 import { authenticate } from "./accounts/authenticate.js";
+import { resolveSiteFilters } from "./areas/sites.js";
 import { createContext, withDefaults } from "./context.js";
 import { refuseOldApps } from "./http/app-version.js";
 import { sendError } from "./http/errors.js";
@@ -74,6 +75,7 @@ export async function buildApp(options = {}) {
   app.addHook("onRequest", guard(config.rateLimit && app.rateLimit()));
   takeTurns(app, { limitEach: config.rateLimit });
   guardRecords(app);
+  resolveSiteFilters(app);
 
   keepReceipts(app);
   signalSettings(app);

@@ -1,4 +1,5 @@
 import { organisation } from "@osr/domain/accounts";
+import { resolveSites } from "../areas/sites.js";
 import { createBatches } from "../batches.js";
 import { fixed, prepared } from "../db/prepared.js";
 import { notSignedIn } from "../refusal.js";
@@ -52,6 +53,7 @@ async function lookUp(ctx, key) {
   }
   if (row.id === null) return [parts.sessions, null, null];
   const { sessions, users, orgs } = parts;
+  await resolveSites(ctx.db, [users]);
   // Few people ever cover, and the others are spared the query.
   const [user] = row.coversFrom
     ? await withCovers(ctx.db, orgs.id, [users], dayOf(ctx.now(), orgs.timezone))

@@ -1,8 +1,9 @@
 import { v7 } from "uuid";
 import { announceNames } from "../live/names.js";
 import { dropMail } from "../mail/outbox.js";
-import { announceAccess, announcePeople } from "./announce.js";
+import { announcePeople } from "./announce.js";
 import { hasOtherMember, keepAnAdmin } from "./users.js";
+import { announceAccess } from "../live/signals.js";
 
 /** Removes all that lets anyone into a user's account or reaches their devices. */
 export async function closeAccount({ db }, user) {
@@ -21,6 +22,8 @@ const erasedAt = (deletedAt) => ({
   displayName: "",
   nameKey: "",
   areaIds: "[]",
+  siteIds: "[]",
+  shiftId: null,
   language: null,
   active: false,
   pushEnabled: false,

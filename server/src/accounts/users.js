@@ -4,12 +4,14 @@ import { sql } from "kysely";
 import { v7 } from "uuid";
 import { expireSessions } from "./sessions.js";
 import { announceNames } from "../live/names.js";
-import { signal } from "../live/signals.js";
+import { announceAccess, signal } from "../live/signals.js";
 import { invalid, notFound, Refusal } from "../refusal.js";
+import { checkShifts } from "../shifts/shifts.js";
 import { translatorFor } from "../texts.js";
-import { announceAccess, announcePeople } from "./announce.js";
+import { announcePeople } from "./announce.js";
 import { checkAreaIds } from "../areas/areas.js";
 import { nameKeyOf, pageByName } from "../areas/by-name.js";
+import { checkSiteIds, resolveSites } from "../areas/sites.js";
 
 /** A condition on `users`. Guests have rows there too, and belong in no list or count of people. */
 export const isMember = (eb) => eb("users.guestKey", "is", null);
@@ -39,6 +41,8 @@ export function newUserRow(orgId, now, person, language) {
     nameKey: nameKeyOf(name),
     role,
     areaIds: JSON.stringify(areaIds),
+    siteIds: JSON.stringify(person.siteIds ?? []),
+    shiftId: person.shiftId ?? null,
     active,
     pushEnabled: true,
     language: null,
@@ -103,6 +107,13 @@ export function workerIdTaken() {
 export const hasWorkerId = ({ db, org }, workerId) =>
   usersOf(db, org.id).select("id").where("workerId", "=", workerId).executeTakeFirst();
 
+/** Refuses any area, site or shift that is not the organisation's. */
+export async function checkPlacement(tx, { areaIds, siteIds, shiftId }) {
+  await checkAreaIds(tx, areaIds);
+  await checkSiteIds(tx, siteIds);
+  await checkShifts(tx, shiftId, "shiftId");
+}
+
 export async function changeUser(tx, id, { email, ...change }) {
   const before = await findUser(tx, id);
   // Whoever could change an address could sign in as its owner, and read their confidential reports.
@@ -110,22 +121,31 @@ export async function changeUser(tx, id, { email, ...change }) {
     throw invalid({ email: { key: "accounts:problem.fixed_address" } });
   }
   const user = { ...before, ...change };
-  await checkAreaIds(tx, change.areaIds);
+  await checkPlacement(tx, change);
   if (user.workerId !== before.workerId && (await hasWorkerId(tx, user.workerId))) {
     throw workerIdTaken();
   }
   if (!isActiveAdmin(user)) await keepAnAdmin(tx, before);
   await tx.db
     .updateTable("users")
-    .set({ ...change, nameKey: nameKeyOf(user.displayName), areaIds: JSON.stringify(user.areaIds) })
+    .set({
+      ...change,
+      nameKey: nameKeyOf(user.displayName),
+      areaIds: JSON.stringify(user.areaIds),
+      siteIds: JSON.stringify(user.siteIds),
+    })
     .where("id", "=", id)
     .execute();
   if (before.active && !user.active) await expireSessions(tx, user);
-  if (change.role || change.areaIds || user.active !== before.active) announceAccess(tx, [id]);
+  if (change.role || change.areaIds || change.siteIds || user.active !== before.active) {
+    announceAccess(tx, [id]);
+  }
   signal(tx, [id], "me");
+  if (user.shiftId !== before.shiftId) signal(tx, [id], "reminders");
   announcePeople(tx, before, user);
   if (user.displayName !== before.displayName || user.active !== before.active) {
     await announceNames(tx);
   }
+  await resolveSites(tx.db, [user]);
   return user;
 }

@@ -1,10 +1,10 @@
-import { handlingReach, readingReach } from "@osr/domain/access";
+import { areasInFilter, handlingReach, readingReach } from "@osr/domain/access";
 import { day, id } from "@osr/domain/fields";
 import { ACTION_STATUSES } from "@osr/domain/model";
 import { sql } from "kysely";
 import { z } from "zod";
 import { readCursor, toPage } from "../http/paging.js";
-import { handledBy, indexRangesOf } from "../reports/scope.js";
+import { handledBy, inAreas, indexRangesOf } from "../reports/scope.js";
 import { presentAction, selectActions } from "./present.js";
 
 const PLACE = z.tuple([z.enum(ACTION_STATUSES), day, id]);
@@ -31,6 +31,7 @@ function partsOf(user, { mine, handled }) {
 /** Open actions run from the most overdue; finished ones from the latest. */
 async function firstOfStatus(db, { user, today }, filter, status, after, limit) {
   const [direction, beyond, sign] = status === "open" ? ["asc", ">", 1] : ["desc", "<", -1];
+  const areaIds = areasInFilter(filter);
   const query = db
     .selectFrom("actions")
     .select(["status", "dueDate", "id"])
@@ -39,7 +40,7 @@ async function firstOfStatus(db, { user, today }, filter, status, after, limit) 
     .$if(filter.overdue === false && status === "open", (q) => q.where("dueDate", ">=", today))
     .$if(filter.ownerLeft === true, (q) => q.where(ownerLeft(user.orgId)))
     .$if(Boolean(filter.mine && filter.handled), (q) => q.where(handledBy(user, "actions")))
-    .$if(Boolean(filter.areaId), (q) => q.where("areaId", "=", filter.areaId))
+    .$if(areaIds !== null, (q) => q.where(inAreas("areaId", areaIds)))
     .$if(Boolean(after), (q) =>
       q.where(sql`("dueDate", id)`, beyond, sql`(${after[1]}, ${after[2]})`),
     )

@@ -1,4 +1,4 @@
-import { narrowToArea, readingReach } from "@osr/domain/access";
+import { asksBeyond, narrowToPlace, readingReach } from "@osr/domain/access";
 import { dayRange } from "@osr/domain/analytics";
 import { fieldProblems } from "@osr/domain/fields";
 import { NO_AREA } from "@osr/domain/reports";
@@ -6,9 +6,10 @@ import { invalid, notFound } from "../refusal.js";
 import { within } from "../reports/scope.js";
 import { addDays, DAY, startOfDay } from "../time.js";
 
-async function reachInView(db, user, areaId) {
-  const reach = narrowToArea(readingReach(user), areaId);
-  if (areaId && reach.areaIds.length === 0) throw notFound();
+async function reachInView(db, user, query) {
+  if (asksBeyond(readingReach(user), query)) throw notFound();
+  const reach = narrowToPlace(readingReach(user), query);
+  const { areaId } = query;
   if (!areaId || areaId === NO_AREA) return reach;
   await db
     .selectFrom("areas")
@@ -28,9 +29,9 @@ export async function viewOf(db, { user, org, now, today }, query) {
   const from = query.from ?? addDays(to, 1 - query.days);
   const { error } = dayRange.safeParse({ from: query.from ?? to, to });
   if (error) throw invalid(fieldProblems(error));
-  const { areaId, category } = query;
-  const reach = await reachInView(db, user, areaId);
-  const place = { orgId: org.id, reach, areas: reach.areaIds, areaId };
+  const { areaId, siteId, category } = query;
+  const reach = await reachInView(db, user, query);
+  const place = { orgId: org.id, reach, areas: reach.areaIds, areaId, siteId };
   return { ...place, zone: org.timezone, now, today, from, to, category };
 }
 
@@ -59,9 +60,10 @@ export const reportsInView = (db, view) =>
   db.selectFrom("reports").where(within(view.reach)).where(inCategory(view));
 
 /** The query string that asks for this view again. */
-export const queryOf = ({ from, to, areaId, category }) => ({
+export const queryOf = ({ from, to, areaId, siteId, category }) => ({
   from,
   to,
   ...(areaId !== undefined && { areaId: areaId ?? NO_AREA }),
+  ...(siteId && { siteId }),
   ...(category && { category }),
 });

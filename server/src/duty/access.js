@@ -1,7 +1,7 @@
 import { loadStaff } from "../notifications/staff.js";
-import { announceAccess } from "../accounts/announce.js";
 import { coversOf, removeCovers } from "./covers.js";
 import { releaseReport, reportsHeldBy } from "./handlers.js";
+import { announceAccess } from "../live/signals.js";
 
 /** What follows, in the same transaction, once `announceAccess` has named anyone. */
 export async function followAccess(tx) {

@@ -1,8 +1,7 @@
 import { arrangesCover, endsCover, ownAreas } from "@osr/domain/access";
 import { v7 as newId } from "uuid";
-import { announceAccess } from "../accounts/announce.js";
 import { todayOf } from "../actions/store.js";
-import { signalMembers } from "../live/signals.js";
+import { announceAccess, signalMembers } from "../live/signals.js";
 import { loadStaff } from "../notifications/staff.js";
 import { invalid, notAllowed, notFound, Refusal } from "../refusal.js";
 import { dayOf } from "../time.js";

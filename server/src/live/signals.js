@@ -41,3 +41,18 @@ export const signalMembers = (tx, ...resources) =>
 /** Once `tx` commits, sends a named event to the user's open apps. */
 export const sendEvent = (tx, userId, name, payload) =>
   tx.afterCommit(() => tx.ctx.events.emit("liveEvent", rooms.user(userId), name, payload));
+
+/** Once `tx` commits, makes these users' apps connect again, and so hear what is now theirs to see. */
+export function dropConnections(tx, userIds) {
+  for (const userId of userIds) tx.afterCommit(() => tx.ctx.events.emit("userChanged", userId));
+}
+
+/**
+ * Call when these people's role or areas change, or they leave. Their apps start afresh, and before
+ * `tx` commits they lose the reports and covers that they can no longer have.
+ */
+export function announceAccess(tx, userIds) {
+  for (const userId of userIds) tx.accessChanged.add(userId);
+  dropConnections(tx, userIds);
+  signal(tx, userIds, "me");
+}

@@ -1,6 +1,7 @@
 import { assignedAreas, can, handlesReport } from "@osr/domain/access";
 import { ROLES } from "@osr/domain/model";
 import { withCovers } from "../accounts/covers.js";
+import { resolveSites } from "../areas/sites.js";
 import { prepared } from "../db/prepared.js";
 import { dayOf } from "../time.js";
 
@@ -11,7 +12,7 @@ export const idsOf = (users) => users.map((user) => user.id);
 const staffOf = prepared((db, orgId) =>
   db
     .selectFrom("users")
-    .select(["id", "orgId", "displayName", "role", "areaIds", "joinedAt"])
+    .select(["id", "orgId", "displayName", "role", "areaIds", "siteIds", "joinedAt"])
     .where("orgId", "=", orgId)
     .where("role", "in", TRIAGE_ROLES)
     .where("active", "=", true),
@@ -22,6 +23,7 @@ const attends = (user) => user.role === "supervisor" && user.joinedAt !== null;
 /** The organisation's active managers, and whom to tell about each report. */
 export async function loadStaff({ db, org, now }) {
   const staff = await withCovers(db, org.id, await staffOf(db, org.id), dayOf(now, org.timezone));
+  await resolveSites(db, staff);
   const managers = staff.filter((user) => can(user, "handleAllAreas"));
   const assignedTo = (areaId) => staff.filter((user) => assignedAreas(user).includes(areaId));
 

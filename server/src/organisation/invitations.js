@@ -7,8 +7,13 @@ import { insertRows } from "../db/insert.js";
 import { dropMail, queueMail } from "../mail/outbox.js";
 import { Refusal } from "../refusal.js";
 import { announcePeople } from "../accounts/announce.js";
-import { checkAreaIds } from "../areas/areas.js";
-import { findUser, hasWorkerId, newUserRow, workerIdTaken } from "../accounts/users.js";
+import {
+  checkPlacement,
+  findUser,
+  hasWorkerId,
+  newUserRow,
+  workerIdTaken,
+} from "../accounts/users.js";
 import { toIso } from "../time.js";
 
 /** The mail is in the inviter's language, since the invitee has not chosen one yet. */
@@ -31,7 +36,7 @@ export async function addUsers(tx, people, language) {
 
 /** Someone who is enrolled by worker id comes back with an `activationCode`. */
 export async function inviteOne(tx, admin, person, language) {
-  await checkAreaIds(tx, person.areaIds);
+  await checkPlacement(tx, person);
   if (person.workerId && (await hasWorkerId(tx, person.workerId))) throw workerIdTaken();
   const [user] = await addUsers(tx, [person], language);
   if (!user) throw addressTaken();
@@ -51,7 +56,7 @@ export async function readdressInvitation(tx, invitee, email, language) {
 /** One bad address does not hold up the rest: each skipped one comes back with a message's key. */
 export async function inviteMany(tx, { emails, ...details }, language) {
   const read = emails.map((typed) => ({ typed, ...readInvitee(typed) }));
-  await checkAreaIds(tx, details.areaIds);
+  await checkPlacement(tx, details);
   const people = read.filter(({ email }) => email).map((person) => ({ ...details, ...person }));
   const invited = await addUsers(tx, people, language);
   const added = new Set(invited.map(({ email }) => email));

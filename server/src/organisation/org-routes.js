@@ -1,19 +1,17 @@
 import {
-  area,
-  areaChange,
-  areaQuery,
   createdOrganisation,
-  newArea,
   newOrganisation,
   organisation,
   organisationChange,
 } from "@osr/domain/accounts";
+import { area, areaChange, areaQuery, newArea } from "@osr/domain/areas";
 import { pageOf } from "@osr/domain/fields";
 import { idParams } from "../http/schemas.js";
 import { signalMembers } from "../live/signals.js";
 import { loadStaff } from "../notifications/staff.js";
-import { addArea, areasOf, changeArea } from "../areas/areas.js";
+import { addArea, areasOf, changeArea, presentArea } from "../areas/areas.js";
 import { pageByName } from "../areas/by-name.js";
+import { sitesOf } from "../areas/sites.js";
 import { changeOrganisation, createOrganisation } from "./orgs.js";
 import { presentOrganisation } from "../accounts/present.js";
 
@@ -21,9 +19,9 @@ export default async function organisationRoutes(app) {
   const { ctx } = app;
   const config = { access: "manageOrganisation" };
   const writeAreas = (org, work) =>
-    ctx.write(org.id, (tx) => {
+    ctx.write(org.id, async (tx) => {
       signalMembers(tx, "areas");
-      return work(tx);
+      return presentArea(await work(tx));
     });
 
   app.post(
@@ -68,8 +66,13 @@ export default async function organisationRoutes(app) {
     async ({ org, query }) => {
       const page = await pageByName(areasOf(ctx.db, org.id), query);
       const { isAttended } = await loadStaff({ db: ctx.db, org, now: ctx.now() });
-      for (const item of page.items) item.supervised = isAttended(item.id);
-      return page;
+      const sites = await sitesOf(ctx.db, org.id).selectAll().execute();
+      const items = page.items.map((row) => ({
+        ...presentArea(row),
+        supervised: isAttended(row.id),
+        site: sites.find(({ id }) => id === row.siteId),
+      }));
+      return { ...page, items };
     },
   );
 
@@ -77,7 +80,7 @@ export default async function organisationRoutes(app) {
     "/areas",
     { config, schema: { summary: "Add a work area", body: newArea, response: { 201: area } } },
     async ({ org, body }, reply) =>
-      reply.code(201).send(await writeAreas(org, (tx) => addArea(tx.db, org.id, body))),
+      reply.code(201).send(await writeAreas(org, (tx) => addArea(tx, body))),
   );
 
   app.patch(
@@ -85,7 +88,7 @@ export default async function organisationRoutes(app) {
     {
       config,
       schema: {
-        summary: "Rename, retire or restore a work area",
+        summary: "Rename, move, retire or restore a work area",
         params: idParams,
         body: areaChange,
         response: { 200: area },

@@ -6,10 +6,11 @@ import { insertRows } from "../db/insert.js";
 import { signalMembers } from "../live/signals.js";
 import { Refusal } from "../refusal.js";
 import { moveSchedulesTo } from "../reminders/schedules.js";
-import { addArea } from "../areas/areas.js";
+import { addArea, presentArea } from "../areas/areas.js";
 import { newUserRow } from "../accounts/users.js";
 
-export async function createOrganisation({ ctx, db, now }, identity, details) {
+export async function createOrganisation(tx, identity, details) {
+  const { ctx, db, now } = tx;
   // There is no organisation to lock yet, and two first people must not both get to make one.
   await dialectOf(db).lockRows(secretRow(db)).execute();
   const open = await admitsFounders(db, ctx.config);
@@ -29,7 +30,7 @@ export async function createOrganisation({ ctx, db, now }, identity, details) {
   if (!added) throw new Refusal(409, "accounts:already_member");
   if (!open) throw new Refusal(403, "accounts:no_new_organisations");
   await adoptSessions(db, founder);
-  return { org, area: await addArea(db, org.id, { name: firstArea }) };
+  return { org, area: presentArea(await addArea({ ...tx, org }, { name: firstArea })) };
 }
 
 export async function changeOrganisation(tx, change) {
@@ -41,7 +42,9 @@ export async function changeOrganisation(tx, change) {
     .set({ name: org.name, ...fields })
     .where("id", "=", org.id)
     .execute();
-  if (org.timezone !== tx.org.timezone) await moveSchedulesTo(tx, org.timezone);
+  if (org.timezone !== tx.org.timezone || org.country !== tx.org.country) {
+    await moveSchedulesTo(tx, org);
+  }
   signalMembers(tx, "me");
   return org;
 }

@@ -26,9 +26,7 @@ async function placeRows(tx, rows, dryRun) {
       if (!finder.find(name)) {
         if (added.length === IMPORT_LIMITS.newAreas)
           throw overLimit("too_many_areas", added.length);
-        added.push(
-          finder.add(dryRun ? { id: v7(), name } : await addArea(tx.db, tx.org.id, { name })),
-        );
+        added.push(finder.add(dryRun ? { id: v7(), name } : await addArea(tx, { name })));
       }
       ids.add(finder.find(name).id);
     }

@@ -1,4 +1,5 @@
-import { invitation, newArea } from "@osr/domain/accounts";
+import { invitation } from "@osr/domain/accounts";
+import { newArea } from "@osr/domain/areas";
 import { MOST_PAYROLL_ROWS, PAYROLL_FIELDS } from "@osr/domain/enrolment";
 import { shorten, tidy } from "@osr/domain/text";
 import { plain } from "../transfer/sheets/heading.js";

@@ -14,8 +14,10 @@ function periodAt(schedule, time) {
   return period;
 }
 
-export const isFor = ({ areaIds }, user) =>
-  !user.guestKey && (areaIds.length === 0 || areaIds.some((id) => user.areaIds.includes(id)));
+export const isFor = ({ areaIds, shiftIds }, user) =>
+  !user.guestKey &&
+  (shiftIds.length === 0 || shiftIds.includes(user.shiftId)) &&
+  (areaIds.length === 0 || areaIds.some((id) => user.areaIds.includes(id)));
 
 /** Nobody owes an occurrence from before the schedule began, or before they were invited. */
 export const owes = (schedule, user, dueAt) =>

@@ -31,7 +31,7 @@ async function deliverToNextUsers(tx, schedule) {
   if (!resumed) await beginOccurrence(tx.db, schedule, dueAt);
   const users = await tx.db
     .selectFrom("users")
-    .select(["id", "areaIds", "createdAt", "joinedAt", "active"])
+    .select(["id", "areaIds", "shiftId", "createdAt", "joinedAt", "active"])
     .where("orgId", "=", tx.org.id)
     .where(isMember)
     .where("id", ">", resumed ? schedule.deliveredTo : "")

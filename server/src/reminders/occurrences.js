@@ -1,16 +1,26 @@
 import { LRUCache } from "lru-cache";
 import { DateTime } from "luxon";
-import { addDays, DAY, dayOf, HOUR } from "../time.js";
+import { isHoliday } from "../holidays.js";
+import { addDays, DAY, dayOf, HOUR, weekdayOf } from "../time.js";
 
-export const TIMING = ["rule", "weekday", "dayOfMonth", "hourLocal", "timezone"];
+export const TIMING = [
+  "rule",
+  "weekday",
+  "weekdays",
+  "holidaysOf",
+  "dayOfMonth",
+  "hourLocal",
+  "timezone",
+];
 
 /** From when a coming occurrence shows on Home and can be fulfilled. */
 export const opensAt = ({ rule }, dueAt) => dueAt - (rule === "daily" ? 3 * HOUR : 3 * DAY);
 
-function fallsOn({ rule, weekday, dayOfMonth }, day) {
+function fallsOn({ rule, weekday, weekdays, holidaysOf, dayOfMonth }, day) {
+  if (weekdays && !weekdays.includes(weekdayOf(day))) return false;
+  if (rule === "daily") return !holidaysOf || !isHoliday(holidaysOf, day);
+  if (rule === "weekly") return weekdayOf(day) === weekday;
   const date = new Date(day);
-  if (rule === "daily") return true;
-  if (rule === "weekly") return (date.getUTCDay() || 7) === weekday;
   const lastOfMonth = addDays(day, 1).endsWith("-01");
   return date.getUTCDate() === dayOfMonth || (lastOfMonth && date.getUTCDate() < dayOfMonth);
 }

@@ -32,6 +32,7 @@ export function pageOfReminders(reminders, { limit, cursor }) {
 
 export const presentSchedule = (row, now) => ({
   ...row,
+  skipHolidays: row.holidaysOf !== null,
   formRetired: !row.formActive,
   nextDueAt: row.active && row.formActive ? toIso(nextOccurrence(row, now)) : null,
 });

@@ -1,9 +1,11 @@
+import { isDeepStrictEqual } from "node:util";
 import { fieldProblems, problem } from "@osr/domain/fields";
 import { wholeSchedule } from "@osr/domain/reminders";
 import { v7 } from "uuid";
 import { signalMembers } from "../live/signals.js";
 import { checkAreaIds } from "../areas/areas.js";
 import { invalid, notFound } from "../refusal.js";
+import { checkShifts } from "../shifts/shifts.js";
 import { findTemplate } from "../templates/queries.js";
 import { nextOccurrence, TIMING } from "./occurrences.js";
 import { schedulesOf } from "./queries.js";
@@ -28,6 +30,23 @@ async function checkForm({ db, org }, templateId) {
   if (!form.active) throw invalid({ templateId: { key: "reminders:form_retired" } });
 }
 
+async function checkAudience(tx, { areaIds, shiftIds }) {
+  await checkAreaIds(tx, areaIds);
+  await checkShifts(tx, shiftIds, "shiftIds");
+}
+
+/** A schedule holds the country whose holidays it skips, so that its own row says when it falls due. */
+const withCountry = ({ skipHolidays, ...schedule }, org) => ({
+  ...schedule,
+  holidaysOf: skipHolidays ? org.country : null,
+});
+
+const listsOf = ({ areaIds, shiftIds, weekdays }) => ({
+  areaIds: JSON.stringify(areaIds),
+  shiftIds: JSON.stringify(shiftIds),
+  weekdays: weekdays && JSON.stringify(weekdays),
+});
+
 const announce = (tx) => signalMembers(tx, "schedules", "reminders");
 
 function saved(tx, id) {
@@ -45,15 +64,19 @@ export async function addSchedule(tx, given) {
     .executeTakeFirst();
   if (earlier) return { created: false, row: await findSchedule(tx, earlier.id) };
   await checkForm(tx, given.templateId);
-  await checkAreaIds(tx, given.areaIds);
-  const schedule = { ...given, id: v7(), timezone: given.timezone ?? tx.org.timezone };
+  await checkAudience(tx, given);
+  const schedule = {
+    ...withCountry(given, tx.org),
+    id: v7(),
+    timezone: given.timezone ?? tx.org.timezone,
+  };
   await tx.db
     .insertInto("schedules")
     .values({
       ...schedule,
       ...startingAt(schedule, tx.now),
       orgId: tx.org.id,
-      areaIds: JSON.stringify(schedule.areaIds),
+      ...listsOf(schedule),
     })
     .execute();
   return { created: true, row: await saved(tx, schedule.id) };
@@ -65,11 +88,13 @@ const dropEarlyAnswers = ({ db, now }, id) =>
 
 export async function changeSchedule(tx, id, change) {
   const before = await findSchedule(tx, id);
-  const { data: after, error } = wholeSchedule.safeParse({ ...before, ...change });
+  const skipHolidays = before.holidaysOf !== null;
+  const { data, error } = wholeSchedule.safeParse({ ...before, skipHolidays, ...change });
   if (error) throw invalid(fieldProblems(error));
-  const differs = (field) => after[field] !== before[field];
+  const after = withCountry(data, tx.org);
+  const differs = (field) => !isDeepStrictEqual(after[field], before[field]);
   if (differs("templateId")) await checkForm(tx, after.templateId);
-  await checkAreaIds(tx, change.areaIds);
+  await checkAudience(tx, change);
 
   const reshaped = [...TIMING, "templateId"].some(differs);
   if (reshaped) await dropEarlyAnswers(tx, id);
@@ -78,7 +103,7 @@ export async function changeSchedule(tx, id, change) {
     .set({
       ...after,
       ...((reshaped || differs("active")) && startingAt(after, tx.now + 1)),
-      areaIds: JSON.stringify(after.areaIds),
+      ...listsOf(after),
     })
     .where("id", "=", id)
     .execute();
@@ -97,8 +122,10 @@ export async function deleteSchedule(tx, id) {
   announce(tx);
 }
 
-/** Schedules on the organisation's time zone move with it. */
-export async function moveSchedulesTo(tx, timezone) {
-  const local = schedulesOf(tx.db, tx.org.id).where("timezone", "=", tx.org.timezone);
-  for (const { id } of await local.execute()) await changeSchedule(tx, id, { timezone });
+/** Schedules follow the changed organisation's holidays, and its time zone if they were on it. */
+export async function moveSchedulesTo(tx, org) {
+  for (const { id, timezone } of await schedulesOf(tx.db, org.id).execute()) {
+    const change = timezone === tx.org.timezone ? { timezone: org.timezone } : {};
+    await changeSchedule({ ...tx, org }, id, change);
+  }
 }

@@ -8,7 +8,7 @@ import { insertRows } from "../db/insert.js";
  *
  * - Every answer counts alike: a named report, a hidden one, or "Nothing to report".
  * - A person's group is fixed at the due time, and no two groups for one form share a person, so
- *   neither regrouping people nor subtracting one figure from another singles anyone out.
+ *   neither moving people between areas or shifts nor subtracting figures singles anyone out.
  * - A tally is written once, when the next occurrence comes, so nobody can watch it move. An
  *   occurrence that is cut short has none, since a manager would be choosing the moment to look.
  * - A small group has no tally, and is part of no total.

@@ -1,6 +1,11 @@
-import { handlingReach, isEverything, narrowToArea, readingReach } from "@osr/domain/access";
+import {
+  areasInFilter,
+  handlingReach,
+  isEverything,
+  narrowToPlace,
+  readingReach,
+} from "@osr/domain/access";
 import { SENT_STATUSES } from "@osr/domain/model";
-import { NO_AREA } from "@osr/domain/reports";
 import { fixed } from "../db/prepared.js";
 import { inAreas, outside, rowByRow, within } from "./scope.js";
 
@@ -13,14 +18,14 @@ const PLANNED = "action_planned";
  * `withoutOwn` leaves out the reports that the viewer sees only as their author.
  */
 export function selectionOf({ user, today }, filter) {
-  const { status, category, severity, overdue, areaId, mine, inbox, withoutOwn } = filter;
+  const { status, category, severity, overdue, mine, inbox, withoutOwn } = filter;
   const reach = inbox ? handlingReach(user) : readingReach(user);
   const addsOwn = mine || !(inbox || withoutOwn || isEverything(reach));
   return {
     orgId: user.orgId,
-    reach: mine ? null : narrowToArea(reach, areaId),
+    reach: mine ? null : narrowToPlace(reach, filter),
     authorId: addsOwn ? user.id : null,
-    areaIds: areaId ? [areaId === NO_AREA ? null : areaId] : null,
+    areaIds: areasInFilter(filter),
     criteria: { status, category, severity, overdue, unheld: filter.handler === "nobody" },
     templateId: filter.templateId ?? null,
     handlerId: filter.handler === "me" ? user.id : null,
@@ -71,6 +76,12 @@ export function hintsFor(user, filter) {
   const status = filter.overdue ? [PLANNED] : filter.status;
   const { areaIds } = readingReach(user);
   const scope = areaIds && [...areaIds, user.id];
-  const hints = [scope, status, ...[category, areaId, severity].map((value) => value && [value])];
+  const site = filter.siteAreaIds?.length > 0 && filter.siteAreaIds;
+  const hints = [
+    scope,
+    site,
+    status,
+    ...[category, areaId, severity].map((value) => value && [value]),
+  ];
   return { orgId: user.orgId, hints: hints.filter(Boolean) };
 }

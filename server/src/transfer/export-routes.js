@@ -1,5 +1,5 @@
 import { Readable } from "node:stream";
-import { narrowToArea, readingReach } from "@osr/domain/access";
+import { asksBeyond, readingReach } from "@osr/domain/access";
 import { exportQuery } from "@osr/domain/transfer";
 import { createDownloadLine } from "../http/turns.js";
 import { notFound } from "../refusal.js";
@@ -26,8 +26,7 @@ export default async function exportRoutes(app) {
       },
       (request, reply) => {
         const { user, org, query } = request;
-        const { areaIds } = narrowToArea(readingReach(user), query.areaId);
-        if (query.areaId && areaIds.length === 0) throw notFound();
+        if (asksBeyond(readingReach(user), query)) throw notFound();
         const { today } = viewerOf(ctx, request);
         const language = languageOf(request.headers["accept-language"]);
         const chunks = csvChunks(ctx, kind, { user, org, today, language, query });

@@ -33,6 +33,7 @@ const area = fc.nat(AREAS - 1);
 const placement = fc.record({
   role: fc.constantFrom(...ROLES, "supervisor", "employee"),
   areas: fc.subarray([...Array(AREAS).keys()]),
+  wholeSite: fc.boolean(),
   grants: fc.constantFrom([], [], SIGHT),
 });
 const story = fc.record({
@@ -48,6 +49,7 @@ const story = fc.record({
 const round = fc.record({
   placements: fc.tuple(...NAMES.map(() => placement)),
   stories: fc.array(story, { minLength: 2, maxLength: 4 }),
+  siteAreas: fc.subarray([...Array(AREAS).keys()], { maxLength: 4 }),
   filterBy: fc.option(area, { freq: 3 }),
 });
 
@@ -65,13 +67,18 @@ async function createWorld(t) {
   while (areas.length < AREAS) {
     areas.push(await plant.admin.post("/areas", { name: `Bay ${areas.length}` }));
   }
+  const site = await plant.admin.post("/sites", { name: "North" });
   const trainingForm = await plant.addForm("Training", "training_need");
   const grants = grantsOn(server);
   const signals = [];
   server.ctx.events.on("liveSignal", (rooms, resources) => signals.push({ rooms, resources }));
   const all = (table) => server.ctx.db.selectFrom(table).selectAll().execute();
   const users = async () =>
-    (await all("users")).map((user) => ({ ...user, grants: grants.get(user.id) }));
+    (await all("users")).map((user) => ({
+      ...user,
+      grants: grants.get(user.id),
+      siteAreaIds: user.siteIds.length > 0 ? site.areaIds : [],
+    }));
 
   /** The stored records, in the form that the rule judges. */
   async function records() {
@@ -82,7 +89,7 @@ async function createWorld(t) {
     const courses = (await all("courses")).map((each) => ({ ...each, actions: actionsOf(each) }));
     return { reports, actions, courses, notes: await all("notifications") };
   }
-  return { ...plant, areas, trainingForm, grants, signals, users, records };
+  return { ...plant, areas, site, trainingForm, grants, signals, users, records };
 }
 
 function mayBeTold(user, note, { reports, actions }) {
@@ -127,14 +134,18 @@ async function play(world, given) {
     await admin.patch(`/reports/${id}`, { areaId: areas[given.movedTo].id });
 }
 
-async function checkReports(client, user, { reports }, areaId) {
+async function checkReports(client, user, { reports }, areaId, site) {
   const inArea = (report) => (report.areaId ?? NO_AREA) === areaId;
+  const places = {
+    "": () => true,
+    [`areaId=${areaId}`]: inArea,
+    [`siteId=${site.id}`]: (report) => site.areaIds.includes(report.areaId),
+  };
   const rules = { "": seesReport, "inbox=true": handlesReport, "mine=true": wroteReport };
   for (const [whose, rule] of Object.entries(rules)) {
-    for (const query of [whose, `${whose}&areaId=${areaId}`]) {
-      const expected = reports.filter(
-        (each) => rule(user, each) && (query === whose || inArea(each)),
-      );
+    for (const [place, isThere] of Object.entries(places)) {
+      const query = `${whose}&${place}`;
+      const expected = reports.filter((each) => rule(user, each) && isThere(each));
       for (const search of [query, `${query}&q=oil`]) {
         assert.deepEqual(
           sorted(await everyItem(client, "/reports", search)),
@@ -209,11 +220,14 @@ async function checkFigures(client, user, stored) {
 
 test("every list, count, search, signal, notification, figure and export follows the one rule", async (t) => {
   const world = await createWorld(t);
-  async function holds({ placements, stories, filterBy }) {
-    for (const [index, { role, areas, grants }] of placements.entries()) {
+  async function holds({ placements, stories, siteAreas, filterBy }) {
+    world.site.areaIds = siteAreas.map((at) => world.areas[at].id);
+    await world.admin.patch(`/sites/${world.site.id}`, { areaIds: world.site.areaIds });
+    for (const [index, { role, areas, wholeSite, grants }] of placements.entries()) {
       const { id } = world[NAMES[index]].user;
       await world.admin.patch(`/users/${id}`, {
         role,
+        siteIds: wholeSite ? [world.site.id] : [],
         areaIds: areas.map((at) => world.areas[at].id),
       });
       world.grants.set(id, grants);
@@ -222,7 +236,7 @@ test("every list, count, search, signal, notification, figure and export follows
     const [stored, users] = [await world.records(), await world.users()];
     for (const client of NAMES.map((each) => world[each])) {
       const user = users.find(({ id }) => id === client.user.id);
-      await checkReports(client, user, stored, world.areas[filterBy]?.id ?? NO_AREA);
+      await checkReports(client, user, stored, world.areas[filterBy]?.id ?? NO_AREA, world.site);
       await checkWork(client, user, stored);
       if (can(user, "viewAnalytics")) await checkFigures(client, user, stored);
     }

@@ -49,6 +49,8 @@ export async function createScene(server) {
     anyId: randomUUID,
     poster: () => addPoster(plant),
     area: () => plant.workshop.id,
+    site: () => idOf(admin.post("/sites", { name: randomUUID() })),
+    shift: () => idOf(admin.post("/shifts", { name: randomUUID() })),
     invitee: () =>
       idOf(admin.post("/users", { email: `${randomUUID()}@north.example`, role: "employee" })),
     form: () => idOf(plant.addForm("Spare", "general")),

@@ -1,4 +1,4 @@
-import { newArea } from "@osr/domain/accounts";
+import { newArea } from "@osr/domain/areas";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import {

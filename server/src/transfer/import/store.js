@@ -54,7 +54,7 @@ async function createAreas(tx, records) {
   const created = [];
   for (const record of needing) {
     const name = unstoredNameOf(record.areaId);
-    if (!areas.find(name)) created.push(areas.add(await addArea(tx.db, tx.org.id, { name })).id);
+    if (!areas.find(name)) created.push(areas.add(await addArea(tx, { name })).id);
     record.areaId = areas.find(name).id;
   }
   if (created.length > 0) signalMembers(tx, "areas");

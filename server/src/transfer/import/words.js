@@ -1,4 +1,4 @@
-import { newArea } from "@osr/domain/accounts";
+import { newArea } from "@osr/domain/areas";
 import { SEVERITIES } from "@osr/domain/model";
 import { fold, shorten } from "@osr/domain/text";
 import { IMPORT_LIMITS, WORD_FIELDS } from "@osr/domain/transfer";

@@ -1,4 +1,4 @@
-import { area } from "@osr/domain/accounts";
+import { area } from "@osr/domain/areas";
 import { pageOf } from "@osr/domain/fields";
 import { api } from "../../../api/client";
 import { fetchEveryPage } from "../../../api/paging";
