@@ -152,7 +152,7 @@ test("the error log is copied from Settings, without ids or what was typed", asy
 }) => {
   await context.grantPermissions(["clipboard-read", "clipboard-write"]);
   const { id } = await plant.report(plant.employee, { text: "Oil on the floor" });
-  await page.route(`**/reports/${id}`, (route) =>
+  await page.route(`**/reports/${id}?*`, (route) =>
     route.request().isNavigationRequest() ? route.continue() : route.fulfill({ status: 502 }),
   );
   await signIn(plant.employee, `reports/${id}`);

@@ -7,7 +7,7 @@ import { readdirSync } from "node:fs";
 const STACK = [
   ["cli"],
   ["app.js", "demo"],
-  ["payroll"],
+  ["payroll", "privacy"],
   ["context.js", "intake", "transfer", "organisation", "upkeep", "guests"],
   ["duty"],
   ["sign-in", "triage", "training", "analytics"],
@@ -19,7 +19,7 @@ const STACK = [
   ["reports", "sites"],
   ["accounts", "templates", "facts", "posters"],
   ["shifts"],
-  ["areas"],
+  ["areas", "sensitive"],
   ["http", "live", "mail"],
   ["db"],
 ];

@@ -17,6 +17,7 @@ const EARLY_FEATURES = [
   "notifications",
   "reminders",
   "board",
+  "consent",
   "triage",
   "reporting",
 ];
@@ -27,6 +28,7 @@ const LATE_FEATURES = [
   "schedules",
   "posters",
   "publishing",
+  "privacy",
   "formEditor",
   "analytics",
   "enrolment",

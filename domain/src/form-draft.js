@@ -39,6 +39,7 @@ export const toDraft = (template) => ({
   description: template?.description ?? "",
   category: template?.category ?? "unsafe_condition",
   managementOnly: template?.managementOnly ?? false,
+  sensitive: template?.sensitive ?? false,
   questions: template?.questions.map(draftQuestion) ?? [],
 });
 
@@ -72,7 +73,11 @@ function questionInput(question, index, questions) {
 }
 
 /** What `templateInput` checks. Its questions can also be shown as they are, for a preview. */
-export const toInput = (draft) => ({ ...draft, questions: draft.questions.map(questionInput) });
+export const toInput = (draft) => ({
+  ...draft,
+  managementOnly: draft.managementOnly || draft.sensitive,
+  questions: draft.questions.map(questionInput),
+});
 
 const othersThan = (questions, { id }) => questions.filter((other) => other.id !== id);
 

@@ -12,6 +12,7 @@ export const STARTERS = [
   "training_need",
   "incident",
   "idea",
+  "health",
   "weekly_check",
 ];
 
@@ -54,6 +55,7 @@ export const template = z.object({
   version: z.number(),
   active: z.boolean(),
   managementOnly: z.boolean().default(false),
+  sensitive: z.boolean().default(false),
   starter: z.enum(STARTERS).nullable().describe("The starter form that it began as"),
   language: z.enum(LANGUAGES).nullable().describe("That of the starter form"),
   questions: z.array(question),
@@ -124,6 +126,10 @@ export const templateInput = z.object({
     .boolean()
     .optional()
     .describe("Keeps all its reports from supervisors; an edit that leaves it out changes nothing"),
+  sensitive: z
+    .boolean()
+    .optional()
+    .describe("Asks for consent, keeps the answers apart, and implies `managementOnly`"),
   questions: z
     .array(questionInput)
     .min(1)

@@ -15,6 +15,7 @@ import {
   STATUSES,
 } from "./model.js";
 import { photo } from "./photos.js";
+import { disclosure } from "./privacy.js";
 import { reportSummary } from "./reports.js";
 import { isHistory } from "./status.js";
 import { STEP_NAMES } from "./steps.js";
@@ -158,4 +159,5 @@ export const reportDetail = reportSummary.extend({
   comments: z.array(comment),
   actions: z.array(action),
   photos: z.array(photo),
+  disclosure: disclosure.optional().describe("When a sensitive report is read with its answers"),
 });

@@ -11,6 +11,8 @@ export const VISITS = {
     Notifications: "notifications",
     Actions: "actions",
     Board: "board",
+    Privacy: "privacy",
+    PrivacyNotice: "privacy/notice",
   },
   admin: {
     Inbox: "inbox",
@@ -38,6 +40,7 @@ export const VISITS = {
     Organisation: "admin/organisation",
     Templates: "admin/forms",
     TemplateEditor: "admin/forms/edit?id=:template",
+    NoticeEditor: "admin/privacy-notice",
     Posters: "admin/posters",
     Import: "admin/import",
   },

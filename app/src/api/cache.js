@@ -10,7 +10,7 @@ const MOST_CHARACTERS = 500_000;
 const MOST_PAGES = 2;
 const SAVE_AFTER_MS = 250;
 // What reporting offline depends on, so the last to be dropped.
-const ESSENTIAL = ["me", "templates", "areas"];
+const ESSENTIAL = ["me", "templates", "areas", "privacyNotice"];
 // Change it when a cached reply changes shape.
 const CACHE_VERSION = "1";
 

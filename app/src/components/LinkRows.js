@@ -10,6 +10,7 @@ const LINKS = {
   Payroll: { icon: "id-card", tone: "purple", needs: "manageOrganisation" },
   Areas: { icon: "location", tone: "green", needs: "manageOrganisation" },
   Templates: { icon: "document-text", tone: "brand", needs: "manageForms" },
+  NoticeEditor: { icon: "shield-checkmark", tone: "purple", needs: "manageOrganisation" },
   Posters: { icon: "qr-code", tone: "teal", needs: "manageForms" },
   Schedules: { icon: "alarm", tone: "amber", needs: "manageSchedules" },
   ResponseTimes: { icon: "timer", tone: "red", needs: "setResponseTimes" },

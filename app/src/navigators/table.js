@@ -5,6 +5,7 @@ import analytics from "./screens/analytics";
 import board from "./screens/board";
 import forms from "./screens/forms";
 import notifications from "./screens/notifications";
+import privacy from "./screens/privacy";
 import reminders from "./screens/reminders";
 import reporting from "./screens/reporting";
 import triage from "./screens/triage";
@@ -26,6 +27,7 @@ const areas = [
   board,
   forms,
   notifications,
+  privacy,
   reminders,
   reporting,
   triage,

@@ -1,6 +1,7 @@
 import { v7 } from "uuid";
 import { announceNames } from "../live/names.js";
 import { dropMail } from "../mail/outbox.js";
+import { withdrawConsent } from "../sensitive/consent.js";
 import { announcePeople } from "./announce.js";
 import { hasOtherMember, keepAnAdmin } from "./users.js";
 import { announceAccess } from "../live/signals.js";
@@ -44,6 +45,7 @@ export async function eraseUser(tx, user) {
   for (const table of ["notifications", "accountResets"]) {
     await tx.db.deleteFrom(table).where("userId", "=", user.id).execute();
   }
+  await withdrawConsent(tx, user);
   await dropMail(tx, user);
   await tx.db.updateTable("users").set(erasedAt(tx.now)).where("id", "=", user.id).execute();
   announceAccess(tx, [user.id]);

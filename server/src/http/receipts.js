@@ -64,6 +64,11 @@ export function blameEarlierTry(error, { attempt }) {
   return refused ? alreadySaved(attempt.earlier, error.fields) : error;
 }
 
+/** For a reply that must not be stored at all, from a route that knows a repeat by itself. */
+export function keepNoReceipt({ attempt }) {
+  if (attempt) attempt.unkept = true;
+}
+
 export function keepReceipts(app) {
   const { ctx } = app;
   const underWay = new Map();
@@ -85,7 +90,7 @@ export function keepReceipts(app) {
   }
 
   async function finish(attempt, { statusCode }, payload) {
-    const saved = statusCode < 300 && !attempt.repeated;
+    const saved = statusCode < 300 && !attempt.repeated && !attempt.unkept;
     // The write has committed, so a receipt that cannot be kept must not turn it into a failure.
     const note = (error) => ctx.log.error(error.stack);
     if (saved) await keepReceipt(ctx, attempt, statusCode, payload).catch(note);

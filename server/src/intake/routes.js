@@ -1,5 +1,6 @@
 import { submission } from "@osr/domain/reports";
 import { reportDetail } from "@osr/domain/triage";
+import { keepNoReceipt } from "../http/receipts.js";
 import { viewerOf } from "../reports/present.js";
 import { createSubmit } from "./submit.js";
 
@@ -18,6 +19,7 @@ export default async function intakeRoutes(app) {
     },
     async (request, reply) => {
       const { created, detail } = await submit(viewerOf(ctx, request), request.body);
+      if (detail.sensitive) keepNoReceipt(request);
       return reply.code(created ? 201 : 200).send(detail);
     },
   );

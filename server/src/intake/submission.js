@@ -5,6 +5,7 @@ import { areaOfReport } from "@osr/domain/routing";
 import { invalid } from "../refusal.js";
 import { DAY } from "../time.js";
 import { contentOf } from "../reports/content.js";
+import { sealedContent } from "../sensitive/store.js";
 import { notOwnArea } from "./on-behalf.js";
 
 const LONGEST_WAIT = 90 * DAY;
@@ -32,7 +33,7 @@ const guestNameIn = ({ guestName, guestCompany, confidential }) =>
 /** The new report that a submission asks for, or the refusal that names what is wrong with it. */
 export function reportFrom(
   { user, author, body, template, seesEarlier },
-  { areas, managementFormIds, now },
+  { areas, managementForms, now },
 ) {
   if (!template) return invalid({ templateId: problem("unknown_form") });
   const isArea = (id) => areas.has(id);
@@ -45,7 +46,9 @@ export function reportFrom(
   const content = contentOf(template, answers);
   const choice = { chosenAreaId: content.areaId ?? body.areaId, confidential: body.confidential };
   // A report that waited on a phone follows the stricter of its own version and today's.
-  const wholeForm = template.managementOnly || managementFormIds.includes(template.id);
+  const today = managementForms.find(({ id }) => id === template.id);
+  const wholeForm = template.managementOnly || Boolean(today);
+  if (template.sensitive || today?.sensitive) Object.assign(content, sealedContent(template));
   const managementOnly = wholeForm || body.managementOnly;
   const areaId = areaOfReport(choice, author, (id) => areas.get(id)?.active);
   const onBehalf = author !== user;

@@ -5,9 +5,12 @@ import { dialectOf } from "../db/dialect.js";
 import { prepared } from "../db/prepared.js";
 import { notifySubmitted } from "../notifications/reports.js";
 import { fulfilReminders } from "../reminders/fulfil.js";
+import { refusalOfConsent } from "../sensitive/consent.js";
+import { answersIn, storeSealed } from "../sensitive/store.js";
 import { managementForms } from "../templates/queries.js";
 import { findTemplateVersion } from "../templates/versions.js";
 import { detailOfNew, loadDetail } from "../triage/detail.js";
+import { withAnswers } from "../triage/disclosure.js";
 import { findReport, insertEvents, insertReports } from "../reports/store.js";
 import { reportFrom } from "./submission.js";
 import { countForGuest, refusalForGuest } from "../posters/limits.js";
@@ -33,19 +36,25 @@ const areasOf = prepared((db, orgId) =>
   db.selectFrom("areas").select(["id", "name", "active"]).where("orgId", "=", orgId),
 );
 
+async function refusalOf(tx, submission, outcome) {
+  if (outcome instanceof Error) return outcome;
+  const { template, user } = submission;
+  const lacksConsent = template.sensitive && (await refusalOfConsent(tx, submission, outcome));
+  return lacksConsent || refusalForGuest(tx, user, "reports");
+}
+
 async function storeBatch(tx, submissions) {
   const stored = await storedIds(tx.db, submissions);
   const areas = new Map((await areasOf(tx.db, tx.org.id)).map((area) => [area.id, area]));
-  const managementFormIds = (await managementForms(tx.db, tx.org.id)).map(({ id }) => id);
+  const today = { areas, managementForms: await managementForms(tx.db, tx.org.id), now: tx.now };
 
   const accepted = new Map();
   const refusals = new Map();
   for (const submission of submissions) {
     const key = keyOf(submission);
     if (stored.has(key) || accepted.has(key)) continue;
-    const outcome = reportFrom(submission, { areas, managementFormIds, now: tx.now });
-    const refusal =
-      outcome instanceof Error ? outcome : await refusalForGuest(tx, submission.user, "reports");
+    const outcome = reportFrom(submission, today);
+    const refusal = await refusalOf(tx, submission, outcome);
     if (refusal) refusals.set(submission, refusal);
     else accepted.set(key, { submission, outcome });
   }
@@ -55,6 +64,9 @@ async function storeBatch(tx, submissions) {
     tx,
     fresh.map(({ outcome }) => outcome),
   );
+  for (const [index, report] of reports.entries()) {
+    if (report.sensitive) await storeSealed(tx, report, fresh[index].submission);
+  }
   const events = await insertEvents(
     tx,
     reports.map(({ id, authorId, enteredById, submittedAt }) => ({
@@ -105,6 +117,8 @@ export function createSubmit(ctx) {
     const { id, report, event, areaName } = await store(user.orgId, submission);
     if (!report) return { created: false, detail: await loadDetail(ctx.db, viewer, id) };
     const named = { authorName: author.displayName, authorActive: true, areaName, ...report };
-    return { created: true, detail: detailOfNew(viewer, { report: named, template, event }) };
+    const detail = detailOfNew(viewer, { report: named, template, event });
+    if (report.sensitive) withAnswers(detail, answersIn(submission));
+    return { created: true, detail };
   };
 }

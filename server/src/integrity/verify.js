@@ -27,6 +27,10 @@ const IMPOSSIBLE = {
   "Timeline entries whose report is missing": lacking("reportEvents", "reportId", "reports"),
   "Comments whose report is missing": lacking("comments", "reportId", "reports"),
   "Actions whose report is missing": lacking("actions", "reportId", "reports"),
+  "Sensitive reports whose answers or consent are missing": sql`reports where sensitive
+    and not exists (select 1 from consents where "reportId" = reports.id and "erasedAt" is not null)
+    and not exists (select 1 from consents join "sensitiveAnswers" using ("reportId")
+      where "reportId" = reports.id)`,
   "Photos whose report is missing": lacking("photos", "reportId", "reports"),
 };
 

@@ -5,6 +5,7 @@ import { idParams } from "../http/schemas.js";
 import { createBodyLine } from "../http/turns.js";
 import { notFound } from "../refusal.js";
 import { onReport } from "../reports/verbs.js";
+import { admitToPhoto, isSealedPhoto } from "../sensitive/readings.js";
 import { readUpload } from "./body.js";
 import {
   addPhoto,
@@ -79,7 +80,9 @@ export default async function photoRoutes(app) {
         produces: ["image/jpeg"],
       },
     },
-    async ({ record, query }, reply) => {
+    async ({ user, record, query }, reply) => {
+      if (isSealedPhoto(record, record))
+        await ctx.write(user.orgId, (tx) => admitToPhoto(tx, user, record));
       const picture = await readPicture(ctx.db, record, query.size);
       // A browser's cache would outlive a sign-out or a change of area.
       return reply.type("image/jpeg").send(picture);

@@ -6,13 +6,17 @@ import { signal, signalReport } from "../live/signals.js";
 import { notFound, Refusal } from "../refusal.js";
 import { ACCESS_COLUMNS } from "../reports/scope.js";
 import { findReport } from "../reports/store.js";
+import { requireConsentInForce } from "../sensitive/readings.js";
 import { chargeAllowance, requireAllowance } from "./allowance.js";
 import { prepareImage } from "./image.js";
 import { presentPhoto, selectPhotos } from "../reports/photos.js";
 
 /* A place is where a photo goes: `{ report, actionId }`, and the `ownerId` of that action. */
 
-export const placeOnReport = (db, report) => ({ report, actionId: null });
+export async function placeOnReport(db, report) {
+  if (report.sensitive) await requireConsentInForce(db, report);
+  return { report, actionId: null };
+}
 
 export async function placeOnAction(db, { id, reportId, ownerId, status }) {
   if (status === "cancelled") throw new Refusal(409, "photos:action_cancelled");
@@ -68,7 +72,8 @@ export const onPhoto = verbsOn("photo", async (db, id) => {
     .selectFrom("photos")
     .innerJoin("reports", "reports.id", "photos.reportId")
     .leftJoin("actions", "actions.id", "photos.actionId")
-    .select(["photos.id", "photos.reportId", "actions.ownerId", ...ACCESS_COLUMNS])
+    .select(["photos.id", "photos.reportId", "photos.actionId", "actions.ownerId"])
+    .select(["reports.sensitive", ...ACCESS_COLUMNS])
     .where("photos.id", "=", id)
     .executeTakeFirst();
   return photo && { ...photo, onBoard: await isOnBoard(db, photo) };

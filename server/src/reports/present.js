@@ -39,7 +39,7 @@ export function presentAuthor(viewer, report, person) {
 const SUMMARY_COLUMNS = `seq id orgId number clientId templateId templateVersion authorId
   confidential imported areaId category severity status inboxKey summary dangerNow hazardClass topic
   topicLabel riskLevel nextDueDate needsAction duplicateOfId round fixWorked noFix submittedAt receivedAt
-  resolvedAt managementOnly secondLookOfId guest guestName enteredById handlerId`
+  resolvedAt managementOnly sensitive secondLookOfId guest guestName enteredById handlerId`
   .split(/\s+/)
   .map((column) => `reports.${column}`);
 
@@ -93,6 +93,7 @@ export function presentSummary(viewer, row) {
     mine,
     confidential: row.confidential,
     managementOnly: row.managementOnly,
+    sensitive: Boolean(row.sensitive),
     secondLook: row.secondLookOfId !== null,
     imported: row.imported,
     guest: Boolean(row.guest),

@@ -26,14 +26,15 @@ function likeness(report, stems, other) {
 /** The reports in the viewer's scope most like this one, fixed and imported ones included. */
 export async function similarReports(db, viewer, report) {
   const words = keywordsOf(report.summary).slice(0, SOUGHT_WORDS);
-  if (words.length === 0) return [];
+  // A sensitive report's summary is only its form's title.
+  if (words.length === 0 || report.sensitive) return [];
   const pairs = words
     .slice(0, -1)
     .map((word, at) => ({ all: [word, { any: words.slice(at + 1) }] }));
   const candidates = (sought, filter, most) =>
     dialectOf(db)
       .matchReports(db, { sought, keys: ALL_KEYS, ...hintsFor(viewer.user, filter) })
-      .select(["id", "summary", "areaId", "category", "hazardClass", "submittedAt"])
+      .select(["id", "summary", "areaId", "category", "hazardClass", "submittedAt", "sensitive"])
       .where(matchesFilter(viewer, filter))
       .limit(sql.lit(most))
       .execute();
@@ -44,7 +45,7 @@ export async function similarReports(db, viewer, report) {
   ]);
   const stems = stemsOf(report.summary);
   const best = [...new Map(found.flat().map((row) => [row.id, row])).values()]
-    .filter(({ id }) => id !== report.id)
+    .filter(({ id, sensitive }) => id !== report.id && !sensitive)
     .map((row) => ({ row, score: likeness(report, stems, row) }))
     .filter(({ score }) => score >= LEAST_SCORE)
     .sort((a, b) => b.score - a.score || b.row.submittedAt - a.row.submittedAt)

@@ -28,6 +28,7 @@ const newReport = (tx, number, given) => ({
   authorId: null,
   confidential: false,
   managementOnly: false,
+  sensitive: false,
   passOn: null,
   imported: false,
   guest: false,

@@ -4,6 +4,7 @@ import { forgetAllowances } from "../db/allowances.js";
 import { dropMail } from "../mail/outbox.js";
 import { fulfilReminders } from "../reminders/fulfil.js";
 import { recordDerived } from "../reports/derived.js";
+import { lockSensitiveAnswers } from "../sensitive/consent.js";
 import { DAY } from "../time.js";
 
 // A monthly reminder can be fulfilled by a report of the month before.
@@ -85,6 +86,7 @@ const STEPS = [
   unlinkFollowUps,
   disownReports,
   disownVoices,
+  lockSensitiveAnswers,
   forgetNews,
   forgetAllowances,
   recountReminders,

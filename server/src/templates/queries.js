@@ -11,17 +11,17 @@ export const currentTemplates = (db, orgId) =>
         .onRef("templateVersions.version", "=", "templates.version"),
     )
     .select(["templates.id", "orgId", "templates.version", "active", "starter", "language"])
-    .select(["title", "description", "category", "managementOnly", "questions"])
+    .select(["title", "description", "category", "managementOnly", "sensitive", "questions"])
     .where("orgId", "=", orgId)
     .where((eb) => eb.or([eb("starter", "is", null), eb("starter", "in", STARTERS)]));
 
 export const findTemplate = (db, orgId, id) =>
   currentTemplates(db, orgId).where("templates.id", "=", id).executeTakeFirst();
 
-/** The `id` of each form that is for management only today. */
+/** Each form that is for management only today: its `id`, and whether it is `sensitive`. */
 export const managementForms = prepared((db, orgId) =>
   currentTemplates(db, orgId)
     .clearSelect()
-    .select("templates.id")
+    .select(["templates.id", "sensitive"])
     .where("managementOnly", "=", true),
 );

@@ -42,6 +42,7 @@ export default async function templateRoutes(app) {
       const after = readCursor(cursor, z.tuple([id]));
       const forms = currentTemplates(ctx.db, org.id)
         .$if(!can(user, "manageSchedules"), (query) => query.where("active", "=", true))
+        .$if(Boolean(user.guestKey), (query) => query.where("sensitive", "=", false))
         .$if(Boolean(after), (query) => query.where("templates.id", ">", after[0]))
         .orderBy("templates.id");
       const sizes = forms.clearSelect().select(bytesOf("questions").as("bytes")).limit(limit);

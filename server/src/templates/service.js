@@ -15,11 +15,17 @@ async function requireTemplate(tx, id) {
 const updateTemplate = (tx, id, columns) =>
   tx.db.updateTable("templates").set(columns).where("id", "=", id).execute();
 
+function protectionOf(template, input) {
+  const chosen = (flag) => input[flag] ?? template[flag] ?? false;
+  const sensitive = chosen("sensitive");
+  return { sensitive, managementOnly: sensitive || chosen("managementOnly") };
+}
+
 const contentOf = (template, input) => ({
   title: input.title,
   description: input.description || null,
   category: input.category,
-  managementOnly: input.managementOnly ?? template.managementOnly ?? false,
+  ...protectionOf(template, input),
   questions: storedQuestions(template.id, input.questions, template.questions),
 });
 

@@ -85,6 +85,20 @@ const OUTLINES = {
       { name: "suggested_fix" },
     ],
   },
+  health: {
+    category: "general",
+    sensitive: true,
+    questions: [
+      { name: "discomfort", kind: "yes_no" },
+      { name: "body_part", kind: "choice", after: ["discomfort", [true]] },
+      { name: "symptoms", kind: "text", after: ["discomfort", [true]] },
+      { name: "from_work", kind: "choice", after: ["discomfort", [true]] },
+      { name: "strain", kind: "choice" },
+      { name: "restriction", kind: "yes_no" },
+      { name: "restriction_detail", kind: "text", after: ["restriction", [true]] },
+      { name: "wants_talk", kind: "yes_no" },
+    ],
+  },
 };
 
 function optionsOf(name, { options = [], hints }, domain) {
@@ -106,7 +120,7 @@ function conditionOn(parent, answers) {
 export function starterForm(starter, language) {
   const { domain, starters } = resources[language];
   const { title, description, questions: texts } = starters[starter];
-  const { category, questions } = OUTLINES[starter];
+  const { questions, ...traits } = OUTLINES[starter];
   const built = new Map();
   for (const { name, after, ...question } of questions) {
     const words = { ...starters.shared[name], ...texts[name] };
@@ -120,5 +134,5 @@ export function starterForm(starter, language) {
       showIf: after && conditionOn(built.get(after[0]), after[1]),
     });
   }
-  return templateInput.parse({ title, description, category, questions: [...built.values()] });
+  return templateInput.parse({ title, description, ...traits, questions: [...built.values()] });
 }

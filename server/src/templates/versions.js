@@ -15,7 +15,7 @@ export async function findTemplateVersion(db, orgId, id, version) {
       .selectFrom("templateVersions")
       .innerJoin("templates", "templates.id", "templateId")
       .select(["id", "orgId", "templateVersions.version"])
-      .select(["title", "description", "category", "managementOnly", "questions"])
+      .select(["title", "description", "category", "managementOnly", "sensitive", "questions"])
       .where("id", "=", id)
       .where("orgId", "=", orgId)
       .where("templateVersions.version", "=", version)

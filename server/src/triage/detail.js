@@ -6,6 +6,7 @@ import { prepared } from "../db/prepared.js";
 import { findAllowed, verbsOn } from "../http/guard.js";
 import { photosOf } from "../reports/photos.js";
 import { presentSummary, withNames } from "../reports/present.js";
+import { isSealedPhoto } from "../sensitive/readings.js";
 import { findTemplateVersion } from "../templates/versions.js";
 import { toIso } from "../time.js";
 import { linksOf } from "./links.js";
@@ -41,7 +42,7 @@ function presentDetail(viewer, report, parts) {
     ...presentTimeline(viewer, report, events),
     comments: comments.map((row) => presentComment(viewer, report, row)),
     actions,
-    photos,
+    photos: photos.filter((photo) => !isSealedPhoto(report, photo)),
   });
 }
 

@@ -1,10 +1,11 @@
 import { notifySubmitted } from "../notifications/reports.js";
 import { copyPhotos } from "../photos/copy.js";
 import { insertEvents, insertReports } from "../reports/store.js";
+import { copySealed } from "../sensitive/store.js";
 
 const CARRIED = `templateId templateVersion authorId confidential areaId category severity dangerNow
   riskLevel hazardClass topic topicLabel summary original answers imported managementOnly
-  guest guestName`.split(/\s+/);
+  sensitive guest guestName`.split(/\s+/);
 
 /**
  * Opens a new report with the content and photos of `earlier`. It stays its first author's, hidden
@@ -20,6 +21,7 @@ export async function reopenAsNew(tx, earlier, { columns, event, spared }) {
     { ...carried, passOn, assessment, submittedAt: tx.now, ...columns },
   ]);
   await insertEvents(tx, [{ reportId: report.id, from: "draft", to: "submitted", ...event }]);
+  if (earlier.sensitive) await copySealed(tx, earlier, report);
   await copyPhotos(tx, earlier, report);
   await notifySubmitted(tx, [report], { spared });
   return report;

@@ -1,3 +1,4 @@
+import { detailQuery } from "@osr/domain/privacy";
 import {
   causeAnalysis,
   comment,
@@ -17,6 +18,7 @@ import { saveCause, saveRemainingRisk, saveRisk } from "./assessment.js";
 import { addComment } from "./comments.js";
 import { correctReport } from "./corrections.js";
 import { detailAfterStep, detailOf, onNamedReport } from "./detail.js";
+import { disclose } from "./disclosure.js";
 import { linkRepeat, markDuplicate } from "./duplicates.js";
 import { askToPassOn, keepWithManagement, passOn } from "./pass-on.js";
 import { askSecondLook } from "./second-look.js";
@@ -91,9 +93,16 @@ export default async function triageRoutes(app) {
     "/reports/:id",
     {
       config: { needs: onNamedReport("read") },
-      schema: { summary: "One report in full", ...detailSchema },
+      schema: { summary: "One report in full", querystring: detailQuery, ...detailSchema },
     },
-    (request) => detailOf(ctx.db, viewerOf(ctx, request), request.record),
+    (request) => {
+      const viewer = viewerOf(ctx, request);
+      const { record, query } = request;
+      if (!record.sensitive || !query.sensitive) return detailOf(ctx.db, viewer, record);
+      return writeReport(request, async (tx, report) =>
+        disclose(tx, viewer, report, await detailOf(tx.db, viewer, report)),
+      );
+    },
   );
 
   for (const [route, verb, takeStep, body, summary] of STEP_ROUTES) {

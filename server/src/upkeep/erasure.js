@@ -4,18 +4,18 @@ import { sql } from "kysely";
 /*
  * SQLite overwrites a row that is erased, but earlier copies of it can lie in pages that were split
  * or freed. VACUUM would remove them, and would also hold up every report for minutes. So the few
- * small tables that name people are written anew, and the free pages are overwritten in steps.
+ * small tables that name people or hold their health answers are written anew, and the free pages are overwritten in steps.
  */
-const NAMING_COLUMNS = ["email", "displayName", "workerId"];
+const PERSONAL_COLUMNS = ["email", "displayName", "workerId", "sealedAnswers"];
 const PAGES_A_STEP = 256;
 
 const run = (db, text) => sql.raw(text).execute(db);
 const pragma = async (db, name) => (await run(db, `pragma ${name}`)).rows[0][name];
 
-async function rewriteNamingTables(db) {
+async function rewritePersonalTables(db) {
   const { rows } = await sql`select distinct tables.name from sqlite_schema as tables,
     pragma_table_info(tables.name) as columns
-    where tables.type = 'table' and columns.name in (${sql.join(NAMING_COLUMNS)})`.execute(db);
+    where tables.type = 'table' and columns.name in (${sql.join(PERSONAL_COLUMNS)})`.execute(db);
   for (const { name } of rows) {
     await db.transaction().execute(async (transaction) => {
       await run(transaction, `create temp table rewritten as select * from "${name}"`);
@@ -48,8 +48,8 @@ export const emptyLog = (db) =>
     );
   });
 
-/** Leaves no trace in a SQLite file of the names and addresses that have been erased from it. */
+/** Leaves no trace in a SQLite file of the names, addresses and health answers that have been erased from it. */
 export async function overwriteErased(db) {
-  await rewriteNamingTables(db);
+  await rewritePersonalTables(db);
   await overwriteFreePages(db);
 }

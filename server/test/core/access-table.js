@@ -103,6 +103,12 @@ export const TABLE = [
   ],
   ["POST /me/sending-pass", members],
 
+  ["GET /privacy-notice", members],
+  ["PUT /privacy-notice", admins, null, () => ({ text: randomUUID() })],
+  ["GET /consents", members],
+  ["DELETE /consents", members],
+  ["GET /exports/my-data.json", members],
+
   ["GET /templates", members],
   ["POST /templates", admins, null, FORM],
   ["GET /templates/starters", admins],

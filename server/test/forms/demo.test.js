@@ -85,6 +85,15 @@ test("the demo has reports for management only, a second look and an internal no
   assert.ok(await has(supervisor, ({ comments }) => comments.some(({ internal }) => internal)));
 });
 
+test("the demo has a health report that the manager has read, under a completed notice", async () => {
+  const { employee } = people;
+  const [{ reportId }] = (await employee.get("/consents")).items;
+  const { answers, disclosure } = await employee.get(`/reports/${reportId}`);
+  assert.equal(answers.length, 3);
+  assert.equal(disclosure.readings.at(-1).by.displayName, "Ricardo Medina");
+  assert.doesNotMatch((await employee.get("/privacy-notice")).text, /\[\[|undefined/);
+});
+
 async function patternsFor(manager) {
   const { patterns } = await manager.get("/analytics");
   return patterns.map(({ kind, name }) => `${kind} ${name}`).sort();

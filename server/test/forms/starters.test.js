@@ -67,7 +67,7 @@ test("an unsafe condition needs one sentence and two taps, and they come first",
   );
 });
 
-test("the one question about anyone's health is optional", async () => {
+test("an incident's question about anyone's health is optional", async () => {
   const { questions } = await add("incident", "en");
   assert.equal(questions.find(({ label }) => label === "Was anyone hurt?").required, false);
 });

@@ -4,12 +4,14 @@ import admin from "./admin.json";
 import analytics from "./analytics.json";
 import board from "./board.json";
 import common from "./common.json";
+import consent from "./consent.json";
 import enrolment from "./enrolment.json";
 import forms from "./forms.json";
 import guests from "./guests.json";
 import notifications from "./notifications.json";
 import photos from "./photos.json";
 import posterKeys from "./posterKeys.json";
+import privacy from "./privacy.json";
 import publishing from "./publishing.json";
 import queue from "./queue.json";
 import reminders from "./reminders.json";
@@ -26,12 +28,14 @@ export default {
   analytics,
   board,
   common,
+  consent,
   enrolment,
   forms,
   guests,
   notifications,
   photos,
   posterKeys,
+  privacy,
   publishing,
   queue,
   reminders,

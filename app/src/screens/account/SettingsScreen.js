@@ -21,7 +21,7 @@ import { useSession } from "../../hooks/useSession";
 
 const WORK_SCREENS = ["AdminSetup", "Actions", "Training", "Schedules", "ResponseTimes"];
 
-export default function SettingsScreen() {
+export default function SettingsScreen({ navigation }) {
   const { t, i18n } = useTranslation("account");
   const { user, org, hasPassword } = useMe();
   const { server } = useSession();
@@ -71,6 +71,13 @@ export default function SettingsScreen() {
             label={hasPassword ? t("password.change") : t("password.set")}
             hint={!hasPassword && t("password.setHint")}
             onPress={opens(PasswordSheet)}
+          />
+          <Row
+            icon="shield-checkmark"
+            tone="purple"
+            label={t("consent:settings.label")}
+            hint={t("consent:settings.hint")}
+            onPress={() => navigation.navigate("Privacy")}
           />
           <Row
             icon="log-out"

@@ -4,6 +4,7 @@ import { LinkRows } from "../../components/LinkRows";
 import { MailTrouble, SetupChecklist, StorageFacts, StorageTrouble } from "../../features/admin";
 import { useAreas } from "../../features/areas";
 import { RollOut } from "../../features/enrolment";
+import { NoticeNeeded } from "../../features/privacy";
 import { useMe } from "../../hooks/useMe";
 
 const MOST_NAMED = 3;
@@ -28,12 +29,13 @@ export default function AdminSetupScreen({ navigation }) {
       </RowGroup>
       <MailTrouble />
       <StorageTrouble />
+      <NoticeNeeded />
       <SetupChecklist />
       <RollOut />
       <LinkRows title={t("setup.people")} screens={["Users", "Payroll", "Areas"]} />
       <LinkRows
         title={t("setup.reporting")}
-        screens={["Templates", "Schedules", "Posters", "ResponseTimes", "Import"]}
+        screens={["Templates", "Schedules", "Posters", "ResponseTimes", "NoticeEditor", "Import"]}
       />
       <StorageFacts />
     </Screen>

@@ -13,6 +13,7 @@ import {
 } from "../../components";
 import { StarterList, useRestoreTemplate } from "../../features/formEditor";
 import { useTemplates } from "../../features/forms";
+import { NoticeNeeded } from "../../features/privacy";
 
 export default function TemplatesScreen({ navigation }) {
   const { t } = useTranslation("forms");
@@ -31,6 +32,7 @@ export default function TemplatesScreen({ navigation }) {
       footer={<Button grow icon="add" label={t("list.new")} onPress={edit} />}
       onRefresh={templates.refetch}
     >
+      <NoticeNeeded />
       <QueryState query={templates}>{(all) => <FormLists all={all} onEdit={edit} />}</QueryState>
     </Screen>
   );

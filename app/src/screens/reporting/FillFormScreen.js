@@ -1,6 +1,7 @@
 import { useCallback, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, LoadingState, QueryState, Screen } from "../../components";
+import { ConsentGate } from "../../features/consent";
 import { usePosterKey } from "../../features/guests";
 import { isDraft } from "../../features/queue";
 import { FormList, GivenArea, ReportForm, useFormStart } from "../../features/reporting";
@@ -36,13 +37,17 @@ function FillForm({ params, navigation }) {
 
   if (start && !frozenId) {
     return (
-      <ReportForm
-        start={start}
-        givenArea={givenArea}
-        onStored={noteDraft}
-        onQueued={showQueued}
-        onLeave={() => close(navigation)}
-      />
+      <ConsentGate start={start} onLeave={() => close(navigation)}>
+        {(agreed) => (
+          <ReportForm
+            start={agreed}
+            givenArea={givenArea}
+            onStored={noteDraft}
+            onQueued={showQueued}
+            onLeave={() => close(navigation)}
+          />
+        )}
+      </ConsentGate>
     );
   }
   // Pushed, so that going back from the wrong form keeps a poster's area.

@@ -47,11 +47,20 @@ export function FormBuilder({ editor, openId, onOpen, openRef }) {
         />
         <SwitchRow
           flush
-          label={t("editor.managementOnly")}
-          hint={t("editor.managementOnlyHint")}
-          value={form.values.managementOnly}
-          onChange={(value) => form.set("managementOnly", value)}
+          label={t("editor.sensitive")}
+          hint={t("editor.sensitiveHint")}
+          value={form.values.sensitive}
+          onChange={(value) => form.set("sensitive", value)}
         />
+        {!form.values.sensitive && (
+          <SwitchRow
+            flush
+            label={t("editor.managementOnly")}
+            hint={t("editor.managementOnlyHint")}
+            value={form.values.managementOnly}
+            onChange={(value) => form.set("managementOnly", value)}
+          />
+        )}
       </Card>
       {questions.length > 0 && (
         <Text variant="caption" color="muted">

@@ -44,7 +44,7 @@ function connect(client, { server, userId }) {
         requireOwner();
         const report = await submitReport(submission);
         const detail = reportDetail.safeParse(report).data;
-        if (detail) cacheSentReport(client, detail);
+        if (detail) cacheSentReport(client, detail.sensitive ? { ...detail, answers: [] } : detail);
         return report;
       },
       async sendPhoto(record, clientId, bytes) {

@@ -10,7 +10,7 @@ import { isDraft } from "./records";
  *   synced   on the server but for its photos: { reportId, number, photos }
  * The photos of an action's result are a synced record too: { actionId, title, photos }.
  * `content` is { template, values, areaId, homeArea?, confidential, managementOnly?,
- * followUpOfId }. It holds the
+ * consentVersion?, followUpOfId }. It holds the
  * whole form, so that an edit of the form changes nothing here. A photo is
  * { clientId, tries?, failure?, held? }, and is `held` back until its action is marked done.
  * Content can also have a guest's `guestName` and `guestCompany`, or the person it is `onBehalfOf`.

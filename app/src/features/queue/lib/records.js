@@ -29,7 +29,11 @@ export const isForOtherAddress = (record, server) => isUnsent(record) && record.
 export const checkContent = ({ template, values }) =>
   checkAnswers(template.questions, values, () => true);
 
-export const factsOfContent = (content) => factsOf(content.template, checkContent(content).answers);
+export function factsOfContent(content) {
+  const { template } = content;
+  const facts = factsOf(template, checkContent(content).answers);
+  return template.sensitive ? { ...facts, summary: template.title } : facts;
+}
 
 /** Whether it says that someone is in danger now, and has not reached the server. */
 export const isUntoldDanger = (record) =>
@@ -66,6 +70,7 @@ export const submissionOf = ({ clientId, content, submittedAt }) => ({
   areaId: asksForArea(content) ? null : content.areaId,
   confidential: content.confidential,
   managementOnly: isForManagement(content),
+  consentVersion: content.consentVersion,
   followUpOfId: content.followUpOfId,
   onBehalfOfId: content.onBehalfOf?.id,
   guestName: content.guestName,

@@ -27,8 +27,8 @@ export function useReminders() {
   return { query, ...lists };
 }
 
-/** Answers a reminder and thanks the user, also offline. */
-export function useNothingToReport() {
+/** Answers a reminder and thanks the user, also offline, or else says `message`. */
+export function useNothingToReport(message) {
   const { t } = useTranslation("reminders");
   const online = useOnline();
   const client = useQueryClient();
@@ -40,7 +40,7 @@ export function useNothingToReport() {
       client.setQueryData(queryKey, withoutAnswered(data, reminder), { updatedAt: dataUpdatedAt });
       client.invalidateQueries({ queryKey });
     },
-    onSuccess: () => toast.success(online ? t("thanks") : t("thanksOffline")),
+    onSuccess: () => toast.success(message ?? (online ? t("thanks") : t("thanksOffline"))),
     onError: (error) => toast.error(error),
   });
 }

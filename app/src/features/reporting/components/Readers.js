@@ -61,7 +61,7 @@ export function Readers({ place, draft }) {
       <Text variant="caption" color="muted" aria-live="polite">
         {sentences.filter(Boolean).join(" ")}
       </Text>
-      {can(user, "triage") && (
+      {can(user, "triage") && !template.sensitive && (
         <OnBehalf
           person={onBehalfOf}
           onChange={(person) => draft.setSender({ onBehalfOf: person })}

@@ -21,7 +21,9 @@ export const fetchReports = (filter, signal) =>
 export const fetchReportCounts = (filter) =>
   api.get("/reports/counts", reportCounts, { params: paramsOf(filter) });
 
-export const fetchReport = (id) => api.get(`/reports/${id}`, reportDetail);
+/** This is loaded ahead and saved on the device, so it comes without sensitive answers. */
+export const fetchReport = (id) =>
+  api.get(`/reports/${id}`, reportDetail, { params: { sensitive: false } });
 
 export const fetchSimilar = async (id) =>
   (await api.get(`/reports/${id}/similar`, similarReports)).items;

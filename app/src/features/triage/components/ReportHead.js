@@ -33,7 +33,7 @@ export function ReportHead({ report }) {
           </Text>
         </View>
       </Inline>
-      <KindSummary report={report} />
+      {!report.sensitive && <KindSummary report={report} />}
       <PhotoStrip photos={report.photos.filter(({ actionId }) => !actionId)} />
       <UnsentPhotos reportId={report.id} />
       <Inline wrap gap={6}>

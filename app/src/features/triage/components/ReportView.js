@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { IconButton, QueryState, Screen } from "../../../components";
 import { ActionSection } from "../../actions";
 import { PhotoAgreement, ReportOnBoard } from "../../board";
+import { SensitiveAnswers } from "../../consent";
 import { AnswerList, DangerNotice } from "../../forms";
 import { useMarkSeen } from "../../notifications";
 import { useReport } from "../../reports";
@@ -71,6 +72,7 @@ export function ReportView({ id, onOpen, onLeave, inPane, atComments }) {
             <PassOnBanner report={report} steps={steps} />
             <WaitingBanner report={report} />
             <SecondLookBanner report={report} steps={steps} />
+            {report.sensitive && <SensitiveAnswers report={report} />}
             {saysMoreThanHead(report) && <AnswerList report={report} />}
             <ActionSection report={report} />
             <ReportOnBoard report={report} />
@@ -82,7 +84,7 @@ export function ReportView({ id, onOpen, onLeave, inPane, atComments }) {
             <LinkedReports report={report} onOpen={onOpen} />
             <Timeline report={report} />
             <Comments report={report} latestRef={latestComment} />
-            {!saysMoreThanHead(report) && <AnswerList report={report} />}
+            {!saysMoreThanHead(report) && !report.sensitive && <AnswerList report={report} />}
             <StepForm
               report={report}
               step={steps.open}

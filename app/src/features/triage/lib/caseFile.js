@@ -85,6 +85,11 @@ function actionRow(t, report, action) {
 // Paper gets passed around, so a hidden name stays off it even when its owner prints.
 const nameOf = (t, person, hidden) => (hidden ? t("domain:nameHidden") : person?.displayName);
 
+const printedAnswers = (t, report) =>
+  report.sensitive
+    ? [[t("consent:sealed.title"), t("consent:sealed.inPrint")]]
+    : answerRows(report).map(({ label, text }) => [label, text ?? "—"]);
+
 /** A report's whole story, for `printDocument`. Its photos carry a data `uri`, or null. */
 export function caseFile(t, org, report) {
   const title = t("caseFile.title", { number: report.number });
@@ -96,7 +101,7 @@ export function caseFile(t, org, report) {
     </p>
     ${table(factRows(t, report))}
     ${section(t("forms:answers.title"), [
-      ...answerRows(report).map(({ label, text }) => [label, text ?? "—"]),
+      ...printedAnswers(t, report),
       ...(photos ? [[t("caseFile.photos"), photos]] : []),
     ])}
     ${section(

@@ -1,0 +1,143 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { readdirSync, readFileSync } from "node:fs";
+import { dirname, join } from "node:path";
+import { test } from "node:test";
+import { findLosses, findStaleDerived } from "../../src/integrity/verify.js";
+import { DAY } from "../../src/time.js";
+import { hireWorker } from "../accounts/helpers.js";
+import { inFolder } from "../support/process.js";
+import { START, startPlant } from "../triage/support.js";
+import { addHealth, addPhoto, holdsSecret, pictureIn, SECRET } from "./support.js";
+
+const ENDINGS = {
+  "withdrawing consent": (person) => person.delete("/consents"),
+  "deleting the account": (person) => person.post("/me/deletion"),
+};
+
+for (const [ending, end] of Object.entries(ENDINGS)) {
+  test(`${ending} erases that person's answers and photos, in copies too`, async (t) => {
+    const plant = await startPlant(t);
+    const { employee, colleague, manager, read, server } = plant;
+    const { send } = await addHealth(plant);
+    const [report, others] = [await send(employee), await send(colleague)];
+    const ordinary = await plant.report(employee);
+    const photos = [await addPhoto(employee, report), await addPhoto(employee, ordinary)];
+    await plant.move(manager, report, { to: "rejected", note: "Not work related" });
+    const copy = await employee.post(`/reports/${report.id}/appeal`, { note: "It is" });
+    const before = await read(manager, copy);
+    assert.ok(holdsSecret(before));
+    photos.push(...before.photos);
+
+    await end(employee);
+    for (const erased of [report, copy]) {
+      const { answers, disclosure, photos: left } = await read(manager, erased);
+      assert.deepEqual([answers, left, disclosure.state], [[], [], "erased"]);
+      assert.deepEqual(disclosure.consent, { version: 1, givenAt: START });
+    }
+    const { db } = server.ctx;
+    const idsIn = (table) => db.selectFrom(table).select("reportId").execute();
+    assert.deepEqual(await idsIn("sensitiveAnswers"), [{ reportId: others.id }]);
+    assert.deepEqual(await idsIn("photos"), [{ reportId: ordinary.id }]);
+    assert.deepEqual([await findLosses(db), await findStaleDerived(db)], [[], []]);
+    await db.deleteFrom("sensitiveAnswers").execute();
+    assert.match((await findLosses(db)).join(), /^Sensitive reports .*: 1$/);
+  });
+}
+
+test("after a withdrawal nothing is listed as held, and a late photo is refused", async (t) => {
+  const plant = await startPlant(t);
+  const { employee } = plant;
+  const { send } = await addHealth(plant);
+  const [older, newer] = [await send(employee), await send(employee)];
+  const first = await employee.get("/consents?limit=1");
+  const second = await employee.get(`/consents?limit=1&cursor=${first.nextCursor}`);
+  assert.deepEqual([first.items[0].reportId, second.items[0].reportId], [newer.id, older.id]);
+  await employee.delete("/consents");
+  assert.deepEqual((await employee.get("/consents")).items, []);
+  const path = `/reports/${older.id}/photos/${randomUUID()}`;
+  const late = await employee.send("PUT", path, await pictureIn("red"));
+  assert.equal(late.body.error.code, "consent_withdrawn");
+});
+
+test("erased answers leave the database's files within a day", async (t) => {
+  const { database } = inFolder();
+  const plant = await startPlant(t, { database, rateLimit: false });
+  const { employee, colleague, server } = plant;
+  const { send, form } = await addHealth(plant);
+  const others = { answers: [{ questionId: form.questions[0].id, value: false }] };
+  for (let count = 0; count < 40; count++) {
+    await Promise.all([send(employee), send(colleague, others)]);
+  }
+  const folder = dirname(database.file);
+  const onDisk = () =>
+    readdirSync(folder).some((name) => readFileSync(join(folder, name)).includes(SECRET));
+  assert.ok(onDisk());
+  await employee.delete("/consents");
+  server.clock.advance(DAY);
+  await server.runJobs();
+  assert.ok(!onDisk());
+  const [{ reportId: id }] = (await colleague.get("/consents")).items;
+  assert.equal((await plant.read(colleague, { id })).answers[0].value, false);
+});
+
+test("an account that an admin reset cannot read its health answers, but can erase them", async (t) => {
+  const plant = await startPlant(t);
+  const { server, admin, manager, warehouse, read } = plant;
+  const person = { workerId: "1020304", role: "employee", areaIds: [warehouse.id] };
+  const worker = await hireWorker(server, admin, { ...person, displayName: "Wilson" });
+  const { send } = await addHealth(plant);
+  const [named, hidden] = [await send(worker), await send(worker, { confidential: true })];
+  const photo = await addPhoto(worker, named);
+  await plant.move(manager, named, { to: "rejected", note: "Not work related" });
+
+  const holder = await worker.reset();
+  const copy = await holder.post(`/reports/${named.id}/appeal`, { note: "Show me" });
+  for (const report of [named, copy]) {
+    const { answers, photos, disclosure } = await read(holder, report);
+    assert.deepEqual([answers, photos, disclosure.state], [[], [], "locked"]);
+  }
+  for (const path of [`/photos/${photo.id}`, `/reports/${hidden.id}`]) {
+    assert.equal((await holder.send("GET", path)).status, 404);
+  }
+  assert.ok(!holdsSecret(await holder.get("/exports/my-data.json")));
+  assert.ok(holdsSecret(await read(manager, named)));
+  assert.ok(holdsSecret(await read(holder, await send(holder))));
+
+  await holder.delete("/consents");
+  assert.ok(!holdsSecret(await read(manager, named)));
+  assert.ok(holdsSecret(await read(manager, hidden)), "erasing it would tell whose it was");
+});
+
+test("a person's download holds their own data, in words, and nobody else's", async (t) => {
+  const plant = await startPlant(t);
+  const { employee, colleague, manager, supervisor } = plant;
+  const health = await (await addHealth(plant)).send(employee);
+  const photo = await addPhoto(employee, health);
+  await plant.read(manager, health);
+  const { id } = await plant.report(employee, { area: plant.warehouse, confidential: true });
+  await employee.post(`/reports/${id}/comments`, { text: "Still there" });
+  await supervisor.post(`/reports/${id}/comments`, { text: "Only for us", internal: true });
+  await plant.addAction(await plant.report(colleague, { text: "Not mine" }), employee);
+
+  const data = await employee.get("/exports/my-data.json");
+  assert.deepEqual([data.profile.email, data.profile.areas], [employee.email, ["Warehouse"]]);
+  const [first, second] = data.reports;
+  assert.deepEqual(
+    [first, second].map(({ answers }) => answers.map(({ answer }) => answer)),
+    [
+      ["Yes", SECRET],
+      ["Oil on the floor", "3 Moderate", "Warehouse"],
+    ],
+  );
+  assert.deepEqual(first.photos, [`/photos/${photo.id}`]);
+  assert.deepEqual(first.sensitive, {
+    state: "held",
+    consent: { version: 1, givenAt: START },
+    readings: [{ by: "Marta Manager", at: START }],
+  });
+  assert.deepEqual(data.comments, [{ report: 2, text: "Still there", at: START }]);
+  assert.equal(data.actions[0].title, "Replace the seal");
+  assert.doesNotMatch(JSON.stringify(data), /Only for us|Not mine/);
+  assert.ok(!holdsSecret(await manager.get("/exports/my-data.json")));
+});
