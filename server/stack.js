@@ -11,7 +11,7 @@ const STACK = [
   ["context.js", "intake", "transfer", "organisation", "upkeep", "guests"],
   ["duty"],
   ["sign-in", "triage", "training", "analytics"],
-  ["photos", "integrity"],
+  ["photos", "digest", "integrity"],
   ["actions"],
   ["workflow"],
   ["reminders", "board"],

@@ -115,7 +115,13 @@ export const addressCodeRequest = z.object({ email, currentPassword });
 export const addressChange = z.object({ email, code: typedCode.min(1) });
 
 export const profileChange = z
-  .object({ displayName, language, pushEnabled: z.boolean(), shiftId: id.nullable() })
+  .object({
+    displayName,
+    language,
+    pushEnabled: z.boolean(),
+    digestEnabled: z.boolean(),
+    shiftId: id.nullable(),
+  })
   .partial();
 
 export const newOrganisation = z.object({
@@ -245,6 +251,7 @@ export const me = z.object({
   org: organisation.nullable(),
   email: z.string().nullable(),
   hasPassword: z.boolean(),
+  digestEnabled: z.boolean().default(false).describe("Whether the morning digest is wanted"),
   resets: z
     .array(
       z.object({

@@ -19,3 +19,5 @@ export const posterPlace = z.object({ orgName: z.string(), areaName: z.string() 
 export const sendingPass = z.object({
   token: z.string().describe("A bearer token that can only send reports and their photos"),
 });
+
+export const workerPass = sendingPass.extend({ userId: id });

@@ -87,3 +87,17 @@ export const responseTimes = z.object({
 
 /** A severity that is left out keeps its time. */
 export const responseTimesChange = z.object({ hours: responseTimes.shape.hours.partial() });
+
+export const URGENT_REACHES = ["nobody", "phones", "managers"];
+
+export const urgentReach = z.object({
+  areas: z.array(
+    z.object({
+      id,
+      name: z.string(),
+      reaches: z
+        .enum(URGENT_REACHES)
+        .describe("Nobody; only phones, when they next wake; or only managers, by mail"),
+    }),
+  ),
+});

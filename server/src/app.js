@@ -42,6 +42,8 @@ export async function buildApp(options = {}) {
     logger: config.logger,
     trustProxy: config.trustProxy,
     bodyLimit: BODY_BYTES,
+    // On a busy machine, loading the routes can take longer than the default ten seconds.
+    pluginTimeout: 0,
     frameworkErrors: sendError,
   });
   const ctx = await createContext(config, app.log);

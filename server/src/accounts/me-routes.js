@@ -44,6 +44,7 @@ export default async function meRoutes(app) {
     onlyMember:
       Boolean(user) && can(user, "manageOrganisation") && !(await hasOtherMember(ctx, user)),
     resets: user ? await resetsOf(ctx.db, user) : [],
+    digestEnabled: Boolean(user?.digestEnabled),
     sendsMail: Boolean(ctx.config.smtpUrl),
   });
 

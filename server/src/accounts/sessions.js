@@ -75,6 +75,19 @@ async function advanceSession(ctx, session, current) {
   }
 }
 
+const isSpent = (claim, session) => claim.signedOut || claim.generation + 1 < session.generation;
+
+/**
+ * A sending pass for a browser's service worker, which shares its cookies with any open page. It
+ * neither renews nor ends the session, so no request of the worker's can sign that page out.
+ */
+export async function lendSendingPass(ctx, claim) {
+  const session = await findSession(ctx, claim);
+  if (!session?.userId || isSpent(claim, session)) throw notSignedIn();
+  checkSession(ctx, session, { active: session.active });
+  return { token: await signSendingPass(ctx, session), userId: session.userId };
+}
+
 /**
  * A refresh token gives its successor, and goes on giving the same one until that has been used,
  * so a lost reply can be asked for again. After that only a stolen copy would present it.
@@ -83,7 +96,7 @@ export async function renewSession(ctx, claim) {
   const session = await findSession(ctx, claim);
   if (!session) throw notSignedIn();
   checkSession(ctx, session, session.userId && { active: session.active });
-  if (claim.signedOut || claim.generation + 1 < session.generation) {
+  if (isSpent(claim, session)) {
     await removeSession(ctx, session);
     throw notSignedIn();
   }

@@ -16,6 +16,12 @@ import { checkSiteIds, resolveSites } from "../areas/sites.js";
 /** A condition on `users`. Guests have rows there too, and belong in no list or count of people. */
 export const isMember = (eb) => eb("users.guestKey", "is", null);
 
+/** A condition on `users`. An address that is not confirmed was typed by an admin, and may be wrong. */
+export const hasOwnAddress = (eb) => eb.and({ "users.active": true, "users.emailConfirmed": true });
+
+/** A condition on `users`, for mail that is not urgent. */
+export const wantsMail = (eb) => hasOwnAddress(eb).and("users.pushEnabled", "=", true);
+
 export const usersOf = (db, orgId) =>
   db.selectFrom("users").where("orgId", "=", orgId).where("deletedAt", "is", null).where(isMember);
 

@@ -7,7 +7,9 @@ const KEPT_FOR = 7 * DAY;
 /**
  * Queues mail in the caller's transaction; with no mail server it does nothing. A mail is
  * `{ userId, key, values, urgent }`. Its texts are `KEY.subject` and `KEY.text`, worded when it is
- * sent, and can use `{{appUrl}}`. `values` must hold nobody's name or address.
+ * sent, and can use `{{appUrl}}`. `values` must hold nobody's name or address. Its
+ * `lines`, each `{ name, count }`, are worded by `KEY.lines.NAME`. Its `stopPath` is where a POST
+ * turns that sort of mail off, which mail programs offer as Unsubscribe.
  */
 export async function queueMail(tx, mails) {
   if (!tx.ctx.config.smtpUrl || mails.length === 0) return;

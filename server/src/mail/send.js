@@ -48,14 +48,24 @@ async function claimNext({ db, now }) {
   return numUpdatedRows > 0 ? next : null;
 }
 
+// RFC 8058. Unless it is marked as prepared, nodemailer would fold the address onto a line of its own.
+const oneClickHeaders = (url) => ({
+  "List-Unsubscribe": { prepared: true, value: `<${url}>` },
+  "List-Unsubscribe-Post": "List-Unsubscribe=One-Click",
+});
+
 function compose({ publicUrl, mailFrom }, mail, to) {
   const server = publicUrl.replace(/\/$/, "");
   const { hostname } = new URL(server);
   const t = translatorFor(mail.userLanguage ?? mail.language);
+  const { lines = [], stopPath } = mail.values;
+  const appUrl = `${server}/app/`;
+  const lineOf = ({ name, count }) => t(`${mail.key}.lines.${name}`, { count, appUrl });
   const replace = {
     ...mail.values,
+    lines: lines.map(lineOf).join("\n\n"),
     server,
-    appUrl: `${server}/app/`,
+    appUrl,
     webLink: `${server}/app/sign-in?${new URLSearchParams({ email: to })}`,
     phoneLink: `osr://sign-in?${new URLSearchParams({ server, email: to })}`,
   };
@@ -66,6 +76,7 @@ function compose({ publicUrl, mailFrom }, mail, to) {
     messageId: `<${mail.id}@${hostname}>`,
     subject: t(`${mail.key}.subject`, options),
     text: t(`${mail.key}.text`, options),
+    headers: stopPath && oneClickHeaders(server + stopPath),
   };
 }
 

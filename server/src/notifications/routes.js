@@ -5,12 +5,14 @@ import {
   responseTimes,
   responseTimesChange,
   unreadCount,
+  urgentReach,
 } from "@osr/domain/notifications";
 import { HOUR, MINUTE } from "../time.js";
 import { watchDeadlines } from "./deadlines.js";
 import { countUnread, listNotifications, markRead } from "./list.js";
 import { pruneNotifications } from "./prune.js";
 import { responseHoursOf, saveResponseHours } from "./response-times.js";
+import { urgentReachGaps } from "./urgent-reach.js";
 
 export default async function notificationRoutes(app) {
   const { ctx } = app;
@@ -49,6 +51,18 @@ export default async function notificationRoutes(app) {
       await ctx.write(null, (tx) => markRead(tx, user, body));
       return countUnread(ctx.db, user);
     },
+  );
+
+  app.get(
+    "/urgent-reach",
+    {
+      config: { access: "manageOrganisation" },
+      schema: {
+        summary: "The areas where no mail would tell those in charge of an urgent report",
+        response: { 200: urgentReach },
+      },
+    },
+    async ({ org }) => ({ areas: await urgentReachGaps(ctx, org) }),
   );
 
   app.get(

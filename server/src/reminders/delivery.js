@@ -1,13 +1,16 @@
 import { REMINDER_EVENT } from "@osr/domain/reminders";
+import { wantsMail } from "../accounts/users.js";
 import { sendEvent, signal } from "../live/signals.js";
+import { queueMail } from "../mail/outbox.js";
+import { nextOccurrence } from "./occurrences.js";
 import { presentReminder } from "./present.js";
 import { keyOf, rowsAbout } from "./queries.js";
 
 const MOST_DEVICES = 10;
 
 /** A phone that changes hands keeps its token, which then belongs to the new user alone. */
-export async function registerDevice({ db, now }, userId, token) {
-  const owner = { userId, registeredAt: now };
+export async function registerDevice({ db, now }, userId, token, { background }) {
+  const owner = { userId, registeredAt: now, ...(background && { wokeAt: now }) };
   await db
     .insertInto("devices")
     .values({ token, ...owner })
@@ -25,7 +28,27 @@ export async function registerDevice({ db, now }, userId, token) {
 export const devicesToForget = (db, userId) =>
   db.deleteFrom("devices").where("userId", "=", userId);
 
-/** The delivery component: pushes occurrences that have come due over the live connection. */
+/** A mail that is held up until the next occurrence has come is dropped. */
+async function mailReminders(tx, schedule, userIds, dueAt) {
+  if (!tx.ctx.config.smtpUrl) return;
+  const readers = await tx.db
+    .selectFrom("users")
+    .select("id as userId")
+    .where("id", "in", userIds)
+    .where(wantsMail)
+    .execute();
+  const mail = {
+    key: "reminders:due",
+    values: { title: schedule.templateTitle, templateId: schedule.templateId },
+    expiresAt: nextOccurrence(schedule, dueAt),
+  };
+  await queueMail(
+    tx,
+    readers.map((reader) => ({ ...reader, ...mail })),
+  );
+}
+
+/** The delivery component: pushes occurrences that have come due over the live connection and by mail. */
 export async function push(tx, schedule, occurrences) {
   const answers = await rowsAbout(tx.db, "reminderAnswers", occurrences);
   const open = occurrences.filter((occurrence) => !answers.get(keyOf(occurrence))?.fulfilled);
@@ -42,5 +65,6 @@ export async function push(tx, schedule, occurrences) {
   for (const occurrence of open.filter(({ userId }) => reachable.has(userId))) {
     sendEvent(tx, occurrence.userId, REMINDER_EVENT, presentReminder(schedule, occurrence, tx.now));
   }
+  await mailReminders(tx, schedule, userIds, open[0].dueAt);
   signal(tx, userIds, "reminders");
 }

@@ -6,7 +6,7 @@ import { nextOccurrence } from "./occurrences.js";
 import { presentReminder, reminderId } from "./present.js";
 import { keyOf, rowsAbout, runningSchedules } from "./queries.js";
 
-async function schedulesFor(db, user) {
+export async function schedulesFor(db, user) {
   const schedules = await runningSchedules(db, user.orgId);
   return schedules.filter((schedule) => isFor(schedule, user));
 }

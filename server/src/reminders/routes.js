@@ -1,4 +1,4 @@
-import { id, pageOf, pageQuery } from "@osr/domain/fields";
+import { flag, id, pageOf, pageQuery } from "@osr/domain/fields";
 import {
   newSchedule,
   reminder,
@@ -9,6 +9,7 @@ import {
 import { z } from "zod";
 import { readCursor, toPage } from "../http/paging.js";
 import { idParams } from "../http/schemas.js";
+import { calendarOf } from "./calendar.js";
 import { devicesToForget, registerDevice } from "./delivery.js";
 import { deliverDueReminders } from "./due.js";
 import { answerNothingToReport, comingReminders, pendingReminders } from "./pending.js";
@@ -85,6 +86,15 @@ export default async function reminderRoutes(app) {
     );
   }
 
+  app.get(
+    "/reminders/calendar.ics",
+    { schema: { summary: "One's reminders as a calendar file; 409 with notifications off" } },
+    async ({ user, headers }, reply) => {
+      const file = await calendarOf(ctx, user, user.language ?? headers["accept-language"]);
+      return reply.type("text/calendar; charset=utf-8").send(file);
+    },
+  );
+
   app.post(
     "/reminders/:id/nothing-to-report",
     { schema: { summary: "Fulfil a reminder without making a report", params: idParams } },
@@ -96,9 +106,15 @@ export default async function reminderRoutes(app) {
 
   app.put(
     "/me/devices/:id",
-    { schema: { summary: "Register a device token for pushes", params: idParams } },
-    async ({ user, params }, reply) => {
-      await ctx.write(null, (tx) => registerDevice(tx, user.id, params.id));
+    {
+      schema: {
+        summary: "Register a device token for pushes",
+        params: idParams,
+        querystring: z.object({ background: flag.optional().describe("Sent with the app closed") }),
+      },
+    },
+    async ({ user, params, query }, reply) => {
+      await ctx.write(null, (tx) => registerDevice(tx, user.id, params.id, query));
       return reply.code(204).send();
     },
   );

@@ -6,12 +6,13 @@ import {
   signInRequest,
   tokenPair,
 } from "@osr/domain/accounts";
+import { workerPass } from "@osr/domain/guests";
 import { languageOf } from "../texts.js";
 import { DAY, HOUR } from "../time.js";
 import { clearCookies, intoCookies, readCookies, replySignedIn } from "./cookies.js";
 import { limitFlooding } from "./flooding.js";
 import { awaitsOperator } from "../accounts/joining.js";
-import { endSession, renewSession } from "../accounts/sessions.js";
+import { endSession, lendSendingPass, renewSession } from "../accounts/sessions.js";
 import { sendSignInCode, signIn } from "./sign-in.js";
 import { readRefreshToken } from "../accounts/tokens.js";
 
@@ -79,6 +80,15 @@ export default async function authRoutes(app) {
       const tokens = await renewSession(ctx, await claimOf(ctx, request));
       return request.body.refreshToken ? tokens : intoCookies(ctx, reply, tokens);
     },
+  );
+
+  app.post(
+    "/auth/sending-pass",
+    open({
+      summary: "A token that only sends reports, for the session in a browser's cookies",
+      response: { 200: workerPass },
+    }),
+    async (request) => lendSendingPass(ctx, await readCookies(ctx, request)),
   );
 
   app.post(

@@ -47,6 +47,8 @@ export const TABLE = [
   ["DELETE /me/devices/{id}", members, "anyId"],
   ["PATCH /org", admins, null, { country: "CO" }],
   ["GET /upkeep", admins],
+  ["GET /urgent-reach", admins],
+  ["GET /reminders/calendar.ics", members],
   ["GET /areas", members],
   ["POST /areas", admins, null, () => ({ name: randomUUID() })],
   ["GET /areas/{id}/dependents", ownAdmin, "area"],
@@ -280,5 +282,7 @@ export const PUBLIC = [
   "POST /auth/code",
   "POST /auth/verify",
   "POST /auth/refresh",
+  "POST /auth/sending-pass",
   "POST /auth/sign-out",
+  "POST /digest/{id}/{signature}",
 ];
