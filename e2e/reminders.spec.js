@@ -9,6 +9,7 @@ import {
   reportsOf,
   shown,
 } from "./support/reporting.js";
+import { rung, watchNotifications } from "./support/ringing.js";
 import { expect, expectAccessible, test } from "./support/test.js";
 
 const REMINDER = /^Weekly condition check due Friday/;
@@ -22,19 +23,6 @@ async function travel({ server, page }, time) {
   await page.clock.setSystemTime(time);
   await server.runJobs();
 }
-
-/** Records the browser's own notifications, which a test cannot see or tap on the desktop. */
-const watchNotifications = (page) =>
-  page.addInitScript(() => {
-    window.rung = [];
-    window.Notification = class extends Notification {
-      constructor(...details) {
-        super(...details);
-        window.rung.push(this);
-      }
-    };
-  });
-const rung = (page) => page.evaluate(() => window.rung.map(({ title }) => title));
 
 const devicesOf = (server) => server.ctx.db.selectFrom("devices").selectAll().execute();
 

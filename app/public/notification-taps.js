@@ -1,14 +1,15 @@
 /* global clients */
-// Part of the service worker, through which alone Chrome on Android shows a reminder.
+// Part of the service worker, through which alone Chrome on Android shows a notification.
 self.addEventListener("notificationclick", (event) => {
   const { notification } = event;
   notification.close();
-  event.waitUntil(openForm(notification.data));
+  event.waitUntil(openApp(notification.data));
 });
 
-async function openForm(data) {
+async function openApp(data) {
   const [open] = await clients.matchAll({ type: "window" });
-  if (!open) return clients.openWindow(`/app/report?templateId=${data.templateId}`);
+  const path = data.news ? "notifications" : `report?templateId=${data.templateId}`;
+  if (!open) return clients.openWindow(`/app/${path}`);
   await open.focus();
   open.postMessage({ tappedNotification: data });
 }

@@ -18,6 +18,7 @@ const EARLY_FEATURES = [
   "reminders",
   "board",
   "consent",
+  "background",
   "triage",
   "reporting",
 ];

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { createUserCache } from "../api/cache";
 import { QueryState, Screen } from "../components";
 import { SignOutButton, useStartup } from "../features/account";
+import { BackgroundWork } from "../features/background";
 import { QueueSender } from "../features/queue";
 import { LeftReportsSender, SharedSession } from "../features/sharedDevice";
 import { AppBoundary, TaskBoundary, UpdateNotice } from "../features/support";
@@ -43,6 +44,7 @@ export function SessionGate() {
     <UserCache key={storagePrefix(session)} session={session}>
       {/* Outside the screens, so that the queue empties even when they cannot be shown. */}
       <TaskBoundary>{session.userId && <QueueSender />}</TaskBoundary>
+      <TaskBoundary>{session.userId && <BackgroundWork />}</TaskBoundary>
       {leftReports}
       <AppBoundary>
         <SharedSession>

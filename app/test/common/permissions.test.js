@@ -34,6 +34,7 @@ const checks = {
     expect(reasonsIn(infoPlist)).toEqual(used);
     expect(reasonsIn(spanish.ios)).toEqual(used);
     expect(entitlements).toEqual({});
+    expect(infoPlist.UIBackgroundModes).toContain("processing");
   },
 
   android({ android: { manifest } }) {

@@ -5,6 +5,10 @@ import "react-native-gesture-handler/jestSetup";
 import { sessionEnded } from "../../src/redux/session";
 import { store } from "../../src/redux/store";
 import { device as mockDevice } from "./device";
+import {
+  backgroundTask as mockBackgroundTask,
+  taskManager as mockTaskManager,
+} from "./fakes/backgroundTask";
 import { notifications as mockNotifications } from "./fakes/notifications";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -30,6 +34,8 @@ jest.mock("@react-native-community/datetimepicker", () => ({
 jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("expo-notifications", () => mockNotifications);
+jest.mock("expo-background-task", () => mockBackgroundTask);
+jest.mock("expo-task-manager", () => mockTaskManager);
 jest.mock("expo-secure-store", () => ({
   getItemAsync: async (key) => mockDevice.keychain.get(key) ?? null,
   setItemAsync: async (key, value) => void mockDevice.keychain.set(key, value),

@@ -2,7 +2,7 @@ import { toIso } from "../time.js";
 import { ownReports } from "./own-reports.js";
 
 const ROWS_AT_ONCE = 200;
-const TIMES = ["at", "dueAt", "doneAt", "createdAt", "joinedAt", "registeredAt"];
+const TIMES = ["at", "dueAt", "doneAt", "createdAt", "joinedAt", "registeredAt", "wokeAt"];
 
 /** The rows that name a person, apart from their reports. Each query needs a fixed order. */
 const LISTS = {
@@ -46,7 +46,7 @@ const LISTS = {
   devices: (db, userId) =>
     db
       .selectFrom("devices")
-      .select("registeredAt")
+      .select(["registeredAt", "wokeAt"])
       .where("userId", "=", userId)
       .orderBy("registeredAt"),
   passwordResets: (db, userId) =>

@@ -25,9 +25,10 @@ function repeatRuleOf({ rule, weekday, weekdays, dayOfMonth }) {
 }
 
 /** A rule cannot say "but not on holidays", so the coming ones are listed. */
-const skippedOf = ({ holidaysOf }, start, zone) =>
+const skippedOf = ({ holidaysOf, weekdays }, start, zone) =>
   range(holidaysOf ? HOLIDAYS_AHEAD_DAYS : 0)
     .map((days) => start.plus({ days }))
+    .filter((time) => weekdays?.includes(time.weekday) ?? true)
     .filter((time) => isHoliday(holidaysOf, time.toISODate()))
     .map((time) => `EXDATE;TZID=${zone}:${time.toFormat("yyyyMMdd'T'HHmmss")}`);
 

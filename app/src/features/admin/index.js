@@ -4,6 +4,7 @@ export { NoMailNotice } from "./components/NoMailNotice";
 export { PlacementFields, WorkerIdField } from "./components/PlacementFields";
 export { SetupChecklist } from "./components/SetupChecklist";
 export { MailTrouble, StorageFacts, StorageTrouble } from "./components/Upkeep";
+export { UrgentReach } from "./components/UrgentReach";
 export { UserSheet } from "./components/UserSheet";
 export { useInviteMany, useInviteOne, useUsers } from "./hooks/useUsers";
 export { addressesIn } from "./lib/addresses";

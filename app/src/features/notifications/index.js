@@ -1,3 +1,4 @@
+export { fetchNotifications } from "./api/notifications";
 export { BellButton } from "./components/BellButton";
 export { LiveConnection } from "./components/LiveConnection";
 export { NotificationCard } from "./components/NotificationCard";
@@ -8,3 +9,4 @@ export {
   useUnreadCount,
 } from "./hooks/useNotifications";
 export { useResponseTimes, useSaveResponseTimes } from "./hooks/useResponseTimes";
+export { destinationOf } from "./lib/destination";

@@ -13,7 +13,7 @@ import {
   StandInNotice,
 } from "../../features/account";
 import { useAreaNames } from "../../features/areas";
-import { usePushToggle } from "../../features/reminders";
+import { useCalendarRow, useDigestRow, usePushToggle } from "../../features/reminders";
 import { SharedDeviceSection } from "../../features/sharedDevice";
 import { SupportSection } from "../../features/support";
 import { useMe } from "../../hooks/useMe";
@@ -27,6 +27,8 @@ export default function SettingsScreen({ navigation }) {
   const { server } = useSession();
   const areaNames = useAreaNames();
   const push = usePushToggle();
+  const digest = useDigestRow();
+  const calendar = useCalendarRow();
   const [Popup, setPopup] = useState(null);
   const opens = (component) => () => setPopup(() => component);
   const addressStep = user.emailConfirmed ? "change" : user.email ? "confirmOwn" : "add";
@@ -47,6 +49,8 @@ export default function SettingsScreen({ navigation }) {
       <Section quiet title={t("settings.preferences")}>
         <RowGroup>
           <SwitchRow icon="notifications" label={t("settings.notifications")} {...push} />
+          {digest && <SwitchRow icon="sunny" tone="amber" {...digest} />}
+          {calendar && <Row icon="calendar" tone="blue" {...calendar} />}
           <Row
             icon="language"
             tone="teal"

@@ -1,7 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { IconTile, Row, RowGroup, Screen } from "../../components";
 import { LinkRows } from "../../components/LinkRows";
-import { MailTrouble, SetupChecklist, StorageFacts, StorageTrouble } from "../../features/admin";
+import {
+  MailTrouble,
+  SetupChecklist,
+  StorageFacts,
+  StorageTrouble,
+  UrgentReach,
+} from "../../features/admin";
 import { useAreas } from "../../features/areas";
 import { RollOut } from "../../features/enrolment";
 import { NoticeNeeded } from "../../features/privacy";
@@ -32,6 +38,7 @@ export default function AdminSetupScreen({ navigation }) {
       <NoticeNeeded />
       <SetupChecklist />
       <RollOut />
+      <UrgentReach />
       <LinkRows title={t("setup.people")} screens={["Users", "Payroll", "Areas"]} />
       <LinkRows
         title={t("setup.reporting")}

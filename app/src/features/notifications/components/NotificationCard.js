@@ -8,6 +8,7 @@ import { statusLook } from "../../../constants/appearance";
 import { formatDay, formatInstant } from "../../../helpers/dates";
 import { placeText } from "../../actions";
 import { useMarkRead } from "../hooks/useNotifications";
+import { destinationOf, isAboutEntry } from "../lib/destination";
 
 const LOOKS = {
   new_report: statusLook.submitted,
@@ -63,27 +64,21 @@ export const NotificationCard = memo(function NotificationCard({ notification })
   const { t } = useTranslation("notifications");
   const styles = useStyles();
   const navigation = useNavigation();
-  const { kind, status, actionId, reportId, dueDate, read } = notification;
+  const { kind, status, dueDate, read } = notification;
   const { icon, tone } = LOOKS[kind] ?? statusLook[status];
   const markRead = useMarkRead();
   const day = dueDate && formatDay(dueDate, "D MMM");
   const title = kind === "status" ? t(`status.${status}`) : t(`kind.${kind}`, { day });
   const change = changeText(t, notification, day);
-  const dismiss = () => markRead.mutate({ id: notification.id });
-  const open = () =>
-    navigation.navigate(actionId ? "ActionDetail" : "ReportDetail", {
-      id: actionId ?? reportId,
-      ...(["comment", "internal_note"].includes(kind) && { show: "comments" }),
-    });
-  // Someone who follows an entry of the board may not be able to read its report.
-  const followed = kind.startsWith("board_");
-  function openEntry() {
-    dismiss();
-    if (notification.entryId) navigation.navigate("BoardEntry", { id: notification.entryId });
+  const followed = isAboutEntry(notification);
+  function open() {
+    const destination = destinationOf(notification);
+    if (followed || !destination) markRead.mutate({ id: notification.id });
+    if (destination) navigation.navigate(destination.screen, destination.params);
   }
   const place = followed ? notification.areaName : placeText(t, notification);
   return (
-    <Card onPress={followed ? openEntry : kind === "action_withdrawn" ? dismiss : open}>
+    <Card onPress={open}>
       <Inline gap={10} align="flex-start">
         <IconTile name={icon} tone={read ? "grey" : tone} />
         <Stack grow gap={2}>

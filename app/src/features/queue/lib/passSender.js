@@ -11,8 +11,8 @@ const canStillGo = (record) =>
   isQueued(record) ? !isRefused(record) : queuedPhotos(record).some((photo) => !isRefused(photo));
 
 /**
- * Empties the outbox of someone who has signed out, with their sending pass. Gives a function that
- * sends what it can, and resolves with how many reports the pass may yet send.
+ * Empties an outbox under a token, for someone who has signed out or whose app is closed. Gives a
+ * function that sends what it can, and resolves with how many reports the token may yet send.
  */
 export function createPassSender({ server, userId, token }) {
   const prefix = storagePrefix({ userId });

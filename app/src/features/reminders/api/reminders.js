@@ -33,6 +33,9 @@ export async function fetchReminders() {
   return { coming: coming.items, shown: shown.items };
 }
 
-export const registerDevice = (token) => api.put(`/me/devices/${token}`, {}, null);
+export const fetchCalendar = () => api.bytes("/reminders/calendar.ics");
+
+export const registerDevice = (token, params) =>
+  api.put(`/me/devices/${token}`, {}, null, { params });
 
 export const forgetDevice = (token) => api.delete(`/me/devices/${token}`, null);

@@ -10,29 +10,24 @@ import { useMe } from "../../../hooks/useMe";
 import { i18n } from "../../../locales/i18n";
 import { currentSession } from "../../../redux/store";
 import { forgetDevice, registerDevice } from "../api/reminders";
+import { useNews } from "./useNews";
 import { usePushPermission } from "./usePushPermission";
 import { useReminders } from "./useReminders";
+import { silence } from "../lib/closedApp";
 import { pushGateway } from "../lib/gateway";
-
-/** What the PushGateway shows for a reminder. One that is already due gets no alarm. */
-const noticeOf = ({ id, userId, templateId, templateTitle, dueAt, isDue }) => ({
-  id,
-  title: templateTitle,
-  body: i18n.t("reminders:noticeBody"),
-  at: isDue ? null : Date.parse(dueAt),
-  data: { userId, templateId },
-});
+import { reminderNotice } from "../lib/notices";
 
 const REGISTER_EVERY_MS = 60 * 60 * 1000;
 
 const sayFailed = () => toast.error(i18n.t("reminders:alarmsFailed"));
 
-/** Keeps this device ringing for the signed-in user's reminders, and for nobody else's. */
+/** Keeps this device ringing for the signed-in user's reminders and news, and for nobody else's. */
 export function usePushDelivery() {
   const { user } = useMe();
   const { token, settled } = usePushPermission();
   const ringing = Boolean(token) && user.pushEnabled;
   useAlarms(settled, ringing);
+  useNews(user.id, ringing);
   useTaps(user.id);
 
   useQuery({
@@ -46,13 +41,14 @@ export function usePushDelivery() {
 
   useLiveEvent(REMINDER_EVENT, (payload) => {
     const { data } = reminder.safeParse(payload);
-    if (ringing && data?.userId === user.id) pushGateway.ring(noticeOf(data)).catch(sayFailed);
+    if (ringing && data?.userId === user.id)
+      pushGateway.ring(reminderNotice(data)).catch(sayFailed);
   });
 
   // A change of role remounts this too, and must not silence anything.
   useEffect(
     () => () => {
-      if (currentSession().userId !== user.id) pushGateway.plan([]).catch(sayFailed);
+      if (currentSession().userId !== user.id) silence().catch(sayFailed);
     },
     [user.id],
   );
@@ -63,7 +59,7 @@ function useAlarms(settled, ringing) {
   const { language } = useTranslation().i18n;
   useEffect(() => {
     if (!settled || (ringing && !open)) return;
-    pushGateway.plan(ringing ? open.map(noticeOf) : []).catch(sayFailed);
+    (ringing ? pushGateway.plan(open.map(reminderNotice)) : silence()).catch(sayFailed);
   }, [settled, ringing, open, language]);
 }
 
@@ -75,8 +71,9 @@ function useTaps(ownId) {
   );
   useEffect(
     () =>
-      pushGateway.onOpen(({ userId, templateId }) => {
-        if (userId === ownId) openScreen("FillForm", { templateId });
+      pushGateway.onOpen(({ userId, templateId, news }) => {
+        const { screen, params } = news ?? { screen: "FillForm", params: { templateId } };
+        if (userId === ownId) openScreen(screen, params);
       }),
     [ownId],
   );

@@ -1,5 +1,7 @@
+import { can } from "@osr/domain/access";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useMe } from "../../../hooks/useMe";
+import { useUnreadCount } from "../../notifications";
 import { noteAsked, wasAsked } from "../lib/device";
 import { pushGateway } from "../lib/gateway";
 import { useReminders } from "./useReminders";
@@ -15,13 +17,14 @@ async function checkPermission(needed) {
 
 /**
  * Whether this device may ring. The system's prompt comes up by itself once, when there is first
- * something to remind of; after that only through `allow`, which is null where nothing can be done.
+ * something to ring for; after that only through `allow`, which is null where nothing can be done.
  * `remedy` names the text that says what to do about a refusal.
  */
 export function usePushPermission() {
   const { user } = useMe();
   const { open } = useReminders();
-  const needed = user.pushEnabled && open?.length > 0;
+  const hasNews = useUnreadCount() > 0;
+  const needed = user.pushEnabled && (open?.length > 0 || hasNews || can(user, "triage"));
   const { data, refetch } = useQuery({
     queryKey: ["push", needed],
     queryFn: () => checkPermission(needed),

@@ -9,7 +9,8 @@ import {
 } from "expo-notifications";
 import { takingTurns } from "../../../helpers/takingTurns";
 
-export const CHANNEL = "reminders";
+/** Android lets a person choose a sound for each channel. */
+export const CHANNELS = { reminders: "reminders", news: "news" };
 
 /*
  * A reminder can reach a phone twice, by its own alarm and from the server. The phone remembers
@@ -37,10 +38,23 @@ const handOver = ({ id, title, body, data }, trigger) =>
   scheduleNotificationAsync({
     identifier: id,
     content: { title, body, data, sound: true },
-    trigger: { ...trigger, channelId: CHANNEL },
+    trigger: { ...trigger, channelId: data.news ? CHANNELS.news : CHANNELS.reminders },
   });
 
-/** Sets an alarm for each of these notices that is still ahead, and withdraws all others. */
+async function dismissWhere(test) {
+  for (const { request } of await getPresentedNotificationsAsync()) {
+    const { identifier: id, content } = request;
+    if (test({ id, news: content.data?.news })) await dismissNotificationAsync(id);
+  }
+}
+
+export const showNews = (notice) => inTurn(() => handOver(notice));
+
+/** Takes the news whose id passes `test` out of the tray. */
+export const withdrawNews = (test) =>
+  inTurn(() => dismissWhere(({ id, news }) => news && test(id)));
+
+/** Sets an alarm for each of these notices that is still ahead, and withdraws all other reminders. */
 export const plan = (notices) =>
   withAlarms(async ({ waiting, handed, hasRung }) => {
     const wanted = new Set(notices.map(({ id }) => id));
@@ -48,9 +62,7 @@ export const plan = (notices) =>
       await cancelScheduledNotificationAsync(id);
       handed.delete(id);
     }
-    for (const { request } of await getPresentedNotificationsAsync()) {
-      if (!wanted.has(request.identifier)) await dismissNotificationAsync(request.identifier);
-    }
+    await dismissWhere(({ id, news }) => !news && !wanted.has(id));
     for (const notice of notices.filter(({ id, at }) => at > Date.now() && !hasRung(id))) {
       const contents = JSON.stringify(notice);
       if (waiting.has(notice.id) && setSinceStart.get(notice.id) === contents) continue;

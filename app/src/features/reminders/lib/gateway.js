@@ -11,7 +11,7 @@ import {
 } from "expo-notifications";
 import { Linking, Platform } from "react-native";
 import { i18n } from "../../../locales/i18n";
-import { CHANNEL, plan, ring } from "./alarms";
+import { CHANNELS, plan, ring, showNews, withdrawNews } from "./alarms";
 import { deviceToken } from "./device";
 
 setNotificationHandler({
@@ -22,6 +22,9 @@ setNotificationHandler({
     shouldSetBadge: false,
   }),
 });
+
+const addChannel = (id, name) =>
+  setNotificationChannelAsync(id, { name, importance: AndroidImportance.HIGH });
 
 const dataOf = (notification) => notification.request.content.data;
 
@@ -34,8 +37,8 @@ export const pushGateway = {
   async register({ ask = true } = {}) {
     // Android 13 shows no prompt until a channel exists.
     if (Platform.OS === "android") {
-      const channel = { name: i18n.t("reminders:title"), importance: AndroidImportance.HIGH };
-      await setNotificationChannelAsync(CHANNEL, channel);
+      await addChannel(CHANNELS.reminders, i18n.t("reminders:title"));
+      await addChannel(CHANNELS.news, i18n.t("reminders:news.channel"));
     }
     const { granted } = await (ask ? requestPermissionsAsync() : getPermissionsAsync());
     return granted ? deviceToken() : null;
@@ -46,6 +49,8 @@ export const pushGateway = {
   openSettings: () => Linking.openSettings(),
   plan,
   ring,
+  showNews,
+  withdrawNews,
 
   onReceive(handler) {
     const listener = addNotificationReceivedListener((received) => handler(dataOf(received)));

@@ -2,7 +2,8 @@ import { deviceToken } from "./device";
 
 const receivers = new Set();
 const openers = new Set();
-const showing = new Map();
+const shownReminders = new Map();
+const shownNews = new Map();
 
 const permission = () => window.Notification?.permission ?? "denied";
 const tell = (handlers, data) => handlers.forEach((handler) => handler(data));
@@ -30,6 +31,13 @@ async function show({ id, title, body, data }) {
   }
 }
 
+function closeWhere(shown, test) {
+  for (const id of [...shown.keys()].filter(test)) {
+    shown.get(id)?.close();
+    shown.delete(id);
+  }
+}
+
 navigator.serviceWorker?.addEventListener("message", ({ data }) => {
   if (data?.tappedNotification) tell(openers, data.tappedNotification);
 });
@@ -46,18 +54,16 @@ export const pushGateway = {
   canAsk: async () => permission() === "default",
   openSettings: null,
 
-  async plan(notices) {
-    for (const [id, notification] of showing) {
-      if (notices.some((notice) => notice.id === id)) continue;
-      notification?.close();
-      showing.delete(id);
-    }
-  },
+  plan: async (notices) =>
+    closeWhere(shownReminders, (id) => !notices.some((notice) => notice.id === id)),
 
   async ring(notice) {
-    showing.set(notice.id, await show(notice));
+    shownReminders.set(notice.id, await show(notice));
     tell(receivers, notice.data);
   },
+
+  showNews: async (notice) => void shownNews.set(notice.id, await show(notice)),
+  withdrawNews: async (test) => closeWhere(shownNews, test),
 
   onReceive: listen(receivers),
   onOpen: listen(openers),

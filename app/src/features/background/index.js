@@ -1,0 +1,2 @@
+export { BackgroundWork } from "./components/BackgroundWork";
+export { defineBackgroundWork } from "./lib/schedule";

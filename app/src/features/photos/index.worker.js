@@ -1,0 +1,2 @@
+export { uploadPhoto } from "./api/photos";
+export { photoFiles } from "./lib/photoFiles";

@@ -1,0 +1,1 @@
+export { createPassSender } from "./lib/passSender";

@@ -1,0 +1,1 @@
+export { sendLeftReports } from "./lib/passes";
