@@ -155,7 +155,7 @@ test("five years of 60 areas stay readable, lead with their pattern, and print",
     sent.map((report) => ({ ...report, summary: "Invented" })),
   );
   await signIn(plant.manager, "analytics?days=1826");
-  await expect(chart(page, "Reports per 26 weeks")).toBeVisible();
+  await expect(chart(page, "Reports per 26 weeks").locator("svg")).toBeInViewport({ ratio: 1 });
   await expect(chart(page, "By area").getByRole("button")).toHaveCount(6);
   await expectAccessible(page);
   await expectOpens(page, button(page, /Incidents are rising in Workshop/), "11 reports");

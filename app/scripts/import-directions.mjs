@@ -19,6 +19,7 @@ const EARLY_FEATURES = [
   "board",
   "consent",
   "background",
+  "duty",
   "triage",
   "reporting",
 ];

@@ -28,6 +28,7 @@ export const VISITS = {
     Analytics: "analytics",
     Drilldown: "analytics/records",
     Settings: "settings",
+    Covers: "covers",
     ResponseTimes: "response-times",
     Schedules: "reminders",
     ScheduleEditor: "reminders/edit",

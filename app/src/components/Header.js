@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { makeStyles, TOUCH_TARGET } from "../assets/theme";
 import { useCramped, useZoomed } from "../hooks/useWide";
 import { IconButton } from "./Button";
+import { ClosePane } from "./Panes";
 import { Text } from "./Text";
 
 /** Pushed screens get a back button. `onBack` replaces what it does; `null` removes it. */
@@ -17,16 +18,24 @@ export function Header({ title, left, right, onBack, maxWidth }) {
   const titleBelow = useZoomed() && Boolean(right);
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
-  const pushed = route && navigation.getState().type === "stack";
+  const closePane = useContext(ClosePane);
+  const pushed = route && !closePane && navigation.getState().type === "stack";
   const back = onBack === undefined ? pushed && navigation.goBack : onBack;
   useEffect(() => {
-    if (route?.key) navigation.setOptions({ title });
-  }, [navigation, route?.key, title]);
+    if (route?.key && !closePane) navigation.setOptions({ title });
+  }, [navigation, route?.key, title, closePane]);
+  const close = closePane && (
+    <IconButton icon="close" label={t("duty:putAway")} onPress={closePane} />
+  );
   return (
     <View style={[styles.header, { paddingTop, paddingLeft, paddingRight }]}>
       <View style={[styles.row, titleBelow && styles.twoLines, { maxWidth }]}>
         <View style={styles.side}>
-          {back ? <IconButton icon="chevron-back" label={t("back")} onPress={back} /> : left}
+          {back ? (
+            <IconButton icon="chevron-back" label={t("back")} onPress={back} />
+          ) : (
+            (left ?? close)
+          )}
         </View>
         <Text
           role="heading"

@@ -16,6 +16,7 @@ const LINKS = {
   ResponseTimes: { icon: "timer", tone: "red", needs: "setResponseTimes" },
   Import: { icon: "cloud-upload", tone: "grey", needs: "importReports" },
   Actions: { icon: "construct", tone: "purple", needs: "triage", params: { view: "all" } },
+  Covers: { icon: "calendar", tone: "teal", needs: "triage" },
   Training: { icon: "school", tone: "blue", needs: "triage" },
 };
 

@@ -13,6 +13,8 @@ import { columnStyle } from "./Screen";
 import { EmptyState, QueryState } from "./States";
 import { Text } from "./Text";
 
+const DENSE_ROWS = 24;
+
 const idOf = (item) => item.id;
 
 // In a browser drawing shares a thread with scrolling, and a slow phone draws about a row a frame.
@@ -22,9 +24,9 @@ const PACE = Platform.select({
 });
 
 // FlatList draws all its rows again whenever scrolling adds one.
-const ListRow = memo(function ListRow({ id, item, render, onLayout }) {
+const ListRow = memo(function ListRow({ id, item, render, onLayout, style }) {
   return (
-    <View style={styles.row} onLayout={onLayout && ((event) => onLayout(id, event))}>
+    <View style={style} onLayout={onLayout && ((event) => onLayout(id, event))}>
       {render(item)}
     </View>
   );
@@ -32,13 +34,21 @@ const ListRow = memo(function ListRow({ id, item, render, onLayout }) {
 
 /**
  * The list of a `pagedBy` query, inside `<Screen scroll={false}>`.
- * `items` replaces the query's rows, and `empty` takes an EmptyState's props.
+ * `items` replaces the query's rows, and `empty` takes an EmptyState's props. With a `rowHeight`,
+ * the rows touch and span the whole width, as a table's do.
  */
-export function PagedList({ query, items, renderItem, keyOf = idOf, header, empty }) {
+export function PagedList({ query, items, renderItem, keyOf = idOf, header, empty, rowHeight }) {
   const refreshControl = usePullToRefresh(query.refetch);
   const { rows, onViewableItemsChanged } = usePagedRows(query, items, keyOf);
   const { getItemLayout, onListLayout, onRowLayout, onHeaderLayout } = useRowLayout(keyOf);
   const loadMore = () => query.hasNextPage && !query.isFetching && query.fetchNextPage();
+  const dense = rowHeight && {
+    initialNumToRender: DENSE_ROWS,
+    maxToRenderPerBatch: DENSE_ROWS,
+    getItemLayout: (all, index) => ({ index, offset: index * rowHeight, length: rowHeight }),
+    contentContainerStyle: null,
+  };
+  const row = dense ? {} : { style: styles.row, onLayout: onRowLayout };
   return (
     <FlatList
       data={rows}
@@ -46,7 +56,7 @@ export function PagedList({ query, items, renderItem, keyOf = idOf, header, empt
       getItemLayout={getItemLayout}
       onLayout={onListLayout}
       renderItem={({ item }) => (
-        <ListRow id={keyOf(item)} item={item} render={renderItem} onLayout={onRowLayout} />
+        <ListRow id={keyOf(item)} item={item} render={renderItem} {...row} />
       )}
       ListHeaderComponent={
         header ? (
@@ -67,6 +77,7 @@ export function PagedList({ query, items, renderItem, keyOf = idOf, header, empt
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[columnStyle, styles.rows]}
+      {...dense}
     />
   );
 }

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CONTENT_WIDTH, makeStyles } from "../assets/theme";
 import { usePullToRefresh } from "../hooks/usePullToRefresh";
+import { useWide } from "../hooks/useWide";
 import { Header } from "./Header";
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from "./keyboard";
 import { Inline } from "./Layout";
@@ -44,7 +45,8 @@ export function Screen({
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const wide = useWide();
+  const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined && !wide;
   const refreshControl = usePullToRefresh(onRefresh);
   const [short, setShort] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);

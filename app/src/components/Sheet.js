@@ -4,17 +4,27 @@ import { useCramped } from "../hooks/useWide";
 import { IconButton } from "./Button";
 import { Inline, Stack } from "./Layout";
 import { Overlay } from "./Overlay";
+import { Screen } from "./Screen";
 import { SheetPanel } from "./SheetPanel";
 import { Text } from "./Text";
 
 /**
  * `pinned` stays under the title while the content scrolls, `tall` keeps the height steady, and
- * `held` stops a swipe from closing it.
+ * `held` stops a swipe from closing it. `inPane` shows the same content as the second of `Panes`.
  */
-export function Sheet({ visible = true, title, onClose, pinned, footer, tall, held, children }) {
+export function Sheet({ visible = true, inPane, title, onClose, footer, children, ...panel }) {
+  const { pinned, tall, held } = panel;
   const { t } = useTranslation();
   const cramped = useCramped();
   if (!visible) return null;
+  const close = <IconButton icon="close" label={t("close")} onPress={onClose} />;
+  if (inPane) {
+    return (
+      <Screen {...{ title, footer }} left={close} offlineMessage={null}>
+        {children}
+      </Screen>
+    );
+  }
   const header = (
     <>
       <Inline style={styles.header}>
@@ -26,7 +36,7 @@ export function Sheet({ visible = true, title, onClose, pinned, footer, tall, he
         >
           {title}
         </Text>
-        <IconButton icon="close" label={t("close")} onPress={onClose} />
+        {close}
       </Inline>
       {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
     </>

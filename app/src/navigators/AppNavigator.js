@@ -2,14 +2,17 @@ import { can } from "@osr/domain/access";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useTheme } from "../assets/theme";
 import { TaskBoundary } from "../features/support";
 import { navigationRef } from "../helpers/openScreen";
+import { useWide } from "../hooks/useWide";
 import { guestTable } from "./guestTable";
 import { linkingFor } from "./linking";
 import { ScreenHost } from "./ScreenHost";
+import { SideBar } from "./SideBar";
 import { TAB_BAR_POSITION, TabBar } from "./TabBar";
 import { background, screens } from "./table";
 
@@ -38,13 +41,34 @@ const routesOf = (Navigator, list) =>
     </Navigator.Screen>
   ));
 
+// The side bar follows every change of screen, which is no reason to draw them all again.
+const Screens = memo(function Screens({ tabs, pushed, wide }) {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs">
+        {() => (
+          <Tabs.Navigator
+            screenOptions={{ headerShown: false, tabBarPosition: TAB_BAR_POSITION }}
+            tabBar={(props) => !wide && <TabBar {...props} tabs={tabs} />}
+          >
+            {routesOf(Tabs, tabs)}
+          </Tabs.Navigator>
+        )}
+      </Stack.Screen>
+      {routesOf(Stack, pushed)}
+    </Stack.Navigator>
+  );
+});
+
 /** A stack over the tabs of the user's role. Mount it anew when the role changes. */
 export function AppNavigator({ user }) {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   const base = scheme === "dark" ? DarkTheme : DefaultTheme;
   const [{ tabs, pushed, tasks, linking }] = useState(() => planFor(user));
-  const [ready, setReady] = useState(false);
+  const wide = useWide();
+  const [state, setState] = useState(null);
+  const followState = () => setState(navigationRef.getRootState());
   return (
     <>
       <NavigationContainer
@@ -55,23 +79,17 @@ export function AppNavigator({ user }) {
           formatter: (options) => [options?.title, t("appName")].filter(Boolean).join(" · "),
         }}
         onUnhandledAction={(action) => openTab(tabs, action)}
-        onReady={() => setReady(true)}
+        onReady={followState}
+        onStateChange={followState}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Tabs">
-            {() => (
-              <Tabs.Navigator
-                screenOptions={{ headerShown: false, tabBarPosition: TAB_BAR_POSITION }}
-                tabBar={(props) => <TabBar {...props} tabs={tabs} />}
-              >
-                {routesOf(Tabs, tabs)}
-              </Tabs.Navigator>
-            )}
-          </Stack.Screen>
-          {routesOf(Stack, pushed)}
-        </Stack.Navigator>
+        <View style={{ flex: 1, flexDirection: "row" }}>
+          {wide && <SideBar {...{ tabs, pushed, state }} />}
+          <View style={{ flex: 1 }}>
+            <Screens {...{ tabs, pushed, wide }} />
+          </View>
+        </View>
       </NavigationContainer>
-      {ready &&
+      {Boolean(state) &&
         tasks.map((Task, index) => (
           <TaskBoundary key={index}>
             <Task />

@@ -71,7 +71,8 @@ function useSpringTo(toValue) {
 
 const useNoBadge = () => 0;
 
-function Tab({ label: labelKey, icon, useBadge = useNoBadge, active, iconOnly, wrapped, onPress }) {
+export function Tab({ label: labelKey, icon, useBadge = useNoBadge, active, onPress, ...layout }) {
+  const { iconOnly, wrapped, atSide } = layout;
   const { t } = useTranslation();
   const styles = useStyles();
   const badge = useBadge();
@@ -85,8 +86,8 @@ function Tab({ label: labelKey, icon, useBadge = useNoBadge, active, iconOnly, w
       onPress={onPress}
       style={[
         styles.tab,
-        wrapped ? styles.inLine : styles.inColumn,
-        wrapped && active && styles.tinted,
+        wrapped ? styles.inLine : atSide ? styles.atSide : styles.inColumn,
+        (wrapped || atSide) && active && styles.tinted,
       ]}
     >
       <View>
@@ -123,6 +124,7 @@ const useStyles = makeStyles(({ colors }) => ({
   wrapped: { flexWrap: "wrap" },
   tab: { alignItems: "center", justifyContent: "center", borderRadius: radius.banner },
   inColumn: { flex: 1, minHeight: 54, gap: 2 },
+  atSide: { minHeight: 60, gap: 2, borderRadius: radius.card },
   inLine: {
     flexGrow: 1,
     flexDirection: "row",

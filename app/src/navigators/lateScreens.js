@@ -27,3 +27,4 @@ export { default as Privacy } from "../screens/privacy/PrivacyScreen";
 export { default as ScheduleEditor } from "../screens/reminders/ScheduleEditorScreen";
 export { default as Schedules } from "../screens/reminders/SchedulesScreen";
 export { default as Import } from "../screens/transfer/ImportScreen";
+export { default as Covers } from "../screens/triage/CoversScreen";

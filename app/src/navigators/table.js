@@ -18,6 +18,7 @@ import triage from "./screens/triage";
  *   parent              (params, user) => where Back leads after a reload in a browser, if not Home
  *   needs               a capability of @osr/domain/access
  *   tab                 { label, icon, order, when(user), useBadge() }; pushed when `when` is false
+ *   side                { label, icon, order, params }; lists a pushed screen in the side bar too
  */
 const areas = [
   account,

@@ -1,11 +1,13 @@
 export { ActionCard } from "./components/ActionCard";
 export { ActionSection } from "./components/ActionSection";
 export { StateChip, StateTile } from "./components/ActionState";
+export { ActionTable } from "./components/ActionTable";
 export { CancelButton } from "./components/CancelButton";
 export { ControlField } from "./components/ControlField";
 export { DueDateField } from "./components/DueDateField";
 export { Facts } from "./components/Facts";
-export { AttendeesField, OwnerField } from "./components/PeopleField";
+export { GiveDialog } from "./components/GiveDialog";
+export { AttendeesField, NOBODY, OwnerField } from "./components/PeopleField";
 export { ReportContext } from "./components/ReportContext";
 export { useAction, useAddAction, useAddSpotFix, useChangeAction } from "./hooks/useAction";
 export { useActionCounts, useActions } from "./hooks/useActions";

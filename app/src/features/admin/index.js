@@ -5,6 +5,7 @@ export { PlacementFields, WorkerIdField } from "./components/PlacementFields";
 export { SetupChecklist } from "./components/SetupChecklist";
 export { MailTrouble, StorageFacts, StorageTrouble } from "./components/Upkeep";
 export { UrgentReach } from "./components/UrgentReach";
+export { UserCard, UserTable } from "./components/UserRows";
 export { UserSheet } from "./components/UserSheet";
 export { useInviteMany, useInviteOne, useUsers } from "./hooks/useUsers";
 export { addressesIn } from "./lib/addresses";

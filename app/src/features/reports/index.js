@@ -1,4 +1,4 @@
-export { ReportCard } from "./components/ReportCard";
+export { ReportAge, ReportCard } from "./components/ReportCard";
 export { ReportFlags, ReportStatusChip, riskTone } from "./components/ReportFlags";
 export {
   cacheSentReport,
@@ -15,6 +15,7 @@ export {
   useReportStep,
   useSimilarCount,
   useSimilarReports,
+  useStepOnChosen,
 } from "./hooks/useReport";
 export { useReportCounts, useReports } from "./hooks/useReports";
 export { areaOptions, optionsOf, severityOptions } from "./lib/options";

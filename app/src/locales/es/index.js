@@ -5,6 +5,7 @@ import analytics from "./analytics.json";
 import board from "./board.json";
 import common from "./common.json";
 import consent from "./consent.json";
+import duty from "./duty.json";
 import enrolment from "./enrolment.json";
 import forms from "./forms.json";
 import guests from "./guests.json";
@@ -29,6 +30,7 @@ export default {
   board,
   common,
   consent,
+  duty,
   enrolment,
   forms,
   guests,

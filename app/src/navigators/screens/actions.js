@@ -5,7 +5,12 @@ import SpotFixScreen from "../../screens/actions/SpotFixScreen";
 
 export default {
   screens: [
-    { name: "Actions", path: "actions", component: ActionsScreen },
+    {
+      name: "Actions",
+      path: "actions",
+      component: ActionsScreen,
+      side: { label: "duty:side.actions", icon: "construct", order: 2.5, params: { view: "all" } },
+    },
     {
       name: "ActionDetail",
       path: "actions/:id",

@@ -3,7 +3,13 @@ const needs = "manageOrganisation";
 export default {
   screens: [
     { name: "AdminSetup", path: "admin", needs, parent: () => "settings" },
-    { name: "Users", path: "admin/users", needs, parent: () => "admin" },
+    {
+      name: "Users",
+      path: "admin/users",
+      needs,
+      parent: () => "admin",
+      side: { label: "duty:side.users", icon: "people", order: 3.5 },
+    },
     { name: "Invite", path: "admin/invite", needs, parent: () => "admin/users" },
     { name: "Payroll", path: "admin/payroll", needs, parent: () => "admin" },
     { name: "Slips", path: "admin/slips", needs, parent: () => "admin" },

@@ -17,6 +17,7 @@ export default {
         useBadge: useNewReportCount,
       },
     },
+    { name: "Covers", path: "covers", needs: "triage", parent: () => "settings" },
     {
       name: "ReportDetail",
       path: "reports/:id",

@@ -19,7 +19,7 @@ import { SupportSection } from "../../features/support";
 import { useMe } from "../../hooks/useMe";
 import { useSession } from "../../hooks/useSession";
 
-const WORK_SCREENS = ["AdminSetup", "Actions", "Training", "Schedules", "ResponseTimes"];
+const WORK_SCREENS = ["AdminSetup", "Actions", "Training", "Covers", "Schedules", "ResponseTimes"];
 
 export default function SettingsScreen({ navigation }) {
   const { t, i18n } = useTranslation("account");

@@ -107,7 +107,7 @@ function UnsavedNote({ kept: [note, keepNote] }) {
   );
 }
 
-function Action({ action, kept, navigation, onRefresh }) {
+function Action({ action, kept, navigation, onRefresh, onLeave }) {
   const { t } = useTranslation("actions");
   const { org } = useMe();
   useMarkSeen({ reportId: action.reportId, actionId: action.id });
@@ -124,7 +124,7 @@ function Action({ action, kept, navigation, onRefresh }) {
       await change({ status: "done", doneNote });
       keepNote("");
       toast.success(t("detail.finished"));
-      navigation.goBack();
+      onLeave();
     },
   });
   const edit = () => navigation.navigate("ActionEditor", { actionId: action.id });
@@ -178,7 +178,8 @@ function Action({ action, kept, navigation, onRefresh }) {
   );
 }
 
-function ActionOrNote({ id, navigation }) {
+/** One action, as a screen or beside the list. `onLeave` is called once it is done. */
+export function ActionView({ id, navigation, onLeave }) {
   const { t } = useTranslation("actions");
   const query = useAction(id);
   const kept = useKeptText(`${id}:done`);
@@ -189,12 +190,12 @@ function ActionOrNote({ id, navigation }) {
       query={query}
       aside={withdrawn && <UnsavedNote kept={kept} />}
     >
-      {(action) => <Action {...{ action, kept, navigation }} onRefresh={query.refetch} />}
+      {(action) => <Action {...{ action, kept, navigation, onLeave }} onRefresh={query.refetch} />}
     </WhenLoaded>
   );
 }
 
 export default function ActionDetailScreen({ route, navigation }) {
   const { id } = route.params;
-  return <ActionOrNote key={id} id={id} navigation={navigation} />;
+  return <ActionView key={id} id={id} navigation={navigation} onLeave={navigation.goBack} />;
 }

@@ -1,8 +1,11 @@
 import { can } from "@osr/domain/access";
 import { useTranslation } from "react-i18next";
-import { ChoiceChips, IconButton, PagedList, Screen, Segments } from "../../components";
-import { ActionCard, useActionCounts, useActions } from "../../features/actions";
+import { ChoiceChips, IconButton, PagedList, Panes, Screen, Segments } from "../../components";
+import { ActionCard, ActionTable, useActionCounts, useActions } from "../../features/actions";
 import { useMe } from "../../hooks/useMe";
+import { useOpenRecord } from "../../hooks/useOpenRecord";
+import { useWide } from "../../hooks/useWide";
+import { ActionView } from "./ActionDetailScreen";
 
 const SCOPES = { mine: { mine: true }, all: { handled: true } };
 const FILTERS = {
@@ -23,31 +26,31 @@ export default function ActionsScreen({ route, navigation }) {
   );
   const filter = offered.find((name) => name === route.params?.filter) ?? "open";
   const query = useActions({ ...SCOPES[view], ...FILTERS[filter] });
+  const wide = useWide();
+  const { openId, open, close } = useOpenRecord("action", "ActionDetail");
 
-  const header = (
-    <>
-      {handler && (
-        <Segments
-          label={t("list.whose")}
-          options={Object.keys(SCOPES).map((value) => ({
-            value,
-            label: t(`list.${value}`),
-            count: counts?.[value].open,
-          }))}
-          value={view}
-          onChange={(value) => navigation.setParams({ view: value })}
-        />
-      )}
-      <ChoiceChips
-        label={t("list.which")}
-        options={offered.map((value) => ({
-          value,
-          label: `${t(`filter.${value}`)} ${counts?.[view][value] || ""}`.trim(),
-        }))}
-        value={filter}
-        onChange={(value) => navigation.setParams({ filter: value })}
-      />
-    </>
+  const whose = handler && (
+    <Segments
+      label={t("list.whose")}
+      options={Object.keys(SCOPES).map((value) => ({
+        value,
+        label: t(`list.${value}`),
+        count: counts?.[value].open,
+      }))}
+      value={view}
+      onChange={(value) => navigation.setParams({ view: value })}
+    />
+  );
+  const which = (
+    <ChoiceChips
+      label={t("list.which")}
+      options={offered.map((value) => ({
+        value,
+        label: `${t(`filter.${value}`)} ${counts?.[view][value] || ""}`.trim(),
+      }))}
+      value={filter}
+      onChange={(value) => navigation.setParams({ filter: value })}
+    />
   );
   const training = handler && (
     <IconButton
@@ -56,19 +59,38 @@ export default function ActionsScreen({ route, navigation }) {
       onPress={() => navigation.navigate("Training")}
     />
   );
+  const empty = {
+    icon: "checkmark-done",
+    tone: "green",
+    title: t(`empty.${filter}`),
+    message: t(`empty.${view}`),
+  };
+  const record = openId && (
+    <ActionView key={openId} id={openId} navigation={navigation} onLeave={close} />
+  );
   return (
-    <Screen title={t(handler ? "list.title" : "list.myTitle")} right={training} scroll={false}>
-      <PagedList
-        query={query}
-        header={header}
-        renderItem={(action) => <ActionCard action={action} />}
-        empty={{
-          icon: "checkmark-done",
-          tone: "green",
-          title: t(`empty.${filter}`),
-          message: t(`empty.${view}`),
-        }}
-      />
-    </Screen>
+    <Panes record={record} onClose={close}>
+      <Screen
+        title={t(handler ? "list.title" : "list.myTitle")}
+        right={training}
+        scroll={false}
+        maxWidth={wide ? "100%" : undefined}
+      >
+        {wide ? (
+          <ActionTable {...{ query, empty, openId }} onOpen={open} tools={[whose, which]} />
+        ) : (
+          <PagedList
+            {...{ query, empty }}
+            header={
+              <>
+                {whose}
+                {which}
+              </>
+            }
+            renderItem={(action) => <ActionCard action={action} />}
+          />
+        )}
+      </Screen>
+    </Panes>
   );
 }

@@ -1,31 +1,29 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
-  Avatar,
   Button,
-  Card,
-  Chip,
-  Icon,
-  Inline,
+  DiscardDialog,
   PagedList,
+  Panes,
   Screen,
   SearchField,
   Segments,
-  Stack,
-  Text,
 } from "../../components";
-import { MailTrouble, UserSheet, useUsers } from "../../features/admin";
+import { MailTrouble, UserCard, UserSheet, UserTable, useUsers } from "../../features/admin";
 import { useAreaNames } from "../../features/areas";
 import { useDebounced } from "../../hooks/useDebounced";
+import { useWide } from "../../hooks/useWide";
 
 const FILTERS = { all: {}, invited: { invited: true }, deactivated: { active: false } };
-const ROLE_TONES = { employee: "grey", supervisor: "blue", manager: "purple", admin: "brand" };
 
 export default function UsersScreen({ navigation, route }) {
   const { t } = useTranslation("admin");
   const [search, setSearch] = useState("");
   const [segment, setSegment] = useState(route.params?.show === "invited" ? "invited" : "all");
   const [editing, setEditing] = useState(null);
+  const [dirty, setDirty] = useState(false);
+  const [next, setNext] = useState(null);
+  const wide = useWide();
   const q = useDebounced(search.trim()) || undefined;
   const users = useUsers({ ...FILTERS[segment], q });
   const listed = users.data?.pages.flatMap(({ items }) => items);
@@ -36,67 +34,78 @@ export default function UsersScreen({ navigation, route }) {
     label: t(`users.show.${value}`),
   }));
 
-  return (
-    <Screen
-      title={t("link.Users.label")}
-      scroll={false}
-      footer={
-        <Button
-          grow
-          icon="person-add"
-          label={t("invite.title")}
-          onPress={() => navigation.navigate("Invite")}
-        />
-      }
-    >
-      <PagedList
-        query={users}
-        header={
-          <>
-            <MailTrouble />
-            <SearchField
-              label={t("users.search")}
-              maxLength={100}
-              value={search}
-              onChange={setSearch}
-            />
-            <Segments
-              label={t("users.filter")}
-              options={segments}
-              value={segment}
-              onChange={setSegment}
-            />
-          </>
-        }
-        renderItem={(user) => (
-          <UserCard user={user} areas={areaNames(user.areaIds)} onPress={() => setEditing(user)} />
-        )}
-        empty={{ icon: "people", tone: "blue", title: q ? t("common:noMatches") : t("users.none") }}
-      />
-      {edited && <UserSheet user={edited} onClose={() => setEditing(null)} />}
-    </Screen>
+  // Where it opens is settled once, so that turning a tablet keeps what is being typed.
+  const edit = (user) => {
+    setNext(null);
+    setEditing({ ...user, inPane: wide });
+  };
+  const open = (user) => (editing && dirty && user.id !== editing.id ? setNext(user) : edit(user));
+  const close = useCallback(() => setEditing(null), []);
+  const sheet = edited && (
+    <UserSheet
+      key={edited.id}
+      user={edited}
+      inPane={editing.inPane}
+      onDirty={setDirty}
+      onClose={close}
+    />
   );
-}
 
-function UserCard({ user, areas, onPress }) {
-  const { t } = useTranslation("admin");
+  const searchField = (
+    <SearchField label={t("users.search")} maxLength={100} value={search} onChange={setSearch} />
+  );
+  const which = (
+    <Segments label={t("users.filter")} options={segments} value={segment} onChange={setSegment} />
+  );
+  const invite = (
+    <Button
+      grow={!wide}
+      icon="person-add"
+      label={t("invite.title")}
+      onPress={() => navigation.navigate("Invite")}
+    />
+  );
+  const empty = {
+    icon: "people",
+    tone: "blue",
+    title: q ? t("common:noMatches") : t("users.none"),
+  };
   return (
-    <Card onPress={onPress}>
-      <Inline gap={12}>
-        <Avatar name={user.active ? user.displayName : null} size={44} />
-        <Stack grow gap={2}>
-          <Text variant="strong">{user.displayName}</Text>
-          <Text variant="caption" color="muted">
-            {[user.email, user.workerId, ...areas].filter(Boolean).join(" · ")}
-          </Text>
-          <Inline wrap gap={6} style={{ marginTop: 4 }}>
-            <Chip tone={ROLE_TONES[user.role]} label={t(`domain:role.${user.role}`)} />
-            {user.invited && <Chip tone="amber" label={t("users.invited")} />}
-            {!user.active && <Chip tone="red" label={t("users.deactivated")} />}
-          </Inline>
-        </Stack>
-        <Icon name="chevron-forward" size={18} color="muted" />
-      </Inline>
-    </Card>
+    <Panes record={editing?.inPane && sheet} onClose={close}>
+      <Screen
+        title={t("link.Users.label")}
+        scroll={false}
+        footer={!wide && invite}
+        maxWidth={wide ? "100%" : undefined}
+      >
+        {wide ? (
+          <UserTable
+            query={users}
+            empty={empty}
+            tools={[searchField, which, invite]}
+            notes={<MailTrouble />}
+            openId={editing?.id}
+            onOpen={open}
+          />
+        ) : (
+          <PagedList
+            query={users}
+            empty={empty}
+            header={
+              <>
+                <MailTrouble />
+                {searchField}
+                {which}
+              </>
+            }
+            renderItem={(user) => (
+              <UserCard user={user} areas={areaNames(user.areaIds)} onPress={() => open(user)} />
+            )}
+          />
+        )}
+        {!editing?.inPane && sheet}
+        {next && <DiscardDialog onStay={() => setNext(null)} onDiscard={() => edit(next)} />}
+      </Screen>
+    </Panes>
   );
 }

@@ -7,7 +7,7 @@ import { useMe } from "../../../hooks/useMe";
 import { dueText, placeText } from "../lib/wording";
 import { StateChip, StateTile } from "./ActionState";
 
-function whenText(t, action, timezone) {
+export function whenText(t, action, timezone) {
   if (action.status === "open") return dueText(t, action.dueDate, timezone);
   if (action.status === "cancelled") return null;
   return action.onTheSpot && !action.noFix ? t("spot.title") : formatDay(action.doneAt);

@@ -5,6 +5,8 @@ import { useMe } from "../../../hooks/useMe";
 import { useAreas } from "../../areas";
 import { usePeopleSearch } from "../hooks/usePeopleSearch";
 
+export const NOBODY = { id: null };
+
 function usePeopleOptions(first, among) {
   const { t } = useTranslation("actions");
   const { user } = useMe();
@@ -33,8 +35,8 @@ function usePeopleOptions(first, among) {
   };
 }
 
-/** `value` is `{ id, displayName }`, with a null id for someone who has left. */
-export function OwnerField({ value, onChange, areaId, ...field }) {
+/** `value` is `{ id, displayName }`, with a null id for someone who has left. `without` lists ids not to offer. */
+export function OwnerField({ value, onChange, areaId, without = [], ...field }) {
   const { t } = useTranslation("actions");
   const { user } = useMe();
   const people = usePeopleOptions(value.id ? [user, value] : [user], { areaId });
@@ -44,6 +46,7 @@ export function OwnerField({ value, onChange, areaId, ...field }) {
       label={t("owner")}
       {...field}
       {...people.field}
+      options={people.field.options.filter((option) => !without.includes(option.value))}
       value={value.id}
       valueLabel={value.displayName}
       onChange={(id) => onChange(people.personOf(id))}

@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useForChosen } from "../../../hooks/useChoice";
 import { addAction, addNoFix, addSpotFix, changeAction, fetchAction } from "../api/actions";
 import { useFollowUpStep } from "./useFollowUpStep";
 
@@ -40,3 +41,6 @@ export const useAddNoFix = (reportId) =>
   useFollowUpStep((body, clientId) => addNoFix(reportId, { ...body, clientId }), actionKey);
 
 export const useChangeAction = (id) => useFollowUpStep((body) => changeAction(id, body), actionKey);
+
+export const useGiveChosen = (choice) =>
+  useForChosen(choice, ({ id }, ownerId) => changeAction(id, { ownerId }), ["actions", "reports"]);

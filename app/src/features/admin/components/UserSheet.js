@@ -1,14 +1,16 @@
 import { userChange } from "@osr/domain/accounts";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Dialog, FormSheet, Inline, TextField, toast } from "../../../components";
 import { useForm } from "../../../hooks/useForm";
 import { useMe } from "../../../hooks/useMe";
+import { HandoverButton, HeirField, useHandover } from "../../duty";
 import { SlipSheet, useIssueCode } from "../../enrolment";
 import { useChangeUser, useResendInvitation, useWithdrawInvitation } from "../hooks/useUsers";
 import { PlacementFields, WorkerIdField } from "./PlacementFields";
 
-export function UserSheet({ user, onClose }) {
+/** `onDirty` is told whether there are unsaved changes, since beside a table nothing covers the list. */
+export function UserSheet({ user, inPane, onDirty, onClose }) {
   const { t } = useTranslation("admin");
   const { displayName, role, areaIds } = user;
   const change = useChangeUser();
@@ -24,9 +26,10 @@ export function UserSheet({ user, onClose }) {
     }),
     onSubmit: (changes) => save(changes).then(onClose),
   });
+  useEffect(() => onDirty(form.dirty), [onDirty, form.dirty]);
   if (slip) return <SlipSheet slip={slip} onClose={onClose} />;
   return (
-    <FormSheet title={user.email ?? displayName} form={form} onClose={onClose}>
+    <FormSheet title={user.email ?? displayName} {...{ form, inPane, onClose }}>
       <TextField label={t("users.name")} {...form.field("displayName")} />
       <WorkerIdField {...form.field("workerId")} />
       <PlacementFields form={form} />
@@ -45,11 +48,16 @@ function AccessButtons({ user, form, save, onDone, onSlip }) {
   const withdraw = useWithdrawInvitation();
   const issueCode = useIssueCode();
   const [askingCode, setAskingCode] = useState(false);
+  const handover = useHandover(user);
   const named = { name: user.displayName };
 
   const steps = {
     reactivate: (changes) => save({ ...changes, active: true }),
-    deactivate: (changes) => save({ ...changes, active: false }),
+    async deactivate(changes) {
+      // Deactivating leaves their reports with nobody, so the handover comes first.
+      await handover.giveTo(handover.heir);
+      await save({ ...changes, active: false });
+    },
     withdraw: () => withdraw.mutateAsync(user.id),
     async resend(changes) {
       if (form.dirty) await save(changes);
@@ -85,6 +93,7 @@ function AccessButtons({ user, form, save, onDone, onSlip }) {
       {user.active &&
         !user.emailConfirmed &&
         button("code", { onPress: () => setAskingCode(true) })}
+      <HandoverButton handover={handover} />
       {user.active &&
         button(removing, { variant: "plainDanger", onPress: () => setRemoval(removing) })}
       <Dialog
@@ -109,7 +118,9 @@ function AccessButtons({ user, form, save, onDone, onSlip }) {
           busy={form.busy}
           onConfirm={() => take(removal)}
           onClose={() => setRemoval(null)}
-        />
+        >
+          {removal === "deactivate" && <HeirField handover={handover} />}
+        </Dialog>
       )}
     </Inline>
   );

@@ -34,8 +34,11 @@ export function Overview({ overview, onOpen, onChooseDates }) {
   const patterns = patternsOf(overview);
   const empty = overview.total === 0;
   const stillOwed = overview.openActions > 0 ? [headlines.overdue] : [];
-  // A phone shows three figures above the patterns, so that both fit its first screen.
-  const leading = useWide() ? figures.length : 3;
+  // A phone's first screen holds three figures, the first pattern and the trend.
+  const wide = useWide();
+  const leading = wide ? figures.length : 3;
+  const sections = sectionsOf(overview);
+  const trend = !wide && sections.find(({ id }) => id === "trend");
   if (readingReach(useMe().user).areaIds?.length === 0) {
     const words = { title: t("triage:empty.noAreas"), message: t("triage:empty.noAreasHint") };
     return <EmptyState icon="location" {...words} />;
@@ -44,6 +47,7 @@ export function Overview({ overview, onOpen, onChooseDates }) {
     <>
       <Figures figures={empty ? stillOwed : figures.slice(0, leading)} onOpen={onOpen} />
       {(!empty || patterns.length > 0) && <Patterns patterns={patterns} onOpen={onOpen} />}
+      {trend && <Charts charts={trend.charts} onOpen={onOpen} />}
       {empty ? (
         <Card>
           <EmptyState
@@ -57,19 +61,27 @@ export function Overview({ overview, onOpen, onChooseDates }) {
         <Figures figures={figures.slice(leading)} onOpen={onOpen} />
       )}
       <Meanings overview={overview} figures={figures} />
-      {sectionsOf(overview).map(({ id, title, charts }) => (
-        <Section key={id} title={title}>
-          <Inline wrap gap={12} align="stretch">
-            {charts.map((chart) => {
-              const Chart = CHARTS[chart.type];
-              // Two rows of two look better than three and one.
-              const size = charts.length === 4 ? "half" : undefined;
-              return <Chart key={chart.id} {...{ chart, size, onOpen }} />;
-            })}
-          </Inline>
-        </Section>
-      ))}
+      {sections
+        .filter((section) => section !== trend)
+        .map(({ id, title, charts }) => (
+          <Section key={id} title={title}>
+            <Charts {...{ charts, onOpen }} />
+          </Section>
+        ))}
     </>
+  );
+}
+
+function Charts({ charts, onOpen }) {
+  return (
+    <Inline wrap gap={12} align="stretch">
+      {charts.map((chart) => {
+        const Chart = CHARTS[chart.type];
+        // Two rows of two look better than three and one.
+        const size = charts.length === 4 ? "half" : undefined;
+        return <Chart key={chart.id} {...{ chart, size, onOpen }} />;
+      })}
+    </Inline>
   );
 }
 

@@ -1,12 +1,13 @@
 import { StyleSheet } from "react-native";
 import { Banner, Card, Inline, Row, Stack } from "../../../components";
+import { useWide } from "../../../hooks/useWide";
 import { say } from "../lib/words";
 import { useShortList } from "./ChartCard";
 
 const FEW_PATTERNS = 4;
 
 export function Patterns({ patterns, onOpen }) {
-  const [shown, showAll] = useShortList(patterns, FEW_PATTERNS);
+  const [shown, showAll] = useShortList(patterns, useWide() ? FEW_PATTERNS : 1);
   if (patterns.length === 0) {
     return <Banner tone="grey" icon="pulse" message={say("noPatterns")} />;
   }

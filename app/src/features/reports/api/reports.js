@@ -32,6 +32,7 @@ const STEP_CALLS = {
   confirm: ["post", "/confirmation"],
   duplicate: ["post", "/duplicate"],
   link_repeat: ["post", "/repeat"],
+  change_handler: ["put", "/handler"],
   correct: ["patch", ""],
   assess_risk: ["put", "/risk"],
   assess_remaining_risk: ["put", "/remaining-risk"],

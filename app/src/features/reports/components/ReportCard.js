@@ -19,23 +19,22 @@ function Waited({ since }) {
   return formatElapsed(since);
 }
 
+/** How long an open report has waited, or else the day on which it was sent. */
+export const ReportAge = ({ report: { status, submittedAt } }) =>
+  OPEN_STATUSES.includes(status) ? <Waited since={submittedAt} /> : formatDay(submittedAt);
+
 /**
  * A row of GET /reports. `onPress` gets the report, so that one function can serve a whole list,
  * and so does `Extra`, a component that adds a chip.
  */
-export const ReportCard = memo(function ReportCard({ report, onPress, selected, Extra }) {
+export const ReportCard = memo(function ReportCard({ report, onPress, Extra }) {
   const { t } = useTranslation("triage");
-  const { number, category, status, submittedAt } = report;
+  const { number, category, status } = report;
   const kind = kindLabel(t, report);
   const form = report.summary !== report.formTitle && formText(report);
   const unanswered = report.dangerNow && status === "submitted";
   return (
-    <Card
-      onPress={() => onPress(report)}
-      tone={selected ? "brand" : unanswered ? "red" : undefined}
-      filled={selected}
-      aria-current={selected || undefined}
-    >
+    <Card onPress={() => onPress(report)} tone={unanswered ? "red" : undefined}>
       <Inline gap={10}>
         <CategoryTile category={category} />
         <View style={styles.grow}>
@@ -60,7 +59,7 @@ export const ReportCard = memo(function ReportCard({ report, onPress, selected, 
           {Extra && <Extra report={report} />}
         </Inline>
         <Text variant="caption" color="muted" style={styles.time}>
-          {OPEN_STATUSES.includes(status) ? <Waited since={submittedAt} /> : formatDay(submittedAt)}
+          <ReportAge report={report} />
         </Text>
       </Inline>
     </Card>

@@ -1,6 +1,7 @@
 import { stampOf } from "@osr/domain/live";
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
+import { useForChosen } from "../../../hooks/useChoice";
 import { useMe } from "../../../hooks/useMe";
 import { useWrite } from "../../../hooks/useWrite";
 import { addComment, fetchReport, fetchSimilar, sendStep } from "../api/reports";
@@ -48,6 +49,12 @@ export function useReportStep(id, name) {
     },
   });
 }
+
+/** Takes a step on each chosen report, with the body that `bodyOf(report, input)` gives. */
+export const useStepOnChosen = (choice, name, bodyOf) =>
+  useForChosen(choice, (report, input) => sendStep(report.id, name, bodyOf(report, input)), [
+    "reports",
+  ]);
 
 export function useAddComment(id) {
   const client = useQueryClient();

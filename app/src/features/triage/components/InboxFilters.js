@@ -17,6 +17,7 @@ import {
 } from "../../../components";
 import { useMe } from "../../../hooks/useMe";
 import { useAreas } from "../../areas";
+import { useTemplates } from "../../forms";
 import { areaOptions, optionsOf, severityOptions } from "../../reports";
 
 const ANY = "";
@@ -26,7 +27,10 @@ function useFilterOptions() {
   const handled = handlingReach(useMe().user).areaIds;
   const areas = (useAreas().data ?? []).filter(({ id }) => handled?.includes(id) ?? true);
   const noArea = handled ? [] : [{ value: NO_AREA, label: t("domain:noArea") }];
+  const forms = useTemplates({ withRetired: true }).data ?? [];
   return {
+    handler: ["me", "nobody"].map((value) => ({ value, label: t(`duty:filter.${value}`) })),
+    templateId: forms.map(({ id, title }) => ({ value: id, label: title })),
     areaId: [...noArea, ...areaOptions(areas)],
     category: optionsOf(t, "category", CATEGORIES),
     status: optionsOf(t, "status", SENT_STATUSES),
@@ -53,7 +57,11 @@ export function FilterSheet({ inbox, onClose }) {
   );
   return (
     <Sheet title={t("filter.title")} footer={footer} onClose={onClose}>
+      <Field label={t("filter.handler")}>
+        <ChoiceChips {...filter("handler")} />
+      </Field>
       <SelectField {...filter("areaId")} />
+      <SelectField {...filter("templateId")} />
       <SwitchRow
         flush
         label={t("filter.overdue")}

@@ -5,11 +5,14 @@ import { useWindowDimensions } from "react-native";
 import { IconButton, PagedList, Screen, SearchField, Segments } from "../../../components";
 import { statusLook } from "../../../constants/appearance";
 import { useMe } from "../../../hooks/useMe";
+import { useWide } from "../../../hooks/useWide";
+import { CoveringNote } from "../../duty";
 import { BellButton } from "../../notifications";
 import { ReportCard } from "../../reports";
 import { SEGMENTS } from "../hooks/useInbox";
 import { ActiveFilters, FilterSheet } from "./InboxFilters";
-import { NewReportChips } from "./NewReportChips";
+import { InboxChips } from "./InboxChips";
+import { InboxTable } from "./InboxTable";
 
 const LONGEST_SEARCH = 200;
 const AROUND_WORDS = 128;
@@ -47,6 +50,7 @@ function useSegments(inbox) {
 export function InboxList({ inbox, openId, onOpen }) {
   const { t } = useTranslation("triage");
   const { user } = useMe();
+  const wide = useWide();
   const [filtering, setFiltering] = useState(false);
   const segments = useSegments(inbox);
   const filterButton = (
@@ -57,38 +61,54 @@ export function InboxList({ inbox, openId, onOpen }) {
       onPress={() => setFiltering(true)}
     />
   );
-  const header = (
+  const search = (
+    <SearchField
+      label={t("inbox.search")}
+      maxLength={LONGEST_SEARCH}
+      value={inbox.search}
+      onChange={inbox.setSearch}
+    />
+  );
+  const statuses = (
+    <Segments
+      label={t("filter.status")}
+      options={segments}
+      value={inbox.segment}
+      onChange={inbox.setSegment}
+    />
+  );
+  const notes = (
     <>
-      <SearchField
-        label={t("inbox.search")}
-        maxLength={LONGEST_SEARCH}
-        value={inbox.search}
-        onChange={inbox.setSearch}
-      />
-      <Segments
-        label={t("filter.status")}
-        options={segments}
-        value={inbox.segment}
-        onChange={inbox.setSegment}
-      />
       <ActiveFilters inbox={inbox} />
+      {user.coveredAreaIds && <CoveringNote />}
     </>
   );
+  const list = { query: inbox.list, empty: emptyState(t, inbox, user) };
   return (
-    <Screen title={t("inbox.title")} left={<BellButton />} right={filterButton} scroll={false}>
-      <PagedList
-        query={inbox.list}
-        header={header}
-        empty={emptyState(t, inbox, user)}
-        renderItem={(report) => (
-          <ReportCard
-            report={report}
-            onPress={onOpen}
-            selected={report.id === openId}
-            Extra={NewReportChips}
-          />
-        )}
-      />
+    <Screen
+      title={t("inbox.title")}
+      left={<BellButton />}
+      right={filterButton}
+      scroll={false}
+      maxWidth={wide ? "100%" : undefined}
+    >
+      {wide ? (
+        <InboxTable {...list} {...{ openId, onOpen, notes }} tools={[search, statuses]} />
+      ) : (
+        <PagedList
+          {...list}
+          header={
+            <>
+              {search}
+              {statuses}
+              {notes}
+            </>
+          }
+          renderItem={(report) => (
+            <ReportCard report={report} onPress={onOpen} Extra={InboxChips} />
+          )}
+        />
+      )}
       {filtering && <FilterSheet inbox={inbox} onClose={() => setFiltering(false)} />}
     </Screen>
   );

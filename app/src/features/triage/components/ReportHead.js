@@ -13,7 +13,7 @@ import {
   ReportFlags,
   ReportStatusChip,
 } from "../../reports";
-import { LateChip } from "./NewReportChips";
+import { LateChip } from "./InboxChips";
 
 export function ReportHead({ report }) {
   const { t } = useTranslation("triage");

@@ -4,6 +4,7 @@ import { IconButton, QueryState, Screen } from "../../../components";
 import { ActionSection } from "../../actions";
 import { PhotoAgreement, ReportOnBoard } from "../../board";
 import { SensitiveAnswers } from "../../consent";
+import { HandlerRow } from "../../duty";
 import { AnswerList, DangerNotice } from "../../forms";
 import { useMarkSeen } from "../../notifications";
 import { useReport } from "../../reports";
@@ -71,6 +72,7 @@ export function ReportView({ id, onOpen, onLeave, inPane, atComments }) {
             <ReportHead report={report} />
             <PassOnBanner report={report} steps={steps} />
             <WaitingBanner report={report} />
+            <HandlerRow report={report} />
             <SecondLookBanner report={report} steps={steps} />
             {report.sensitive && <SensitiveAnswers report={report} />}
             {saysMoreThanHead(report) && <AnswerList report={report} />}

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { Banner } from "../../../components";
 import { statusLook } from "../../../constants/appearance";
 import { formatDay } from "../../../helpers/dates";
+import { useMe } from "../../../hooks/useMe";
 import { useUnsupervised } from "../../areas";
 import { wordingOf } from "../lib/outcome";
 
@@ -81,8 +82,13 @@ const WORDING = { resolved: whileResolved, closed: whenEnded, rejected: whenEnde
 export function WaitingBanner({ report }) {
   const { t } = useTranslation("triage");
   const toManagers = useUnsupervised(report.areaId) || !report.areaName || report.managementOnly;
-  const who = report.handled ? "you" : toManagers ? "manager" : "supervisor";
-  const handler = t(`waiting.${who}`, { area: report.areaName });
+  const { user } = useMe();
+  const inCharge = report.handled ? "you" : toManagers ? "manager" : "supervisor";
+  const who = report.handler && report.handler.id !== user.id ? "owners" : inCharge;
+  const handler = t(`waiting.${who}`, {
+    area: report.areaName,
+    names: report.handler?.displayName,
+  });
   const words = (WORDING[report.status] ?? whileOpen)(t, report, handler);
   return <Banner tone={statusLook[report.status].tone} icon="hourglass" {...words} />;
 }

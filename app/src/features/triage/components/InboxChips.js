@@ -45,11 +45,11 @@ export function LateChip({ report }) {
   );
 }
 
-/** What the Inbox adds to a new report's card. */
-export const NewReportChips = ({ report }) =>
-  report.status === "submitted" && (
-    <>
-      <LateChip report={report} />
-      <Echo id={report.id} topic={report.topic} />
-    </>
-  );
+/** What the Inbox adds to a report's card. */
+export const InboxChips = ({ report }) => (
+  <>
+    {report.status === "submitted" && <LateChip report={report} />}
+    {report.status === "submitted" && <Echo id={report.id} topic={report.topic} />}
+    {report.handler && <Chip icon="person" label={report.handler.displayName} />}
+  </>
+);
