@@ -1,4 +1,5 @@
 import { STARTERS } from "@osr/domain/forms";
+import { addChecklist } from "../server/test/checklists/support.js";
 import { doubleTextSize, expectLegible, SMALL_PHONE } from "./support/legible.js";
 import { expect, expectAccessible, test } from "./support/test.js";
 import { VISITS } from "./support/visits.js";
@@ -40,7 +41,9 @@ async function furnish(plant) {
     date: PAST,
     reportIds: [(await send("Trabajo en alturas", { template })).id],
   });
+  const check = await (await addChecklist(plant)).check(employee, { brakes: false });
   return {
+    check: check.id,
     report: report.id,
     action: action.id,
     course: course.id,

@@ -119,13 +119,15 @@ test("a report queued offline clears its reminder", async ({ server, page, signI
   await expect.poll(() => dueOnHome(plant.employee)).toEqual([]);
 });
 
-test("no answer is guessed to be good, and a check that finds nothing can answer its reminder", async ({
+test("on a form that is no checklist, no answer is guessed to be good", async ({
   server,
   page,
   signIn,
 }) => {
   const plant = await openHome({ server, page, signIn });
-  const { id } = await addStarter(plant, "weekly_check");
+  const { id, ...form } = await addStarter(plant, "weekly_check");
+  const questions = form.questions.map((question) => ({ ...question, passValues: null }));
+  await plant.admin.put(`/templates/${id}`, { ...form, questions });
   await plant.manager.delete(`/schedules/${plant.schedule.id}`);
   await plant.manager.post("/schedules", { ...plant.fridays, templateId: id });
   await travel({ server, page }, march(5));

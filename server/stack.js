@@ -12,7 +12,7 @@ const STACK = [
   ["duty"],
   ["sign-in", "triage", "training", "analytics"],
   ["photos", "digest", "integrity"],
-  ["actions"],
+  ["actions", "checklists"],
   ["workflow"],
   ["reminders", "board"],
   ["notifications"],

@@ -33,6 +33,7 @@ const LATE_FEATURES = [
   "privacy",
   "formEditor",
   "analytics",
+  "checks",
   "enrolment",
   "admin",
 ];

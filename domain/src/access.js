@@ -176,6 +176,8 @@ const VERBS = {
     addPhoto: sentReport,
     takePart: (user, report) => wroteReport(user, report) || handlesReport(user, report),
   },
+  // A check carries the fields that the rule reads of a report.
+  check: { read: seesReport, addPhoto: sentReport },
   action: { read: seesAction, work: worksOn },
   course: { read: seesCourse, work: worksOnCourse, handle: handlesCourse },
   // A photo carries the `ownerId` of the action that it shows, if it shows one.

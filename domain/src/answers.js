@@ -35,7 +35,7 @@ export function checkAnswers(questions, values, isArea) {
     if (blank && !question.required) continue;
     const found =
       blank || !kind.fits(value, question, isArea)
-        ? problem(`answer_${question.kind}`)
+        ? problem(`answer_${question.format ?? question.kind}`)
         : kind.problemWith(value, question);
     if (found) problems[question.id] = found;
     else answers.push({ questionId: question.id, value });

@@ -1,6 +1,12 @@
 import { OPTION_LIMITS } from "./forms.js";
 import { MEANINGS, QUESTION_KINDS } from "./model.js";
-import { kindOf, possibleAnswers } from "./question-kinds.js";
+import {
+  checkSettingsOf,
+  isNumberText,
+  kindOf,
+  possibleAnswers,
+  withDecimalPoint,
+} from "./question-kinds.js";
 
 /*
  * A form while it is edited. Options are `{ key, label, hint, code }` and a condition names them by
@@ -13,6 +19,16 @@ export const newOption = (key, label = "", code = null) => ({ key, label, hint: 
 const blankOptions = () =>
   Array.from({ length: OPTION_LIMITS.min }, (blank, index) => newOption(`blank ${index}`));
 
+/** Passing answers are held by key, as a condition's are, and a range as it was typed. */
+const draftSettings = (question) => ({
+  format: question.format ?? null,
+  unit: question.unit ?? "",
+  passValues: question.passValues ?? [],
+  passMin: String(question.passMin ?? ""),
+  passMax: String(question.passMax ?? ""),
+  failSeverity: question.failSeverity ?? null,
+});
+
 export const newQuestion = (id) => ({
   id,
   kind: "text",
@@ -22,6 +38,7 @@ export const newQuestion = (id) => ({
   options: blankOptions(),
   meaning: null,
   showIf: null,
+  ...draftSettings({}),
 });
 
 function draftQuestion(question) {
@@ -31,7 +48,11 @@ function draftQuestion(question) {
     hint: question.optionHints[index] ?? "",
   }));
   const common = { id, kind, label, help: help ?? "", required, meaning, showIf };
-  return { ...common, options: kindOf(question).hasOptions ? options : blankOptions() };
+  return {
+    ...common,
+    ...draftSettings(question),
+    options: kindOf(question).hasOptions ? options : blankOptions(),
+  };
 }
 
 export const toDraft = (template) => ({
@@ -60,10 +81,28 @@ function conditionInput({ questionId, values }, questions) {
   return { questionId, values: held.map(({ answer }) => answer) };
 }
 
+/** What is no number stays text, for `templateInput` to refuse. */
+function boundInput(typed) {
+  const cleaned = withDecimalPoint(typed);
+  return isNumberText(cleaned) ? Number(cleaned) : cleaned || null;
+}
+
+/** What a draft question says of format and passing, as it is sent. */
+export function settingsInput(question) {
+  const passing = triggersOf(question).filter(({ key }) => question.passValues.includes(key));
+  return checkSettingsOf({
+    ...question,
+    passValues: passing.length > 0 ? passing.map(({ answer }) => answer) : null,
+    passMin: boundInput(question.passMin),
+    passMax: boundInput(question.passMax),
+  });
+}
+
 function questionInput(question, index, questions) {
   const options = kindOf(question).hasOptions ? question.options : [];
   return {
     ...question,
+    ...settingsInput(question),
     meaning: meaningOf(question),
     options: options.map(({ label }) => label),
     optionCodes: options.map(({ code }) => (codesOf(question).includes(code) ? code : null)),

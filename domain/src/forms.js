@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { addProblem, id, pageQuery, problem, text } from "./fields.js";
-import { CATEGORIES, LANGUAGES, LIMITS, MEANINGS, QUESTION_KINDS } from "./model.js";
-import { kindOf, possibleAnswers } from "./question-kinds.js";
+import { CATEGORIES, LANGUAGES, LIMITS, MEANINGS, QUESTION_KINDS, SEVERITIES } from "./model.js";
+import { checkSettingsOf, kindOf, possibleAnswers, TEXT_FORMATS } from "./question-kinds.js";
 import { fold } from "./text.js";
 
 export const OPTION_LIMITS = { min: 2, max: 50 };
@@ -14,6 +14,7 @@ export const STARTERS = [
   "idea",
   "health",
   "weekly_check",
+  "equipment_check",
 ];
 
 /** The group in locales/ that words each meaning's codes. */
@@ -44,6 +45,12 @@ const question = z.object({
   optionHints: z.array(z.string().nullable()),
   meaning: meaning.nullable(),
   showIf: z.object({ questionId: id, values: z.array(answerValue) }).nullable(),
+  format: z.enum(TEXT_FORMATS).nullable().default(null),
+  unit: z.string().nullable().default(null),
+  passValues: z.array(answerValue).nullable().default(null),
+  passMin: z.number().nullable().default(null),
+  passMax: z.number().nullable().default(null),
+  failSeverity: z.literal(SEVERITIES).nullable().default(null),
 });
 
 export const template = z.object({
@@ -84,6 +91,19 @@ function* conditionProblems({ questionId, values }, earlier) {
   }
 }
 
+function* passingProblems(asked) {
+  const kept = checkSettingsOf(asked);
+  for (const name of ["format", "passValues", "passMin", "passMax"]) {
+    if (asked[name] != null && kept[name] === null) yield [[name], problem("pass_kind")];
+  }
+  if (kept.passValues?.some((value) => !possibleAnswers(asked).includes(value))) {
+    yield [["passValues"], problem("pass_answers")];
+  }
+  if ((kept.passMin ?? -Infinity) > (kept.passMax ?? Infinity)) {
+    yield [["passMax"], problem("pass_range")];
+  }
+}
+
 function* questionProblems(asked, earlier) {
   const repeats = (field) => asked[field] && earlier.some((other) => other[field] === asked[field]);
   if (repeats("id")) yield [["id"], problem("invalid")];
@@ -95,10 +115,20 @@ function* questionProblems(asked, earlier) {
   }
   if (repeats("meaning")) yield [["meaning"], problem("repeated_meaning")];
   if (kindOf(asked).hasOptions) yield* optionProblems(asked);
+  yield* passingProblems(asked);
   if (asked.showIf) yield* conditionProblems(asked.showIf, earlier);
 }
 
 const perOption = (item) => z.array(item).max(OPTION_LIMITS.max, { abort: true }).nullish();
+
+const givenAnswers = z
+  .array(z.union([z.string().trim(), z.number(), z.boolean()]))
+  .max(OPTION_LIMITS.max);
+const bound = z
+  .union([z.number(), z.string()])
+  .refine((value) => typeof value === "number", { params: problem("answer_number") })
+  .nullish()
+  .describe("Of a number's passing range, itself included");
 
 const questionInput = z.object({
   id: id.nullish().describe("Kept from an earlier version, or any new UUID for `showIf` to name"),
@@ -110,12 +140,16 @@ const questionInput = z.object({
   optionCodes: perOption(z.string().nullable()),
   optionHints: perOption(text(0, 200).nullable()),
   meaning: meaning.nullish(),
-  showIf: z
-    .object({
-      questionId: id,
-      values: z.array(z.union([z.string().trim(), z.number(), z.boolean()])).max(OPTION_LIMITS.max),
-    })
-    .nullish(),
+  showIf: z.object({ questionId: id, values: givenAnswers }).nullish(),
+  format: z.enum(TEXT_FORMATS).nullish().describe("What a text question asks for"),
+  unit: text(0, 20).nullish(),
+  passValues: givenAnswers
+    .nullish()
+    .overwrite((values) => (values?.length ? values : null))
+    .describe("The answers that pass, which make the form a checklist"),
+  passMin: bound,
+  passMax: bound,
+  failSeverity: z.literal(SEVERITIES).nullish().describe("How serious a failure is"),
 });
 
 export const templateInput = z.object({

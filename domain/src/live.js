@@ -18,6 +18,7 @@ const ALSO_FOLLOWS = {
   consents: ["reports"],
   covers: ["members"],
   handlers: ["members", "covers", "areas"],
+  checks: ["reports"],
   me: [],
   members: [],
   notifications: ["actions"],

@@ -3,6 +3,7 @@ import actions from "./screens/actions";
 import admin from "./screens/admin";
 import analytics from "./screens/analytics";
 import board from "./screens/board";
+import checks from "./screens/checks";
 import forms from "./screens/forms";
 import notifications from "./screens/notifications";
 import privacy from "./screens/privacy";
@@ -26,6 +27,7 @@ const areas = [
   admin,
   analytics,
   board,
+  checks,
   forms,
   notifications,
   privacy,

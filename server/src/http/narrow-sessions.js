@@ -2,6 +2,9 @@
 
 const SENDING = ["POST /reports", "PUT /reports/:id/photos/:clientId"];
 
+const CHECKING = ["POST /checks", "PUT /checks/:id/photos/:clientId"];
+const FOR_PASSES = [...SENDING, ...CHECKING];
+
 /** Anyone who has seen a poster can be a guest, so none of these may show people or figures. */
 const FOR_GUESTS = [
   ...SENDING,
@@ -30,5 +33,5 @@ const FOR_GUESTS = [
 /** Whether the request's route is open to its kind of session. */
 export function isOpenToSession({ identity, user, method, routeOptions }) {
   if (!identity.sendsOnly && !user?.guestKey) return true;
-  return (identity.sendsOnly ? SENDING : FOR_GUESTS).includes(`${method} ${routeOptions.url}`);
+  return (identity.sendsOnly ? FOR_PASSES : FOR_GUESTS).includes(`${method} ${routeOptions.url}`);
 }

@@ -1,40 +1,14 @@
-import { may } from "@osr/domain/access";
-import { CompiledQuery } from "kysely";
 import { createBatches } from "../batches.js";
-import { dialectOf } from "../db/dialect.js";
-import { prepared } from "../db/prepared.js";
 import { notifySubmitted } from "../notifications/reports.js";
 import { fulfilReminders } from "../reminders/fulfil.js";
 import { refusalOfConsent } from "../sensitive/consent.js";
 import { answersIn, storeSealed } from "../sensitive/store.js";
-import { managementForms } from "../templates/queries.js";
-import { findTemplateVersion } from "../templates/versions.js";
-import { detailOfNew, loadDetail } from "../triage/detail.js";
 import { withAnswers } from "../triage/disclosure.js";
-import { findReport, insertEvents, insertReports } from "../reports/store.js";
+import { detailOfNew, loadDetail } from "../triage/detail.js";
+import { insertEvents, insertReports, submissionEvent } from "../reports/store.js";
 import { reportFrom } from "./submission.js";
 import { countForGuest, refusalForGuest } from "../posters/limits.js";
-import { findAuthor } from "./on-behalf.js";
-
-const LARGEST_BATCH = 64;
-
-const keyOf = ({ authorId, clientId }) => authorId + clientId;
-
-async function storedIds(db, submissions) {
-  const key = ["authorId", "clientId"];
-  const stored = new Map();
-  for (const { source, values } of dialectOf(db).rowSources("reports", key, submissions)) {
-    const text = `with sent (author, client) as (${source}) select id, "authorId", "clientId"
-      from sent cross join reports where "authorId" = author and "clientId" = client`;
-    const { rows } = await db.executeQuery(CompiledQuery.raw(text, values));
-    for (const row of rows) stored.set(keyOf(row), row.id);
-  }
-  return stored;
-}
-
-const areasOf = prepared((db, orgId) =>
-  db.selectFrom("areas").select(["id", "name", "active"]).where("orgId", "=", orgId),
-);
+import { keyOf, LARGEST_BATCH, readSubmission, settingOf, storedIds } from "./batch.js";
 
 async function refusalOf(tx, submission, outcome) {
   if (outcome instanceof Error) return outcome;
@@ -44,9 +18,8 @@ async function refusalOf(tx, submission, outcome) {
 }
 
 async function storeBatch(tx, submissions) {
-  const stored = await storedIds(tx.db, submissions);
-  const areas = new Map((await areasOf(tx.db, tx.org.id)).map((area) => [area.id, area]));
-  const today = { areas, managementForms: await managementForms(tx.db, tx.org.id), now: tx.now };
+  const stored = await storedIds(tx.db, "reports", submissions);
+  const today = await settingOf(tx);
 
   const accepted = new Map();
   const refusals = new Map();
@@ -67,18 +40,7 @@ async function storeBatch(tx, submissions) {
   for (const [index, report] of reports.entries()) {
     if (report.sensitive) await storeSealed(tx, report, fresh[index].submission);
   }
-  const events = await insertEvents(
-    tx,
-    reports.map(({ id, authorId, enteredById, submittedAt }) => ({
-      reportId: id,
-      from: "draft",
-      to: "submitted",
-      byUserId: enteredById ?? authorId,
-      asAuthor: !enteredById,
-      data: enteredById && { reason: "on_behalf" },
-      at: submittedAt,
-    })),
-  );
+  const events = await insertEvents(tx, reports.map(submissionEvent));
   if (reports.length > 0) {
     const authors = submissions.map(({ author }) => author);
     const authorOf = ({ authorId }) => authors.find(({ id }) => id === authorId);
@@ -90,7 +52,7 @@ async function storeBatch(tx, submissions) {
   const created = new Map();
   reports.forEach((report, index) => {
     stored.set(keyOf(report), report.id);
-    const areaName = areas.get(report.areaId)?.name ?? null;
+    const areaName = today.areas.get(report.areaId)?.name ?? null;
     created.set(fresh[index].submission, { report, event: events[index], areaName });
   });
   return submissions.map(
@@ -108,12 +70,8 @@ export function createSubmit(ctx) {
 
   return async function submit(viewer, body) {
     const { user } = viewer;
-    const { clientId, templateId, templateVersion, followUpOfId } = body;
-    const template = await findTemplateVersion(ctx.db, user.orgId, templateId, templateVersion);
-    const earlier = followUpOfId && (await findReport(ctx.db, followUpOfId));
-    const seesEarlier = earlier && may(user, "takePart", "report", earlier);
-    const author = await findAuthor(ctx.db, user, body.onBehalfOfId);
-    const submission = { authorId: author.id, clientId, user, author, body, template, seesEarlier };
+    const submission = await readSubmission(ctx.db, user, body);
+    const { author, template } = submission;
     const { id, report, event, areaName } = await store(user.orgId, submission);
     if (!report) return { created: false, detail: await loadDetail(ctx.db, viewer, id) };
     const named = { authorName: author.displayName, authorActive: true, areaName, ...report };

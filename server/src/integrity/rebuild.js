@@ -1,8 +1,12 @@
+import { CHECK_TOTALS, recountChecks } from "../checklists/totals.js";
 import { bytesOf, runsByBytes } from "../db/by-bytes.js";
 import { dialectOf } from "../db/dialect.js";
 import { DERIVED_TABLES, derivedColumns, recordDerived } from "../reports/derived.js";
 
 const REPORTS_A_READ = 1024;
+
+/** Every table that `derive` fills. */
+export const REBUILT_TABLES = [...DERIVED_TABLES, CHECK_TOTALS];
 
 const everyOrg = (db) => db.selectFrom("orgs").selectAll().orderBy("id");
 
@@ -27,7 +31,7 @@ async function* reportsOf(db, org) {
 }
 
 /**
- * Works out the derived tables from the reports in `source`, into the empty ones of `target`.
+ * Works out the derived tables from the reports and checks in `source`, into the empty ones of `target`.
  * Calls `onStale(report, columns)` for each report whose own derived columns should be otherwise.
  */
 export async function derive(source, target, onStale) {
@@ -42,6 +46,7 @@ export async function derive(source, target, onStale) {
       await recordDerived({ db: target, org }, changes);
     }
   }
+  await recountChecks(source, target);
 }
 
 /** Makes everything that is derived from reports anew. `db` is a transaction. */
@@ -49,7 +54,7 @@ export async function rebuildDerived(db) {
   // Takes every organisation's turn to write, so that a running server waits.
   await dialectOf(db).lockRows(everyOrg(db)).execute();
   await dialectOf(db).dropWordIndex(db);
-  for (const { table } of DERIVED_TABLES) await db.deleteFrom(table).execute();
+  for (const { table } of REBUILT_TABLES) await db.deleteFrom(table).execute();
   await derive(db, db, ({ seq }, columns) =>
     db.updateTable("reports").set(columns).where("seq", "=", seq).execute(),
   );

@@ -3,8 +3,7 @@ import { sql } from "kysely";
 import { connect } from "../db/connect.js";
 import { dialectOf } from "../db/dialect.js";
 import { migrate } from "./migrate.js";
-import { DERIVED_TABLES } from "../reports/derived.js";
-import { derive } from "./rebuild.js";
+import { derive, REBUILT_TABLES } from "./rebuild.js";
 
 const COLUMN_NAMES = { inboxKey: "Inbox order", words: "search words" };
 
@@ -31,6 +30,9 @@ const IMPOSSIBLE = {
     and not exists (select 1 from consents where "reportId" = reports.id and "erasedAt" is not null)
     and not exists (select 1 from consents join "sensitiveAnswers" using ("reportId")
       where "reportId" = reports.id)`,
+  "Checks whose author is missing": lacking("checks", "authorId", "users"),
+  "Checks whose area is missing": lacking("checks", "areaId", "areas"),
+  "Failed checks whose report is missing": lacking("checks", "reportId", "reports"),
   "Photos whose report is missing": lacking("photos", "reportId", "reports"),
 };
 
@@ -67,7 +69,7 @@ export async function findStaleDerived(db) {
     await derive(db, fresh, (report, columns) => {
       for (const name of Object.keys(columns)) stale.add(COLUMN_NAMES[name] ?? name);
     });
-    for (const derived of DERIVED_TABLES) {
+    for (const derived of REBUILT_TABLES) {
       if (!(await agrees(db, fresh, derived))) stale.add(derived.name);
     }
   } finally {

@@ -1,5 +1,6 @@
 import { photo, PHOTO_LIMITS, photoQuery, photoUploadParams } from "@osr/domain/photos";
 import { onAction } from "../actions/queries.js";
+import { onCheck } from "../checklists/queries.js";
 import { findAllowed } from "../http/guard.js";
 import { idParams } from "../http/schemas.js";
 import { createBodyLine } from "../http/turns.js";
@@ -11,6 +12,7 @@ import {
   addPhoto,
   onPhoto,
   placeOnAction,
+  placeOnCheck,
   placeOnReport,
   readPicture,
   screenUpload,
@@ -61,6 +63,12 @@ export default async function photoRoutes(app) {
     "Add a photo to a report that one sent",
     onReport("addPhoto"),
     placeOnReport,
+  );
+  upload(
+    "/checks/:id/photos/:clientId",
+    "Add a photo to the report of a failed check that one sent",
+    onCheck("addPhoto"),
+    placeOnCheck,
   );
   upload(
     "/actions/:id/photos/:clientId",

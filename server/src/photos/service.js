@@ -18,18 +18,28 @@ export async function placeOnReport(db, report) {
   return { report, actionId: null };
 }
 
+/** Each check has room of its own on the report that it opened or joined. */
+export async function placeOnCheck(db, { id, reportId }) {
+  if (!reportId) throw new Refusal(409, "checks:check_passed");
+  return { report: await findReport(db, reportId), actionId: null, checkId: id };
+}
+
 export async function placeOnAction(db, { id, reportId, ownerId, status }) {
   if (status === "cancelled") throw new Refusal(409, "photos:action_cancelled");
   return { report: await findReport(db, reportId), actionId: id, ownerId };
 }
 
 /** The photo already stored under `clientId`, if any; otherwise there must be room for one more. */
-async function findRepeat(db, { report, actionId }, clientId) {
-  const stored = await selectPhotos(db).where("reportId", "=", report.id).execute();
+async function findRepeat(db, { report, actionId, checkId = null }, clientId) {
+  const stored = await selectPhotos(db)
+    .select("checkId")
+    .where("reportId", "=", report.id)
+    .execute();
+  const isHere = (photo) => photo.actionId === actionId && photo.checkId === checkId;
   const repeat = stored.find((photo) => photo.clientId === clientId);
-  if (repeat?.actionId === actionId) return { photo: presentPhoto(repeat), created: false };
+  if (repeat && isHere(repeat)) return { photo: presentPhoto(repeat), created: false };
   if (repeat) throw new Refusal(409, "photos:used_elsewhere");
-  if (stored.filter((photo) => photo.actionId === actionId).length >= LIMITS.photos) {
+  if (stored.filter(isHere).length >= LIMITS.photos) {
     throw new Refusal(409, "photos:too_many_photos", { values: { max: LIMITS.photos } });
   }
   return null;
@@ -56,7 +66,10 @@ export async function addPhoto(ctx, { user, clientId, findPlace }, bytes) {
     const { report, actionId } = place;
     const row = { id: newId(), reportId: report.id, actionId, clientId, at: tx.now, ...image };
     await chargeAllowance(tx, user, image);
-    await tx.db.insertInto("photos").values(row).execute();
+    await tx.db
+      .insertInto("photos")
+      .values({ ...row, checkId: place.checkId })
+      .execute();
     signalReport(tx, report, "reports", ...(actionId ? ["actions"] : []));
     if (actionId) signal(tx, [place.ownerId], "actions");
     return { photo: presentPhoto(row), created: true };

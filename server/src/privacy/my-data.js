@@ -1,8 +1,18 @@
+import { withCheckSummary } from "../checklists/queries.js";
 import { toIso } from "../time.js";
 import { ownReports } from "./own-reports.js";
 
 const ROWS_AT_ONCE = 200;
-const TIMES = ["at", "dueAt", "doneAt", "createdAt", "joinedAt", "registeredAt", "wokeAt"];
+const TIMES = [
+  "at",
+  "submittedAt",
+  "dueAt",
+  "doneAt",
+  "createdAt",
+  "joinedAt",
+  "registeredAt",
+  "wokeAt",
+];
 
 /** The rows that name a person, apart from their reports. Each query needs a fixed order. */
 const LISTS = {
@@ -30,10 +40,18 @@ const LISTS = {
       .orderBy("entryId"),
   covers: (db, userId) =>
     db.selectFrom("covers").select(["from", "to"]).where("userId", "=", userId).orderBy("id"),
+  checks: (db, userId) =>
+    withCheckSummary(db.selectFrom("checks"))
+      .clearSelect()
+      .select(["form.title as form", "area.name as area", "checks.submittedAt"])
+      .select(["checks.summary", "checks.answers", "reports.number as report"])
+      .where("checks.authorId", "=", userId)
+      .orderBy("checks.submittedAt")
+      .orderBy("checks.seq"),
   remindersAnswered: (db, userId) =>
     db
       .selectFrom("reminderAnswers")
-      .select("dueAt")
+      .select(["dueAt", "off"])
       .where((eb) => eb.and({ userId, fulfilled: true }))
       .orderBy("dueAt"),
   // Not which report each was about: the person may no longer see it.

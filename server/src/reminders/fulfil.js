@@ -4,10 +4,12 @@ import { isFor, standingsOf } from "./audience.js";
 import { keyOf, runningSchedules } from "./queries.js";
 
 const UPSERT = `on conflict ("scheduleId", "dueAt", "userId") do update
-  set fulfilled = excluded.fulfilled, "fulfilledByReportId" = excluded."fulfilledByReportId"`;
+  set fulfilled = excluded.fulfilled, off = excluded.off,
+  "fulfilledByReportId" = excluded."fulfilledByReportId"`;
 
 /**
- * Each answer is `{ user, templateId, time, reportId }`, with no report for "Nothing to report".
+ * Each answer is `{ user, templateId, time, reportId, off }`, with no report for "Nothing to
+ * report", for a check that passed, or for someone who is `off` that day.
  * In every schedule of its form it fulfils one occurrence: the last if that is still open, or else
  * the coming one.
  */
@@ -22,11 +24,11 @@ export async function recordAnswers(tx, answers) {
   const { standings, answerRows } = await standingsOf(tx.db, asked);
   const changed = new Map();
   const rowOf = (occurrence) => changed.get(keyOf(occurrence)) ?? answerRows.get(keyOf(occurrence));
-  const put = (occurrence, fulfilled, fulfilledByReportId) =>
-    changed.set(keyOf(occurrence), { ...occurrence, fulfilled, fulfilledByReportId });
-  for (const { last, coming, reportId } of standings) {
+  const put = (occurrence, fulfilled, fulfilledByReportId, off = false) =>
+    changed.set(keyOf(occurrence), { ...occurrence, fulfilled, fulfilledByReportId, off });
+  for (const { last, coming, reportId, off } of standings) {
     const open = [last, coming].find((occurrence) => occurrence && !rowOf(occurrence)?.fulfilled);
-    if (open) put(open, true, reportId);
+    if (open) put(open, true, reportId, off);
     // An unfulfilled row keeps the coming occurrence off Home until it is due.
     if (coming && !rowOf(coming)) put(coming, false, null);
   }
@@ -36,7 +38,7 @@ export async function recordAnswers(tx, answers) {
   signal(tx, [...new Set(rows.map(({ userId }) => userId))], "reminders");
 }
 
-/** `authors` are the users who sent these reports. */
+/** `authors` are the users who sent these reports, or checks with the `id` of their report. */
 export const fulfilReminders = (tx, reports, authors) =>
   recordAnswers(
     tx,

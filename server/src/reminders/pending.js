@@ -1,10 +1,10 @@
 import { MOST_COMING } from "@osr/domain/reminders";
-import { notFound } from "../refusal.js";
+import { notFound, Refusal } from "../refusal.js";
 import { isFor, standingsOf } from "./audience.js";
 import { recordAnswers } from "./fulfil.js";
 import { nextOccurrence } from "./occurrences.js";
 import { presentReminder, reminderId } from "./present.js";
-import { keyOf, rowsAbout, runningSchedules } from "./queries.js";
+import { asksForCheck, keyOf, rowsAbout, runningSchedules } from "./queries.js";
 
 export async function schedulesFor(db, user) {
   const schedules = await runningSchedules(db, user.orgId);
@@ -49,15 +49,19 @@ export async function comingReminders(db, user, now) {
 }
 
 /**
+ * "Nothing to report", or for a checklist that the user is `off` today.
  * It answers the form just as a report does, so the figures cannot tell the two apart. Repeating it
  * changes nothing, so a second tap cannot fulfil the coming occurrence as well.
  */
-export async function answerNothingToReport(tx, user, id) {
+export async function answerWithoutForm(tx, user, id, { off }) {
   const hasId = (occurrence) => occurrence && reminderId(occurrence) === id;
   const all = await standings(tx.db, user, tx.now);
   const standing = all.find(({ last, coming }) => hasId(last) || hasId(coming));
   if (!standing) throw notFound();
+  if (off !== (await asksForCheck(tx.db, standing.schedule))) {
+    throw new Refusal(409, off ? "checks:only_checklists" : "checks:fill_in");
+  }
   if (!hasId(standing.shown)) return;
   const { templateId } = standing.schedule;
-  await recordAnswers(tx, [{ user, templateId, time: tx.now, reportId: null }]);
+  await recordAnswers(tx, [{ user, templateId, time: tx.now, reportId: null, off }]);
 }

@@ -1,4 +1,6 @@
+import { isChecklist } from "@osr/domain/checklists";
 import { prepared } from "../db/prepared.js";
+import { findTemplateVersion } from "../templates/versions.js";
 
 export const keyOf = ({ scheduleId, userId, dueAt }) => `${scheduleId} ${userId} ${dueAt}`;
 
@@ -13,9 +15,16 @@ export const schedulesOf = (db, orgId) =>
         .onRef("form.version", "=", "templates.version"),
     )
     .selectAll("schedules")
-    .select(["form.title as templateTitle", "templates.active as formActive"])
+    .select([
+      "form.title as templateTitle",
+      "templates.active as formActive",
+      "form.version as formVersion",
+    ])
     .where("schedules.orgId", "=", orgId)
     .where("schedules.deletedAt", "is", null);
+
+export const asksForCheck = async (db, { orgId, templateId, formVersion }) =>
+  isChecklist(await findTemplateVersion(db, orgId, templateId, formVersion));
 
 export const runningSchedules = prepared((db, orgId) =>
   schedulesOf(db, orgId)

@@ -12,7 +12,7 @@ import { idParams } from "../http/schemas.js";
 import { calendarOf } from "./calendar.js";
 import { devicesToForget, registerDevice } from "./delivery.js";
 import { deliverDueReminders } from "./due.js";
-import { answerNothingToReport, comingReminders, pendingReminders } from "./pending.js";
+import { answerWithoutForm, comingReminders, pendingReminders } from "./pending.js";
 import { pageOfReminders, presentSchedule } from "./present.js";
 import { schedulesOf } from "./queries.js";
 import { addSchedule, changeSchedule, deleteSchedule } from "./schedules.js";
@@ -95,14 +95,19 @@ export default async function reminderRoutes(app) {
     },
   );
 
-  app.post(
-    "/reminders/:id/nothing-to-report",
-    { schema: { summary: "Fulfil a reminder without making a report", params: idParams } },
-    async ({ org, user, params }, reply) => {
-      await ctx.write(org.id, (tx) => answerNothingToReport(tx, user, params.id));
-      return reply.code(204).send();
-    },
-  );
+  for (const [answer, summary, off] of [
+    ["nothing-to-report", "Fulfil a reminder without making a report; 409 for a checklist", false],
+    ["off", "Answer a checklist's reminder by saying that one is off today", true],
+  ]) {
+    app.post(
+      `/reminders/:id/${answer}`,
+      { schema: { summary, params: idParams } },
+      async ({ org, user, params }, reply) => {
+        await ctx.write(org.id, (tx) => answerWithoutForm(tx, user, params.id, { off }));
+        return reply.code(204).send();
+      },
+    );
+  }
 
   app.put(
     "/me/devices/:id",

@@ -1,12 +1,15 @@
 import { SMALLEST_GROUP } from "@osr/domain/reminders";
 import { sql } from "kysely";
 import { insertRows } from "../db/insert.js";
+import { asksForCheck } from "./queries.js";
 
 /*
  * All that Analytics knows of reminders: for each occurrence and area, how many people were asked
  * and how many answered. These rules keep the figures from pointing at a hidden author.
  *
  * - Every answer counts alike: a named report, a hidden one, or "Nothing to report".
+ * - On a checklist, checks carry names, so an answer beyond them would stand out. There a report
+ *   that is hidden or for management only counts as no answer, and someone who was off is not due.
  * - A person's group is fixed at the due time, and no two groups for one form share a person, so
  *   neither moving people between areas or shifts nor subtracting figures singles anyone out.
  * - A tally is written once, when the next occurrence comes, so nobody can watch it move. An
@@ -51,13 +54,20 @@ export const dropTallies = (db, scheduleId, dueAt) =>
     .where((eb) => eb.and({ scheduleId, dueAt }))
     .execute();
 
+const REPORTED_PRIVATELY = sql`exists (select 1 from reports
+  where id = "fulfilledByReportId" and (confidential or "managementOnly") and "clientId" is not null)`;
+
 /** Counts the schedule's open occurrence, whose time to answer is over. */
-export async function writeTallies(db, { id: scheduleId, orgId, openDueAt: dueAt }) {
+export async function writeTallies(db, schedule) {
+  const { id: scheduleId, orgId, openDueAt: dueAt } = schedule;
+  const ofChecks = await asksForCheck(db, schedule);
+  const counts = ofChecks ? sql`not ${REPORTED_PRIVATELY}` : sql`true`;
   const { rows } = await sql`
-    select "areaId", count(*) as due, count(*) filter (where fulfilled) as answered
+    select "areaId", count(*) filter (where off is not true) as due,
+      count(*) filter (where fulfilled and off is not true and ${counts}) as answered
     from "reminderDues" left join "reminderAnswers" using ("scheduleId", "dueAt", "userId")
     where "scheduleId" = ${scheduleId} and "dueAt" = ${dueAt} and "areaId" is not null
     group by "areaId" having count(*) >= ${SMALLEST_GROUP}`.execute(db);
-  const tallies = rows.map((row) => ({ orgId, scheduleId, dueAt, ...row }));
+  const tallies = rows.map((row) => ({ orgId, scheduleId, dueAt, ofChecks, ...row }));
   await insertRows(db, "reminderTallies", tallies);
 }

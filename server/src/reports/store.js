@@ -136,6 +136,17 @@ export async function insertEvents(tx, given) {
   return events;
 }
 
+/** The first event of a report that someone sent. */
+export const submissionEvent = ({ id, authorId, enteredById, submittedAt }) => ({
+  reportId: id,
+  from: "draft",
+  to: "submitted",
+  byUserId: enteredById ?? authorId,
+  asAuthor: !enteredById,
+  data: enteredById && { reason: "on_behalf" },
+  at: submittedAt,
+});
+
 const reportsWithId = prepared((db, id) =>
   db.selectFrom("reports").selectAll().where("id", "=", id),
 );

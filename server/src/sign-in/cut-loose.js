@@ -70,13 +70,20 @@ async function forgetNews(tx, user) {
   await dropMail(tx, user);
 }
 
-/** Reminders then stand as if the person had sent only the reports that are still theirs. */
+/** Reminders then stand as if the person had sent only their checks and the reports that are still theirs. */
 async function recountReminders(tx, user) {
   await tx.db.deleteFrom("reminderAnswers").where("userId", "=", user.id).execute();
   const kept = await reportsOf(tx.db, user)
     .select(["id", "authorId", "templateId", "submittedAt"])
     .where("clientId", "is not", null)
     .where("submittedAt", ">", tx.now - REMINDER_REACH)
+    .unionAll(
+      tx.db
+        .selectFrom("checks")
+        .select(["reportId as id", "authorId", "templateId", "submittedAt"])
+        .where("authorId", "=", user.id)
+        .where("submittedAt", ">", tx.now - REMINDER_REACH),
+    )
     .orderBy("submittedAt")
     .execute();
   await fulfilReminders(tx, kept, [user]);

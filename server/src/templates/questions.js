@@ -1,4 +1,4 @@
-import { kindOf } from "@osr/domain/question-kinds";
+import { checkSettingsOf, kindOf } from "@osr/domain/question-kinds";
 import { v7 as newId } from "uuid";
 
 /** Checked input as a version stores it. A question sent without an id keeps that of its twin in `previous`. */
@@ -30,6 +30,7 @@ export function storedQuestions(templateId, given, previous = []) {
       optionHints: besideOptions(question.optionHints),
       meaning: question.meaning ?? null,
       showIf: question.showIf ?? null,
+      ...checkSettingsOf(question),
     };
   });
 }

@@ -5,8 +5,8 @@ import { v7 as newId } from "uuid";
 import { resources } from "../texts.js";
 
 const required = true;
-const check = (name) => [
-  { name, kind: "yes_no", required },
+const check = (name, failSeverity) => [
+  { name, kind: "yes_no", required, passValues: [true], failSeverity },
   { name: `${name}_detail`, kind: "text", required, after: [name, [false]] },
 ];
 
@@ -72,7 +72,7 @@ const OUTLINES = {
   weekly_check: {
     category: "general",
     questions: [
-      ...["walkways", "equipment", "emergency", "protection"].flatMap(check),
+      ...["walkways", "equipment", "emergency", "protection"].flatMap((name) => check(name)),
       { name: "area", kind: "area" },
     ],
   },
@@ -97,6 +97,18 @@ const OUTLINES = {
       { name: "restriction", kind: "yes_no" },
       { name: "restriction_detail", kind: "text", after: ["restriction", [true]] },
       { name: "wants_talk", kind: "yes_no" },
+    ],
+  },
+  equipment_check: {
+    category: "general",
+    questions: [
+      { name: "spot", required },
+      ...check("brakes", 4),
+      ...check("guards", 4),
+      ...check("warnings", 3),
+      ...check("leaks", 3),
+      { name: "area", kind: "area" },
+      { name: "hours", kind: "text", format: "number", unit: "h" },
     ],
   },
 };

@@ -1,5 +1,6 @@
 import { Readable } from "node:stream";
 import { asksBeyond, readingReach } from "@osr/domain/access";
+import { checkFilter } from "@osr/domain/checks";
 import { exportQuery } from "@osr/domain/transfer";
 import { createDownloadLine } from "../http/turns.js";
 import { notFound } from "../refusal.js";
@@ -10,7 +11,10 @@ import { csvChunks } from "./export/stream.js";
 const SUMMARIES = {
   reports: "The register as CSV: a row a report, with its answers",
   actions: "The corrective actions of those reports, and every open one, as CSV",
+  checks: "The checks as CSV: a row a check, with its answers",
 };
+
+const QUERIES = { checks: exportQuery.extend(checkFilter.shape) };
 
 export default async function exportRoutes(app) {
   const { ctx } = app;
@@ -22,7 +26,7 @@ export default async function exportRoutes(app) {
       {
         config: { access: "viewAnalytics" },
         exposeHeadRoute: false,
-        schema: { summary, querystring: exportQuery, produces: ["text/csv"] },
+        schema: { summary, querystring: QUERIES[kind] ?? exportQuery, produces: ["text/csv"] },
       },
       (request, reply) => {
         const { user, org, query } = request;

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { checkRows } from "../checklists/access-rows.js";
 
 /*
  * Every route, and the status that each person must get. The records are Warehouse's: `author` wrote
@@ -235,6 +236,8 @@ export const TABLE = [
     { ok: ["author"], hidden: MEMBERS.filter((name) => name !== "author") },
     "reminder",
   ],
+
+  ...checkRows({ MEMBERS, HANDLERS, members, triagers, readers, author }),
 
   ["GET /analytics", triagers],
   [

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import sharp from "sharp";
 import { createPlant } from "../support/plant.js";
+import { addChecklist } from "../checklists/support.js";
 import { addPoster, enterAsGuest } from "../guests/support.js";
 
 export const SECRET = "Warehouse secret";
@@ -11,6 +12,7 @@ export async function createScene(server) {
   const { admin, supervisor, employee: author, otherEmployee: owner } = plant;
   const foreign = await createPlant(server, { domain: "south.example" });
   const trainingForm = await plant.addForm("Training", "training_need");
+  const checklist = await addChecklist(plant);
   const create = { width: 8, height: 8, channels: 3, background: "red" };
   const picture = await sharp({ create }).jpeg().toBuffer();
   const newAction = { title: SECRET, ownerId: owner.user.id, dueDate: "2020-01-01" };
@@ -75,7 +77,16 @@ export async function createScene(server) {
     async reminder() {
       await make.schedule();
       await server.runJobs();
-      return (await author.get("/reminders")).items[0].id;
+      const { items } = await author.get("/reminders");
+      return items.find(({ templateId }) => templateId === plant.form.id).id;
+    },
+    failedCheck: () => idOf(checklist.check(author, { machine: randomUUID(), brakes: false })),
+    async checkReminder() {
+      const templateId = checklist.form.id;
+      await admin.post("/schedules", { ...newSchedule, templateId });
+      await server.runJobs();
+      const { items } = await author.get("/reminders");
+      return items.findLast((reminder) => reminder.templateId === templateId).id;
     },
     async imported() {
       const id = randomUUID();
@@ -96,7 +107,17 @@ export async function createScene(server) {
     foreignAdmin: foreign.admin,
     guest: server.guest,
   };
-  return { ...plant, people, make, picture, newAction, newSchedule, newCourse, newCover };
+  return {
+    ...plant,
+    people,
+    make,
+    picture,
+    newAction,
+    newSchedule,
+    newCourse,
+    newCover,
+    checklist,
+  };
 }
 
 /** Makes the record and the body that a row needs, and gives a function that sends its request. */

@@ -14,12 +14,15 @@ import { startPlant } from "./support.js";
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 /** Every GET route of the API, for each record of the story and each figure that can be opened. */
-export async function addressesOf({ server }, records) {
+export async function addressesOf({ server, form }, given) {
+  const records = { checks: [], ...given };
   const { paths } = await server.guest.get("/openapi.json");
   const readable = Object.keys(paths).filter((path) => paths[path].get);
   return readable.flatMap((path) => {
     const [, figures] = /^\/analytics\/(\w+)$/.exec(path) ?? [];
-    if (figures)
+    if (figures === "answers")
+      return (records.templates ?? [form]).map(({ id }) => `${path}?templateId=${id}`);
+    if (recordQueries[figures])
       return recordQueries[figures].shape.figure.options.map(
         (figure) => `${path}?figure=${figure}`,
       );

@@ -21,6 +21,10 @@ for (const version of readdirSync(FIXTURES)) {
     assert.ok(forms.every(({ starter, language }) => language === (starter && "en")));
     const { questions } = forms.find(({ starter }) => starter === "hazard");
     assert.equal(questions.find(({ meaning }) => meaning === "danger_now").required, true);
+    const weekly = forms.find(({ starter }) => starter === "weekly_check").questions;
+    const passing = weekly.map(({ passValues }) => passValues).filter(Boolean);
+    assert.deepEqual(passing, [[true], [true], [true], [true]]);
+    assert.equal((await admin.get("/analytics/checks?days=365")).due, 0);
 
     const employee = await server.signIn("employee@demo.example");
     assert.equal((await employee.get("/reminders")).items.length, 1);

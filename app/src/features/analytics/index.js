@@ -1,6 +1,7 @@
 export { ExportMenu } from "./components/ExportMenu";
-export { Filters, RangeSheet } from "./components/Filters";
+export { FilterPill, Filters, RangeSheet } from "./components/Filters";
 export { Overview } from "./components/Overview";
+export { RowsChart } from "./components/RowsChart";
 export { useFilter, useFilterNames } from "./hooks/useFilter";
 export { useOverview, useRecords } from "./hooks/useOverview";
-export { formatDays, formatHours, formatRange, say } from "./lib/words";
+export { formatDays, formatHours, formatRange, formatShare, say } from "./lib/words";

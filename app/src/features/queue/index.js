@@ -6,6 +6,7 @@ export { UnsentBanner } from "./components/UnsentBanner";
 export { UnsentPhotos } from "./components/UnsentPhotos";
 export { useActionPhotos } from "./hooks/useActionPhotos";
 export { useLocalReports, useOutbox, useSentLocally } from "./hooks/useOutbox";
+export { useSentCheck } from "./hooks/useSentCheck";
 export { useUnsent } from "./hooks/useUnsent";
 export { createDraftWriter } from "./lib/draftWriter";
 export { createPassSender } from "./lib/passSender";

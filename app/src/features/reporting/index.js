@@ -8,3 +8,4 @@ export { ReportForm } from "./components/ReportForm";
 export { StatusButton, StatusSegments } from "./components/StatusFilter";
 export { useFormStart } from "./hooks/useFormStart";
 export { useMyReports } from "./hooks/useMyReports";
+export { MyChecksLink } from "./components/CheckParts";

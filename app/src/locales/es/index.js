@@ -3,6 +3,8 @@ import actions from "./actions.json";
 import admin from "./admin.json";
 import analytics from "./analytics.json";
 import board from "./board.json";
+import checking from "./checking.json";
+import checks from "./checks.json";
 import common from "./common.json";
 import consent from "./consent.json";
 import duty from "./duty.json";
@@ -28,6 +30,8 @@ export default {
   admin,
   analytics,
   board,
+  checking,
+  checks,
   common,
   consent,
   duty,

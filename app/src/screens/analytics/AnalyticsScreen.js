@@ -10,6 +10,7 @@ import {
   useFilter,
   useOverview,
 } from "../../features/analytics";
+import { ChecksButton, FormFigureLinks } from "../../features/checks";
 
 const GRID_WIDTH = 1240;
 
@@ -27,6 +28,7 @@ export default function AnalyticsScreen({ navigation }) {
   return (
     <Screen
       title={t("title")}
+      left={<ChecksButton filter={filter} />}
       right={overview && !outdated && <ExportMenu query={query} filter={{ areaId, category }} />}
       onRefresh={query.refetch}
       maxWidth={GRID_WIDTH}
@@ -47,6 +49,7 @@ export default function AnalyticsScreen({ navigation }) {
           </Stack>
         )}
       </QueryState>
+      <FormFigureLinks filter={filter} />
       {choosingDates && (
         <RangeSheet
           range={overview}

@@ -14,6 +14,7 @@ import {
 import {
   DeleteDraftDialog,
   LocalReportCard,
+  MyChecksLink,
   StatusButton,
   StatusSegments,
   useMyReports,
@@ -45,6 +46,7 @@ export default function MyReportsScreen({ route, navigation }) {
   const header = (
     <>
       <StatusSegments value={filter} onChange={show} />
+      <MyChecksLink />
       <OtherAddressBanner />
       {unreadable && <Banner tone="red" icon="alert-circle" message={t("mine.unreadable")} />}
       {records.filter(hasFailed).length > 1 && <RetryButton variant="secondary" />}

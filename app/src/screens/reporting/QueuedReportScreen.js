@@ -26,8 +26,10 @@ import {
   OtherAddressBanner,
   syncLook,
   useLocalReports,
+  useSentCheck,
 } from "../../features/queue";
 import { useSentReportId } from "../../features/reports";
+import { useMe } from "../../hooks/useMe";
 import { useOnline } from "../../hooks/useOnline";
 
 const WARNING = { flex: 1, paddingVertical: 14 };
@@ -36,21 +38,29 @@ const WARNING = { flex: 1, paddingVertical: 14 };
 export default function QueuedReportScreen({ route: { params }, navigation }) {
   const { t } = useTranslation("reporting");
   const { clientId } = params;
+  const { guest } = useMe().user;
   const { loaded, records } = useLocalReports();
   const record = records.find((each) => each.clientId === clientId);
   const receipt = useSentReportId(clientId, { enabled: loaded && !record });
-  const id = record?.reportId ?? receipt.data;
+  const mayBeCheck = Boolean(record?.checkId) || (!record && receipt.data === null);
+  const sentCheck = useSentCheck(clientId, { enabled: mayBeCheck && !guest });
+  const check = sentCheck.data;
+  const id = record?.checkId ? null : (record?.reportId ?? receipt.data);
   const returned = isDraft(record);
   const focused = useIsFocused();
 
   useEffect(() => {
     if (!focused) return;
     if (returned) navigation.replace("FillForm", { clientId });
+    else if (check?.passed) {
+      toast.success(t("checking:stored"));
+      navigation.goBack();
+    } else if (check) navigation.replace("CheckDetail", { id: check.id, sent: "true" });
     else if (id) {
       toast.success(t("queued.sent"));
       navigation.replace("ReportDetail", { id });
     }
-  }, [focused, returned, id, clientId, navigation, t]);
+  }, [focused, returned, id, check, clientId, navigation, t]);
 
   if (isQueued(record)) return <Queued record={record} onDone={navigation.goBack} />;
   const showMine = {
@@ -59,7 +69,7 @@ export default function QueuedReportScreen({ route: { params }, navigation }) {
   };
   return (
     <Screen title={t("queued.title")}>
-      {id || returned || receipt.isPending ? (
+      {id || check || returned || receipt.isPending || sentCheck.isLoading ? (
         <LoadingState />
       ) : (
         <EmptyState

@@ -32,7 +32,6 @@ const COLUMNS = {
   duplicateOf: (row, say) =>
     row.duplicateOfId && (row.originalNumber ?? say.t("transfer:original_elsewhere")),
 };
-const FIXED = Object.keys(COLUMNS).length;
 
 const SELECTED =
   `number category severity status confidential imported guest guestName riskLevel cause
@@ -55,16 +54,18 @@ const select = (reports, user) => withNames(reports).select(SELECTED).select(ori
  * A question's column has its latest wording, and is shared by the forms that word one alike. `layout`
  * gives each version's title and its questions' columns.
  */
-async function plan(db, { org, t }) {
-  const versions = await db
+async function plan(db, { org, t }, fixedColumns, isListed) {
+  const all = await db
     .selectFrom("templateVersions")
     .innerJoin("templates", "templates.id", "templateId")
-    .select(["templateId", "templateVersions.version", "title", "questions"])
+    .select(["templateId", "templateVersions.version", "title", "sensitive", "questions"])
     .where("orgId", "=", org.id)
     .orderBy("templateId")
     .orderBy("templateVersions.version")
     .execute();
-  const headings = headingsOf(COLUMNS, t);
+  const versions = all.filter(isListed);
+  const fixed = headingsOf(fixedColumns, t);
+  const headings = [...fixed];
   const latestLabels = new Map(
     versions.flatMap(({ templateId, questions }) =>
       questions.map(({ id, label }) => [templateId + id, label]),
@@ -72,24 +73,24 @@ async function plan(db, { org, t }) {
   );
   const forms = {};
   for (const { templateId, version, title, questions } of versions) {
-    const taken = new Set(headings.slice(0, FIXED));
+    const taken = new Set(fixed);
     const columns = {};
-    for (const { id, kind } of questions) {
+    for (const { id, kind, format } of questions) {
       const label = latestLabels.get(templateId + id);
       let heading = label;
       for (let copy = 2; taken.has(heading); copy += 1) heading = `${label} (${copy})`;
       taken.add(heading);
       if (!headings.includes(heading)) headings.push(heading);
-      columns[id] = { kind, place: headings.indexOf(heading) };
+      columns[id] = { kind, format, place: headings.indexOf(heading) };
     }
     (forms[templateId] ??= [])[version] = { title, columns };
   }
   return { headings, layout: { forms, width: headings.length } };
 }
 
-async function rows(db, viewer, reports, { forms, width }) {
+async function rows(db, viewer, reports, { forms, width }, fixedColumns) {
   const say = wordingFor(viewer);
-  const cellsOf = rowMaker(COLUMNS, say);
+  const cellsOf = rowMaker(fixedColumns, say);
   const areas = await areasOf(db, viewer.org.id).select(["id", "name"]).execute();
   const areaNames = new Map(areas.map(({ id, name }) => [id, name]));
   const wording = { t: say.t, areaName: (id) => areaNames.get(id) };
@@ -108,4 +109,14 @@ async function rows(db, viewer, reports, { forms, width }) {
   });
 }
 
-export const register = { plan, bytes: bytesOf("reports.answers").as("bytes"), select, rows };
+/** A sheet's `plan` and `rows`: its fixed columns, then the questions of each version that `isListed`. */
+export const withAnswerColumns = (fixedColumns, isListed = () => true) => ({
+  plan: (db, viewer) => plan(db, viewer, fixedColumns, isListed),
+  rows: (db, viewer, records, layout) => rows(db, viewer, records, layout, fixedColumns),
+});
+
+export const register = {
+  ...withAnswerColumns(COLUMNS),
+  bytes: bytesOf("reports.answers").as("bytes"),
+  select,
+};

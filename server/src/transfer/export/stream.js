@@ -4,9 +4,10 @@ import { translatorFor } from "../../texts.js";
 import { addDays, startOfDay } from "../../time.js";
 import { actionList } from "./actions.js";
 import { lineWriter } from "./cells.js";
+import { checkList } from "./checks.js";
 import { register } from "./register.js";
 
-const SHEETS = { reports: register, actions: actionList };
+const SHEETS = { reports: register, actions: actionList, checks: checkList };
 const FIRST_PAGE_REPORTS = 32;
 const PAGE_REPORTS = 1000;
 // Without it Excel reads UTF-8 as the system's own encoding, and garbles accents.
@@ -47,7 +48,7 @@ const viewerFor = ({ user, org, today, language }) => ({
  */
 export async function csvPage(db, { kind, asker, layout, after, most }) {
   const sheet = SHEETS[kind];
-  const rest = reportsAfter(db, sheet, asker, after);
+  const rest = sheet.recordsAfter?.(db, asker, after) ?? reportsAfter(db, sheet, asker, after);
   const size = pageSizeOf(await rest.select(sheet.bytes).limit(most).execute());
   const reports = await sheet.select(rest.limit(size), asker.user).execute();
   const rows = await sheet.rows(db, viewerFor(asker), reports, layout);
@@ -63,7 +64,10 @@ export async function* csvChunks(ctx, kind, asker) {
   const [sheet, period] = [SHEETS[kind], periodOf(asker)];
   const { headings, layout } = await sheet.plan(ctx.db, viewerFor(asker), period);
   let head = BYTE_ORDER_MARK + lineWriter(asker.query.separator)(headings);
-  let place = { after: [sheet.outsidePeriod ? 0 : period.start, 0], most: FIRST_PAGE_REPORTS };
+  let place = {
+    after: [sheet.outsidePeriod || sheet.recordsAfter ? 0 : period.start, 0],
+    most: FIRST_PAGE_REPORTS,
+  };
   while (place) {
     const page = await ctx.offload(import.meta.url, "csvPage", { kind, asker, layout, ...place });
     // The heading waits for the first page, so that an early failure is still a proper error.

@@ -13,7 +13,7 @@ import { wasWorkedOn } from "./worked-on.js";
 const PAGE = 200;
 const MOST_NAMED = 20;
 /** The tables that name areas in a column `areaId`, and those that list them in `areaIds`. */
-const NAMING_AN_AREA = ["posters", "reports"];
+const NAMING_AN_AREA = ["posters", "reports", "checks"];
 const LISTING_AREAS = ["users", "schedules"];
 
 const reportsOf = (db, { orgId, id }) =>

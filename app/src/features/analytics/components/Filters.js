@@ -27,7 +27,8 @@ const PRESETS = ["30", String(DEFAULT_RANGE_DAYS), "365"];
 // A fifth chip would not fit a phone's row; there it is a custom range.
 const FIVE_YEARS = "1826";
 
-export function Filters({ filter, onChange, onCustom }) {
+/** `children` take the place of the category filter. */
+export function Filters({ filter, onChange, onCustom, children }) {
   const { t } = useTranslation("analytics");
   const { user } = useMe();
   const { data: areas = [] } = useAreas();
@@ -66,18 +67,20 @@ export function Filters({ filter, onChange, onCustom }) {
           value={filter.areaId}
           onChange={(areaId) => onChange({ areaId })}
         />
-        <FilterPill
-          title={t("filter.category")}
-          options={categoryOptions}
-          value={filter.category}
-          onChange={(category) => onChange({ category })}
-        />
+        {children ?? (
+          <FilterPill
+            title={t("filter.category")}
+            options={categoryOptions}
+            value={filter.category}
+            onChange={(category) => onChange({ category })}
+          />
+        )}
       </Inline>
     </Inline>
   );
 }
 
-function FilterPill({ title, options, value, onChange }) {
+export function FilterPill({ title, options, value, onChange }) {
   const styles = useStyles();
   const [open, setOpen] = useState(false);
   const label = options.find((option) => option.value === value)?.label ?? title;

@@ -25,19 +25,20 @@ export function RowsChart({ chart, size, onOpen }) {
   );
 }
 
-/** Each row reads as its own text equivalent, and opens what it counts. */
+/** Each row reads as its own text equivalent, and opens what it counts if there is `onOpen`. */
 export function Rows({ rows, onOpen }) {
   const cramped = useCramped();
   const hintBeside = (row) => row.share !== undefined && !cramped;
+  const Line = onOpen ? Touchable : View;
+  const pressing = (row) =>
+    onOpen && {
+      label: [`${row.label}: ${row.value}`, row.hint].filter(Boolean).join(", "),
+      onPress: () => onOpen(row.drill),
+    };
   return (
     <View>
       {rows.map((row, index) => (
-        <Touchable
-          key={index}
-          label={[`${row.label}: ${row.value}`, row.hint].filter(Boolean).join(", ")}
-          onPress={() => onOpen(row.drill)}
-          style={styles.row}
-        >
+        <Line key={index} {...pressing(row)} style={styles.row}>
           <Inline>
             <View style={styles.words}>
               <Text>{row.label}</Text>
@@ -49,7 +50,7 @@ export function Rows({ rows, onOpen }) {
           </Inline>
           {row.share !== undefined && <Track row={row} />}
           <Note>{row.definition}</Note>
-        </Touchable>
+        </Line>
       ))}
     </View>
   );

@@ -81,7 +81,7 @@ function Gate({ start, children, onLeave }) {
 function DeclineButton({ templateId, onDeclined }) {
   const { t } = useTranslation("consent");
   const reminder = useReminders().shown?.find((one) => one.templateId === templateId);
-  const settling = useNothingToReport(t("gate.declined"));
+  const settling = useNothingToReport(templateId, t("gate.declined"));
   const decline = () =>
     reminder ? settling.mutate(reminder, { onSuccess: onDeclined }) : onDeclined();
   return (

@@ -1,7 +1,15 @@
 import { parentsFor, triggersOf } from "@osr/domain/form-draft";
 import { useTranslation } from "react-i18next";
 import { ChoiceChips, Field, SelectField } from "../../../components";
+import { i18n } from "../../../locales/i18n";
 import { answerText } from "../../forms";
+
+/** A draft question's possible answers, to choose among. */
+export const answerChips = (question) =>
+  triggersOf(question).map(({ key, answer }, index) => ({
+    value: key,
+    label: answerText(question, answer) || i18n.t("forms:option.numbered", { number: index + 1 }),
+  }));
 
 export function ConditionEditor({ question, questions, error, onChange }) {
   const { t } = useTranslation("forms");
@@ -12,10 +20,6 @@ export function ConditionEditor({ question, questions, error, onChange }) {
   const asOption = ({ id, label }) => ({
     value: id,
     label: t("question.after", { label: label || t("question.untitled") }),
-  });
-  const asChip = ({ key, answer }, index) => ({
-    value: key,
-    label: answerText(parent, answer) || t("option.numbered", { number: index + 1 }),
   });
   return (
     <>
@@ -30,7 +34,7 @@ export function ConditionEditor({ question, questions, error, onChange }) {
           <ChoiceChips
             multiple
             label={t("question.conditionAnswers")}
-            options={triggersOf(parent).map(asChip)}
+            options={answerChips(parent)}
             value={showIf.values}
             onChange={(values) => onChange({ ...showIf, values })}
           />

@@ -15,6 +15,7 @@ import {
   Touchable,
 } from "../../../components";
 import { useCramped } from "../../../hooks/useWide";
+import { draftCanFail } from "./PassingEditor";
 import { QuestionFields } from "./QuestionFields";
 
 /** One question of the editor: a line that opens into its fields. `onChange` takes the whole list. */
@@ -31,6 +32,7 @@ export function QuestionCard({ questions, index, errors, open, onToggle, onChang
     t(`kind.${question.kind}`),
     question.required && t("question.required"),
     question.showIf && t("question.followUp"),
+    draftCanFail(question) && t("checks:editor.canFail"),
   ];
   const warnings = [
     t("question.removeMessage"),

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { SelectField, SwitchRow, TextField } from "../../../components";
 import { ConditionEditor } from "./ConditionEditor";
 import { OptionsEditor } from "./OptionsEditor";
+import { PassingEditor } from "./PassingEditor";
 
 const KIND_ICONS = {
   yes_no: "toggle",
@@ -42,6 +43,7 @@ export function QuestionFields({ question, questions, errors, onChange }) {
       {kindOf(question).hasOptions && (
         <OptionsEditor {...{ question, errors }} onChange={(options) => onChange({ options })} />
       )}
+      <PassingEditor {...{ question, errors, onChange }} />
       <SwitchRow
         flush
         label={t("question.required")}

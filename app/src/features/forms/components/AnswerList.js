@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { Card, Section, Stack, Text } from "../../../components";
+import { Card, Chip, Inline, Section, Stack, Text } from "../../../components";
 import { answerRows } from "../lib/answerRows";
 
 export function AnswerList({ report }) {
@@ -11,14 +11,21 @@ export function AnswerList({ report }) {
   return (
     <Section title={t("answers.title")}>
       <Card>
-        {answered.map(({ id, label, text, followedUp }) => (
+        {answered.map(({ id, label, text, followedUp, failed }) => (
           <Stack key={id} gap={2}>
             <Text variant="label" color="muted">
               {label}
             </Text>
-            <Text selectable variant={followedUp ? "strong" : "body"}>
-              {text}
-            </Text>
+            <Inline wrap>
+              <Text
+                selectable
+                variant={followedUp || failed ? "strong" : "body"}
+                style={{ flexShrink: 1 }}
+              >
+                {text}
+              </Text>
+              {failed && <Chip tone="red" label={t("checking:failed")} />}
+            </Inline>
           </Stack>
         ))}
         {blank.length > 0 && (

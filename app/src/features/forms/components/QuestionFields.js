@@ -1,7 +1,8 @@
 import { LIMITS, SEVERITIES } from "@osr/domain/model";
 import { lengthOf } from "@osr/domain/text";
 import { useTranslation } from "react-i18next";
-import { ChoiceButtons, SelectField, Text, TextField } from "../../../components";
+import { Platform } from "react-native";
+import { ChoiceButtons, DateField, SelectField, Text, TextField } from "../../../components";
 import { useMe } from "../../../hooks/useMe";
 import { useAreas } from "../../areas";
 
@@ -81,6 +82,33 @@ function AnswerField({ question, help, ...field }) {
   );
 }
 
+/** A browser's decimal keypad may have no minus sign, which a range near or below zero needs. */
+const keypadFor = ({ passMin, passMax }) =>
+  Platform.select({
+    ios: { keyboardType: "numbers-and-punctuation" },
+    android: { keyboardType: "numeric" },
+    default: { inputMode: (passMin ?? passMax ?? 1) > 0 ? "decimal" : "text" },
+  });
+
+function NumberField({ question, label, help, ...field }) {
+  const { t } = useTranslation("checking");
+  const { unit, passMin: min, passMax: max } = question;
+  const range = [min != null && "From", max != null && "To"].filter(Boolean).join("");
+  const passing = range && t(`passes${range}`, { min, max });
+  return (
+    <TextField
+      {...field}
+      {...keypadFor(question)}
+      label={unit ? `${label} (${unit})` : label}
+      help={[help, passing].filter(Boolean).join(" ") || undefined}
+    />
+  );
+}
+
+function DayField({ question, ...field }) {
+  return <DateField {...field} />;
+}
+
 function AreaField({ question, ...field }) {
   const { t } = useTranslation("reporting");
   const { areaIds } = useMe().user;
@@ -92,11 +120,13 @@ function AreaField({ question, ...field }) {
   return <Select {...field} options={options} valueLabel={field.value && t("form.areaChosen")} />;
 }
 
-/** The field for each kind of question. */
+/** The field for each kind of question, and for each format of a text. */
 export const QUESTION_FIELDS = {
   yes_no: YesNoField,
   choice: ChoiceField,
   text: AnswerField,
+  number: NumberField,
+  date: DayField,
   severity: SeverityField,
   area: AreaField,
 };

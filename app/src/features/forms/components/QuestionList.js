@@ -77,7 +77,7 @@ const Question = memo(function Question({ question, value, error, below, onChang
   const { id, kind, label, help, required, showIf } = question;
   const box = useRef(null);
   const control = useRef(null);
-  const Input = QUESTION_FIELDS[kind] ?? QUESTION_FIELDS.text;
+  const Input = QUESTION_FIELDS[question.format ?? kind] ?? QUESTION_FIELDS.text;
   const danger = saysDanger(question, value);
 
   function register(view) {
@@ -90,7 +90,7 @@ const Question = memo(function Question({ question, value, error, below, onChang
     });
   }
   function change(answer) {
-    if (!kindOf(question).isTyped) Keyboard.dismiss();
+    if (!kindOf(question).usesKeyboard) Keyboard.dismiss();
     guide.noteAnswer(id);
     onChange(id, answer);
   }

@@ -5,8 +5,9 @@ import { jpegDataUri } from "../lib/jpegDataUri";
 // Time for a few hundred kilobytes on a weak signal.
 const UPLOAD = { timeout: 120_000, headers: { "Content-Type": "image/jpeg" } };
 
-export function uploadPhoto({ reportId, actionId }, clientId, bytes, client = api) {
-  const place = actionId ? `/actions/${actionId}` : `/reports/${reportId}`;
+export function uploadPhoto({ reportId, actionId, checkId }, clientId, bytes, client = api) {
+  const sent = checkId ? `/checks/${checkId}` : `/reports/${reportId}`;
+  const place = actionId ? `/actions/${actionId}` : sent;
   return client.put(`${place}/photos/${clientId}`, bytes, photo, UPLOAD);
 }
 

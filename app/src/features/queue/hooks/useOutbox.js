@@ -22,6 +22,7 @@ import {
   withoutPhoto,
 } from "../lib/records";
 import { createSender } from "../lib/sender";
+import { sentCheckKey } from "./useSentCheck";
 
 function connect(client, { server, userId }) {
   const outbox = createOutbox({
@@ -43,6 +44,7 @@ function connect(client, { server, userId }) {
       async sendReport(submission) {
         requireOwner();
         const report = await submitReport(submission);
+        if (report.check) client.setQueryData(sentCheckKey(report.clientId), report.check);
         const detail = reportDetail.safeParse(report).data;
         if (detail) cacheSentReport(client, detail.sensitive ? { ...detail, answers: [] } : detail);
         return report;
@@ -55,7 +57,8 @@ function connect(client, { server, userId }) {
       },
     },
     onReportsSent() {
-      for (const name of ["reports", "reminders"]) client.invalidateQueries({ queryKey: [name] });
+      for (const name of ["reports", "reminders", "checks"])
+        client.invalidateQueries({ queryKey: [name] });
     },
   });
 

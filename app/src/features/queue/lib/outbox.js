@@ -14,6 +14,7 @@ import { isDraft } from "./records";
  * whole form, so that an edit of the form changes nothing here. A photo is
  * { clientId, tries?, failure?, held? }, and is `held` back until its action is marked done.
  * Content can also have a guest's `guestName` and `guestCompany`, or the person it is `onBehalfOf`.
+ * With `asCheck` it is sent as a check, and a synced record then has a `checkId` too.
  * Every record but a draft names the `server` address that it was queued for, and goes to no other.
  */
 const storedRecord = z.looseObject({

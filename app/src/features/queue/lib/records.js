@@ -61,9 +61,10 @@ export const withAnswer = (content, id, value) => ({
 export const isForManagement = (content) =>
   Boolean(content.managementOnly || content.template.managementOnly);
 
-/** The body of POST /reports. Both times are by the device's clock, whose error thus cancels out. */
+/** The body of POST /reports or /checks. Both times are by the device's clock, whose error thus cancels out. */
 export const submissionOf = ({ clientId, content, submittedAt }) => ({
   clientId,
+  asCheck: content.asCheck,
   templateId: content.template.id,
   templateVersion: content.template.version,
   answers: checkContent(content).answers,
@@ -81,8 +82,10 @@ export const submissionOf = ({ clientId, content, submittedAt }) => ({
 
 const withPhotos = (record, photos) => (photos.length > 0 ? { ...record, photos } : null);
 
-export const afterReportSent = ({ clientId, photos }, { id, number }) =>
-  withPhotos({ clientId, syncState: "synced", reportId: id, number }, photos);
+/** A check that passed has no report, and so no place for photos. */
+export const afterReportSent = ({ clientId, photos }, { id, number, check }) =>
+  id &&
+  withPhotos({ clientId, syncState: "synced", reportId: id, number, checkId: check?.id }, photos);
 
 export const withHeldPhotos = (record, { id, title }, photos) =>
   withPhotos({ clientId: id, syncState: "synced", actionId: id, title }, [
@@ -123,7 +126,9 @@ export const afterPhotoError = (record, clientId, error) => ({
 
 function asDraft({ clientId, photos, revision, savedAt, ...record }, { fields, reason }) {
   // A link's area has no field in which it could be corrected.
-  const content = fields.areaId ? { ...record.content, areaId: null } : record.content;
+  const content = fields.areaId ? { ...record.content, areaId: null } : { ...record.content };
+  // A form that has stopped being a checklist still takes the same answers as a report.
+  if (fields.templateId) delete content.asCheck;
   const fieldErrors = Object.keys(fields).length > 0 ? fields : { body: reason ?? null };
   return { clientId, syncState: "local", content, photos, revision, savedAt, fieldErrors };
 }

@@ -7,20 +7,21 @@ import { currentSession } from "../../../redux/store";
 
 const reminderPage = pageOf(reminder);
 
+const OFF = "off";
+
 const answerKey = (session, id) => `${storagePrefix(session)}nothing-to-report:${id}`;
 
 /** Like a report, it is stored first. It goes out before reminders are next fetched. */
-export const keepNothingToReport = (id) =>
-  AsyncStorage.setItem(answerKey(currentSession(), id), id);
+export const keepNothingToReport = (id, { off }) =>
+  AsyncStorage.setItem(answerKey(currentSession(), id), off ? OFF : id);
 
 async function sendAnswers() {
   for (const key of await keysStartingWith(answerKey(currentSession(), ""))) {
-    await api
-      .post(`/reminders/${key.split(":").at(-1)}/nothing-to-report`, {}, null)
-      .catch((error) => {
-        // Refused means that the reminder has lapsed meanwhile.
-        if (error.kind !== "refused") throw error;
-      });
+    const answer = (await AsyncStorage.getItem(key)) === OFF ? OFF : "nothing-to-report";
+    await api.post(`/reminders/${key.split(":").at(-1)}/${answer}`, {}, null).catch((error) => {
+      // Refused means that the reminder has lapsed meanwhile.
+      if (error.kind !== "refused") throw error;
+    });
     await AsyncStorage.removeItem(key);
   }
 }

@@ -50,7 +50,8 @@ function ReminderCard({ reminder }) {
   const { t } = useTranslation("reminders");
   const { org } = useMe();
   const navigation = useNavigation();
-  const nothingToReport = useNothingToReport();
+  const nothingToReport = useNothingToReport(reminder.templateId);
+  const { off } = nothingToReport;
   const { templateId, templateTitle: title, dueAt, dueDay, isDue } = reminder;
   // A weekday alone would read as the coming one.
   const daysLate = isDue ? daysBetween(dueDay, todayIn(org.timezone)) : 0;
@@ -69,9 +70,9 @@ function ReminderCard({ reminder }) {
       />
       <Button
         variant="plain"
-        icon="checkmark"
-        label={t("nothingToReport")}
-        aria-label={t("nothingToReportOn", { title })}
+        icon={off ? "moon" : "checkmark"}
+        label={off ? t("checking:off.label") : t("nothingToReport")}
+        aria-label={t(off ? "checking:off.labelOn" : "nothingToReportOn", { title })}
         busy={nothingToReport.isPending}
         onPress={() => nothingToReport.mutate(reminder)}
       />

@@ -3,6 +3,7 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { toast } from "../../../components";
 import { useOnline } from "../../../hooks/useOnline";
+import { useChecklists } from "../../forms";
 import { useSentLocally } from "../../queue";
 import { fetchReminders, keepNothingToReport } from "../api/reminders";
 import { applyUnsent, withoutAnswered } from "../lib/reminders";
@@ -27,20 +28,26 @@ export function useReminders() {
   return { query, ...lists };
 }
 
-/** Answers a reminder and thanks the user, also offline, or else says `message`. */
-export function useNothingToReport(message) {
+/**
+ * Answers a reminder without its form, also offline. For a checklist that is not "Nothing to
+ * report" but that the user is `off` today. It thanks them, or else says `message`.
+ */
+export function useNothingToReport(templateId, message) {
+  const off = useChecklists().some(({ id }) => id === templateId);
   const { t } = useTranslation("reminders");
   const online = useOnline();
   const client = useQueryClient();
-  return useMutation({
+  const thanks = off ? t("checking:off.noted") : t(online ? "thanks" : "thanksOffline");
+  const answering = useMutation({
     async mutationFn(reminder) {
-      await keepNothingToReport(reminder.id);
+      await keepNothingToReport(reminder.id, { off });
       await client.cancelQueries({ queryKey });
       const { data, dataUpdatedAt } = client.getQueryState(queryKey);
       client.setQueryData(queryKey, withoutAnswered(data, reminder), { updatedAt: dataUpdatedAt });
       client.invalidateQueries({ queryKey });
     },
-    onSuccess: () => toast.success(message ?? (online ? t("thanks") : t("thanksOffline"))),
+    onSuccess: () => toast.success(message ?? thanks),
     onError: (error) => toast.error(error),
   });
+  return { ...answering, off };
 }

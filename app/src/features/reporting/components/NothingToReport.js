@@ -10,9 +10,10 @@ import { useNothingToReport, useReminders } from "../../reminders";
 export function NothingToReport({ templateId, begun, onAnswered }) {
   const { t } = useTranslation("reminders");
   const reminder = useReminders().shown?.find((one) => one.templateId === templateId);
-  const answering = useNothingToReport();
+  const answering = useNothingToReport(templateId);
   const [asking, setAsking] = useState(false);
-  if (!reminder) return null;
+  // Someone who has a checklist open is not off, and answers it by filling it in.
+  if (!reminder || answering.off) return null;
   const answer = () => answering.mutateAsync(reminder).then(onAnswered, () => setAsking(false));
   return (
     <>

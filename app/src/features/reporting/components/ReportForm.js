@@ -10,6 +10,7 @@ import { factsOfContent } from "../../queue";
 import { useAnswerErrors } from "../hooks/useAnswerErrors";
 import { useDraft } from "../hooks/useDraft";
 import { usePlace } from "../hooks/usePlace";
+import { CheckIntro, CheckPhotos } from "./CheckParts";
 import { DeleteDraftDialog } from "./DeleteDraftDialog";
 import { FormButtons } from "./FormButtons";
 import { GivenArea } from "./GivenArea";
@@ -111,7 +112,7 @@ export function ReportForm({ start, givenArea, onStored, onQueued, onLeave }) {
       )}
       {content.followUpOfId && <Banner tone="blue" icon="link" message={t("form.followUp")} />}
       {givenArea?.trouble && <GivenArea given={givenArea} />}
-      <Readers {...{ place, draft }} />
+      {content.asCheck ? <CheckIntro content={content} /> : <Readers {...{ place, draft }} />}
       {!areaChanged && known}
       <Card>
         <QuestionList
@@ -124,12 +125,14 @@ export function ReportForm({ start, givenArea, onStored, onQueued, onLeave }) {
           below={{ hazard_class: suggestion }}
         >
           {areaChanged && known}
-          <Photos
-            value={draft.photos}
-            onChange={draft.setPhotos}
-            destination={draft.photoDestination}
-            onBusy={setPreparingPhotos}
-          />
+          <CheckPhotos draft={draft}>
+            <Photos
+              value={draft.photos}
+              onChange={draft.setPhotos}
+              destination={draft.photoDestination}
+              onBusy={setPreparingPhotos}
+            />
+          </CheckPhotos>
         </QuestionList>
       </Card>
       {user.guest ? (

@@ -1,3 +1,4 @@
+import { isChecklist } from "@osr/domain/checklists";
 import { isAreaQuestion } from "@osr/domain/question-kinds";
 import { homeAreaOf } from "@osr/domain/routing";
 import { useEffect, useEffectEvent, useState } from "react";
@@ -34,11 +35,19 @@ function givenAreaOf({ areaId: id, followUpOf }, areas, confirmed) {
   return { id, name: area.name, trouble: area.active ? null : retired };
 }
 
-function blankDraft(template, params, givenArea, homeAreaId) {
+/** A check carries a member's name. What is asked for in confidence or as a follow-up is a report. */
+const opensAsCheck = (template, params, user) =>
+  isChecklist(template) &&
+  !user.guest &&
+  !params.followUpOf &&
+  ![params.confidential, params.managementOnly].includes("true");
+
+function blankDraft(template, params, givenArea, user, homeAreaId) {
   const areaId = givenArea && !givenArea.trouble ? givenArea.id : null;
   const question = template.questions.find(isAreaQuestion);
   const blank = {
     template,
+    asCheck: opensAsCheck(template, params, user),
     values: question && areaId ? { [question.id]: areaId } : {},
     areaId,
     homeArea: question && !areaId && homeAreaId ? { [question.id]: homeAreaId } : null,
@@ -78,7 +87,7 @@ export function useFormStart(params) {
     const template = !waiting && templates.data?.find(({ id }) => id === params.templateId);
     return (
       template &&
-      blankDraft(template, params, givenArea, homeAreaOf(user, isInUseAmong(areas.data)))
+      blankDraft(template, params, givenArea, user, homeAreaOf(user, isInUseAmong(areas.data)))
     );
   }
   const found = !start && loaded && find();

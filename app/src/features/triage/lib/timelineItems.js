@@ -44,6 +44,7 @@ const DETAILS = {
   taken: () => null,
   handed_on: (t, { owner }) => owner.displayName,
   released: () => null,
+  check_failed: (t, { title }) => title,
   risk: riskLine,
   remaining_risk: riskLine,
   cause: (t, { cause }) => t(`domain:cause.${cause}`),

@@ -1,0 +1,86 @@
+import { kindOf, possibleAnswers } from "@osr/domain/question-kinds";
+import { formOf, readMarks } from "../checklists/totals.js";
+import { bytesOf, pageSizeOf } from "../db/by-bytes.js";
+import { entry } from "../facts/counts.js";
+import { countAlike } from "./checks.js";
+import { reportsInView, spanOf, submittedInRange } from "./view.js";
+
+const REPORTS_A_READ = 1000;
+
+const isCounted = (question) => kindOf(question).passesBy === "values";
+
+/** An option that stands for a code is the same answer however it is worded. */
+const answerKey = ({ options, optionCodes }, value) =>
+  JSON.stringify([optionCodes[options.indexOf(value)] ?? value]);
+
+/** Counts answers by question. What is heard of first keeps its wording and place. */
+function createTally() {
+  const questions = new Map();
+  function add(question, value, count) {
+    if (!isCounted(question)) return;
+    const { id: questionId, label } = question;
+    const row = entry(questions, questionId, () => ({
+      ...{ questionId, label },
+      ...{ answered: 0, answers: new Map() },
+    }));
+    row.answered += count;
+    entry(row.answers, answerKey(question, value), () => ({ value, count: 0 })).count += count;
+  }
+  const result = () =>
+    [...questions.values()].map((row) => ({ ...row, answers: [...row.answers.values()] }));
+  return { add, result };
+}
+
+/**
+ * The reports that people sent on a form. Those with no clientId repeat answers that are counted
+ * already: a failed check's, a follow-up that a handler opened, and a second look.
+ */
+async function* sentReports(db, view, templateId) {
+  const reports = reportsInView(db, view)
+    .where(submittedInRange(view))
+    .where((eb) => eb.and({ templateId }))
+    .where("clientId", "is not", null)
+    .orderBy("submittedAt")
+    .orderBy("seq");
+  for (let after = [spanOf(view).start, 0]; ;) {
+    const place = after;
+    const rest = reports.where((eb) =>
+      eb(eb.refTuple("submittedAt", "seq"), ">", eb.tuple(...place)),
+    );
+    const sizes = await rest.select(bytesOf("answers").as("bytes")).limit(REPORTS_A_READ).execute();
+    const page = await rest
+      .select(["submittedAt", "seq", "templateId", "templateVersion", "answers"])
+      .limit(pageSizeOf(sizes))
+      .execute();
+    if (page.length === 0) return;
+    yield* page;
+    after = [page.at(-1).submittedAt, page.at(-1).seq];
+  }
+}
+
+/**
+ * How each choice and yes/no question of `template` was answered, in reports and checks.
+ * @public A worker thread calls it by name.
+ */
+export async function computeAnswerFigures(db, { view, template }) {
+  const tally = createTally();
+  for (const question of template.questions) {
+    for (const value of possibleAnswers(question)) tally.add(question, value, 0);
+  }
+  for (const row of await countAlike(db, view, template.id)) {
+    for (const { question, value } of readMarks(await formOf(db, view.orgId, row), row.marks)) {
+      tally.add(question, value, row.total);
+    }
+  }
+  for await (const report of sentReports(db, view, template.id)) {
+    const { questions } = await formOf(db, view.orgId, report);
+    for (const { questionId, value } of report.answers) {
+      tally.add(
+        questions.find(({ id }) => id === questionId),
+        value,
+        1,
+      );
+    }
+  }
+  return { from: view.from, to: view.to, questions: tally.result() };
+}
