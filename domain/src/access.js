@@ -13,6 +13,7 @@ const manager = [
   "seeManagementOnly",
   "manageSchedules",
   "setResponseTimes",
+  "setTargets",
 ];
 const admin = [...manager, "manageOrganisation", "manageForms", "importReports"];
 const CAPABILITIES = { employee: [], supervisor, manager, admin };

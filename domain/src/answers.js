@@ -74,6 +74,7 @@ export function factsOf({ title, questions }, answers) {
     severity: filled("severity") ?? SEVERITY_OF_HARM[meanings.consequence?.code] ?? null,
     areaId: filled("areaId") ?? null,
     dangerNow: meanings.danger_now?.value === true,
+    hurt: meanings.hurt?.value || null,
     hazardClass: meanings.hazard_class?.code ?? null,
     topic,
     topicLabel,

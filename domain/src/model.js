@@ -75,6 +75,8 @@ export const MEANINGS = {
   summary: { kind: "text" },
   spot: { kind: "text" },
   danger_now: { kind: "yes_no" },
+  hurt: { kind: "yes_no" },
+  occurred_on: { kind: "text" },
   done_on_spot: { kind: "text" },
   suggested_fix: { kind: "text" },
   hazard_class: { kind: "choice", codes: HAZARD_CLASSES },

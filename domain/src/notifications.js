@@ -36,6 +36,12 @@ const NOTIFICATION_KINDS = [
   "due_soon",
   "overdue",
   "action_escalated",
+  "insurers_due_soon",
+  "insurers_overdue",
+  "insurers_escalated",
+  "investigation_due_soon",
+  "investigation_overdue",
+  "investigation_escalated",
   "photo_request",
   "board_fixed",
   "board_reopened",
@@ -69,9 +75,10 @@ export const readMark = z
   .describe("One notification, those about a report or an action, or else all of them");
 
 /** A report that must not wait until somebody opens the app. */
-export const isUrgent = (report) => report.dangerNow || report.severity === 5;
+export const isUrgent = (report) =>
+  report.dangerNow || Boolean(report.hurt) || report.severity === 5;
 
-/** Which response time applies: danger now counts as the highest severity, and none as minor. */
+/** Which response time applies: danger now or an injury counts as the highest severity, and none as minor. */
 export const responseLevel = (report) => (isUrgent(report) ? 5 : (report.severity ?? 2));
 
 export const DEFAULT_RESPONSE_HOURS = { 1: 168, 2: 72, 3: 48, 4: 24, 5: 2 };

@@ -72,6 +72,7 @@ export const reportSummary = z.object({
   status: z.enum(SENT_STATUSES),
   summary: z.string(),
   dangerNow: z.boolean(),
+  hurt: z.boolean().default(false).describe("Its author said that someone was hurt"),
   hazardClass: z.string().nullable(),
   topic: z.string().nullable(),
   topicLabel: z.string().nullable(),

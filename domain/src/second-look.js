@@ -9,7 +9,7 @@ export const highestSeverity = ({ severity, original }) =>
 /** Whether management hears of it when this person rejects this report. */
 export const isRejectionWatched = (user, report) =>
   !can(user, "handleAllAreas") &&
-  (report.dangerNow || report.confidential || highestSeverity(report) >= SERIOUS);
+  (report.dangerNow || report.hurt || report.confidential || highestSeverity(report) >= SERIOUS);
 
 /**
  * Whole days, rounded up, in which the author can still ask for a second look; null if they cannot.

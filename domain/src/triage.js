@@ -2,6 +2,7 @@ import { z } from "zod";
 import { action } from "./actions.js";
 import { id, instant, person, text } from "./fields.js";
 import { answerValue, template } from "./forms.js";
+import { incident } from "./incidents.js";
 import {
   CATEGORIES,
   CAUSES,
@@ -137,6 +138,10 @@ export const reportDetail = reportSummary.extend({
   remainingRisk: risk.nullable(),
   cause: z.enum(CAUSES).nullable(),
   whys: z.array(z.string()),
+  incident: incident
+    .nullable()
+    .default(null)
+    .describe("Null for someone who only wrote the report"),
   round: z.number(),
   confirmedAt: instant.nullable(),
   fixWorked: z.boolean().nullable(),

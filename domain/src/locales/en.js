@@ -31,6 +31,8 @@ export default {
     unknown_question: "This question is not on the form",
     repeated_answer: "This question is answered twice",
     unknown_form: "This form does not exist",
+    only_accidents: "This is only for an accident.",
+    cause_needed: "Name at least one cause here or in the next field.",
     repeated_option: "This option is already on the list",
     repeated_kind: "A form can have only one question of this type",
     repeated_meaning: "Another question already has this meaning",

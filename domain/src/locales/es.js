@@ -31,6 +31,8 @@ export default {
     unknown_question: "Esta pregunta no está en el formulario",
     repeated_answer: "Esta pregunta tiene dos respuestas",
     unknown_form: "Este formulario no existe",
+    only_accidents: "Esto es solo para un accidente.",
+    cause_needed: "Indique al menos una causa aquí o en el campo siguiente.",
     repeated_option: "Esta opción ya está en la lista",
     repeated_kind: "Un formulario solo puede tener una pregunta de este tipo",
     repeated_meaning: "Otra pregunta ya tiene este significado",

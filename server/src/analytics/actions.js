@@ -39,6 +39,15 @@ const countBy = (query, column, condition) =>
 
 const passing = (rows) => rows.map((row) => ({ key: row.key, count: row.passing }));
 
+/** Gives the share of actions done on time, `{ count, of }`, for any range inside the view's. */
+export async function countPunctual(db, view) {
+  const days = await countBy(doneInRange(db, view), "doneOn", ON_TIME);
+  return ({ from, to }) => {
+    const inRange = days.filter(({ key }) => key >= from && key <= to);
+    return { count: sumOf(passing(inRange)), of: sumOf(inRange) };
+  };
+}
+
 export async function countActions(db, view) {
   const [openByArea, done] = await Promise.all([
     countBy(open(db, view), "actions.areaId", overdue(view)),

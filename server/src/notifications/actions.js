@@ -16,17 +16,17 @@ export const notifyOwner = (tx, action, by, kind, data) =>
 export const firstAlertDay = (dueDate, today) => addDays(dueDate, today < dueDate ? -1 : 1);
 
 /** What to say about an action whose `alertOn` has come, and its columns afterwards. */
-export function alertsOf(action, staff, today) {
-  const { ownerId, dueDate } = action;
+export function alertsOf(action, staff, today, ownerIds = [action.ownerId]) {
+  const { dueDate } = action;
   const tell = (userIds, kind) => notesFor(userIds, null, about(action, kind));
   const firstLateDay = addDays(dueDate, 1);
   if (today < firstLateDay) {
-    return { notes: tell([ownerId], "due_soon"), next: { alertOn: firstLateDay } };
+    return { notes: tell(ownerIds, "due_soon"), next: { alertOn: firstLateDay } };
   }
   const escalationDay = addDays(dueDate, ESCALATION_DAYS);
   const escalates = !action.escalated && today >= escalationDay;
   const managers = escalates ? idsOf(staff.managers) : [];
-  const nearest = [ownerId, ...idsOf(staff.handlersOf(action))];
+  const nearest = [...ownerIds, ...idsOf(staff.handlersOf(action))];
   const newlyLate = action.alertOn <= firstLateDay;
   const reminded = newlyLate ? nearest.filter((userId) => !managers.includes(userId)) : [];
   const escalated = action.escalated || escalates;

@@ -74,7 +74,8 @@ async function escalateReports(tx, waits) {
     .execute();
 }
 
-async function workThrough(ctx, org, find, handle) {
+/** Handles, in batches, the rows that `find` says have fallen due. */
+export async function workThrough(ctx, org, find, handle) {
   for (let batch = 0; batch < BATCHES_A_RUN; batch++) {
     // Looking first keeps an idle run from taking the organisation's turn to write.
     if ((await find(ctx.db, org, ctx.now())).length === 0) return;

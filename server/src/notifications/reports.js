@@ -21,11 +21,16 @@ const awaitedRow = (report) => ({
   reportId: report.id,
 });
 
+function urgencyOf({ dangerNow, hurt }) {
+  if (dangerNow) return "danger_now";
+  return hurt ? "hurt" : "critical";
+}
+
 /** Mail leaves the server's keeping, so it holds a number and a link and nothing that was typed. */
 const mailsFor = (report, notes) =>
   notes.map(({ userId }) => ({
     userId,
-    key: report.dangerNow ? "notifications:danger_now" : "notifications:critical",
+    key: `notifications:${urgencyOf(report)}`,
     values: { number: report.number, reportId: report.id },
     urgent: true,
   }));

@@ -27,9 +27,9 @@ const WAITING_BAND = REVIEWED_BAND + RANKS_PER_BAND;
 const DANGER_BAND = WAITING_BAND + RANKS_PER_BAND;
 const END_OF_RANKS = DANGER_BAND + RANKS_PER_BAND;
 
-function bandOf({ status, dangerNow }) {
+function bandOf({ status, dangerNow, hurt }) {
   if (status !== "submitted") return REVIEWED_BAND;
-  return dangerNow ? DANGER_BAND : WAITING_BAND;
+  return dangerNow || hurt ? DANGER_BAND : WAITING_BAND;
 }
 
 export function inboxKeyOf(report) {

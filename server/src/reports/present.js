@@ -37,7 +37,7 @@ export function presentAuthor(viewer, report, person) {
 }
 
 const SUMMARY_COLUMNS = `seq id orgId number clientId templateId templateVersion authorId
-  confidential imported areaId category severity status inboxKey summary dangerNow hazardClass topic
+  confidential imported areaId category severity status inboxKey summary dangerNow hurt hazardClass topic
   topicLabel riskLevel nextDueDate needsAction duplicateOfId round fixWorked noFix submittedAt receivedAt
   resolvedAt managementOnly sensitive secondLookOfId guest guestName enteredById handlerId`
   .split(/\s+/)
@@ -104,6 +104,7 @@ export function presentSummary(viewer, row) {
     status: row.status,
     summary: row.summary,
     dangerNow: row.dangerNow,
+    hurt: Boolean(row.hurt),
     hazardClass: row.hazardClass,
     topic: row.topic,
     topicLabel: row.topicLabel,

@@ -39,6 +39,7 @@ const newReport = (tx, number, given) => ({
   severity: null,
   status: "submitted",
   dangerNow: false,
+  hurt: null,
   hazardClass: null,
   topic: null,
   topicLabel: null,

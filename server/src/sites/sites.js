@@ -5,6 +5,7 @@ import { saveNamed } from "../areas/by-name.js";
 import { findSite, loadSiteAreas, supervisorsOfSites } from "../areas/sites.js";
 import { announceNames } from "../live/names.js";
 import { signalMembers } from "../live/signals.js";
+import { dropHeadcounts } from "./headcounts.js";
 
 export async function presentSites(db, orgId, rows) {
   const areasIn = await loadSiteAreas(db, orgId);
@@ -52,6 +53,7 @@ export async function deleteSite(tx, id) {
     });
   }
   await saveAreas(tx, released);
+  await dropHeadcounts(tx, id);
   await tx.db.deleteFrom("sites").where("id", "=", id).execute();
   signalMembers(tx, "areas");
 }

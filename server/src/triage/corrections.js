@@ -62,11 +62,12 @@ export async function correctReport(tx, user, report, { note, ...wanted }) {
   await refile(tx, user, report, { patch, areas, kind: "corrected", note });
 }
 
-/** The severity and "danger now" of a report's `duplicate` where those are higher, or else null. */
+/** The severity, injury and "danger now" of a report's `duplicate` where those are higher, or else null. */
 export function higherUrgency(report, duplicate) {
   const patch = {
     ...(duplicate.severity > report.severity && { severity: duplicate.severity }),
     ...(duplicate.dangerNow && !report.dangerNow && { dangerNow: true }),
+    ...(duplicate.hurt && !report.hurt && { hurt: true }),
   };
   return Object.keys(patch).length > 0 ? patch : null;
 }

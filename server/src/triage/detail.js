@@ -4,6 +4,7 @@ import { disputeDaysLeft, stepsFor } from "@osr/domain/steps";
 import { actionsOfReport } from "../actions/present.js";
 import { prepared } from "../db/prepared.js";
 import { findAllowed, verbsOn } from "../http/guard.js";
+import { incidentFor } from "../incidents/present.js";
 import { photosOf } from "../reports/photos.js";
 import { presentSummary, withNames } from "../reports/present.js";
 import { isSealedPhoto } from "../sensitive/readings.js";
@@ -28,6 +29,7 @@ function presentDetail(viewer, report, parts) {
     remainingRisk,
     cause: report.cause,
     whys,
+    incident: parts.incident ?? null,
     round: report.round,
     confirmedAt: toIso(report.confirmedAt),
     fixWorked: report.fixWorked,
@@ -70,6 +72,7 @@ export async function detailOf(db, viewer, report) {
     links: await linksOf(db, viewer.user, report),
     actions: await actionsOfReport(db, viewer, report),
     photos: await photosOf(db, id),
+    incident: await incidentFor(db, viewer.user, report),
   });
 }
 

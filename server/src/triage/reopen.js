@@ -17,8 +17,10 @@ export async function reopenAsNew(tx, earlier, { columns, event, spared }) {
   const risk = earlier.assessment?.risk;
   const assessment = risk ? { risk } : null;
   const passOn = earlier.passOn === "never" ? "never" : null;
+  // A fix that failed injures nobody anew, but a rejected injury has yet to be counted.
+  const hurt = earlier.status === "rejected" ? earlier.hurt : null;
   const [report] = await insertReports(tx, [
-    { ...carried, passOn, assessment, submittedAt: tx.now, ...columns },
+    { ...carried, hurt, passOn, assessment, submittedAt: tx.now, ...columns },
   ]);
   await insertEvents(tx, [{ reportId: report.id, from: "draft", to: "submitted", ...event }]);
   if (earlier.sensitive) await copySealed(tx, earlier, report);

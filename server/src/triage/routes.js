@@ -1,3 +1,4 @@
+import { eventInput, insurerNotice, investigationInput } from "@osr/domain/incidents";
 import { detailQuery } from "@osr/domain/privacy";
 import {
   causeAnalysis,
@@ -12,6 +13,7 @@ import {
   statusChange,
 } from "@osr/domain/triage";
 import { idParams } from "../http/schemas.js";
+import { recordEvent, recordInvestigation, recordNotice } from "../incidents/record.js";
 import { viewerOf } from "../reports/present.js";
 import { onReport } from "../reports/verbs.js";
 import { saveCause, saveRemainingRisk, saveRisk } from "./assessment.js";
@@ -50,6 +52,15 @@ const STEP_ROUTES = [
   ],
   ["POST /repeat", "handle", linkRepeat, repeatLink, "Link as a resolved problem coming back"],
   ["PATCH", "handle", correctReport, correction, "Correct the area, category or severity"],
+  ["PUT /incident", "handle", recordEvent, eventInput, "Record a near miss or an accident"],
+  ["PUT /insurer-notice", "handle", recordNotice, insurerNotice, "Record that insurers were told"],
+  [
+    "PUT /investigation",
+    "handle",
+    recordInvestigation,
+    investigationInput,
+    "Save the investigation",
+  ],
   ["PUT /risk", "handle", saveRisk, riskFactors, "Assess the risk by GTC 45"],
   [
     "PUT /remaining-risk",

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { checkRows } from "../checklists/access-rows.js";
+import { incidentRows } from "../incidents/access-rows.js";
 
 /*
  * Every route, and the status that each person must get. The records are Warehouse's: `author` wrote
@@ -213,6 +214,8 @@ export const TABLE = [
   ["DELETE /covers/{id}", { ok: HANDLERS, hidden: ["foreignAdmin"] }, "cover"],
   ["GET /workload", ownAdmin, null, (scene) => ({ userId: scene.supervisor.user.id })],
   ["POST /users/{id}/handover", ownAdmin, "invitee", (scene) => ({ toId: scene.manager.user.id })],
+
+  ...incidentRows({ handlers, triagers, managers }),
 
   ["GET /notifications", members],
   ["GET /notifications/unread", members],

@@ -5,6 +5,7 @@ import { addChecklist } from "../checklists/support.js";
 import { addPoster, enterAsGuest } from "../guests/support.js";
 
 export const SECRET = "Warehouse secret";
+const ACCIDENT = { type: "accident", occurredOn: "2026-03-02", injured: { person: SECRET } };
 
 /** The people and records that the rows of the access table name. */
 export async function createScene(server) {
@@ -49,6 +50,7 @@ export async function createScene(server) {
   /** Each gives the id of a new record. */
   const make = {
     anyId: randomUUID,
+    month: () => "2026-03",
     poster: () => addPoster(plant),
     area: () => plant.workshop.id,
     site: () => idOf(admin.post("/sites", { name: randomUUID() })),
@@ -58,6 +60,8 @@ export async function createScene(server) {
     form: () => idOf(plant.addForm("Spare", "general")),
     report: () => idOf(plant.report(author, { text: SECRET })),
     reviewed: () => idOf(withAction("status", { to: "in_review" })()),
+    accident: async () =>
+      idOf(supervisor.put(`/reports/${await make.report()}/incident`, ACCIDENT)),
     rejected: () => idOf(withAction("status", { to: "rejected", note: SECRET })()),
     forManagement: () => idOf(plant.report(author, { text: SECRET, managementOnly: true })),
     askedToPassOn: async () =>
@@ -126,7 +130,7 @@ export async function prepareCall(scene, name, [route, , record, given]) {
   const [method, pattern] = route.split(" ");
   const input = typeof given === "function" ? await given(scene, caller) : given;
   const path = pattern
-    .replace(/{(id|key)}/, await scene.make[record]?.())
+    .replace(/{(id|key|month)}/, await scene.make[record]?.())
     .replace("{clientId}", randomUUID());
   if (method === "GET") return () => caller.send(method, `${path}?${new URLSearchParams(input)}`);
   return (headers) => caller.send(method, path, input, headers);

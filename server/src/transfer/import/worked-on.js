@@ -3,6 +3,7 @@ const TRACES = [
   ["reportEvents", "reportId"],
   ["comments", "reportId"],
   ["photos", "reportId"],
+  ["incidents", "reportId"],
   ["boardEntries", "reportId"],
   ["reports", "duplicateOfId"],
   ["reports", "followUpOfId"],

@@ -32,7 +32,7 @@ export const ReportCard = memo(function ReportCard({ report, onPress, Extra }) {
   const { number, category, status } = report;
   const kind = kindLabel(t, report);
   const form = report.summary !== report.formTitle && formText(report);
-  const unanswered = report.dangerNow && status === "submitted";
+  const unanswered = (report.dangerNow || report.hurt) && status === "submitted";
   return (
     <Card onPress={() => onPress(report)} tone={unanswered ? "red" : undefined}>
       <Inline gap={10}>

@@ -21,6 +21,7 @@ export function ReportFlags({ report }) {
     <>
       <SeverityChip severity={report.severity} />
       {open && report.dangerNow && <Chip label={t("flag.dangerNow")} tone="red" />}
+      {report.hurt && <Chip label={t("flag.hurt")} tone="red" />}
       {level && <Chip label={riskLabel} tone={riskTone[level]} />}
       {report.overdue && <Chip label={t("flag.overdue")} tone="red" />}
       {open && report.disputed && <Chip label={t("flag.disputed")} tone="amber" />}

@@ -22,8 +22,8 @@ const riskLine = (t, risk) => `${riskTitle(t, risk)}: ${t(`domain:riskLevel.${ri
 const refilingLines = (t, { changed, before, after }) =>
   changed
     .map((name) =>
-      name === "dangerNow"
-        ? t("flag.dangerNow")
+      ["dangerNow", "hurt"].includes(name)
+        ? t(`flag.${name}`)
         : t("timeline.change", {
             what: t(`filter.${name}`),
             from: filingText(t, name, before),
@@ -45,6 +45,10 @@ const DETAILS = {
   handed_on: (t, { owner }) => owner.displayName,
   released: () => null,
   check_failed: (t, { title }) => title,
+  event_recorded: () => null,
+  insurer_notice: () => null,
+  investigation_saved: () => null,
+  investigated: () => null,
   risk: riskLine,
   remaining_risk: riskLine,
   cause: (t, { cause }) => t(`domain:cause.${cause}`),
