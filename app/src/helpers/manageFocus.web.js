@@ -5,6 +5,10 @@ const ARROW_STEPS = { ArrowRight: 1, ArrowDown: 1, ArrowLeft: -1, ArrowUp: -1 };
 const isShown = (element) => element.isConnected && !element.closest('[aria-hidden="true"]');
 const isTextField = (element) => element.matches("input, textarea");
 
+// A text field would open a phone's keyboard, and the side bar is no part of the screen returned to.
+const isPlaceToReturn = (element) =>
+  isShown(element) && !isTextField(element) && !element.closest('nav, [role="navigation"]');
+
 let visited = [];
 let lastTitle;
 const titlesSeen = new WeakSet();
@@ -33,8 +37,7 @@ function followChange() {
   if (changed) titlesSeen.add(title);
 
   if (lost && !isNew) {
-    // Going back into a text field would open a phone's keyboard.
-    moveTo(visited.findLast((element) => isShown(element) && !isTextField(element)) ?? title);
+    moveTo(visited.findLast(isPlaceToReturn) ?? title);
   } else if (changed && (lost || !isTextField(document.activeElement))) {
     moveTo(title);
   }

@@ -64,6 +64,7 @@ const columnsOf = (t) => [
   {
     title: t("column.place"),
     width: 160,
+    from: 480,
     cell: text((report) => `#${report.number} · ${areaText(t, report)}`),
   },
   {
@@ -75,7 +76,7 @@ const columnsOf = (t) => [
   {
     title: t("column.severity"),
     width: 104,
-    from: 560,
+    from: 600,
     cell: ({ severity }) => <SeverityChip severity={severity} />,
   },
   {
@@ -87,7 +88,7 @@ const columnsOf = (t) => [
   {
     title: t("column.handler"),
     width: 110,
-    from: 680,
+    from: 700,
     cell: text(({ handler }) => handler?.displayName),
   },
   {
