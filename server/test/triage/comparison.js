@@ -74,12 +74,19 @@ export async function watchDeliveries(t, plant, mail, readers) {
   };
 }
 
+/** Each server has its own port and signs its own links. A calendar file folds its long lines. */
+const withoutServer = ({ server }, line) =>
+  line
+    .replaceAll("\r\n ", "")
+    .replaceAll(server.url, "")
+    .replace(/(\/digest\/[\w-]+)\/[\w-]+/, "$1");
+
 /** People's ids become their names, and other ids are numbered as they first appear. */
 export function withoutIds(plant, lines) {
   const people = Object.entries(plant).filter(([, value]) => value.user);
   const names = new Map(people.map(([name, { user }]) => [user.id, name]));
   const nameOf = (id) => names.get(id) ?? names.set(id, `id${names.size}`).get(id);
-  return lines.map((line) => line.replace(UUID, nameOf));
+  return lines.map((line) => withoutServer(plant, line).replace(UUID, nameOf));
 }
 
 /**
