@@ -117,6 +117,19 @@ export const overview = period.extend({
   perWeek: z.array(z.object({ weekStart: z.string(), count })),
   byCategory: z.array(z.object({ category, count })),
   byArea: z.array(areaCount),
+  bySite: z
+    .array(
+      z.object({
+        siteId: id,
+        name: z.string(),
+        count,
+        avgDaysToClose: amount,
+        openSerious: count,
+        overdueActions: count,
+      }),
+    )
+    .default([])
+    .describe("Each site that has an area in view"),
   heatMap: z.array(z.object({ areaId: id.nullable(), category, count })),
   bySeverity: z.array(keyCount),
   byHazardClass: z.array(keyCount),

@@ -26,7 +26,7 @@ export const deactivations = z.object({ userIds: z.array(id).min(1).max(MOST_DEA
 export const MOST_PAYROLL_ROWS = 20_000;
 
 /** What a payroll's columns can stand for. It needs `workerId` or `email`. */
-export const PAYROLL_FIELDS = ["workerId", "email", "name", "surname", "area", "role"];
+export const PAYROLL_FIELDS = ["workerId", "email", "name", "surname", "area", "site", "role"];
 
 const columnName = text(0, 500).optional().describe("A column's name");
 

@@ -22,6 +22,7 @@ export const REPORT_FIELDS = [
   "date",
   "time",
   "area",
+  "site",
   "text",
   "severity",
   "category",

@@ -20,6 +20,11 @@ const ownerLeft = (orgId) => (eb) =>
       .where(sql`not active`),
   );
 
+const inPlace = (filter) => (query) => {
+  const areaIds = areasInFilter(filter);
+  return areaIds ? query.where(inAreas("areaId", areaIds)) : query;
+};
+
 /** The conditions that together give a list, each the start of an index in list order. */
 function partsOf(user, { mine, handled }) {
   const own = (eb) => eb("ownerId", "=", user.id);
@@ -31,7 +36,6 @@ function partsOf(user, { mine, handled }) {
 /** Open actions run from the most overdue; finished ones from the latest. */
 async function firstOfStatus(db, { user, today }, filter, status, after, limit) {
   const [direction, beyond, sign] = status === "open" ? ["asc", ">", 1] : ["desc", "<", -1];
-  const areaIds = areasInFilter(filter);
   const query = db
     .selectFrom("actions")
     .select(["status", "dueDate", "id"])
@@ -40,7 +44,7 @@ async function firstOfStatus(db, { user, today }, filter, status, after, limit) 
     .$if(filter.overdue === false && status === "open", (q) => q.where("dueDate", ">=", today))
     .$if(filter.ownerLeft === true, (q) => q.where(ownerLeft(user.orgId)))
     .$if(Boolean(filter.mine && filter.handled), (q) => q.where(handledBy(user, "actions")))
-    .$if(areaIds !== null, (q) => q.where(inAreas("areaId", areaIds)))
+    .$call(inPlace(filter))
     .$if(Boolean(after), (q) =>
       q.where(sql`("dueDate", id)`, beyond, sql`(${after[1]}, ${after[2]})`),
     )
@@ -73,14 +77,16 @@ export async function listActions(db, viewer, { limit, cursor, ...filter }) {
 }
 
 /** Home asks only for `mine`, which stays small however many actions the organisation has. */
-export async function countActions(db, { user, today }, { handled }) {
+export async function countActions(db, { user, today }, filter) {
+  const { handled } = filter;
   const open = db
     .selectFrom("actions")
     .select(({ fn }) => [
       fn.countAll().as("open"),
       fn.countAll().filterWhere("dueDate", "<", today).as("overdue"),
     ])
-    .where("status", "=", "open");
+    .where("status", "=", "open")
+    .$call(inPlace(filter));
   const mine = await open.where("ownerId", "=", user.id).executeTakeFirst();
   if (!handled) return { mine, all: null };
   const all = await open

@@ -74,7 +74,7 @@ export default async function actionRoutes(app) {
     {
       schema: {
         summary: "How many open actions one owns and, if asked, how many one handles",
-        querystring: actionQuery.pick({ handled: true }),
+        querystring: actionQuery.pick({ handled: true, siteId: true }),
         response: { 200: actionCounts },
       },
     },

@@ -1,4 +1,5 @@
 import { BACKLOG_AGES } from "@osr/domain/analytics";
+import { areasOf } from "../areas/areas.js";
 import { countActions } from "./actions.js";
 import { BACKLOG_FIGURES, countOpenReports, isWaiting } from "./backlog.js";
 import { inOrder, ranked, sumOf } from "../facts/counts.js";
@@ -8,6 +9,7 @@ import { createCharts, createHeadlines, isAccepted } from "./period.js";
 import { createRates, windowsOf } from "./rates.js";
 import { createRecurring } from "./recurring.js";
 import { createRejections } from "./rejections.js";
+import { createSiteFigures } from "./sites.js";
 import { periodBefore, queryOf, spanOf } from "./view.js";
 
 const LEAST_STALLED = 3;
@@ -15,7 +17,7 @@ const LEAST_STALLED = 3;
 const MOST_RECURRING = 500;
 
 /** Everything that comes from the reports' facts, in one pass over them. */
-async function readFacts(db, view, windows) {
+async function readFacts(db, view, windows, sites) {
   const before = periodBefore(view);
   const { start, end } = spanOf(view);
   const previousStart = spanOf(before).start;
@@ -30,6 +32,7 @@ async function readFacts(db, view, windows) {
       current.add(fact);
       charts.add(fact);
       rejections.add(fact);
+      sites.add(fact);
     } else if (time >= previousStart) previous.add(fact);
     if (time >= windows.start && time < windows.end && isAccepted(fact)) {
       rates.add(fact);
@@ -64,13 +67,14 @@ function findStalled(view, open, overdueByArea) {
 /** The whole overview. It runs in a worker thread; `noArea` is the name for reports without an area. */
 export async function computeOverview(db, { view, noArea }) {
   const windows = windowsOf(view);
-  const [facts, open, actions, topics, participation, areaRows] = await Promise.all([
-    readFacts(db, view, windows),
+  const areaRows = await areasOf(db, view.orgId).selectAll().execute();
+  const sites = await createSiteFigures(db, view, areaRows);
+  const [facts, open, actions, topics, participation] = await Promise.all([
+    readFacts(db, view, windows, sites),
     countOpenReports(db, view),
     countActions(db, view),
     countTopics(db, view),
     countParticipation(db, view),
-    db.selectFrom("areas").selectAll().where("orgId", "=", view.orgId).execute(),
   ]);
   const areas = new Map(areaRows.map((area) => [area.id, area]));
   const isActive = (areaId) => Boolean(areas.get(areaId)?.active);
@@ -85,6 +89,7 @@ export async function computeOverview(db, { view, noArea }) {
     ...actionFigures,
     today: view.today,
     byArea: areaRanking(facts.figures.byArea),
+    bySite: sites.result(open, overdueByArea),
     rejections: facts.figures.rejections.map(named).sort(byCount),
     openSerious: areaRanking(ranked(open.filter(BACKLOG_FIGURES.openSerious), (row) => row.areaId)),
     backlog: inOrder(

@@ -17,13 +17,15 @@ export const areasOf = (db, orgId) => db.selectFrom("areas").where("orgId", "=",
 
 export const presentArea = (row) => ({ ...row, name: row.ownName, label: row.name });
 
+export const nameInSite = (name, siteName) => `${name} (${siteName})`;
+
 function withShownNames(areas, sites) {
   const siteNames = new Map(sites.map(({ id, name }) => [id, name]));
   const groups = group(areas, ({ ownName }) => nameKeyOf(ownName));
   return [...groups.values()].flatMap((namesakes) =>
     namesakes.map((area) => {
       const repeats = area.siteId && namesakes.length > 1;
-      const name = repeats ? `${area.ownName} (${siteNames.get(area.siteId)})` : area.ownName;
+      const name = repeats ? nameInSite(area.ownName, siteNames.get(area.siteId)) : area.ownName;
       return name === area.name ? area : { ...area, name, nameKey: nameKeyOf(name) };
     }),
   );

@@ -1,5 +1,4 @@
 import { IMPORT_LIMITS } from "@osr/domain/transfer";
-import { v7 } from "uuid";
 import { announcePeople } from "../accounts/announce.js";
 import { changeUser, newUserRow, usersOf } from "../accounts/users.js";
 import { addArea } from "../areas/areas.js";
@@ -7,33 +6,45 @@ import { inBatches } from "../batches.js";
 import { signalMembers } from "../live/signals.js";
 import { addUsers, readdressInvitation } from "../organisation/invitations.js";
 import { translatorFor } from "../texts.js";
-import { areaFinder, storedAreas } from "../transfer/import/areas.js";
+import { areaFinder, storedPlaces, unstoredArea } from "../transfer/import/areas.js";
 import { overLimit } from "../transfer/sheets/refusals.js";
 import { findNamesakes, planRow } from "./plan.js";
+import { skipFor } from "./rows.js";
 
 // Other people's writes get their turn between batches.
 const ROWS_A_WRITE = 100;
 const PREVIEWED = { employees: 10, all: 200 };
 
+function problemOfPlace(finder, { site, areaNames }) {
+  if (site && !finder.hasSite(site)) return skipFor("bad_site", site);
+  const unusable = areaNames.find((name) => !finder.read(name));
+  if (unusable) return skipFor("bad_area", unusable);
+  const repeated = areaNames.find(finder.needsSite);
+  return repeated && skipFor("which_site", repeated);
+}
+
 /** Gives each sound row its `areaIds`, adding the areas that are new, and gives their names by id. */
 async function placeRows(tx, rows, dryRun) {
-  const known = await storedAreas(tx.db, tx.org.id);
+  const known = await storedPlaces(tx.db, tx.org.id);
   const finder = areaFinder(known);
   const added = [];
   for (const row of rows) {
+    row.problem ??= problemOfPlace(finder, row);
     const ids = new Set();
     for (const name of row.problem ? [] : row.areaNames) {
       if (!finder.find(name)) {
         if (added.length === IMPORT_LIMITS.newAreas)
           throw overLimit("too_many_areas", added.length);
-        added.push(finder.add(dryRun ? { id: v7(), name } : await addArea(tx, { name })));
+        const details = finder.read(name);
+        const area = dryRun ? unstoredArea(name, details) : await addArea(tx, details);
+        added.push(finder.add({ ...area, name }));
       }
       ids.add(finder.find(name).id);
     }
     row.areaIds = [...ids];
   }
   if (added.length > 0 && !dryRun) signalMembers(tx, "areas");
-  const areaNames = new Map([...known, ...added].map(({ id, name }) => [id, name]));
+  const areaNames = new Map([...known.areas, ...added].map(({ id, name }) => [id, name]));
   return { areaNames, newAreas: added.map(({ name }) => name) };
 }
 

@@ -1,7 +1,7 @@
 import { invitation } from "@osr/domain/accounts";
-import { newArea } from "@osr/domain/areas";
 import { MOST_PAYROLL_ROWS, PAYROLL_FIELDS } from "@osr/domain/enrolment";
 import { shorten, tidy } from "@osr/domain/text";
+import { placeWording } from "../transfer/import/areas.js";
 import { plain } from "../transfer/sheets/heading.js";
 import { overLimit } from "../transfer/sheets/refusals.js";
 import { requireColumn } from "../transfer/sheets/table.js";
@@ -39,16 +39,15 @@ function readRow(cell) {
     email: read(cell("email"), "bad_email", by(shape.email)),
     displayName: read(name, "bad_name", by(shape.displayName)),
     role: read(cell("role"), "bad_role", roleOf),
-    areaNames: areas
-      .map((text) => read(text.trim(), "bad_area", by(newArea.shape.name)))
-      .filter(Boolean),
+    site: cell("site"),
+    areaNames: areas.map((text) => placeWording(text.trim(), cell("site"))).filter(Boolean),
   };
   if (!row.workerId && !row.email) problems.push(skipFor("nobody"));
   return { ...row, problem: problems[0] };
 }
 
 /**
- * Each row as `{ number, workerId, email, displayName, role, areaNames, problem }`. A skipped row
+ * Each row as `{ number, workerId, email, displayName, role, site, areaNames, problem }`. A skipped row
  * keeps what could be read of it, so that its person is not taken to have left.
  */
 export async function readPayroll(table, query) {

@@ -10,6 +10,7 @@ import {
   pastImport,
   reviewQuery,
 } from "@osr/domain/transfer";
+import { sitesOf } from "../areas/sites.js";
 import { idParams } from "../http/schemas.js";
 import { notFound } from "../refusal.js";
 import { viewerOf } from "../reports/present.js";
@@ -40,7 +41,10 @@ export default async function importRoutes(app) {
   app.post(
     "/imports/columns",
     fileRoute("List a file's columns, and suggest what each stands for", fileQuery, fileColumns),
-    onTable(({ t }, { table }) => describeColumns(table, t)),
+    onTable(async ({ org, t }, { table }) => {
+      const site = await sitesOf(ctx.db, org.id).select("id").executeTakeFirst();
+      return describeColumns(table, t, Boolean(site));
+    }),
   );
 
   app.post(

@@ -58,6 +58,10 @@ test("actions, figures and exports take a site, and no site of another organisat
   ]) {
     const ask = (path) => client.get(`${path}?siteId=${site.id}`);
     assert.equal((await ask("/actions")).items.length, count);
+    assert.equal(
+      (await client.get(`/actions/counts?handled=true&siteId=${site.id}`)).all.open,
+      count,
+    );
     assert.equal((await ask("/analytics")).total, count);
     for (const kind of ["reports", "actions"]) {
       assert.equal(
@@ -89,4 +93,49 @@ test("deleting a site keeps its areas and who handles them, and never makes two 
   assert.deepEqual([user.siteIds, user.areaIds], [[], [southStore.id]]);
   assert.equal((await admin.send("DELETE", `/sites/${north.id}`)).status, 409);
   assert.deepEqual(await labels(admin), ["Warehouse", "Warehouse (North)", "Workshop"]);
+});
+
+test("the overview sets the sites side by side, each as its own filter gives it", async (t) => {
+  const { server, admin, employee, supervisor, report, ...plant } = await startWithSites(t);
+  const late = { title: "Mend it", ownerId: employee.user.id, dueDate: "2026-03-01" };
+  const fixed = await report(employee, { area: plant.workshop });
+  await report(employee, { area: plant.warehouse, severity: 5 });
+  const held = await report(employee, { area: plant.southStore });
+  await report(admin);
+  await admin.post(`/reports/${held.id}/actions`, late);
+  server.clock.set("2026-03-07T15:00:00Z");
+  await admin.post(`/reports/${fixed.id}/spot-fix`, { title: "Wiped up" });
+
+  const { bySite } = await admin.get("/analytics");
+  assert.deepEqual(
+    bySite.map((row) => [
+      row.name,
+      row.count,
+      row.openSerious,
+      row.overdueActions,
+      row.avgDaysToClose,
+    ]),
+    [
+      ["North", 2, 1, 0, 2],
+      ["South", 1, 0, 1, null],
+    ],
+  );
+  for (const { siteId, count } of bySite) {
+    const listed = await admin.get(`/analytics/reports?figure=total&siteId=${siteId}`);
+    assert.equal(listed.total, count);
+  }
+  const own = (await supervisor.get("/analytics")).bySite;
+  assert.deepEqual(
+    own.map(({ name, count }) => [name, count]),
+    [["North", 1]],
+  );
+});
+
+test("whoever covers for a site's supervisor handles the site", async (t) => {
+  const { admin, employee, supervisor, otherSupervisor: sam, ...plant } = await startWithSites(t);
+  await admin.patch(`/users/${sam.user.id}`, { areaIds: [], siteIds: [plant.south.id] });
+  const days = { from: "2026-03-05", to: "2026-03-06" };
+  await admin.post("/covers", { userId: sam.user.id, coverId: supervisor.user.id, ...days });
+  const sent = await plant.report(employee, { area: plant.southStore });
+  assert.deepEqual(ids(await supervisor.get("/reports?inbox=true")), [sent.id]);
 });

@@ -2,6 +2,7 @@ import { isOverdue } from "@osr/domain/status";
 import { selectActions } from "../../actions/present.js";
 import { bytesOf } from "../../db/by-bytes.js";
 import { headingsOf, rowMaker, wordingFor } from "./cells.js";
+import { siteNamesOf, withSiteColumn } from "./sites.js";
 
 const COLUMNS = {
   report: (row) => row.number,
@@ -20,7 +21,7 @@ const COLUMNS = {
   note: (row) => row.doneNote ?? row.cancelReason,
 };
 
-async function rows(db, viewer, reports, { start, end }) {
+async function rows(db, viewer, reports, { start, end, siteNames }) {
   if (reports.length === 0) return [];
   const ids = reports.map(({ id }) => id);
   const inPeriod = new Set(
@@ -34,14 +35,20 @@ async function rows(db, viewer, reports, { start, end }) {
     .orderBy("reports.seq")
     .orderBy("actions.id")
     .execute();
-  const cellsOf = rowMaker(COLUMNS, wordingFor(viewer));
+  const cellsOf = rowMaker(withSiteColumn(COLUMNS, siteNames), wordingFor(viewer));
   return actions
     .filter(({ status, reportId }) => status === "open" || inPeriod.has(reportId))
     .map((action) => cellsOf({ ...action, overdue: isOverdue(action, viewer.today) }));
 }
 
+async function plan(db, { org, t }, period) {
+  const siteNames = await siteNamesOf(db, org.id);
+  const headings = headingsOf(withSiteColumn(COLUMNS, siteNames), t);
+  return { headings, layout: { ...period, siteNames } };
+}
+
 export const actionList = {
-  plan: (db, { t }, period) => ({ headings: headingsOf(COLUMNS, t), layout: period }),
+  plan,
   bytes: (eb) =>
     eb
       .selectFrom("actions")

@@ -4,6 +4,7 @@ import { areasOf } from "../../areas/areas.js";
 import { withNames } from "../../reports/present.js";
 import { overseenBy } from "../../reports/scope.js";
 import { headingsOf, rowMaker, wordingFor } from "./cells.js";
+import { siteNamesOf, withSiteColumn } from "./sites.js";
 
 // A file gets passed on, so it hides a confidential report's author even from that author.
 function authorOf(row, say) {
@@ -34,7 +35,7 @@ const COLUMNS = {
 };
 
 const SELECTED =
-  `number category severity status confidential imported guest guestName riskLevel cause
+  `number areaId category severity status confidential imported guest guestName riskLevel cause
   firstResponseAt resolvedAt fixWorked summary duplicateOfId templateId templateVersion answers`
     .split(/\s+/)
     .map((column) => `reports.${column}`);
@@ -64,7 +65,8 @@ async function plan(db, { org, t }, fixedColumns, isListed) {
     .orderBy("templateVersions.version")
     .execute();
   const versions = all.filter(isListed);
-  const fixed = headingsOf(fixedColumns, t);
+  const siteNames = await siteNamesOf(db, org.id);
+  const fixed = headingsOf(withSiteColumn(fixedColumns, siteNames), t);
   const headings = [...fixed];
   const latestLabels = new Map(
     versions.flatMap(({ templateId, questions }) =>
@@ -85,12 +87,12 @@ async function plan(db, { org, t }, fixedColumns, isListed) {
     }
     (forms[templateId] ??= [])[version] = { title, columns };
   }
-  return { headings, layout: { forms, width: headings.length } };
+  return { headings, layout: { forms, siteNames, width: headings.length } };
 }
 
-async function rows(db, viewer, reports, { forms, width }, fixedColumns) {
+async function rows(db, viewer, reports, { forms, siteNames, width }, fixedColumns) {
   const say = wordingFor(viewer);
-  const cellsOf = rowMaker(fixedColumns, say);
+  const cellsOf = rowMaker(withSiteColumn(fixedColumns, siteNames), say);
   const areas = await areasOf(db, viewer.org.id).select(["id", "name"]).execute();
   const areaNames = new Map(areas.map(({ id, name }) => [id, name]));
   const wording = { t: say.t, areaName: (id) => areaNames.get(id) };

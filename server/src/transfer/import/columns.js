@@ -86,6 +86,7 @@ const RULES = [
     anyOf("jefe, lider, responsable, manager, cuerpo, body, afectada"),
   ],
   ["area", anyOf("location, place, department, local, lugar, ubicacion, seccion"), names],
+  ["site", anyOf("site, sede, plant, planta"), names],
   ["area", anyOf("site, sede, zone, zona, region"), names],
   ["severity", anyOf("severity, gravedad, severidad"), names],
   [
@@ -101,11 +102,11 @@ const RULES = [
   ],
 ];
 
-function suggest(columns) {
+function suggest(columns, hasSites) {
   const free = new Set(columns);
   const suggested = {};
   for (const [field, heading, fits, ...unwanted] of RULES) {
-    if (suggested[field]) continue;
+    if (suggested[field] || (field === "site" && !(hasSites && suggested.area))) continue;
     const column = [...free].find(
       ({ words, values }) =>
         heading.test(words) && !unwanted.some((other) => other.test(words)) && fits(values),
@@ -116,7 +117,7 @@ function suggest(columns) {
 }
 
 /** A table's named columns with a few values each, and what those that leave no doubt stand for. */
-export function describeColumns({ names: headings, sample, sheet, sheets }, t) {
+export function describeColumns({ names: headings, sample, sheet, sheets }, t, hasSites) {
   const valuesAt = (at) => sample.map(({ cells }) => cells[at]).filter(Boolean);
   const columns = headings
     .map((name, at) => ({ name, words: plain(name), values: valuesAt(at) }))
@@ -125,7 +126,7 @@ export function describeColumns({ names: headings, sample, sheet, sheets }, t) {
   return {
     sheet,
     sheets,
-    suggested: suggest(columns),
+    suggested: suggest(columns, hasSites),
     columns: columns.map(({ name, values }) => ({ name, samples: samplesOf(values) })),
     notice: sample.some((row) => row.dated) ? null : t("transfer:undated_sheet"),
   };

@@ -4,6 +4,7 @@ import { LIMITS } from "@osr/domain/model";
 import { shorten, tidy } from "@osr/domain/text";
 import { DAY, dayOf } from "../../time.js";
 import { momentOf, readDate, readTime } from "../sheets/dates.js";
+import { placeWording } from "./areas.js";
 import { isPlaceholder } from "./vocabulary.js";
 
 const SHORTEST_TITLE = 3;
@@ -28,9 +29,12 @@ export const spillsOver = ({ sheet, names }, cells) =>
 const cleaned = (cell) => (cell ? tidy(cell).replace(GUARDED, "") : "");
 
 /** Gives a function from a field to what the row says for it, which is "" if nothing. */
-export const cellReader = (columns, cells) => (field) => {
-  const written = cleaned(cells[columns[field]]);
-  return field !== "text" && isPlaceholder(written) ? "" : written;
+export const cellReader = (columns, cells) => {
+  function read(field) {
+    const written = cleaned(cells[columns[field]]);
+    return field !== "text" && isPlaceholder(written) ? "" : written;
+  }
+  return (field) => (field === "area" ? placeWording(read("area"), read("site")) : read(field));
 };
 
 // A word such as "Pendiente" can stand where a date is yet to come.
@@ -80,7 +84,7 @@ function dateReader({ dates }, zone, now) {
  * with null wherever the row is silent. It throws a Skip for a row that cannot be taken.
  */
 export function rowReader(table, surveyed, { openRows, zone, now, t }) {
-  const { columns, kept, words } = surveyed;
+  const { columns, kept, words, hasSite } = surveyed;
   const { dateOf, pastMoment } = dateReader(surveyed, zone, now);
 
   function closingOf(written, sent) {
@@ -112,12 +116,15 @@ export function rowReader(table, surveyed, { openRows, zone, now, t }) {
     const matched = (field) => (cell(field) ? words.match(field, cell(field)) : null);
     if (!cell("date")) throw new Skip("no_date");
     const sent = pastMoment("date", cell("date"), cell("time"));
+    if (cell("site") && !hasSite(cell("site"))) throw new Skip("site", cell("site"));
     const [area, severity, category] = ["area", "severity", "category"].map(matched);
+    if (area?.needsSite) throw new Skip("which_site", cell("area"));
     if (area && !area.known && !area.value) throw new Skip("area", cell("area"));
     const open = openRows && isOpen(cell, words);
     const action = open ? actionOf(cell) : null;
     // What the report has no place for stays on it in the file's own words.
     const unplaced = [
+      ...(cell("site") && !area?.value ? ["site"] : []),
       ...(severity?.value === null ? ["severity"] : []),
       ...(open && !action ? ["owner", "due"].filter(cell) : []),
     ];

@@ -4,7 +4,7 @@ import { insertRows } from "../../db/insert.js";
 import { signalMembers } from "../../live/signals.js";
 import { changeReport, insertReports } from "../../reports/store.js";
 import { dayOf } from "../../time.js";
-import { areaFinder, storedAreas, unstoredNameOf } from "./areas.js";
+import { areaFinder, storedPlaces, unstoredNameOf } from "./areas.js";
 import { importFormFor } from "./form.js";
 import { isWritten } from "./plan.js";
 import { columnsOf } from "./record.js";
@@ -50,12 +50,12 @@ export async function rewrite(tx, form, { report, action }, record, agreed) {
 async function createAreas(tx, records) {
   const needing = records.filter(({ areaId }) => unstoredNameOf(areaId));
   if (needing.length === 0) return [];
-  const areas = areaFinder(await storedAreas(tx.db, tx.org.id));
+  const areas = areaFinder(await storedPlaces(tx.db, tx.org.id));
   const created = [];
   for (const record of needing) {
     const name = unstoredNameOf(record.areaId);
-    if (!areas.find(name)) created.push(areas.add(await addArea(tx, { name })).id);
-    record.areaId = areas.find(name).id;
+    if (!areas.findInFull(name)) created.push(areas.add(await addArea(tx, areas.read(name))).id);
+    record.areaId = areas.findInFull(name).id;
   }
   if (created.length > 0) signalMembers(tx, "areas");
   return created;

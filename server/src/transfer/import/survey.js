@@ -4,7 +4,7 @@ import { Refusal } from "../../refusal.js";
 import { readDate } from "../sheets/dates.js";
 import { askFor } from "../sheets/refusals.js";
 import { requireColumn } from "../sheets/table.js";
-import { storedAreas } from "./areas.js";
+import { areaFinder, storedPlaces } from "./areas.js";
 import { createOrderWitness, usualOrderIn } from "./orders.js";
 import { cellReader, isOpen, spillsOver, statusWordOf } from "./row.js";
 import { createWords } from "./words.js";
@@ -33,8 +33,9 @@ function judgeOrder(field, witness, { query, column, usual }) {
 export async function survey(db, org, table, query) {
   const columns = columnsOf(table, query);
   const kept = (query.keep ?? []).map((name) => requireColumn(table, "keep", name));
-  const [areas, people] = [await storedAreas(db, org.id), await activePeople(db, org.id)];
-  const words = createWords(query, { areas, people });
+  const [places, people] = [await storedPlaces(db, org.id), await activePeople(db, org.id)];
+  const words = createWords(query, { places, people });
+  const { hasSite } = areaFinder(places);
   const witnesses = Object.keys(ORDER_FIELDS)
     .filter((field) => field in columns)
     .map((field) => [field, createOrderWitness()]);
@@ -45,7 +46,7 @@ export async function survey(db, org, table, query) {
     // A row that will be left out, such as one of totals, raises no question.
     if (!readDate(cell("date"))) continue;
     dated = true;
-    if (spillsOver(table, cells)) continue;
+    if (spillsOver(table, cells) || (cell("site") && !hasSite(cell("site")))) continue;
     const open = query.openRows && isOpen(cell, words);
     for (const [field, witness] of witnesses) {
       if (cell(field) && (open || field !== "due")) witness.see(cell(field), number);
@@ -64,7 +65,7 @@ export async function survey(db, org, table, query) {
   const dates = witnesses.map(([field, witness]) =>
     judgeOrder(field, witness, { query, usual, column: nameOf(field) }),
   );
-  return { columns, kept, rows, dates, words, areas, people };
+  return { columns, kept, rows, dates, words, areas: places.areas, people, hasSite };
 }
 
 /** Refuses the import, with every question at once, while anything would have to be guessed. */

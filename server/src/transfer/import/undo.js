@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { rollup } from "d3-array";
+import { saveAreas } from "../../areas/areas.js";
 import { signalMembers } from "../../live/signals.js";
 import { notFound, Refusal } from "../../refusal.js";
 import { removeReports } from "../../reports/store.js";
@@ -120,7 +121,8 @@ async function removePage(tx, past) {
 }
 
 /** An area that one import created and another used goes with the last of them. */
-async function removeUnusedAreas({ db, org }) {
+async function removeUnusedAreas(tx) {
+  const { db, org } = tx;
   const listedIn = async (query) =>
     (await query.select("areaIds").where("orgId", "=", org.id).execute()).flatMap(
       ({ areaIds }) => areaIds,
@@ -137,6 +139,8 @@ async function removeUnusedAreas({ db, org }) {
     .where("id", "in", [...unused])
     .where((eb) => eb.and(NAMING_AN_AREA.map((table) => eb.not(eb.exists(naming(eb, table))))))
     .execute();
+  // An area that has lost its namesake no longer shows its site.
+  await saveAreas(tx);
 }
 
 /**

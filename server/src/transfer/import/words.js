@@ -1,4 +1,3 @@
-import { newArea } from "@osr/domain/areas";
 import { SEVERITIES } from "@osr/domain/model";
 import { fold, shorten } from "@osr/domain/text";
 import { IMPORT_LIMITS, WORD_FIELDS } from "@osr/domain/transfer";
@@ -20,19 +19,21 @@ const wordingOf = (written) => shorten(written, LONGEST_WORDING);
 const known = (value, name = null) => ({ value, name, known: true });
 const unknown = (value) => ({ value, name: null, known: false });
 
-function areaMatcher(storedAreas) {
-  const areas = areaFinder(storedAreas);
-  const byId = new Map(storedAreas.map((area) => [area.id, area]));
+function areaMatcher(places) {
+  const areas = areaFinder(places);
+  const byId = new Map(places.areas.map((area) => [area.id, area]));
   let added = 0;
   return (written, given = written) => {
     if (given === null || NO_AREA_WORDS.includes(plain(given))) return known(null);
-    const { data: name } = newArea.shape.name.safeParse(given.replace(/\s+/g, " "));
-    if (!name) return unknown(null);
+    const name = given.replace(/\s+/g, " ");
+    const details = areas.read(name);
+    if (!details) return unknown(null);
+    if (areas.needsSite(name)) return { ...unknown(null), needsSite: true };
     const found = byId.get(given) ?? areas.find(name);
     if (!found && (added += 1) > IMPORT_LIMITS.newAreas) {
       throw askFor("area", "too_many_areas", { max: IMPORT_LIMITS.newAreas });
     }
-    const area = found ?? areas.add(unstoredArea(name));
+    const area = found ?? areas.add(unstoredArea(name, details));
     return { value: area.id, name: area.name, known: byId.has(area.id) };
   };
 }
@@ -60,7 +61,7 @@ const byVocabulary = (find, otherwise) => (written, given) => {
  * The wordings of a file's severity, category, area, status and owner columns. `count` them all
  * first; `match(field, written)` then gives `{ value, name, known }`.
  */
-export function createWords({ words = {}, worstLevel }, { areas, people }) {
+export function createWords({ words = {}, worstLevel }, { places, people }) {
   const perField = (make) => Object.fromEntries(WORD_FIELDS.map((field) => [field, make(field)]));
   const counted = perField(() => new Map());
   const given = perField(
@@ -93,7 +94,7 @@ export function createWords({ words = {}, worstLevel }, { areas, people }) {
   const matchers = {
     severity: matchSeverity,
     category: byVocabulary(categoryOf, "general"),
-    area: areaMatcher(areas),
+    area: areaMatcher(places),
     status: byVocabulary(stateOf, "open"),
     owner: ownerMatcher(people),
   };
