@@ -10,6 +10,7 @@ const EARLY_FEATURES = [
   "reports",
   "queue",
   "account",
+  "shifts",
   "guests",
   "sharedDevice",
   "actions",
@@ -28,6 +29,7 @@ const EARLY_FEATURES = [
 const LATE_FEATURES = [
   "transfer",
   "schedules",
+  "sites",
   "posters",
   "publishing",
   "privacy",

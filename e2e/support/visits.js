@@ -42,6 +42,7 @@ export const VISITS = {
     Payroll: "admin/payroll",
     Slips: "admin/slips",
     Areas: "admin/areas",
+    Sites: "admin/sites",
     Organisation: "admin/organisation",
     Templates: "admin/forms",
     TemplateEditor: "admin/forms/edit?id=:template",

@@ -9,6 +9,7 @@ const LINKS = {
   Users: { icon: "people", tone: "blue", needs: "manageOrganisation" },
   Payroll: { icon: "id-card", tone: "purple", needs: "manageOrganisation" },
   Areas: { icon: "location", tone: "green", needs: "manageOrganisation" },
+  Sites: { icon: "map", tone: "teal", needs: "manageOrganisation" },
   Templates: { icon: "document-text", tone: "brand", needs: "manageForms" },
   NoticeEditor: { icon: "shield-checkmark", tone: "purple", needs: "manageOrganisation" },
   Posters: { icon: "qr-code", tone: "teal", needs: "manageForms" },

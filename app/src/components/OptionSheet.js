@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { Fragment, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { matchesSearch } from "../helpers/search";
@@ -12,11 +12,21 @@ import { SearchField } from "./TextField";
 
 const SEARCH_FROM = 9;
 const MOST_SHOWN = 250;
+const GROUP_HEADING = { paddingTop: 12, paddingBottom: 2 };
 
 // Anywhere else, the focus would raise a keyboard over the options.
 const hasMouse = () => globalThis.matchMedia?.("(pointer: fine)").matches;
 
-/** Mount it to open it. `onSearch` hands the search to the caller, who then supplies the matches. */
+const groupsOf = (options) =>
+  [...new Set(options.map(({ group }) => group))].map((name) => ({
+    name,
+    members: options.filter(({ group }) => group === name),
+  }));
+
+/**
+ * Mount it to open it. Options with the same `group` stand together under that heading. `onSearch`
+ * hands the search to the caller, who then supplies the matches.
+ */
 export function OptionSheet({
   title,
   options,
@@ -31,7 +41,9 @@ export function OptionSheet({
   const [search, setSearch] = useState("");
   const matches = onSearch
     ? options
-    : options.filter((option) => matchesSearch(`${option.label} ${option.hint ?? ""}`, search));
+    : options.filter(({ label, hint, group }) =>
+        matchesSearch([label, hint, group].join(" "), search),
+      );
 
   const changeSearch = (text) => {
     setSearch(text);
@@ -56,14 +68,23 @@ export function OptionSheet({
       footer={multiple && <Button grow label={t("done")} onPress={close} />}
     >
       <View role={multiple ? "group" : "radiogroup"} aria-label={title}>
-        {matches.slice(0, MOST_SHOWN).map((option) => (
-          <Option
-            key={String(option.value)}
-            option={option}
-            multiple={multiple}
-            chosen={multiple ? value.includes(option.value) : value === option.value}
-            onPress={() => choose(option)}
-          />
+        {groupsOf(matches.slice(0, MOST_SHOWN)).map(({ name, members }) => (
+          <Fragment key={name ?? ""}>
+            {name ? (
+              <Text variant="label" color="link" style={GROUP_HEADING}>
+                {name}
+              </Text>
+            ) : null}
+            {members.map((option) => (
+              <Option
+                key={String(option.value)}
+                option={option}
+                multiple={multiple}
+                chosen={multiple ? value.includes(option.value) : value === option.value}
+                onPress={() => choose(option)}
+              />
+            ))}
+          </Fragment>
         ))}
       </View>
       {(matches.length === 0 || matches.length > MOST_SHOWN) && (

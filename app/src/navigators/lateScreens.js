@@ -10,6 +10,7 @@ export { default as Areas } from "../screens/admin/AreasScreen";
 export { default as Invite } from "../screens/admin/InviteScreen";
 export { default as Organisation } from "../screens/admin/OrganisationScreen";
 export { default as Payroll } from "../screens/admin/PayrollScreen";
+export { default as Sites } from "../screens/admin/SitesScreen";
 export { default as Slips } from "../screens/admin/SlipsScreen";
 export { default as Users } from "../screens/admin/UsersScreen";
 export { default as Analytics } from "../screens/analytics/AnalyticsScreen";

@@ -1,6 +1,6 @@
 import { areaQuery } from "@osr/domain/areas";
 import { pageOf } from "@osr/domain/fields";
-import { shift, shiftName } from "@osr/domain/shifts";
+import { newShift, shift, shiftChange } from "@osr/domain/shifts";
 import { pageByName } from "../areas/by-name.js";
 import { idParams } from "../http/schemas.js";
 import { addShift, deleteShift, renameShift, shiftsOf } from "./shifts.js";
@@ -23,7 +23,7 @@ export default async function shiftRoutes(app) {
 
   app.post(
     "/shifts",
-    forAdmins({ summary: "Add a shift", body: shiftName, response: { 201: shift } }),
+    forAdmins({ summary: "Add a shift", body: newShift, response: { 201: shift } }),
     async ({ org, body }, reply) =>
       reply.code(201).send(await ctx.write(org.id, (tx) => addShift(tx, body))),
   );
@@ -33,7 +33,7 @@ export default async function shiftRoutes(app) {
     forAdmins({
       summary: "Rename a shift",
       params: idParams,
-      body: shiftName,
+      body: shiftChange,
       response: { 200: shift },
     }),
     ({ org, params, body }) => ctx.write(org.id, (tx) => renameShift(tx, params.id, body)),

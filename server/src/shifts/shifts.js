@@ -16,8 +16,8 @@ const saveShift = ({ db }, shift) => saveNamed(db, "shifts", shift, "sites:shift
 
 export const addShift = (tx, { name }) => saveShift(tx, { id: v7(), orgId: tx.org.id, name });
 
-export const renameShift = async (tx, id, { name }) =>
-  saveShift(tx, { ...(await findShift(tx, id)), name });
+export const renameShift = async (tx, id, change) =>
+  saveShift(tx, { ...(await findShift(tx, id)), ...change });
 
 /** A schedule that lost its only shift would go to everyone, so a shift in use by one stays. */
 export async function deleteShift(tx, id) {

@@ -1,2 +1,4 @@
 export { useAreaNames, useAreas, useSaveArea, useUnsupervised } from "./hooks/useAreas";
-export { areaOptions, isInUseAmong } from "./lib/areaOptions";
+export { useEmergency, useSiteNames, useSiteOptions, useSites } from "./hooks/useSites";
+export { emergencyAt } from "./lib/sites";
+export { areaOption, areaOptions, isInUseAmong } from "./lib/areaOptions";

@@ -1,4 +1,5 @@
+export { DailyFields } from "./components/DailyFields";
 export { DeleteScheduleButton } from "./components/DeleteScheduleButton";
 export { ScheduleCard } from "./components/ScheduleCard";
 export { useSaveSchedule, useSchedules } from "./hooks/useSchedules";
-export { hourName, weekdayName } from "./lib/scheduleWords";
+export { EVERY_DAY, hourName, weekdayOptions } from "./lib/scheduleWords";

@@ -19,6 +19,8 @@ import publishing from "./publishing.json";
 import queue from "./queue.json";
 import reminders from "./reminders.json";
 import reporting from "./reporting.json";
+import siteSetup from "./siteSetup.json";
+import sites from "./sites.json";
 import support from "./support.json";
 import transfer from "./transfer.json";
 import triage from "./triage.json";
@@ -46,6 +48,8 @@ export default {
   queue,
   reminders,
   reporting,
+  siteSetup,
+  sites,
   support,
   transfer,
   triage,

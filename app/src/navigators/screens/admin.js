@@ -14,6 +14,7 @@ export default {
     { name: "Payroll", path: "admin/payroll", needs, parent: () => "admin" },
     { name: "Slips", path: "admin/slips", needs, parent: () => "admin" },
     { name: "Areas", path: "admin/areas", needs, parent: () => "admin" },
+    { name: "Sites", path: "admin/sites", needs, parent: () => "admin" },
     { name: "Organisation", path: "admin/organisation", needs, parent: () => "admin" },
     { name: "Import", path: "admin/import", needs: "importReports", parent: () => "admin" },
   ],

@@ -12,9 +12,10 @@ import {
   SignOutDialog,
   StandInNotice,
 } from "../../features/account";
-import { useAreaNames } from "../../features/areas";
+import { useAreaNames, useSiteNames } from "../../features/areas";
 import { useCalendarRow, useDigestRow, usePushToggle } from "../../features/reminders";
 import { SharedDeviceSection } from "../../features/sharedDevice";
+import { MyShiftRow } from "../../features/shifts";
 import { SupportSection } from "../../features/support";
 import { useMe } from "../../hooks/useMe";
 import { useSession } from "../../hooks/useSession";
@@ -26,13 +27,16 @@ export default function SettingsScreen({ navigation }) {
   const { user, org, hasPassword } = useMe();
   const { server } = useSession();
   const areaNames = useAreaNames();
+  const sites = useSiteNames()(user.siteIds ?? []);
   const push = usePushToggle();
   const digest = useDigestRow();
   const calendar = useCalendarRow();
   const [Popup, setPopup] = useState(null);
   const opens = (component) => () => setPopup(() => component);
   const addressStep = user.emailConfirmed ? "change" : user.email ? "confirmOwn" : "add";
-  const placement = [t(`domain:role.${user.role}`), ...areaNames(user.areaIds)].join(" · ");
+  const placement = [t(`domain:role.${user.role}`), ...sites, ...areaNames(user.areaIds)].join(
+    " · ",
+  );
 
   return (
     <Screen title={t("settings.title")}>
@@ -45,6 +49,7 @@ export default function SettingsScreen({ navigation }) {
         />
       </RowGroup>
       <ResetRecord />
+      <MyShiftRow />
       <LinkRows title={t("settings.manage")} screens={WORK_SCREENS} />
       <Section quiet title={t("settings.preferences")}>
         <RowGroup>

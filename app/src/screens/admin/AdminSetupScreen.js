@@ -39,7 +39,7 @@ export default function AdminSetupScreen({ navigation }) {
       <SetupChecklist />
       <RollOut />
       <UrgentReach />
-      <LinkRows title={t("setup.people")} screens={["Users", "Payroll", "Areas"]} />
+      <LinkRows title={t("setup.people")} screens={["Users", "Payroll", "Areas", "Sites"]} />
       <LinkRows
         title={t("setup.reporting")}
         screens={["Templates", "Schedules", "Posters", "ResponseTimes", "NoticeEditor", "Import"]}

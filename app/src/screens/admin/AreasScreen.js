@@ -10,14 +10,15 @@ import {
   RowGroup,
   Screen,
   Section,
+  SelectField,
   SwitchRow,
   TextField,
 } from "../../components";
 import { AreaDependents } from "../../features/admin";
-import { useAreas, useSaveArea } from "../../features/areas";
+import { useAreas, useSaveArea, useSites } from "../../features/areas";
 import { useForm } from "../../hooks/useForm";
 
-const NEW_AREA = { name: "", active: true };
+const NEW_AREA = { ownName: "", active: true, siteId: null };
 
 export default function AreasScreen() {
   const { t } = useTranslation("admin");
@@ -55,17 +56,30 @@ function AreaList({ areas, onOpen }) {
           key={area.id}
           icon="location"
           tone={tone}
-          label={area.name}
+          label={area.active ? area.ownName : area.name}
           hint={area.active && area.supervised === false ? t("areas.unsupervised") : undefined}
           onPress={() => onOpen(area)}
         />
       ))}
     </RowGroup>
   );
+  const groups = [...new Set(inUse.map(({ group }) => group))];
+  const sectionOf = (name) => (
+    <Section key={name} quiet title={name}>
+      {rows(
+        inUse.filter(({ group }) => group === name),
+        "green",
+      )}
+    </Section>
+  );
   return (
     <>
       {inUse.length > 0 ? (
-        rows(inUse, "green")
+        groups[0] ? (
+          groups.map(sectionOf)
+        ) : (
+          rows(inUse, "green")
+        )
       ) : (
         <EmptyState
           icon="location"
@@ -86,9 +100,10 @@ function AreaList({ areas, onOpen }) {
 function AreaSheet({ area, onClose }) {
   const { t } = useTranslation("admin");
   const save = useSaveArea();
+  const sites = (useSites().data ?? []).map(({ id, name }) => ({ value: id, label: name }));
   const form = useForm({
     schema: newArea,
-    record: area,
+    record: { name: area.ownName, active: area.active, siteId: area.siteId ?? null },
     onSubmit: (changes) => save.mutateAsync({ id: area.id, ...changes }).then(onClose),
   });
   return (
@@ -99,6 +114,14 @@ function AreaSheet({ area, onClose }) {
         onSubmitEditing={form.submit}
         {...form.field("name")}
       />
+      {sites.length > 0 && (
+        <SelectField
+          label={t("sites:site")}
+          help={area.id && t("siteSetup:area.moveHelp")}
+          options={[...sites, { value: null, label: t("siteSetup:area.noSite") }]}
+          {...form.field("siteId")}
+        />
+      )}
       {area.id && (
         <SwitchRow
           flush

@@ -52,6 +52,8 @@ export default function InviteScreen({ navigation }) {
       emails: "",
       role: "employee",
       areaIds: [],
+      siteIds: [],
+      shiftId: null,
     },
     toInput: (values) => ({ ...values, ...MODES[mode].read(values) }),
     onSubmit: async (input) => {

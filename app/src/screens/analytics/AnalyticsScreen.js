@@ -20,8 +20,8 @@ export default function AnalyticsScreen({ navigation }) {
   const [choosingDates, setChoosingDates] = useState(false);
   const query = useOverview(filter);
   const { data: overview, isPlaceholderData: outdated } = query;
-  const { areaId, category } = filter;
-  const view = overview && { from: overview.from, to: overview.to, areaId, category };
+  const { siteId, areaId, category } = filter;
+  const view = overview && { from: overview.from, to: overview.to, siteId, areaId, category };
   const chooseDates = () => setChoosingDates(true);
   // While another filter loads, the old figures stay in sight but no longer match what would open.
   const open = (drill) => !outdated && navigation.navigate("Drilldown", { ...view, ...drill });
@@ -29,7 +29,9 @@ export default function AnalyticsScreen({ navigation }) {
     <Screen
       title={t("title")}
       left={<ChecksButton filter={filter} />}
-      right={overview && !outdated && <ExportMenu query={query} filter={{ areaId, category }} />}
+      right={
+        overview && !outdated && <ExportMenu query={query} filter={{ siteId, areaId, category }} />
+      }
       onRefresh={query.refetch}
       maxWidth={GRID_WIDTH}
     >

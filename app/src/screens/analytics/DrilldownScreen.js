@@ -55,7 +55,7 @@ export default function DrilldownScreen({ route, navigation }) {
           {say([`counted.${figure}`, `counted.${kind}`], { count: total })}
         </Text>
         <Text variant="caption">
-          {[names.area, names.category, dates].filter(Boolean).join(" · ")}
+          {[names.site, names.area, names.category, dates].filter(Boolean).join(" · ")}
         </Text>
         <Text variant="caption" color="muted">
           {t([meaning, `definition.${about ?? figure}`, "definition.total"])}

@@ -16,20 +16,21 @@ import {
 import { areaOptions, useAreas } from "../../features/areas";
 import { useTemplates } from "../../features/forms";
 import {
+  DailyFields,
   DeleteScheduleButton,
+  EVERY_DAY,
   hourName,
   useSaveSchedule,
   useSchedules,
-  weekdayName,
+  weekdayOptions,
 } from "../../features/schedules";
+import { useShiftOptions } from "../../features/shifts";
 import { useForm } from "../../hooks/useForm";
 import { useMe } from "../../hooks/useMe";
 
 const BLANK = { templateId: null, areaIds: [], rule: "weekly", hourLocal: 9, active: true };
 const FRIDAY = 5;
 const SHORTEST_MONTH = 28;
-
-const capitalised = (word) => word[0].toUpperCase() + word.slice(1);
 
 const numbered = (first, last, labelOf) =>
   Array.from({ length: last - first + 1 }, (_, index) => first + index).map((value) => ({
@@ -72,6 +73,7 @@ function Editor({ schedule, templates, areas, navigation }) {
   const { t } = useTranslation("reminders");
   const { org } = useMe();
   const save = useSaveSchedule();
+  const shifts = useShiftOptions();
   const [done, setDone] = useState(false);
   function finish(message) {
     toast.success(message);
@@ -81,6 +83,9 @@ function Editor({ schedule, templates, areas, navigation }) {
     schema: newSchedule,
     record: {
       ...schedule,
+      weekdays: schedule.weekdays ?? EVERY_DAY,
+      skipHolidays: schedule.skipHolidays ?? false,
+      shiftIds: schedule.shiftIds ?? [],
       weekday: schedule.weekday ?? FRIDAY,
       dayOfMonth: schedule.dayOfMonth ?? 1,
     },
@@ -114,10 +119,11 @@ function Editor({ schedule, templates, areas, navigation }) {
           options={RULES.map((value) => ({ value, label: t(`editor.rules.${value}`) }))}
           {...form.field("rule")}
         />
+        {rule === "daily" && <DailyFields form={form} />}
         {rule === "weekly" && (
           <SelectField
             label={t("editor.weekday")}
-            options={numbered(1, 7, (day) => capitalised(weekdayName(day)))}
+            options={weekdayOptions()}
             {...form.field("weekday")}
           />
         )}
@@ -147,6 +153,16 @@ function Editor({ schedule, templates, areas, navigation }) {
           options={areaOptions(areas, schedule.areaIds)}
           {...form.field("areaIds")}
         />
+        {shifts.length > 0 && (
+          <SelectField
+            multiple
+            label={t("siteSetup:shifts.title")}
+            help={t("siteSetup:schedule.shiftsHelp")}
+            valueLabel={t("siteSetup:schedule.everyShift")}
+            options={shifts}
+            {...form.field("shiftIds")}
+          />
+        )}
       </Card>
       {schedule.id && (
         <RowGroup>

@@ -1,7 +1,8 @@
 import { ROLES } from "@osr/domain/model";
 import { useTranslation } from "react-i18next";
 import { QueryState, SelectField, TextField } from "../../../components";
-import { areaOptions, useAreas } from "../../areas";
+import { areaOptions, useAreas, useSites } from "../../areas";
+import { useShiftOptions } from "../../shifts";
 
 export function WorkerIdField(field) {
   const { t } = useTranslation("admin");
@@ -17,12 +18,14 @@ export function WorkerIdField(field) {
   );
 }
 
-/** The `role` and `areaIds` fields of a form. */
+/** The `role`, `areaIds`, `siteIds` and `shiftId` fields of a form. */
 export function PlacementFields({ form }) {
   const { t } = useTranslation("admin");
   const areas = useAreas();
-  const { role, areaIds } = form.values;
-  const supervisesNothing = role === "supervisor" && areaIds.length === 0;
+  const sites = (useSites().data ?? []).map(({ id, name }) => ({ value: id, label: name }));
+  const shifts = useShiftOptions();
+  const { role, areaIds, siteIds } = form.values;
+  const supervisesNothing = role === "supervisor" && areaIds.length + siteIds.length === 0;
   return (
     <>
       <SelectField
@@ -47,6 +50,23 @@ export function PlacementFields({ form }) {
           />
         )}
       </QueryState>
+      {sites.length > 0 && (role === "supervisor" || siteIds.length > 0) && (
+        <SelectField
+          multiple
+          label={t("siteSetup:user.sites")}
+          placeholder={t("siteSetup:user.noSites")}
+          help={t("siteSetup:user.sitesHelp")}
+          options={sites}
+          {...form.field("siteIds")}
+        />
+      )}
+      {shifts.length > 0 && (
+        <SelectField
+          label={t("siteSetup:user.shift")}
+          options={[...shifts, { value: null, label: t("sites:noShift") }]}
+          {...form.field("shiftId")}
+        />
+      )}
     </>
   );
 }

@@ -12,13 +12,13 @@ import { PlacementFields, WorkerIdField } from "./PlacementFields";
 /** `onDirty` is told whether there are unsaved changes, since beside a table nothing covers the list. */
 export function UserSheet({ user, inPane, onDirty, onClose }) {
   const { t } = useTranslation("admin");
-  const { displayName, role, areaIds } = user;
+  const { displayName, role, areaIds, siteIds = [], shiftId = null } = user;
   const change = useChangeUser();
   const [slip, setSlip] = useState(null);
   const save = (changes) => change.mutateAsync({ id: user.id, ...changes });
   const form = useForm({
     schema: userChange,
-    record: { displayName, workerId: user.workerId ?? "", role, areaIds },
+    record: { displayName, workerId: user.workerId ?? "", role, areaIds, siteIds, shiftId },
     // An id can be added or corrected. Emptying it would shut its owner out, so that is refused.
     toInput: (values) => ({
       ...values,

@@ -3,13 +3,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton, Row, Sheet, toast } from "../../../components";
 import { useMe } from "../../../hooks/useMe";
-import { useAreaNames } from "../../areas";
+import { useAreas } from "../../areas";
 import { SeparatorField, useExport } from "../../transfer";
 import { useFilterNames } from "../hooks/useFilter";
 import { printOverview } from "../lib/printOverview";
 
 /**
- * `query` is the overview's, and `filter` its area and category. The screen follows the server at a
+ * `query` is the overview's, and `filter` its site, area and category. The screen follows the server at a
  * slow pace, so each export reloads it first: then the screen, the page and the files agree.
  */
 export function ExportMenu({ query, filter }) {
@@ -19,11 +19,18 @@ export function ExportMenu({ query, filter }) {
   const [reloading, setReloading] = useState(false);
   const exporting = useExport();
   const names = useFilterNames(filter);
-  const ownAreas = useAreaNames()(readingReach(user).areaIds ?? []).join(", ");
+  const reach = readingReach(user);
+  const inView = (useAreas().data ?? []).filter(
+    ({ id, siteId }) => reach.areaIds?.includes(id) && siteId === (filter.siteId ?? siteId),
+  );
+  const ownAreas = inView.map(({ name }) => name).join(", ");
   const scope = [
+    names.site,
     names.area ?? (ownAreas || t("filter.allAreas")),
     names.category ?? t("filter.allCategories"),
-  ].join(" · ");
+  ]
+    .filter(Boolean)
+    .join(" · ");
   const save =
     (kind) =>
     ({ from, to }) =>

@@ -20,7 +20,7 @@ import { categoryLook } from "../../../constants/appearance";
 import { useForm } from "../../../hooks/useForm";
 import { useMe } from "../../../hooks/useMe";
 import { useWide } from "../../../hooks/useWide";
-import { useAreas } from "../../areas";
+import { areaOption, useAreas, useSiteOptions } from "../../areas";
 
 const CUSTOM = "custom";
 const PRESETS = ["30", String(DEFAULT_RANGE_DAYS), "365"];
@@ -34,12 +34,15 @@ export function Filters({ filter, onChange, onCustom, children }) {
   const { data: areas = [] } = useAreas();
   const presets = useWide() || filter.days === FIVE_YEARS ? [...PRESETS, FIVE_YEARS] : PRESETS;
   const handled = readingReach(user).areaIds;
+  const sites = useSiteOptions(readingReach(user));
+  const { siteId } = filter;
   const areaOptions = [
     { value: undefined, label: t(handled ? "filter.myAreas" : "filter.allAreas") },
     ...areas
       .filter(({ id }) => handled?.includes(id) ?? true)
-      .map(({ id, name }) => ({ value: id, label: name })),
-    ...(can(user, "seeAllAreas") ? [{ value: NO_AREA, label: t("domain:noArea") }] : []),
+      .filter((area) => !siteId || area.siteId === siteId)
+      .map(areaOption),
+    ...(can(user, "seeAllAreas") && !siteId ? [{ value: NO_AREA, label: t("domain:noArea") }] : []),
   ];
   const categoryOptions = [
     { value: undefined, label: t("filter.allCategories") },
@@ -61,6 +64,14 @@ export function Filters({ filter, onChange, onCustom, children }) {
         />
       </View>
       <Inline wrap gap={0} style={{ columnGap: 6, flexShrink: 1 }}>
+        {(sites.length > 0 || siteId) && (
+          <FilterPill
+            title={t("sites:site")}
+            options={[{ value: undefined, label: t("sites:allSites") }, ...sites]}
+            value={siteId}
+            onChange={(chosen) => onChange({ siteId: chosen, areaId: undefined })}
+          />
+        )}
         <FilterPill
           title={t("filter.area")}
           options={areaOptions}

@@ -152,6 +152,30 @@ function rejections(overview) {
   );
 }
 
+/** The sites side by side, once there are two in view. */
+function siteCharts({ bySite = [] }) {
+  if (bySite.length < 2) return [];
+  const compare = (field, drill, tone, format = formatNumber) => {
+    const peak = Math.max(...bySite.map((site) => site[field]));
+    return {
+      ...{ id: field, type: "rows" },
+      title: say(`siteSetup:compare.${field}`),
+      definition: say(`siteSetup:compare.${field}Definition`),
+      rows: bySite.map((site) => ({
+        ...{ label: site.name, tone, value: format(site[field]) },
+        share: peak > 0 ? site[field] / peak : 0,
+        drill: { ...drill, siteId: site.siteId },
+      })),
+    };
+  };
+  return [
+    compare("count", { figure: "total" }),
+    compare("openSerious", { figure: "openSerious" }, "red"),
+    compare("overdueActions", { figure: "overdue", kind: "actions" }, "amber"),
+    compare("avgDaysToClose", { figure: "fixed" }, "blue", formatDays),
+  ];
+}
+
 /** The sections below the patterns. With no report in range, only what stands open today. */
 export function sectionsOf(overview) {
   const section = (id, charts) => ({ id, title: say(`section.${id}`), charts });
@@ -173,6 +197,7 @@ export function sectionsOf(overview) {
       { id: "trend", type: "trend", definition: say("definition.trend"), overview },
       chart("byCategory", categories),
     ]),
+    { id: "sites", title: say("siteSetup:compare.title"), charts: siteCharts(overview) },
     section("where", [
       openSerious,
       areaChart("byArea", "total", overview.byArea),

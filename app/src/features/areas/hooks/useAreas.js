@@ -1,10 +1,18 @@
 import { useQuery } from "@tanstack/react-query";
+import { useCallback } from "react";
+import { useTranslation } from "react-i18next";
+import { useMe } from "../../../hooks/useMe";
 import { useWrite } from "../../../hooks/useWrite";
 import { fetchAreas, saveArea } from "../api/areas";
+import { arrangeAreas } from "../lib/sites";
 
-/** Every work area, retired ones included. */
-export const useAreas = () =>
-  useQuery({ queryKey: ["areas"], queryFn: fetchAreas, staleTime: 30_000 });
+/** Every work area, retired ones included, as `arrangeAreas` gives them. */
+export function useAreas() {
+  const others = useTranslation("sites").t("otherAreas");
+  const { user } = useMe();
+  const select = useCallback((areas) => arrangeAreas(areas, user, others), [user, others]);
+  return useQuery({ queryKey: ["areas"], queryFn: fetchAreas, select, staleTime: 30_000 });
+}
 
 /** A function from area ids to their names. */
 export function useAreaNames() {
@@ -18,6 +26,6 @@ export const useUnsupervised = (areaId) =>
 
 export const useSaveArea = () =>
   useWrite(saveArea, {
-    changes: ["areas", "me"],
+    changes: ["areas", "sites", "me"],
     amend: (saved) => saveArea({ ...saved.changes, id: saved.id }),
   });

@@ -1,10 +1,12 @@
 import { PAYROLL_FIELDS } from "@osr/domain/enrolment";
 import { useTranslation } from "react-i18next";
 import { Card, SelectField } from "../../../components";
+import { useSites } from "../../areas";
 
 export function PayrollColumns({ flow, problems }) {
   const { t } = useTranslation("enrolment");
   const { table, choices } = flow;
+  const hasSites = useSites().data?.length > 0;
   const columns = table.columns.map(({ name, samples }) => ({
     value: name,
     label: name,
@@ -21,7 +23,7 @@ export function PayrollColumns({ flow, problems }) {
           onChange={(sheet) => flow.reread({ sheet })}
         />
       )}
-      {PAYROLL_FIELDS.map((field) => (
+      {PAYROLL_FIELDS.filter((field) => field !== "site" || hasSites).map((field) => (
         <SelectField
           key={field}
           label={t(`payroll.field.${field}`)}

@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 import { catchUp } from "../../../api/catchUp";
 import { useWrite } from "../../../hooks/useWrite";
+import { useSites } from "../../areas";
 import { pickFile, readColumns } from "../../transfer";
 import { deactivateAll, importPayroll } from "../api/enrolment";
 import { suggestColumns } from "../lib/suggestColumns";
@@ -16,6 +17,7 @@ export const useDeactivateAll = () => useWrite(deactivateAll, { changes });
  */
 export function usePayroll() {
   const client = useQueryClient();
+  const hasSites = useSites().data?.length > 0;
   const [state, setState] = useState({ step: "file" });
   const change = (changed) => setState((before) => ({ ...before, ...changed }));
   const task = useMutation({ mutationFn: (work) => work(), gcTime: 0 });
@@ -28,7 +30,7 @@ export function usePayroll() {
     change({
       step: "columns",
       table,
-      choices: { ...reading, sheet, ...suggestColumns(table.columns) },
+      choices: { ...reading, sheet, ...suggestColumns(table.columns, hasSites) },
     });
   }
 

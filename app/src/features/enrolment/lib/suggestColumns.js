@@ -5,6 +5,7 @@ const NAMES = {
   email: /\b(e ?mail|correo)\b/,
   surname: /^(surnames?|last names?|family name|apellidos?)$/,
   area: /\b(area|department|departamento|seccion|section|dependencia)\b/,
+  site: /^(site|plant|sede|planta)$/,
   // A job title, such as "Cargo", is not a role.
   role: /^(role|rol)$/,
   name: /\b(names?|nombres?)\b/,
@@ -13,10 +14,11 @@ const NAMES = {
 };
 
 /** A guess at the column that each of a payroll's fields is in. */
-export function suggestColumns(columns) {
+export function suggestColumns(columns, hasSites) {
   const free = new Set(columns.map(({ name }) => name));
   const suggested = {};
   for (const [field, pattern] of Object.entries(NAMES)) {
+    if (field === "site" && !hasSites) continue;
     const column = [...free].find((name) => pattern.test(wordsOf(name).join(" ")));
     if (free.delete(column)) suggested[field] = column;
   }

@@ -2,13 +2,13 @@ import { dialLink } from "@osr/domain/phone";
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 import { Banner, Button, Text, toast } from "../../../components";
-import { useMe } from "../../../hooks/useMe";
 import { useOnline } from "../../../hooks/useOnline";
+import { useEmergency } from "../../areas";
 
-/** What to do when someone is in danger. `held` says that the report is stuck on the device, and `arrived` that the server has it. */
-export function DangerNotice({ held, arrived }) {
+/** What to do when someone is in danger in this area. `held` says that the report is stuck on the device, and `arrived` that the server has it. */
+export function DangerNotice({ areaId, held, arrived }) {
   const { t } = useTranslation("reporting");
-  const { emergencyInstruction, emergencyPhone: phone } = useMe().org;
+  const { emergencyInstruction, emergencyPhone: phone } = useEmergency(areaId);
   const online = useOnline();
   const link = phone && dialLink(phone);
   const call = () =>

@@ -32,7 +32,8 @@ function createGuide(scrollRef) {
  * A form's questions, with `children` before the optional ones that end it. `errors` maps a
  * question's id to a message. While `onChange(id, value)` stays the same function, an answer
  * redraws only its own field. With the screen's `scrollRef`, what an answer calls up is scrolled
- * into view. `below` maps a question's meaning to something shown under it. The ref has `focus(id)`.
+ * into view. `below` maps a question's meaning to something shown under it. `areaId` is where
+ * the report is from, for its emergency number. The ref has `focus(id)`.
  */
 export function QuestionList({
   questions,
@@ -40,6 +41,7 @@ export function QuestionList({
   onChange,
   errors = {},
   below = {},
+  areaId,
   scrollRef,
   children,
   ref,
@@ -55,6 +57,7 @@ export function QuestionList({
       key={question.id}
       value={values[question.id]}
       error={errors[question.id]}
+      areaId={saysDanger(question, values[question.id]) ? areaId : undefined}
       below={below[question.meaning]}
       {...{ question, onChange, guide }}
     />
@@ -73,7 +76,15 @@ export function QuestionList({
   );
 }
 
-const Question = memo(function Question({ question, value, error, below, onChange, guide }) {
+const Question = memo(function Question({
+  question,
+  value,
+  error,
+  below,
+  areaId,
+  onChange,
+  guide,
+}) {
   const { id, kind, label, help, required, showIf } = question;
   const box = useRef(null);
   const control = useRef(null);
@@ -108,7 +119,7 @@ const Question = memo(function Question({ question, value, error, below, onChang
         onChange={change}
         {...{ question, label, help, required, value, error }}
       />
-      {danger && <DangerNotice />}
+      {danger && <DangerNotice areaId={areaId} />}
       {below}
     </Stack>
   );

@@ -2,6 +2,7 @@ import { toString as drawCode } from "qrcode";
 import { printTheme } from "../../../assets/theme";
 import { html, printDocument, trusted } from "../../../helpers/print";
 import { i18n } from "../../../locales/i18n";
+import { emergencyAt } from "../../areas";
 
 /** A quarter of the code may be stained or torn and it still scans. */
 export const ERROR_CORRECTION = "Q";
@@ -57,15 +58,15 @@ async function poster(target, org, area) {
       </h1>
       <p>${words(form ? "callToForm" : "call")}</p>
     </header>
-    <h2>${area.name}</h2>
-    <p class="muted">${org.name}</p>
+    <h2>${area.ownName}</h2>
+    <p class="muted">${[org.name, area.site?.name].filter(Boolean).join(" · ")}</p>
     ${trusted(code)}
     <ol>
       <li>${words("scan")}</li>
       <li>${answering.join(" ")}</li>
       <li>${words("follow")}</li>
     </ol>
-    ${emergencyNote(org)}
+    ${emergencyNote(emergencyAt(area.site, org))}
     <footer class="muted">${link}</footer>
   </section>`;
 }

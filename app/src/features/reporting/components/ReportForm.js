@@ -120,6 +120,7 @@ export function ReportForm({ start, givenArea, onStored, onQueued, onLeave }) {
           scrollRef={scroll}
           questions={place.questions}
           values={place.values}
+          areaId={place.area?.id}
           onChange={place.setAnswer}
           errors={errors}
           below={{ hazard_class: suggestion }}

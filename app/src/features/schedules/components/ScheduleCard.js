@@ -3,6 +3,7 @@ import { Card, Chip, Icon, IconTile, Inline, Stack, Text } from "../../../compon
 import { formatInstant } from "../../../helpers/dates";
 import { useMe } from "../../../hooks/useMe";
 import { useAreaNames } from "../../areas";
+import { useShiftOptions } from "../../shifts";
 import { timingText } from "../lib/scheduleWords";
 
 export function ScheduleCard({ schedule, onPress }) {
@@ -10,6 +11,11 @@ export function ScheduleCard({ schedule, onPress }) {
   const { org } = useMe();
   const areaNames = useAreaNames();
   const { templateTitle, areaIds, nextDueAt, formRetired } = schedule;
+  const shifts = useShiftOptions().filter(({ value }) => schedule.shiftIds?.includes(value));
+  const audience = [areaNames(areaIds), shifts.map(({ label }) => label)]
+    .filter((names) => names.length > 0)
+    .map((names) => names.join(", "))
+    .join(" · ");
   return (
     <Card onPress={onPress}>
       <Inline gap={12}>
@@ -20,7 +26,7 @@ export function ScheduleCard({ schedule, onPress }) {
             {timingText(t, schedule, org)}
           </Text>
           <Text variant="caption" color="muted">
-            {areaIds.length > 0 ? areaNames(areaIds).join(", ") : t("schedules.everyone")}
+            {audience || t("schedules.everyone")}
           </Text>
         </Stack>
         <Icon name="chevron-forward" size={18} color="muted" />

@@ -1,12 +1,14 @@
 import { IMPORT_LIMITS, OPEN_WORK_FIELDS, REPORT_FIELDS } from "@osr/domain/transfer";
 import { useTranslation } from "react-i18next";
 import { Banner, Card, SelectField, SwitchRow } from "../../../components";
+import { useSites } from "../../areas";
 
 const FIELD_GAP = { gap: 14 };
 
 export function ColumnMatcher({ flow, problems }) {
   const { t } = useTranslation("transfer");
   const { table, choices } = flow;
+  const hasSites = useSites().data?.length > 0;
   const columns = table.columns.map(({ name, samples }) => ({
     value: name,
     label: name,
@@ -41,7 +43,7 @@ export function ColumnMatcher({ flow, problems }) {
             onChange={(sheet) => flow.reread({ sheet })}
           />
         )}
-        {REPORT_FIELDS.map(selectFor)}
+        {REPORT_FIELDS.filter((field) => field !== "site" || hasSites).map(selectFor)}
       </Card>
       <Card style={FIELD_GAP}>
         <SwitchRow

@@ -66,7 +66,7 @@ export function ReportView({ id, onOpen, onLeave, inPane, atComments }) {
         {() => (
           <>
             {report.mine && report.dangerNow && report.status === "submitted" && (
-              <DangerNotice arrived />
+              <DangerNotice arrived areaId={report.areaId} />
             )}
             <PhotoAgreement report={report} />
             <ReportHead report={report} />

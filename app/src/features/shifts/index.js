@@ -1,0 +1,2 @@
+export { MyShiftRow } from "./components/MyShiftRow";
+export { useShiftOptions, useShifts } from "./hooks/useShifts";

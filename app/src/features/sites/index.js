@@ -1,0 +1,1 @@
+export { ShiftList, SiteList } from "./components/Lists";
