@@ -105,6 +105,9 @@ async function profileOf(db, { user, org }) {
   const row = await db
     .selectFrom("users")
     .select(["displayName", "email", "workerId", "role", "language", "createdAt", "joinedAt"])
+    .select((eb) =>
+      eb.selectFrom("shifts").select("name").where("id", "=", user.shiftId).as("shift"),
+    )
     .where("id", "=", user.id)
     .executeTakeFirstOrThrow();
   const own = areas.filter(({ id }) => user.areaIds.includes(id)).map(({ name }) => name);

@@ -12,7 +12,7 @@ import {
   SignOutDialog,
   StandInNotice,
 } from "../../features/account";
-import { useAreaNames, useSiteNames } from "../../features/areas";
+import { usePlacesOf } from "../../features/areas";
 import { useCalendarRow, useDigestRow, usePushToggle } from "../../features/reminders";
 import { SharedDeviceSection } from "../../features/sharedDevice";
 import { MyShiftRow } from "../../features/shifts";
@@ -26,17 +26,14 @@ export default function SettingsScreen({ navigation }) {
   const { t, i18n } = useTranslation("account");
   const { user, org, hasPassword } = useMe();
   const { server } = useSession();
-  const areaNames = useAreaNames();
-  const sites = useSiteNames()(user.siteIds ?? []);
+  const placesOf = usePlacesOf();
   const push = usePushToggle();
   const digest = useDigestRow();
   const calendar = useCalendarRow();
   const [Popup, setPopup] = useState(null);
   const opens = (component) => () => setPopup(() => component);
   const addressStep = user.emailConfirmed ? "change" : user.email ? "confirmOwn" : "add";
-  const placement = [t(`domain:role.${user.role}`), ...sites, ...areaNames(user.areaIds)].join(
-    " · ",
-  );
+  const placement = [t(`domain:role.${user.role}`), ...placesOf(user)].join(" · ");
 
   return (
     <Screen title={t("settings.title")}>

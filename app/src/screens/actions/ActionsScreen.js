@@ -1,7 +1,8 @@
-import { can } from "@osr/domain/access";
+import { can, handlingReach } from "@osr/domain/access";
 import { useTranslation } from "react-i18next";
 import { ChoiceChips, IconButton, PagedList, Panes, Screen, Segments } from "../../components";
 import { ActionCard, ActionTable, useActionCounts, useActions } from "../../features/actions";
+import { useSiteOptions } from "../../features/areas";
 import { useMe } from "../../hooks/useMe";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
 import { useWide } from "../../hooks/useWide";
@@ -18,14 +19,17 @@ const FILTERS = {
 
 export default function ActionsScreen({ route, navigation }) {
   const { t } = useTranslation("actions");
-  const handler = can(useMe().user, "triage");
+  const { user } = useMe();
+  const handler = can(user, "triage");
   const view = handler && route.params?.view === "all" ? "all" : "mine";
-  const counts = useActionCounts({ handled: handler }).data;
+  const sites = useSiteOptions(handlingReach(user));
+  const siteId = sites.find(({ value }) => value === route.params?.siteId)?.value;
+  const counts = useActionCounts({ handled: handler, siteId }).data;
   const offered = Object.keys(FILTERS).filter(
     (name) => name !== "ownerLeft" || counts?.[view].ownerLeft > 0,
   );
   const filter = offered.find((name) => name === route.params?.filter) ?? "open";
-  const query = useActions({ ...SCOPES[view], ...FILTERS[filter] });
+  const query = useActions({ ...SCOPES[view], ...FILTERS[filter], siteId });
   const wide = useWide();
   const { openId, open, close } = useOpenRecord("action", "ActionDetail");
 
@@ -50,6 +54,14 @@ export default function ActionsScreen({ route, navigation }) {
       }))}
       value={filter}
       onChange={(value) => navigation.setParams({ filter: value })}
+    />
+  );
+  const where = sites.length > 0 && (
+    <ChoiceChips
+      label={t("sites:site")}
+      options={[{ value: undefined, label: t("sites:allSites") }, ...sites]}
+      value={siteId}
+      onChange={(value) => navigation.setParams({ siteId: value })}
     />
   );
   const training = handler && (
@@ -77,7 +89,7 @@ export default function ActionsScreen({ route, navigation }) {
         maxWidth={wide ? "100%" : undefined}
       >
         {wide ? (
-          <ActionTable {...{ query, empty, openId }} onOpen={open} tools={[whose, which]} />
+          <ActionTable {...{ query, empty, openId }} onOpen={open} tools={[whose, which, where]} />
         ) : (
           <PagedList
             {...{ query, empty }}
@@ -85,6 +97,7 @@ export default function ActionsScreen({ route, navigation }) {
               <>
                 {whose}
                 {which}
+                {where}
               </>
             }
             renderItem={(action) => <ActionCard action={action} />}

@@ -15,7 +15,7 @@ import {
   TextField,
 } from "../../components";
 import { AreaDependents } from "../../features/admin";
-import { useAreas, useSaveArea, useSites } from "../../features/areas";
+import { namedOption, useAreas, useSaveArea, useSites } from "../../features/areas";
 import { useForm } from "../../hooks/useForm";
 
 const NEW_AREA = { ownName: "", active: true, siteId: null };
@@ -100,7 +100,7 @@ function AreaList({ areas, onOpen }) {
 function AreaSheet({ area, onClose }) {
   const { t } = useTranslation("admin");
   const save = useSaveArea();
-  const sites = (useSites().data ?? []).map(({ id, name }) => ({ value: id, label: name }));
+  const sites = (useSites().data ?? []).map(namedOption);
   const form = useForm({
     schema: newArea,
     record: { name: area.ownName, active: area.active, siteId: area.siteId ?? null },

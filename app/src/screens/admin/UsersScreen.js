@@ -10,7 +10,7 @@ import {
   Segments,
 } from "../../components";
 import { MailTrouble, UserCard, UserSheet, UserTable, useUsers } from "../../features/admin";
-import { useAreaNames } from "../../features/areas";
+import { usePlacesOf } from "../../features/areas";
 import { useDebounced } from "../../hooks/useDebounced";
 import { useWide } from "../../hooks/useWide";
 
@@ -28,7 +28,7 @@ export default function UsersScreen({ navigation, route }) {
   const users = useUsers({ ...FILTERS[segment], q });
   const listed = users.data?.pages.flatMap(({ items }) => items);
   const edited = editing && (listed?.find(({ id }) => id === editing.id) ?? editing);
-  const areaNames = useAreaNames();
+  const placesOf = usePlacesOf();
   const segments = Object.keys(FILTERS).map((value) => ({
     value,
     label: t(`users.show.${value}`),
@@ -99,7 +99,7 @@ export default function UsersScreen({ navigation, route }) {
               </>
             }
             renderItem={(user) => (
-              <UserCard user={user} areas={areaNames(user.areaIds)} onPress={() => open(user)} />
+              <UserCard user={user} areas={placesOf(user)} onPress={() => open(user)} />
             )}
           />
         )}

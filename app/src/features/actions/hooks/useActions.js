@@ -11,8 +11,8 @@ export const useActions = (filter, options) =>
   });
 
 /** `data.all` is null unless `handled` asks for it. */
-export const useActionCounts = ({ handled = false } = {}) =>
+export const useActionCounts = ({ handled = false, siteId } = {}) =>
   useQuery({
-    queryKey: ["actions", "counts", handled],
-    queryFn: () => fetchActionCounts({ handled }),
+    queryKey: ["actions", "counts", handled, siteId],
+    queryFn: () => fetchActionCounts({ handled, siteId }),
   });

@@ -1,7 +1,7 @@
 import { ROLES } from "@osr/domain/model";
 import { useTranslation } from "react-i18next";
 import { QueryState, SelectField, TextField } from "../../../components";
-import { areaOptions, useAreas, useSites } from "../../areas";
+import { areaOptions, namedOption, useAreas, useSites } from "../../areas";
 import { useShiftOptions } from "../../shifts";
 
 export function WorkerIdField(field) {
@@ -22,7 +22,7 @@ export function WorkerIdField(field) {
 export function PlacementFields({ form }) {
   const { t } = useTranslation("admin");
   const areas = useAreas();
-  const sites = (useSites().data ?? []).map(({ id, name }) => ({ value: id, label: name }));
+  const sites = (useSites().data ?? []).map(namedOption);
   const shifts = useShiftOptions();
   const { role, areaIds, siteIds } = form.values;
   const supervisesNothing = role === "supervisor" && areaIds.length + siteIds.length === 0;

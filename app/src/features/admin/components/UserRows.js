@@ -11,7 +11,7 @@ import {
   Text,
 } from "../../../components";
 import { useChoice } from "../../../hooks/useChoice";
-import { useAreaNames } from "../../areas";
+import { usePlacesOf } from "../../areas";
 import { HandOverChosen } from "../../duty";
 
 const ROLE_TONES = { employee: "grey", supervisor: "blue", manager: "purple", admin: "brand" };
@@ -49,7 +49,7 @@ export function UserCard({ user, areas, onPress }) {
 
 const muted = (words) => <CellText color="muted">{words}</CellText>;
 
-const columnsOf = (t, areaNames) => [
+const columnsOf = (t, placesOf) => [
   {
     title: t("column.name"),
     grow: 3,
@@ -65,7 +65,7 @@ const columnsOf = (t, areaNames) => [
     title: t("column.areas"),
     grow: 3,
     from: 720,
-    cell: ({ areaIds }) => muted(areaNames(areaIds).join(", ")),
+    cell: (user) => muted(placesOf(user).join(", ")),
   },
   { title: t("column.role"), width: 220, cell: (user) => <UserChips user={user} /> },
 ];
@@ -76,7 +76,7 @@ export function UserTable({ query, ...table }) {
   return (
     <Table
       {...{ query, choice }}
-      columns={columnsOf(t, useAreaNames())}
+      columns={columnsOf(t, usePlacesOf())}
       nameOf={({ displayName }) => displayName}
       together={<HandOverChosen choice={choice} />}
       {...table}

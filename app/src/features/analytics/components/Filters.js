@@ -20,7 +20,7 @@ import { categoryLook } from "../../../constants/appearance";
 import { useForm } from "../../../hooks/useForm";
 import { useMe } from "../../../hooks/useMe";
 import { useWide } from "../../../hooks/useWide";
-import { areaOption, useAreas, useSiteOptions } from "../../areas";
+import { namedOption, useAreas, useSiteOptions } from "../../areas";
 
 const CUSTOM = "custom";
 const PRESETS = ["30", String(DEFAULT_RANGE_DAYS), "365"];
@@ -41,7 +41,7 @@ export function Filters({ filter, onChange, onCustom, children }) {
     ...areas
       .filter(({ id }) => handled?.includes(id) ?? true)
       .filter((area) => !siteId || area.siteId === siteId)
-      .map(areaOption),
+      .map(namedOption),
     ...(can(user, "seeAllAreas") && !siteId ? [{ value: NO_AREA, label: t("domain:noArea") }] : []),
   ];
   const categoryOptions = [

@@ -1,8 +1,9 @@
 import { useQuery } from "@tanstack/react-query";
 import { useMe } from "../../../hooks/useMe";
 import { fetchSites } from "../api/sites";
+import { namedOption } from "../lib/areaOptions";
 import { emergencyAt, ownSitesOf } from "../lib/sites";
-import { useAreas } from "./useAreas";
+import { useAreaNames, useAreas } from "./useAreas";
 
 export const useSites = () =>
   useQuery({ queryKey: ["sites"], queryFn: fetchSites, staleTime: 30_000 });
@@ -13,12 +14,18 @@ export function useSiteNames() {
   return (ids) => ids.flatMap((id) => sites.find((site) => site.id === id)?.name ?? []);
 }
 
+/** A function from a user to the names of the sites and the areas that they were given. */
+export function usePlacesOf() {
+  const [siteNames, areaNames] = [useSiteNames(), useAreaNames()];
+  return ({ siteIds = [], areaIds }) => [...siteNames(siteIds), ...areaNames(areaIds)];
+}
+
 /** The sites to filter a reach by. There are none unless choosing one could narrow it. */
 export function useSiteOptions({ areaIds }) {
   const areas = (useAreas().data ?? []).filter(({ id }) => areaIds?.includes(id) ?? true);
   const sites = new Map(areas.map(({ siteId, site }) => [siteId, site]));
   if (sites.size < 2) return [];
-  return [...sites.values()].filter(Boolean).map(({ id, name }) => ({ value: id, label: name }));
+  return [...sites.values()].filter(Boolean).map(namedOption);
 }
 
 /**

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { ChoiceButtons, DateField, SelectField, Text, TextField } from "../../../components";
 import { useMe } from "../../../hooks/useMe";
-import { areaOption, useAreas } from "../../areas";
+import { namedOption, useAreas } from "../../areas";
 
 const MOST_BUTTONS = 4;
 const SHORT_LABEL = 14;
@@ -116,7 +116,7 @@ function AreaField({ question, ...field }) {
   const options = (useAreas().data ?? [])
     .filter(({ id, active }) => active || id === field.value)
     .sort((a, b) => isOwn(b) - isOwn(a))
-    .map(areaOption);
+    .map(namedOption);
   return <Select {...field} options={options} valueLabel={field.value && t("form.areaChosen")} />;
 }
 

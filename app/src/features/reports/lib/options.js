@@ -1,5 +1,5 @@
 import { SEVERITIES } from "@osr/domain/model";
-import { areaOption } from "../../areas";
+import { namedOption } from "../../areas";
 
 /** Choices for codes that the domain words under `group`. */
 export const optionsOf = (t, group, codes) =>
@@ -14,4 +14,4 @@ export const severityOptions = (t) =>
     hint: t(`domain:severityMeaning.${value}`),
   }));
 
-export const areaOptions = (areas) => areas.map(areaOption);
+export const areaOptions = (areas) => areas.map(namedOption);

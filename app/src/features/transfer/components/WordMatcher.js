@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Button, Card, SelectField, Text } from "../../../components";
 import { useMe } from "../../../hooks/useMe";
 import { OwnerField } from "../../actions";
-import { areaOption, useAreas } from "../../areas";
+import { namedOption, useAreas } from "../../areas";
 import { valueOf } from "../lib/answers";
 
 const AT_A_TIME = 10;
@@ -26,7 +26,7 @@ function useOptions(field, wordings) {
     category: () => coded(CATEGORIES, (code) => t(`domain:category.${code}`)),
     status: () => coded(ROW_STATES, (state) => t(`words.${state}`)),
     area: () => [
-      ...areas.map(areaOption),
+      ...areas.map(namedOption),
       ...coded([...newAreas], (name) => t("words.newArea", { name })),
       { value: null, label: t("domain:noArea") },
     ],

@@ -16,21 +16,26 @@ import {
   Touchable,
 } from "../../../components";
 import { useMe } from "../../../hooks/useMe";
-import { useAreas } from "../../areas";
+import { useAreas, useSiteOptions } from "../../areas";
 import { useTemplates } from "../../forms";
 import { areaOptions, optionsOf, severityOptions } from "../../reports";
 
 const ANY = "";
 
-function useFilterOptions() {
+function useFilterOptions({ siteId }) {
   const { t } = useTranslation("triage");
-  const handled = handlingReach(useMe().user).areaIds;
-  const areas = (useAreas().data ?? []).filter(({ id }) => handled?.includes(id) ?? true);
-  const noArea = handled ? [] : [{ value: NO_AREA, label: t("domain:noArea") }];
+  const reach = handlingReach(useMe().user);
+  const handled = reach.areaIds;
+  const areas = (useAreas().data ?? [])
+    .filter(({ id }) => handled?.includes(id) ?? true)
+    .filter((area) => !siteId || area.siteId === siteId);
+  const sites = useSiteOptions(reach);
+  const noArea = handled || siteId ? [] : [{ value: NO_AREA, label: t("domain:noArea") }];
   const forms = useTemplates({ withRetired: true }).data ?? [];
   return {
     handler: ["me", "nobody"].map((value) => ({ value, label: t(`duty:filter.${value}`) })),
     templateId: forms.map(({ id, title }) => ({ value: id, label: title })),
+    siteId: sites,
     areaId: [...noArea, ...areaOptions(areas)],
     category: optionsOf(t, "category", CATEGORIES),
     status: optionsOf(t, "status", SENT_STATUSES),
@@ -42,7 +47,7 @@ function useFilterOptions() {
 /** Each choice applies at once, so closing the sheet loses nothing. */
 export function FilterSheet({ inbox, onClose }) {
   const { t } = useTranslation("triage");
-  const options = useFilterOptions();
+  const options = useFilterOptions(inbox.filters);
   const filter = (name) => ({
     label: t(`filter.${name}`),
     options: [{ value: ANY, label: t("filter.any") }, ...options[name]],
@@ -60,6 +65,7 @@ export function FilterSheet({ inbox, onClose }) {
       <Field label={t("filter.handler")}>
         <ChoiceChips {...filter("handler")} />
       </Field>
+      {options.siteId.length > 0 && <SelectField {...filter("siteId")} />}
       <SelectField {...filter("areaId")} />
       <SelectField {...filter("templateId")} />
       <SwitchRow
@@ -80,7 +86,7 @@ export function FilterSheet({ inbox, onClose }) {
 /** Keeps every filter in sight, so that a short list is never taken for a quiet day. */
 export function ActiveFilters({ inbox }) {
   const { t } = useTranslation("triage");
-  const options = useFilterOptions();
+  const options = useFilterOptions(inbox.filters);
   const active = Object.entries(inbox.filters)
     .map(([name, value]) => [name, options[name].find((option) => option.value === value)?.label])
     .filter(([, label]) => label);

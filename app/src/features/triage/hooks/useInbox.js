@@ -12,7 +12,16 @@ export const SEGMENTS = {
   all: undefined,
 };
 
-const FILTERS = ["handler", "templateId", "areaId", "category", "severity", "status", "overdue"];
+const FILTERS = [
+  "handler",
+  "templateId",
+  "siteId",
+  "areaId",
+  "category",
+  "severity",
+  "status",
+  "overdue",
+];
 const eachFilter = (valueOf) => Object.fromEntries(FILTERS.map((name) => [name, valueOf(name)]));
 
 /** What a mistyped address holds is ignored, since no chip could show it or take it off. */
@@ -50,6 +59,7 @@ export function useInbox() {
 
   function setFilter(name, value) {
     setParams({ [name]: value ? String(value) : undefined });
+    if (value && name === "siteId") setParams({ areaId: undefined });
     if (value && name === "status") show("all");
     if (value === "me" && segment === "new") show("open");
     if (value && name === "overdue" && !status) show("open");
