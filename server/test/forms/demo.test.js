@@ -153,3 +153,16 @@ test("the demo's two ways in with no email work as it says", async () => {
     assert.equal((await server.guest.post("/auth/verify", body)).user.email, null);
   }
 });
+
+test("the demo has two sites, each with reports, and its employee is on a shift", async () => {
+  const { bySite } = await people.manager.get("/analytics");
+  assert.deepEqual(
+    bySite.map(({ name, count }) => [name, count > 0]),
+    [
+      ["Distribution centre", true],
+      ["Main plant", true],
+    ],
+  );
+  const shifts = await everyItem("/shifts");
+  assert.equal(shifts.find(({ id }) => id === people.employee.user.shiftId).name, "Early");
+});
