@@ -14,13 +14,26 @@ const manager = [
   "manageSchedules",
   "setResponseTimes",
   "setTargets",
+  "recordFindings",
 ];
 const admin = [...manager, "manageOrganisation", "manageForms", "importReports"];
 const CAPABILITIES = { employee: [], supervisor, manager, admin };
 
-/** A person has the capabilities of their role, and any that their `grants` list beside it. */
+const COMMITTEE = ["sitOnCommittee", "seeAllAreas", "viewAnalytics"];
+
+/** A person has the capabilities of their role. A seat on the committee adds sight, and no more. */
 export const can = (user, capability) =>
-  CAPABILITIES[user.role].includes(capability) || (user.grants?.includes(capability) ?? false);
+  CAPABILITIES[user.role].includes(capability) ||
+  (Boolean(user.committee) && COMMITTEE.includes(capability));
+
+/** A committee member with no role, area or report of their own, for what all members may read. */
+export const anyCommitteeMember = (orgId) => ({
+  id: "",
+  orgId,
+  role: "employee",
+  areaIds: [],
+  committee: true,
+});
 
 /** The areas that are in a person's own charge, singly or by site. Someone who does not triage has none. */
 export const ownAreas = (user) =>
@@ -120,6 +133,13 @@ export const handlesReport = (user, report) => isWithin(handlingReach(user), rep
 export const seesReport = (user, report) =>
   wroteReport(user, report) || overseesReport(user, report);
 
+/** Whether all that brings a report before this person is their seat on the committee. */
+export const readsAsCommittee = (user, report) =>
+  Boolean(user.committee) && !wroteReport(user, report) && !handlesReport(user, report);
+
+/** Whether the author's name is withheld: from all if it is confidential, and from the committee. */
+export const hidesAuthor = (user, report) => report.confidential || readsAsCommittee(user, report);
+
 /**
  * An internal note is for the report's handlers, but never for its author, unless they wrote the
  * note too. One written while the report was for management only stays so if it is passed on.
@@ -158,6 +178,9 @@ const seesCourse = (user, course) =>
   course.ownerId === user.id ||
   plannedBy(user, course) ||
   course.actions.some((action) => followsAction(user, action));
+
+/** Those who attend a course are mostly those who asked for it, so the committee gets their number. */
+export const seesAttendees = (user, course) => seesCourse({ ...user, committee: false }, course);
 
 const handlesCourse = (user, course) =>
   plannedBy(user, course) || onEveryAction(handlesReport, user, course);

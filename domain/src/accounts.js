@@ -185,6 +185,7 @@ export const userChange = z
     shiftId: id.nullable(),
     displayName,
     active: z.boolean(),
+    committee: z.boolean(),
   })
   .partial();
 
@@ -207,6 +208,7 @@ export const organisation = z.object({
   emergencyInstruction: z.string().nullable(),
   emergencyPhone: z.string().nullable(),
   guestReports: z.boolean().describe("Whether a poster's key lets someone report with no account"),
+  hasCommittee: z.boolean().default(false).describe("Whether anyone reads reports as committee"),
   namesVersion: z.number().describe("Rises when the name of a person or an area changes or goes"),
   createdAt: instant,
 });
@@ -223,6 +225,7 @@ export const user = member.extend({
   emailConfirmed: z.boolean().describe("True once the person has entered a code sent to it"),
   workerId: z.string().nullish().describe("Given to administrators only"),
   active: z.boolean(),
+  committee: z.boolean().default(false).describe("Reads across areas, without authors' names"),
   pushEnabled: z.boolean(),
   language: language.nullable(),
   guest: z.boolean().describe("True for someone who came in by a poster, with no account"),

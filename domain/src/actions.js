@@ -5,6 +5,7 @@ import { photo } from "./photos.js";
 import { shorten } from "./text.js";
 
 export const LONGEST_TITLE = 120;
+export const PURPOSES = ["corrective", "preventive", "improvement"];
 const description = text(0, LIMITS.answer).nullish();
 const controlLevel = z.enum(CONTROL_LEVELS).nullish();
 const note = text(0, LIMITS.note).nullish();
@@ -16,6 +17,7 @@ export const newAction = z.object({
   ownerId: id,
   dueDate: day,
   controlLevel,
+  purpose: z.enum(PURPOSES).nullish(),
 });
 
 /** Something that was put right at once, by whoever records it. */
@@ -66,6 +68,7 @@ export const action = z.object({
   title: z.string(),
   description: z.string().nullable(),
   controlLevel: z.enum(CONTROL_LEVELS).nullable(),
+  purpose: z.enum(PURPOSES).nullable().default(null),
   ownerId: id.nullable().describe("Null when the owner has left, and always for a guest"),
   ownerLeft: z.boolean().default(false),
   owner: person,

@@ -14,6 +14,7 @@ export const STARTERS = [
   "idea",
   "health",
   "weekly_check",
+  "finding",
   "equipment_check",
 ];
 

@@ -49,6 +49,7 @@ export const stampOf = ({ user, org }) =>
     org.namesVersion,
     org.timezone,
     user.role,
+    Boolean(user.committee),
     user.areaIds,
     user.siteAreaIds ?? [],
     user.coveredAreaIds ?? [],

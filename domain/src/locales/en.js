@@ -144,6 +144,7 @@ export default {
     protective_equipment: "Protective equipment",
     confined_space: "Confined spaces",
   },
+  purpose: { corrective: "Corrective", preventive: "Preventive", improvement: "Improvement" },
   controlLevel: {
     elimination: "Elimination",
     substitution: "Substitution",

@@ -144,6 +144,7 @@ export default {
     protective_equipment: "Elementos de protección",
     confined_space: "Espacios confinados",
   },
+  purpose: { corrective: "Correctiva", preventive: "Preventiva", improvement: "De mejora" },
   controlLevel: {
     elimination: "Eliminación",
     substitution: "Sustitución",

@@ -3,6 +3,7 @@ import { announceNames } from "../live/names.js";
 import { dropMail } from "../mail/outbox.js";
 import { withdrawConsent } from "../sensitive/consent.js";
 import { announcePeople } from "./announce.js";
+import { noteCommittee } from "./committee.js";
 import { hasOtherMember, keepAnAdmin } from "./users.js";
 import { announceAccess } from "../live/signals.js";
 
@@ -48,6 +49,7 @@ export async function eraseUser(tx, user) {
   await withdrawConsent(tx, user);
   await dropMail(tx, user);
   await tx.db.updateTable("users").set(erasedAt(tx.now)).where("id", "=", user.id).execute();
+  if (user.committee) await noteCommittee(tx);
   announceAccess(tx, [user.id]);
   announcePeople(tx, user);
   await announceNames(tx);

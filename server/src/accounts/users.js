@@ -2,6 +2,7 @@ import { plainWorkerId } from "@osr/domain/accounts";
 import { shorten } from "@osr/domain/text";
 import { sql } from "kysely";
 import { v7 } from "uuid";
+import { noteCommittee } from "./committee.js";
 import { expireSessions } from "./sessions.js";
 import { announceNames } from "../live/names.js";
 import { announceAccess, signal } from "../live/signals.js";
@@ -143,9 +144,11 @@ export async function changeUser(tx, id, { email, ...change }) {
     .where("id", "=", id)
     .execute();
   if (before.active && !user.active) await expireSessions(tx, user);
-  if (change.role || change.areaIds || change.siteIds || user.active !== before.active) {
+  const differs = (name) => user[name] !== before[name];
+  if (change.role || change.areaIds || change.siteIds || ["active", "committee"].some(differs)) {
     announceAccess(tx, [id]);
   }
+  if (differs("committee") || (user.committee && differs("active"))) await noteCommittee(tx);
   signal(tx, [id], "me");
   if (user.shiftId !== before.shiftId) signal(tx, [id], "reminders");
   announcePeople(tx, before, user);

@@ -7,7 +7,7 @@ import { settleCourse } from "./settle-course.js";
 import { checkCancelling, settleReport } from "./settle.js";
 import { recordStep, todayOf, updateAction } from "./store.js";
 
-const WORDING = ["title", "description", "controlLevel"];
+const WORDING = ["title", "description", "controlLevel", "purpose"];
 const EDITABLE = [...WORDING, "ownerId", "dueDate"];
 
 /** The fields that a change really alters. An editor sends them all, touched or not. */

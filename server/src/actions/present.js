@@ -34,6 +34,7 @@ export function presentAction(viewer, row) {
     title: row.noFix ? viewer.t("actions:no_fix_title") : row.title,
     description: row.description,
     controlLevel: row.controlLevel,
+    purpose: row.purpose,
     ownerId: owner.id,
     owner,
     ownerLeft: !row.ownerActive,

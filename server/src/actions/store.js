@@ -27,6 +27,7 @@ export async function insertAction(tx, report, given) {
     ownerId: given.ownerId,
     status: "open",
     controlLevel: given.controlLevel ?? null,
+    purpose: given.purpose ?? null,
     onTheSpot: given.onTheSpot ?? false,
     noFix: given.noFix ?? null,
     dueDate: given.dueDate,

@@ -7,9 +7,15 @@ import { inCategory, reportsInView, spanOf, submittedInRange } from "./view.js";
 /*
  * Figures that count people. None of them tells the author of a confidential report from anyone
  * else: if one did, comparing it with the named reports on screen would tell who that author is.
+ * To the committee, every report outside `view.named` is such a report.
  */
 
 const MOST_TOPICS = 20;
+
+const isNamed =
+  ({ named }) =>
+  (eb) =>
+    eb.and([sql`not confidential`, ...(named ? [rowByRow(within(named))(eb)] : [])]);
 
 /**
  * A follow-up that a supervisor opened on closing keeps the first author, who did not send it, and
@@ -28,9 +34,9 @@ export const topicAskers = (db, view) =>
     .where("topic", "is not", null)
     .where(sentByAuthor(view))
     .select(["topic", sql`max(number)`.as("number")])
-    .groupBy([
+    .groupBy((eb) => [
       "topic",
-      sql`coalesce(case when not confidential then "authorId" end, cast(number as text))`,
+      sql`coalesce(case when ${isNamed(view)(eb)} then "authorId" end, cast(number as text))`,
     ]);
 
 export async function countTopics(db, view) {
@@ -63,6 +69,10 @@ const staffOf = (db, orgId, areas) =>
     .where(isMember)
     .$if(areas !== null, (query) => query.where((eb) => eb.or(areas.filter(Boolean).map(inArea))));
 
+/** Those of `areas` (null for all) in which the viewer may know who reported. */
+const knownAmong = ({ named }, areas) =>
+  named ? named.areaIds.filter((areaId) => areas?.includes(areaId) ?? true) : areas;
+
 /** The staff of `areas`, each with the `number` of their latest named report in view, or null. */
 export function staffWithReports(db, view, areas) {
   const latest = db
@@ -72,11 +82,11 @@ export function staffWithReports(db, view, areas) {
     .where(submittedInRange(view))
     .where(rowByRow(within(view.reach)))
     .where(inCategory(view))
-    .where(sql`not confidential`)
+    .where(isNamed(view))
     .where(sentByAuthor(view))
     .orderBy("submittedAt", "desc")
     .limit(sql.lit(1));
-  return staffOf(db, view.orgId, areas)
+  return staffOf(db, view.orgId, knownAmong(view, areas))
     .select(["id", "areaIds", latest.as("number")])
     .execute();
 }
@@ -112,8 +122,9 @@ export async function countParticipation(db, view) {
       reporters: { count: 0, of: 0 },
       reminders: { count: 0, of: 0 },
     }));
+  const known = knownAmong(view, view.areas);
   for (const { areaIds, number } of staff) {
-    for (const areaId of areaIds.filter((each) => view.areas?.includes(each) ?? true)) {
+    for (const areaId of areaIds.filter((each) => known?.includes(each) ?? true)) {
       const { reporters } = rowOf(areaId);
       reporters.of += 1;
       reporters.count += number === null ? 0 : 1;

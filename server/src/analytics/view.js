@@ -1,4 +1,4 @@
-import { asksBeyond, narrowToPlace, readingReach } from "@osr/domain/access";
+import { asksBeyond, can, handlingReach, narrowToPlace, readingReach } from "@osr/domain/access";
 import { dayRange } from "@osr/domain/analytics";
 import { fieldProblems } from "@osr/domain/fields";
 import { NO_AREA } from "@osr/domain/reports";
@@ -23,6 +23,7 @@ async function reachInView(db, user, query) {
 /**
  * What a request looks at, as plain data that a worker thread can take. `reach` is the reports that
  * the viewer reads, narrowed by the filter. `areas` is its areas, for the figures about people.
+ * `named` is the part of it whose authors the viewer may know, if the committee's sight makes it less.
  */
 export async function viewOf(db, { user, org, now, today }, query) {
   const to = query.to ?? today;
@@ -32,7 +33,9 @@ export async function viewOf(db, { user, org, now, today }, query) {
   const { areaId, siteId, category } = query;
   const reach = await reachInView(db, user, query);
   const place = { orgId: org.id, reach, areas: reach.areaIds, areaId, siteId };
-  return { ...place, zone: org.timezone, now, today, from, to, category };
+  const seesMore = user.committee && !can(user, "handleAllAreas");
+  const named = seesMore ? narrowToPlace(handlingReach(user), query) : null;
+  return { ...place, named, zone: org.timezone, now, today, from, to, category };
 }
 
 /** The moments of whole local days: `start` included, `end` not. */

@@ -1,4 +1,4 @@
-import { can, narrowToPlace, readingReach, sentReport } from "@osr/domain/access";
+import { can, narrowToPlace, readingReach, readsAsCommittee, sentReport } from "@osr/domain/access";
 import { verbsOn } from "../http/guard.js";
 import { presentPerson } from "../reports/present.js";
 import { within } from "../reports/scope.js";
@@ -55,7 +55,7 @@ export const withCheckSummary = (query) =>
 
 export function presentCheck(viewer, row) {
   const writer = { id: row.authorId, displayName: row.authorName, active: row.authorActive };
-  const author = presentPerson(viewer, writer);
+  const author = presentPerson(viewer, writer, { hidden: readsAsCommittee(viewer.user, row) });
   return {
     ...row,
     clientId: sentReport(viewer.user, row) ? row.clientId : null,

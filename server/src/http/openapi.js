@@ -1,5 +1,5 @@
 import swagger from "@fastify/swagger";
-import { can } from "@osr/domain/access";
+import { anyCommitteeMember, can } from "@osr/domain/access";
 import { ROLES } from "@osr/domain/model";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import { manifest } from "../manifest.js";
@@ -40,7 +40,8 @@ function successesOf({ response, produces }) {
 
 function whoMayCall(access) {
   if (["public", "identity", "member"].includes(access)) return undefined;
-  return `Roles: ${ROLES.filter((role) => can({ role }, access)).join(", ")}.`;
+  const committee = can(anyCommitteeMember(), access) ? " Also members of the committee." : "";
+  return `Roles: ${ROLES.filter((role) => can({ role }, access)).join(", ")}.${committee}`;
 }
 
 function transform(input) {

@@ -1,12 +1,14 @@
-import { can } from "@osr/domain/access";
+import { anyCommitteeMember, can } from "@osr/domain/access";
 import { resourceOf } from "@osr/domain/live";
 import { ROLES } from "@osr/domain/model";
-import { roomsOfRoles } from "./signals.js";
+import { COMMITTEE, roomsOfRoles } from "./signals.js";
 
 const OPEN = [undefined, "public", "identity", "member"];
 
-const rolesAdmitted = ({ config: { access } = {} }) =>
-  ROLES.filter((role) => OPEN.includes(access) || can({ role }, access));
+const rolesAdmitted = ({ config: { access } = {} }) => [
+  ...ROLES.filter((role) => OPEN.includes(access) || can({ role }, access)),
+  ...(can(anyCommitteeMember(), access) ? [COMMITTEE] : []),
+];
 
 /**
  * A write that only managers or admins may make changes how the organisation is set up. Each such

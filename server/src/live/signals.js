@@ -8,12 +8,16 @@ const rooms = {
   role: (orgId, role) => `${role}:role:${orgId}`,
 };
 
+/** The committee hears of settings as a role does. */
+export const COMMITTEE = "committee";
+
 export const roomOfUser = rooms.user;
 
 export const roomsOfUser = (user) => [
   rooms.user(user.id),
   rooms.members(user.orgId),
   rooms.role(user.orgId, user.role),
+  ...(user.committee ? [rooms.role(user.orgId, COMMITTEE)] : []),
   ...audiencesOfReach(readingReach(user)),
 ];
 

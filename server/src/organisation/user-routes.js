@@ -84,7 +84,7 @@ export default async function userRoutes(app) {
   app.patch(
     "/users/:id",
     forAdmins({
-      summary: "Change a user's name, role or areas; deactivate or reactivate them",
+      summary: "Change a user's name, role, areas or committee seat; deactivate or reactivate them",
       params: idParams,
       body: userChange,
       response: { 200: user },

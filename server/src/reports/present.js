@@ -1,4 +1,4 @@
-import { sentReport, wroteReport } from "@osr/domain/access";
+import { hidesAuthor, sentReport, wroteReport } from "@osr/domain/access";
 import { translatorFor } from "../texts.js";
 import { dayOf, toIso } from "../time.js";
 
@@ -26,7 +26,7 @@ export function presentPerson(viewer, person, { hidden = false } = {}) {
  * report or none, so others get no id by which to connect two of them.
  */
 export function presentAuthor(viewer, report, person) {
-  const hidden = report.confidential;
+  const hidden = hidesAuthor(viewer.user, report);
   const id = person.id && person.id === viewer.user?.id ? person.id : null;
   if (!report.guest || (hidden && !id)) return presentPerson(viewer, person, { hidden });
   const name = report.guestName;

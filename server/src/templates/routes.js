@@ -20,6 +20,9 @@ import { starterForm } from "./starters.js";
 
 const config = { access: "manageForms" };
 
+/** Only management is offered the form for findings. Its reports are read like any other. */
+const isNoFinding = (eb) => eb("starter", "is", null).or("starter", "!=", "finding");
+
 export default async function templateRoutes(app) {
   const { ctx } = app;
   const adding =
@@ -33,7 +36,7 @@ export default async function templateRoutes(app) {
     "/templates",
     {
       schema: {
-        summary: "The forms, oldest first; managers and admins also get the retired ones",
+        summary: "The forms, oldest first; managers and admins also get retired ones and Finding",
         querystring: templateQuery,
         response: { 200: pageOf(template) },
       },
@@ -43,6 +46,7 @@ export default async function templateRoutes(app) {
       const forms = currentTemplates(ctx.db, org.id)
         .$if(!can(user, "manageSchedules"), (query) => query.where("active", "=", true))
         .$if(Boolean(user.guestKey), (query) => query.where("sensitive", "=", false))
+        .$if(!can(user, "recordFindings"), (query) => query.where(isNoFinding))
         .$if(Boolean(after), (query) => query.where("templates.id", ">", after[0]))
         .orderBy("templates.id");
       const sizes = forms.clearSelect().select(bytesOf("questions").as("bytes")).limit(limit);

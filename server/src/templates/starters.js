@@ -85,6 +85,17 @@ const OUTLINES = {
       { name: "suggested_fix" },
     ],
   },
+  finding: {
+    category: "general",
+    questions: [
+      { name: "summary", required },
+      { name: "raised_by", kind: "choice", required },
+      { name: "severity", kind: "severity", required },
+      { name: "area", kind: "area" },
+      { name: "reference", kind: "text" },
+      { name: "suggested_fix" },
+    ],
+  },
   health: {
     category: "general",
     sensitive: true,

@@ -1,4 +1,4 @@
-import { followsAction, handlesReport, may } from "@osr/domain/access";
+import { followsAction, handlesReport, may, seesAttendees } from "@osr/domain/access";
 import { day, id } from "@osr/domain/fields";
 import { isOverdue } from "@osr/domain/status";
 import { sql } from "kysely";
@@ -78,7 +78,8 @@ export const findPeople = async (db, orgId, ids) =>
 
 export async function courseInFull(db, viewer, course) {
   const mayFinish = may(viewer.user, "work", "course", course);
-  const attendees = await findPeople(db, course.orgId, course.attendeeIds);
+  const attendeeIds = seesAttendees(viewer.user, course) ? course.attendeeIds : [];
+  const attendees = await findPeople(db, course.orgId, attendeeIds);
   const authorIds = course.actions
     .filter((action) => handlesReport(viewer.user, action) && !action.confidential)
     .map((action) => action.authorId);

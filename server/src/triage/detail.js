@@ -1,4 +1,4 @@
-import { handlesReport, wroteReport } from "@osr/domain/access";
+import { handlesReport, hidesAuthor, wroteReport } from "@osr/domain/access";
 import { secondLookDaysLeft } from "@osr/domain/second-look";
 import { disputeDaysLeft, stepsFor } from "@osr/domain/steps";
 import { actionsOfReport } from "../actions/present.js";
@@ -14,7 +14,7 @@ import { linksOf } from "./links.js";
 import { commentRows, eventRows, presentComment, presentTimeline } from "./timeline.js";
 
 /** Nobody waits for an author who has left, but to say so of a hidden one would tell who it was. */
-const mayAnswer = (report) => report.confidential || report.authorActive;
+const mayAnswer = ({ user }, report) => hidesAuthor(user, report) || report.authorActive;
 
 function presentDetail(viewer, report, parts) {
   const { template, events, comments = [], links = [], actions = [], photos = [] } = parts;
@@ -33,7 +33,7 @@ function presentDetail(viewer, report, parts) {
     round: report.round,
     confirmedAt: toIso(report.confirmedAt),
     fixWorked: report.fixWorked,
-    disputeDaysLeft: mayAnswer(report) ? disputeDaysLeft(report, viewer.now) : null,
+    disputeDaysLeft: mayAnswer(viewer, report) ? disputeDaysLeft(report, viewer.now) : null,
     secondLookDaysLeft: wroteReport(viewer.user, report)
       ? secondLookDaysLeft(report, { events, links }, viewer.now)
       : null,

@@ -1,4 +1,4 @@
-import { ACCESS_FIELDS, seesReport, wroteReport } from "@osr/domain/access";
+import { ACCESS_FIELDS, hidesAuthor, seesReport, wroteReport } from "@osr/domain/access";
 import { prepared } from "../db/prepared.js";
 
 const MOST_LINKS = 50;
@@ -25,7 +25,7 @@ function mayShow(user, report, other) {
   if (!seesReport(user, other)) return false;
   if (!["earlier", "follow_up"].includes(other.relation)) return true;
   const followUp = other.relation === "follow_up" ? other : report;
-  return report.confidential === other.confidential || wroteReport(user, followUp);
+  return hidesAuthor(user, report) === hidesAuthor(user, other) || wroteReport(user, followUp);
 }
 
 const tiedTo = prepared((db, orgId, id, pointedAt) => {

@@ -1,4 +1,4 @@
-import { readsComment, readsEvent } from "@osr/domain/access";
+import { hidesAuthor, readsComment, readsEvent } from "@osr/domain/access";
 import { fixed, prepared } from "../db/prepared.js";
 import { presentAuthor, presentPerson } from "../reports/present.js";
 import { toIso } from "../time.js";
@@ -7,13 +7,14 @@ import { toIso } from "../time.js";
  * A name is hidden by the part its owner played, never by who they are. If the steps that a
  * confidential author takes as a supervisor were hidden too, that would point straight at them.
  */
-const isHidden = (report, row) => report.confidential && row.asAuthor;
+const isHidden = ({ user }, report, row) =>
+  hidesAuthor(user, report) && (row.asAuthor || row.kind === "check_failed");
 
 function personOf(viewer, report, row, id) {
   const person = { id, displayName: row.displayName, active: row.active };
   const isGuest = report.guest && id === report.authorId;
   if (isGuest) return presentAuthor(viewer, report, person);
-  return presentPerson(viewer, person, { hidden: isHidden(report, row) });
+  return presentPerson(viewer, person, { hidden: isHidden(viewer, report, row) });
 }
 
 const rowsWithPeople = prepared((db, table, personColumn, reportId) =>
@@ -66,7 +67,7 @@ export function presentTimeline(viewer, report, rows) {
       to: row.to,
       byUserId: by?.id ?? null,
       by,
-      nameHidden: isHidden(report, row),
+      nameHidden: isHidden(viewer, report, row),
       note: row.note,
       data: presentData(viewer, row),
       at: toIso(row.at),
@@ -86,7 +87,7 @@ export function presentComment(viewer, report, row) {
     authorId: author.id,
     author,
     mine: row.authorId === viewer.user.id,
-    nameHidden: isHidden(report, row),
+    nameHidden: isHidden(viewer, report, row),
     internal: row.internalTo !== null,
     text: row.text,
     at: toIso(row.at),

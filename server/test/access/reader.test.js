@@ -3,19 +3,20 @@ import { test } from "node:test";
 import { TABLE } from "../core/access-table.js";
 import { createScene, prepareCall } from "../core/scene.js";
 import { startServer } from "../support/server.js";
-import { grantsOn, SIGHT } from "./readers.js";
 
 const ON_A_RECORD = /\/(reports|actions|photos|training\/courses)\/\{id\}/;
 // Whoever records a course's attendance looks through its members, so that is part of acting.
-const READS = /^GET (?!.*\/members$)/;
+// A report's standing with the board is for its author and handlers.
+const READS = /^GET (?!.*\/(members|board)$)/;
 
-test("someone who sees every report but handles none of them", async (t) => {
+test("a committee member, who sees every area but handles none of it", async (t) => {
   const server = await startServer(t, { at: "2026-03-05T15:00:00Z", rateLimit: false });
   const scene = await createScene(server);
   // An employee, and a supervisor whose own area is another.
   const readers = ["colleague", "otherSupervisor"];
-  const grants = grantsOn(server);
-  for (const name of readers) grants.set(scene.people[name].user.id, SIGHT);
+  for (const name of readers) {
+    await scene.admin.patch(`/users/${scene.people[name].user.id}`, { committee: true });
+  }
 
   await t.test(
     "every route on a record names its verb, and no write needs only sight",

@@ -56,7 +56,7 @@ test("only handlers get the injured person's details and the investigation", asy
 
   const forAuthor = await read(employee, report);
   assert.equal(forAuthor.incident, null);
-  const reader = { ...colleague.user, grants: ["seeAllAreas"] };
+  const reader = { ...colleague.user, committee: true };
   const forReader = await incidentFor(server.ctx.db, reader, await stored(report));
   assert.equal(forReader.notifyBy, "2026-03-25");
   const listed = await supervisor.get("/accidents?from=2026-03-01&to=2026-03-31");

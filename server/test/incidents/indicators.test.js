@@ -107,7 +107,7 @@ test("an accident for management only counts, unnamed, for those who read everyw
   const { record, supervisor, colleague, org, server } = await startWithEvents(t);
   await record("2026-03-20", {}, { managementOnly: true });
   assert.equal((await march(supervisor)).accidents, 0);
-  const user = { ...colleague.user, grants: ["seeAllAreas"] };
+  const user = { ...colleague.user, committee: true };
   const view = await viewOf(server.ctx.db, { user, org }, { from: "2026-03-01", to: "2026-03-31" });
   const [row, ...others] = await listAccidents(server.ctx.db, countingView(user, view));
   assert.deepEqual(

@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { recordQueries } from "@osr/domain/analytics";
 import { signalMembers } from "../../src/live/signals.js";
 import { startMailServer } from "../mail/smtp.js";
@@ -93,10 +94,12 @@ export function withoutIds(plant, lines) {
  * All that reaches `readers`, as lines, while `play(plant, { endScene, look })` runs in a new plant.
  * `look(records)` reads every route for the lists in `records`, such as `reports`. Signals of one
  * kind count once in a scene, so give each secret step a scene of its own with `endScene()`.
+ * `prepare(plant)` runs before the readers connect.
  */
-export async function observe(t, readers, play) {
+export async function observe(t, readers, play, prepare) {
   const mail = await startMailServer(t);
   const plant = await startPlant(t, { smtpUrl: mail.url, mailFrom: "safety@north.example" });
+  await prepare?.(plant);
   const takeDeliveries = await watchDeliveries(t, plant, mail, readers);
   await takeDeliveries();
   const seen = [];
@@ -108,6 +111,21 @@ export async function observe(t, readers, play) {
   await play(plant, { endScene, look });
   return withoutIds(plant, seen);
 }
+
+/** Observes `play(plant, scenes, secret)` in a plant with the secret and in one without. */
+export const compare = (t, readers, play, prepare) =>
+  Promise.all(
+    [true, false].map((secret) =>
+      observe(t, readers, (plant, scenes) => play(plant, scenes, secret), prepare),
+    ),
+  );
+
+/** The records for `look`: those `given`, and an id that names nothing for the other routes. */
+export const recordsOf = ({ form, warehouse }, given) => {
+  const none = () => [{ id: randomUUID() }];
+  const empty = { actions: none(), photos: none(), courses: none(), board: none(), imports: [] };
+  return { ...empty, templates: [form], areas: [warehouse], ...given };
+};
 
 /** Requires two observations to be the same, and the first to hold a line for each of `expected`. */
 export function assertSame([lines, others], expected) {

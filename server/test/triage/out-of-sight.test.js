@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import sharp from "sharp";
 import { DAY, HOUR } from "../../src/time.js";
-import { assertSame, observe } from "./comparison.js";
+import { assertSame, compare, recordsOf } from "./comparison.js";
 
 /*
  * One plant has something that its readers must not know of, and the other has not. Reports share
@@ -13,25 +13,12 @@ const SUPERVISORS_AND_STAFF = ["supervisor", "otherSupervisor", "colleague", "ot
 const create = { width: 8, height: 8, channels: 3, background: "red" };
 const picture = await sharp({ create }).jpeg().toBuffer();
 
-const recordsOf = ({ form, warehouse }, given) => {
-  const none = () => [{ id: randomUUID() }];
-  const empty = { actions: none(), photos: none(), courses: none(), board: none(), imports: [] };
-  return { ...empty, templates: [form], areas: [warehouse], ...given };
-};
-
 const fromNowhere = (plant) => plant.report(plant.admin, { text: "A blown bulb" });
 
 async function letTimePass({ server }, endScene) {
   server.clock.advance(5 * DAY);
   await endScene();
 }
-
-const compare = (t, readers, play) =>
-  Promise.all(
-    [true, false].map((secret) =>
-      observe(t, readers, (plant, scenes) => play(plant, scenes, secret)),
-    ),
-  );
 
 /** Everything that management can do to its reports, some of it next to the supervisor's own. */
 async function handleInSecret(plant, sent, { open, fixed }) {

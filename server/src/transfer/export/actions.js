@@ -19,6 +19,7 @@ const COLUMNS = {
   overdue: (row, say) => say.flag(row.overdue),
   done: (row, say) => say.moment(row.doneAt),
   note: (row) => row.doneNote ?? row.cancelReason,
+  purpose: (row, say) => say.code("purpose", row.purpose),
 };
 
 async function rows(db, viewer, reports, { start, end, siteNames }) {

@@ -1,3 +1,4 @@
+import { hidesAuthor } from "@osr/domain/access";
 import { presentAuthor, presentPerson } from "../../reports/present.js";
 import { localIso } from "../../time.js";
 
@@ -27,6 +28,7 @@ export function wordingFor(viewer) {
     code: (group, code) => code && t(`domain:${group}.${code}`),
     flag: (value) => (value === null ? null : t(value ? "domain:yes" : "domain:no")),
     moment: (time) => time && localIso(time, viewer.org.timezone).slice(0, 16).replace("T", " "),
+    hidesAuthor: (report) => hidesAuthor(viewer.user, report),
     guest: (report) => presentAuthor(viewer, report, {}).displayName,
     person: (person) => presentPerson(names, person).displayName,
   };

@@ -1,13 +1,13 @@
 import { isChecklist } from "@osr/domain/checklists";
 import { checksMatching, withCheckSummary } from "../../checklists/queries.js";
 import { bytesOf } from "../../db/by-bytes.js";
-import { withAnswerColumns } from "./register.js";
+import { authorOf, withAnswerColumns } from "./register.js";
 
 const COLUMNS = {
   submitted: (row, say) => say.moment(row.submittedAt),
   form: (row) => row.formTitle,
   area: (row, say) => row.areaName ?? say.t("domain:noArea"),
-  author: (row, say) => say.person({ displayName: row.authorName, active: row.authorActive }),
+  author: authorOf,
   result: (row, say) => say.t(row.reportId ? "checks:result.failed" : "checks:result.passed"),
   summary: (row) => row.summary,
   report: (row) => row.reportNumber,

@@ -7,9 +7,9 @@ import { headingsOf, rowMaker, wordingFor } from "./cells.js";
 import { siteNamesOf, withSiteColumn } from "./sites.js";
 
 // A file gets passed on, so it hides a confidential report's author even from that author.
-function authorOf(row, say) {
+export function authorOf(row, say) {
   if (row.imported) return null;
-  if (row.confidential) return say.t("domain:nameHidden");
+  if (say.hidesAuthor(row)) return say.t("domain:nameHidden");
   if (row.guest) return say.guest(row);
   return say.person({ displayName: row.authorName, active: row.authorActive });
 }
@@ -36,6 +36,7 @@ const COLUMNS = {
 
 const SELECTED =
   `number areaId category severity status confidential imported guest guestName riskLevel cause
+  orgId authorId managementOnly
   firstResponseAt resolvedAt fixWorked summary duplicateOfId templateId templateVersion answers`
     .split(/\s+/)
     .map((column) => `reports.${column}`);
