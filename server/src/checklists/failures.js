@@ -5,7 +5,13 @@ import { insertRows } from "../db/insert.js";
 import { prepared } from "../db/prepared.js";
 import { signalReport } from "../live/signals.js";
 import { notifyCorrected, notifySubmitted } from "../notifications/reports.js";
-import { changeReport, insertEvents, insertReports, submissionEvent } from "../reports/store.js";
+import {
+  changeReport,
+  findReport,
+  insertEvents,
+  insertReports,
+  submissionEvent,
+} from "../reports/store.js";
 
 /*
  * A finding is a failed check: `{ id, sender, content, subject, failures, details }`, where
@@ -35,17 +41,35 @@ const isOpenFor = ({ areaId, managementOnly }, report) =>
   report.areaId === areaId &&
   report.managementOnly === managementOnly;
 
+// A resolved report has not ended, since a dispute opens it again.
+const hasEnded = ({ status }) => status === "closed" || status === "rejected";
+
+/** The report that carries on one that has ended: its original, or the follow-up to a failed fix. */
+async function heirOf(db, { id, orgId, duplicateOfId, fixWorked }) {
+  if (duplicateOfId) return findReport(db, duplicateOfId);
+  if (fixWorked !== false) return undefined;
+  return db
+    .selectFrom("reports")
+    .selectAll()
+    .where((eb) => eb.and({ orgId, followUpOfId: id }))
+    .where("clientId", "is", null)
+    .executeTakeFirst();
+}
+
+/** Hands a failure on from the reports that have ended, so that they are not read again. */
 async function findOpenReport(db, key, content) {
   const reports = await reportsWithFailure(db, key);
-  // A resolved one stays listed, since a dispute opens it again.
-  const ended = reports.filter(({ status }) => ["closed", "rejected"].includes(status));
-  for (const { id } of ended) {
-    await db
-      .deleteFrom("checkFailures")
-      .where((eb) => eb.and({ key, reportId: id }))
-      .execute();
+  const ended = reports.find(hasEnded);
+  if (!ended) return reports.find((report) => isOpenFor(content, report));
+  await db
+    .deleteFrom("checkFailures")
+    .where((eb) => eb.and({ key, reportId: ended.id }))
+    .execute();
+  const heir = await heirOf(db, ended);
+  if (heir && !hasEnded(heir) && !heir.sensitive) {
+    await insertRows(db, "checkFailures", [{ key, reportId: heir.id }], "on conflict do nothing");
   }
-  return reports.find((report) => isOpenFor(content, report));
+  return findOpenReport(db, key, content);
 }
 
 async function openReport(tx, { content }, keys) {

@@ -118,6 +118,19 @@ test("the same failure joins its open report, and any other opens its own", asyn
   assert.notEqual((await check(employee, high)).reportId, first.reportId);
 });
 
+test("a failure follows its report to the original it duplicates, and past a failed fix", async (t) => {
+  const { employee, colleague, supervisor, check, report, inbox } = await setUp(t);
+  const original = await report(colleague, { text: "The forklift does not stop" });
+  const failAgain = async () => (await check(employee, { brakes: false })).reportId;
+  await supervisor.post(`/reports/${await failAgain()}/duplicate`, { originalId: original.id });
+  assert.equal(await failAgain(), original.id);
+  await supervisor.post(`/reports/${original.id}/spot-fix`, { title: "Bled the brakes" });
+  const closing = { to: "closed", fixWorked: false, note: "Still soft" };
+  await supervisor.post(`/reports/${original.id}/status`, closing);
+  const [followUp] = await inbox();
+  assert.deepEqual([followUp.status, await failAgain()], ["submitted", followUp.id]);
+});
+
 test("each failed check can add its own photos to the report", async (t) => {
   const { employee, colleague, supervisor, check } = await setUp(t);
   const create = { width: 8, height: 8, channels: 3, background: "red" };
