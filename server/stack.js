@@ -8,7 +8,7 @@ const STACK = [
   ["cli"],
   ["app.js", "demo"],
   ["payroll", "privacy"],
-  ["context.js", "intake", "transfer", "organisation", "upkeep", "guests"],
+  ["context.js", "intake", "transfer", "organisation", "upkeep", "guests", "letterhead"],
   ["duty", "indicators"],
   ["sign-in", "triage", "training", "analytics"],
   ["photos", "digest", "integrity"],

@@ -28,6 +28,7 @@ const EARLY_FEATURES = [
 /** The features that only late screens need. They come after the early ones, under the same rule. */
 const LATE_FEATURES = [
   "transfer",
+  "letterhead",
   "schedules",
   "sites",
   "posters",

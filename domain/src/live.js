@@ -20,6 +20,7 @@ const ALSO_FOLLOWS = {
   handlers: ["members", "covers", "areas"],
   checks: ["reports"],
   headcounts: ["sites"],
+  letterhead: [],
   me: [],
   members: [],
   notifications: ["actions"],

@@ -44,6 +44,7 @@ export const VISITS = {
     Areas: "admin/areas",
     Sites: "admin/sites",
     Organisation: "admin/organisation",
+    Letterhead: "admin/letterhead",
     Templates: "admin/forms",
     TemplateEditor: "admin/forms/edit?id=:template",
     NoticeEditor: "admin/privacy-notice",

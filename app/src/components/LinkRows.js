@@ -12,6 +12,7 @@ const LINKS = {
   Sites: { icon: "map", tone: "teal", needs: "manageOrganisation" },
   Templates: { icon: "document-text", tone: "brand", needs: "manageForms" },
   NoticeEditor: { icon: "shield-checkmark", tone: "purple", needs: "manageOrganisation" },
+  Letterhead: { icon: "print", tone: "blue", needs: "manageOrganisation" },
   Posters: { icon: "qr-code", tone: "teal", needs: "manageForms" },
   Schedules: { icon: "alarm", tone: "amber", needs: "manageSchedules" },
   ResponseTimes: { icon: "timer", tone: "red", needs: "setResponseTimes" },

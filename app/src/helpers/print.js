@@ -1,5 +1,7 @@
+import { fetchLetterhead } from "../api/letterhead";
 import { printTheme } from "../assets/theme";
 import { i18n } from "../locales/i18n";
+import { logError } from "./log";
 import { printPage } from "./printPage";
 
 class Markup {
@@ -33,10 +35,41 @@ const BASE_CSS = `
   th, td { padding: 4pt 6pt; border-bottom: 1px solid ${colors.border}; text-align: left; vertical-align: top; }
   tr, img, svg { break-inside: avoid; }
   .muted { color: ${colors.muted}; }
+  .page:not(:last-child) { break-after: page; }
+  .letterhead { display: flex; flex: none; align-items: center; height: 14mm; margin-bottom: 4mm; }
+  .letterhead > img { width: auto; height: auto; max-width: 60mm; max-height: 100%; margin: 0; border-radius: 0; }
+  .letterhead > span { margin-left: auto; font-size: 9pt; line-height: 1.3; text-align: right; white-space: pre-line; }
 `;
+const LETTERHEAD_WAIT_MS = 8000;
 
-/** Opens the system's print dialog, which can also save a PDF. `body` comes from `html`. */
-export function printDocument({ title, body, css = "" }) {
+/** A document's code and version in words, as far as it has them. */
+export const markLines = (mark) =>
+  ["code", "version"]
+    .filter((name) => mark?.[name])
+    .map((name) => i18n.t(`common:printed.${name}`, mark));
+
+async function letterheadOf(document) {
+  try {
+    const { logo, documents } = await fetchLetterhead({ timeout: LETTERHEAD_WAIT_MS });
+    const lines = markLines(documents.find((mark) => mark.document === document));
+    if (!logo && lines.length === 0) return null;
+    return html`<div class="letterhead">
+      ${logo && html`<img alt="" src="${logo}" />`}<span>${lines.join("\n")}</span>
+    </div>`;
+  } catch (error) {
+    // What is on screen can be printed without a connection.
+    logError("fetching the letterhead", error);
+    return null;
+  }
+}
+
+/**
+ * Opens the system's print dialog, which can also save a PDF. `body` comes from `html`, and is
+ * headed by the organisation's logo and by the code and version of `document`, one of the domain's
+ * `DOCUMENTS`. For sheets that will be parted, give `pages` instead: each is headed alike.
+ */
+export async function printDocument({ document, title, body, pages = [body], css = "" }) {
+  const letterhead = await letterheadOf(document);
   const page = html`<!doctype html>
     <html lang="${i18n.language}">
       <head>
@@ -46,7 +79,7 @@ export function printDocument({ title, body, css = "" }) {
         ${trusted(`<style>${BASE_CSS}${css}</style>`)}
       </head>
       <body>
-        ${body}
+        ${pages.map((content) => html`<div class="page">${letterhead}${content}</div>`)}
       </body>
     </html>`;
   return printPage(page.text);

@@ -8,6 +8,7 @@ export { default as Training } from "../screens/actions/TrainingScreen";
 export { default as AdminSetup } from "../screens/admin/AdminSetupScreen";
 export { default as Areas } from "../screens/admin/AreasScreen";
 export { default as Invite } from "../screens/admin/InviteScreen";
+export { default as Letterhead } from "../screens/admin/LetterheadScreen";
 export { default as Organisation } from "../screens/admin/OrganisationScreen";
 export { default as Payroll } from "../screens/admin/PayrollScreen";
 export { default as Sites } from "../screens/admin/SitesScreen";

@@ -1,5 +1,7 @@
 import { Refusal } from "../refusal.js";
 
+export const UPLOAD_TYPES = ["application/octet-stream", "image/jpeg", "image/png", "image/webp"];
+
 const tooLarge = () => new Refusal(413, "core:too_large");
 
 /** Reads an upload straight into one buffer. Fastify's own reader would hold it twice. */

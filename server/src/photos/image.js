@@ -31,7 +31,7 @@ function startDrawer() {
   return child.on("error", () => {});
 }
 
-function draw(bytes) {
+function draw(bytes, limits) {
   clearTimeout(idleTimer);
   if (!drawer?.connected) drawer = startDrawer();
   const child = drawer;
@@ -45,7 +45,7 @@ function draw(bytes) {
       resolve(outcome);
     });
     // In a message, the picture would be copied twice more.
-    child.send({ length: bytes.length, limits: PHOTO_LIMITS });
+    child.send({ length: bytes.length, limits });
     child.stdin.write(bytes);
   });
 }
@@ -56,11 +56,11 @@ function refusal(name) {
 }
 
 /** An upload drawn anew as two upright JPEGs, which leaves all of its metadata behind. */
-export async function prepareImage(bytes) {
+export async function prepareImage(bytes, { side, quality } = PHOTO_LIMITS) {
   if (!Buffer.isBuffer(bytes) || !SIGNATURES.test(bytes.toString("hex", 0, 12))) {
     throw refusal("not_an_image");
   }
-  const { image, refused } = await inTurn(draw, bytes);
+  const { image, refused } = await inTurn(draw, bytes, { ...PHOTO_LIMITS, side, quality });
   if (refused) throw refusal(refused);
   return image;
 }

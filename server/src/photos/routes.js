@@ -7,7 +7,7 @@ import { createBodyLine } from "../http/turns.js";
 import { notFound } from "../refusal.js";
 import { onReport } from "../reports/verbs.js";
 import { admitToPhoto, isSealedPhoto } from "../sensitive/readings.js";
-import { readUpload } from "./body.js";
+import { readUpload, UPLOAD_TYPES } from "./body.js";
 import {
   addPhoto,
   onPhoto,
@@ -18,7 +18,6 @@ import {
   screenUpload,
 } from "./service.js";
 
-const UPLOAD_TYPES = ["application/octet-stream", "image/jpeg", "image/png", "image/webp"];
 // Two of the largest, or two dozen as the app sends them.
 const BYTES_AT_ONCE = 12 * 1024 * 1024;
 

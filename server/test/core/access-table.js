@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { checkRows } from "../checklists/access-rows.js";
 import { incidentRows } from "../incidents/access-rows.js";
+import { letterheadRows } from "../letterhead/access-rows.js";
 
 /*
  * Every route, and the status that each person must get. The records are Warehouse's: `author` wrote
@@ -48,6 +49,7 @@ export const TABLE = [
   ["PUT /me/devices/{id}", members, "anyId"],
   ["DELETE /me/devices/{id}", members, "anyId"],
   ["PATCH /org", admins, null, { country: "CO" }],
+  ...letterheadRows({ members, admins }),
   ["GET /upkeep", admins],
   ["GET /urgent-reach", admins],
   ["GET /reminders/calendar.ics", members],

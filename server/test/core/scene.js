@@ -51,6 +51,7 @@ export async function createScene(server) {
   const make = {
     anyId: randomUUID,
     month: () => "2026-03",
+    document: () => "attendance",
     poster: () => addPoster(plant),
     area: () => plant.workshop.id,
     site: () => idOf(admin.post("/sites", { name: randomUUID() })),
@@ -130,7 +131,7 @@ export async function prepareCall(scene, name, [route, , record, given]) {
   const [method, pattern] = route.split(" ");
   const input = typeof given === "function" ? await given(scene, caller) : given;
   const path = pattern
-    .replace(/{(id|key|month)}/, await scene.make[record]?.())
+    .replace(/{(id|key|month|document)}/, await scene.make[record]?.())
     .replace("{clientId}", randomUUID());
   if (method === "GET") return () => caller.send(method, `${path}?${new URLSearchParams(input)}`);
   return (headers) => caller.send(method, path, input, headers);

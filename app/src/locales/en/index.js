@@ -11,6 +11,7 @@ import duty from "./duty.json";
 import enrolment from "./enrolment.json";
 import forms from "./forms.json";
 import guests from "./guests.json";
+import letterhead from "./letterhead.json";
 import notifications from "./notifications.json";
 import photos from "./photos.json";
 import posterKeys from "./posterKeys.json";
@@ -40,6 +41,7 @@ export default {
   enrolment,
   forms,
   guests,
+  letterhead,
   notifications,
   photos,
   posterKeys,

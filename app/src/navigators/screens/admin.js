@@ -16,6 +16,7 @@ export default {
     { name: "Areas", path: "admin/areas", needs, parent: () => "admin" },
     { name: "Sites", path: "admin/sites", needs, parent: () => "admin" },
     { name: "Organisation", path: "admin/organisation", needs, parent: () => "admin" },
+    { name: "Letterhead", path: "admin/letterhead", needs, parent: () => "admin" },
     { name: "Import", path: "admin/import", needs: "importReports", parent: () => "admin" },
   ],
 };

@@ -14,9 +14,11 @@ import {
   WhenLoaded,
 } from "../../components";
 import { AttendeesField, CancelButton, Facts, placeText, StateChip } from "../../features/actions";
+import { printAttendance } from "../../features/letterhead";
 import { useChangeCourse, useCourse } from "../../features/training";
 import { formatDay } from "../../helpers/dates";
 import { useForm } from "../../hooks/useForm";
+import { useMe } from "../../hooks/useMe";
 
 const attendance = courseChange.refine(({ attendeeIds }) => attendeeIds.length > 0, {
   path: ["attendeeIds"],
@@ -77,6 +79,14 @@ function Attendance({ course, form }) {
   );
 }
 
+/** Those who asked for the course are not listed unless chosen, since the sheet goes round the room. */
+function SheetButton({ course, people }) {
+  const { t } = useTranslation("letterhead");
+  const { org } = useMe();
+  const print = () => printAttendance({ org, course, people }).catch(toast.error);
+  return <Button variant="secondary" icon="print" label={t("attendance.print")} onPress={print} />;
+}
+
 function Course({ course, navigation, onRefresh }) {
   const { t } = useTranslation("actions");
   const change = useChangeCourse(course.id);
@@ -106,6 +116,12 @@ function Course({ course, navigation, onRefresh }) {
       submitLabel={recording ? submitLabel : undefined}
     >
       <Facts of={course} training facts={factsOf(t, course)} />
+      {course.status !== "cancelled" && (
+        <SheetButton
+          course={course}
+          people={recording ? form.values.attendeeIds : course.attendees}
+        />
+      )}
       {recording && <Attendance course={course} form={form} />}
       {course.status === "open" && !course.canFinish && (
         <Banner tone="grey" message={t("course.shared")} />

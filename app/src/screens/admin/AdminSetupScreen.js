@@ -42,7 +42,15 @@ export default function AdminSetupScreen({ navigation }) {
       <LinkRows title={t("setup.people")} screens={["Users", "Payroll", "Areas", "Sites"]} />
       <LinkRows
         title={t("setup.reporting")}
-        screens={["Templates", "Schedules", "Posters", "ResponseTimes", "NoticeEditor", "Import"]}
+        screens={[
+          "Templates",
+          "Schedules",
+          "Posters",
+          "ResponseTimes",
+          "NoticeEditor",
+          "Letterhead",
+          "Import",
+        ]}
       />
       <StorageFacts />
     </Screen>

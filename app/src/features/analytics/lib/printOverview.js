@@ -177,5 +177,5 @@ export function printOverview({ overview, orgName, scope }) {
       <h2>${say("section.methods")}</h2>
       ${patternMethods().map((each) => html`<p><b>${each.label}.</b> ${each.definition}</p>`)}
     </div>`;
-  return printDocument({ title, body, css: CSS });
+  return printDocument({ document: "overview", title, body, css: CSS });
 }

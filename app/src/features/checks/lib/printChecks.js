@@ -29,7 +29,7 @@ export function printCheck(check) {
     <table>
       ${answers}
     </table>`;
-  return printDocument({ title: check.formTitle, body });
+  return printDocument({ document: "check", title: check.formTitle, body });
 }
 
 export function printChecks({ checks, scope, isCut }) {
@@ -57,6 +57,7 @@ export function printChecks({ checks, scope, isCut }) {
       ${rows}
     </table>`;
   return printDocument({
+    document: "checkList",
     title: t("title"),
     body,
     css: "body { font-size: 9pt; overflow-wrap: break-word; }",

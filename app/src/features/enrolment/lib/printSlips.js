@@ -10,8 +10,8 @@ const SLIPS_A_PAGE = 8;
 // Two columns of four fit both Letter and A4.
 const CSS = `
   @page { margin: 10mm; }
-  section { display: grid; grid-template-columns: 95mm 95mm; grid-auto-rows: 62mm; break-after: page; }
-  section:last-child { break-after: auto; }
+  section { display: grid; grid-template-columns: 95mm 95mm; grid-auto-rows: 62mm; }
+  .letterhead { height: 9mm; margin-bottom: 1mm; }
   article { box-sizing: border-box; padding: 3mm 4mm; overflow: hidden; font-size: 8pt;
     line-height: 1.25; border: 0.2mm dashed ${printTheme.colors.outline}; }
   h2, .place { margin: 0; overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
@@ -59,5 +59,5 @@ export async function printSlips(setting, slips) {
     // Thousands of codes take seconds to draw, and the screen should not freeze meanwhile.
     await new Promise((resolve) => setTimeout(resolve));
   }
-  return printDocument({ title: t("title"), body: pages, css: CSS });
+  return printDocument({ document: "slips", title: t("title"), pages, css: CSS });
 }

@@ -17,9 +17,8 @@ const LONG_TITLE = 36;
 const { colors, tones } = printTheme;
 // A poster fits both Letter and A4; the code takes the room that the words leave.
 const CSS = `
-  section { display: flex; flex-direction: column; width: 178mm; height: 240mm; margin: 0 auto;
-    text-align: center; break-after: page; }
-  section:last-child { break-after: auto; }
+  .page { display: flex; flex-direction: column; width: 178mm; height: 240mm; margin: 0 auto; }
+  section { display: flex; flex: 1; flex-direction: column; text-align: center; }
   header { padding: 9mm 8mm; border-radius: 8mm; color: ${colors.onGradient};
     background: linear-gradient(135deg, ${colors.gradient.join(", ")}); }
   h1 { font-size: 36pt; line-height: 1.1; color: inherit; }
@@ -74,5 +73,5 @@ async function poster(target, org, area) {
 /** One page for each area. */
 export async function printPosters(target, org, areas) {
   const pages = await Promise.all(areas.map((area) => poster(target, org, area)));
-  return printDocument({ title: words("title"), body: pages, css: CSS });
+  return printDocument({ document: "poster", title: words("title"), pages, css: CSS });
 }

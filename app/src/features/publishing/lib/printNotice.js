@@ -57,5 +57,5 @@ export async function printNotice(org, area) {
     </header>
     ${fixes} ${fixes.length > 0 && plans.length > 0 && html`<h2>${plansHeading}</h2>`} ${plans}
     <footer>${i18n.t("publishing:call")}</footer>`;
-  return printDocument({ title, body, css: CSS });
+  return printDocument({ document: "notice", title, body, css: CSS });
 }

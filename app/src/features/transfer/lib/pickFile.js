@@ -5,9 +5,9 @@ import { i18n } from "../../../locales/i18n";
 import { readPickedFile } from "./readPickedFile";
 
 /** The picked file as `{ name, bytes }`, or null if the user backs out. */
-export async function pickFile() {
+export async function pickFile(type = "*/*") {
   // Phones give CSV files all sorts of types, so the server is the one to judge.
-  const { assets } = await getDocumentAsync({ base64: false });
+  const { assets } = await getDocumentAsync({ type, base64: false });
   const asset = assets?.[0];
   if (!asset) return null;
   if (asset.size > IMPORT_LIMITS.megabytes * MEGABYTE) {

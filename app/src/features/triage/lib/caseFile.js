@@ -132,5 +132,5 @@ export function caseFile(t, org, report) {
         ]),
     )}
   `;
-  return { title, body, css: CSS };
+  return { document: "caseFile", title, body, css: CSS };
 }
