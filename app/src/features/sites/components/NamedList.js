@@ -20,7 +20,8 @@ import { useDelete, useSave } from "../hooks/useSetup";
  * the `schema` and `blank` of its form, and any `Fields` that follow the name.
  */
 export function NamedList({ kind, query, hintOf }) {
-  const { t } = useTranslation("siteSetup", { keyPrefix: kind.resource });
+  const { t } = useTranslation("siteSetup");
+  const { resource } = kind;
   const [editing, setEditing] = useState(null);
   const rowOf = (one) => (
     <Row
@@ -32,9 +33,9 @@ export function NamedList({ kind, query, hintOf }) {
     />
   );
   return (
-    <Section title={t("title")}>
+    <Section title={t(`${resource}.title`)}>
       <Text variant="caption" color="muted">
-        {t("intro")}
+        {t(`${resource}.intro`)}
       </Text>
       <QueryState query={query}>
         {(list) => list.length > 0 && <RowGroup>{list.map(rowOf)}</RowGroup>}
@@ -42,7 +43,7 @@ export function NamedList({ kind, query, hintOf }) {
       <Button
         variant="secondary"
         icon="add"
-        label={t("add")}
+        label={t(`${resource}.add`)}
         onPress={() => setEditing(kind.blank)}
       />
       {editing && (
@@ -57,7 +58,7 @@ export function NamedList({ kind, query, hintOf }) {
 }
 
 function Editor({ kind: { resource, schema, Fields }, record, onClose }) {
-  const { t } = useTranslation("siteSetup", { keyPrefix: resource });
+  const { t } = useTranslation("siteSetup");
   const { id } = record;
   const save = useSave(resource);
   const removal = useDelete(resource);
@@ -68,18 +69,24 @@ function Editor({ kind: { resource, schema, Fields }, record, onClose }) {
     onSubmit: (changes, whole) => save.mutateAsync(id ? { ...changes, id } : whole).then(onClose),
   });
   return (
-    <FormSheet title={t(id ? "edit" : "add")} form={form} onClose={onClose}>
-      <TextField required label={t("name")} autoFocus={!id} {...form.field("name")} />
+    <FormSheet title={t(`${resource}.${id ? "edit" : "add"}`)} form={form} onClose={onClose}>
+      <TextField required label={t(`${resource}.name`)} autoFocus={!id} {...form.field("name")} />
       {Fields && <Fields form={form} />}
-      {id && <Button variant="plainDanger" label={t("remove")} onPress={() => setAsking(true)} />}
+      {id && (
+        <Button
+          variant="plainDanger"
+          label={t(`${resource}.remove`)}
+          onPress={() => setAsking(true)}
+        />
+      )}
       <Dialog
         visible={asking}
         icon="trash"
         tone="red"
-        title={t("removeTitle", { name: record.name })}
-        message={t("removeMessage")}
+        title={t(`${resource}.removeTitle`, { name: record.name })}
+        message={t(`${resource}.removeMessage`)}
         error={removal.error && errorText(removal.error)}
-        confirmLabel={t("remove")}
+        confirmLabel={t(`${resource}.remove`)}
         busy={removal.isPending}
         onConfirm={() => removal.mutate(id, { onSuccess: onClose })}
         onClose={() => setAsking(false)}
