@@ -21,7 +21,10 @@ const CAPABILITIES = { employee: [], supervisor, manager, admin };
 
 const COMMITTEE = ["sitOnCommittee", "seeAllAreas", "viewAnalytics"];
 
-/** A person has the capabilities of their role. A seat on the committee adds sight, and no more. */
+/**
+ * A person has the capabilities of their role. A seat on the committee lets them read more, but not
+ * change more.
+ */
 export const can = (user, capability) =>
   CAPABILITIES[user.role].includes(capability) ||
   (Boolean(user.committee) && COMMITTEE.includes(capability));
@@ -39,7 +42,7 @@ export const anyCommitteeMember = (orgId) => ({
 export const ownAreas = (user) =>
   can(user, "triage") ? [...new Set([...user.areaIds, ...(user.siteAreaIds ?? [])])] : [];
 
-/** Those, and the own areas of the colleagues whom they cover today. */
+/** A person's own areas, together with those of the colleagues whom they cover today. */
 export const assignedAreas = (user) =>
   user.coveredAreaIds?.length > 0 && can(user, "triage")
     ? [...new Set([...ownAreas(user), ...user.coveredAreaIds])]
@@ -81,7 +84,7 @@ const inBoth = (some, others) => some?.filter((id) => others?.includes(id) ?? tr
 export const areasInFilter = ({ areaId, siteAreaIds = null }) =>
   inBoth(areaId ? [areaId === NO_AREA ? null : areaId] : null, siteAreaIds);
 
-/** What a filter's area and site leave of a reach. */
+/** Narrows a reach to the area and the site that a filter asks for. */
 export const narrowToPlace = (reach, filter) => ({
   ...reach,
   areaIds: inBoth(areasInFilter(filter), reach.areaIds),
@@ -109,7 +112,10 @@ export const changesReaders = (before, after) =>
 
 const forManagement = (audience) => `management:${audience}`;
 
-/** Names for live signals: a report is within a reach exactly when the two share an audience. */
+/**
+ * An audience is the name of a group that gets a live signal. A report is within a reach exactly
+ * when the two share an audience.
+ */
 export function audiencesOfReach({ orgId, areaIds, withManagementOnly }) {
   const places = areaIds?.map((areaId) => `area:${areaId}`) ?? [`everyArea:${orgId}`];
   return withManagementOnly ? [...places, ...places.map(forManagement)] : places;
@@ -122,7 +128,7 @@ export function audiencesOfReport({ orgId, areaId, managementOnly }) {
 
 export const wroteReport = (user, report) => report.authorId === user.id;
 
-/** Its author, or whoever entered it on their behalf. */
+/** Whether the user wrote the report, or entered it on the author's behalf. */
 export const sentReport = (user, report) =>
   wroteReport(user, report) || report.enteredById === user.id;
 
@@ -133,7 +139,7 @@ export const handlesReport = (user, report) => isWithin(handlingReach(user), rep
 export const seesReport = (user, report) =>
   wroteReport(user, report) || overseesReport(user, report);
 
-/** Whether all that brings a report before this person is their seat on the committee. */
+/** Whether this person can read the report only because they sit on the committee. */
 export const readsAsCommittee = (user, report) =>
   Boolean(user.committee) && !wroteReport(user, report) && !handlesReport(user, report);
 
@@ -191,7 +197,9 @@ const worksOnCourse = (user, course) =>
 /** The board is for every member, and not for a guest. An entry carries its report's fields. */
 const seesBoard = (user, { orgId }) => user.orgId === orgId && !user.guestKey;
 
-/** What a route can need on each kind of record. Only `read` follows from sight. */
+/**
+ * The verbs that a route can require on each kind of record. Seeing a record allows only `read`.
+ */
 const VERBS = {
   report: {
     read: seesReport,

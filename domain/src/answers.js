@@ -4,7 +4,7 @@ import { kindOf } from "./question-kinds.js";
 import { shorten } from "./text.js";
 import { topicOf } from "./topics.js";
 
-/* Here `values` maps a question's id to its answer. */
+/* In this file, `values` is an object that maps a question's id to its answer. */
 
 export const valuesOf = (answers) =>
   Object.fromEntries(answers.map(({ questionId, value }) => [questionId, value]));
@@ -43,7 +43,10 @@ export function checkAnswers(questions, values, isArea) {
   return { answers, problems };
 }
 
-/** Each answered meaning as `{ value, code }`, where `code` is what a chosen option stands for. */
+/**
+ * Maps the meaning of each answered question to `{ value, code }`, where `code` is what the chosen
+ * option stands for.
+ */
 export function meaningsOf(questions, values) {
   const meanings = {};
   for (const { id, meaning, options, optionCodes } of questions) {

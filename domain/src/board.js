@@ -2,7 +2,10 @@ import { z } from "zod";
 import { id, instant, pageQuery, text } from "./fields.js";
 import { CATEGORIES, OPEN_STATUSES } from "./model.js";
 
-/** The board lists these. An entry whose report `ended` with no fix is left only to its followers. */
+/**
+ * The board lists entries in these states. If a report `ended` with no fix, only those who follow
+ * its entry still see it.
+ */
 const LISTED_STATES = ["planned", "fixed"];
 
 /** What the board says of a report as it stands. A fix that did not work leaves the problem open. */
@@ -11,7 +14,7 @@ export function boardStateOf({ status, noFix, fixWorked }) {
   return status === "rejected" || noFix ? "ended" : "fixed";
 }
 
-/** What an entry for this report would begin as, or null if it may not have one. */
+/** The state in which an entry for this report would start, or null if it may not be posted. */
 export function stateToPostAs(report) {
   if (report.managementOnly || report.fixWorked === false) return null;
   const state = boardStateOf(report);

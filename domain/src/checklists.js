@@ -10,7 +10,9 @@ export const USUAL_FAILURE = 3;
 /** The answers to a sensitive form are kept apart, so it is never stored as a check. */
 export const isChecklist = (template) => !template.sensitive && template.questions.some(canFail);
 
-/** The way in which an answer fails, or null. Danger fails whatever the form says passes. */
+/**
+ * Says how an answer fails, or null if it passes. Danger now always fails, whatever the form says.
+ */
 export function failureOf(question, value) {
   if (value === undefined) return null;
   if (question.meaning === "danger_now" && value === true) return value;

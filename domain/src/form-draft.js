@@ -19,7 +19,10 @@ export const newOption = (key, label = "", code = null) => ({ key, label, hint: 
 const blankOptions = () =>
   Array.from({ length: OPTION_LIMITS.min }, (blank, index) => newOption(`blank ${index}`));
 
-/** Passing answers are held by key, as a condition's are, and a range as it was typed. */
+/**
+ * A draft keeps the passing answers as option keys, as it does for a condition, and keeps a range
+ * as it was typed.
+ */
 const draftSettings = (question) => ({
   format: question.format ?? null,
   unit: question.unit ?? "",
@@ -69,7 +72,9 @@ export const meaningOf = ({ kind, meaning }) => (MEANINGS[meaning]?.kind === kin
 /** The codes that a question's options can stand for. */
 export const codesOf = (question) => MEANINGS[meaningOf(question)]?.codes ?? [];
 
-/** What a condition on this question can hold, each with the answer that it stands for. */
+/**
+ * Lists the choices that a follow-up to this question can depend on, each with its key and answer.
+ */
 export function triggersOf({ kind, options }) {
   if (kindOf({ kind }).hasOptions) return options.map(({ key, label }) => ({ key, answer: label }));
   return possibleAnswers({ kind }).map((answer) => ({ key: answer, answer }));
@@ -81,7 +86,7 @@ function conditionInput({ questionId, values }, questions) {
   return { questionId, values: held.map(({ answer }) => answer) };
 }
 
-/** What is no number stays text, for `templateInput` to refuse. */
+/** Text that is not a number is left as it is, so that `templateInput` refuses it. */
 function boundInput(typed) {
   const cleaned = withDecimalPoint(typed);
   return isNumberText(cleaned) ? Number(cleaned) : cleaned || null;
@@ -111,7 +116,7 @@ function questionInput(question, index, questions) {
   };
 }
 
-/** What `templateInput` checks. Its questions can also be shown as they are, for a preview. */
+/** Turns a draft into the input that `templateInput` checks. A preview shows the same questions. */
 export const toInput = (draft) => ({
   ...draft,
   managementOnly: draft.managementOnly || draft.sensitive,

@@ -13,7 +13,7 @@ export const newPoster = z.object({ areaId: id });
 
 export const poster = z.object({ key: z.string(), areaId: id, createdAt: instant });
 
-/** No more than the poster itself says. */
+/** This tells a guest no more than is printed on the poster. */
 export const posterPlace = z.object({ orgName: z.string(), areaName: z.string() });
 
 export const sendingPass = z.object({

@@ -42,8 +42,8 @@ export const outdates = (signal, resource) =>
   signal === resource || (ALSO_FOLLOWS[resource]?.includes(signal) ?? true);
 
 /**
- * What all of a person's replies depend on, from `GET /me`. Once it changes, any reply that was
- * kept may hold a name that is gone or a record that is no longer theirs to see.
+ * Sums up the parts of `GET /me` on which all of a person's other replies depend. Once this stamp
+ * changes, a cached reply may hold a name that was removed or a record that they may no longer see.
  */
 export const stampOf = ({ user, org }) =>
   JSON.stringify([

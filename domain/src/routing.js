@@ -1,6 +1,9 @@
 /* Where a new report goes. The server files it by these rules, and the form shows them beforehand. */
 
-/** The area that a person's reports take by themselves: their only one, while it is in use. */
+/**
+ * The area that a person's reports get by default. They have one only if they belong to exactly one
+ * area and it is in use.
+ */
 export function homeAreaOf(user, isInUse) {
   const inUse = user.areaIds.filter(isInUse);
   return inUse.length === 1 ? inUse[0] : null;

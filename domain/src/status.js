@@ -31,7 +31,10 @@ export const actionsResolve = (actions) =>
   actions.some((action) => action.status === "done") &&
   actions.every((action) => action.status !== "open");
 
-/** An imported report is history once it is closed, as most are from the start. Until then it is work. */
+/**
+ * An imported report counts as history once it is closed, as most are from the start. Until then it
+ * is handled like any other report.
+ */
 export const isHistory = (report) => Boolean(report.imported) && report.status === "closed";
 
 export const isOverdue = (action, today) => action.status === "open" && action.dueDate < today;

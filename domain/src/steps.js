@@ -63,7 +63,7 @@ export const STEPS = {
 
 export const STEP_NAMES = Object.keys(STEPS);
 
-/** Whether a step is this person's to take, now or at another time. */
+/** Whether this person is someone who may take the step, whatever the report's status is now. */
 export const ownsStep = (user, report, name) =>
   STEPS[name].by === "author" ? wroteReport(user, report) : handlesReport(user, report);
 

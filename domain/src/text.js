@@ -20,7 +20,7 @@ const MOST_UNITS_IN_A_CHARACTER = 32;
 // Nothing below the combining accents can join the character before it, except a line feed.
 const MAY_JOIN = /[\u0300-\uFFFF]/;
 
-/** Whether some character is a pile of more marks or parts than any writing has. */
+/** Whether some character has more combining marks or parts than any real writing uses. */
 export function hasOverloadedCharacter(text) {
   if (!MAY_JOIN.test(text)) return false;
   for (const character of splitGraphemes(text)) {
@@ -33,8 +33,9 @@ export function hasOverloadedCharacter(text) {
 const MARKS = /[\p{M}\uFF9E\uFF9F]/gu;
 
 /**
- * Text without case or accents, for comparing. Marks go before normalising as well as after, since
- * it sorts each run of them in a time that grows with the square of its length.
+ * Removes case and accents from a text, for comparing. Marks are removed before normalising as well
+ * as after, because normalising sorts each run of marks in a time that grows with the square of its
+ * length.
  */
 export const fold = (text) =>
   text.replace(MARKS, "").normalize("NFKD").replace(MARKS, "").toLowerCase();

@@ -9,7 +9,7 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 const MOST_CHARACTERS = 500_000;
 const MOST_PAGES = 2;
 const SAVE_AFTER_MS = 250;
-// What reporting offline depends on, so the last to be dropped.
+// Reporting offline depends on these queries, so they are the last to be dropped.
 const ESSENTIAL = ["me", "templates", "areas", "privacyNotice"];
 // Change it when a cached reply changes shape.
 const CACHE_VERSION = "1";
@@ -55,7 +55,7 @@ function createPersister(session) {
     saving = null;
     // The user may have signed out meanwhile.
     if (!session.userId || key !== cacheKey(currentSession())) return;
-    // A full disk costs only the offline copy.
+    // If the disk is full, only the offline copy is lost, so the error is ignored.
     await AsyncStorage.setItem(key, serializeBounded(latest)).catch(() => {});
   }
 
@@ -86,7 +86,10 @@ function serializeBounded(saved) {
   return JSON.stringify({ ...saved, clientState: { mutations: [], queries } });
 }
 
-/** A page that a reload passed over may hold what is gone, so the saved list ends before it. */
+/**
+ * Keeps the first pages of a list. A page that was not reloaded may hold rows that have since been
+ * removed, so the saved list ends before it.
+ */
 function firstPages({ pages, pageParams }) {
   const end = pages.findIndex((page, index) => index === MOST_PAGES || page.outdated);
   return end < 0
@@ -94,7 +97,7 @@ function firstPages({ pages, pageParams }) {
     : { pages: pages.slice(0, end), pageParams: pageParams.slice(0, end) };
 }
 
-/** The last good data, whatever the latest request came to. */
+/** Prepares a query for saving. It keeps the last good data, even if the latest request failed. */
 function atRest({ state, ...query }) {
   const data = state.data?.pageParams ? firstPages(state.data) : state.data;
   const settled = { status: "success", fetchStatus: "idle", error: null, fetchFailureReason: null };

@@ -14,7 +14,10 @@ const NOT_FOLLOWED = [
   "starters",
 ];
 
-/** What is costly for the server rests after each reload, and the longer the reload took, the longer. */
+/**
+ * These queries are costly for the server, so the app pauses after reloading one. The longer the
+ * reload took, the longer the pause is.
+ */
 const COSTLY = ["analytics", "similarCount"];
 const LEAST_REST_MS = 5000;
 const REST_FOR_EACH_MS = 10;
@@ -25,7 +28,8 @@ const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 async function reloadOnce(client, resource) {
   const filters = { queryKey: [resource] };
   const costly = COSTLY.includes(resource);
-  // Out of sight it is only marked, and reloads when the app comes to the front.
+  // While the app is in the background, the query is only marked as stale. It reloads when the app
+  // comes to the front.
   const unseen = costly && !focusManager.isFocused();
   const began = performance.now();
   await client.invalidateQueries(
@@ -37,7 +41,10 @@ async function reloadOnce(client, resource) {
 
 const reloadsOf = new WeakMap();
 
-/** Reloads a resource, once more if asked meanwhile: on a slow line no load is ever cut short. */
+/**
+ * Reloads a resource. A request to reload that comes meanwhile does not cancel the load, which on a
+ * slow connection might then never finish. It causes one more load afterwards.
+ */
 async function reload(client, resource) {
   if (!reloadsOf.has(client)) reloadsOf.set(client, new Map());
   const askedAgain = reloadsOf.get(client);
@@ -65,10 +72,12 @@ function reloadWhere(client, test) {
 export const catchUp = (client, signals) =>
   reloadWhere(client, ({ queryKey }) => signals.some((signal) => outdates(signal, queryKey[0])));
 
-/** For when signals may have been missed. */
+/** Reloads everything. Use it when signals may have been missed. */
 export const catchUpOnAll = (client) => reloadWhere(client, () => true);
 
-/** On screen with data that could not be reloaded, although the device is connected. */
+/**
+ * Whether a query is on screen with data that could not be reloaded, although the device is online.
+ */
 const isBehind = (query) =>
   isFollowed(query) &&
   query.isActive() &&
@@ -80,8 +89,9 @@ export const isAnyBehind = (client) => client.getQueryCache().getAll().some(isBe
 export const catchUpOnFailed = (client) => reloadWhere(client, isBehind);
 
 /**
- * When the stamp in `me` changes, forgets every reply that is not on screen or `kept`, and reloads
- * the rest. Gives a test for the queries that still hold what they held before.
+ * When the stamp in `me` changes (see `stampOf`), this forgets every reply that is neither on
+ * screen nor named in `kept`, and reloads the rest. It returns a function that says whether a
+ * query's data is still from before the change.
  */
 export function followStamp(client, kept) {
   const cache = client.getQueryCache();

@@ -16,7 +16,10 @@ export async function accessToken(refused) {
 
 let retryKey;
 
-/** Has the requests that `begin` starts at once carry a key, by which the server knows a repeat. */
+/**
+ * Calls `begin`, and adds `key` to every request that it starts synchronously. The server uses the
+ * key to recognise a write that is sent again.
+ */
 export function withRetryKey(key, begin) {
   retryKey = key;
   try {

@@ -18,7 +18,7 @@ export function onServerBack(listener) {
   return () => void waitingForServer.delete(listener);
 }
 
-/** Takes what a request came to: the `kind` of its ApiError, or nothing for a success. */
+/** Records how a request ended. `kind` is that of its ApiError, or undefined for a success. */
 export function noteOutcome(kind) {
   const wasWorking = working;
   working = !NOT_WORKING.includes(kind);

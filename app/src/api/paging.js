@@ -18,13 +18,16 @@ export async function fetchEveryPage(url, pageSchema, params) {
 }
 
 /*
- * To reload a list, react-query asks for each of its pages in turn. Only the first and those in
- * view go to the server. The others are kept and marked `outdated`, and PagedList reloads again
- * when one comes into view. A cursor is a place in the order, so any page can be read alone.
+ * To reload a list, react-query asks for each of its pages in turn. Only the first page and those
+ * in view go to the server. The others are kept and marked `outdated`, and PagedList reloads again
+ * when one comes into view. This works because a cursor holds the sort values of the row before its
+ * page, so any page can be fetched without the earlier ones.
  */
 const inView = new WeakSet();
 
-/** Has reloads fetch these pages, until the returned function is called. */
+/**
+ * Marks these pages as in view, so that reloads fetch them, until the returned function is called.
+ */
 export function holdInView(pages) {
   pages.forEach((page) => inView.add(page));
   return () => pages.forEach((page) => inView.delete(page));

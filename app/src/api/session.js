@@ -12,8 +12,9 @@ import { tokenStore } from "./tokenStore";
 import { send } from "./transport";
 
 /**
- * One sign-in: `{ server, tokens, renewal }`. A request keeps to the one that it began under.
- * `tokens` is null until the keychain has been read.
+ * The current sign-in, as `{ server, tokens, renewal }`. A request only ever uses the grant under
+ * which it began. `tokens` is null until the keychain has been read, and `renewal` is the promise
+ * of a refresh that is under way.
  */
 let grant = null;
 
@@ -78,7 +79,10 @@ export async function tokensOf(held) {
   return (held.tokens ??= stored);
 }
 
-/** However many requests find `stale` refused, they share one refresh. */
+/**
+ * Returns the grant's access token, after refreshing it if it is the refused token `stale`.
+ * Requests that are refused at the same time share one refresh.
+ */
 export async function renewToken(held, stale) {
   await tokensOf(held);
   if (held.tokens.accessToken !== stale) return held.tokens.accessToken;

@@ -113,7 +113,8 @@ const styles = StyleSheet.create({
   rows: Platform.select({ web: { display: "block", marginHorizontal: "auto" }, default: {} }),
   header: { paddingBottom: 12 },
   row: { paddingBottom: 10 },
-  // Else a browser that shows only the list's end stays with it, and so loads page after page.
+  // Without this, a browser that shows only the end of the list keeps scrolling to that end, and so
+  // loads page after page.
   footer: Platform.select({ web: { overflowAnchor: "none" }, default: {} }),
   end: { paddingVertical: 6 },
 });

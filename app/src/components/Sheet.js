@@ -10,7 +10,8 @@ import { Text } from "./Text";
 
 /**
  * `pinned` stays under the title while the content scrolls, `tall` keeps the height steady, and
- * `held` stops a swipe from closing it. `inPane` shows the same content as the second of `Panes`.
+ * `preventSwipe` stops a swipe from closing it. `inPane` shows the same content as the second of
+ * `Panes`.
  */
 export function Sheet({ visible = true, inPane, title, onClose, footer, children, ...panel }) {
   const { pinned, tall, held } = panel;

@@ -14,9 +14,11 @@ import { Touchable } from "./Touchable";
 const ROW_HEIGHT = Platform.select({ web: 32, default: TOUCH_TARGET });
 
 /**
- * A `pagedBy` query as dense rows, for a wide window. Each column is `{ title, cell(row) }` with a
- * `width`, or a share to `grow` by, and is left out of a table narrower than its `from`. The list of `tools` sits
- * above the rows, and gives way to the buttons in `together` while rows of `choice` are chosen.
+ * Shows a `pagedBy` query as dense rows, for a wide window.
+ * Each of `columns` is `{ title, cell(row) }` with either a fixed `width` or a share to `grow` by.
+ * A column is left out when the table is narrower than the column's `from`.
+ * The `tools` sit above the rows. While rows are ticked in `choice`, the buttons in `together` take
+ * their place.
  */
 export function Table({ query, columns, nameOf, openId, onOpen, choice, empty, ...above }) {
   const { t } = useTranslation("duty");

@@ -63,10 +63,13 @@ export async function renewActivationCodes(tx, issuer, userIds) {
   );
 }
 
-/** The stored code, of one of these users, that `typed` is. It must be read as `signInRequest` does. */
+/**
+ * Finds the stored code, among those of these users, that matches `typed`. `typed` must already
+ * have been parsed by `signInRequest`.
+ */
 export async function findActivationCode(ctx, users, typed) {
   const keys = await keysOf(ctx);
-  // The query also runs for nobody, so that an unknown id is answered no faster.
+  // The query runs even when there are no users, so that an unknown id is answered no faster.
   const live = await liveCodes(ctx.db, ctx.now(), ["", ...users.map(({ id }) => id)]);
   return live.find(({ seed }) => sameSecret(typed, codeOf(keys, seed)));
 }

@@ -54,14 +54,17 @@ async function lookUp(ctx, key) {
   if (row.id === null) return [parts.sessions, null, null];
   const { sessions, users, orgs } = parts;
   await resolveSites(ctx.db, [users]);
-  // Few people ever cover, and the others are spared the query.
+  // Few people ever cover for a colleague, so the query for covers is skipped for the others.
   const [user] = row.coversFrom
     ? await withCovers(ctx.db, orgs.id, [users], dayOf(ctx.now(), orgs.timezone))
     : [users];
   return [sessions, user, orgs];
 }
 
-/** Who sent a request, read afresh so that a change of role or a sign-out bites at once. */
+/**
+ * Finds who sent a request. The user is read each time, so that a change of role or a sign-out
+ * takes effect at once.
+ */
 export async function authenticate(ctx, request) {
   const [, token] = /^Bearer (\S+)$/i.exec(request.headers.authorization) ?? [];
   if (!token) throw notSignedIn();

@@ -30,7 +30,7 @@ export async function issueCode(ctx, { accountId, email }, deliver) {
   const { digest } = await keysOf(ctx);
   const wait = await countAttempt(ctx, accountId, "codeRequest");
   await ctx.write(null, async (tx) => {
-    // The limit spares a mailbox, and never leaves it without a code that works.
+    // The limit keeps a mailbox from being flooded, but never leaves it without a code that works.
     const live = tx.db.selectFrom("signInCodes").select("digest").where(isLive(accountId, tx.now));
     if (wait && (await live.executeTakeFirst())) throw mustWait("accounts:code_already_sent", wait);
     const kind = (await isUsedUp(tx, accountId, "codeGuess")) ? LONG : SHORT;

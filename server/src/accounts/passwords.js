@@ -39,7 +39,7 @@ export async function countPasswordGuess(ctx, accountId, kind = "passwordGuess")
   if (wait) throw mustWait(`accounts:${kind}.too_fast`, wait);
 }
 
-/** Takes as long for an account with no password as for one with. */
+/** Checks a password. It takes as long for an account with no password as for one that has one. */
 export async function isPasswordOf(ctx, accountId, password) {
   const { hash = freshSetting() } = (await storedPassword(ctx.db, accountId)) ?? {};
   return sameSecret(await hashWith(hash, password), hash);

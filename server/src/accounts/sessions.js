@@ -10,7 +10,7 @@ export const deactivated = () => new Refusal(403, "accounts:deactivated");
 
 export function checkSession(ctx, session, user) {
   if (user && !user.active) throw deactivated();
-  // Begun just as its account was reset or deleted.
+  // This happens if the session began just as its account was reset or deleted.
   if (!user && !session.email) throw notSignedIn();
   const over = session.ended || session.expiresAt <= ctx.now();
   if (over && !ctx.config.standIn) throw notSignedIn();
@@ -37,7 +37,10 @@ export async function startSession(ctx, user, founder) {
 export const startSendingPass = async (ctx, user) =>
   signSendingPass(ctx, await addSession(ctx, user));
 
-/** A claim is what a refresh token or a browser's cookies prove, or null. */
+/**
+ * `claim` is what a refresh token or a browser's cookies prove about a session, or null if they
+ * prove nothing.
+ */
 const findSession = (ctx, claim) =>
   claim &&
   ctx.db
@@ -89,8 +92,9 @@ export async function lendSendingPass(ctx, claim) {
 }
 
 /**
- * A refresh token gives its successor, and goes on giving the same one until that has been used,
- * so a lost reply can be asked for again. After that only a stolen copy would present it.
+ * A refresh token is exchanged for the next one. It keeps giving the same next token until that has
+ * been used, so a client can ask again after a lost reply. After that, only someone with a stolen
+ * copy would present the old token.
  */
 export async function renewSession(ctx, claim) {
   const session = await findSession(ctx, claim);
@@ -110,8 +114,8 @@ export async function endSession(ctx, claim) {
 }
 
 /**
- * Ends a user's sessions by a mark, which no change of the clock undoes. The rows stay for a while,
- * so that a deactivated person is told why they are shut out.
+ * Ends a user's sessions by marking them, so that no change of the clock can bring them back. The
+ * rows stay for a while, so that a deactivated person can be told why they are shut out.
  */
 export async function expireSessions(tx, user, keptSessionId = "") {
   await tx.db

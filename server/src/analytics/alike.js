@@ -24,9 +24,9 @@ export function createStemmer() {
 }
 
 /**
- * Indexes lists of stems, and gives `lastAlike(stems, end)`: the last place before `end` whose list
- * has a high enough cosine with `stems`, or -1. It looks only at lists that share a stem, by
- * walking back through the places of each stem together.
+ * Indexes lists of stems, and returns `lastAlike(stems, end)`. That finds the last index before
+ * `end` whose list has a high enough cosine similarity with `stems`, or -1. It looks only at lists
+ * that share a stem, by going backwards through the positions of all the stems together.
  */
 export function indexStems(lists) {
   const holders = new Map();

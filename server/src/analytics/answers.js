@@ -13,7 +13,10 @@ const isCounted = (question) => kindOf(question).passesBy === "values";
 const answerKey = ({ options, optionCodes }, value) =>
   JSON.stringify([optionCodes[options.indexOf(value)] ?? value]);
 
-/** Counts answers by question. What is heard of first keeps its wording and place. */
+/**
+ * Counts answers by question. A question or answer keeps the wording and position with which it was
+ * first counted.
+ */
 function createTally() {
   const questions = new Map();
   function add(question, value, count) {

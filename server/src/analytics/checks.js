@@ -49,7 +49,9 @@ function addOutcomes(sum, { total, passed }) {
   sum.passed += passed;
 }
 
-/** From the tallies of reminders, whose rules keep them from pointing at a hidden author. */
+/**
+ * Counts from the tallies of reminders, which are kept in a way that cannot reveal a hidden author.
+ */
 function countDue(db, view, templateId) {
   const forms = currentTemplates(db, view.orgId)
     .clearSelect()

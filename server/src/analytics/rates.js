@@ -67,7 +67,10 @@ export function createRates(view, windows) {
       }));
   }
 
-  /* At a steady rate the reports after an area's first are spread evenly: could all be so early? */
+  /*
+   * At a steady rate, the reports after an area's first are spread evenly over time. This tests how
+   * unlikely it is that all of them came as early as they did.
+   */
   function silent(isActive) {
     const tested = view.category ? [] : [...areas].filter(([areaId]) => isActive(areaId));
     return tested

@@ -57,7 +57,10 @@ async function readFormTitles(db, { orgId }) {
   return new Set(rows.map(({ title }) => title));
 }
 
-/** Gives `latestLike(report)`: of the `fixed` with much the same words, the last fixed before it. */
+/**
+ * Returns `latestLike(report)`. Among the `fixed` reports with much the same words, it finds the
+ * last one that was fixed before `report`.
+ */
 function matcherOf(fixed, stems) {
   const sorted = fixed.toSorted((a, b) => a.resolvedAt - b.resolvedAt);
   const times = sorted.map(({ resolvedAt }) => resolvedAt);

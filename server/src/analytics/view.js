@@ -21,9 +21,10 @@ async function reachInView(db, user, query) {
 }
 
 /**
- * What a request looks at, as plain data that a worker thread can take. `reach` is the reports that
- * the viewer reads, narrowed by the filter. `areas` is its areas, for the figures about people.
- * `named` is the part of it whose authors the viewer may know, if the committee's sight makes it less.
+ * Describes what an analytics request looks at, as plain data that can be sent to a worker thread.
+ * `reach` is the set of reports that the viewer reads, narrowed by the filter. `areas` lists its
+ * areas, for the figures about people. `named` is set for a committee member who may not know every
+ * author: it is the part of the reach whose authors they may know.
  */
 export async function viewOf(db, { user, org, now, today }, query) {
   const to = query.to ?? today;

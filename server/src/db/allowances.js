@@ -34,6 +34,6 @@ const addedRows = prepared((db, key, period, bytes) =>
 export const addBytesUsed = async (db, { key, period }, bytes) =>
   (await addedRows(db, key, period, bytes))[0].bytes;
 
-/** What someone has used can tell which reports they added to, and how much. */
+/** Deletes a user's counts, since they could reveal which reports the person added to. */
 export const forgetAllowances = ({ db }, user) =>
   db.deleteFrom("allowances").where("key", "like", `% ${user.id}`).execute();

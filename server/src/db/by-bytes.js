@@ -25,5 +25,5 @@ export function* runsByBytes(rows) {
   if (run.length > 0) yield run;
 }
 
-/** How many of these rows make the first run; one if there are none. */
+/** How many of these rows fit in the first run, or 1 if there are no rows. */
 export const pageSizeOf = (rows) => runsByBytes(rows).next().value?.length ?? 1;

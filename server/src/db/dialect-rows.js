@@ -1,6 +1,7 @@
 /*
- * Many rows as parameters. Each gives one or more `{ source, values }`, where `source` is SQL that
- * yields the rows. Both keep the number of different statements small, since each is kept prepared.
+ * These functions turn many rows into query parameters. Each yields one or more `{ source, values
+ * }`, where `source` is SQL that produces the rows. Both keep the number of different statements
+ * small, because every statement stays prepared.
  */
 
 // SQLite limits a statement to some tens of thousands of values.
@@ -18,9 +19,11 @@ export function* sqliteRows(table, columns, rows) {
   }
 }
 
-/** One array a column. `coalesce` lends each the type of its column in `table`. */
+/**
+ * Passes each column as one array. `coalesce` gives the array the type of its column in `table`.
+ */
 export function* postgresRows(table, columns, rows) {
-  // An array would spell out a photo's bytes as text.
+  // Inside an array, a photo's bytes would be sent as text, so a single row is passed directly.
   if (rows.length === 1) {
     const values = columns.map((column) => rows[0][column]);
     return yield { source: `values (${columns.map((_, at) => `$${at + 1}`)})`, values };

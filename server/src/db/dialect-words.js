@@ -1,15 +1,20 @@
 import { sql } from "kysely";
 
 /*
- * The index of reports' words. `matchReports` gives a query on `reports`, in Inbox order, of those
- * whose words fit `sought`, with an `inboxKey` in `keys` and a place after `after`. The caller adds
- * its own conditions; `orgId` and `hints` repeat them for an index that can use them. A hint is a
- * list of ids or codes of which a report has one.
+ * This is the index of the words in reports. `matchReports(db, search)` returns a query on
+ * `reports`, in Inbox order. The fields of `search` are:
+ * - `sought`: the words to find, as `toSearchSyntax` describes them.
+ * - `keys`: `{ from, to }`, the range in which a report's `inboxKey` must lie.
+ * - `after`: the `[inboxKey, seq]` of the last report on the page before, if there is one.
+ * - `orgId` and `hints`: copies of conditions that the caller also adds to the query, for an index
+ * that can use them. A hint is a list of ids or codes, one of which the report must have.
  */
 
 /**
- * Writes out `sought`: a word; `{ startingWith }`, with every such word as `words` if they are
- * known; or `{ all }` or `{ any }` of more such.
+ * Writes `sought` in a database's search syntax. `sought` is one of:
+ * - a word;
+ * - `{ startingWith }`, with all the words that start so in `words` if they are known;
+ * - `{ all }` or `{ any }`, each a list of any of these.
  */
 function spell(sought, syntax) {
   if (typeof sought === "string") return syntax.quote + sought + syntax.quote;
@@ -121,13 +126,14 @@ function lettersOf(sought) {
   return sought.startingWith ? [sought.startingWith] : (sought.all?.flatMap(lettersOf) ?? []);
 }
 
-// Rules out most rows of a walk at a quarter of the cost of splitting their words. Unlike `like`,
-// it leaves the planner's estimate of the matches as it was.
+// When PostgreSQL scans reports in order, this rules out most of them at a quarter of the cost of
+// splitting their words. Unlike `like`, it does not change the planner's estimate of the matches.
 const holds = (letters) => sql`strpos(words, ${sql.lit(letters)}) <> 0`;
 
 export const postgresWords = {
   async createWordIndex(db) {
-    // The planner finds rare words by the first, and walks the second until common ones fill a page.
+    // The planner finds rare words with the first index. For common words it scans the second one
+    // until it has a full page.
     await sql`create index "reportWords" on reports using gin (${VECTOR})`.execute(db);
     await sql`create index "reportOrder" on reports ("inboxKey", seq)`.execute(db);
   },
@@ -142,7 +148,7 @@ export const postgresWords = {
   },
 
   matchReports(db, { sought, keys, after }) {
-    // A literal, so that each search is planned for its own words.
+    // The words are a literal and not a parameter, so that each search gets a plan of its own.
     const match = sql.lit(spell(sought, TSQUERY));
     const [key, seq] = after ?? [keys.to, 0];
     return db

@@ -2,14 +2,14 @@ import { PostgresAdapter, sql } from "kysely";
 import { postgresRows, sqliteRows } from "./dialect-rows.js";
 import { postgresWords, sqliteWords } from "./dialect-words.js";
 
-/* Everything that SQLite and PostgreSQL spell differently. */
+/* This file holds all the SQL that differs between SQLite and PostgreSQL. */
 
 const sqlite = {
   name: "sqlite",
   types: { key: "text", json: sql`json_text`, bytes: "blob", serial: "integer" },
   rowSources: sqliteRows,
   lockRows: (query) => query,
-  // It merges the ordered parts of a union row by row only if they have no limit of their own.
+  // SQLite merges the ordered parts of a union row by row only if they have no limit of their own.
   limitOfPart: () => sql``,
   /** What is wrong with the database's own pages and indexes. */
   async damage(db) {
@@ -24,9 +24,9 @@ const postgres = {
   types: { key: sql`text collate "C"`, json: "json", bytes: "bytea", serial: "bigserial" },
   rowSources: postgresRows,
   lockRows: (query) => query.forNoKeyUpdate(),
-  // With none, it would plan each part of a union as if all of it were read.
+  // Without a limit, PostgreSQL would plan each part of a union as if all of it were read.
   limitOfPart: (size) => sql`limit ${sql.lit(size)}`,
-  // Its pages are for its own operator to verify, with pg_amcheck.
+  // Whoever runs PostgreSQL checks its pages, with pg_amcheck.
   damage: async () => [],
   ...postgresWords,
 };

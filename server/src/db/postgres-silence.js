@@ -7,7 +7,8 @@ import pg from "pg";
  */
 const SILENCE_MS = 10_000;
 
-// The other end gives up too, or the organisation's lock would stay with a lost transaction.
+// The database is told to give up on a silent connection too. Otherwise a lost transaction would
+// keep the organisation's lock.
 const GREETING = `select pg_backend_pid() as pid,
   set_config('idle_in_transaction_session_timeout', '${2 * SILENCE_MS}', false)`;
 
@@ -20,7 +21,7 @@ async function isAtWork(settings, pid) {
     await asker.connect();
     return (await asker.query(AT_WORK, [pid])).rowCount > 0;
   } catch (error) {
-    // A refusal, such as of one connection too many, is a sign of life.
+    // An error from the database, such as "too many connections", shows that it is still running.
     return error instanceof pg.DatabaseError;
   } finally {
     asker.end();

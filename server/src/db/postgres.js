@@ -28,8 +28,8 @@ class PreparingClient extends pg.Client {
 
 export function openPostgres({ url, readonly }) {
   const settings = { connectionString: url, connectionTimeoutMillis: 5000 };
-  // A lost connection fails the query that uses it, and the pool replaces it. Unheard, its error
-  // event would also end the process.
+  // A lost connection fails the query that uses it, and the pool replaces it. If nothing listened
+  // for its error event, that event would also end the process.
   const ignore = () => {};
   const pool = new pg.Pool({
     ...settings,

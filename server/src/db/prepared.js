@@ -48,13 +48,13 @@ function compile(db, build, given) {
 }
 
 /**
- * Building a short query takes longer than running it. This gives `run(db, ...given)`, which
- * returns the rows of the query `build(db, ...given)` without building it each time.
- *
+ * Building a short query takes longer than running it. This returns `run(db, ...given)`, which
+ * gives the rows of the query `build(db, ...given)` without building it each time.
  * Every text and number in `given`, also inside lists and objects, is a parameter: `build` gets a
- * stand-in that it can only hand to Kysely as a value. All else reaches `build` as it is, and each
- * variation of it is built apart: booleans, nulls, keys, lengths of lists and whatever is `fixed`.
- * So nothing that one caller gave can stay in the query that another caller runs.
+ * placeholder that it can only hand to Kysely as a value. Booleans, nulls, object keys, the lengths
+ * of lists and values wrapped in `fixed` reach `build` as they are, and a separate query is built
+ * for each combination of them. So nothing that one caller gave can stay in the query that another
+ * caller runs.
  */
 export function prepared(build) {
   const builder = builders++;

@@ -16,7 +16,9 @@ export function ranked(rows, keyOf = (row) => row.key) {
 
 export const sumOf = (rows) => rows.reduce((total, row) => total + row.count, 0);
 
-/** How many of the rows' count pass a test, and of how many. */
+/**
+ * Returns `{ count, of }`: the total count of the rows that meet a condition, and that of all rows.
+ */
 export const shareOf = (rows, passes) => ({ count: sumOf(rows.filter(passes)), of: sumOf(rows) });
 
 /** A count for each of `keys`, in their order, zeros included. */

@@ -17,14 +17,14 @@ const BLOCKS_A_READ = 64;
 const since = (report, column) =>
   report[column] === null ? NaN : report[column] - report.submittedAt;
 
-/** Eight bytes each; NaN stands for none. */
+/** Each time takes eight bytes, and NaN stands for a missing one. */
 const TIMES = {
   submittedAt: (report) => report.submittedAt,
   timeToClose: (report) => since(report, "resolvedAt"),
   timeToRespond: (report) => since(report, "firstResponseAt"),
 };
 
-/** Each is stored as its place in the block's own list of that field's values. */
+/** Each of these fields is stored as an index into the block's own list of that field's values. */
 const CODED = [
   "areaId",
   "category",
@@ -78,7 +78,7 @@ const emptyBlock = (orgId, block) => ({
   bytes: Buffer.alloc(0),
 });
 
-// A number with no report holds a time that lies in no span.
+// The row of a number that has no report holds a time that no range of dates includes.
 const VACANT = Buffer.alloc(ROW);
 VACANT.writeDoubleLE(-Infinity);
 
@@ -108,7 +108,10 @@ export async function recordReportChanges({ db, org }, changes) {
   await insertRows(db, "reportFacts", rows, REPLACE);
 }
 
-/** One report's facts, decoded as they are asked for. It moves on to the next: keep none. */
+/**
+ * Reads one report's facts, decoding each field when it is asked for. The same object is reused for
+ * the next report, so callers must not keep it.
+ */
 class Fact {
   number = 0;
   start = 0;

@@ -16,7 +16,10 @@ async function admit(request) {
   if (access !== "member" && !can(request.user, access)) throw notAllowed();
 }
 
-/** A refused request counts toward the rate limit too: its sender's if known, else its address's. */
+/**
+ * A refused request counts toward the rate limit too. It counts against its sender if they are
+ * known, and otherwise against its network address.
+ */
 export const guard = (limitRate) => async (request, reply) => {
   try {
     await admit(request);

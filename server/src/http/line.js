@@ -28,7 +28,9 @@ export function createLine({ each, capacity = Infinity }) {
     }
   }
 
-  /** Calls `start` when it is the turn of `key`. Gives `leave`, which ends the turn or the wait. */
+  /**
+   * Calls `start` when it is the turn of `key`. Returns a function that ends the turn or the wait.
+   */
   function join(key, weight, start) {
     if (!people.has(key)) people.set(key, { key, turns: 0, waiting: new Set() });
     const person = people.get(key);
@@ -45,7 +47,8 @@ export function createLine({ each, capacity = Infinity }) {
         weighed -= weight;
       }
       update(person);
-      // Not at once, so that what has arrived meanwhile is read first.
+      // The next turn does not start at once, so that requests which have arrived meanwhile are
+      // read first.
       if (next.size > 0) setImmediate(serve);
     };
   }

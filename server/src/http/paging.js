@@ -11,7 +11,10 @@ export function readCursor(cursor, tuple) {
   }
 }
 
-/** A page from `limit + 1` fetched rows; `sortValues` gives a row's place in the order. */
+/**
+ * Makes a page from up to `limit + 1` fetched rows. `sortValues(row)` returns the values by which
+ * the list is sorted, and those of the page's last row become the cursor for the next page.
+ */
 export function toPage(rows, limit, sortValues) {
   const items = rows.slice(0, limit);
   const last = rows.length > limit && JSON.stringify(sortValues(items.at(-1)));

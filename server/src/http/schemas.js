@@ -6,7 +6,10 @@ export const idParams = z.object({ id });
 
 const compiled = new WeakMap();
 
-/** At first use, since most routes share a few schemas and some are never called. */
+/**
+ * A schema is compiled at its first use, since most routes share a few schemas and some routes are
+ * never called.
+ */
 function fast(schema) {
   if (!compiled.has(schema)) compiled.set(schema, z.compile(schema));
   return compiled.get(schema);

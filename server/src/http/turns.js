@@ -2,7 +2,7 @@ import { randomInt } from "node:crypto";
 import { Refusal } from "../refusal.js";
 import { createLine } from "./line.js";
 
-/* What keeps one sender from making others wait, or from filling the server's memory. */
+/* These limits keep one sender from making others wait, or from filling the server's memory. */
 
 const KILOBYTE = 1024;
 const REQUESTS_AT_ONCE = 4;
@@ -12,10 +12,10 @@ const LONGEST_TURN_MS = 10_000;
 
 const LARGE_BODY = 32 * KILOBYTE;
 const LARGE_BODIES_AT_ONCE = 4096 * KILOBYTE;
-// So that small bodies, too, are let in a few dozen at a time.
+// Every body counts as at least this large, so that only a few dozen small ones are read at a time.
 const LEAST_WEIGHT = 512 * KILOBYTE;
 const MOST_WAITING_EACH = 128;
-// Both are spread, so that those who came together neither leave nor return together.
+// Both times are random, so that senders who arrived together do not all give up or retry together.
 const patienceMs = () => randomInt(10_000, 18_000);
 const busy = () => new Refusal(429, "core:busy", { retryAfter: randomInt(3, 15) });
 const SLOWEST = { bytes: 10 * KILOBYTE, everyMs: 20_000 };

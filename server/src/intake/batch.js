@@ -7,13 +7,16 @@ import { managementForms } from "../templates/queries.js";
 import { findTemplateVersion } from "../templates/versions.js";
 import { findAuthor } from "./on-behalf.js";
 
-/* What taking in reports and taking in checks have in common. */
+/* This file holds the steps that receiving reports and receiving checks have in common. */
 
 export const LARGEST_BATCH = 64;
 
 export const keyOf = ({ authorId, clientId }) => authorId + clientId;
 
-/** A request's body, with all about it that can be read before its turn to write. */
+/**
+ * Returns a request's body together with everything about it that can be read before the
+ * transaction.
+ */
 export async function readSubmission(db, user, body) {
   const { clientId, templateId, templateVersion, followUpOfId } = body;
   const template = await findTemplateVersion(db, user.orgId, templateId, templateVersion);
@@ -40,7 +43,7 @@ const areasOf = prepared((db, orgId) =>
   db.selectFrom("areas").select(["id", "name", "active"]).where("orgId", "=", orgId),
 );
 
-/** The organisation as it is today, for `reportFrom`. */
+/** Loads what `reportFrom` needs to know about the organisation as it is today. */
 export const settingOf = async ({ db, org, now }) => ({
   areas: new Map((await areasOf(db, org.id)).map((area) => [area.id, area])),
   managementForms: await managementForms(db, org.id),

@@ -7,7 +7,10 @@ import { fulfilReminders } from "../reminders/fulfil.js";
 import { keyOf, LARGEST_BATCH, readSubmission, settingOf, storedIds } from "./batch.js";
 import { reportFrom } from "./submission.js";
 
-/** What the answers would make of a report, or the refusal that says why they are no check. */
+/**
+ * Returns the report content that a check's answers give, or a refusal that says why they cannot be
+ * stored as a check.
+ */
 function contentFrom(submission, setting) {
   const content = reportFrom(submission, setting);
   if (content instanceof Error) return content;

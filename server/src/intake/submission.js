@@ -10,7 +10,10 @@ import { notOwnArea } from "./on-behalf.js";
 
 const LONGEST_WAIT = 90 * DAY;
 
-/** When Submit was pressed, by our clock. Only the gap between the device's two readings counts. */
+/**
+ * Works out when Submit was pressed, by the server's clock. The device's clock may be wrong, so
+ * only the gap between its two readings is used.
+ */
 function submissionTime({ submittedAt, sentAt }, now) {
   const waited = Date.parse(sentAt) - Date.parse(submittedAt);
   return waited >= 0 && waited <= LONGEST_WAIT ? now - waited : now;
@@ -65,7 +68,8 @@ export function reportFrom(
     managementOnly,
     passOn: wholeForm ? "never" : null,
     submittedAt: submissionTime(body, now),
-    // Losing sight of the earlier report while this one waited is no reason to refuse it.
+    // If the author lost access to the earlier report while this one was queued, only the link is
+    // dropped.
     followUpOfId: seesEarlier ? body.followUpOfId : null,
   });
 }

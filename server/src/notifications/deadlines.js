@@ -54,7 +54,10 @@ async function lapsedWaits(db, org, now) {
   return [];
 }
 
-/** A wait that began after the report was received is that of a dispute, for a new action. */
+/**
+ * If the wait began after the report was received, it began with a dispute, and only a new action
+ * answers it.
+ */
 const isUnanswered = ({ since, receivedAt, status }) =>
   status === (since > receivedAt ? "in_review" : "submitted");
 

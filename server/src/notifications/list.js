@@ -26,7 +26,10 @@ const visibleTo = (db, user) =>
         .end(),
     );
 
-/** Someone who follows an entry of the board may not read its report, so only the entry speaks. */
+/**
+ * Someone who follows an entry of the board may not be allowed to read its report, so the
+ * notification shows only what the entry says.
+ */
 const aboutEntry = ({ entryId, entryTitle, areaName }) =>
   entryTitle
     ? { entryId, subject: entryTitle, areaName }

@@ -6,7 +6,8 @@ const BATCH = 1000;
 // A long backlog is left for the next run, so that it cannot hold up a shutdown.
 const READERS_A_RUN = 500;
 
-// Ids follow time, so the primary key finds a person's oldest and no index slows the writing.
+// Ids rise with time, so the primary key finds a person's oldest notifications. An index for this
+// would slow every write.
 const oldestOf = (db, userId, count) =>
   db.selectFrom("notifications").where("userId", "=", userId).orderBy("id").limit(count);
 

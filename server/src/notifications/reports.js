@@ -26,7 +26,10 @@ function urgencyOf({ dangerNow, hurt }) {
   return hurt ? "hurt" : "critical";
 }
 
-/** Mail leaves the server's keeping, so it holds a number and a link and nothing that was typed. */
+/**
+ * The server cannot control who reads a mail, so it holds only a number and a link, and nothing
+ * that was typed.
+ */
 const mailsFor = (report, notes) =>
   notes.map(({ userId }) => ({
     userId,
@@ -90,7 +93,7 @@ export async function notifyMoved(tx, before, after, by) {
     );
     return notify(tx, notesFor(idsOf(users), by.id, { kind: "dispute", ...about }));
   }
-  // One step can make several moves, and only the last is news.
+  // One step can make several moves, and people are told only of the last.
   await tx.db
     .deleteFrom("notifications")
     .where("userId", "=", after.authorId)

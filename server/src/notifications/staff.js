@@ -36,7 +36,10 @@ export async function loadStaff({ db, org, now }) {
 
     find: (userId) => staff.find(({ id }) => id === userId),
 
-    /** Whoever has the report, those of its area, and every manager unless one of those attends. */
+    /**
+     * Lists the report's handler and its area's supervisors. Every manager is added, unless one of
+     * those has signed in.
+     */
     handlersOf(report) {
       const assigned = assignedTo(report.areaId).filter((user) => handlesReport(user, report));
       const holding = staff.filter(({ id }) => id === report.handlerId);

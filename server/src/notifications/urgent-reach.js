@@ -2,7 +2,8 @@ import { hasOwnAddress } from "../accounts/users.js";
 import { DAY } from "../time.js";
 import { idsOf, loadStaff } from "./staff.js";
 
-// A phone that has not asked for news by itself in this long is taken not to.
+// If a phone has not checked for news in the background for this long, we assume that it no longer
+// does.
 const WOKE_WITHIN = 2 * DAY;
 
 const idsFrom = async (query) => new Set(idsOf(await query.execute()));

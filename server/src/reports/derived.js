@@ -9,8 +9,8 @@ import { learnWords } from "./vocabulary.js";
 import { indexedWordsOf } from "./words.js";
 
 /*
- * Everything that follows from reports alone. The store keeps it in step with each write, and the
- * rebuild and `osr check` work it out afresh by the same functions.
+ * This file lists all the data that is worked out from reports alone. The store keeps it in step
+ * with each write, and the rebuild and `osr check` work it out afresh with the same functions.
  */
 
 async function wordsOf(db, report) {
@@ -19,7 +19,10 @@ async function wordsOf(db, report) {
   return indexedWordsOf(report, form?.questions ?? []);
 }
 
-/** The columns that follow from a report's others. `before` spares reading unchanged answers. */
+/**
+ * Works out the columns that follow from a report's other columns. If the answers are the same as
+ * in `before`, their words are not worked out again.
+ */
 export const derivedColumns = async (db, report, before) => ({
   inboxKey: inboxKeyOf(report),
   words: report.answers === before?.answers ? before.words : await wordsOf(db, report),
@@ -48,8 +51,9 @@ const filingOf = (report) => ({
 });
 
 /**
- * `record({ db, org }, changes)` writes to the table, and `spell(row)` says what a row means, or
- * nothing for a row that is as good as absent. `keepsMore` allows rows that no report accounts for.
+ * `record({ db, org }, changes)` writes to the table. `describeRow(row)` returns a text by which
+ * `osr check` compares rows, or nothing for a row that counts as absent, such as one of zeros.
+ * `keepsMore` allows rows that no report accounts for.
  */
 export const DERIVED_TABLES = [
   totals("reportCounts", "totals by area", filingOf),

@@ -10,7 +10,10 @@ import { inAreas, indexRangesOf, rowByRow, within } from "./scope.js";
 const MOST_AREA_SCANS = 8;
 const IN_ORDER = sql`order by "inboxKey" desc, seq desc`;
 
-/** Conditions that each start an index: the handler's or the form's if one is asked for, else the areas'. */
+/**
+ * Returns one condition for each index range to scan. It uses the index by handler or by form if
+ * the filter names one, and otherwise the index by area.
+ */
 function rangesOf({ reach, handlerId, templateId }) {
   if (!handlerId && !templateId) return indexRangesOf(reach, "reports", MOST_AREA_SCANS);
   const ofForm = (eb) => eb("templateId", "=", templateId);

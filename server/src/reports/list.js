@@ -67,7 +67,8 @@ export async function listReports(db, viewer, { limit, cursor, ...filter }) {
   const numbered = await findByNumber(db, viewer, filter);
   const size = limit + (numbered ? 2 : 1);
   let rows = await findPage(db, viewer, filter, { words, after, size });
-  // The report with the typed number leads the first page, from a place above all others.
+  // The report whose number was typed comes first on the first page, so it is sorted above all
+  // others.
   if (numbered)
     rows = [...(after ? [] : [numbered]), ...rows.filter(({ id }) => id !== numbered.id)];
   const top = [filter.mine ? Number.MAX_SAFE_INTEGER : INBOX_KEYS.to, 0];

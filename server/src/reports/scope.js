@@ -35,13 +35,18 @@ export const within =
     return eb.and([inPlace, eb.not(eb.ref(`${table}.managementOnly`))]);
   };
 
-/** Makes a condition one that is never null and chooses no index, so that a better index is used. */
+/**
+ * Wraps a condition so that it is never null and the database cannot use an index for it. The
+ * database then picks a better index for the query's other conditions.
+ */
 export const rowByRow = (condition) => (eb) => eb.fn.coalesce(condition(eb), eb.lit(false));
 
 /** The opposite of `within`, which a plain `not` would get wrong for a report with no area. */
 export const outside = (reach) => (eb) => eb.not(rowByRow(within(reach))(eb));
 
-/** A reach as conditions that do not overlap, each of which is the start of one index. */
+/**
+ * Splits a reach into conditions that do not overlap, each of which matches one range of an index.
+ */
 export function indexRangesOf(reach, table, mostAreas = Infinity) {
   if (reach.areaIds === null || reach.areaIds.length > mostAreas) return [within(reach, table)];
   return reach.areaIds.map((areaId) =>

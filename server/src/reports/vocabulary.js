@@ -2,8 +2,9 @@ import { sql } from "kysely";
 import { insertRows } from "../db/insert.js";
 
 /*
- * Every word that reports hold. A word index can stop at the first page of whole words, but reads
- * all matches of a word's beginning, so a search first turns beginnings into whole words.
+ * The vocabulary lists every word that occurs in reports. The word index can stop after one page
+ * when it looks for whole words, but it reads every match of a prefix. So a search first looks up
+ * the whole words that a typed prefix could be.
  */
 const MOST_COMPLETIONS = 24;
 const LAST_CHARACTER = "\u{10FFFF}";

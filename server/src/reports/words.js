@@ -24,7 +24,10 @@ const partsOf = (text) =>
 
 const isDigit = (character) => character >= "0" && character <= "9";
 
-/** Whether people also write two neighbours as one: a gap where letters and digits meet. */
+/**
+ * Whether people also write these two neighbouring words as one, which they do where letters and
+ * digits meet.
+ */
 function joins({ word, gap }, { word: next }) {
   if (isDigit(word.at(-1)) === isDigit(next[0]) || !GAP_IN_A_CODE.test(gap)) return false;
   return gap !== " " || !(PLAIN_WORD.test(word) || PLAIN_WORD.test(next));
@@ -58,7 +61,10 @@ export function indexedWordsOf({ answers, summary }, questions) {
   return [...words].join(" ");
 }
 
-/** For each typed word, the beginnings of which a report must hold one: "MC-07" may be "mc07". */
+/**
+ * For each typed word, lists the prefixes of which a report must contain one. For example, "MC-07"
+ * may have been written "mc07".
+ */
 export function spellingsOf(typed) {
   const parts = partsOf(typed).slice(0, MOST_TYPED);
   const runs = [...runsOf(parts)];

@@ -5,7 +5,10 @@ import { Banner, Button, Text, toast } from "../../../components";
 import { useOnline } from "../../../hooks/useOnline";
 import { useEmergency } from "../../areas";
 
-/** What to do when someone is in danger in this area. `held` says that the report is stuck on the device, and `arrived` that the server has it. */
+/**
+ * Says what to do when someone is in danger in this area. `unsent` means that the report is still
+ * on the device, and `arrived` that the server has it.
+ */
 export function DangerNotice({ areaId, held, arrived }) {
   const { t } = useTranslation("reporting");
   const { emergencyInstruction, emergencyPhone: phone } = useEmergency(areaId);

@@ -4,7 +4,8 @@ import { reportSummary } from "@osr/domain/reports";
 import { api } from "../../../api/client";
 import { ApiError } from "../../../api/errors";
 
-// No more is demanded, so that an app too old to read the rest can still empty its queue.
+// Only these fields are required, so that an app too old to read the rest can still empty its
+// queue.
 const receipt = reportSummary.pick({ id: true, number: true, clientId: true }).loose();
 
 /** A check's `id` and `number` are those of its report, and null if it passed. */
@@ -13,7 +14,10 @@ async function postCheck(client, submission) {
   return { clientId: check.clientId, id: check.reportId, number: check.reportNumber, check };
 }
 
-/** Resolves only on a reply that is this very report or check, since the device then lets go of it. */
+/**
+ * Resolves only if the reply is for this very report or check, because the device then deletes its
+ * own copy.
+ */
 export async function submitReport({ asCheck, ...submission }, client = api) {
   const report = asCheck
     ? await postCheck(client, submission)

@@ -32,7 +32,8 @@ export function useLeftoverPhotos() {
   const { userId } = useSession();
   useEffect(() => {
     returnToDestination(outbox, userId).catch((error) => logError("recovering a photo", error));
-    // A record that has yet to be moved would not be seen to need its photos.
+    // The upgrade comes first. Otherwise the photos of a record that is still in the old storage
+    // would look unused.
     upgradeStorage()
       .then(() => sweepPhotos({ storage: durableStorage, files: photoFiles }))
       .catch((error) => logError("removing unused photos", error));

@@ -10,9 +10,9 @@ const REREAD_EVERY_MS = 10_000;
 const IN_BACKGROUND = { refetchIntervalInBackground: true, meta: { persist: false } };
 
 /**
- * A lane is a query whose data is how long to wait, so react-query runs it when there is work, on
- * reconnecting, on coming back to the app, and on a timer. Unlike a mutation it holds nothing that
- * would die with the app.
+ * Runs a lane (see lib/lane.js) as a query whose data is the time to wait before the next run.
+ * React-query then runs it when there is work, on reconnecting, on coming back to the app, and on a
+ * timer. Unlike a mutation, it keeps nothing in memory that would be lost if the app were closed.
  */
 const useLane = (name, lane, enabled) =>
   useQuery({
@@ -23,7 +23,10 @@ const useLane = (name, lane, enabled) =>
     refetchInterval: ({ state }) => state.data,
   });
 
-/** A report can fail by losing five replies. Once one's own list shows it, it needs no Retry. */
+/**
+ * A report is marked as failed after five lost replies, although the server may have stored it.
+ * Once it appears in the user's own list, it is treated as sent.
+ */
 function useSettleArrived(outbox, records) {
   const pages = useOwnReports().data?.pages;
   useEffect(() => {

@@ -27,7 +27,7 @@ const parse = (text) => (text === null ? null : storedRecord.parse(JSON.parse(te
 
 const RECORD = "report:";
 
-/** Whoever's it is. */
+/** Whether a storage key is that of a record, whichever user it belongs to. */
 export const isRecordKey = (key) => key.includes(`:${RECORD}`);
 
 /**
@@ -115,7 +115,9 @@ export function createOutbox({ storage, prefix, files, server, upgrade = async (
       return () => listeners.delete(listener);
     },
     load: () => inTurn(load),
-    /** Stores what `decide` makes of the stored record, where null is none, and gives it back. */
+    /**
+     * Replaces a record with `decide(stored)` and returns the result. Null stands for no record.
+     */
     change: (clientId, decide) => inTurn(() => change(clientId, decide)),
     /** Call it with a key that another tab has written. */
     async noticeKey(key) {

@@ -1,7 +1,10 @@
 import { checkAnswers, factsOf, visibleQuestions } from "@osr/domain/answers";
 import { isAreaQuestion } from "@osr/domain/question-kinds";
 
-/* What a record says and how it moves on. outbox.js describes its shape. */
+/*
+ * These functions read a record of the outbox, or give its next state. outbox.js describes its
+ * shape.
+ */
 
 export const MOST_TRIES = 5;
 
@@ -25,7 +28,7 @@ export const isUnsent = (record) => isQueued(record) || queuedPhotos(record).len
 /** Whether it was queued while its author was signed in at another address than `server`. */
 export const isForOtherAddress = (record, server) => isUnsent(record) && record.server !== server;
 
-// Whether an area exists is the server's to say.
+// Every area is accepted here, because only the server knows which areas exist.
 export const checkContent = ({ template, values }) =>
   checkAnswers(template.questions, values, () => true);
 
@@ -61,7 +64,10 @@ export const withAnswer = (content, id, value) => ({
 export const isForManagement = (content) =>
   Boolean(content.managementOnly || content.template.managementOnly);
 
-/** The body of POST /reports or /checks. Both times are by the device's clock, whose error thus cancels out. */
+/**
+ * The body of POST /reports or /checks. Both times come from the device's clock and the server uses
+ * only the gap between them, so a wrong clock does no harm.
+ */
 export const submissionOf = ({ clientId, content, submittedAt }) => ({
   clientId,
   asCheck: content.asCheck,
