@@ -82,8 +82,8 @@ export function triggersOf({ kind, options }) {
 
 function conditionInput({ questionId, values }, questions) {
   const triggers = triggersOf(questions.find(({ id }) => id === questionId));
-  const held = triggers.filter(({ key }) => values.includes(key));
-  return { questionId, values: held.map(({ answer }) => answer) };
+  const chosen = triggers.filter(({ key }) => values.includes(key));
+  return { questionId, values: chosen.map(({ answer }) => answer) };
 }
 
 /** Text that is not a number is left as it is, so that `templateInput` refuses it. */

@@ -77,7 +77,7 @@ function serializeBounded(saved) {
     (a, b) => rank(a) - rank(b) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
   );
   let room = MOST_CHARACTERS;
-  const queries = byWorth.map(atRest).filter((query) => {
+  const queries = byWorth.map(forSaving).filter((query) => {
     const size = JSON.stringify(query).length;
     if (size > room) return false;
     room -= size;
@@ -98,7 +98,7 @@ function firstPages({ pages, pageParams }) {
 }
 
 /** Prepares a query for saving. It keeps the last good data, even if the latest request failed. */
-function atRest({ state, ...query }) {
+function forSaving({ state, ...query }) {
   const data = state.data?.pageParams ? firstPages(state.data) : state.data;
   const settled = { status: "success", fetchStatus: "idle", error: null, fetchFailureReason: null };
   return { ...query, state: { ...state, ...settled, data, isInvalidated: true } };

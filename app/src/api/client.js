@@ -2,16 +2,16 @@ import { ApiError } from "./errors";
 import { currentGrant, renewToken } from "./session";
 import { BYTES, send } from "./transport";
 
-function requireGrant(held = currentGrant()) {
+function requireGrant(ownGrant = currentGrant()) {
   // A request begun by one user must never go on under the next one's token.
-  if (!held || held !== currentGrant()) throw new ApiError("unauthorized");
-  return held;
+  if (!ownGrant || ownGrant !== currentGrant()) throw new ApiError("unauthorized");
+  return ownGrant;
 }
 
 /** The access token, for what does not go through `api`. Pass a token that was refused to get a new one. */
 export async function accessToken(refused) {
-  const held = requireGrant();
-  return renewToken(held, refused);
+  const ownGrant = requireGrant();
+  return renewToken(ownGrant, refused);
 }
 
 let retryKey;
@@ -32,15 +32,15 @@ export function withRetryKey(key, begin) {
 async function request(given) {
   const headers = { ...given.headers, ...(retryKey && { "Idempotency-Key": retryKey }) };
   const config = { ...given, headers };
-  const held = requireGrant();
-  const attempt = (token) => send({ ...config, server: requireGrant(held).server, token });
-  const token = await renewToken(held, undefined);
+  const ownGrant = requireGrant();
+  const attempt = (token) => send({ ...config, server: requireGrant(ownGrant).server, token });
+  const token = await renewToken(ownGrant, undefined);
   try {
     return await attempt(token);
   } catch (error) {
     // A deactivated user's refresh is refused too, which ends the session.
     if (error.kind !== "unauthorized" && error.code !== "deactivated") throw error;
-    return attempt(await renewToken(requireGrant(held), token));
+    return attempt(await renewToken(requireGrant(ownGrant), token));
   }
 }
 

@@ -70,33 +70,33 @@ export async function endSession(reason) {
 }
 
 /** A keychain can fail for a while, as on a locked phone. That fails one request, not the session. */
-export async function tokensOf(held) {
-  if (held.tokens) return held.tokens;
+export async function tokensOf(ownGrant) {
+  if (ownGrant.tokens) return ownGrant.tokens;
   const stored = await tokenStore.load().catch((cause) => {
     logError("reading the keychain", cause);
     throw new ApiError("keychain", { cause });
   });
-  return (held.tokens ??= stored);
+  return (ownGrant.tokens ??= stored);
 }
 
 /**
  * Returns the grant's access token, after refreshing it if it is the refused token `stale`.
  * Requests that are refused at the same time share one refresh.
  */
-export async function renewToken(held, stale) {
-  await tokensOf(held);
-  if (held.tokens.accessToken !== stale) return held.tokens.accessToken;
-  held.renewal ??= refresh(held).finally(() => {
-    held.renewal = null;
+export async function renewToken(ownGrant, stale) {
+  await tokensOf(ownGrant);
+  if (ownGrant.tokens.accessToken !== stale) return ownGrant.tokens.accessToken;
+  ownGrant.renewal ??= refresh(ownGrant).finally(() => {
+    ownGrant.renewal = null;
   });
-  return held.renewal;
+  return ownGrant.renewal;
 }
 
-async function refresh(held) {
-  const { refreshToken } = held.tokens;
+async function refresh(ownGrant) {
+  const { refreshToken } = ownGrant.tokens;
   try {
     const { userId, ...tokens } = await send({
-      server: held.server,
+      server: ownGrant.server,
       method: "post",
       url: "/auth/refresh",
       data: { refreshToken },
@@ -104,14 +104,14 @@ async function refresh(held) {
     });
     // The cookie can belong to someone who has since signed in from another tab.
     const expected = currentSession().userId ?? userId;
-    if (held !== grant || userId !== expected) throw new ApiError("unauthorized");
+    if (ownGrant !== grant || userId !== expected) throw new ApiError("unauthorized");
     await tokenStore.save(tokens);
-    held.tokens = tokens;
+    ownGrant.tokens = tokens;
     return tokens.accessToken;
   } catch (error) {
     // Only the server's own refusal ends a session. After anything else the old token is tried again.
     if (!["unauthorized", "refused", "validation"].includes(error.kind)) throw error;
-    if (held === grant) await endSession(error.status === 403 ? "deactivated" : "expired");
+    if (ownGrant === grant) await endSession(error.status === 403 ? "deactivated" : "expired");
     throw new ApiError("unauthorized");
   }
 }

@@ -33,7 +33,7 @@ export function FormSheet({
       <Sheet
         {...sheet}
         footer={footer}
-        held={dirty}
+        preventSwipe={dirty}
         onClose={dirty ? () => setAsking(true) : onClose}
       >
         {children}

@@ -14,7 +14,7 @@ import { Text } from "./Text";
  * `Panes`.
  */
 export function Sheet({ visible = true, inPane, title, onClose, footer, children, ...panel }) {
-  const { pinned, tall, held } = panel;
+  const { pinned, tall, preventSwipe } = panel;
   const { t } = useTranslation();
   const cramped = useCramped();
   if (!visible) return null;
@@ -49,7 +49,13 @@ export function Sheet({ visible = true, inPane, title, onClose, footer, children
   ) : null;
   return (
     <Overlay label={title} onClose={onClose}>
-      <SheetPanel header={header} footer={buttons} tall={tall} held={held} onClose={onClose}>
+      <SheetPanel
+        header={header}
+        footer={buttons}
+        tall={tall}
+        preventSwipe={preventSwipe}
+        onClose={onClose}
+      >
         <Stack gap={14} style={styles.body}>
           {children}
         </Stack>

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { makeStyles, radius } from "../assets/theme";
 import { DismissArea } from "./Backdrop";
 
-export function SheetPanel({ header, footer, tall, held, onClose, children }) {
+export function SheetPanel({ header, footer, tall, preventSwipe, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -13,7 +13,7 @@ export function SheetPanel({ header, footer, tall, held, onClose, children }) {
     <GestureHandlerRootView style={{ flex: 1 }}>
       <BottomSheet
         accessible={false}
-        enablePanDownToClose={!held}
+        enablePanDownToClose={!preventSwipe}
         enableDynamicSizing={!tall}
         snapPoints={tall ? TALL : undefined}
         topInset={insets.top + 16}

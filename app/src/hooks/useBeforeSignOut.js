@@ -17,6 +17,6 @@ export function useBeforeSignOut(task) {
 
 /** A function that runs the tasks registered now, even if their components unmount first. */
 export function holdSignOutTasks() {
-  const held = [...tasks];
-  return (details) => Promise.allSettled(held.map((task) => task(details)));
+  const registered = [...tasks];
+  return (details) => Promise.allSettled(registered.map((task) => task(details)));
 }

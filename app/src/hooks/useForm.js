@@ -19,7 +19,7 @@ const isBlank = (value) => value == null || value === "";
  */
 export function useForm({ schema, initial, record, toInput = (values) => values, onSubmit }) {
   const { t } = useTranslation();
-  const { values, ...held } = useFormValues({ initial, record });
+  const { values, ...edits } = useFormValues({ initial, record });
   const [errors, setErrors] = useState({});
   const [failure, setFailure] = useState(null);
   const [busy, setBusy] = useState(false);
@@ -31,7 +31,7 @@ export function useForm({ schema, initial, record, toInput = (values) => values,
   useEffect(() => void controls.get(firstWrong.name)?.focus?.(), [controls, firstWrong]);
 
   function set(name, value) {
-    held.set(name, value);
+    edits.set(name, value);
     setErrors((old) =>
       Object.fromEntries(Object.entries(old).filter(([path]) => rootOf(path) !== name)),
     );
@@ -39,9 +39,9 @@ export function useForm({ schema, initial, record, toInput = (values) => values,
 
   function show(fields, otherwise) {
     const paths = Object.keys(fields);
-    const homeless = paths.find((path) => !(rootOf(path) in values));
+    const pathWithoutField = paths.find((path) => !(rootOf(path) in values));
     setErrors(fields);
-    setFailure(paths.length > 0 ? (fields[homeless] ?? null) : otherwise);
+    setFailure(paths.length > 0 ? (fields[pathWithoutField] ?? null) : otherwise);
     const first = Object.keys(values).find((name) => paths.some((path) => rootOf(path) === name));
     setFirstWrong({ name: first });
   }
@@ -53,9 +53,9 @@ export function useForm({ schema, initial, record, toInput = (values) => values,
   }
 
   function changesOf(whole) {
-    const untouched = toInput(held.base);
+    const untouched = toInput(edits.base);
     const before = { ...(schema.safeParse(untouched).data ?? untouched) };
-    for (const name of held.sent) delete before[name];
+    for (const name of edits.sent) delete before[name];
     return changesIn(whole, [before]);
   }
 
@@ -69,10 +69,10 @@ export function useForm({ schema, initial, record, toInput = (values) => values,
     sending.current = true;
     setBusy(true);
     show({}, null);
-    held.noteSent();
+    edits.noteSent();
     try {
       await send(record ? changesOf(parsed.data) : parsed.data, parsed.data);
-      held.noteSaved();
+      edits.noteSaved();
     } catch (error) {
       show(error.fields ?? {}, errorText(error));
       if (error.code === "already_saved") setFailure(error.reason);
@@ -87,7 +87,7 @@ export function useForm({ schema, initial, record, toInput = (values) => values,
     errors,
     failure,
     busy,
-    dirty: !busy && held.dirty,
+    dirty: !busy && edits.dirty,
     set,
     submit: () => submitTo(onSubmit),
     /** For a second button: the same checks, with `send` in place of `onSubmit`. */

@@ -12,10 +12,13 @@ export async function settleCourse(tx, courseId) {
     .execute();
   if (actions.some(({ status }) => status === "open")) return;
   const today = todayOf(tx);
-  const held = { status: "done", date: sql`case when date > ${today} then ${today} else date end` };
+  const asDone = {
+    status: "done",
+    date: sql`case when date > ${today} then ${today} else date end`,
+  };
   const course = await tx.db
     .updateTable("courses")
-    .set(actionsResolve(actions) ? held : { status: "cancelled" })
+    .set(actionsResolve(actions) ? asDone : { status: "cancelled" })
     .where("id", "=", courseId)
     .returning(["plannerId", "ownerId"])
     .executeTakeFirst();

@@ -52,8 +52,8 @@ async function readFacts(db, view, windows, sites) {
 
 /** Areas where reports are held up: serious and open for over a week, or with an overdue action. */
 function findStalled(view, open, overdueByArea) {
-  const held = ranked(open.filter(BACKLOG_FIGURES.stalled), (row) => row.areaId);
-  return held
+  const stalled = ranked(open.filter(BACKLOG_FIGURES.stalled), (row) => row.areaId);
+  return stalled
     .map(({ key: areaId, count }) => ({
       kind: "stalled",
       ...{ areaId, category: view.category ?? null, count },

@@ -66,7 +66,7 @@ export async function recountChecks(source, target) {
 export const CHECK_TOTALS = {
   table: "checkCounts",
   name: "totals of checks",
-  spell: (row) => JSON.stringify(row),
+  describeRow: (row) => JSON.stringify(row),
 };
 
 /** The rows of totals that an analytics view holds, of one form or of all. */

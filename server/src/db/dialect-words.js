@@ -16,12 +16,12 @@ import { sql } from "kysely";
  * - `{ startingWith }`, with all the words that start so in `words` if they are known;
  * - `{ all }` or `{ any }`, each a list of any of these.
  */
-function spell(sought, syntax) {
+function toSearchSyntax(sought, syntax) {
   if (typeof sought === "string") return syntax.quote + sought + syntax.quote;
-  if (sought.words) return spell({ any: sought.words }, syntax);
-  if (sought.startingWith) return spell(sought.startingWith, syntax) + syntax.startingWith;
+  if (sought.words) return toSearchSyntax({ any: sought.words }, syntax);
+  if (sought.startingWith) return toSearchSyntax(sought.startingWith, syntax) + syntax.startingWith;
   const [[operator, parts]] = Object.entries(sought);
-  return `(${parts.map((part) => spell(part, syntax)).join(syntax[operator])})`;
+  return `(${parts.map((part) => toSearchSyntax(part, syntax)).join(syntax[operator])})`;
 }
 
 /*
@@ -104,7 +104,7 @@ export const sqliteWords = {
     const all = [sought, ...hints.map((values) => ({ any: values.map(hintToken) }))];
     // A hint that every report has rules out none, and makes a search eight times slower.
     const match = sql`iif((select count(*) from (select 1 from orgs limit 2)) = 1,
-      ${spell({ all }, FTS5)}, ${spell({ all: [...all, hintToken(orgId)] }, FTS5)})`;
+      ${toSearchSyntax({ all }, FTS5)}, ${toSearchSyntax({ all: [...all, hintToken(orgId)] }, FTS5)})`;
     return db
       .selectFrom("reportWords")
       .crossJoin("reports")
@@ -128,7 +128,7 @@ function lettersOf(sought) {
 
 // When PostgreSQL scans reports in order, this rules out most of them at a quarter of the cost of
 // splitting their words. Unlike `like`, it does not change the planner's estimate of the matches.
-const holds = (letters) => sql`strpos(words, ${sql.lit(letters)}) <> 0`;
+const containsLetters = (letters) => sql`strpos(words, ${sql.lit(letters)}) <> 0`;
 
 export const postgresWords = {
   async createWordIndex(db) {
@@ -149,11 +149,11 @@ export const postgresWords = {
 
   matchReports(db, { sought, keys, after }) {
     // The words are a literal and not a parameter, so that each search gets a plan of its own.
-    const match = sql.lit(spell(sought, TSQUERY));
+    const match = sql.lit(toSearchSyntax(sought, TSQUERY));
     const [key, seq] = after ?? [keys.to, 0];
     return db
       .selectFrom("reports")
-      .where((eb) => eb.and(lettersOf(sought).map(holds)))
+      .where((eb) => eb.and(lettersOf(sought).map(containsLetters)))
       .where(sql`${VECTOR} @@ ${match}::tsquery`)
       .where("inboxKey", ">=", keys.from)
       .where(sql`("inboxKey", seq) < (${key}, ${seq})`)

@@ -19,7 +19,10 @@ export const sumOf = (rows) => rows.reduce((total, row) => total + row.count, 0)
 /**
  * Returns `{ count, of }`: the total count of the rows that meet a condition, and that of all rows.
  */
-export const shareOf = (rows, passes) => ({ count: sumOf(rows.filter(passes)), of: sumOf(rows) });
+export const shareOf = (rows, condition) => ({
+  count: sumOf(rows.filter(condition)),
+  of: sumOf(rows),
+});
 
 /** A count for each of `keys`, in their order, zeros included. */
 export const inOrder = (keys, rows) =>

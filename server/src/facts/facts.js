@@ -144,7 +144,7 @@ CODED.forEach((name, field) => {
 });
 
 /** A stored block's facts as text, which is the same in whatever order they were written. */
-export function spellFacts({ orgId, block, earliest, latest, codes, bytes }) {
+export function describeFacts({ orgId, block, earliest, latest, codes, bytes }) {
   const fact = new Fact({ codes, bytes });
   const names = [...Object.keys(TIMES), ...CODED];
   const lines = [];

@@ -49,9 +49,9 @@ export async function findLosses(db) {
 const shortened = (text) =>
   text.length > 200 ? createHash("sha256").update(text).digest("hex") : text;
 
-async function meaningsIn(db, { table, spell }) {
+async function meaningsIn(db, { table, describeRow }) {
   const rows = await db.selectFrom(table).selectAll().execute();
-  return new Set(rows.map((row) => shortened(spell(row) || "")).filter(Boolean));
+  return new Set(rows.map((row) => shortened(describeRow(row) || "")).filter(Boolean));
 }
 
 async function agrees(db, fresh, derived) {

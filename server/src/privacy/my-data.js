@@ -79,7 +79,7 @@ async function* rowsOf(query) {
   }
 }
 
-const spell = (record) =>
+const toJson = (record) =>
   JSON.stringify(
     record,
     (key, value) => (TIMES.includes(key) && typeof value === "number" ? toIso(value) : value),
@@ -90,7 +90,7 @@ async function* listChunks(name, records) {
   yield `,\n"${name}": [`;
   let separator = "\n";
   for await (const record of records) {
-    yield separator + spell(record);
+    yield separator + toJson(record);
     separator = ",\n";
   }
   yield "]";
@@ -116,7 +116,7 @@ async function profileOf(db, { user, org }) {
 
 /** What is held about the viewer, as the pieces of one JSON document. */
 export async function* myDataChunks(ctx, viewer) {
-  yield `{\n"profile": ${spell(await profileOf(ctx.db, viewer))}`;
+  yield `{\n"profile": ${toJson(await profileOf(ctx.db, viewer))}`;
   yield* listChunks("reports", ownReports(ctx, viewer));
   for (const [name, select] of Object.entries(LISTS)) {
     yield* listChunks(name, rowsOf(select(ctx.db, viewer.user.id)));

@@ -67,8 +67,8 @@ async function countWithinReach(db, selection) {
       },
     );
   if (selection.handlerId) return totalsIn("heldCounts");
-  const held = criteria.unheld ? await totalsIn("heldCounts") : [];
-  return [...(await totalsIn("reportCounts")), ...held.map(negated)];
+  const withHandler = criteria.withoutHandler ? await totalsIn("heldCounts") : [];
+  return [...(await totalsIn("reportCounts")), ...withHandler.map(negated)];
 }
 
 function countAsAuthor(db, selection) {

@@ -1,7 +1,7 @@
 import { SENT_STATUSES } from "@osr/domain/model";
 import { NO_AREA } from "@osr/domain/reports";
 import { isHistory } from "@osr/domain/status";
-import { recordReportChanges, spellFacts } from "../facts/facts.js";
+import { recordReportChanges, describeFacts } from "../facts/facts.js";
 import { addToTotals } from "../db/insert.js";
 import { findTemplateVersion } from "../templates/versions.js";
 import { inboxKeyOf } from "./order.js";
@@ -37,8 +37,8 @@ function totals(table, name, keyOf) {
     const counted = steps.filter((one) => one?.key);
     return addToTotals(db, table, SENT_STATUSES, counted);
   }
-  const spell = (row) => SENT_STATUSES.some((status) => row[status]) && JSON.stringify(row);
-  return { table, name, record, spell };
+  const describeRow = (row) => SENT_STATUSES.some((status) => row[status]) && JSON.stringify(row);
+  return { table, name, record, describeRow };
 }
 
 const filingOf = (report) => ({
@@ -63,12 +63,17 @@ export const DERIVED_TABLES = [
     (report) => report.handlerId && { ...filingOf(report), handlerId: report.handlerId },
   ),
   totals("authorCounts", "totals by author", ({ authorId }) => authorId && { authorId }),
-  { table: "reportFacts", name: "analytics facts", record: recordReportChanges, spell: spellFacts },
+  {
+    table: "reportFacts",
+    name: "analytics facts",
+    record: recordReportChanges,
+    describeRow: describeFacts,
+  },
   {
     table: "vocabulary",
     name: "search vocabulary",
     record: learnWords,
-    spell: ({ orgId, word }) => `${orgId} ${word}`,
+    describeRow: ({ orgId, word }) => `${orgId} ${word}`,
     keepsMore: true,
   },
 ];

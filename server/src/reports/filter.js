@@ -26,7 +26,7 @@ export function selectionOf({ user, today }, filter) {
     reach: mine ? null : narrowToPlace(reach, filter),
     authorId: addsOwn ? user.id : null,
     areaIds: areasInFilter(filter),
-    criteria: { status, category, severity, overdue, unheld: filter.handler === "nobody" },
+    criteria: { status, category, severity, overdue, withoutHandler: filter.handler === "nobody" },
     templateId: filter.templateId ?? null,
     handlerId: filter.handler === "me" ? user.id : null,
     today,
@@ -44,7 +44,7 @@ export const statusesOf = ({ status = SENT_STATUSES, overdue }) =>
 export const isSelected =
   ({ reach, authorId, areaIds, criteria, templateId, handlerId, today }) =>
   (eb) => {
-    const { status, category, severity, overdue, unheld } = criteria;
+    const { status, category, severity, overdue, withoutHandler } = criteria;
     const sources = [reach && within(reach)(eb), authorId && eb("reports.authorId", "=", authorId)];
     return eb.and(
       [
@@ -55,7 +55,7 @@ export const isSelected =
         severity && eb("reports.severity", "=", severity),
         templateId && rowByRow(() => eb("reports.templateId", "=", templateId))(eb),
         handlerId && eb("reports.handlerId", "=", handlerId),
-        unheld && eb("reports.handlerId", "is", null),
+        withoutHandler && eb("reports.handlerId", "is", null),
         overdue && eb("reports.status", "=", PLANNED).and("reports.nextDueDate", "<", today),
       ].filter(Boolean),
     );

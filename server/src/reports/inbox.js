@@ -39,11 +39,14 @@ const mergedScans = prepared((db, selection, { after, size }) => {
 
   const ofCategory = criteria.category ? sql`and category = ${criteria.category}` : sql``;
   const late = criteria.overdue ? sql`and "nextDueDate" < ${selection.today}` : sql``;
-  const unheld = criteria.unheld ? sql`and "handlerId" is null` : sql``;
+  const withoutHandler = criteria.withoutHandler ? sql`and "handlerId" is null` : sql``;
   const scans = rangesOf(selection).flatMap((inRange) =>
     statusesOf(criteria).flatMap((status) =>
       keyRanges(status, criteria.severity).map((keys) =>
-        scan(sql`${inRange(eb)} and status = ${status} ${ofCategory} ${late} ${unheld}`, keys),
+        scan(
+          sql`${inRange(eb)} and status = ${status} ${ofCategory} ${late} ${withoutHandler}`,
+          keys,
+        ),
       ),
     ),
   );

@@ -41,17 +41,17 @@ export async function refusalOfConsent({ db, org }, { user, author, body }, { su
  */
 export async function withdrawConsent(tx, user) {
   const { db } = tx;
-  const held = heldIds(db, user);
-  await db.deleteFrom("sensitiveAnswers").where("reportId", "in", held).execute();
+  const reportIds = heldIds(db, user);
+  await db.deleteFrom("sensitiveAnswers").where("reportId", "in", reportIds).execute();
   await db
     .deleteFrom("photos")
-    .where("reportId", "in", held)
+    .where("reportId", "in", reportIds)
     .where("actionId", "is", null)
     .execute();
   await db
     .updateTable("consents")
     .set({ erasedAt: tx.now })
-    .where("reportId", "in", held)
+    .where("reportId", "in", reportIds)
     .execute();
   signal(tx, [user.id], "reports");
 }

@@ -109,7 +109,7 @@ function Queued({ record, onDone }) {
       offlineMessage={t("queued.offlineStrip")}
       footer={failed ? <FailureButtons record={record} onDiscarded={onDone} /> : waiting}
     >
-      {dangerNow && <DangerNotice held areaId={areaId} />}
+      {dangerNow && <DangerNotice unsent areaId={areaId} />}
       <Banner
         {...look}
         title={label}

@@ -39,10 +39,10 @@ export const signInAsGuest = (poster) => signInAt("/auth/guest", poster);
 
 /** The device forgets the session at once, whether or not the server hears of it. */
 export async function signOut() {
-  const held = currentGrant();
-  if (!held) return;
-  const { refreshToken } = await tokensOf(held).catch(() => ({}));
-  revoke(held.server, refreshToken).catch(() => {});
+  const grant = currentGrant();
+  if (!grant) return;
+  const { refreshToken } = await tokensOf(grant).catch(() => ({}));
+  revoke(grant.server, refreshToken).catch(() => {});
   await endSession();
 }
 

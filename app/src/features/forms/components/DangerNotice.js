@@ -9,7 +9,7 @@ import { useEmergency } from "../../areas";
  * Says what to do when someone is in danger in this area. `unsent` means that the report is still
  * on the device, and `arrived` that the server has it.
  */
-export function DangerNotice({ areaId, held, arrived }) {
+export function DangerNotice({ areaId, unsent, arrived }) {
   const { t } = useTranslation("reporting");
   const { emergencyInstruction, emergencyPhone: phone } = useEmergency(areaId);
   const online = useOnline();
@@ -21,7 +21,7 @@ export function DangerNotice({ areaId, held, arrived }) {
       {link ? (
         <Button variant="danger" icon="call" label={t("danger.call", { phone })} onPress={call} />
       ) : null}
-      {(held || (!online && !arrived)) && (
+      {(unsent || (!online && !arrived)) && (
         <Text variant="strong" tone="red">
           {online ? t("danger.notSent") : t("danger.offline")}
         </Text>

@@ -12,7 +12,7 @@ export async function shrinkPhoto({ uri }) {
   if (original[longest] > side) context.resize({ [longest]: side });
   const image = await context.renderAsync();
   const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality / 100 });
-  for (const held of [original, image, context]) held.release();
+  for (const resource of [original, image, context]) resource.release();
   discard(uri);
   return saved.uri;
 }

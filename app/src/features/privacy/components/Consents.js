@@ -8,9 +8,9 @@ import { useConsents } from "../hooks/usePrivacy";
 /** The person's health answers that are held, and the way to have them erased. */
 export function Consents({ inUse, onOpen }) {
   const { t } = useTranslation("privacy");
-  const { held, local, withdrawal } = useConsents();
+  const { onServer, local, withdrawal } = useConsents();
   const [asking, setAsking] = useState(false);
-  if (!inUse && !held.data?.items.length) return null;
+  if (!inUse && !onServer.data?.items.length) return null;
 
   function close() {
     setAsking(false);
@@ -46,7 +46,7 @@ export function Consents({ inUse, onOpen }) {
     );
   return (
     <Section quiet title={t("held.title")}>
-      <QueryState query={held}>{list}</QueryState>
+      <QueryState query={onServer}>{list}</QueryState>
       <Dialog
         visible={asking}
         icon="trash"

@@ -11,13 +11,13 @@ import { fetchHeldReports, fetchMyData, publishNotice, withdrawConsent } from ".
 export const usePublishNotice = () => useWrite(publishNotice, { changes: ["privacyNotice"] });
 
 /**
- * The person's sensitive reports: `held` on the server, and `local` drafts, unsent reports and
+ * The person's sensitive reports: `onServer` for those that the server has, and `local` drafts, unsent reports and
  * unsent photos. `withdrawal` erases both.
  */
 export function useConsents() {
-  const held = useQuery({ queryKey: ["consents"], queryFn: fetchHeldReports });
+  const onServer = useQuery({ queryKey: ["consents"], queryFn: fetchHeldReports });
   const { outbox } = useOutbox();
-  const isHeld = (id) => held.data?.items.some(({ reportId }) => reportId === id);
+  const isHeld = (id) => onServer.data?.items.some(({ reportId }) => reportId === id);
   const local = useLocalReports().records.filter(
     ({ content, reportId }) => content?.template.sensitive || isHeld(reportId),
   );
@@ -29,7 +29,7 @@ export function useConsents() {
       await request.mutateAsync();
     },
   });
-  return { held, local, withdrawal };
+  return { onServer, local, withdrawal };
 }
 
 export function useDownloadMyData() {

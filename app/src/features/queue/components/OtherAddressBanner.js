@@ -7,14 +7,16 @@ import { isForOtherAddress } from "../lib/records";
 export function OtherAddressBanner() {
   const { t } = useTranslation("queue");
   const { outbox, readdress } = useOutbox();
-  const held = useLocalReports().records.filter((each) => isForOtherAddress(each, outbox.server));
-  if (held.length === 0) return null;
-  const before = [...new Set(held.map(({ server }) => server))].join(", ");
+  const stranded = useLocalReports().records.filter((each) =>
+    isForOtherAddress(each, outbox.server),
+  );
+  if (stranded.length === 0) return null;
+  const before = [...new Set(stranded.map(({ server }) => server))].join(", ");
   return (
     <Banner
       tone="amber"
       icon="swap-horizontal"
-      title={t("otherAddress.title", { count: held.length })}
+      title={t("otherAddress.title", { count: stranded.length })}
       message={t("otherAddress.message", { before, now: outbox.server })}
       action={{ label: t("otherAddress.send"), onPress: () => readdress().catch(toast.error) }}
     />

@@ -23,13 +23,13 @@ export function UnsentPhotos({ reportId, actionId, onlyQueued }) {
 
   const { clientId, number, title } = record;
   const { failure } = photos.find((photo) => photo.failure) ?? {};
-  const held = !failure && photos.some((photo) => photo.held);
+  const heldBack = !failure && photos.some((photo) => photo.held);
   const remove = (photo) => removePhoto(clientId, photo).catch(toast.error);
   const send = {
     label: t("photos.send"),
     onPress: () => releasePhotos(clientId).catch(toast.error),
   };
-  const progress = held ? t("photos.held") : t(online ? "sync.sending" : "sync.offline");
+  const progress = heldBack ? t("photos.held") : t(online ? "sync.sending" : "sync.offline");
   const count = photos.length;
   return (
     <Banner
@@ -39,9 +39,9 @@ export function UnsentPhotos({ reportId, actionId, onlyQueued }) {
         actionId ? t("photos.ofAction", { count, title }) : t("photos.ofReport", { count, number })
       }
       message={failure ? failureText(failure) : progress}
-      action={held && send}
+      action={heldBack && send}
     >
-      <PhotoStrip photos={photos} onRemove={failure || held ? remove : undefined} />
+      <PhotoStrip photos={photos} onRemove={failure || heldBack ? remove : undefined} />
       {failure && <RetryButton variant="secondary" clientId={clientId} />}
     </Banner>
   );

@@ -13,15 +13,15 @@ export function useActionPhotos(action) {
   const { outbox, releasePhotos } = useOutbox();
   const record = useLocalReports().records.find(({ actionId }) => actionId === action.id);
   const onDevice = record?.photos ?? [];
-  const held = onDevice.filter((photo) => photo.held);
-  const taken = action.photos.length + onDevice.length - held.length;
+  const heldPhotos = onDevice.filter((photo) => photo.held);
+  const taken = action.photos.length + onDevice.length - heldPhotos.length;
   const hold = (photos) =>
     outbox
       .change(action.id, (stored) => withHeldPhotos(stored, action, photos))
       .catch(() => toast.error(t("problem.noRoom")));
   const destination = () => ({ action: { id: action.id, title: action.title } });
   return {
-    picker: { value: held, onChange: hold, destination, max: LIMITS.photos - taken },
+    picker: { value: heldPhotos, onChange: hold, destination, max: LIMITS.photos - taken },
     send: () => releasePhotos(action.id),
   };
 }

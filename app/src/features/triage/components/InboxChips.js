@@ -9,7 +9,7 @@ import { useSimilarCount } from "../../reports";
 import { useNeeds } from "../../training";
 
 // A card that is only scrolled past asks the server nothing.
-const AT_REST_MS = 150;
+const IN_VIEW_MS = 150;
 // Live updates reload the needs, so one more card is no reason to.
 const SHARED = { staleTime: 60_000 };
 
@@ -28,12 +28,12 @@ function Asked({ topic }) {
 
 /** That others have said the same. */
 function Echo({ id, topic }) {
-  const [atRest, setAtRest] = useState(false);
+  const [staysInView, setStaysInView] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setAtRest(true), AT_REST_MS);
+    const timer = setTimeout(() => setStaysInView(true), IN_VIEW_MS);
     return () => clearTimeout(timer);
   }, []);
-  return atRest && (topic ? <Asked topic={topic} /> : <Similar id={id} />);
+  return staysInView && (topic ? <Asked topic={topic} /> : <Similar id={id} />);
 }
 
 export function LateChip({ report }) {
