@@ -194,7 +194,7 @@ for (const [timezoneId, offset] of [
   test.describe(timezoneId, () => {
     test.use({ timezoneId });
 
-    test("failure case 17: a due date picked at 00:15 or 23:45 keeps its day", async ({
+    test("a due date picked at 00:15 or 23:45 keeps its day", async ({
       page,
       context,
       plant,

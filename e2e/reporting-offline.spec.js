@@ -46,7 +46,7 @@ test.describe("with the form open", () => {
     await expectNothingStored(page);
   });
 
-  test("failure case 9: five fast taps on Submit make one report", async ({ page, plant }) => {
+  test("five fast taps on Submit make one report", async ({ page, plant }) => {
     await fillPlantForm(page);
     await button(page, "Submit").evaluate((submit) => {
       for (let tap = 0; tap < 5; tap++) submit.click();
@@ -96,7 +96,7 @@ test.describe("with the form open", () => {
   });
 });
 
-test("acceptance 4, failure case 10: retried after two timeouts, frozen meanwhile, stored once", async ({
+test("acceptance 4: retried after two timeouts, frozen meanwhile, stored once", async ({
   page,
   plant,
   signIn,
@@ -204,11 +204,7 @@ test("an action's photo outlives a reload, waits for Mark done, and goes once th
   expect(await photosOnServer()).toBe(1);
 });
 
-test("failure case 3: when the server is back, the report goes with no tap", async ({
-  page,
-  plant,
-  signIn,
-}) => {
+test("when the server is back, the report goes with no tap", async ({ page, plant, signIn }) => {
   await page.clock.install();
   await signIn(plant.employee, formPath(plant));
   await fillPlantForm(page);
@@ -224,7 +220,7 @@ test("failure case 3: when the server is back, the report goes with no tap", asy
 test.describe("installed", () => {
   test.use({ serviceWorkers: "allow" });
 
-  test("failure case 2: it starts offline three times, then everything is sent once", async ({
+  test("it starts offline three times, then everything is sent once", async ({
     page,
     context,
     plant,

@@ -22,7 +22,7 @@ async function signedIn() {
   return { server, plant };
 }
 
-test("failure case 11: ten requests that get 401 at once share one refresh", async () => {
+test("ten requests that get 401 at once share one refresh", async () => {
   const { server } = await signedIn();
   await server.clock.advance(HOUR);
   const seen = [];
@@ -36,7 +36,7 @@ test("failure case 11: ten requests that get 401 at once share one refresh", asy
   expect(["/me 401", "/auth/refresh 200", "/me 200"].map(count)).toEqual([10, 1, 10]);
 });
 
-test("failure case 11: a lost refresh reply does not sign the user out", async () => {
+test("a lost refresh reply does not sign the user out", async () => {
   const { server } = await signedIn();
   await server.clock.advance(HOUR);
   interceptRequests(async (config, pass) => {
@@ -49,7 +49,7 @@ test("failure case 11: a lost refresh reply does not sign the user out", async (
   expect((await getMe()).user.displayName).toBe("Elena Employee");
 });
 
-test("failure case 12: the session outlives a failed database", async () => {
+test("the session outlives a failed database", async () => {
   const { server } = await signedIn();
   await server.breakDatabase();
   await expect(getMe()).rejects.toMatchObject({ kind: "server" });
@@ -67,7 +67,7 @@ test("a session that the server has ended is ended on the phone, with the reason
   expect(device.keychain.size).toBe(0);
 });
 
-test("failure case 13: a request is never repeated under the next user's token", async () => {
+test("a request is never repeated under the next user's token", async () => {
   const { server, plant } = await signedIn();
   await server.clock.advance(HOUR);
   let sent = 0;

@@ -90,7 +90,7 @@ test("the app starts offline as the last user, in the phone's language", async (
   await screen.findByText("Sin conexión. Conéctese para actualizar.");
 });
 
-test("failure case 13: signing out, even offline, leaves no token or cache behind", async () => {
+test("signing out, even offline, leaves no token or cache behind", async () => {
   const server = await startServer();
   const { supervisor } = await server.createPlant();
   await signInAs(server, supervisor);

@@ -27,7 +27,7 @@ async function openReport() {
 test.each([
   ["America/Bogota", "-05:00"],
   ["Europe/Madrid", "+01:00"],
-])("failure case 17: in %s a date picked at 00:15 or 23:45 keeps its day", async (zone, offset) => {
+])("in %s a date picked at 00:15 or 23:45 keeps its day", async (zone, offset) => {
   globalThis.setTimeZone(zone);
   const { plant } = await openReport();
   for (const time of ["00:15", "23:45"]) {

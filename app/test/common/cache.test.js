@@ -53,7 +53,7 @@ test("data outlives a request that failed offline, but not one that the server r
   expect(client.getQueryData(["refused"])).toBeUndefined();
 });
 
-test("failure case 13: a cache belongs to one user on one server", async () => {
+test("a cache belongs to one user on one server", async () => {
   await saved((client) => client.setQueryData(["me"], "Ana"));
   expect((await restored(ana)).getQueryData(["me"])).toBe("Ana");
   for (const other of [{ userId: "luis" }, { server: "https://south.example" }]) {

@@ -13,7 +13,7 @@ afterEach(() => jest.useRealTimers());
 test.each([
   [0, 15],
   [23, 45],
-])("failure case 17: the phone's date picker keeps a day picked at %i:%i", (hour, minute) => {
+])("the phone's date picker keeps a day picked at %i:%i", (hour, minute) => {
   const onChange = jest.fn();
   render(<DateField label="Due" value="2027-03-01" onChange={onChange} />);
   fireEvent.press(screen.getByRole("button", { name: "Due: 1 Mar 2027" }));

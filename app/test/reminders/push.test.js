@@ -158,7 +158,7 @@ test("Nothing to report works offline, outlasts a restart and reaches the server
   await waitFor(async () => expect(await owed()).toBe(0));
 });
 
-test("failure case 13: switching off or signing out cancels every alarm", async () => {
+test("switching off or signing out cancels every alarm", async () => {
   const { server, plant, app } = await openPhone();
   await press("Settings", "tab");
   await press(/Notifications/, "switch");

@@ -110,7 +110,7 @@ test("under kills, lost replies, outages and a second tab, everything arrives ex
   await fc.assert(fc.asyncProperty(steps, weather, fc.boolean(), play), { seed: 45, numRuns: 40 });
 });
 
-test("failure case 1: killed in mid-send, the app leaves exactly one report", async () => {
+test("killed in mid-send, the app leaves exactly one report", async () => {
   await app.submit("Oil", 1);
   setNetwork((config, pass) => pass().finally(app.kill));
   await app.tick();
@@ -122,7 +122,7 @@ test("failure case 1: killed in mid-send, the app leaves exactly one report", as
   expect(phone.values.size + phone.pictures.size).toBe(0);
 });
 
-test("failure case 4: 500 queued reports survive a 2 MB limit and reads that fail", async () => {
+test("500 queued reports survive a 2 MB limit and reads that fail", async () => {
   const texts = Array.from({ length: 500 }, (_, index) => `${index} ${"🦺".repeat(1990)}`);
   for (const text of texts) await app.submit(text);
   const before = new Map(phone.values);
@@ -145,7 +145,7 @@ test("failure case 4: 500 queued reports survive a 2 MB limit and reads that fai
   expect([...phone.values.keys()]).toEqual(["me:report:damaged"]);
 });
 
-test("failure case 5: a draft and a queued report arrive under their own version of a retired form", async () => {
+test("a draft and a queued report arrive under their own version of a retired form", async () => {
   const { form, admin } = plant;
   await app.submit("Queued");
   await createDraftWriter(app.outbox).save(phone.draft("Draft"));
@@ -164,7 +164,7 @@ test("failure case 5: a draft and a queued report arrive under their own version
   ]);
 });
 
-test("failure case 7: a captive portal, an outage and a 429 use up no try", async () => {
+test("a captive portal, an outage and a 429 use up no try", async () => {
   await app.submit("Oil");
   for (const name of ["portal", "offline", "tooFast"]) {
     setNetwork(NETWORK[name]);
@@ -199,7 +199,7 @@ test("neither a stalled photo nor a report that keeps failing holds up the next 
   await uploading;
 });
 
-test("failure case 16: the time is sound when the phone's clock is wrong, or corrected meanwhile", async () => {
+test("the time is sound when the phone's clock is wrong, or corrected meanwhile", async () => {
   const doNotFake = ["setTimeout", "clearTimeout", "setImmediate", "nextTick", "queueMicrotask"];
   const clocks = {
     "says 1970": ["1970-01-01T00:00Z", "1970-01-01T02:00Z"],

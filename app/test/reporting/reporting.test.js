@@ -152,7 +152,7 @@ test("photo files that no user's record names are removed, a day after they are 
   expect(await sweepAfter(25)).toEqual([anothers, damaged].sort());
 });
 
-test("failure cases 6 and 13: a queue waits for its own user, even when a send outlives the session", async () => {
+test("a queue waits for its own user, even when a send outlives the session", async () => {
   let app = renderApp();
   await fillForm("First");
   await setOffline(true);

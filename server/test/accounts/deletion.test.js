@@ -62,7 +62,7 @@ async function everyRow(db) {
   return JSON.stringify(rows);
 }
 
-test("failure case 15: a deactivated member is named only in the admin's list", async (t) => {
+test("a deactivated member is named only in the admin's list", async (t) => {
   const { plant, member, own, whatOthersRead } = await busyMember(t);
   await plant.admin.patch(`/users/${member.user.id}`, { active: false });
   assert.doesNotMatch(await whatOthersRead(), PERSONAL);
@@ -70,7 +70,7 @@ test("failure case 15: a deactivated member is named only in the admin's list", 
   assert.match(JSON.stringify(await plant.admin.get("/users")), PERSONAL);
 });
 
-test("failure case 15: after deletion the name and address are in no table or mail", async (t) => {
+test("after deletion the name and address are in no table or mail", async (t) => {
   const { server, plant, mail, member, own, whatOthersRead } = await busyMember(t);
   assert.match(await everyRow(server.ctx.db), PERSONAL);
   await member.post("/me/deletion");

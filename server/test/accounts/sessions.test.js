@@ -20,7 +20,7 @@ test("an access token lasts 15 minutes, and a session 90 days without use", asyn
   assert.equal((await server.ctx.db.selectFrom("sessions").selectAll().execute()).length, 1);
 });
 
-test("failure case 11: a lost or doubled refresh does not sign the user out", async (t) => {
+test("a lost or doubled refresh does not sign the user out", async (t) => {
   const { server, plant } = await realPlant(t);
   const first = plant.employee.refreshToken;
   const lost = await Promise.all(Array.from({ length: 10 }, () => refresh(server, first)));
@@ -147,7 +147,7 @@ test("a change of role bites on the next request", async (t) => {
   assert.equal((await plant.manager.send("GET", "/schedules")).status, 403);
 });
 
-test("failure case 12: a failing database gives 5xx, never 401, and sessions outlive it", async (t) => {
+test("a failing database gives 5xx, never 401, and sessions outlive it", async (t) => {
   const { server, plant } = await realPlant(t, { logger: false });
   const { token, refreshToken } = plant.employee;
   const rename = (from, to) => server.ctx.db.schema.alterTable(from).renameTo(to).execute();

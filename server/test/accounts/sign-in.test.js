@@ -167,7 +167,7 @@ test("servers on one database share sessions and the count of guesses", async (t
   assert.equal((await verify(servers[1], { email, code })).status, 200);
 });
 
-test("failure case 14: an address is one account however it is typed", async (t) => {
+test("an address is one account however it is typed", async (t) => {
   const { server, plant } = await realPlant(t);
   const invited = await plant.admin.post("/users", { email: "Worker@Example.com " });
   const worker = await server.signIn("worker@example.com");

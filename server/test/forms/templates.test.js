@@ -114,7 +114,7 @@ test("a save that is sent again after a lost reply makes no second form and no c
   assert.deepEqual((await listed(admin)).at(-1), edited);
 });
 
-test("failure case 5: a retired form is hidden, takes a waiting report, and can be restored", async () => {
+test("a retired form is hidden, takes a waiting report, and can be restored", async () => {
   const template = await plant.addForm("Old round", "general");
   const isOffered = async () => (await listed(plant.employee)).some(({ id }) => id === template.id);
   await admin.delete(pathOf(template));

@@ -22,7 +22,7 @@ async function setUp(t, given) {
   return { server, ...plant, report: `/reports/${id}` };
 }
 
-test("failure case 21: a portrait photo is stored upright, with no metadata", async (t) => {
+test("a portrait photo is stored upright, with no metadata", async (t) => {
   const { employee, supervisor, report } = await setUp(t);
   // Red on the left, with the note that its left is really its top.
   const sideways = await plain(4000, 2000, "blue")

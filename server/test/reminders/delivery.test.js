@@ -44,7 +44,7 @@ test("at its time a reminder is pushed once, to those who still owe it and want 
   assert.equal((await storedDues(server)).length, 3);
 });
 
-test("failure case 13: a phone that changes hands is pushed only its new user's reminders", async (t) => {
+test("a phone that changes hands is pushed only its new user's reminders", async (t) => {
   const server = await startServer(t, { at: MONDAY });
   const { employee, colleague } = await withFridayCheck(server);
   const token = randomUUID();
@@ -141,7 +141,7 @@ test("a deleted schedule stops and leaves Home, and its past reminders still cou
   );
 });
 
-test("failure cases 18 and 19: a day-31 reminder is pushed at 09:00 on each month's last day in Madrid", async (t) => {
+test("a day-31 reminder is pushed at 09:00 on each month's last day in Madrid", async (t) => {
   const server = await startServer(t, { at: "2027-01-15T12:00Z" });
   const { manager, employee, form } = await createPlant(server, { timezone: "Europe/Madrid" });
   await manager.post("/schedules", {

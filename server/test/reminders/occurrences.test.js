@@ -11,7 +11,7 @@ function following(schedule, from, count) {
   );
 }
 
-test("failure case 18: a 09:00 reminder stays at 09:00 across daylight saving", () => {
+test("a 09:00 reminder stays at 09:00 across daylight saving", () => {
   const fridays = { rule: "weekly", weekday: 5, hourLocal: 9, timezone: "Europe/Madrid" };
   assert.deepEqual(following(fridays, "2027-03-22", 2), ["2027-03-26T08:00", "2027-04-02T07:00"]);
   assert.deepEqual(following(fridays, "2027-10-25", 2), ["2027-10-29T07:00", "2027-11-05T08:00"]);
@@ -29,7 +29,7 @@ test("a skipped or repeated hour fires once", () => {
   ]);
 });
 
-test("failure case 19: a day-31 reminder fires on 31 January, 28 February and 31 March", () => {
+test("a day-31 reminder fires on 31 January, 28 February and 31 March", () => {
   const monthEnd = { rule: "monthly", dayOfMonth: 31, hourLocal: 9, timezone: "America/Bogota" };
   assert.deepEqual(following(monthEnd, "2027-01-01T12:00Z", 3), [
     "2027-01-31T14:00",

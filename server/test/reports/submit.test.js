@@ -35,7 +35,7 @@ test("a report comes back numbered, trimmed, in its author's area, with its firs
   assert.deepEqual(await employee.get(`/reports/${body.id}`), body);
 });
 
-test("failure case 8: twenty parallel posts with one clientId make one report and one event", async (t) => {
+test("twenty parallel posts with one clientId make one report and one event", async (t) => {
   const { employee, manager, submission } = await setUp(t);
   const body = submission();
   const replies = await Promise.all(
@@ -126,7 +126,7 @@ test("a report takes its author's area only if they have one and are not hidden"
   assert.equal(await areaOf(manager), null);
 });
 
-test("failure case 16: the server keeps how long a report waited, not the phone's time", async (t) => {
+test("the server keeps how long a report waited, not the phone's time", async (t) => {
   const { employee, report } = await setUp(t);
   const now = Date.parse(NOW);
   const waitOf = async (pressed, sent) => {

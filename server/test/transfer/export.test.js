@@ -14,7 +14,7 @@ async function setUp(t) {
   return createPlant(server);
 }
 
-test("failure case 20: accents survive, and text like a formula stays text", async (t) => {
+test("accents survive, and text like a formula stays text", async (t) => {
   const plant = await setUp(t);
   const texts = ["=1+1", "+57 300", "-ojo", "@SUM(A1)", 'Baño; "señal",\nrota'];
   for (const text of texts) await plant.report(plant.employee, { text });
@@ -67,7 +67,7 @@ test("the register has the answers as they were asked, in the asker's language",
   );
 });
 
-test("failure case 15: no export names a hidden author or a former member", async (t) => {
+test("no export names a hidden author or a former member", async (t) => {
   const plant = await setUp(t);
   const { manager, employee, colleague } = plant;
   await plant.report(manager, { confidential: true });

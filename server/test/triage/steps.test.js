@@ -198,7 +198,7 @@ test("a comment holds 1 to 1,000 characters, counted as people do", async (t) =>
   assert.deepEqual(statuses, [422, 422, 201, 422]);
 });
 
-test("failure case 15: the timeline and comments lose a former member's name", async (t) => {
+test("the timeline and comments lose a former member's name", async (t) => {
   const { employee, colleague, supervisor, admin, report, resolve, read } = await startPlant(t);
   const sent = await report(employee);
   await resolve(sent);
