@@ -59,7 +59,7 @@ test("a hidden report goes to no area that its author did not choose", async ({
   await signIn(plant.employee, formPath(plant));
   await fillPlantForm(page);
   await hide.click();
-  await expect(shown(page, "Your own work area was taken off")).toBeVisible();
+  await expect(shown(page, "Your own area was left out")).toBeVisible();
   await hide.click();
   await expect(ownArea).toBeVisible();
   await hide.click();

@@ -98,7 +98,7 @@ function Queued({ record, onDone }) {
   // Where Submit was, a second tap must not dismiss the warning.
   const waiting = dangerNow ? (
     <Text variant="strong" color="danger" center style={WARNING}>
-      {t("queue:nobodyTold")}
+      {t("queue:tellSomeone")}
     </Text>
   ) : (
     <Button grow {...done} />
