@@ -35,7 +35,7 @@ const holidays = new LRUCache({
 
 export const isHoliday = (country, day) => holidays.memo(`${country} ${day.slice(0, 4)}`).has(day);
 
-/** @public The day that is `count` working days after `day`: Mondays to Fridays that are no holiday. */
+/** The day that is `count` working days after `day`: Mondays to Fridays that are no holiday. */
 export function addWorkingDays(country, day, count) {
   let reached = day;
   for (let left = count; left > 0;) {

@@ -3,13 +3,19 @@ import { takingTurns } from "./takingTurns";
 
 const inTurn = takingTurns();
 
-/** Texts by key, for what must outlive a kill: a write resolves only once it has been stored. */
+/**
+ * Stores texts by key, for data that must survive the app being killed. A write resolves only once
+ * it has been stored.
+ */
 export const durableStorage = {
   getItem: (key) => AsyncStorage.getItem(key),
   setItem: (key, text) => AsyncStorage.setItem(key, text),
   getAllKeys: () => AsyncStorage.getAllKeys(),
   multiRemove: (keys) => AsyncStorage.multiRemove(keys),
-  /** Stores what `decide` makes of the stored text, with no other update between. Null is none. */
+  /**
+   * Replaces a text with `decide(stored)`, with no other update in between. Null stands for no
+   * text.
+   */
   update: (key, decide) =>
     inTurn(async () => {
       const before = await AsyncStorage.getItem(key);

@@ -7,7 +7,7 @@ export function startAt(path) {
   chosen = `osr://${path}`;
 }
 
-/** The latest link, once: the next person to sign in starts at Home. */
+/** Returns the latest link and forgets it, so that the next person to sign in starts at Home. */
 export function takeLink() {
   const link = chosen ?? getLinkingURL();
   chosen = null;

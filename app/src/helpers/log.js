@@ -9,7 +9,10 @@ const STACK_FRAME = /^\s*at .*:\d+:\d+\)?$|^\S*@.*:\d+:\d+$/;
 const inTurn = takingTurns();
 const storedEntries = async () => JSON.parse(await AsyncStorage.getItem(KEY)) ?? [];
 
-/** An error's message can quote what somebody typed, so only its sort and its place are kept. */
+/**
+ * An error's message can quote what somebody typed, so only its type and where it happened are
+ * kept.
+ */
 function describe(error) {
   if (!(error instanceof Error)) return "unknown";
   if (error.kind) return [error.kind, error.status, error.code].filter(Boolean).join(" ");

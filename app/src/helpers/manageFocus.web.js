@@ -43,7 +43,10 @@ function followChange() {
   }
 }
 
-/** Arrows only move: choosing would close a sheet, or load a list, at each step. */
+/**
+ * The arrow keys move the focus without choosing, since choosing would close a sheet or load a list
+ * at each step.
+ */
 function stepThroughChoices(event) {
   const step = ARROW_STEPS[event.key];
   const group = event.target.closest('[role="radiogroup"], [role="tablist"]');

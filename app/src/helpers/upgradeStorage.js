@@ -35,7 +35,10 @@ async function move(oldKey) {
   await AsyncStorage.removeItem(oldKey);
 }
 
-/** A kill can undo a removal from localStorage. The mark keeps that text from being copied twice. */
+/**
+ * If the browser is killed, an item that was removed from localStorage can come back. A mark is
+ * stored so that it is not copied twice.
+ */
 async function copyReport(key, text, server) {
   const [markKey, mark] = [key.replace(":report:", ":moved:"), String(text.length)];
   if ((await durableStorage.getItem(markKey)) === mark) return;

@@ -6,7 +6,10 @@ import { errorText } from "../api/errors";
 import { toast } from "../components";
 import { toggled } from "../components/Chip";
 
-/** The rows that are ticked in a `pagedBy` query's table. A row that leaves the list is let go. */
+/**
+ * Keeps the rows that are ticked in a `pagedBy` query's table. A row that leaves the list is
+ * unticked.
+ */
 export function useChoice(query) {
   const [ids, keep] = useState([]);
   const listed = query.data?.pages.flatMap(({ items }) => items) ?? [];

@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useEffect, useState } from "react";
 import { useStoragePrefix } from "./useSession";
 
-// The text is on screen too, so a device that cannot store it costs only the copy.
+// The text is still on screen, so if the device cannot store it, only the saved copy is lost.
 const ignore = () => {};
 
 /** Text being typed, kept on the device until it is emptied, so that leaving does not lose it. */

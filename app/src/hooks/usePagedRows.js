@@ -5,7 +5,10 @@ import { holdInView } from "../api/paging";
 const STEP = 10;
 const NO_PAGES = [];
 
-/** A row that moved between two requests can be on two pages. The newer of them places it. */
+/**
+ * A row that moved between two requests can be on two pages. It is shown where the newer page has
+ * it.
+ */
 function rowsOf(pages, keyOf) {
   const rows = new Map();
   for (const { items, outdated } of pages) {

@@ -30,7 +30,7 @@ export function useWrite(send, { changes = [], amend, onSuccess, onError } = {})
       if (!ANSWERED.includes(error.kind)) unanswered.push(input);
       if (error.code !== "already_saved" || !amend) throw error;
       const earlier = { id: error.savedId, changes: changesIn(input, unanswered), input };
-      // An amendment that is refused leaves it true that only the first try was saved.
+      // If the amendment is refused, the person is still told that only the first try was saved.
       return withRetryKey(`${key} amended`, () => amend(earlier)).catch((failure) => {
         throw failure.kind === "refused" ? error : failure;
       });
@@ -40,7 +40,7 @@ export function useWrite(send, { changes = [], amend, onSuccess, onError } = {})
   return useMutation({
     mutationFn,
     async onSuccess(reply, input) {
-      // A reply that was repeated tells how things stood at the first try.
+      // A repeated reply describes the record as it was at the first try, so it may be out of date.
       const retried = attempt.current?.unanswered.length > 0;
       attempt.current = null;
       await onSuccess?.(reply, input);

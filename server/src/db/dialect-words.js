@@ -7,7 +7,7 @@ import { sql } from "kysely";
  * - `keys`: `{ from, to }`, the range in which a report's `inboxKey` must lie.
  * - `after`: the `[inboxKey, seq]` of the last report on the page before, if there is one.
  * - `orgId` and `hints`: copies of conditions that the caller also adds to the query, for an index
- * that can use them. A hint is a list of ids or codes, one of which the report must have.
+ *   that can use them. A hint is a list of ids or codes, one of which the report must have.
  */
 
 /**

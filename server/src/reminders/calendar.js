@@ -14,7 +14,9 @@ const LENGTH = { minutes: 15 };
 // Of two files with the same entry, a calendar keeps the one with the higher sequence number.
 const sequenceAt = (now) => Math.floor(now / MINUTE);
 
-/** `fallsOn` in the words of RFC 5545. */
+/**
+ * Writes a schedule's days as an iCalendar repeat rule (RFC 5545). It must agree with `fallsOn`.
+ */
 function repeatRuleOf({ rule, weekday, weekdays, dayOfMonth }) {
   const days = rule === "weekly" ? [weekday] : weekdays;
   if (days) return `FREQ=WEEKLY;BYDAY=${days.map((day) => DAYS[day - 1])}`;

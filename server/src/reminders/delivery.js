@@ -28,7 +28,9 @@ export async function registerDevice({ db, now }, userId, token, { background })
 export const devicesToForget = (db, userId) =>
   db.deleteFrom("devices").where("userId", "=", userId);
 
-/** A mail that is held up until the next occurrence has come is dropped. */
+/**
+ * Queues the reminder mails. One that is still unsent when the next occurrence comes is dropped.
+ */
 async function mailReminders(tx, schedule, userIds, dueAt) {
   if (!tx.ctx.config.smtpUrl) return;
   const readers = await tx.db

@@ -9,10 +9,12 @@ import { startingAt } from "./schedules.js";
 import { dropTallies, groupingOf, writeTallies } from "./tallies.js";
 import { isMember } from "../accounts/users.js";
 
-// Submissions wait for the transaction under way, so each is short and leaves room after it.
+// New reports have to wait for the transaction under way, so each step is short and is followed by
+// a pause.
 const USERS_A_STEP = 50;
 const PAUSE_MS = 10;
-// Within this much, clocks are taken to differ, and what one process delivered is not repeated.
+// A clock that is behind by less than this is assumed to differ from another process's clock, and
+// what that process delivered is not delivered again.
 const CLOCK_SLACK = HOUR;
 
 const duesOf = (query, scheduleId) => query.where("scheduleId", "=", scheduleId);
@@ -76,7 +78,10 @@ function nextStep(tx, schedule) {
   return schedule.formActive ? deliverToNextUsers(tx, schedule) : startingAt(schedule, tx.now + 1);
 }
 
-/** Progress commits with the rows it made, so any process can take the next step, once. */
+/**
+ * A step's progress is committed with the rows that it made, so any process can take the next step
+ * and none is taken twice.
+ */
 async function takeStep(tx, id) {
   const schedule = await schedulesOf(tx.db, tx.org.id)
     .where("schedules.id", "=", id)

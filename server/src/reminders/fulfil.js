@@ -8,10 +8,10 @@ const UPSERT = `on conflict ("scheduleId", "dueAt", "userId") do update
   "fulfilledByReportId" = excluded."fulfilledByReportId"`;
 
 /**
- * Each answer is `{ user, templateId, time, reportId, off }`, with no report for "Nothing to
+ * Records answers to reminders. In every schedule of its form, an answer fulfils one occurrence:
+ * the last if that is still open, or else the coming one.
+ * Each answer is `{ user, templateId, time, reportId, off }`. It has no `reportId` for "Nothing to
  * report", for a check that passed, or for someone who is `off` that day.
- * In every schedule of its form it fulfils one occurrence: the last if that is still open, or else
- * the coming one.
  */
 export async function recordAnswers(tx, answers) {
   const schedules = await runningSchedules(tx.db, tx.org.id);

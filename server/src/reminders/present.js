@@ -5,7 +5,10 @@ import { readCursor, toPage } from "../http/paging.js";
 import { dayOf, toIso } from "../time.js";
 import { nextOccurrence, opensAt } from "./occurrences.js";
 
-/** Derived, so that a phone knows an occurrence by the same id before and after it is due. */
+/**
+ * The id is worked out and not stored, so that it is the same before and after the occurrence is
+ * due.
+ */
 export const reminderId = ({ scheduleId, userId, dueAt }) => v5(`${userId} ${dueAt}`, scheduleId);
 
 export const presentReminder = (schedule, occurrence, now) => ({

@@ -54,7 +54,9 @@ function saved(tx, id) {
   return findSchedule(tx, id);
 }
 
-/** A repeated `clientId` gives the schedule that it made. */
+/**
+ * Adds a schedule. If the `clientId` was used before, it returns the schedule that was made then.
+ */
 export async function addSchedule(tx, given) {
   const earlier = await tx.db
     .selectFrom("schedules")
@@ -82,7 +84,9 @@ export async function addSchedule(tx, given) {
   return { created: true, row: await saved(tx, schedule.id) };
 }
 
-/** For when the occurrences that they answered will never come. */
+/**
+ * Deletes answers that were given ahead of time. Call it when their occurrences will never come.
+ */
 const dropEarlyAnswers = ({ db, now }, id) =>
   db.deleteFrom("reminderAnswers").where("scheduleId", "=", id).where("dueAt", ">", now).execute();
 

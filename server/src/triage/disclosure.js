@@ -9,7 +9,7 @@ import { toIso } from "../time.js";
 export const withAnswers = (detail, answers) =>
   Object.assign(detail, { answers: answers.map((answer) => ({ reportId: detail.id, ...answer })) });
 
-export const presentConsent = ({ noticeVersion, givenAt }) =>
+const presentConsent = ({ noticeVersion, givenAt }) =>
   noticeVersion && { version: noticeVersion, givenAt: toIso(givenAt) };
 
 export const presentReading = (viewer, row) => ({

@@ -31,7 +31,10 @@ export async function listBackups({ config, now }) {
     .sort((a, b) => a.age - b.age);
 }
 
-/** Runs in a worker thread. Gives what is wrong with the copy; nothing if it is whole. */
+/**
+ * Copies the database to `file`, and returns what is wrong with the copy, if anything.
+ * @public A worker thread calls it by name.
+ */
 export async function copyAndVerify(db, file) {
   await sql`vacuum into ${file}`.execute(db);
   const copy = await connect({ file, readonly: true });

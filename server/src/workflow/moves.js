@@ -8,8 +8,9 @@ import { duplicatesOf, outcomeOf, tellOutcome } from "./outcome.js";
 export const notPossibleNow = () => new Refusal(409, "triage:not_possible_now");
 
 /**
- * The report's time of first response once `user` has moved it or commented. Authors do not answer
- * themselves, except a confidential one acting as its handler: a missing time would give them away.
+ * Returns the report's time of first response after `user` has moved it or commented. An author's
+ * own step is not a response, unless they are hidden and act as its handler, because a missing time
+ * would then give them away.
  */
 export function firstResponseAfter(tx, report, user, asAuthor) {
   const own = asAuthor || (user.id === report.authorId && !report.confidential);

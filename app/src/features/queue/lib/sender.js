@@ -32,7 +32,8 @@ export function createSender({ outbox, api, onReportsSent, clock = () => perform
   // Another tab may have got further since this one last looked.
   const reread = (clientId) => outbox.change(clientId, (stored) => stored);
 
-  // When each item that has used up its tries gets another. A new start gives each one at once.
+  // Holds the time at which each item that has used up its tries gets another. After a restart of
+  // the app, each gets one at once.
   const restingUntil = new Map();
   const isDue = (item) => !isRefused(item) && (restingUntil.get(item.clientId) ?? 0) <= clock();
   // A dropped upload uses no try, but must still let the next photo have its turn.

@@ -4,9 +4,10 @@ const MARKS_KEY = "osr:unused-photos";
 const GRACE_MS = 24 * 60 * 60 * 1000;
 
 /**
- * Removes the photo files that a kill left with no record. All users share the files, so everyone's
- * records count, and as text, so that a damaged one keeps its photos too. An open form may hold a
- * photo that it has yet to store, so a file goes only if it was already unused a day ago.
+ * Removes photo files that have no record because the app was killed. All users share the files, so
+ * everyone's records are searched. They are searched as text, so that a damaged record keeps its
+ * photos too. An open form may have a photo that it has not stored yet, so a file is removed only
+ * if it was already unused a day ago.
  */
 export async function sweepPhotos({ storage, files, now = Date.now() }) {
   const kept = await files.list();
