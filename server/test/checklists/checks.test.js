@@ -180,8 +180,9 @@ test("the list, the figures and the export hold the same checks for each reader"
   const [, row] = String(await supervisor.get("/exports/checks.csv")).split("\r\n");
   assert.equal(
     row,
-    "2027-03-10 10:00,Forklift check,Warehouse,Elena Employee,Passed,,,,Yes,Full,100.5,,'=1+1,",
+    "2027-03-10 10:00,Forklift check,,Warehouse,Elena Employee,Passed,,,,Yes,Full,100.5,,'=1+1,",
   );
+  assert.match(String(await otherSupervisor.get("/exports/checks.csv")), /check,South,Workshop,/);
   const first = await manager.get("/checks?limit=3");
   const rest = await manager.get(`/checks?limit=3&cursor=${first.nextCursor}`);
   assert.equal(new Set([...first.items, ...rest.items].map(({ id }) => id)).size, 5);
