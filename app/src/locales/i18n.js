@@ -3,8 +3,7 @@ import { LANGUAGES } from "@osr/domain/model";
 import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
-import en from "./en";
-import es from "./es";
+import { bundledTexts, fetchTexts } from "./texts";
 
 export function deviceLanguage() {
   const codes = getLocales().map((locale) => locale.languageCode);
@@ -14,7 +13,9 @@ export function deviceLanguage() {
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
-  resources: { en: { ...en, domain: domainTexts.en }, es: { ...es, domain: domainTexts.es } },
+  resources: Object.fromEntries(
+    LANGUAGES.map((code) => [code, { ...bundledTexts[code], domain: domainTexts[code] }]),
+  ),
   lng: deviceLanguage(),
   fallbackLng: "en",
   defaultNS: "common",
@@ -22,6 +23,18 @@ i18n.use(initReactI18next).init({
   // React escapes on screen, and the `html` tag on paper.
   interpolation: { escapeValue: false },
 });
+
+let wantedLanguage;
+
+/** Changes to a language once its texts are here, unless another has been asked for meanwhile. */
+export async function showLanguage(language) {
+  wantedLanguage = language;
+  for (const [namespace, texts] of Object.entries(await fetchTexts(language))) {
+    i18n.addResourceBundle(language, namespace, texts);
+  }
+  if (language === wantedLanguage && language !== i18n.language)
+    await i18n.changeLanguage(language);
+}
 
 i18n.on("languageChanged", declareLanguage);
 declareLanguage(i18n.language);

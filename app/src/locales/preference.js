@@ -1,6 +1,6 @@
 import { LANGUAGES } from "@osr/domain/model";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { deviceLanguage, i18n } from "./i18n";
+import { deviceLanguage, showLanguage } from "./i18n";
 
 /*
  * A language belongs to a person, and their account keeps it. The device keeps the last one used,
@@ -15,15 +15,17 @@ let unsaved = false;
 export const isLanguageUnsaved = () => unsaved;
 
 export async function restoreLanguage() {
-  const [[, stored], [, flag]] = await AsyncStorage.multiGet([LANGUAGE_KEY, UNSAVED_KEY]);
+  // A storage that cannot be read must not leave the app without texts.
+  const pairs = await AsyncStorage.multiGet([LANGUAGE_KEY, UNSAVED_KEY]).catch(() => []);
+  const { [LANGUAGE_KEY]: stored, [UNSAVED_KEY]: flag } = Object.fromEntries(pairs);
   unsaved = flag === "true";
-  await i18n.changeLanguage(LANGUAGES.includes(stored) ? stored : deviceLanguage());
+  await showLanguage(LANGUAGES.includes(stored) ? stored : deviceLanguage());
 }
 
 function apply(language, chosenHere) {
   unsaved = chosenHere;
   return Promise.allSettled([
-    language !== i18n.language && i18n.changeLanguage(language),
+    showLanguage(language),
     AsyncStorage.multiSet([
       [LANGUAGE_KEY, language],
       [UNSAVED_KEY, String(chosenHere)],

@@ -1,4 +1,3 @@
-import { toBlob } from "html-to-image";
 import { saveFile } from "../../../helpers/saveFile";
 
 // Sharp enough for a chat or a screen on the wall, whatever screen it is drawn on.
@@ -6,6 +5,8 @@ const WIDTH = 1080;
 
 /** Draws a view as a PNG and shares it. A browser with no share sheet downloads it. */
 export async function sharePicture({ current: view }, name) {
+  // The library is as large as all the late screens together, so it is a download of its own.
+  const { toBlob } = await import("html-to-image");
   const picture = await toBlob(view, { pixelRatio: WIDTH / view.offsetWidth });
   const file = new File([picture], `${name}.png`, { type: picture.type });
   const download = () => saveFile({ name: file.name, mimeType: file.type, data: file });
