@@ -24,6 +24,7 @@ async function furnish(plant) {
     });
   const report = await send("Aceite en el piso", { severity: 5, danger: true });
   const action = await assign(report, employee);
+  await supervisor.put(`/reports/${report.id}/incident`, { type: "accident", occurredOn: PAST });
   await supervisor.post(`/reports/${report.id}/comments`, { text: "Ya pedimos el repuesto" });
   const fix = await assign(await send("Aceite en la rampa"), employee);
   await employee.patch(`/actions/${fix.id}`, { status: "done" });

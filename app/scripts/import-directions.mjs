@@ -35,6 +35,8 @@ const LATE_FEATURES = [
   "publishing",
   "privacy",
   "formEditor",
+  "incidents",
+  "indicators",
   "analytics",
   "checks",
   "enrolment",

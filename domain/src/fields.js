@@ -87,6 +87,8 @@ function problemOf(issue) {
   if (issue.format === "email") return problem("email");
   if (issue.format === "date") return problem("date");
   if (issue.code === "invalid_value") return problem("choose");
+  if (issue.received === "NaN") return problem("number");
+  if (issue.expected === "int") return problem("whole_number");
   if (issue.code === "invalid_type") return problem("missing");
   if (issue.code === "too_big") {
     const name = { array: "too_many", string: "too_long" }[issue.origin] ?? "too_big";

@@ -20,6 +20,14 @@ export function clockOf(incident, name, today) {
   return dueOn ? { dueOn, doneOn, state: today > dueOn ? "overdue" : "running" } : null;
 }
 
+/** Whether a report calls for an event and its investigation. */
+export const isAboutEvent = ({ category, hurt, incident: event }) =>
+  category === "incident" || hurt || Boolean(event);
+
+/** Whether a form began as the incident starter, and has no answer that tells of an injury. */
+export const lacksEventQuestions = ({ starter, questions }) =>
+  starter === "incident" && !questions.some(({ meaning }) => meaning === "hurt");
+
 const eachOf = (names, schema) => Object.fromEntries(names.map((name) => [name, schema]));
 
 export const MOST_LOST_DAYS = 3660;

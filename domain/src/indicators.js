@@ -50,6 +50,8 @@ export const headcountInput = z.object({
   siteId: id.nullish(),
 });
 
+export const headcountsByMonth = z.record(month, headcountInput.shape.workers);
+
 export const indicatorQuery = z.object({
   year: year.optional().describe("By default this year"),
   siteId: id.optional(),
@@ -98,6 +100,7 @@ export const accidentQuery = pageQuery.extend({
 /** A report that the caller may not read still counts, but comes with no id, number or area. */
 export const accidentPage = pageOf(
   z.object({
+    place: z.number().describe("Its place in the list, from 0"),
     reportId: id.nullable(),
     number: z.number().nullable(),
     areaName: z.string().nullable(),

@@ -28,9 +28,11 @@ export const daysBetween = (earlier, later) => dayjs(later).diff(earlier, "day")
 
 export const addDays = (day, days) => dayjs(day).add(days, "day").format("YYYY-MM-DD");
 
-/** Today's calendar day in an IANA zone. */
-export function todayIn(timeZone) {
+/** An instant's calendar day in an IANA zone. */
+export function dayIn(instant, timeZone) {
   const parts = { timeZone, year: "numeric", month: "2-digit", day: "2-digit" };
-  const [month, day, year] = new Date().toLocaleDateString("en-US", parts).match(/\d+/g);
+  const [month, day, year] = new Date(instant).toLocaleDateString("en-US", parts).match(/\d+/g);
   return `${year}-${month}-${day}`;
 }
+
+export const todayIn = (timeZone) => dayIn(Date.now(), timeZone);

@@ -5,6 +5,7 @@ import analytics from "./screens/analytics";
 import board from "./screens/board";
 import checks from "./screens/checks";
 import forms from "./screens/forms";
+import incidents from "./screens/incidents";
 import notifications from "./screens/notifications";
 import privacy from "./screens/privacy";
 import reminders from "./screens/reminders";
@@ -29,6 +30,7 @@ const areas = [
   board,
   checks,
   forms,
+  incidents,
   notifications,
   privacy,
   reminders,

@@ -75,9 +75,10 @@ export async function loadAccidents(db, view) {
 export async function listAccidents(db, view, figure = "accidents") {
   const rows = (await loadAccidents(db, view)).filter((row) => ACCIDENT_FIGURES[figure](row, view));
   rows.sort((a, b) => b.on.localeCompare(a.on) || b.number - a.number);
-  return rows.map((row) => {
+  return rows.map((row, place) => {
     const seen = isWithin(view.reach, row);
     return {
+      place,
       reportId: seen ? row.id : null,
       number: seen ? row.number : null,
       areaName: seen ? row.areaName : null,

@@ -14,6 +14,7 @@ import { z } from "zod";
 import { bytesOf, pageSizeOf } from "../db/by-bytes.js";
 import { readCursor, toPage } from "../http/paging.js";
 import { idParams } from "../http/schemas.js";
+import { addEventQuestions } from "./event-questions.js";
 import { currentTemplates } from "./queries.js";
 import { addStarter, addTemplate, editTemplate, setTemplateActive } from "./service.js";
 import { starterForm } from "./starters.js";
@@ -110,6 +111,14 @@ export default async function templateRoutes(app) {
 
   app.delete("/templates/:id", ofOneForm("Retire a form; its versions stay"), ({ org, params }) =>
     ctx.write(org.id, (tx) => setTemplateActive(tx, params.id, false)),
+  );
+
+  app.post(
+    "/templates/:id/event-questions",
+    ofOneForm("Add the questions on injury and date to an earlier incident form", {
+      body: starterLanguage,
+    }),
+    ({ org, params, body }) => ctx.write(org.id, (tx) => addEventQuestions(tx, params.id, body)),
   );
 
   app.post("/templates/:id/restore", ofOneForm("Offer a retired form again"), ({ org, params }) =>

@@ -6,7 +6,7 @@ import { currentTemplates, findTemplate } from "./queries.js";
 import { storedQuestions } from "./questions.js";
 import { starterForm } from "./starters.js";
 
-async function requireTemplate(tx, id) {
+export async function requireTemplate(tx, id) {
   const found = await findTemplate(tx.db, tx.org.id, id);
   if (!found) throw notFound();
   return found;

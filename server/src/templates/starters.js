@@ -61,10 +61,11 @@ const OUTLINES = {
     category: "incident",
     questions: [
       { name: "summary", required },
+      { name: "hurt" },
+      { name: "occurred_on", format: "date" },
       { name: "severity", kind: "severity", required },
       { name: "danger_now", required },
       { name: "area", kind: "area" },
-      { name: "hurt", kind: "yes_no" },
       { name: "spot" },
       { name: "done_on_spot" },
     ],

@@ -217,7 +217,7 @@ export const TABLE = [
   ["GET /workload", ownAdmin, null, (scene) => ({ userId: scene.supervisor.user.id })],
   ["POST /users/{id}/handover", ownAdmin, "invitee", (scene) => ({ toId: scene.manager.user.id })],
 
-  ...incidentRows({ handlers, triagers, managers }),
+  ...incidentRows({ handlers, triagers, managers, ownAdmin }),
 
   ["GET /notifications", members],
   ["GET /notifications/unread", members],

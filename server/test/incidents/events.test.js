@@ -102,3 +102,23 @@ test("each clock is reminded and escalated once, until it is met", async (t) => 
   assert.deepEqual(await told(manager, late), ["insurers_escalated", "investigation_escalated"]);
   assert.deepEqual([await told(supervisor, met), await told(manager, met)], [[], []]);
 });
+
+test("an earlier incident form takes the new questions, and keeps its own", async (t) => {
+  const { admin } = await startWithEvents(t);
+  const fresh = await admin.post("/templates/starters", { starter: "incident", language: "es" });
+  const [summary, hurt, when, ...rest] = fresh.questions;
+  assert.deepEqual([hurt.meaning, when.meaning, when.format], ["hurt", "occurred_on", "date"]);
+  const questions = [
+    summary,
+    ...rest,
+    { ...hurt, meaning: null },
+    { kind: "text", label: "Turno" },
+  ];
+  await admin.put(`/templates/${fresh.id}`, { ...fresh, questions });
+  const accept = () => admin.post(`/templates/${fresh.id}/event-questions`, { language: "en" });
+  const updated = await accept();
+  const labelsOf = (form) => form.questions.map(({ label }) => label);
+  assert.deepEqual(labelsOf(updated), [...labelsOf(fresh), "Turno"]);
+  assert.deepEqual([updated.questions[1].id, updated.questions[1].meaning], [hurt.id, "hurt"]);
+  assert.equal((await accept()).version, updated.version);
+});

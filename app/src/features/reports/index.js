@@ -18,6 +18,7 @@ export {
   useStepOnChosen,
 } from "./hooks/useReport";
 export { useReportCounts, useReports } from "./hooks/useReports";
+export { clockText, eventDaysText, eventTitle } from "./lib/eventWords";
 export { areaOptions, optionsOf, severityOptions } from "./lib/options";
 export {
   areaText,

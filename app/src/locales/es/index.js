@@ -9,9 +9,12 @@ import common from "./common.json";
 import consent from "./consent.json";
 import duty from "./duty.json";
 import enrolment from "./enrolment.json";
+import events from "./events.json";
 import forms from "./forms.json";
 import guests from "./guests.json";
 import letterhead from "./letterhead.json";
+import incidents from "./incidents.json";
+import indicators from "./indicators.json";
 import notifications from "./notifications.json";
 import photos from "./photos.json";
 import posterKeys from "./posterKeys.json";
@@ -39,9 +42,12 @@ export default {
   consent,
   duty,
   enrolment,
+  events,
   forms,
   guests,
   letterhead,
+  incidents,
+  indicators,
   notifications,
   photos,
   posterKeys,

@@ -11,6 +11,7 @@ import {
   useOverview,
 } from "../../features/analytics";
 import { ChecksButton, FormFigureLinks } from "../../features/checks";
+import { IndicatorsLink } from "../../features/indicators";
 
 const GRID_WIDTH = 1240;
 
@@ -51,6 +52,7 @@ export default function AnalyticsScreen({ navigation }) {
           </Stack>
         )}
       </QueryState>
+      <IndicatorsLink siteId={filter.siteId} />
       <FormFigureLinks filter={filter} />
       {choosingDates && (
         <RangeSheet

@@ -11,7 +11,7 @@ import {
   Section,
   toast,
 } from "../../components";
-import { StarterList, useRestoreTemplate } from "../../features/formEditor";
+import { EventQuestionsOffer, StarterList, useRestoreTemplate } from "../../features/formEditor";
 import { useTemplates } from "../../features/forms";
 import { NoticeNeeded } from "../../features/privacy";
 
@@ -33,6 +33,7 @@ export default function TemplatesScreen({ navigation }) {
       onRefresh={templates.refetch}
     >
       <NoticeNeeded />
+      <EventQuestionsOffer />
       <QueryState query={templates}>{(all) => <FormLists all={all} onEdit={edit} />}</QueryState>
     </Screen>
   );

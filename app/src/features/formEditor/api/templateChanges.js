@@ -14,3 +14,6 @@ export const fetchStarters = (language) =>
   fetchEveryPage("/templates/starters", pageOf(starterSummary), { language });
 
 export const addStarter = (choice) => api.post("/templates/starters", choice, template);
+
+export const addEventQuestions = ({ id, language }) =>
+  api.post(`/templates/${id}/event-questions`, { language }, template);

@@ -1,6 +1,7 @@
 import { keepPreviousData, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useWrite } from "../../../hooks/useWrite";
 import {
+  addEventQuestions,
   addStarter,
   fetchStarters,
   restoreTemplate,
@@ -35,6 +36,7 @@ export const useSaveTemplate = () =>
   );
 export const useRetireTemplate = () => useTemplateChange(retireTemplate);
 export const useRestoreTemplate = () => useTemplateChange(restoreTemplate);
+export const useAddEventQuestions = () => useTemplateChange(addEventQuestions);
 export const useAddStarter = () => useTemplateChange(addStarter);
 
 export const useStarters = (language) =>

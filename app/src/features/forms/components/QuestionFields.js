@@ -1,12 +1,15 @@
 import { LIMITS, SEVERITIES } from "@osr/domain/model";
 import { lengthOf } from "@osr/domain/text";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { ChoiceButtons, DateField, SelectField, Text, TextField } from "../../../components";
+import { addDays, todayIn } from "../../../helpers/dates";
 import { useMe } from "../../../hooks/useMe";
 import { namedOption, useAreas } from "../../areas";
 
 const MOST_BUTTONS = 4;
+const EARLIER = "earlier";
 const SHORT_LABEL = 14;
 const ONE_LINE_MEANINGS = ["spot", "task", "own_topic"];
 
@@ -105,8 +108,30 @@ function NumberField({ question, label, help, ...field }) {
   );
 }
 
+/** Most events are reported within a day, so those two days take one tap. */
+function EventDayField(field) {
+  const { t } = useTranslation("events");
+  const today = todayIn(useMe().org.timezone);
+  const recent = { [today]: "today", [addDays(today, -1)]: "yesterday" };
+  const [picking, setPicking] = useState(Boolean(field.value) && !recent[field.value]);
+  if (picking) return <DateField {...field} max={today} />;
+  const options = [...Object.entries(recent), [EARLIER, EARLIER]].map(([value, word]) => ({
+    value,
+    label: t(word),
+  }));
+  function choose(value) {
+    setPicking(value === EARLIER);
+    field.onChange(value === EARLIER ? null : value);
+  }
+  return <Buttons {...field} options={options} onChange={choose} />;
+}
+
 function DayField({ question, ...field }) {
-  return <DateField {...field} />;
+  return question.meaning === "occurred_on" ? (
+    <EventDayField {...field} />
+  ) : (
+    <DateField {...field} />
+  );
 }
 
 function AreaField({ question, ...field }) {

@@ -1,9 +1,14 @@
 import { pageOf } from "@osr/domain/fields";
+import { incident } from "@osr/domain/incidents";
 import { reportCounts, reportSummary } from "@osr/domain/reports";
 import { STEPS } from "@osr/domain/steps";
-import { comment, reportDetail } from "@osr/domain/triage";
+import { comment, reportDetail as wholeReport } from "@osr/domain/triage";
 import { api } from "../../../api/client";
 
+// Reports are saved on the device, so an event's health details are dropped as they arrive.
+const reportDetail = wholeReport.extend({
+  incident: incident.omit({ injured: true, investigation: true }).nullable().default(null),
+});
 const reportPage = pageOf(reportSummary);
 const similarReports = reportPage.pick({ items: true });
 

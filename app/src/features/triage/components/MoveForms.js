@@ -1,5 +1,7 @@
+import { isAboutEvent } from "@osr/domain/incidents";
 import { isRejectionWatched } from "@osr/domain/second-look";
 import { closing, moveReason } from "@osr/domain/triage";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, ChoiceButtons, Dialog, FormSheet, TextField } from "../../../components";
 import { useForm } from "../../../hooks/useForm";
@@ -70,7 +72,7 @@ function AuthorsSay({ report }) {
   );
 }
 
-export function CloseSheet({ report, onSend, onClose }) {
+function OutcomeSheet({ report, onSend, onClose }) {
   const { t } = useTranslation("triage");
   const form = useForm({
     schema: closing,
@@ -100,5 +102,23 @@ export function CloseSheet({ report, onSend, onClose }) {
       />
       <TextField multiline label={t("close.note")} {...form.field("note")} />
     </FormSheet>
+  );
+}
+
+/** Closing an incident that has no finished investigation asks first. */
+export function CloseSheet({ report, ...step }) {
+  const { t } = useTranslation("events");
+  const [asking, setAsking] = useState(isAboutEvent(report) && !report.incident?.investigatedOn);
+  if (!asking) return <OutcomeSheet report={report} {...step} />;
+  return (
+    <Dialog
+      icon="search"
+      tone="amber"
+      title={t("close.title")}
+      message={t("close.message")}
+      confirmLabel={t("close.confirm")}
+      onConfirm={() => setAsking(false)}
+      onClose={step.onClose}
+    />
   );
 }

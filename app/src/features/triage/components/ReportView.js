@@ -12,6 +12,7 @@ import { useCaseFile } from "../hooks/useCaseFile";
 import { useLatestComment } from "../hooks/useLatestComment";
 import { useSteps } from "../hooks/useSteps";
 import { Comments } from "./Comments";
+import { EventSection } from "./EventSection";
 import { Findings } from "./Findings";
 import { PassOnBanner, SecondLookBanner } from "./ManagementBanners";
 import { LinkedReports, SimilarReports } from "./RelatedReports";
@@ -74,6 +75,7 @@ export function ReportView({ id, onOpen, onLeave, inPane, atComments }) {
             <WaitingBanner report={report} />
             <HandlerRow report={report} />
             <SecondLookBanner report={report} steps={steps} />
+            <EventSection report={report} />
             {report.sensitive && <SensitiveAnswers report={report} />}
             {saysMoreThanHead(report) && <AnswerList report={report} />}
             <ActionSection report={report} />

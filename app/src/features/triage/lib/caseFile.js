@@ -1,35 +1,15 @@
 import { formatDay } from "../../../helpers/dates";
 import { html } from "../../../helpers/print";
+import { joined, LABELLED_CSS, labelledSection, labelledTable } from "../../../helpers/printTables";
 import { answerRows } from "../../forms";
 import { asSentText, filingText, findingsOf, linkLine, statusText } from "../../reports";
 import { timelineItems } from "./timelineItems";
 
-const CSS = `
-  th { width: 32%; font-weight: 600; }
-  p { margin: 0 0 3pt; }
-  .typed { white-space: pre-wrap; }
+const CSS = `${LABELLED_CSS}
   img { max-width: 48%; max-height: 70mm; margin: 4pt 6pt 0 0; vertical-align: top; }
 `;
 
 const moment = (instant) => formatDay(instant, "D MMM YYYY, HH:mm");
-const joined = (...parts) => parts.filter(Boolean).join(" · ");
-
-/** A table from `[label, ...lines]` rows. Lines that are empty are left out. */
-const table = (rows) =>
-  html`<table>
-    ${rows.map(
-      ([label, ...lines]) =>
-        html`<tr>
-          <th scope="row">${label}</th>
-          <td>${lines.filter(Boolean).map((line) => html`<p class="typed">${line}</p>`)}</td>
-        </tr>`,
-    )}
-  </table>`;
-
-const section = (title, rows) =>
-  rows.length > 0 &&
-  html`<h2>${title}</h2>
-    ${table(rows)}`;
 
 function pictures(t, report, actionId) {
   const photos = report.photos.filter((photo) => photo.actionId === actionId);
@@ -49,6 +29,7 @@ const factRows = (t, report) =>
       filingText(t, name, report),
     ]),
     [t("flag.dangerNow"), report.dangerNow && t("domain:yes")],
+    [t("flag.hurt"), report.hurt && t("domain:yes")],
     [t("timeline.corrected"), asSentText(t, report)],
     [t("caseFile.author"), nameOf(t, report.author, report.confidential)],
     [t("caseFile.sent"), moment(report.submittedAt)],
@@ -99,20 +80,20 @@ export function caseFile(t, org, report) {
     <p class="muted">
       ${joined(org.name, report.template.title, t("caseFile.printed", { at: moment(new Date()) }))}
     </p>
-    ${table(factRows(t, report))}
-    ${section(t("forms:answers.title"), [
+    ${labelledTable(factRows(t, report))}
+    ${labelledSection(t("forms:answers.title"), [
       ...printedAnswers(t, report),
       ...(photos ? [[t("caseFile.photos"), photos]] : []),
     ])}
-    ${section(
+    ${labelledSection(
       t("findings.title"),
       findingsOf(t, report).map((found) => [found.title, ...found.lines]),
     )}
-    ${section(
+    ${labelledSection(
       t("caseFile.actions"),
       report.actions.map((action) => actionRow(t, report, action)),
     )}
-    ${section(
+    ${labelledSection(
       t("timeline.title"),
       timelineItems(t, report).map((item) => [
         moment(item.at),
@@ -121,7 +102,7 @@ export function caseFile(t, org, report) {
         item.note,
       ]),
     )}
-    ${section(
+    ${labelledSection(
       t("comments.title"),
       // Paper can reach the author, so internal notes stay off it.
       report.comments
