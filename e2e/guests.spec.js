@@ -63,6 +63,11 @@ test("a guest gets from a printed poster to a sent report in six taps, and reads
   await page.getByRole("tab", { name: "My reports" }).click();
   await expect(shown(page, "Pallet blocks the fire exit").first()).toBeVisible();
   expect(refused).toEqual([]);
+
+  await page.goto("home");
+  await button(page, "Leave, or sign in").click();
+  await page.getByRole("button", { name: "Leave", exact: true }).click();
+  await expect(button(page, "Send code")).toBeVisible();
 });
 
 test("a withdrawn key holds a guest's report back until a newer poster is scanned", async ({
@@ -90,8 +95,10 @@ test("a withdrawn key holds a guest's report back until a newer poster is scanne
 
   await page.goto("home");
   await button(page, "Leave, or sign in").click();
+  await page.getByRole("switch", { name: /Erase my name/ }).click();
   await page.getByRole("button", { name: "Leave", exact: true }).click();
-  await expect(button(page, "Send code")).toBeVisible();
+  await expect(shown(page, "Your name has been erased from your reports.")).toBeVisible();
+  expect(await photosInInbox(plant)).toEqual([["Guest", 1]]);
   await page.goto(oldPoster);
   await expect(page.getByRole("alert")).toHaveText(/no longer takes reports/);
   await button(page, "I work here: sign in").click();

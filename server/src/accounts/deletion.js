@@ -54,3 +54,19 @@ export async function eraseUser(tx, user) {
   announcePeople(tx, user);
   await announceNames(tx);
 }
+
+/**
+ * A guest's names are on their reports. Their own row holds none and stays as it is: if it changed,
+ * the reports without a name would change at the same moment as those with one.
+ */
+export async function eraseGuest(tx, guest) {
+  await closeAccount(tx, guest);
+  await tx.db.deleteFrom("notifications").where("userId", "=", guest.id).execute();
+  const { numUpdatedRows } = await tx.db
+    .updateTable("reports")
+    .set({ guestName: null })
+    .where("authorId", "=", guest.id)
+    .where("guestName", "is not", null)
+    .executeTakeFirst();
+  if (numUpdatedRows > 0) await announceNames(tx);
+}

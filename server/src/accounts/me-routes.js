@@ -10,7 +10,7 @@ import { presentOrganisation, presentSelf } from "./present.js";
 import { changeUser, findUser, hasOtherMember } from "./users.js";
 import { languageOf } from "../texts.js";
 import { changeAddress, sendAddressCode } from "./address-change.js";
-import { eraseUser } from "./deletion.js";
+import { eraseGuest, eraseUser } from "./deletion.js";
 import { requirePassword, setPassword, storedPassword } from "./passwords.js";
 import { toIso } from "../time.js";
 import { refuseWeakPassword } from "./weak-passwords.js";
@@ -108,9 +108,11 @@ export default async function meRoutes(app) {
 
   app.post(
     "/me/deletion",
-    { schema: { summary: "Delete one's own account, at once" } },
+    { schema: { summary: "Delete one's own account, or a guest's name and session, at once" } },
     async ({ user, org }, reply) => {
-      await ctx.write(org.id, async (tx) => eraseUser(tx, await findUser(tx, user.id)));
+      await ctx.write(org.id, async (tx) =>
+        user.guestKey ? eraseGuest(tx, user) : eraseUser(tx, await findUser(tx, user.id)),
+      );
       return reply.code(204).send();
     },
   );

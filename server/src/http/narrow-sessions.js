@@ -11,6 +11,7 @@ const FOR_GUESTS = [
   "GET /me",
   "PUT /me/poster",
   "POST /me/sending-pass",
+  "POST /me/deletion",
   "GET /areas",
   "GET /templates",
   "GET /reports",

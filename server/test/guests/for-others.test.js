@@ -74,7 +74,9 @@ test("a sending pass outlives the sign-out, does nothing but send, and ends with
   assert.equal(report.authorId, employee.user.id);
   assert.equal((await addPhoto(pass, report)).status, 201);
   assert.deepEqual(await routesOpenTo(pass), [
+    "POST /checks",
     "POST /reports",
+    "PUT /checks/{id}/photos/{clientId}",
     "PUT /reports/{id}/photos/{clientId}",
   ]);
 

@@ -38,7 +38,8 @@ test("a guest's session is closed to every route but those for one's own reports
     ...["GET /areas", "GET /me", "GET /notifications", "GET /notifications/unread"],
     ...["GET /photos/{id}", "GET /reports", "GET /reports/counts", "GET /reports/{id}"],
     "GET /reports/{id}/board",
-    ...["GET /templates", "POST /me/sending-pass", "POST /notifications/read", "POST /reports"],
+    ...["GET /templates", "POST /me/deletion", "POST /me/sending-pass"],
+    ...["POST /notifications/read", "POST /reports"],
     ...["appeal", "comments", "confirmation", "pass-on/agreement", "pass-on/refusal", "status"].map(
       (step) => `POST /reports/{id}/${step}`,
     ),

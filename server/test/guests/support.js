@@ -15,7 +15,10 @@ export async function enterAsGuest({ url }, key) {
 export async function routesOpenTo(client) {
   const { paths } = await client.get("/openapi.json");
   const open = [];
-  for (const [path, methods] of Object.entries(paths)) {
+  // Deletion ends the session, so it is tried last.
+  const isDeletion = ([path]) => path === "/me/deletion";
+  const inOrder = Object.entries(paths).sort((a, b) => isDeletion(a) - isDeletion(b));
+  for (const [path, methods] of inOrder) {
     for (const [method, { security }] of Object.entries(methods)) {
       if (security.length === 0) continue;
       const verb = method.toUpperCase();

@@ -11,7 +11,7 @@ export { SignOutButton } from "./components/SignOutButton";
 export { SlipScanner } from "./components/SlipScanner";
 export { StandInNotice } from "./components/StandInNotice";
 export { WelcomeFrame } from "./components/WelcomeFrame";
-export { useChangeProfile, useSignOut } from "./hooks/useAccount";
+export { useChangeProfile, useDeleteAccount, useSignOut } from "./hooks/useAccount";
 export { useAwaitsOperator, useServerFacts } from "./hooks/useServerFacts";
 export { useSignIn } from "./hooks/useSignIn";
 export { useStartup } from "./hooks/useStartup";

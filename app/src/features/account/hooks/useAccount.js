@@ -38,8 +38,11 @@ export const useSignOut = () =>
     },
   });
 
-/** `eraseLocal` removes the reports on this device, with the files of their photos. */
-export const useDeleteAccount = (eraseLocal) =>
+/**
+ * `eraseLocal` removes the reports on this device, with the files of their photos. `ending` names the
+ * text that the sign-in screen then shows.
+ */
+export const useDeleteAccount = (eraseLocal, ending = "deleted") =>
   useMutation({
     mutationFn: async () => {
       // Taken first: the server can refuse, and once it agrees the session may end at any moment.
@@ -47,7 +50,7 @@ export const useDeleteAccount = (eraseLocal) =>
       const session = currentSession();
       await deleteAccount();
       await Promise.allSettled([runTasks({ deleting: true }), eraseLocal(), eraseStorage(session)]);
-      await endSession("deleted");
+      await endSession(ending);
       forgetLink();
     },
   });
