@@ -8,13 +8,15 @@ const plain = (words) =>
     .trim();
 
 /** Gives a test for whether a text names the report's author, or repeats something that they typed. */
-function echoesAuthor({ author, template, answers, comments }) {
+function echoesAuthor({ author, guest, confidential, template, answers, comments }) {
   const typed = template.questions.filter(({ kind }) => kind === "text").map(({ id }) => id);
   const said = [
     ...answers.filter(({ questionId }) => typed.includes(questionId)).map(({ value }) => value),
     ...comments.filter(({ authorId }) => authorId === author?.id).map(({ text }) => text),
   ].map(plain);
-  const names = author?.id ? plain(author.displayName).split(" ") : [];
+  // A guest has a name but no id.
+  const isNamed = author?.id || (guest && !confidential);
+  const names = isNamed ? plain(author.displayName).split(" ") : [];
   const quotes = (whole, part) =>
     whole === part || (part.length >= SHORTEST_QUOTE && whole.includes(part));
   return (words) => {

@@ -35,11 +35,19 @@ const reportsWithFailure = prepared((db, key) =>
     .orderBy("reports.number"),
 );
 
+/**
+ * A report's author reads whatever is added to it, and can have it passed to the supervisor. So a
+ * check never joins a guest's report, or someone else's that is for management only.
+ */
+const mayShare = ({ authorId }, report) =>
+  report.authorId === authorId || !(report.managementOnly || report.guest);
+
 /** A report that was moved elsewhere, or that others read, is not where this check's handlers look. */
-const isOpenFor = ({ areaId, managementOnly }, report) =>
+const isOpenFor = (content, report) =>
   OPEN_STATUSES.includes(report.status) &&
-  report.areaId === areaId &&
-  report.managementOnly === managementOnly;
+  report.areaId === content.areaId &&
+  report.managementOnly === content.managementOnly &&
+  mayShare(content, report);
 
 // A resolved report has not ended, since a dispute opens it again.
 const hasEnded = ({ status }) => status === "closed" || status === "rejected";

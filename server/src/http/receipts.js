@@ -45,7 +45,8 @@ async function keepReceipt(ctx, { id, secret, asked, userId }, status, payload) 
 function attemptOf({ user, method, url, headers, body }) {
   const key = headers["idempotency-key"];
   if (!key || !user || method === "GET" || Buffer.isBuffer(body)) return null;
-  const derive = (purpose) => digest(purpose, user.id, method, url, key);
+  // A reset gives the user a new account, which must not find the old one's replies.
+  const derive = (purpose) => digest(purpose, user.authSubject, method, url, key);
   const asked = digest(JSON.stringify(body)).toString("base64url");
   return {
     id: derive("id").toString("base64url"),

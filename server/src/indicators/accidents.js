@@ -39,11 +39,11 @@ export const ACCIDENT_FIGURES = {
   unrecorded: (row, range) => !row.type && inRange(row.on, range),
 };
 
-const countedIn = (view) => (query) =>
+const countedIn = (reach) => (query) =>
   query
     .leftJoin("areas", "areas.id", "reports.areaId")
     .select([...ACCESS_COLUMNS, "reports.id", "reports.number", "areas.name as areaName"])
-    .where(rowByRow(within(view.counted)))
+    .where(rowByRow(within(reach)))
     .where("reports.status", "!=", "rejected");
 
 /** The accidents that can bear on a counting view, and its reports of an injury that have no record. */
@@ -56,7 +56,7 @@ export async function loadAccidents(db, view) {
     .select("occurredOn as on")
     .where((eb) => eb.and({ "incidents.orgId": view.orgId, type: "accident" }))
     .where((eb) => eb.between("occurredOn", addDays(view.from, -MOST_LOST_DAYS), view.to))
-    .$call(countedIn(view))
+    .$call(countedIn(view.counted))
     .execute();
   const unrecorded = await db
     .selectFrom("reports")
@@ -65,7 +65,8 @@ export async function loadAccidents(db, view) {
     .where((eb) => eb.and({ "reports.orgId": view.orgId, hurt: true }))
     .where((eb) => eb.between("submittedAt", start, end - 1))
     .where("incidents.reportId", "is", null)
-    .$call(countedIn(view))
+    // An injury that nobody has recorded as an accident is only a report, and counts where it is read.
+    .$call(countedIn(view.reach))
     .execute();
   const dated = unrecorded.map((row) => ({ ...row, on: dayOf(row.submittedAt, view.zone) }));
   return [...recorded, ...dated];

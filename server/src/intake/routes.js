@@ -4,6 +4,12 @@ import { keepNoReceipt } from "../http/receipts.js";
 import { viewerOf } from "../reports/present.js";
 import { createSubmit } from "./submit.js";
 
+/** A sending pass opens nothing, so a report that it sends again comes without what was done since. */
+const WITHOUT_HANDLING = {
+  ...{ events: [], entries: [], comments: [], actions: [], photos: [], links: [], whys: [] },
+  ...{ handler: null, incident: null, cause: null, risk: null, remainingRisk: null },
+};
+
 export default async function intakeRoutes(app) {
   const { ctx } = app;
   const submit = createSubmit(ctx);
@@ -20,6 +26,7 @@ export default async function intakeRoutes(app) {
     async (request, reply) => {
       const { created, detail } = await submit(viewerOf(ctx, request), request.body);
       if (detail.sensitive) keepNoReceipt(request);
+      if (request.identity.sendsOnly && !created) Object.assign(detail, WITHOUT_HANDLING);
       return reply.code(created ? 201 : 200).send(detail);
     },
   );

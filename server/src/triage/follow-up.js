@@ -6,6 +6,7 @@ import { reopenAsNew } from "./reopen.js";
  * The report in which the author has already taken a problem up again, if any. One that differs in
  * hiding the name is passed over: using it would show that both have the same author. So is one that
  * differs in being for management only, which a supervisor would notice by the missing follow-up.
+ * So is a hidden one that was entered on someone's behalf, with which a handler could try out names.
  */
 async function successorOf(tx, earlier) {
   const next = await tx.db
@@ -15,9 +16,10 @@ async function successorOf(tx, earlier) {
     .where("followUpOfId", "=", earlier.id)
     .execute();
   const found = next.findLast(
-    ({ authorId, confidential, managementOnly, status }) =>
+    ({ authorId, confidential, enteredById, managementOnly, status }) =>
       authorId === earlier.authorId &&
       confidential === earlier.confidential &&
+      !(confidential && enteredById) &&
       managementOnly === earlier.managementOnly &&
       status !== "rejected",
   );

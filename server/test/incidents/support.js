@@ -10,9 +10,9 @@ export async function startWithEvents(t, at = "2026-03-21T15:00:00Z") {
   });
   return {
     ...plant,
-    reportInjury: () =>
+    reportInjury: (given) =>
       plant.employee.post("/reports", {
-        ...plant.submission(),
+        ...plant.submission(given),
         templateId: injuryForm.id,
         answers: [{ questionId: injuryForm.questions[0].id, value: true }],
       }),
