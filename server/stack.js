@@ -7,7 +7,7 @@ import { readdirSync } from "node:fs";
 const STACK = [
   ["cli"],
   ["app.js", "demo"],
-  ["payroll", "privacy"],
+  ["payroll", "committee", "privacy"],
   ["context.js", "intake", "transfer", "organisation", "upkeep", "guests", "letterhead"],
   ["duty", "indicators"],
   ["sign-in", "triage", "training", "analytics"],

@@ -12,9 +12,9 @@ export const STARTERS = [
   "training_need",
   "incident",
   "idea",
+  "finding",
   "health",
   "weekly_check",
-  "finding",
   "equipment_check",
 ];
 

@@ -61,7 +61,7 @@ export const headcounts = pageOf(z.object({ month, workers: z.number() }));
 
 const amount = z.number().nullable();
 
-const figures = z.object({
+export const periodFigures = z.object({
   from: z.string(),
   to: z.string(),
   accidents: z.number(),
@@ -75,9 +75,9 @@ const figures = z.object({
   verdicts: z.object(eachIndicator(() => z.enum(["met", "missed"]).nullable())),
 });
 
-const yearOfFigures = figures.extend({
+const yearOfFigures = periodFigures.extend({
   year: z.number(),
-  months: z.array(figures.extend({ month })),
+  months: z.array(periodFigures.extend({ month })),
 });
 
 export const indicators = yearOfFigures.extend({

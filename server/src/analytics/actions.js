@@ -12,8 +12,9 @@ const actionsInView = (db, view) =>
       query.innerJoin("reports", "reports.id", "actions.reportId").where(inCategory(view)),
     );
 
-const open = (db, view) => actionsInView(db, view).where("actions.status", "=", "open");
-const doneInRange = (db, view) =>
+export const openActions = (db, view) =>
+  actionsInView(db, view).where("actions.status", "=", "open");
+export const doneActions = (db, view) =>
   actionsInView(db, view).where("doneOn", ">=", view.from).where("doneOn", "<=", view.to);
 
 const overdue = (view) => sql`"dueDate" < ${view.today}`;
@@ -22,11 +23,11 @@ const ON_TIME = sql`"doneOn" <= "firstDueDate"`;
 
 /** The actions behind each figure, as a query. */
 export const ACTION_FIGURES = {
-  overdue: (db, view) => open(db, view).where(overdue(view)),
+  overdue: (db, view) => openActions(db, view).where(overdue(view)),
   onTime: (db, view, key) =>
-    doneInRange(db, view).where(key === "false" ? sql`not (${ON_TIME})` : ON_TIME),
+    doneActions(db, view).where(key === "false" ? sql`not (${ON_TIME})` : ON_TIME),
   controlLevel: (db, view, key) =>
-    doneInRange(db, view).where("controlLevel", key ? "=" : "is not", key ?? null),
+    doneActions(db, view).where("controlLevel", key ? "=" : "is not", key ?? null),
 };
 
 /** Rows of `{ key, count, passing }`: how many there are of each key, and how many meet `condition`. */
@@ -41,7 +42,7 @@ const passing = (rows) => rows.map((row) => ({ key: row.key, count: row.passing 
 
 /** Gives the share of actions done on time, `{ count, of }`, for any range inside the view's. */
 export async function countPunctual(db, view) {
-  const days = await countBy(doneInRange(db, view), "doneOn", ON_TIME);
+  const days = await countBy(doneActions(db, view), "doneOn", ON_TIME);
   return ({ from, to }) => {
     const inRange = days.filter(({ key }) => key >= from && key <= to);
     return { count: sumOf(passing(inRange)), of: sumOf(inRange) };
@@ -50,8 +51,8 @@ export async function countPunctual(db, view) {
 
 export async function countActions(db, view) {
   const [openByArea, done] = await Promise.all([
-    countBy(open(db, view), "actions.areaId", overdue(view)),
-    countBy(doneInRange(db, view), "controlLevel", ON_TIME),
+    countBy(openActions(db, view), "actions.areaId", overdue(view)),
+    countBy(doneActions(db, view), "controlLevel", ON_TIME),
   ]);
   return {
     overdueByArea: passing(openByArea),

@@ -59,6 +59,7 @@ test("the committee cannot tell who wrote a named report", async (t) => {
     /^colleague \/exports\/reports.csv 200 .*Name hidden/s,
     /^colleague \/training\/courses\/id\d+ 200 .*"attendeeCount":1/,
     /^otherSupervisor \/analytics 200 .*"total":7/,
+    /^colleague \/pack\S+ 200 .*"reports":7/,
     /^colleague live .*"reports"/,
   ]);
 });

@@ -51,6 +51,7 @@ export const TABLE = [
   ["PATCH /org", admins, null, { country: "CO" }],
   ...letterheadRows({ members, admins }),
   ["GET /upkeep", admins],
+  ["GET /pack", managers],
   ["GET /urgent-reach", admins],
   ["GET /reminders/calendar.ics", members],
   ["GET /areas", members],

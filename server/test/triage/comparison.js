@@ -23,6 +23,7 @@ export async function addressesOf({ server, form }, given) {
     const [, figures] = /^\/analytics\/(\w+)$/.exec(path) ?? [];
     if (figures === "answers")
       return (records.templates ?? [form]).map(({ id }) => `${path}?templateId=${id}`);
+    if (path === "/pack") return `${path}?period=2027-03`;
     if (path === "/accidents") return `${path}?from=2027-01-01&to=2027-12-31`;
     if (recordQueries[figures])
       return recordQueries[figures].shape.figure.options.map(
