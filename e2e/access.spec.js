@@ -9,6 +9,7 @@ const PAST = "2020-01-15";
 /** Something for every screen to show. Gives the ids that VISITS names. */
 async function furnish(plant) {
   const { admin, employee, supervisor, workshop } = plant;
+  await admin.patch(`/users/${admin.user.id}`, { committee: true });
   const forms = [];
   for (const starter of STARTERS) {
     forms.push(await admin.post("/templates/starters", { starter, language: "es" }));

@@ -39,6 +39,7 @@ const LATE_FEATURES = [
   "indicators",
   "analytics",
   "checks",
+  "committee",
   "enrolment",
   "admin",
 ];

@@ -26,6 +26,7 @@ export const VISITS = {
     CourseEditor: "course-editor?courseId=:course",
     Course: "training/:course",
     Analytics: "analytics",
+    Committee: "committee",
     Drilldown: "analytics/records",
     CheckFigures: "analytics/checks",
     AnswerFigures: "analytics/answers",

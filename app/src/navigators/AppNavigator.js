@@ -60,7 +60,7 @@ const Screens = memo(function Screens({ tabs, pushed, wide }) {
   );
 });
 
-/** A stack over the tabs of the user's role. Mount it anew when the role changes. */
+/** A stack over the tabs of the user's role. Mount it anew when the role or committee seat changes. */
 export function AppNavigator({ user }) {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();

@@ -67,7 +67,8 @@ function SignedIn() {
   // Nothing tells the device when the server is back, so the app keeps asking while it is away.
   const me = useQuery({ ...meQuery, refetchInterval: useOnline() ? false : PROBE_EVERY_MS });
   if (restoring) return null;
-  if (me.data?.user) return <AppNavigator key={me.data.user.role} user={me.data.user} />;
+  const user = me.data?.user;
+  if (user) return <AppNavigator key={`${user.role} ${user.committee}`} user={user} />;
   if (me.data) return <CreateOrganisationScreen />;
   return (
     <Screen title={t("appName")}>

@@ -23,6 +23,7 @@ export { default as AnswerFigures } from "../screens/checks/AnswerFiguresScreen"
 export { default as CheckDetail } from "../screens/checks/CheckDetailScreen";
 export { default as CheckFigures } from "../screens/checks/CheckFiguresScreen";
 export { default as Checks } from "../screens/checks/ChecksScreen";
+export { default as Committee } from "../screens/committee/CommitteeScreen";
 export { default as Posters } from "../screens/forms/PostersScreen";
 export { default as TemplateEditor } from "../screens/forms/TemplateEditorScreen";
 export { default as Templates } from "../screens/forms/TemplatesScreen";

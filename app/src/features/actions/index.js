@@ -8,6 +8,7 @@ export { DueDateField } from "./components/DueDateField";
 export { Facts } from "./components/Facts";
 export { GiveDialog } from "./components/GiveDialog";
 export { AttendeesField, NOBODY, OwnerField } from "./components/PeopleField";
+export { PurposeField } from "./components/PurposeField";
 export { ReportContext } from "./components/ReportContext";
 export { useAction, useAddAction, useAddSpotFix, useChangeAction } from "./hooks/useAction";
 export { useActionCounts, useActions } from "./hooks/useActions";

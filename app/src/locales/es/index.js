@@ -5,6 +5,7 @@ import analytics from "./analytics.json";
 import board from "./board.json";
 import checking from "./checking.json";
 import checks from "./checks.json";
+import committee from "./committee.json";
 import common from "./common.json";
 import consent from "./consent.json";
 import duty from "./duty.json";
@@ -38,6 +39,7 @@ export default {
   board,
   checking,
   checks,
+  committee,
   common,
   consent,
   duty,

@@ -7,6 +7,12 @@ export default {
       tab: { label: "analytics:title", icon: "stats-chart", order: 3 },
     },
     {
+      name: "Committee",
+      path: "committee",
+      needs: "sitOnCommittee",
+      tab: { label: "committee:title", icon: "people", order: 2.8 },
+    },
+    {
       name: "Drilldown",
       path: "analytics/records",
       needs: "viewAnalytics",

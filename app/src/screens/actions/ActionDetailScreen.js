@@ -52,6 +52,11 @@ function factsOf(t, action, timezone) {
       value: controlLevel && t(`domain:controlLevel.${controlLevel}`),
     },
     {
+      icon: "flag-outline",
+      label: t("purpose.label"),
+      value: action.purpose && t(`domain:purpose.${action.purpose}`),
+    },
+    {
       icon: "checkmark-circle-outline",
       label: t(action.onTheSpot && !action.noFix ? "spot.title" : "detail.doneAt"),
       value: doneAt && formatInstant(doneAt),

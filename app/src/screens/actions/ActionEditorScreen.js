@@ -5,6 +5,7 @@ import {
   ControlField,
   DueDateField,
   OwnerField,
+  PurposeField,
   ReportContext,
   useAction,
   useAddAction,
@@ -31,6 +32,7 @@ function Fields({ form, areaId, others, dueHelp, afterDate, last, autoFocus }) {
       <DueDateField label={t("dueDate")} help={dueHelp} {...form.field("dueDate")} />
       {afterDate}
       <ControlField others={others} {...form.field("controlLevel")} />
+      <PurposeField {...form.field("purpose")} />
       <TextField multiline label={t("editor.description")} {...form.field("description")} />
       {last}
     </Card>
@@ -49,6 +51,7 @@ function NewAction({ report, onSaved }) {
       ownerId: { id: user.id, displayName: user.displayName },
       dueDate: addDays(todayIn(org.timezone), days),
       controlLevel: null,
+      purpose: null,
       description: "",
     },
     toInput: (values) => ({ ...values, ownerId: values.ownerId.id }),
@@ -88,6 +91,7 @@ function EditAction({ action, onSaved }) {
       ownerId: action.owner,
       dueDate: action.dueDate,
       controlLevel: action.controlLevel,
+      purpose: action.purpose,
       description: action.description ?? "",
     },
     change: useChangeAction(action.id),

@@ -36,7 +36,9 @@ const factsOf = (t, course) => [
   {
     icon: "people-outline",
     label: t("course.attended", { count: course.attendeeCount }),
-    value: course.attendees.map((person) => person.displayName).join(", "),
+    value:
+      course.attendees.map((person) => person.displayName).join(", ") ||
+      (course.attendeeCount > 0 && t("committee:namesWithheld")),
   },
   {
     icon: "chatbox-outline",

@@ -21,6 +21,7 @@ function UserChips({ user }) {
   return (
     <>
       <Chip tone={ROLE_TONES[user.role]} label={t(`domain:role.${user.role}`)} />
+      {user.committee && <Chip tone="teal" label={t("committee:title")} />}
       {user.invited && <Chip tone="amber" label={t("users.invited")} />}
       {!user.active && <Chip tone="red" label={t("users.deactivated")} />}
     </>

@@ -1,7 +1,15 @@
 import { userChange } from "@osr/domain/accounts";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Dialog, FormSheet, Inline, TextField, toast } from "../../../components";
+import {
+  Button,
+  Dialog,
+  FormSheet,
+  Inline,
+  SwitchRow,
+  TextField,
+  toast,
+} from "../../../components";
 import { useForm } from "../../../hooks/useForm";
 import { useMe } from "../../../hooks/useMe";
 import { HandoverButton, HeirField, useHandover } from "../../duty";
@@ -12,13 +20,21 @@ import { PlacementFields, WorkerIdField } from "./PlacementFields";
 /** `onDirty` is told whether there are unsaved changes, since beside a table nothing covers the list. */
 export function UserSheet({ user, inPane, onDirty, onClose }) {
   const { t } = useTranslation("admin");
-  const { displayName, role, areaIds, siteIds = [], shiftId = null } = user;
+  const { displayName, role, areaIds, siteIds = [], shiftId = null, committee } = user;
   const change = useChangeUser();
   const [slip, setSlip] = useState(null);
   const save = (changes) => change.mutateAsync({ id: user.id, ...changes });
   const form = useForm({
     schema: userChange,
-    record: { displayName, workerId: user.workerId ?? "", role, areaIds, siteIds, shiftId },
+    record: {
+      displayName,
+      workerId: user.workerId ?? "",
+      role,
+      areaIds,
+      siteIds,
+      shiftId,
+      committee,
+    },
     // An id can be added or corrected. Emptying it would shut its owner out, so that is refused.
     toInput: (values) => ({
       ...values,
@@ -33,6 +49,13 @@ export function UserSheet({ user, inPane, onDirty, onClose }) {
       <TextField label={t("users.name")} {...form.field("displayName")} />
       <WorkerIdField {...form.field("workerId")} />
       <PlacementFields form={form} />
+      <SwitchRow
+        flush
+        label={t("committee:seat.label")}
+        hint={t("committee:seat.hint")}
+        value={form.values.committee}
+        onChange={(value) => form.set("committee", value)}
+      />
       <AccessButtons user={user} form={form} save={save} onDone={onClose} onSlip={setSlip} />
     </FormSheet>
   );

@@ -21,18 +21,37 @@ import { useForm } from "../../../hooks/useForm";
 import { useMe } from "../../../hooks/useMe";
 import { useWide } from "../../../hooks/useWide";
 import { namedOption, useAreas, useSiteOptions } from "../../areas";
+import { useNamedRanges } from "../hooks/useNamedRanges";
 
 const CUSTOM = "custom";
 const PRESETS = ["30", String(DEFAULT_RANGE_DAYS), "365"];
-// A fifth chip would not fit a phone's row; there it is a custom range.
 const FIVE_YEARS = "1826";
+
+const rangeOptions = (t, names) => names.map((value) => ({ value, label: t(`range.${value}`) }));
+
+/** A phone's row fits four chips. There the other ranges are under Custom, and show once chosen. */
+function RangeChips({ filter, onChange, onCustom }) {
+  const { t } = useTranslation("analytics");
+  const wide = useWide();
+  const { ranges, chosen } = useNamedRanges(filter);
+  const value = filter.days ?? chosen ?? CUSTOM;
+  const more = [FIVE_YEARS, ...Object.keys(ranges)].filter((name) => wide || name === value);
+  const choose = (name) => onChange(ranges[name] ?? { days: name, from: undefined, to: undefined });
+  return (
+    <ChoiceChips
+      label={t("filter.range")}
+      options={rangeOptions(t, [...PRESETS, ...more, CUSTOM])}
+      value={value}
+      onChange={(name) => (name === CUSTOM ? onCustom() : choose(name))}
+    />
+  );
+}
 
 /** `children` take the place of the category filter. */
 export function Filters({ filter, onChange, onCustom, children }) {
   const { t } = useTranslation("analytics");
   const { user } = useMe();
   const { data: areas = [] } = useAreas();
-  const presets = useWide() || filter.days === FIVE_YEARS ? [...PRESETS, FIVE_YEARS] : PRESETS;
   const handled = readingReach(user).areaIds;
   const sites = useSiteOptions(readingReach(user));
   const { siteId } = filter;
@@ -54,14 +73,7 @@ export function Filters({ filter, onChange, onCustom, children }) {
   return (
     <Inline wrap gap={0} style={{ justifyContent: "space-between", marginVertical: -6 }}>
       <View style={{ flexShrink: 1 }}>
-        <ChoiceChips
-          label={t("filter.range")}
-          options={[...presets, CUSTOM].map((value) => ({ value, label: t(`range.${value}`) }))}
-          value={filter.days ?? CUSTOM}
-          onChange={(days) =>
-            days === CUSTOM ? onCustom() : onChange({ days, from: undefined, to: undefined })
-          }
-        />
+        <RangeChips {...{ filter, onChange, onCustom }} />
       </View>
       <Inline wrap gap={0} style={{ columnGap: 6, flexShrink: 1 }}>
         {(sites.length > 0 || siteId) && (
@@ -115,16 +127,24 @@ export function FilterPill({ title, options, value, onChange }) {
 
 export function RangeSheet({ range, onChange, onClose }) {
   const { t } = useTranslation("analytics");
+  const { ranges, chosen } = useNamedRanges(range);
+  function show(days) {
+    onChange({ ...days, days: undefined });
+    onClose();
+  }
   const form = useForm({
     schema: dayRange,
     initial: { from: range?.from ?? "", to: range?.to ?? "" },
-    onSubmit(chosen) {
-      onChange({ ...chosen, days: undefined });
-      onClose();
-    },
+    onSubmit: show,
   });
   return (
     <FormSheet title={t("filter.dates")} submitLabel={t("filter.apply")} {...{ form, onClose }}>
+      <ChoiceChips
+        label={t("filter.calendar")}
+        options={rangeOptions(t, Object.keys(ranges))}
+        value={chosen}
+        onChange={(name) => show(ranges[name])}
+      />
       <DateField label={t("filter.from")} {...form.field("from")} />
       <DateField label={t("filter.to")} {...form.field("to")} />
     </FormSheet>

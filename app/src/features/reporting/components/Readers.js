@@ -23,13 +23,14 @@ function namingOf(user, { confidential, onBehalfOf }) {
 /** Who is sending, who gets the report, and whether they see the name. `place` is from usePlace. */
 export function Readers({ place, draft }) {
   const { t } = useTranslation("reporting");
-  const { user } = useMe();
+  const { user, org } = useMe();
   const { content } = draft;
   const { confidential, template, onBehalfOf } = content;
   const sentences = [
     t(`readers.${recipientsOf(content, place.area)}`, { area: place.area?.name }),
     place.homeAreaLeftOut && t("readers.areaLeftOut"),
     t(namingOf(user, content)),
+    org.hasCommittee && !isForManagement(content) && t("readers.committee"),
     confidential && !onBehalfOf && !user.emailConfirmed && t("account:resets.warning"),
   ];
   return (

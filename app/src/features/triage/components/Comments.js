@@ -18,6 +18,8 @@ import { useComposer } from "../hooks/useComposer";
 
 export function Comments({ report, latestRef }) {
   const { t } = useTranslation("triage");
+  const takesPart = report.mine || report.handled;
+  if (!takesPart && report.comments.length === 0) return null;
   return (
     <Section title={t("comments.title")}>
       {report.comments.length > 0 && (
@@ -31,7 +33,7 @@ export function Comments({ report, latestRef }) {
           ))}
         </Stack>
       )}
-      <Composer report={report} />
+      {takesPart && <Composer report={report} />}
     </Section>
   );
 }

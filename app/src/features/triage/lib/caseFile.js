@@ -49,6 +49,7 @@ function actionRow(t, report, action) {
       overdue ? t("actions:overdue") : t(`domain:actionStatus.${status}`),
       doneAt && moment(doneAt),
       controlLevel && t(`domain:controlLevel.${controlLevel}`),
+      action.purpose && t(`domain:purpose.${action.purpose}`),
     ),
     joined(
       owner.displayName,

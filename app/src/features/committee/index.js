@@ -1,0 +1,2 @@
+export { PackButton, PackRows } from "./components/PackChoices";
+export { usePrintPack } from "./hooks/usePrintPack";
