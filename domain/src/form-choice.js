@@ -29,3 +29,7 @@ export function mainFormOf(templates, language) {
   const readyMade = ofKind.findLast(({ starter }) => starter === "unsafe_condition");
   return readyMade ?? (general.length === 1 ? general[0] : undefined);
 }
+
+/** The forms that staff can be sent to, by a reminder or a poster. Findings are management's. */
+export const formsForStaff = (templates) =>
+  templates.filter(({ starter }) => starter !== "finding");

@@ -1,3 +1,4 @@
+import { formsForStaff } from "@osr/domain/form-choice";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -24,7 +25,7 @@ export default function PostersScreen({ navigation }) {
   const { org } = useMe();
   const query = useAreas();
   const areas = query.data?.filter(({ active }) => active) ?? [];
-  const templates = useTemplates().data ?? [];
+  const templates = formsForStaff(useTemplates().data ?? []);
   const forms = templates.map(({ id, title }) => ({ value: id, label: title }));
   const [templateId, setTemplateId] = useState(null);
   const { keys, keysFor } = usePosterKeys();

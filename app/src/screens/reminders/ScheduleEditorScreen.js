@@ -1,3 +1,4 @@
+import { formsForStaff } from "@osr/domain/form-choice";
 import { newSchedule, RULES } from "@osr/domain/reminders";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -53,7 +54,7 @@ export default function ScheduleEditorScreen({ route, navigation }) {
     return (
       <Editor
         schedule={lastFound}
-        templates={templates.data}
+        templates={formsForStaff(templates.data)}
         areas={areas.data}
         navigation={navigation}
       />
