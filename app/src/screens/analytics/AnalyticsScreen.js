@@ -11,6 +11,7 @@ import {
   useOverview,
 } from "../../features/analytics";
 import { ChecksButton, FormFigureLinks } from "../../features/checks";
+import { PackRows, usePrintPack } from "../../features/committee";
 import { IndicatorsLink } from "../../features/indicators";
 
 const GRID_WIDTH = 1240;
@@ -23,6 +24,11 @@ export default function AnalyticsScreen({ navigation }) {
   const { data: overview, isPlaceholderData: outdated } = query;
   const { siteId, areaId, category } = filter;
   const view = overview && { from: overview.from, to: overview.to, siteId, areaId, category };
+  const printing = usePrintPack(siteId);
+  const packs = {
+    busy: printing.isPending,
+    rows: (close) => <PackRows printing={printing} onChosen={close} />,
+  };
   const chooseDates = () => setChoosingDates(true);
   // While another filter loads, the old figures stay in sight but no longer match what would open.
   const open = (drill) => !outdated && navigation.navigate("Drilldown", { ...view, ...drill });
@@ -31,7 +37,8 @@ export default function AnalyticsScreen({ navigation }) {
       title={t("title")}
       left={<ChecksButton filter={filter} />}
       right={
-        overview && !outdated && <ExportMenu query={query} filter={{ siteId, areaId, category }} />
+        overview &&
+        !outdated && <ExportMenu more={packs} query={query} filter={{ siteId, areaId, category }} />
       }
       onRefresh={query.refetch}
       maxWidth={GRID_WIDTH}
