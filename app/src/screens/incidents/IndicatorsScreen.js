@@ -23,11 +23,13 @@ import {
   YearFigures,
 } from "../../features/indicators";
 import { useMe } from "../../hooks/useMe";
+import { useTextScale } from "../../hooks/useWide";
 
 const YEARS_OFFERED = 10;
 
 function Filters({ onChange }) {
   const { t } = useTranslation("indicators");
+  const scale = useTextScale();
   const reach = readingReach(useMe().user);
   const { filter, thisYear, sites } = useYearAndSite();
   const years = Array.from({ length: YEARS_OFFERED }, (_, back) => String(thisYear - back));
@@ -35,8 +37,8 @@ function Filters({ onChange }) {
     ({ id, areaIds }) => !asksBeyond(reach, { siteId: id, siteAreaIds: areaIds }),
   );
   return (
-    <Inline align="flex-start">
-      <Stack grow>
+    <Inline wrap align="flex-start">
+      <Stack style={{ flexGrow: 1, flexBasis: 100 * scale }}>
         <SelectField
           label={t("year")}
           searchable={false}
@@ -46,7 +48,7 @@ function Filters({ onChange }) {
         />
       </Stack>
       {own.length > 0 && (
-        <Stack style={{ flex: 2 }}>
+        <Stack style={{ flexGrow: 2, flexShrink: 1, flexBasis: 200 * scale }}>
           <SelectField
             label={t("site")}
             options={[

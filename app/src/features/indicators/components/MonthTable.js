@@ -4,6 +4,7 @@ import { makeStyles, TOUCH_TARGET } from "../../../assets/theme";
 import { Chip, Inline, RowGroup, Text, Touchable } from "../../../components";
 import { formatDay } from "../../../helpers/dates";
 import { formatNumber } from "../../../helpers/numbers";
+import { useCramped } from "../../../hooks/useWide";
 import { indicatorText } from "../lib/words";
 
 /** What a rate was worked out from. */
@@ -45,10 +46,12 @@ function Cell({ name, period, when, onOpen }) {
 export function MonthTable({ name, figures, onOpen }) {
   const { t } = useTranslation("indicators");
   const styles = useStyles();
+  // In large text the month takes a line of its own, above its two figures.
+  const month = { width: useCramped() ? "100%" : 56 };
   const years = [figures, figures.previous];
   const line = (label, cells) => (
-    <Inline key={label} gap={4} style={styles.line}>
-      <Text variant="label" color="muted" style={styles.month}>
+    <Inline key={label} wrap gap={4} style={styles.line}>
+      <Text variant="label" color="muted" style={month}>
         {label}
       </Text>
       {cells}
@@ -86,6 +89,5 @@ export function MonthTable({ name, figures, onOpen }) {
 
 const useStyles = makeStyles(() => ({
   line: { paddingHorizontal: 14 },
-  month: { flex: 1 },
-  cell: { flex: 3, minHeight: TOUCH_TARGET, justifyContent: "center", paddingVertical: 4 },
+  cell: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: "center", paddingVertical: 4 },
 }));
