@@ -11,8 +11,8 @@ import { fetchHeldReports, fetchMyData, publishNotice, withdrawConsent } from ".
 export const usePublishNotice = () => useWrite(publishNotice, { changes: ["privacyNotice"] });
 
 /**
- * The person's sensitive reports: `onServer` for those that the server has, and `local` drafts, unsent reports and
- * unsent photos. `withdrawal` erases both.
+ * The person's sensitive reports. `onServer` is the query for those that the server has, and
+ * `local` lists drafts, unsent reports and unsent photos. `withdrawal` erases both.
  */
 export function useConsents() {
   const onServer = useQuery({ queryKey: ["consents"], queryFn: fetchHeldReports });
