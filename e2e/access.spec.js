@@ -1,6 +1,7 @@
 import { STARTERS } from "@osr/domain/forms";
 import { addChecklist } from "../server/test/checklists/support.js";
 import { doubleTextSize, expectLegible, SMALL_PHONE } from "./support/legible.js";
+import { queuePlantReport, shown } from "./support/reporting.js";
 import { expect, expectAccessible, test } from "./support/test.js";
 import { VISITS } from "./support/visits.js";
 
@@ -74,11 +75,13 @@ async function visitScreens(role, { page, server, plant, signIn }, check) {
   }
   const ids = await furnish(plant);
   await signIn(plant[role]);
+  if (VISITS[role].QueuedReport) ids.queued = await queuePlantReport(page, plant);
   for (const [name, pattern] of Object.entries(VISITS[role])) {
     const path = pattern.replace(/:(\w+)/g, (_, record) => ids[record]);
     await page.goto(path);
     await checkLoaded(name);
     expect(page.url()).toContain(path.split("?")[0]);
+    if (name === "QueuedReport") await expect(shown(page, "Oil on the floor")).toBeVisible();
   }
 }
 

@@ -76,3 +76,17 @@ export async function addPhoto(page, source = "Camera") {
   await choosePhotos(page, source, await cameraPhoto());
   await expect(button(page, /^(Photo 1 of|Foto 1 de) 1/)).toBeVisible();
 }
+
+/**
+ * Submits createPlant's form, in either language, while the server cannot be reached for reports.
+ * Returns the clientId of the report, which stays in the queue for the rest of the test.
+ */
+export async function queuePlantReport(page, plant) {
+  await page.route(/\/reports$/, (route) => route.abort());
+  await page.goto(formPath(plant));
+  await page.getByRole("textbox", { name: "What did you see?" }).fill("Oil on the floor");
+  await radio(page, /^4 /).click();
+  await button(page, /^(Submit|Enviar)$/).click();
+  await expect(page).toHaveURL(/\/queued\//);
+  return new URL(page.url()).pathname.split("/").at(-1);
+}

@@ -7,7 +7,7 @@ export const VISITS = {
     Home: "home",
     MyReports: "my-reports",
     FillForm: "report?templateId=:template",
-    QueuedReport: "queued/:report",
+    QueuedReport: "queued/:queued",
     Notifications: "notifications",
     Actions: "actions",
     Board: "board",
