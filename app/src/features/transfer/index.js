@@ -1,6 +1,6 @@
 export { readColumns, upload } from "./api/transfer";
 export { ColumnMatcher } from "./components/ColumnMatcher";
-export { EncodingQuestion } from "./components/EncodingQuestion";
+export { FileProblems } from "./components/FileProblems";
 export { FileIntro } from "./components/FileIntro";
 export { ImportOutcome } from "./components/ImportOutcome";
 export { ImportProgress } from "./components/ImportProgress";
@@ -11,4 +11,5 @@ export { SkippedRows } from "./components/SkippedRows";
 export { useExport } from "./hooks/useExport";
 export { useImport } from "./hooks/useImport";
 export { isAnswered } from "./lib/answers";
+export { columnOptions } from "./lib/columnOptions";
 export { pickFile } from "./lib/pickFile";

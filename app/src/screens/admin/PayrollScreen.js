@@ -1,10 +1,9 @@
 import { PAYROLL_FIELDS } from "@osr/domain/enrolment";
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { errorText } from "../../api/errors";
 import { Banner, Button, Row, RowGroup, Screen, Section } from "../../components";
 import { PayrollColumns, PayrollOutcome, usePayroll } from "../../features/enrolment";
-import { EncodingQuestion } from "../../features/transfer";
+import { FileProblems } from "../../features/transfer";
 
 const SHOWN_BY_THEIR_FIELD = [...PAYROLL_FIELDS, "encoding"];
 const INTRO = { file: "document-text", slips: "qr-code", again: "repeat" };
@@ -70,13 +69,7 @@ export default function PayrollScreen({ navigation }) {
           ))
         )}
       </RowGroup>
-      {failure ? <Banner tone="red" icon="alert-circle" message={errorText(failure)} /> : null}
-      {problems.encoding && (
-        <EncodingQuestion
-          value={flow.choices.encoding}
-          onChange={(encoding) => flow.reread({ encoding })}
-        />
-      )}
+      <FileProblems {...{ flow, failure, problems }} />
       {step === "columns" && (
         <Section title={t("transfer:matchColumns")}>
           <PayrollColumns {...{ flow, problems }} />

@@ -1,11 +1,10 @@
 import { IMPORT_FIELDS, ORDER_FIELDS } from "@osr/domain/transfer";
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { errorText } from "../../api/errors";
 import { Banner, Button, Row, RowGroup, Screen, Section } from "../../components";
 import {
   ColumnMatcher,
-  EncodingQuestion,
+  FileProblems,
   FileIntro,
   ImportOutcome,
   ImportProgress,
@@ -83,13 +82,7 @@ export default function ImportScreen({ navigation }) {
           <Row icon="document-text" tone="green" label={file.name} hint={flow.table?.sheet} />
         </RowGroup>
       )}
-      {failure ? <Banner tone="red" icon="alert-circle" message={errorText(failure)} /> : null}
-      {problems.encoding && (
-        <EncodingQuestion
-          value={flow.choices.encoding}
-          onChange={(encoding) => flow.reread({ encoding })}
-        />
-      )}
+      <FileProblems {...{ flow, failure, problems }} />
       {storing && <ImportProgress progress={flow.progress} />}
       {!file && <FileIntro />}
       {!file && <PastImports />}

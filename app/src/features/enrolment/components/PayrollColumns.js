@@ -2,16 +2,13 @@ import { PAYROLL_FIELDS } from "@osr/domain/enrolment";
 import { useTranslation } from "react-i18next";
 import { Card, SelectField } from "../../../components";
 import { useSites } from "../../areas";
+import { columnOptions } from "../../transfer";
 
 export function PayrollColumns({ flow, problems }) {
   const { t } = useTranslation("enrolment");
   const { table, choices } = flow;
   const hasSites = useSites().data?.length > 0;
-  const columns = table.columns.map(({ name, samples }) => ({
-    value: name,
-    label: name,
-    hint: samples.join(" · "),
-  }));
+  const columns = columnOptions(table);
   const samplesOf = (field) => columns.find(({ value }) => value === choices[field])?.hint;
   return (
     <Card style={{ gap: 14 }}>

@@ -2,6 +2,7 @@ import { IMPORT_LIMITS, OPEN_WORK_FIELDS, REPORT_FIELDS } from "@osr/domain/tran
 import { useTranslation } from "react-i18next";
 import { Banner, Card, SelectField, SwitchRow } from "../../../components";
 import { useSites } from "../../areas";
+import { columnOptions } from "../lib/columnOptions";
 
 const FIELD_GAP = { gap: 14 };
 
@@ -9,11 +10,7 @@ export function ColumnMatcher({ flow, problems }) {
   const { t } = useTranslation("transfer");
   const { table, choices } = flow;
   const hasSites = useSites().data?.length > 0;
-  const columns = table.columns.map(({ name, samples }) => ({
-    value: name,
-    label: name,
-    hint: samples.join(" · "),
-  }));
+  const columns = columnOptions(table);
   const none = { value: "", label: t("noColumn") };
   const selectFor = (field) => (
     <SelectField
