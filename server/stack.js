@@ -9,7 +9,7 @@ const STACK = [
   ["app.js", "demo"],
   ["payroll", "committee", "privacy"],
   ["context.js", "intake", "transfer", "organisation", "upkeep", "guests", "letterhead"],
-  ["duty", "indicators"],
+  ["duty", "hazards", "indicators"],
   ["sign-in", "triage", "training", "analytics"],
   ["photos", "digest", "integrity"],
   ["actions", "checklists"],

@@ -40,6 +40,7 @@ const LATE_FEATURES = [
   "analytics",
   "checks",
   "committee",
+  "hazards",
   "enrolment",
   "admin",
 ];

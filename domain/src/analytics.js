@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { action } from "./actions.js";
-import { addProblem, day, id, instant, pageOf, pageQuery, text } from "./fields.js";
+import { addProblem, day, id, instant, pageOf, pageQuery, text, rangeDays } from "./fields.js";
 import { CATEGORIES } from "./model.js";
 import { reportFilter, reportSummary } from "./reports.js";
 
@@ -14,13 +14,7 @@ export const overviewQuery = reportFilter
   .extend({
     from: day.optional(),
     to: day.optional().describe("By default today"),
-    days: z.coerce
-      .number()
-      .int()
-      .min(1)
-      .max(3660)
-      .default(DEFAULT_RANGE_DAYS)
-      .describe("The length of the range when `from` is not given"),
+    days: rangeDays.default(DEFAULT_RANGE_DAYS),
   });
 
 export const dayRange = z.object({ from: day, to: day }).superRefine(({ from, to }, context) => {

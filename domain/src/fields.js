@@ -40,6 +40,12 @@ export const text = (min, max) =>
 
 export const id = z.guid().toLowerCase();
 export const day = z.iso.date().refine((value) => value >= "1970-01-01" && value < "2100");
+export const rangeDays = z.coerce
+  .number()
+  .int()
+  .min(1)
+  .max(3660)
+  .describe("The length of the range when `from` is not given");
 export const instant = z.iso.datetime({ offset: true });
 // What RFC 5322 allows without quotes, at a domain in any script. Zod's own rule refuses `r&d@`.
 const ADDRESS_WORD = "[a-z0-9!#$%&'*+/=?^_`{|}~-]+";

@@ -74,7 +74,12 @@ const FORMATS = {
     inWords: (value, wording, question) => (question?.unit ? `${value} ${question.unit}` : value),
     inCell: Number,
   }),
-  date: kind({ takesFormat: true, fits: (value) => day.safeParse(value).success, clean: tidied }),
+  date: kind({
+    takesFormat: true,
+    fits: (value) => day.safeParse(value).success,
+    clean: tidied,
+    inCell: (date) => ({ date }),
+  }),
 };
 
 export const TEXT_FORMATS = Object.keys(FORMATS);

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { day, flag, id, instant, person, text } from "./fields.js";
+import { day, flag, id, instant, person, rangeDays, text } from "./fields.js";
 import { CATEGORIES, SEVERITIES } from "./model.js";
 import { reportFilter } from "./reports.js";
 
@@ -184,11 +184,18 @@ export const pastImport = z.object({
   finished: z.boolean(),
 });
 
+/** The formats of every export, with their media types. */
+export const EXPORT_TYPES = {
+  csv: "text/csv",
+  xlsx: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+};
+
 export const exportQuery = reportFilter
   .pick({ areaId: true, siteId: true, category: true })
   .extend({
     from: day.optional(),
     to: day.optional(),
+    days: rangeDays.optional(),
     separator: z
       .enum(SEPARATORS)
       .default(",")

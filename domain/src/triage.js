@@ -91,7 +91,10 @@ export const comment = z.object({
   at: instant,
 });
 
-const risk = riskFactors.extend({ score: z.number().nullable(), level: z.enum(RISK_LEVELS) });
+export const risk = riskFactors.extend({
+  score: z.number().nullable(),
+  level: z.enum(RISK_LEVELS),
+});
 
 const filing = z.object({
   areaId: id.nullable(),

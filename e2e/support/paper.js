@@ -10,6 +10,8 @@ export async function scan(element) {
 
 /** Presses a print button, and opens what it sent to the printer as a page. */
 export async function printed(page, name) {
+  // The new page takes a moment to come, and an earlier one must not be taken for it.
+  await page.evaluate(() => document.getElementById("print-frame")?.remove());
   await page.getByRole("button", { name }).click();
   const paper = await page.context().newPage();
   await paper.setContent(await page.locator("iframe").getAttribute("srcdoc"));

@@ -28,6 +28,7 @@ export const VISITS = {
     Analytics: "analytics",
     Committee: "committee",
     Drilldown: "analytics/records",
+    Hazards: "analytics/hazards",
     CheckFigures: "analytics/checks",
     AnswerFigures: "analytics/answers",
     Checks: "checks",

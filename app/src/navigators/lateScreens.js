@@ -16,6 +16,7 @@ export { default as Slips } from "../screens/admin/SlipsScreen";
 export { default as Users } from "../screens/admin/UsersScreen";
 export { default as Analytics } from "../screens/analytics/AnalyticsScreen";
 export { default as Drilldown } from "../screens/analytics/DrilldownScreen";
+export { default as Hazards } from "../screens/analytics/HazardsScreen";
 export { default as BoardEditor } from "../screens/board/BoardEditorScreen";
 export { default as BoardEntry } from "../screens/board/BoardEntryScreen";
 export { default as Board } from "../screens/board/BoardScreen";

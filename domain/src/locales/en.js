@@ -129,6 +129,12 @@ export default {
     III: "Improve it where possible",
     IV: "Keep the controls and check now and then",
   },
+  acceptability: {
+    I: "Not acceptable",
+    II: "Not acceptable, or acceptable with a specific control",
+    III: "Can be improved",
+    IV: "Acceptable",
+  },
   urgency: {
     before_task: "Before I do the task",
     this_month: "This month",

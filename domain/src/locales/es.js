@@ -129,6 +129,12 @@ export default {
     III: "Mejórelo en lo posible",
     IV: "Mantenga los controles y revíselos cada tanto",
   },
+  acceptability: {
+    I: "No aceptable",
+    II: "No aceptable, o aceptable con control específico",
+    III: "Mejorable",
+    IV: "Aceptable",
+  },
   urgency: {
     before_task: "Antes de hacer la tarea",
     this_month: "Este mes",

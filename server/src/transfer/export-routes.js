@@ -1,17 +1,18 @@
 import { Readable } from "node:stream";
 import { asksBeyond, readingReach } from "@osr/domain/access";
 import { checkFilter } from "@osr/domain/checks";
-import { exportQuery } from "@osr/domain/transfer";
+import { EXPORT_TYPES, exportQuery } from "@osr/domain/transfer";
 import { createDownloadLine } from "../http/turns.js";
 import { notFound } from "../refusal.js";
 import { viewerOf } from "../reports/present.js";
 import { languageOf } from "../texts.js";
-import { csvChunks } from "./export/stream.js";
+import { exportChunks } from "./export/stream.js";
 
 const SUMMARIES = {
-  reports: "The register as CSV: a row a report, with its answers",
-  actions: "The corrective actions of those reports, and every open one, as CSV",
-  checks: "The checks as CSV: a row a check, with its answers",
+  reports: "The register: a row a report, with its answers",
+  actions: "The corrective actions of those reports, and every open one",
+  checks: "The checks: a row a check, with its answers",
+  hazards: "The hazard matrix: assessed reports, worst first, in GTC 45's columns",
 };
 
 const QUERIES = { checks: exportQuery.extend(checkFilter.shape) };
@@ -20,25 +21,31 @@ export default async function exportRoutes(app) {
   const { ctx } = app;
   app.addHook("onRequest", createDownloadLine());
 
-  for (const [kind, summary] of Object.entries(SUMMARIES)) {
+  function addExport(kind, format) {
+    const type = EXPORT_TYPES[format];
+    const querystring = QUERIES[kind] ?? exportQuery;
     app.get(
-      `/exports/${kind}.csv`,
+      `/exports/${kind}.${format}`,
       {
         config: { access: "viewAnalytics" },
         exposeHeadRoute: false,
-        schema: { summary, querystring: QUERIES[kind] ?? exportQuery, produces: ["text/csv"] },
+        schema: { summary: SUMMARIES[kind], querystring, produces: [type] },
       },
       (request, reply) => {
         const { user, org, query } = request;
         if (asksBeyond(readingReach(user), query)) throw notFound();
         const { today } = viewerOf(ctx, request);
         const language = languageOf(request.headers["accept-language"]);
-        const chunks = csvChunks(ctx, kind, { user, org, today, language, query });
+        const asker = { user, org, today, language, query };
         return reply
-          .type("text/csv; charset=utf-8")
-          .header("content-disposition", `attachment; filename="${kind}-${today}.csv"`)
-          .send(Readable.from(chunks, { highWaterMark: 2 }));
+          .type(type.startsWith("text/") ? `${type}; charset=utf-8` : type)
+          .header("content-disposition", `attachment; filename="${kind}-${today}.${format}"`)
+          .send(Readable.from(exportChunks(ctx, { kind, format, asker }), { highWaterMark: 2 }));
       },
     );
+  }
+
+  for (const kind of Object.keys(SUMMARIES)) {
+    for (const format of Object.keys(EXPORT_TYPES)) addExport(kind, format);
   }
 }

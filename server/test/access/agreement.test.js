@@ -213,6 +213,9 @@ async function checkFigures(client, user, stored) {
     });
     assert.deepEqual(sorted(lines, 0), sorted(expected, "number"), `export of ${kind}`);
   }
+  const unassessed = await everyItem(client, "/analytics/hazards", "assessed=false");
+  const hazards = reports.filter(({ category }) => category === "unsafe_condition");
+  assert.deepEqual(sorted(unassessed), sorted(hazards), "hazards to assess");
 }
 
 test("every list, count, search, signal, notification, figure and export follows the one rule", async (t) => {

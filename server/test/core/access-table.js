@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { checkRows } from "../checklists/access-rows.js";
 import { incidentRows } from "../incidents/access-rows.js";
 import { letterheadRows } from "../letterhead/access-rows.js";
+import { exportRows } from "../transfer/access-rows.js";
 
 /*
  * Every route, and the status that each person must get. The records are Warehouse's: `author` wrote
@@ -255,8 +256,7 @@ export const TABLE = [
   ["GET /analytics/reports", triagers, null, { figure: "total" }],
   ["GET /analytics/actions", triagers, null, { figure: "overdue" }],
   ["GET /analytics/reminders", triagers, null, { figure: "answered" }],
-  ["GET /exports/reports.csv", triagers],
-  ["GET /exports/actions.csv", triagers],
+  ...exportRows({ triagers }),
   ["POST /imports/columns", admins, null, CSV],
   ["POST /imports/reports?date=Date&dryRun=true", admins, null, CSV],
   ["POST /imports/review?date=Date", admins, null, CSV],

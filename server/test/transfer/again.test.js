@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { cross } from "d3-array";
 import fc from "fast-check";
 import { exported, imported, sharedServer } from "./register.js";
 import { workbook } from "./workbook.js";
@@ -107,8 +108,8 @@ test("the exported register is recognised where it came from, and is new elsewhe
   await plant.report(plant.employee, { text: "=Oil" });
   await imported(plant.admin, fileOf(`,2025-03-03,Yard,${"Long text ".repeat(30)},`), QUERY);
   const { admin: stranger } = await newPlant();
-  for (const language of ["en", "es"]) {
-    const file = await plant.admin.get("/exports/reports.csv", undefined, {
+  for (const [language, format] of cross(["en", "es"], ["csv", "xlsx"])) {
+    const file = await plant.admin.get(`/exports/reports.${format}`, undefined, {
       "accept-language": language,
     });
     const { suggested } = await plant.admin.post("/imports/columns", file);

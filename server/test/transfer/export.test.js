@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { parse } from "csv-parse/sync";
 import fc from "fast-check";
-import { lineWriter } from "../../src/transfer/export/cells.js";
+import { lineWriter } from "../../src/transfer/export/csv.js";
 import { createPlant } from "../support/plant.js";
 import { startServer } from "../support/server.js";
 import { exported, upload } from "./register.js";

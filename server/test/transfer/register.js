@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after } from "node:test";
 import { parse } from "csv-parse/sync";
+import { strFromU8, unzipSync } from "fflate";
 import { createPlant } from "../support/plant.js";
 import { startServer } from "../support/server.js";
 
@@ -12,6 +13,8 @@ export const exported = async (client, path = "reports.csv", headers = {}, delim
     columns: true,
     delimiter,
   });
+
+export const sheetXml = (workbook) => strFromU8(unzipSync(workbook)["xl/worksheets/sheet1.xml"]);
 
 export const upload = (client, file, query) =>
   client.send("POST", `/imports/reports?${new URLSearchParams(query)}`, Buffer.from(file));

@@ -5,6 +5,7 @@ import { signalMembers } from "../../src/live/signals.js";
 import { startMailServer } from "../mail/smtp.js";
 import { listen } from "../notifications/listen.js";
 import { startPlant } from "./support.js";
+import { sheetXml } from "../transfer/register.js";
 
 /*
  * Searching replies for a secret cannot find a leak by omission, by a count or by a signal. So a
@@ -36,6 +37,10 @@ export async function addressesOf({ server, form }, given) {
   });
 }
 
+// A workbook is packed, and says when it was written.
+const textOfFile = (address, bytes) =>
+  address.endsWith(".xlsx") ? sheetXml(bytes) : bytes.toString("latin1");
+
 /** What each reader gets, a line an address. */
 export async function readEverything(plant, addresses, readers) {
   const lines = [];
@@ -43,7 +48,7 @@ export async function readEverything(plant, addresses, readers) {
     for (const address of addresses) {
       const { status, body } = await plant[reader].send("GET", address);
       const text = Buffer.isBuffer(body)
-        ? body.toString("latin1")
+        ? textOfFile(address, body)
         : JSON.stringify(body, (key, value) => (key === "nextCursor" ? Boolean(value) : value));
       lines.push(`${reader} ${address} ${status} ${text}`);
     }

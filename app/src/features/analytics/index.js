@@ -1,5 +1,5 @@
 export { ExportMenu } from "./components/ExportMenu";
-export { FilterPill, Filters, RangeSheet } from "./components/Filters";
+export { FilterPill, Filters, FIVE_YEARS, RangeSheet } from "./components/Filters";
 export { Overview } from "./components/Overview";
 export { RowsChart } from "./components/RowsChart";
 export { useFilter, useFilterNames } from "./hooks/useFilter";

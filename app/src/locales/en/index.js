@@ -16,6 +16,7 @@ import guests from "./guests.json";
 import letterhead from "./letterhead.json";
 import incidents from "./incidents.json";
 import indicators from "./indicators.json";
+import hazards from "./hazards.json";
 import notifications from "./notifications.json";
 import photos from "./photos.json";
 import posterKeys from "./posterKeys.json";
@@ -50,6 +51,7 @@ export default {
   letterhead,
   incidents,
   indicators,
+  hazards,
   notifications,
   photos,
   posterKeys,

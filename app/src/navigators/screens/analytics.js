@@ -13,6 +13,12 @@ export default {
       tab: { label: "committee:title", icon: "people", order: 2.8 },
     },
     {
+      name: "Hazards",
+      path: "analytics/hazards",
+      needs: "viewAnalytics",
+      parent: () => "analytics",
+    },
+    {
       name: "Drilldown",
       path: "analytics/records",
       needs: "viewAnalytics",

@@ -13,6 +13,7 @@ import {
 import { ChecksButton, FormFigureLinks } from "../../features/checks";
 import { PackRows, usePrintPack } from "../../features/committee";
 import { IndicatorsLink } from "../../features/indicators";
+import { MatrixLink } from "../../features/hazards";
 
 const GRID_WIDTH = 1240;
 
@@ -61,6 +62,7 @@ export default function AnalyticsScreen({ navigation }) {
       </QueryState>
       <IndicatorsLink siteId={filter.siteId} />
       <FormFigureLinks filter={filter} />
+      <MatrixLink filter={filter} />
       {choosingDates && (
         <RangeSheet
           range={overview}

@@ -2,17 +2,7 @@ import { hidesAuthor } from "@osr/domain/access";
 import { presentAuthor, presentPerson } from "../../reports/present.js";
 import { localIso } from "../../time.js";
 
-const LIKE_A_FORMULA = /^[=+\-@\t\r＝＋－＠]/;
-// Both separators are quoted, since a spreadsheet may split on the one that was not chosen.
-const NEEDS_QUOTES = /[",;\t\r\n]/;
-
-function cellOf(value) {
-  if (typeof value !== "string") return value ?? "";
-  const text = LIKE_A_FORMULA.test(value) ? `'${value}` : value;
-  return NEEDS_QUOTES.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
-}
-
-export const lineWriter = (separator) => (values) => `${values.map(cellOf).join(separator)}\r\n`;
+/* A cell is text, a number, nothing, or `{ date }`: a local "YYYY-MM-DD", with or without " HH:mm". */
 
 function remembered(work) {
   const known = new Map();
@@ -27,7 +17,9 @@ export function wordingFor(viewer) {
     t,
     code: (group, code) => code && t(`domain:${group}.${code}`),
     flag: (value) => (value === null ? null : t(value ? "domain:yes" : "domain:no")),
-    moment: (time) => time && localIso(time, viewer.org.timezone).slice(0, 16).replace("T", " "),
+    moment: (time) =>
+      time && { date: localIso(time, viewer.org.timezone).slice(0, 16).replace("T", " ") },
+    day: (date) => date && { date },
     hidesAuthor: (report) => hidesAuthor(viewer.user, report),
     guest: (report) => presentAuthor(viewer, report, {}).displayName,
     person: (person) => presentPerson(names, person).displayName,

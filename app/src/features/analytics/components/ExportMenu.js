@@ -4,15 +4,16 @@ import { useTranslation } from "react-i18next";
 import { IconButton, Row, Sheet, toast } from "../../../components";
 import { useMe } from "../../../hooks/useMe";
 import { useAreas } from "../../areas";
-import { SeparatorField, useExport } from "../../transfer";
+import { FormatField, useExport } from "../../transfer";
 import { useFilterNames } from "../hooks/useFilter";
 import { printOverview } from "../lib/printOverview";
 
 /**
  * `query` is the overview's, and `filter` its site, area and category. The screen follows the server at a
  * slow pace, so each export reloads it first: then the screen, the page and the files agree.
+ * `more` adds the choices of a later feature, as `{ busy, rows(close) }`.
  */
-export function ExportMenu({ query, filter }) {
+export function ExportMenu({ query, filter, more }) {
   const { t } = useTranslation("analytics");
   const { user, org } = useMe();
   const [open, setOpen] = useState(false);
@@ -54,16 +55,18 @@ export function ExportMenu({ query, filter }) {
       tone: "purple",
       run: save("actions"),
     },
+    { id: "hazards", icon: "warning", tone: "amber", run: save("hazards") },
   ];
   return (
     <>
       <IconButton
         icon="share-outline"
         label={t("export.title")}
-        busy={reloading || Boolean(exporting.busy)}
+        busy={reloading || Boolean(exporting.busy || more?.busy)}
         onPress={() => setOpen(true)}
       />
       <Sheet visible={open} title={t("export.title")} onClose={() => setOpen(false)}>
+        {more?.rows(() => setOpen(false))}
         {choices.map(({ id, icon, tone, run }) => (
           <Row
             key={id}
@@ -74,7 +77,7 @@ export function ExportMenu({ query, filter }) {
             onPress={() => reloadAnd(run)}
           />
         ))}
-        <SeparatorField value={exporting.separator} onChange={exporting.chooseSeparator} />
+        <FormatField {...exporting.choice} />
       </Sheet>
     </>
   );

@@ -25,7 +25,7 @@ import { useNamedRanges } from "../hooks/useNamedRanges";
 
 const CUSTOM = "custom";
 const PRESETS = ["30", String(DEFAULT_RANGE_DAYS), "365"];
-const FIVE_YEARS = "1826";
+export const FIVE_YEARS = "1826";
 
 const rangeOptions = (t, names) => names.map((value) => ({ value, label: t(`range.${value}`) }));
 

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton, Row, Sheet } from "../../../components";
-import { SeparatorField, useExport } from "../../transfer";
+import { FormatField, useExport } from "../../transfer";
 import { usePrintChecks } from "../hooks/useChecks";
 import { MOST_PRINTED } from "../lib/printChecks";
 
@@ -40,7 +40,7 @@ export function CheckExports({ filter, scope }) {
           hint={t("exportHint")}
           onPress={closing(() => exporting.save("checks", filter))}
         />
-        <SeparatorField value={exporting.separator} onChange={exporting.chooseSeparator} />
+        <FormatField {...exporting.choice} />
       </Sheet>
     </>
   );

@@ -11,7 +11,7 @@ const { outline } = printTheme.colors;
 const CSS = `
   body { font-size: 10pt; }
   h2, p { margin: 0 0 2mm; }
-  table { margin-top: 3mm; table-layout: fixed; }
+  table { width: calc(100% - 2px); margin-top: 3mm; table-layout: fixed; }
   th, td { border: 1px solid ${outline}; vertical-align: middle; }
   td { height: 6.5mm; }
   footer { width: 80mm; margin-top: 14mm; border-top: 1px solid ${outline}; break-inside: avoid; }

@@ -18,6 +18,7 @@ const { colors, tones } = printTheme;
 // A poster fits both Letter and A4; the code takes the room that the words leave.
 const CSS = `
   .page { display: flex; flex-direction: column; width: 178mm; height: 240mm; margin: 0 auto; }
+  .letterhead { height: 12mm; }
   section { display: flex; flex: 1; flex-direction: column; text-align: center; }
   header { padding: 9mm 8mm; border-radius: 8mm; color: ${colors.onGradient};
     background: linear-gradient(135deg, ${colors.gradient.join(", ")}); }
@@ -26,7 +27,7 @@ const CSS = `
   header p { margin: 0; font-size: 18pt; }
   h2 { margin: 6mm 0 0; font-size: 24pt; line-height: 1.2; }
   h2 + p { margin: 0; font-size: 13pt; }
-  svg { flex: 1 1 0; min-height: 50mm; width: 100%; }
+  svg { flex: 1 1 0; min-height: 40mm; width: 100%; }
   ol { margin: 0 auto; font-size: 15pt; text-align: left; }
   aside { margin-top: 4mm; padding: 3mm 6mm; border-radius: 4mm;
     color: ${tones.red.text}; background: ${tones.red.fill}; }

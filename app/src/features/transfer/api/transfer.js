@@ -41,4 +41,5 @@ export const fetchImports = () => fetchEveryPage("/imports", pageOf(pastImport))
 
 export const undoImport = (id) => api.delete(`/imports/${id}`, null, { timeout });
 
-export const fetchExport = (kind, params) => api.bytes(`/exports/${kind}.csv`, { params, timeout });
+export const fetchExport = (kind, format, params) =>
+  api.bytes(`/exports/${kind}.${format}`, { params, timeout });

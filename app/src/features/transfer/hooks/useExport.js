@@ -1,3 +1,4 @@
+import { EXPORT_TYPES } from "@osr/domain/transfer";
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { toast } from "../../../components";
@@ -5,25 +6,25 @@ import { todayIn } from "../../../helpers/dates";
 import { saveFile } from "../../../helpers/saveFile";
 import { useMe } from "../../../hooks/useMe";
 import { fetchExport } from "../api/transfer";
-import { useSeparator } from "./useSeparator";
+import { useFileChoice } from "./useFileChoice";
 
-/** `save("reports" or "actions", filter)` hands the user a CSV file; `busy` is the kind under way. */
+/** `save(kind, filter)` hands the user an export in the chosen format; `busy` is the kind under way. */
 export function useExport() {
   const { t } = useTranslation("transfer");
   const { org } = useMe();
-  const [separator, chooseSeparator] = useSeparator();
+  const choice = useFileChoice();
+  const { format, separator } = choice;
   const { mutate, isPending, variables } = useMutation({
     async mutationFn({ kind, filter }) {
-      const data = await fetchExport(kind, { ...filter, separator });
-      const name = `${t(`fileName.${kind}`)}-${todayIn(org.timezone)}.csv`;
-      await saveFile({ name, mimeType: "text/csv", data });
+      const data = await fetchExport(kind, format, { ...filter, separator });
+      const name = `${t(`fileName.${kind}`)}-${todayIn(org.timezone)}.${format}`;
+      await saveFile({ name, mimeType: EXPORT_TYPES[format], data });
     },
     onError: (error) => toast.error(error),
   });
   return {
     save: (kind, filter) => mutate({ kind, filter }),
-    separator,
-    chooseSeparator,
+    choice,
     busy: isPending ? variables.kind : null,
   };
 }

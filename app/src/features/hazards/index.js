@@ -1,0 +1,3 @@
+export { HazardCard } from "./components/HazardCard";
+export { MatrixExport, MatrixLink } from "./components/MatrixLinks";
+export { useHazards } from "./hooks/useHazards";
