@@ -62,6 +62,7 @@ export async function eraseUser(tx, user) {
 export async function eraseGuest(tx, guest) {
   await closeAccount(tx, guest);
   await tx.db.deleteFrom("notifications").where("userId", "=", guest.id).execute();
+  await withdrawConsent(tx, guest);
   const { numUpdatedRows } = await tx.db
     .updateTable("reports")
     .set({ guestName: null })

@@ -6,6 +6,9 @@ const refusal = (key) => invalid({ onBehalfOfId: { key } });
 
 export const notOwnArea = () => refusal("guests:not_own_area");
 
+/** An admin holds the code to an account that nobody has signed in to, and would find the report there. */
+export const cannotHideYet = () => refusal("guests:cannot_hide_yet");
+
 const notAMember = () => refusal("guests:not_a_member");
 
 /** Whose report it is: the sender's, or that of the member on whose behalf they enter it. */

@@ -6,7 +6,7 @@ import { invalid } from "../refusal.js";
 import { DAY } from "../time.js";
 import { contentOf } from "../reports/content.js";
 import { sealedContent } from "../sensitive/store.js";
-import { notOwnArea } from "./on-behalf.js";
+import { cannotHideYet, notOwnArea } from "./on-behalf.js";
 
 const LONGEST_WAIT = 90 * DAY;
 
@@ -57,6 +57,7 @@ export function reportFrom(
   const onBehalf = author !== user;
   if (onBehalf && !handlesReport(user, { orgId: user.orgId, areaId, managementOnly }))
     return notOwnArea();
+  if (onBehalf && body.confidential && author.joinedAt === null) return cannotHideYet();
   return Object.assign(content, {
     areaId,
     clientId: body.clientId,

@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import { withCheckSummary } from "../checklists/queries.js";
 import { toIso } from "../time.js";
 import { ownReports } from "./own-reports.js";
@@ -38,6 +39,12 @@ const LISTS = {
       .select("title")
       .where("userId", "=", userId)
       .orderBy("entryId"),
+  coursesAttended: (db, userId) =>
+    db
+      .selectFrom("courses")
+      .select(["title", "date"])
+      .where(sql`cast("attendeeIds" as text)`, "like", `%${userId}%`)
+      .orderBy("id"),
   covers: (db, userId) =>
     db.selectFrom("covers").select(["from", "to"]).where("userId", "=", userId).orderBy("id"),
   checks: (db, userId) =>

@@ -45,3 +45,15 @@ test("a guest's deletion does not point at the reports on which they gave no nam
   await guest.post("/me/deletion");
   assert.deepEqual(await read(manager, unnamed), before);
 });
+
+test("a guest's deletion erases answers that were sealed because their form became sensitive", async (t) => {
+  const { enter, report, read, admin, manager, form } = await start(t);
+  const guest = await enter();
+  await admin.put("/privacy-notice", { text: "We look after your data." });
+  await admin.put(`/templates/${form.id}`, { ...form, sensitive: true });
+  const sealed = await report(guest);
+  assert.equal((await read(manager, sealed)).disclosure.state, "held");
+  await guest.post("/me/deletion");
+  const { disclosure, answers } = await read(manager, sealed);
+  assert.deepEqual([disclosure.state, answers], ["erased", []]);
+});

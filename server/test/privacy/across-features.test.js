@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { suggestWords } from "@osr/domain/board-words";
-import { hireWorker, realPlant } from "../accounts/helpers.js";
+import { activateWith, hireWorker, realPlant } from "../accounts/helpers.js";
+import { addTrainingForm } from "../actions/support.js";
 import { addChecklist } from "../checklists/support.js";
 import { addPoster, enterAsGuest } from "../guests/support.js";
 import { startWithEvents } from "../incidents/support.js";
@@ -109,4 +110,52 @@ test("a guest's name is not suggested for the board", async (t) => {
     suggestWords(await read(supervisor, report), ({ title }) => title),
     { title: "Fit a handrail", text: "Fit a handrail" },
   );
+});
+
+test("no hidden report waits in an account for whoever uses its first activation code", async (t) => {
+  const { server, plant } = await realPlant(t);
+  const { admin, supervisor, warehouse: area } = plant;
+  const person = { workerId: "1020304050", role: "employee", areaIds: [area.id] };
+  const { id: onBehalfOfId, workerId, activationCode } = await admin.post("/users", person);
+  const enter = (confidential) =>
+    supervisor.send("POST", "/reports", plant.submission({ onBehalfOfId, confidential, area }));
+  const refused = await enter(true);
+  assert.equal(refused.status, 422);
+  assert.match(refused.body.error.fields.onBehalfOfId, /has not signed in yet/);
+  assert.equal((await enter(false)).status, 201);
+
+  const holder = await activateWith(server, { workerId, activationCode });
+  const { items } = await holder.get("/reports?mine=true");
+  assert.deepEqual(
+    items.map(({ confidential }) => confidential),
+    [false],
+  );
+  assert.equal((await enter(true)).status, 201);
+});
+
+test("a person's download lists their checks, their Me too and the courses they attended", async (t) => {
+  const plant = await startPlant(t);
+  const { employee, colleague, supervisor } = plant;
+  await (await addChecklist(plant)).check(employee);
+  const need = await (await addTrainingForm(plant))(colleague, "fire");
+  const course = await supervisor.post("/training/courses", {
+    ...{ title: "Fire drill", date: "2027-03-01" },
+    ...{ ownerId: supervisor.user.id, reportIds: [need.id] },
+  });
+  const attendeeIds = [employee.user.id];
+  await supervisor.patch(`/training/courses/${course.id}`, { status: "done", attendeeIds });
+  const open = await plant.report(colleague);
+  const entry = await supervisor.post("/board", { reportId: open.id, title: "Wet floor" });
+  await employee.put(`/board/${entry.id}/me-too`);
+
+  async function listsOf(person) {
+    const { checks, meToo, coursesAttended } = await person.get("/exports/my-data.json");
+    return [checks.map(({ form }) => form), meToo, coursesAttended];
+  }
+  assert.deepEqual(await listsOf(employee), [
+    ["Forklift check"],
+    [{ title: "Wet floor" }],
+    [{ title: "Fire drill", date: "2027-03-01" }],
+  ]);
+  assert.deepEqual(await listsOf(colleague), [[], [], []]);
 });
