@@ -18,7 +18,9 @@ const USUAL = {
   possibleAnswers: () => [],
   /** The setting that says which answers pass: "values", "range", or null if none can fail. */
   passesBy: null,
-  /** The way in which an answer fails, or null if it passes. Equal ways are the same failure. */
+  /**
+   * Says how an answer fails, or null if it passes. Two equal results count as the same failure.
+   */
   failureOf: () => null,
   /** The question can ask for a number or a date. */
   takesFormat: false,
@@ -26,7 +28,9 @@ const USUAL = {
   clean: (value) => value,
   /** What is wrong with an answer that `fits`, if anything. */
   problemWith: () => null,
-  /** The answer as people read it. Then come `{ t, areaName(id) }` and the question. */
+  /**
+   * Words an answer for people. It is called as `inWords(value, { t, areaName(id) }, question)`.
+   */
   inWords: (value) => value,
   /** The answer in a spreadsheet, where that differs from `inWords`. */
   inCell: null,
