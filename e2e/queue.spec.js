@@ -101,10 +101,15 @@ test("a page left open over an upgrade loads the new release when it needs a lat
     await route.fulfill({ response, body: earlier(await response.text()) });
   };
   await page.route(/\/app\/home$|-earlier\.js$/, asEarlier);
+  await page.route(/lateScreens/, (route) => route.abort());
+  const fetchedAhead = page.waitForEvent("requestfailed", (asked) =>
+    /lateScreens/.test(asked.url()),
+  );
   await signIn(plant.manager, "home");
+  await fetchedAhead;
   await page.unrouteAll({ behavior: "wait" });
 
-  const missing = page.waitForResponse(/-earlier\.js$/);
+  const missing = page.waitForResponse(/lateScreens.*-earlier\.js$/);
   await page.getByRole("tab", { name: "Analytics" }).click();
   expect((await missing).status()).toBe(404);
   await expect(page.getByRole("heading", { name: "Analytics" })).toBeVisible();

@@ -14,19 +14,19 @@ const EARLY_FEATURES = [
   "guests",
   "sharedDevice",
   "actions",
-  "training",
   "notifications",
   "reminders",
   "board",
   "consent",
   "background",
-  "duty",
-  "triage",
   "reporting",
 ];
 
 /** The features that only late screens need. They come after the early ones, under the same rule. */
 const LATE_FEATURES = [
+  "training",
+  "duty",
+  "triage",
   "transfer",
   "letterhead",
   "schedules",
@@ -80,7 +80,7 @@ export const APP_DIRECTIONS = [
     message: "A feature uses only those listed before it in app/scripts/import-directions.mjs.",
   })),
   {
-    target: inApp("navigators", "screens/account", "screens/reporting", "screens/triage"),
+    target: inApp("navigators", "screens/account", "screens/reporting"),
     from: inFeatures(...LATE_FEATURES),
     message: "This would pull a late feature into the web app's first download.",
   },

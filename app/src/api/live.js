@@ -1,4 +1,3 @@
-import { io } from "socket.io-client";
 import { accessToken } from "./client";
 
 const RETRY_MS = 5000;
@@ -15,11 +14,7 @@ function dispatch(name, payload) {
   for (const listener of listeners) if (listener.name === name) listener.handler(payload);
 }
 
-/**
- * Keeps a connection to the server until `close` is called. Besides the server's own
- * events it gives "connected", and "dropped" when the server wants this person checked again.
- */
-export function openLive(server) {
+function connect(io, server) {
   let sent;
   let refused;
   let retry;
@@ -50,6 +45,30 @@ export function openLive(server) {
     close() {
       clearTimeout(retry);
       socket.disconnect();
+    },
+  };
+}
+
+/**
+ * Keeps a connection to the server until `close` is called. Besides the server's own
+ * events it gives "connected", and "dropped" when the server wants this person checked again.
+ */
+export function openLive(server) {
+  let connection;
+  let closed = false;
+  // The first screen does not need the library, so a browser downloads it only now.
+  async function start() {
+    const library = await import("socket.io-client").catch(() => null);
+    if (closed) return;
+    if (library) connection = connect(library.io, server);
+    else setTimeout(start, RETRY_MS);
+  }
+  start();
+  return {
+    isConnected: () => Boolean(connection?.isConnected()),
+    close() {
+      closed = true;
+      connection?.close();
     },
   };
 }

@@ -24,14 +24,18 @@ i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
+export function addTexts(language, namespaces) {
+  for (const [name, texts] of Object.entries(namespaces)) {
+    i18n.addResourceBundle(language, name, texts);
+  }
+}
+
 let wantedLanguage;
 
 /** Changes to a language once its texts are here, unless another has been asked for meanwhile. */
 export async function showLanguage(language) {
   wantedLanguage = language;
-  for (const [namespace, texts] of Object.entries(await fetchTexts(language))) {
-    i18n.addResourceBundle(language, namespace, texts);
-  }
+  addTexts(language, await fetchTexts(language));
   if (language === wantedLanguage && language !== i18n.language)
     await i18n.changeLanguage(language);
 }

@@ -11,7 +11,7 @@ import { navigationRef } from "../helpers/openScreen";
 import { useWide } from "../hooks/useWide";
 import { guestTable } from "./guestTable";
 import { linkingFor } from "./linking";
-import { ScreenHost } from "./ScreenHost";
+import { LateScreensAhead, ScreenHost } from "./ScreenHost";
 import { SideBar } from "./SideBar";
 import { TAB_BAR_POSITION, TabBar } from "./TabBar";
 import { background, screens } from "./table";
@@ -25,7 +25,12 @@ function planFor(user) {
   const isTab = ({ tab }) => tab && (tab.when?.(user) ?? true);
   const tabs = allowed.filter(isTab).sort((a, b) => a.tab.order - b.tab.order);
   const pushed = allowed.filter((screen) => !isTab(screen));
-  return { tabs, pushed, tasks: table.background, linking: linkingFor(user, tabs, pushed) };
+  return {
+    tabs,
+    pushed,
+    tasks: [...table.background, LateScreensAhead],
+    linking: linkingFor(user, tabs, pushed),
+  };
 }
 
 /** A screen is a tab for one role and pushed for another, so callers name only the screen. */

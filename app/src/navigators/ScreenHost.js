@@ -2,8 +2,16 @@ import { useIsFocused } from "@react-navigation/native";
 import { Platform, View } from "react-native";
 import { QueryState, Screen } from "../components";
 import { ScreenBoundary } from "../features/support";
-import { useModule } from "../hooks/useModule";
+import { useModule, useModuleAhead } from "../hooks/useModule";
 import { i18n } from "../locales/i18n";
+
+const loadLateScreens = () => import("./lateScreens");
+
+/** Fetches the late screens ahead of need, so that they open at once, and with no signal too. */
+export function LateScreensAhead() {
+  useModuleAhead("lateScreens", loadLateScreens);
+  return null;
+}
 
 /** Shows one entry of the screen table. */
 export function ScreenHost({ screen, ...props }) {
@@ -20,7 +28,7 @@ export function ScreenHost({ screen, ...props }) {
 }
 
 function LoadedScreen({ screen, ...props }) {
-  const code = useModule("lateScreens", () => import("./lateScreens"));
+  const code = useModule("lateScreens", loadLateScreens);
   const Content = code.data?.[screen.name];
   if (Content) return <Content {...props} />;
   return (

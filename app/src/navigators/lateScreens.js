@@ -1,9 +1,15 @@
 /*
- * The screens that the web app downloads only when one of them is opened, by their route's name.
- * They share one download, because Expo moves whatever two downloads share into the first one.
+ * The screens that the web app downloads after its first one is shown, by their route's name. They
+ * share one download, because Expo moves whatever two downloads share into the first one.
  */
+import "../locales/late";
+
+export { default as ActionDetail } from "../screens/actions/ActionDetailScreen";
+export { default as ActionEditor } from "../screens/actions/ActionEditorScreen";
+export { default as Actions } from "../screens/actions/ActionsScreen";
 export { default as CourseEditor } from "../screens/actions/CourseEditorScreen";
 export { default as Course } from "../screens/actions/CourseScreen";
+export { default as SpotFix } from "../screens/actions/SpotFixScreen";
 export { default as Training } from "../screens/actions/TrainingScreen";
 export { default as AdminSetup } from "../screens/admin/AdminSetupScreen";
 export { default as Areas } from "../screens/admin/AreasScreen";
@@ -44,3 +50,5 @@ export { default as ScheduleEditor } from "../screens/reminders/ScheduleEditorSc
 export { default as Schedules } from "../screens/reminders/SchedulesScreen";
 export { default as Import } from "../screens/transfer/ImportScreen";
 export { default as Covers } from "../screens/triage/CoversScreen";
+export { default as Inbox } from "../screens/triage/InboxScreen";
+export { default as ReportDetail } from "../screens/triage/ReportDetailScreen";

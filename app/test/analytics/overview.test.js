@@ -4,8 +4,6 @@ import fc from "fast-check";
 import { dark } from "../../src/assets/theme/colors";
 import { AXIS_FONT, layOutTrend, trendPaint } from "../../src/features/analytics/lib/geometry";
 import { addDays } from "../../src/helpers/dates";
-// Compiled here, since with a cold cache it would outlast a wait.
-import "../../src/navigators/lateScreens";
 import { press, renderApp, signInAs } from "../support/app";
 import { startServer } from "../support/server";
 

@@ -1,6 +1,8 @@
-import { readdirSync, readFileSync } from "node:fs";
-import { join, relative } from "node:path";
+import { existsSync, readdirSync, readFileSync } from "node:fs";
+import { dirname, join, relative } from "node:path";
+import lateTexts from "../../src/locales/en/late";
 import { i18n } from "../../src/locales/i18n";
+import "../../src/locales/late";
 
 const SOURCE = join(__dirname, "../../src");
 
@@ -68,4 +70,25 @@ test("every key that the code asks for is defined", () => {
         .map(({ choices }) => `${relative(SOURCE, file)}: ${choices[0]}`),
     );
   expect(undefinedKeys).toEqual([]);
+});
+
+/** Adds to `found` a file of the web app and all that it imports, other than by `import()`. */
+function addWithImports(path, found) {
+  const file = [".web.js", ".js", "/index.js"].map((end) => path + end).find(existsSync);
+  if (!file || found.has(file)) return found;
+  const code = readFileSync(file, "utf8");
+  found.set(file, code);
+  for (const [, name] of code.matchAll(/(?:from|import) "(\.[^"]*)"/g)) {
+    addWithImports(join(dirname(file), name), found);
+  }
+  return found;
+}
+
+test("the first download needs none of the late texts", () => {
+  const names = Object.keys(lateTexts).join("|");
+  const usesLateTexts = new RegExp(`["\`](${names}):|useTranslation\\("(${names})"`);
+  const firstDownload = [...addWithImports(join(SOURCE, "../index"), new Map())];
+  expect(firstDownload.length).toBeGreaterThan(100);
+  const users = firstDownload.filter(([, code]) => usesLateTexts.test(code));
+  expect(users.map(([file]) => relative(SOURCE, file))).toEqual([]);
 });

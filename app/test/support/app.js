@@ -3,6 +3,8 @@ import { AxiosError, getAdapter } from "axios";
 import App from "../../App";
 import { beginSession } from "../../src/api/session";
 import { http } from "../../src/api/transport";
+// Compiled here, since with a cold cache it would outlast a wait.
+import "../../src/navigators/lateScreens";
 import { device } from "./device";
 
 const realRequest = getAdapter("http");

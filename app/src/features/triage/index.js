@@ -1,3 +1,3 @@
 export { InboxList } from "./components/InboxList";
 export { ReportView } from "./components/ReportView";
-export { useInbox, useNewReportCount } from "./hooks/useInbox";
+export { useInbox } from "./hooks/useInbox";

@@ -4,7 +4,7 @@ export default {
       name: "Analytics",
       path: "analytics",
       needs: "viewAnalytics",
-      tab: { label: "analytics:title", icon: "stats-chart", order: 3 },
+      tab: { label: "analytics", icon: "stats-chart", order: 3 },
     },
     {
       name: "Committee",

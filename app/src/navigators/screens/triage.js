@@ -1,14 +1,13 @@
 import { can } from "@osr/domain/access";
-import { useNewReportCount } from "../../features/triage";
-import InboxScreen from "../../screens/triage/InboxScreen";
-import ReportDetailScreen from "../../screens/triage/ReportDetailScreen";
+import { useReportCounts } from "../../features/reports";
+
+const useNewReportCount = () => useReportCounts({ inbox: true }).data?.submitted ?? 0;
 
 export default {
   screens: [
     {
       name: "Inbox",
       path: "inbox",
-      component: InboxScreen,
       needs: "triage",
       tab: {
         label: "triage:inbox.title",
@@ -21,7 +20,6 @@ export default {
     {
       name: "ReportDetail",
       path: "reports/:id",
-      component: ReportDetailScreen,
       parent: (params, user) => (can(user, "triage") ? "inbox" : "my-reports"),
     },
   ],

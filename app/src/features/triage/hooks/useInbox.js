@@ -28,8 +28,6 @@ const eachFilter = (valueOf) => Object.fromEntries(FILTERS.map((name) => [name, 
 const filtersIn = (params) =>
   eachFilter((name) => [reportFilter.shape[name].safeParse(params[name]).data].flat()[0]);
 
-export const useNewReportCount = () => useReportCounts({ inbox: true }).data?.submitted ?? 0;
-
 /**
  * The Inbox's segment, search and filters, and the reports and counts that they give. All but the
  * search, whose words should stay out of the browser's history, live in the address.
