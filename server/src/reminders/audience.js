@@ -19,9 +19,14 @@ export const isFor = ({ areaIds, shiftIds }, user) =>
   (shiftIds.length === 0 || shiftIds.includes(user.shiftId)) &&
   (areaIds.length === 0 || areaIds.some((id) => user.areaIds.includes(id)));
 
-/** Nobody owes an occurrence from before the schedule began, or before they were invited. */
-export const owes = (schedule, user, dueAt) =>
-  isFor(schedule, user) && dueAt >= Math.max(schedule.startsAt, user.createdAt);
+/**
+ * Nobody owes an occurrence from before the schedule began, or before they were invited. An
+ * invitation dated after `time` was made while the clock was ahead, so its date is ignored.
+ */
+export function owes(schedule, user, dueAt, time) {
+  const invitedAt = user.createdAt > time ? 0 : user.createdAt;
+  return isFor(schedule, user) && dueAt >= Math.max(schedule.startsAt, invitedAt);
+}
 
 /**
  * The two occurrences that a user can fulfil at `time`: the last one, and the coming one if its
@@ -30,7 +35,7 @@ export const owes = (schedule, user, dueAt) =>
 function openOccurrences(schedule, user, time) {
   const { last, next } = periodAt(schedule, time);
   const owed = (dueAt) =>
-    owes(schedule, user, dueAt) ? { scheduleId: schedule.id, userId: user.id, dueAt } : null;
+    owes(schedule, user, dueAt, time) ? { scheduleId: schedule.id, userId: user.id, dueAt } : null;
   return { last: owed(last), coming: time >= opensAt(schedule, next) ? owed(next) : null };
 }
 

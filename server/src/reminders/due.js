@@ -40,7 +40,7 @@ async function deliverToNextUsers(tx, schedule) {
     .orderBy("id")
     .limit(USERS_A_STEP)
     .execute();
-  const asked = users.filter((user) => user.active && owes(schedule, user, dueAt));
+  const asked = users.filter((user) => user.active && owes(schedule, user, dueAt, tx.now));
   const groupOf = await groupingOf(tx.db, schedule, asked);
   const dues = asked.map((user) => ({
     ...{ orgId: tx.org.id, scheduleId: schedule.id, dueAt },

@@ -203,6 +203,20 @@ for (const [name, wrongTime] of [
   });
 }
 
+test("someone invited while the clock was ahead is reminded from the next occurrence on", async (t) => {
+  const server = await startServer(t, { at: MONDAY });
+  const plant = await withFridayCheck(server);
+  await runAt(server, march(5));
+  server.clock.set("2027-04-10T12:00Z");
+  const newcomer = await plant.invite("newcomer", "employee", [plant.warehouse]);
+  await runAt(server, march(6));
+  assert.deepEqual(await dueOnHome(newcomer), []);
+  await runAt(server, march(12));
+  assert.deepEqual(await dueOnHome(newcomer), [march(12)]);
+  await plant.check(newcomer);
+  assert.deepEqual(await dueOnHome(newcomer), []);
+});
+
 test("a schedule made while the clock was ahead starts when the clock is corrected", async (t) => {
   const server = await startServer(t, { at: MONDAY });
   const { manager, employee, form } = await createPlant(server);
