@@ -65,8 +65,8 @@ export const causeAnalysis = z.object({
   whys: z
     .array(text(0, 300))
     .max(MOST_WHYS)
-    .default([])
-    .overwrite((whys) => whys.filter(Boolean)),
+    .overwrite((whys) => whys.filter(Boolean))
+    .optional(),
 });
 
 export const newComment = z.object({

@@ -61,15 +61,15 @@ const STEP_ROUTES = [
     investigationInput,
     "Save the investigation",
   ],
-  ["PUT /risk", "handle", saveRisk, riskFactors, "Assess the risk by GTC 45"],
+  ["PUT /risk", "handle", saveRisk, riskFactors.partial(), "Assess the risk by GTC 45"],
   [
     "PUT /remaining-risk",
     "handle",
     saveRemainingRisk,
-    riskFactors,
+    riskFactors.partial(),
     "Assess the risk left after the fix",
   ],
-  ["PUT /cause", "handle", saveCause, causeAnalysis, "Record the cause"],
+  ["PUT /cause", "handle", saveCause, causeAnalysis.partial(), "Record the cause"],
   [
     "POST /pass-on/request",
     "handle",

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
+import { assessRisk } from "@osr/domain/risk";
 import { startPlant } from "./support.js";
 
 const FACTORS = { deficiency: "high", exposure: "frequent", consequence: "time_off" };
@@ -170,6 +171,27 @@ test("risk, cause and remaining risk are kept side by side, each change on the t
   );
   const { riskLevel, cause } = await stored(sent);
   assert.deepEqual([riskLevel, cause], ["II", "maintenance"]);
+});
+
+test("changing one part of a risk or a cause keeps what a colleague changed", async (t) => {
+  const { employee, supervisor, manager, report } = await startPlant(t);
+  const sent = await report(employee);
+  const [risk, cause] = ["risk", "cause"].map((part) => `/reports/${sent.id}/${part}`);
+  const refused = async (path, body) =>
+    Object.keys((await supervisor.send("PUT", path, body)).body.error.fields);
+  assert.deepEqual(await refused(risk, { deficiency: "low" }), ["exposure", "consequence"]);
+  assert.deepEqual(await refused(cause, { whys: ["No plan"] }), ["cause"]);
+
+  await supervisor.put(risk, FACTORS);
+  await manager.put(risk, { consequence: "death" });
+  const assessed = await supervisor.put(risk, { deficiency: "very_high" });
+  const factors = { ...FACTORS, consequence: "death", deficiency: "very_high" };
+  assert.deepEqual(assessed.risk, assessRisk(factors));
+
+  assert.deepEqual((await supervisor.put(cause, { cause: "design" })).whys, []);
+  await manager.put(cause, { whys: ["No drip tray"] });
+  const explained = await supervisor.put(cause, { cause: "maintenance" });
+  assert.deepEqual([explained.cause, explained.whys], ["maintenance", ["No drip tray"]]);
 });
 
 test("a comment sent many times with one clientId is stored and announced once", async (t) => {

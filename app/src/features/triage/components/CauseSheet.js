@@ -9,10 +9,11 @@ export function CauseSheet({ report, onSend, onClose }) {
   const { t } = useTranslation("triage");
   const form = useForm({
     schema: causeAnalysis,
-    record: { cause: report.cause, whys: report.whys.length > 0 ? report.whys : [""] },
-    onSubmit: (changes, whole) => onSend(whole),
+    record: { cause: report.cause, whys: report.whys },
+    onSubmit: (changes) => onSend(changes),
   });
-  const { cause, whys } = form.values;
+  const { cause } = form.values;
+  const whys = form.values.whys.length > 0 ? form.values.whys : [""];
   const setWhy = (place, text) =>
     form.set(
       "whys",

@@ -22,17 +22,19 @@ function startingFactors(report, remaining) {
       : "method";
   return {
     hint,
+    saved,
     initial: { deficiency: remaining && !saved ? null : deficiency, exposure, consequence },
   };
 }
 
 export function RiskSheet({ report, step, onSend, onClose }) {
   const { t } = useTranslation("triage");
-  const { initial, hint } = startingFactors(report, step === "assess_remaining_risk");
+  const { initial, hint, saved } = startingFactors(report, step === "assess_remaining_risk");
   const form = useForm({
     schema: riskFactors,
     record: initial,
-    onSubmit: (changes, whole) => onSend(whole),
+    // The first assessment also sends the factors that were suggested and left as they were.
+    onSubmit: (changes, whole) => onSend(saved ? changes : whole),
   });
   const risk = riskFactors.safeParse(form.values).success && assessRisk(form.values);
   const result = (
