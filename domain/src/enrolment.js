@@ -21,7 +21,10 @@ export const rollOut = z.object({
 });
 
 export const MOST_DEACTIVATIONS = 500;
-export const deactivations = z.object({ userIds: z.array(id).min(1).max(MOST_DEACTIVATIONS) });
+export const deactivations = z.object({
+  userIds: z.array(id).min(1).max(MOST_DEACTIVATIONS),
+  toId: id.optional(),
+});
 
 export const MOST_PAYROLL_ROWS = 20_000;
 

@@ -1,8 +1,11 @@
 import { deactivations, rollOut, slip, slipRequest } from "@osr/domain/enrolment";
+import { problem } from "@osr/domain/fields";
 import { z } from "zod";
 import { issueActivationCode } from "../accounts/activation-codes.js";
 import { changeUser, findUser } from "../accounts/users.js";
+import { handOver } from "../duty/handover.js";
 import { idParams } from "../http/schemas.js";
+import { invalid } from "../refusal.js";
 import { countRollOut, makeSlips, presentSlip } from "./slips.js";
 
 export default async function enrolmentRoutes(app) {
@@ -43,9 +46,14 @@ export default async function enrolmentRoutes(app) {
   app.post(
     "/users/deactivations",
     forAdmins({ summary: "Deactivate several people: all of them or none", body: deactivations }),
-    async ({ org, body }, reply) => {
+    async ({ org, user, body: { userIds, toId } }, reply) => {
+      if (userIds.includes(toId)) throw invalid({ toId: problem("someone_else") });
       await ctx.write(org.id, async (tx) => {
-        for (const id of body.userIds) await changeUser(tx, id, { active: false });
+        for (const id of userIds) {
+          // Deactivating leaves a person's reports with nobody, so the handover comes first.
+          if (toId) await handOver(tx, user, id, toId);
+          await changeUser(tx, id, { active: false });
+        }
       });
       return reply.code(204).send();
     },

@@ -257,3 +257,19 @@ test("a handover moves actions, courses and reports, and frees what the other ca
   );
   assert.deepEqual(await kindsFor(partner, ordinary), ["assignment", "handed_on", "new_report"]);
 });
+
+test("deactivating several people can hand their work to one who stays", async (t) => {
+  const { admin, supervisor, partner, employee, held, handlerOf } = await start(t);
+  const report = await held(supervisor);
+  const task = { title: "Put it right", ownerId: idOf(employee), dueDate: "2026-03-20" };
+  const action = await admin.post(`/reports/${report.id}/actions`, task);
+  const userIds = [supervisor, employee].map(idOf);
+  const deactivate = (heir) =>
+    admin.send("POST", "/users/deactivations", { userIds, toId: idOf(heir) });
+
+  assert.deepEqual(Object.keys((await deactivate(employee)).body.error.fields), ["toId"]);
+  assert.equal((await deactivate(partner)).status, 204);
+  assert.equal(await handlerOf(report), idOf(partner));
+  assert.equal((await admin.get(`/actions/${action.id}`)).ownerId, idOf(partner));
+  assert.equal((await employee.send("GET", "/me")).status, 403);
+});

@@ -11,4 +11,4 @@ export const makeSlips = async (areaId) =>
   (await api.post("/users/slips", { areaId }, slips, { timeout: 120_000 })).slips;
 export const importPayroll = (bytes, choices) =>
   upload("/imports/people", bytes, payrollResult, choices);
-export const deactivateAll = (userIds) => api.post("/users/deactivations", { userIds }, null);
+export const deactivateAll = (leavers) => api.post("/users/deactivations", leavers, null);

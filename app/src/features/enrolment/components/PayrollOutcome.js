@@ -17,6 +17,7 @@ import {
   toast,
 } from "../../../components";
 import { formatNumber } from "../../../helpers/numbers";
+import { NOBODY, OwnerField } from "../../actions";
 import { useAreaNames } from "../../areas";
 import { SkippedRows } from "../../transfer";
 import { useDeactivateAll } from "../hooks/usePayroll";
@@ -98,6 +99,7 @@ function Leavers({ people }) {
   const [gone, setGone] = useState([]);
   const [kept, setKept] = useState({});
   const [asking, setAsking] = useState(false);
+  const [heir, setHeir] = useState(NOBODY);
   const shown = people.filter(({ id }) => !gone.includes(id)).slice(0, MOST_DEACTIVATIONS);
   const chosen = shown.map(({ id }) => id).filter((id) => !kept[id]);
   const counted = { count: chosen.length };
@@ -139,9 +141,20 @@ function Leavers({ people }) {
         error={deactivate.error && errorText(deactivate.error)}
         confirmLabel={t("admin:users.deactivate.confirm")}
         busy={deactivate.isPending}
-        onConfirm={() => deactivate.mutate(chosen, { onSuccess: finish })}
+        onConfirm={() =>
+          deactivate.mutate({ userIds: chosen, toId: heir.id || undefined }, { onSuccess: finish })
+        }
         onClose={() => setAsking(false)}
-      />
+      >
+        <OwnerField
+          required={false}
+          label={t("duty:handover.heir")}
+          help={t("duty:handover.hint")}
+          without={chosen}
+          value={heir}
+          onChange={setHeir}
+        />
+      </Dialog>
     </Section>
   );
 }
