@@ -3,7 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { durableStorage } from "../helpers/durableStorage";
 import { clearLog, logError } from "../helpers/log";
 import { fixedServer } from "../helpers/server";
-import { cacheKey, SESSION_KEY } from "../helpers/storage";
+import { cacheKey, eraseStorage, SESSION_KEY } from "../helpers/storage";
 import { upgradeStorage } from "../helpers/upgradeStorage";
 import { serverChosen, sessionBegan, sessionEnded } from "../redux/session";
 import { currentSession, store } from "../redux/store";
@@ -92,6 +92,14 @@ export async function renewToken(ownGrant, stale) {
   return ownGrant.renewal;
 }
 
+/** The account may have been deleted from another device, or from this one with the reply lost. */
+async function endRefusedSession({ status, code }) {
+  if (code !== "account_deleted") return endSession(status === 403 ? "deactivated" : "expired");
+  const session = currentSession();
+  await endSession("deleted");
+  await eraseStorage(session).catch((error) => logError("erasing a deleted account", error));
+}
+
 async function refresh(ownGrant) {
   const { refreshToken } = ownGrant.tokens;
   try {
@@ -111,7 +119,7 @@ async function refresh(ownGrant) {
   } catch (error) {
     // Only the server's own refusal ends a session. After anything else the old token is tried again.
     if (!["unauthorized", "refused", "validation"].includes(error.kind)) throw error;
-    if (ownGrant === grant) await endSession(error.status === 403 ? "deactivated" : "expired");
+    if (ownGrant === grant) await endRefusedSession(error);
     throw new ApiError("unauthorized");
   }
 }

@@ -4,31 +4,42 @@ import { keepNothingToReport } from "../../src/features/reminders/api/reminders"
 import { press, renderApp, signInAs, type } from "../support/app";
 import { startServer } from "../support/server";
 
-test("deleting an account erases what its owner typed on the phone, and nobody else's", async () => {
-  const server = await startServer();
-  const plant = await server.createPlant();
-  const { employee, colleague } = plant;
-  const keptFor = async ({ user }) =>
-    (await AsyncStorage.getAllKeys()).filter((key) => key.includes(user.id));
+const DELETIONS = {
+  async "on the phone"() {
+    await press("Back");
+    await press("Settings", "tab");
+    await press(/^Request account deletion/);
+    await keepNothingToReport("a-reminder");
+    await press("Delete");
+  },
+  // To the phone, this is the same as a deletion whose reply was lost.
+  elsewhere: (person) => person.post("/me/deletion"),
+};
 
-  async function startComment(person) {
-    const { id } = await plant.report(person, { confidential: true });
-    await signInAs(server, person);
-    const app = renderApp({ link: `osr://reports/${id}` });
-    await type("Add a comment", "It was my shift");
-    return app;
-  }
-  (await startComment(colleague)).unmount();
-  await startComment(employee);
-  const colleagues = await keptFor(colleague);
-  expect(colleagues).not.toEqual([]);
+test.each(Object.keys(DELETIONS))(
+  "deleting an account %s erases what only its owner typed",
+  async (way) => {
+    const server = await startServer();
+    const plant = await server.createPlant();
+    const { employee, colleague } = plant;
+    const keptFor = async ({ user }) =>
+      (await AsyncStorage.getAllKeys()).filter((key) => key.includes(user.id));
 
-  await press("Back");
-  await press("Settings", "tab");
-  await press(/^Request account deletion/);
-  await keepNothingToReport("a-reminder");
-  await press("Delete");
-  await screen.findByLabelText("Email");
-  await waitFor(async () => expect(await keptFor(employee)).toEqual([]));
-  expect(await keptFor(colleague)).toEqual(colleagues);
-});
+    async function startComment(person) {
+      const { id } = await plant.report(person, { confidential: true });
+      await signInAs(server, person);
+      const app = renderApp({ link: `osr://reports/${id}` });
+      await type("Add a comment", "It was my shift");
+      return app;
+    }
+    (await startComment(colleague)).unmount();
+    await startComment(employee);
+    const colleagues = await keptFor(colleague);
+    expect(colleagues).not.toEqual([]);
+
+    await DELETIONS[way](employee);
+    await screen.findByText("Your account has been deleted.");
+    await waitFor(async () => expect(await keptFor(employee)).toEqual([]));
+    expect(await keptFor(colleague)).toEqual(colleagues);
+  },
+);

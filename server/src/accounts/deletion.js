@@ -4,6 +4,7 @@ import { dropMail } from "../mail/outbox.js";
 import { withdrawConsent } from "../sensitive/consent.js";
 import { announcePeople } from "./announce.js";
 import { noteCommittee } from "./committee.js";
+import { markSessionsDeleted } from "./sessions.js";
 import { hasOtherMember, keepAnAdmin } from "./users.js";
 import { announceAccess } from "../live/signals.js";
 
@@ -42,6 +43,7 @@ export async function addFormerMember({ db, org, now }) {
 /** Leaves a row with nothing personal in it, which the person's reports show as "Former member". */
 export async function eraseUser(tx, user) {
   if (await hasOtherMember(tx, user)) await keepAnAdmin(tx, user);
+  await markSessionsDeleted(tx, user);
   await closeAccount(tx, user);
   for (const table of ["notifications", "accountResets"]) {
     await tx.db.deleteFrom(table).where("userId", "=", user.id).execute();

@@ -6,9 +6,13 @@ import { issueTokens, signSendingPass } from "./tokens.js";
 
 const IDLE_LIFE = 90 * DAY;
 
+// The account of a session whose own account has been deleted.
+const DELETED = "deleted";
+
 export const deactivated = () => new Refusal(403, "accounts:deactivated");
 
 export function checkSession(ctx, session, user) {
+  if (session.accountId === DELETED) throw new Refusal(401, "accounts:account_deleted");
   if (user && !user.active) throw deactivated();
   // This happens if the session began just as its account was reset or deleted.
   if (!user && !session.email) throw notSignedIn();
@@ -126,3 +130,14 @@ export async function expireSessions(tx, user, keptSessionId = "") {
     .execute();
   announceUser(tx, user.id);
 }
+
+/**
+ * Cuts a user's sessions from their account before it is deleted. The rows name nobody, and let each
+ * of that person's devices learn that it should erase what it holds.
+ */
+export const markSessionsDeleted = ({ db }, user) =>
+  db
+    .updateTable("sessions")
+    .set({ accountId: DELETED, email: null, ended: true })
+    .where("accountId", "=", user.authSubject)
+    .execute();

@@ -89,6 +89,20 @@ test("after deletion the name and address are in no table or mail", async (t) =>
   assert.equal(revived.status, 404);
 });
 
+test("a deleted account's devices are told so, and those that signed out are not", async (t) => {
+  const server = await startServer(t, { standIn: false });
+  const { employee } = await createPlant(server);
+  const signedOut = await server.signIn(employee.email);
+  await server.guest.post("/auth/sign-out", { refreshToken: signedOut.refreshToken });
+  await employee.post("/me/deletion");
+  async function refusalOf({ refreshToken }) {
+    const { status, body } = await server.guest.send("POST", "/auth/refresh", { refreshToken });
+    return [status, body.error.code];
+  }
+  assert.deepEqual(await refusalOf(employee), [401, "account_deleted"]);
+  assert.deepEqual(await refusalOf(signedOut), [401, "not_signed_in"]);
+});
+
 test("someone invited again after deletion starts afresh", async (t) => {
   const { server, plant, member } = await busyMember(t);
   await member.post("/me/deletion");
