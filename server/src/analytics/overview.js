@@ -13,8 +13,6 @@ import { createSiteFigures } from "./sites.js";
 import { periodBefore, queryOf, spanOf } from "./view.js";
 
 const LEAST_STALLED = 3;
-// Every report is compared, and the problems that came back most often are listed.
-const MOST_RECURRING = 500;
 
 /** Everything that comes from the reports' facts, in one pass over them. */
 async function readFacts(db, view, windows, sites) {
@@ -39,7 +37,7 @@ async function readFacts(db, view, windows, sites) {
       recurring.add(fact);
     }
   });
-  const problems = recurring.find(db);
+  const problems = recurring.patterns(db);
   const figures = {
     ...current.result(),
     ...charts.result(),
@@ -105,7 +103,7 @@ export async function computeOverview(db, { view, noArea }) {
     patterns: [
       ...facts.rates.rising(),
       ...findStalled(view, open, overdueByArea),
-      ...facts.recurring.slice(0, MOST_RECURRING),
+      ...facts.recurring,
       ...facts.rates.silent(isActive),
     ].map(named),
   };

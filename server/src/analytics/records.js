@@ -25,8 +25,7 @@ const OTHER_FIGURES = {
     const windows = windowsOf(view);
     const recurring = createRecurring(view, windows);
     await eachFact(db, view, windows, (fact) => isAccepted(fact) && recurring.add(fact));
-    const problems = await recurring.find(db);
-    return problems.find(({ records }) => records.key === key)?.numbers ?? [];
+    return recurring.numbersBehind(db, key);
   },
   topic: async (db, view, key = "") =>
     numbersOf(await topicAskers(db, view).where("topic", "=", key).execute()),

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createPlant } from "../support/plant.js";
 import { startServer } from "../support/server.js";
-import { addActions, addReports, allRecords } from "./history.js";
+import { addActions, addReports, allRecords, changeReports } from "./history.js";
 
 const NOW = Date.parse("2026-11-10T20:00:00Z");
 const DAY = 86_400_000;
@@ -153,4 +153,21 @@ test("a repeat is found however many reports came between, and since", async (t)
     (await patterns("recurring")).map(({ summary }) => summary),
     ["Loose guard on the press"],
   );
+});
+
+test("a reload follows new reports, a reworded import and the viewer's own areas", async (t) => {
+  const { server, plant, patterns, add } = await start(t);
+  const found = async (client) =>
+    (await patterns("recurring", "", client)).map(({ summary }) => summary);
+  const fixed = { status: "closed", submittedAt: ago(30), resolvedAt: ago(20) };
+  const [imported] = await add(
+    { ...fixed, imported: true, authorId: null, summary: "Mistyped" },
+    { ...fixed, summary: "Blocked exit" },
+    { submittedAt: ago(3), summary: "Loose guard" },
+  );
+  assert.deepEqual(await found(), []);
+  await add({ submittedAt: ago(2), summary: "The exit is blocked" });
+  await changeReports(server, plant, [[imported, { summary: "The guard is loose" }]]);
+  assert.deepEqual(await found(), ["The exit is blocked", "Loose guard"]);
+  assert.deepEqual(await found(plant.otherSupervisor), []);
 });
