@@ -9,7 +9,7 @@ const DELETIONS = {
     await press("Back");
     await press("Settings", "tab");
     await press(/^Request account deletion/);
-    await keepNothingToReport("a-reminder");
+    await keepNothingToReport("a-reminder", { off: false });
     await press("Delete");
   },
   // To the phone, this is the same as a deletion whose reply was lost.

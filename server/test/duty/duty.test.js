@@ -5,7 +5,7 @@ import fc from "fast-check";
 import { listen } from "../notifications/listen.js";
 import { createPlant } from "../support/plant.js";
 import { startServer } from "../support/server.js";
-import { assertSame, observe } from "../triage/comparison.js";
+import { assertSame, observe, recordsOf } from "../triage/comparison.js";
 
 const idOf = (person) => person?.user.id ?? null;
 
@@ -137,8 +137,7 @@ test("having a hidden report does not show that one wrote it", async (t) => {
       const { supervisor, manager, admin, warehouse } = plant;
       const report = await plant.report(plant[author], { confidential: true, area: warehouse });
       await supervisor.post(`/reports/${report.id}/status`, { to: "in_review" });
-      // Only reports are looked at, so every other kind of record is an empty list.
-      const records = new Proxy({ reports: [report] }, { get: (given, kind) => given[kind] ?? [] });
+      const records = recordsOf(plant, { reports: [report] });
       const seeAll = () => look(records, { only: /^\/(reports|handlers|notif)/ });
       await seeAll();
       await hand(supervisor, report, manager);
