@@ -109,6 +109,7 @@ CC;1.001;Luz;Gómez;Jefa de patio;Muelle;Supervisora
 CC;1.004;Óscar;Valencia;Soldador;Workshop;
 CC;;Sin;Cédula;Auxiliar;Workshop;`;
   await signIn(plant.admin, "admin");
+  await button(page, /^More options/).click();
   await button(page, /^Import payroll/).click();
   const chooser = page.waitForEvent("filechooser");
   await button(page, "Choose a file").click();

@@ -22,6 +22,7 @@ test("an administrator adds a site with a second Warehouse, and gives it to a su
   signIn,
 }) => {
   await signIn(plant.admin, "admin");
+  await button(page, /^More options/).click();
   await button(page, /^Sites and shifts/).click();
   await button(page, "Add a site").click();
   await page.getByRole("textbox", { name: /^Name/ }).fill("South");

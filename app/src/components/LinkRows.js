@@ -22,10 +22,23 @@ const LINKS = {
   Training: { icon: "school", tone: "blue", needs: "triage" },
 };
 
-/** A group of rows that lead to those of `screens` that the user's role may open. */
-export function LinkRows({ title, screens }) {
+export function LinkRow({ name }) {
   const { t } = useTranslation("admin");
   const navigation = useNavigation();
+  const { icon, tone, params } = LINKS[name];
+  return (
+    <Row
+      icon={icon}
+      tone={tone}
+      label={t(`link.${name}.label`)}
+      hint={t(`link.${name}.hint`)}
+      onPress={() => navigation.navigate(name, params)}
+    />
+  );
+}
+
+/** A group of rows that lead to those of `screens` that the user's role may open. */
+export function LinkRows({ title, screens }) {
   const { user } = useMe();
   const allowed = screens.filter((name) => can(user, LINKS[name].needs));
   if (allowed.length === 0) return null;
@@ -33,14 +46,7 @@ export function LinkRows({ title, screens }) {
     <Section quiet title={title}>
       <RowGroup>
         {allowed.map((name) => (
-          <Row
-            key={name}
-            icon={LINKS[name].icon}
-            tone={LINKS[name].tone}
-            label={t(`link.${name}.label`)}
-            hint={t(`link.${name}.hint`)}
-            onPress={() => navigation.navigate(name, LINKS[name].params)}
-          />
+          <LinkRow key={name} name={name} />
         ))}
       </RowGroup>
     </Section>

@@ -21,6 +21,12 @@ export function RowGroup({ children }) {
   );
 }
 
+/** A row leads to another screen, unless it says whether it is unfolded. */
+function chevronOf(expanded) {
+  if (expanded === undefined) return "chevron-forward";
+  return expanded ? "chevron-up" : "chevron-down";
+}
+
 export function Row({ icon, tone, left, label, hint, right, onPress, danger, flush, ...rest }) {
   const styles = useStyles();
   const cramped = useCramped();
@@ -42,7 +48,9 @@ export function Row({ icon, tone, left, label, hint, right, onPress, danger, flu
         {rightGoesBelow && right ? <View style={styles.below}>{right}</View> : null}
       </View>
       {!rightGoesBelow && right}
-      {onPress && !rest.role && !cramped && <Icon name="chevron-forward" size={18} color="muted" />}
+      {onPress && !rest.role && !cramped && (
+        <Icon name={chevronOf(rest["aria-expanded"])} size={18} color="muted" />
+      )}
     </>
   );
   if (!onPress) return <View style={style}>{content}</View>;

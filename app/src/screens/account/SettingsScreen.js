@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Avatar, Row, RowGroup, Screen, Section, SwitchRow, Text } from "../../components";
+import { Avatar, Row, RowGroup, Screen, Section, SwitchRow } from "../../components";
 import { LinkRows } from "../../components/LinkRows";
 import {
   AddressSheet,
@@ -101,11 +101,8 @@ export default function SettingsScreen({ navigation }) {
         </RowGroup>
       </Section>
       <SharedDeviceSection />
-      <SupportSection />
       <StandInNotice server={server} />
-      <Text variant="caption" color="muted" center>
-        {`${org.name} · ${server}`}
-      </Text>
+      <SupportSection where={`${org.name} · ${server}`} />
       {Popup && <Popup onClose={() => setPopup(null)} />}
     </Screen>
   );

@@ -1,6 +1,7 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { IconTile, Row, RowGroup, Screen } from "../../components";
-import { LinkRows } from "../../components/LinkRows";
+import { LinkRow, LinkRows } from "../../components/LinkRows";
 import {
   MailTrouble,
   SetupChecklist,
@@ -14,10 +15,13 @@ import { NoticeNeeded } from "../../features/privacy";
 import { useMe } from "../../hooks/useMe";
 
 const MOST_NAMED = 3;
+// A small organisation needs none of these, so they stay folded until they are asked for.
+const OPTIONAL_SCREENS = ["Payroll", "Sites", "NoticeEditor", "Letterhead"];
 
 export default function AdminSetupScreen({ navigation }) {
   const { t } = useTranslation("admin");
   const { org } = useMe();
+  const [more, setMore] = useState(false);
   const areas = useAreas().data?.filter(({ active }) => active) ?? [];
   const places =
     areas.length > MOST_NAMED
@@ -39,19 +43,22 @@ export default function AdminSetupScreen({ navigation }) {
       <SetupChecklist />
       <RollOut />
       <UrgentReach />
-      <LinkRows title={t("setup.people")} screens={["Users", "Payroll", "Areas", "Sites"]} />
+      <LinkRows title={t("setup.people")} screens={["Users", "Areas"]} />
       <LinkRows
         title={t("setup.reporting")}
-        screens={[
-          "Templates",
-          "Schedules",
-          "Posters",
-          "ResponseTimes",
-          "NoticeEditor",
-          "Letterhead",
-          "Import",
-        ]}
+        screens={["Templates", "Schedules", "Posters", "ResponseTimes", "Import"]}
       />
+      <RowGroup>
+        <Row
+          icon="options"
+          tone="grey"
+          label={t("setup.more")}
+          hint={t("setup.moreHint")}
+          aria-expanded={more}
+          onPress={() => setMore(!more)}
+        />
+        {more && OPTIONAL_SCREENS.map((name) => <LinkRow key={name} name={name} />)}
+      </RowGroup>
       <StorageFacts />
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { Banner, Row, RowGroup, Section, Text } from "../../../components";
+import { Banner, Text } from "../../../components";
 import { formatElapsed, formatInstant } from "../../../helpers/dates";
 import { formatNumber } from "../../../helpers/numbers";
 import { useUpkeep } from "../hooks/useUpkeep";
@@ -50,24 +50,13 @@ export function StorageFacts() {
     when: formatInstant(backup.madeAt),
     age: formatElapsed(backup.madeAt),
   };
+  const facts = [
+    backup && (made ? t("backupMade", made) : t("noBackup")),
+    t("free", { amount: formatNumber(disk.freeBytes / 1e9) }),
+  ];
   return (
-    <Section quiet title={t("title")}>
-      <RowGroup>
-        {backup && (
-          <Row
-            icon="archive"
-            tone="green"
-            label={t("backup")}
-            hint={made ? t("backupMade", made) : t("noBackup")}
-          />
-        )}
-        <Row
-          icon="server"
-          tone="blue"
-          label={t("free")}
-          hint={t("gigabytes", { amount: formatNumber(disk.freeBytes / 1e9) })}
-        />
-      </RowGroup>
-    </Section>
+    <Text variant="caption" color="muted" center>
+      {facts.filter(Boolean).join("\n")}
+    </Text>
   );
 }

@@ -1,15 +1,17 @@
 import { useTranslation } from "react-i18next";
-import { Row, RowGroup, Section } from "../../../components";
+import { Button, Stack, Text } from "../../../components";
 import { APP_VERSION } from "../../../redux/version";
 import { copyLog } from "../lib/copyLog";
 
-export function SupportSection() {
+/** The foot of Settings, with what someone who gives support would ask for. */
+export function SupportSection({ where }) {
   const { t } = useTranslation("support");
   return (
-    <Section quiet title={t("version", { version: APP_VERSION })}>
-      <RowGroup>
-        <Row icon="copy" tone="grey" label={t("log.copy")} hint={t("log.hint")} onPress={copyLog} />
-      </RowGroup>
-    </Section>
+    <Stack gap={0}>
+      <Text variant="caption" color="muted" center>
+        {`${where}\n${t("version", { version: APP_VERSION })}`}
+      </Text>
+      <Button variant="plain" label={t("log.copy")} onPress={copyLog} />
+    </Stack>
   );
 }
