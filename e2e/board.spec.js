@@ -125,6 +125,26 @@ test("a hidden author is asked about the photos, and can change their mind", asy
   expect(await shownPhoto()).toBeNull();
 });
 
+test("the plans of a person's own area leave the first question in view on a small phone", async ({
+  page,
+  plant,
+  signIn,
+}) => {
+  for (const title of ["The stacker leaks", "The ramp is slippery", "Aisle 6 is dark"]) {
+    const report = await plant.report(plant.employee, { area: plant.warehouse });
+    const planned = { title: "Mend it", ownerId: plant.supervisor.user.id, dueDate: "2030-03-05" };
+    await plant.supervisor.post(`/reports/${report.id}/actions`, planned);
+    await plant.supervisor.post("/board", { reportId: report.id, title, text: "We will mend it" });
+  }
+  await page.setViewportSize({ width: 360, height: 640 });
+  await signIn(plant.supervisor, `report?templateId=${plant.form.id}`);
+  const titles = page.getByRole("button", { name: PLANNED });
+  await expect(titles).toContainText("The ramp is slippery");
+  await expect(page.getByRole("textbox").first()).toBeInViewport({ ratio: 1 });
+  await titles.click();
+  await expect(button(page, "Me too")).toHaveCount(2);
+});
+
 test("the form shows the area's plan, and Me too follows it to the fix with no new report", async ({
   page,
   plant,

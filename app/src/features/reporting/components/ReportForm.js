@@ -74,6 +74,7 @@ export function ReportForm({ start, givenArea, onStored, onQueued, onLeave }) {
   const known = (
     <KnownProblems
       areaId={place.area?.id}
+      brief={!areaChanged}
       onEnough={clientId ? () => setDeleting(true) : onLeave}
     />
   );
