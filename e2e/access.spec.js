@@ -6,6 +6,8 @@ import { expect, expectAccessible, test } from "./support/test.js";
 import { VISITS } from "./support/visits.js";
 
 const PAST = "2020-01-15";
+// On a busy machine axe takes about ten seconds for a screen. Short tours also spread over workers.
+const SCREENS_PER_TOUR = 10;
 
 /** Something for every screen to show. Gives the ids that VISITS names. */
 async function furnish(plant) {
@@ -55,64 +57,67 @@ async function furnish(plant) {
   };
 }
 
-/** Opens each screen in turn, from Sign in onwards, and calls `check(name)` once it has loaded. */
-async function visitScreens(role, { page, server, plant, signIn }, check) {
-  async function checkLoaded(name) {
+/** A tour opens its screens in turn, and awaits `opened(name)` at each. */
+async function tourOfSigningIn({ page, server, signIn }, opened) {
+  await page.goto("");
+  await opened("SignIn");
+  await signIn(await server.signIn("founder@south.example"));
+  await opened("CreateOrganisation");
+}
+
+const tourOf =
+  (role, visits) =>
+  async ({ page, plant, signIn }, opened) => {
+    const ids = await furnish(plant);
+    await signIn(plant[role]);
+    if (visits.QueuedReport) ids.queued = await queuePlantReport(page, plant);
+    for (const [name, pattern] of Object.entries(visits)) {
+      const path = pattern.replace(/:(\w+)/g, (_, record) => ids[record]);
+      await page.goto(path);
+      await opened(name);
+      expect(page.url()).toContain(path.split("?")[0]);
+      if (name === "QueuedReport") await expect(shown(page, "Oil on the floor")).toBeVisible();
+    }
+  };
+
+const TOURS = { "the screens of signing in": tourOfSigningIn };
+for (const [role, visits] of Object.entries(VISITS)) {
+  const left = Object.entries(visits);
+  while (left.length > 0) {
+    const some = left.splice(0, SCREENS_PER_TOUR);
+    const title = `the ${role}'s screens from ${some[0][0]} to ${some.at(-1)[0]}`;
+    TOURS[title] = tourOf(role, Object.fromEntries(some));
+  }
+}
+
+const onceLoaded = (page, check) => (name) =>
+  test.step(name, async () => {
     await page.waitForLoadState("networkidle");
     await expect(page.getByRole("heading").first()).toBeVisible();
     await expect(page.getByRole("progressbar")).toHaveCount(0);
-    await expect(page.getByRole("button", { name: /^(Try again|Intentar de nuevo)$/ })).toHaveCount(
-      0,
-    );
-    await test.step(name, () => check(name));
-  }
-
-  if (role === "admin") {
-    await page.goto("");
-    await checkLoaded("SignIn");
-    await signIn(await server.signIn("founder@south.example"));
-    await checkLoaded("CreateOrganisation");
-  }
-  const ids = await furnish(plant);
-  await signIn(plant[role]);
-  if (VISITS[role].QueuedReport) ids.queued = await queuePlantReport(page, plant);
-  for (const [name, pattern] of Object.entries(VISITS[role])) {
-    const path = pattern.replace(/:(\w+)/g, (_, record) => ids[record]);
-    await page.goto(path);
-    await checkLoaded(name);
-    expect(page.url()).toContain(path.split("?")[0]);
-    if (name === "QueuedReport") await expect(shown(page, "Oil on the floor")).toBeVisible();
-  }
-}
+    const retry = page.getByRole("button", { name: /^(Try again|Intentar de nuevo)$/ });
+    await expect(retry).toHaveCount(0);
+    await check(name);
+  });
 
 test.use({ viewport: SMALL_PHONE, locale: "es-CO" });
 test.slow();
 
-for (const role of Object.keys(VISITS)) {
-  test(`axe passes each of the ${role}'s screens, light and dark`, async ({
-    page,
-    server,
-    plant,
-    signIn,
-  }) => {
-    await visitScreens(role, { page, server, plant, signIn }, async () => {
+for (const [screens, tour] of Object.entries(TOURS)) {
+  test(`axe passes ${screens}, light and dark`, async ({ page, server, plant, signIn }) => {
+    const check = onceLoaded(page, async () => {
       for (const colorScheme of ["dark", "light"]) {
         await page.emulateMedia({ colorScheme });
         await expectAccessible(page);
       }
     });
+    await tour({ page, server, plant, signIn }, check);
   });
 
-  test(`each of the ${role}'s screens can be read at 200% text size`, async ({
-    page,
-    server,
-    plant,
-    signIn,
-  }) => {
+  test(`${screens} can be read at 200% text size`, async ({ page, server, plant, signIn }) => {
     await doubleTextSize(page);
-    await visitScreens(role, { page, server, plant, signIn }, async (name) => {
-      await expectLegible(page, name);
-    });
+    const check = onceLoaded(page, (name) => expectLegible(page, name));
+    await tour({ page, server, plant, signIn }, check);
   });
 }
 
