@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button, Card, Inline, Text, toast } from "../../../components";
 import { useMe } from "../../../hooks/useMe";
+import { useTextScale } from "../../../hooks/useWide";
 import { useReportStep } from "../../reports";
 import { HandlerSheet } from "./HandlerSheet";
 
@@ -12,6 +13,7 @@ export function HandlerRow({ report }) {
   const { t } = useTranslation("duty");
   const { user } = useMe();
   const [choosing, setChoosing] = useState(false);
+  const flexBasis = 120 * useTextScale();
   const step = useReportStep(report.id, "change_handler");
   if (!report.handled || !canBeHeld(report)) return null;
   const from = report.handler?.id ?? null;
@@ -22,7 +24,7 @@ export function HandlerRow({ report }) {
   return (
     <Card style={styles.card}>
       <Inline wrap gap={0}>
-        <Text variant="label" aria-live="polite" style={styles.words}>
+        <Text variant="label" aria-live="polite" style={[styles.words, { flexBasis }]}>
           {t(`handler.${who}`, { name: report.handler?.displayName })}
         </Text>
         {who !== "you" && (
