@@ -38,7 +38,6 @@
       /* Grows with its text, as on a phone. */
       textarea {
         field-sizing: content;
-        max-height: 50vh;
       }
       /* A title takes the focus when its screen opens, but is not a control. */
       h1:focus {

@@ -8,9 +8,6 @@ import { IconButton } from "./Button";
 import { Field, useFieldStyles, useNotes } from "./Field";
 import { Icon } from "./Icon";
 
-// A phone's multiline field grows by itself; a browser's has to be told.
-const GROWING = { fieldSizing: "content" };
-
 /**
  * Props that it does not know go to the TextInput. `hideLabel` keeps the label for screen readers,
  * and `wraps` shows a long single line in full.
@@ -74,11 +71,7 @@ export function TextField({
           placeholder={example}
           placeholderTextColor={colors.muted}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          style={scaledText([
-            styles.input,
-            input.multiline && !pill && styles.multiline,
-            wraps && GROWING,
-          ])}
+          style={scaledText([styles.input, input.multiline && !pill && styles.multiline])}
           {...wrapping}
           {...notes.control}
           {...input}
