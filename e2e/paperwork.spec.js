@@ -55,6 +55,7 @@ test("an attendance sheet carries the logo and its own code and version", async 
   await plant.admin.patch("/letterhead/documents/poster", { code: "SST-CA-001" });
   await signIn(plant.admin, "admin");
   await button(page, /^More options/).click();
+  await expect(button(page, /^Printed documents/)).toBeInViewport();
   await button(page, /^Printed documents/).click();
   const choosing = page.waitForEvent("filechooser");
   await button(page, "Choose a logo").click();

@@ -1,6 +1,6 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { IconTile, Row, RowGroup, Screen } from "../../components";
+import { IconTile, Row, RowGroup, Screen, Stack } from "../../components";
 import { LinkRow, LinkRows } from "../../components/LinkRows";
 import {
   MailTrouble,
@@ -22,13 +22,15 @@ export default function AdminSetupScreen({ navigation }) {
   const { t } = useTranslation("admin");
   const { org } = useMe();
   const [more, setMore] = useState(false);
+  const scroll = useRef(null);
+  const showUnfolded = () => more && scroll.current.scrollToEnd({ animated: false });
   const areas = useAreas().data?.filter(({ active }) => active) ?? [];
   const places =
     areas.length > MOST_NAMED
       ? t("areas.total", { total: areas.length })
       : areas.map(({ name }) => name).join(", ");
   return (
-    <Screen title={t("link.AdminSetup.label")}>
+    <Screen title={t("link.AdminSetup.label")} scrollRef={scroll}>
       <RowGroup>
         <Row
           left={<IconTile name="business" size={56} />}
@@ -48,17 +50,19 @@ export default function AdminSetupScreen({ navigation }) {
         title={t("setup.reporting")}
         screens={["Templates", "Schedules", "Posters", "ResponseTimes", "Import"]}
       />
-      <RowGroup>
-        <Row
-          icon="options"
-          tone="grey"
-          label={t("setup.more")}
-          hint={t("setup.moreHint")}
-          aria-expanded={more}
-          onPress={() => setMore(!more)}
-        />
-        {more && OPTIONAL_SCREENS.map((name) => <LinkRow key={name} name={name} />)}
-      </RowGroup>
+      <Stack onLayout={showUnfolded}>
+        <RowGroup>
+          <Row
+            icon="options"
+            tone="grey"
+            label={t("setup.more")}
+            hint={t("setup.moreHint")}
+            aria-expanded={more}
+            onPress={() => setMore(!more)}
+          />
+          {more && OPTIONAL_SCREENS.map((name) => <LinkRow key={name} name={name} />)}
+        </RowGroup>
+      </Stack>
       <StorageFacts />
     </Screen>
   );

@@ -33,8 +33,9 @@ export function Readers({ place, draft }) {
     org.hasCommittee && !isForManagement(content) && t("readers.committee"),
     confidential && !onBehalfOf && !user.emailConfirmed && t("account:resets.warning"),
   ];
+  const entersForOthers = can(user, "triage") && !template.sensitive;
   return (
-    <Card style={{ gap: 0, paddingTop: 4 }}>
+    <Card style={[{ gap: 0, paddingTop: 4 }, entersForOthers && { paddingBottom: 0 }]}>
       {!user.guest && (
         <SwitchRow
           flush
@@ -62,7 +63,7 @@ export function Readers({ place, draft }) {
       <Text variant="caption" color="muted" aria-live="polite">
         {sentences.filter(Boolean).join(" ")}
       </Text>
-      {can(user, "triage") && !template.sensitive && (
+      {entersForOthers && (
         <OnBehalf
           person={onBehalfOf}
           onChange={(person) => draft.setSender({ onBehalfOf: person })}
