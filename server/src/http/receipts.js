@@ -1,4 +1,5 @@
 import { createHash } from "node:crypto";
+import { handlingReach, readingReach } from "@osr/domain/access";
 import { CompactEncrypt, compactDecrypt } from "jose";
 import { addBytesUsed } from "../db/allowances.js";
 import { Refusal } from "../refusal.js";
@@ -32,9 +33,9 @@ async function hasRoomFor(ctx, userId, { length }) {
   return (await addBytesUsed(ctx.db, allowance, length)) <= LARGE_REPLIES_A_DAY;
 }
 
-async function keepReceipt(ctx, { id, secret, asked, userId }, status, payload) {
+async function keepReceipt(ctx, { id, secret, asked, sight, userId }, status, payload) {
   if (payload && !(await hasRoomFor(ctx, userId, payload))) return;
-  const row = { sealed: await seal({ asked, status, payload }, secret), at: ctx.now() };
+  const row = { sealed: await seal({ asked, sight, status, payload }, secret), at: ctx.now() };
   await ctx.db
     .insertInto("receipts")
     .values({ id, ...row })
@@ -42,7 +43,11 @@ async function keepReceipt(ctx, { id, secret, asked, userId }, status, payload) 
     .execute();
 }
 
-function attemptOf({ user, method, url, headers, body }) {
+/** What a person may read and handle. A kept reply about a record was written for that sight. */
+const sightOf = (user) =>
+  digest(JSON.stringify([readingReach(user), handlingReach(user)])).toString("base64url");
+
+function attemptOf({ user, method, url, headers, body, routeOptions }) {
   const key = headers["idempotency-key"];
   if (!key || !user || method === "GET" || Buffer.isBuffer(body)) return null;
   // A reset gives the user a new account, which must not find the old one's replies.
@@ -52,6 +57,7 @@ function attemptOf({ user, method, url, headers, body }) {
     id: derive("id").toString("base64url"),
     secret: derive("secret"),
     asked,
+    sight: routeOptions.config.needs && sightOf(user),
     userId: user.id,
   };
 }
@@ -82,6 +88,7 @@ export function keepReceipts(app) {
     request.attempt = attempt;
     const earlier = (attempt.earlier = await findReceipt(ctx.db, attempt));
     if (earlier?.asked === attempt.asked) {
+      if (earlier.sight !== attempt.sight) throw alreadySaved(earlier);
       attempt.repeated = true;
       if (earlier.payload) reply.type("application/json");
       return void reply.code(earlier.status).send(earlier.payload);

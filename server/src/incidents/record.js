@@ -27,7 +27,10 @@ async function store(tx, report, incident) {
 
 /** The timeline says who changed the record and when, and nothing of what it holds. */
 async function change(tx, user, report, before, patch, kind) {
-  if (report.status === "rejected") throw new Refusal(409, "incidents:report_rejected");
+  // A rejected report gets no new record, but the details in an earlier one can still be cleared.
+  if (report.status === "rejected" && !before.type) {
+    throw new Refusal(409, "incidents:report_rejected");
+  }
   const after = { ...before, ...patch };
   if (isDeepStrictEqual({ ...before }, after)) return;
   await store(tx, report, after);
@@ -85,9 +88,8 @@ export async function recordInvestigation(tx, user, report, { finishedOn, ...inv
 }
 
 /** New deadlines apply to the clocks that have not been met, on reports that have not ended. */
-export async function changeDeadlines(tx, deadlines) {
-  if ((await deadlinesOf(tx.db, tx.org)).fixed) throw new Refusal(409, "incidents:deadlines_fixed");
-  await saveSetting(tx, "deadlines", deadlines);
+export async function moveClocks(tx) {
+  const deadlines = await deadlinesOf(tx.db, tx.org);
   const open = await tx.db
     .selectFrom("incidents")
     .innerJoin("reports", "reports.id", "reportId")
@@ -103,5 +105,11 @@ export async function changeDeadlines(tx, deadlines) {
       ...(!incident.investigatedOn && { investigateBy }),
     });
   }
+}
+
+export async function changeDeadlines(tx, deadlines) {
+  if ((await deadlinesOf(tx.db, tx.org)).fixed) throw new Refusal(409, "incidents:deadlines_fixed");
+  await saveSetting(tx, "deadlines", deadlines);
+  await moveClocks(tx);
   return { ...deadlines, fixed: false };
 }

@@ -3,6 +3,7 @@ import { admitsFounders, adoptSessions } from "../accounts/joining.js";
 import { secretRow } from "../accounts/keys.js";
 import { dialectOf } from "../db/dialect.js";
 import { insertRows } from "../db/insert.js";
+import { moveClocks } from "../incidents/record.js";
 import { signalMembers } from "../live/signals.js";
 import { Refusal } from "../refusal.js";
 import { moveSchedulesTo } from "../reminders/schedules.js";
@@ -45,6 +46,7 @@ export async function changeOrganisation(tx, change) {
   if (org.timezone !== tx.org.timezone || org.country !== tx.org.country) {
     await moveSchedulesTo(tx, org);
   }
+  if (org.country !== tx.org.country) await moveClocks({ ...tx, org });
   signalMembers(tx, "me");
   return org;
 }

@@ -1,6 +1,7 @@
 import { handlesReport, seesReport } from "@osr/domain/access";
 import { FIXED_STATUSES } from "@osr/domain/model";
 import { cameAfterFix, canBeOriginal } from "@osr/domain/triage";
+import { findIncident } from "../incidents/present.js";
 import { signalReport } from "../live/signals.js";
 import { invalid } from "../refusal.js";
 import { changeReport, findReport, insertEvents } from "../reports/store.js";
@@ -30,11 +31,17 @@ function problemWith(original, report) {
   return cameAfterFix(report, original) ? "triage:original_fixed_before" : null;
 }
 
+const recordsAccident = async ({ db }, { id }) => (await findIncident(db, id))?.type === "accident";
+
 export async function markDuplicate(tx, user, report, { originalId, note }) {
   requireStep(tx, user, report, "duplicate");
   const original = await findCounterpart(tx, user, report, originalId);
   const key = problemWith(original, report);
   if (key) throw invalid({ originalId: { key } });
+  // A duplicate counts in no indicator and its clocks stop, so it must not hold the only record.
+  if ((await recordsAccident(tx, report)) && !(await recordsAccident(tx, original))) {
+    throw invalid({ originalId: { key: "incidents:only_record" } });
+  }
   const patch = { duplicateOfId: original.id };
   const waiting = await handOverDuplicates(tx, report, original);
   const mayKnowOf = (each) => !each.managementOnly || seesReport(user, each);

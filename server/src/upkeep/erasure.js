@@ -6,7 +6,7 @@ import { sql } from "kysely";
  * or freed. VACUUM would remove them, and would also hold up every report for minutes. So the few
  * small tables that name people or hold their health answers are written anew, and the free pages are overwritten in steps.
  */
-const PERSONAL_COLUMNS = ["email", "displayName", "workerId", "sealedAnswers"];
+const PERSONAL_COLUMNS = ["email", "displayName", "workerId", "sealedAnswers", "injured"];
 const PAGES_A_STEP = 256;
 
 const run = (db, text) => sql.raw(text).execute(db);

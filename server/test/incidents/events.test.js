@@ -4,6 +4,7 @@ import { incidentFor } from "../../src/incidents/present.js";
 import { startWithEvents } from "./support.js";
 
 const lastDays = ({ incident }) => [incident.notifyBy, incident.investigateBy];
+const ACCIDENT = { type: "accident", occurredOn: "2026-03-20" };
 const FINDINGS = {
   team: ["Sara, supervisor"],
   account: "The blade slipped.",
@@ -30,6 +31,39 @@ test("elsewhere the deadlines are settings, empty by default", async (t) => {
   assert.deepEqual(lastDays(report), [null, null]);
   await admin.put("/incident-deadlines", { notifyDays: 2, investigateDays: 10 });
   assert.deepEqual(lastDays(await read(admin, report)), ["2026-03-24", "2026-03-30"]);
+});
+
+test("a change of country moves the clocks that are not met", async (t) => {
+  const { record, admin, read } = await startWithEvents(t);
+  await admin.patch("/org", { country: "ES" });
+  const report = await record("2026-03-20");
+  await admin.patch("/org", { country: "CO" });
+  assert.deepEqual(lastDays(await read(admin, report)), ["2026-03-25", "2026-04-04"]);
+  await admin.put(`/reports/${report.id}/insurer-notice`, { notifiedOn: "2026-03-21" });
+  await admin.patch("/org", { country: "ES" });
+  assert.deepEqual(lastDays(await read(admin, report)), ["2026-03-25", null]);
+});
+
+test("marking a duplicate does not lose the only record of an accident", async (t) => {
+  const { record, manager } = await startWithEvents(t);
+  const original = await record("2026-03-20", { type: "near_miss" });
+  const { id } = await record("2026-03-20");
+  const mark = () => manager.send("POST", `/reports/${id}/duplicate`, { originalId: original.id });
+  assert.match((await mark()).body.error.fields.originalId, /Only this report records/);
+  await manager.put(`/reports/${original.id}/incident`, ACCIDENT);
+  assert.equal((await mark()).status, 200);
+  assert.equal((await manager.get("/analytics/indicators")).accidents, 1);
+});
+
+test("a rejected report gets no new event, but its injured person can be cleared", async (t) => {
+  const { record, report, move, manager, employee } = await startWithEvents(t);
+  const recorded = await record("2026-03-20", { injured: { person: "Pedro Pérez" } });
+  async function clearOnceRejected({ id }) {
+    await move(manager, { id }, { to: "rejected", note: "Not at work" });
+    return manager.send("PUT", `/reports/${id}/incident`, { ...ACCIDENT, injured: null });
+  }
+  assert.equal((await clearOnceRejected(recorded)).body.incident.injured, null);
+  assert.equal((await clearOnceRejected(await report(employee))).status, 409);
 });
 
 test("an injury alerts management at once, and comes first in the Inbox", async (t) => {
@@ -62,6 +96,18 @@ test("only handlers get the injured person's details and the investigation", asy
   const listed = await supervisor.get("/accidents?from=2026-03-01&to=2026-03-31");
   assert.equal(listed.total, 1);
   assert.doesNotMatch(JSON.stringify([forAuthor, forReader, listed]), /Pedro|Cut/);
+});
+
+test("a kept reply is not given again to someone who has stopped handling reports", async (t) => {
+  const { record, supervisor, admin } = await startWithEvents(t);
+  const { id } = await record("2026-03-20", { injured: { person: "Pedro Pérez" } });
+  const key = { "idempotency-key": "the-same-for-every-try" };
+  const save = () => supervisor.send("PUT", `/reports/${id}/incident`, ACCIDENT, key);
+  await save();
+  assert.equal((await save()).body.incident.injured.person, "Pedro Pérez");
+  await admin.patch(`/users/${supervisor.user.id}`, { role: "employee", committee: true });
+  const { status, body } = await save();
+  assert.deepEqual([status, body.error.code], [409, "already_saved"]);
 });
 
 test("what cannot be true is refused by field", async (t) => {

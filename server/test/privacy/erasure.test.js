@@ -60,6 +60,33 @@ test("after a withdrawal nothing is listed as held, and a late photo is refused"
   assert.equal(late.body.error.code, "consent_withdrawn");
 });
 
+const isOnDisk = ({ file }) =>
+  readdirSync(dirname(file)).some((name) =>
+    readFileSync(join(dirname(file), name)).includes(SECRET),
+  );
+
+test("an injured person's cleared details leave the database's files within a day", async (t) => {
+  const { database } = inFolder();
+  const { server, manager, employee, report } = await startPlant(t, { database, rateLimit: false });
+  const record = ({ id }, injury) =>
+    manager.put(`/reports/${id}/incident`, {
+      ...{ type: "accident", occurredOn: "2020-03-20" },
+      injured: { injury },
+    });
+  const reports = await Promise.all(Array.from({ length: 60 }, () => report(employee)));
+  const cleared = reports.filter((each, place) => place % 2);
+  for (const each of reports) await record(each, cleared.includes(each) ? SECRET : "Cut");
+  // Rows that grow make their pages split, which leaves copies of their neighbours behind.
+  for (const { id } of reports.filter((each) => !cleared.includes(each))) {
+    await manager.put(`/reports/${id}/investigation`, { account: "It slipped. ".repeat(60) });
+  }
+  assert.ok(isOnDisk(database));
+  for (const each of cleared) await record(each, "");
+  server.clock.advance(DAY);
+  await server.runJobs();
+  assert.ok(!isOnDisk(database));
+});
+
 test("erased answers leave the database's files within a day", async (t) => {
   const { database } = inFolder();
   const plant = await startPlant(t, { database, rateLimit: false });
@@ -69,14 +96,11 @@ test("erased answers leave the database's files within a day", async (t) => {
   for (let count = 0; count < 40; count++) {
     await Promise.all([send(employee), send(colleague, others)]);
   }
-  const folder = dirname(database.file);
-  const onDisk = () =>
-    readdirSync(folder).some((name) => readFileSync(join(folder, name)).includes(SECRET));
-  assert.ok(onDisk());
+  assert.ok(isOnDisk(database));
   await employee.delete("/consents");
   server.clock.advance(DAY);
   await server.runJobs();
-  assert.ok(!onDisk());
+  assert.ok(!isOnDisk(database));
   const [{ reportId: id }] = (await colleague.get("/consents")).items;
   assert.equal((await plant.read(colleague, { id })).answers[0].value, false);
 });

@@ -20,22 +20,23 @@ export function EventSection({ report }) {
   const { incident, id: reportId } = report;
   const rejected = report.status === "rejected";
   const opening = (screen) =>
-    report.handled && !rejected ? () => navigation.navigate(screen, { reportId }) : undefined;
+    report.handled ? () => navigation.navigate(screen, { reportId }) : undefined;
 
   if (!incident) {
-    const onPress = isAboutEvent(report) && opening("EventRecord");
+    const onPress = !rejected && isAboutEvent(report) && opening("EventRecord");
     if (!onPress) return null;
     const tone = report.hurt ? "red" : "amber";
     return (
       <Banner icon="medkit" title={t("record")} message={t("recordHint")} {...{ tone, onPress }} />
     );
   }
-  if (rejected) return <Banner tone="grey" title={eventTitle(incident)} message={t("uncounted")} />;
 
   const accident = incident.type === "accident";
+  const timed = rejected ? { ...incident, notifyBy: null, investigateBy: null } : incident;
   const names = Object.keys(CLOCKS).filter((name) => accident || name !== "insurers");
   return (
     <Section title={t("title")}>
+      {rejected && <Banner tone="grey" message={t("uncounted")} />}
       <RowGroup>
         <Row
           icon={accident ? "medkit" : "alert-circle"}
@@ -45,7 +46,7 @@ export function EventSection({ report }) {
           onPress={opening("EventRecord")}
         />
         {names.map((name) => {
-          const clock = clockOf(incident, name, today);
+          const clock = clockOf(timed, name, today);
           const filing = name === "insurers" && incident.filingNumber;
           return (
             <Row

@@ -33,6 +33,7 @@ export function NoteDialog({ report, step, onSend, onClose }) {
   const sentences = [
     t(`${step}.message`),
     promised && t("reject.duplicates"),
+    step === "reject" && report.incident?.type === "accident" && t("events:rejectAccident"),
     watched && t("reject.watched"),
   ];
   return (
