@@ -17,7 +17,7 @@ const CACHE_VERSION = "1";
 const isWorthSaving = ({ state, meta }) =>
   state.data !== undefined && state.error?.kind !== "refused" && meta?.persist !== false;
 
-/** A query client and its saved copy, for one user on one server. */
+/** A query client and its saved copy, for one user. */
 export function createUserCache(session) {
   const client = new QueryClient({
     defaultOptions: {

@@ -75,15 +75,15 @@ test("sign-in says when there is no connection, and when something else answers"
   await screen.findByText("Connect to sign in");
 });
 
-test("the app starts offline as the last user, in the phone's language", async () => {
+test("the app starts offline as the last user, in that person's language", async () => {
   const server = await startServer();
   const { supervisor } = await server.createPlant();
+  await supervisor.patch("/me", { language: "es" });
   await signInAs(server, supervisor);
   const first = renderApp();
   await waitFor(async () => expect(await stored()).toContain("Sara Supervisor"));
   first.unmount();
 
-  device.language = "es";
   await setOffline(true);
   renderApp({ link: "osr://settings" });
   await screen.findByText("Sara Supervisor");

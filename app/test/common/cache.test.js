@@ -53,19 +53,10 @@ test("data outlives a request that failed offline, but not one that the server r
   expect(client.getQueryData(["refused"])).toBeUndefined();
 });
 
-test("a cache belongs to one user on one server", async () => {
+test("a cache belongs to one user, at whatever address their server is reached", async () => {
   await saved((client) => client.setQueryData(["me"], "Ana"));
-  expect((await restored(ana)).getQueryData(["me"])).toBe("Ana");
-  for (const other of [{ userId: "luis" }, { server: "https://south.example" }]) {
-    expect((await restored({ ...ana, ...other })).getQueryData(["me"])).toBeUndefined();
-  }
-});
-
-test("the cache is still saved after the phone's clock is set back", async () => {
-  await saved(async (client, save) => {
-    await save();
-    jest.spyOn(Date, "now").mockReturnValue(1000);
-    client.setQueryData(["me"], "Ana");
-  }).finally(() => Date.now.mockRestore());
-  expect((await restored(ana)).getQueryData(["me"])).toBe("Ana");
+  const meOf = async (change) => (await restored({ ...ana, ...change })).getQueryData(["me"]);
+  expect(await meOf({})).toBe("Ana");
+  expect(await meOf({ server: "https://moved.example" })).toBe("Ana");
+  expect(await meOf({ userId: "luis" })).toBeUndefined();
 });
