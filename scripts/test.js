@@ -1,18 +1,26 @@
 /*
  * `node --test` on the *.test.js files under the given folders, which Node 20 cannot match itself.
- * Loading the server takes longer than most files' tests, so with --process-per-folder the files of
- * a folder share one process, each as a suite.
+ * A test that starts processes or walks the whole API is named *.slow.test.js, and `--only quick`
+ * or `--only slow` chooses one sort. Loading the server takes longer than most quick files' tests,
+ * so with --process-per-folder those of a folder share one process, each as a suite.
  */
 import { readdirSync, writeFileSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import { dirname, join } from "node:path";
 import { pathToFileURL } from "node:url";
+import { parseArgs } from "node:util";
 import { temporaryFolder } from "../server/test/support/process.js";
 import { node, ROOT } from "./commands.js";
 
-const BY_FOLDER = "--process-per-folder";
+const { values: options, positionals: folders } = parseArgs({
+  allowPositionals: true,
+  options: {
+    only: { type: "string" },
+    "process-per-folder": { type: "boolean" },
+    "test-concurrency": { type: "string", default: String(availableParallelism()) },
+  },
+});
 
-const args = process.argv.slice(2);
-const isFlag = (arg) => arg.startsWith("-");
 const testsIn = (folder) =>
   readdirSync(join(ROOT, folder), { recursive: true })
     .filter((file) => file.endsWith(".test.js"))
@@ -32,6 +40,13 @@ function joinByFolder(files) {
   });
 }
 
-const files = args.filter((arg) => !isFlag(arg)).flatMap(testsIn);
-const flags = args.filter((arg) => isFlag(arg) && arg !== BY_FOLDER);
-node(["--test", ...flags, ...(args.includes(BY_FOLDER) ? joinByFolder(files) : files)]);
+const files = folders.flatMap(testsIn);
+const isSlow = (file) => file.endsWith(".slow.test.js");
+const slow = options.only === "quick" ? [] : files.filter(isSlow);
+const quick = options.only === "slow" ? [] : files.filter((file) => !isSlow(file));
+node([
+  "--test",
+  `--test-concurrency=${options["test-concurrency"]}`,
+  ...slow,
+  ...(options["process-per-folder"] ? joinByFolder(quick) : quick),
+]);
