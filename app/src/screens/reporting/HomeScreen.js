@@ -68,12 +68,12 @@ export default function HomeScreen({ navigation }) {
         />
       </Inline>
       <ReminderList />
-      <LatestFixes />
       <Section title={t("home.send")}>
         <QueryState query={templates}>
           {(forms) => <FormList templates={forms} onChoose={fill} />}
         </QueryState>
       </Section>
+      <LatestFixes />
       <LatestPlans />
     </HomeFrame>
   );
