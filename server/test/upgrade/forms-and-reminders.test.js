@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
 import { gunzipSync } from "node:zlib";
@@ -8,7 +8,8 @@ import { temporaryFolder } from "../support/process.js";
 import { startServer } from "../support/server.js";
 import { FIXTURES } from "./record.js";
 
-for (const version of readdirSync(FIXTURES)) {
+// These versions had no checklists, and worked out reminder figures anew at each request.
+for (const version of ["1.0.0", "1.1.0"]) {
   test(`the forms and reminders of version ${version} follow today's rules`, async (t) => {
     const read = (name) => readFileSync(new URL(`${version}/${name}`, FIXTURES));
     const file = join(temporaryFolder(), "osr.sqlite");
