@@ -6,3 +6,6 @@ export const bundledTexts = { en, es };
 
 /** Gives the texts of one language. */
 export const fetchTexts = async (language) => bundledTexts[language];
+
+/** Gives the texts of every language. */
+export const fetchEveryLanguage = async () => Object.values(bundledTexts);

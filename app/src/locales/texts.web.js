@@ -17,3 +17,6 @@ export async function fetchTexts(language) {
     }
   }
 }
+
+/** Tries once to download every language, so that another can be chosen with no signal. */
+export const fetchEveryLanguage = () => Promise.all(Object.values(DOWNLOADS).map((load) => load()));

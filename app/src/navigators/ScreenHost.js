@@ -4,12 +4,14 @@ import { QueryState, Screen } from "../components";
 import { ScreenBoundary } from "../features/support";
 import { useModule, useModuleAhead } from "../hooks/useModule";
 import { i18n } from "../locales/i18n";
+import { fetchEveryLanguage } from "../locales/texts";
 
 const loadLateScreens = () => import("./lateScreens");
 
-/** Fetches the late screens ahead of need, so that they open at once, and with no signal too. */
+/** Fetches the late screens and the other language ahead of need, so that they work with no signal. */
 export function LateScreensAhead() {
   useModuleAhead("lateScreens", loadLateScreens);
+  useModuleAhead("languages", fetchEveryLanguage);
   return null;
 }
 
