@@ -166,10 +166,9 @@ test("a comment costs no more for all those before it", async (t) => {
   const comment = () =>
     world.employee.post(path, { text: "x".repeat(1000), clientId: randomUUID() });
   const seconds = [];
-  for (const length of [200, 1000, 200]) {
-    seconds.push(
-      (await watch("comments", () => Promise.all(Array.from({ length }, comment)))).seconds,
-    );
+  while (seconds.length < 7) {
+    const sendMany = () => Promise.all(Array.from({ length: 200 }, comment));
+    seconds.push((await watch("comments", sendMany)).seconds);
   }
-  assert.ok(seconds[2] < 2 * seconds[0], `200, 1,000 and 200 comments took ${seconds} s`);
+  assert.ok(seconds.at(-1) < 2 * seconds[0], `each 200 comments took ${seconds} s`);
 });
