@@ -12,6 +12,16 @@ const PICTURE = await sharp({ create }).jpeg().toBuffer();
 // Its first column has the name that `date` is given below.
 const TABLE = "2026-06-01,x\n2026-05-02,y";
 
+/** Adds the records and values that the routes of sites, shifts, handover and headcounts need. */
+async function createWiderWorld(server) {
+  const world = await createWorld(server);
+  for (const list of ["sites", "shifts"]) {
+    world.records[list] = await world.admin.post(`/${list}`, { name: "North" });
+  }
+  const named = { toId: world.manager.user.id, month: "2026-06" };
+  return { ...world, knownIn: (pattern) => (name) => named[name] ?? world.knownIn(pattern)(name) };
+}
+
 test("no malformed request gives a 5xx, or a success that the API does not describe", async (t) => {
   const server = await startServer(t, { rateLimit: false });
   const { paths } = await server.guest.get("/openapi.json");
@@ -24,7 +34,7 @@ test("no malformed request gives a 5xx, or a success that the API does not descr
   for (const [pattern, operations] of Object.entries(paths)) {
     for (const [verb, operation] of Object.entries(operations)) {
       const method = verb.toUpperCase();
-      if (!world || method !== "GET") world = await createWorld(server);
+      if (!world || method !== "GET") world = await createWiderWorld(server);
       const { token } =
         pattern === "/orgs" ? await server.signIn("new@south.example") : world.admin;
       const known = world.knownIn(pattern);

@@ -135,7 +135,11 @@ test("after five server errors a report shows Retry, and also goes by itself", a
     down ? route.fulfill({ status: 502 }) : route.continue(),
   );
   await submitPlantForm(page);
-  await runTimersUntil(page, () => button(page, "Retry").count(), 1);
+  await runTimersUntil(page, posts, 4);
+  await expect(button(page, "Retry")).toHaveCount(0);
+  // The timers stop at the fifth try, since the app would go on to a sixth by itself.
+  await runTimersUntil(page, posts, 5);
+  await expect(button(page, "Retry")).toBeVisible();
   expect(posts()).toBe(5);
 
   await page.goto("home");

@@ -88,7 +88,12 @@ export default async function reminderRoutes(app) {
 
   app.get(
     "/reminders/calendar.ics",
-    { schema: { summary: "One's reminders as a calendar file; 409 with notifications off" } },
+    {
+      schema: {
+        summary: "One's reminders as a calendar file; 409 with notifications off",
+        produces: ["text/calendar"],
+      },
+    },
     async ({ user, headers }, reply) => {
       const file = await calendarOf(ctx, user, user.language ?? headers["accept-language"]);
       return reply.type("text/calendar; charset=utf-8").send(file);
