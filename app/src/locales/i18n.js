@@ -30,7 +30,10 @@ export function addTexts(language, namespaces) {
   }
 }
 
-let wantedLanguage;
+let wantedLanguage = i18n.language;
+
+/** Whether a language has been asked for and its texts are still on their way. */
+export const isLanguagePending = () => wantedLanguage !== i18n.language;
 
 /** Changes to a language once its texts are here, unless another has been asked for meanwhile. */
 export async function showLanguage(language) {
