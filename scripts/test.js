@@ -1,6 +1,6 @@
 /*
  * `node --test` on the *.test.js files under the given folders, which Node 20 cannot match itself.
- * A test that starts processes or walks the whole API is named *.slow.test.js, and `--only quick`
+ * A file that takes ten seconds or more is named *.slow.test.js, and `--only quick`
  * or `--only slow` chooses one sort. Loading the server takes longer than most quick files' tests,
  * so with --process-per-folder those of a folder share one process, each as a suite.
  */
