@@ -72,7 +72,7 @@
         <li>With <b>Management only</b>, your supervisor does not see the report.</li>
       </ul>
       <h2>What happens next</h2>
-      <p class="danger">
+      <p>
         <b>My reports</b> shows the answer and what is being done. When it is resolved, tap
         <b>It is fixed</b> or <b>Not fixed</b>. If it is rejected, you have 14 days to
         <b>Ask for a second look</b>.
