@@ -5,22 +5,30 @@ import { DAY, MINUTE, toIso } from "../time.js";
 import { freeBytesIn, keepBackups, listBackups, SPARE_BYTES } from "./backups.js";
 import { emptyLog, overwriteErased } from "./erasure.js";
 
+/**
+ * Overwrites what was erased, unless that was done within a day. The time is kept in the database,
+ * so a restart neither repeats the work nor puts it off. Work that was cut short is done again.
+ */
+async function overwriteDaily({ db, now }) {
+  const at = now();
+  const last = await db.selectFrom("overwrites").select("at").executeTakeFirst();
+  if (Math.abs(at - last.at) < DAY) return;
+  await overwriteErased(db);
+  await db.updateTable("overwrites").set({ at }).execute();
+}
+
 /** Starts looking after the data. Gives a function that says how the disk and the backups stand. */
 export function startUpkeep(ctx) {
   const { file } = ctx.config.database;
   const backsUp = Boolean(file && ctx.config.backupFolder);
   let backupTrouble = null;
-  let overwrittenAt = -Infinity;
 
   ctx.jobs.add("upkeep", 10 * MINUTE, async () => {
     const folders = [tmpdir(), file && dirname(file), ctx.config.backupFolder].filter(Boolean);
     for (const folder of folders) await clearAbandonedScratch(folder);
     if (backsUp) backupTrouble = await keepBackups(ctx);
     if (!file) return;
-    if (Math.abs(ctx.now() - overwrittenAt) >= DAY) {
-      await overwriteErased(ctx.db);
-      overwrittenAt = ctx.now();
-    }
+    await overwriteDaily(ctx);
     await emptyLog(ctx.db);
   });
 

@@ -3,10 +3,12 @@ import { randomUUID } from "node:crypto";
 import { readdirSync, readFileSync } from "node:fs";
 import { dirname, join } from "node:path";
 import { test } from "node:test";
+import { sql } from "kysely";
 import { findLosses, findStaleDerived } from "../../src/integrity/verify.js";
 import { DAY } from "../../src/time.js";
 import { hireWorker } from "../accounts/helpers.js";
 import { inFolder } from "../support/process.js";
+import { startServer } from "../support/server.js";
 import { START, startPlant } from "../triage/support.js";
 import { addHealth, addPhoto, holdsSecret, pictureIn, SECRET } from "./support.js";
 
@@ -103,6 +105,21 @@ test("erased answers leave the database's files within a day", async (t) => {
   assert.ok(!isOnDisk(database));
   const [{ reportId: id }] = (await colleague.get("/consents")).items;
   assert.equal((await plant.read(colleague, { id })).answers[0].value, false);
+});
+
+test("a restart neither repeats the day's overwriting nor puts off the next", async (t) => {
+  const { database } = inFolder();
+  // Overwriting makes and drops a table, which SQLite counts.
+  async function schemaChangesAfter(time) {
+    const server = await startServer(null, { database });
+    server.clock.advance(time);
+    await server.runJobs();
+    const { rows } = await sql`pragma schema_version`.execute(server.ctx.db).finally(server.close);
+    return rows[0].schema_version;
+  }
+  const first = await schemaChangesAfter(0);
+  assert.equal(await schemaChangesAfter(DAY / 2), first);
+  assert.ok((await schemaChangesAfter(DAY)) > first);
 });
 
 test("an account that an admin reset cannot read its health answers, but can erase them", async (t) => {
