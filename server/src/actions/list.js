@@ -3,6 +3,7 @@ import { day, id } from "@osr/domain/fields";
 import { ACTION_STATUSES } from "@osr/domain/model";
 import { sql } from "kysely";
 import { z } from "zod";
+import { prepared } from "../db/prepared.js";
 import { readCursor, toPage } from "../http/paging.js";
 import { handledBy, inAreas, indexRangesOf } from "../reports/scope.js";
 import { presentAction, selectActions } from "./present.js";
@@ -20,10 +21,7 @@ const ownerLeft = (orgId) => (eb) =>
       .where(sql`not active`),
   );
 
-const inPlace = (filter) => (query) => {
-  const areaIds = areasInFilter(filter);
-  return areaIds ? query.where(inAreas("areaId", areaIds)) : query;
-};
+const inPlace = (areaIds) => (query) => (areaIds ? query.where(inAreas("areaId", areaIds)) : query);
 
 /** The conditions that together give a list, each the start of an index in list order. */
 function partsOf(user, { mine, handled }) {
@@ -44,7 +42,7 @@ async function firstOfStatus(db, { user, today }, filter, status, after, limit) 
     .$if(filter.overdue === false && status === "open", (q) => q.where("dueDate", ">=", today))
     .$if(filter.ownerLeft === true, (q) => q.where(ownerLeft(user.orgId)))
     .$if(Boolean(filter.mine && filter.handled), (q) => q.where(handledBy(user, "actions")))
-    .$call(inPlace(filter))
+    .$call(inPlace(areasInFilter(filter)))
     .$if(Boolean(after), (q) =>
       q.where(sql`("dueDate", id)`, beyond, sql`(${after[1]}, ${after[2]})`),
     )
@@ -76,20 +74,27 @@ export async function listActions(db, viewer, { limit, cursor, ...filter }) {
   return { ...page, items: ids.map((each) => byId.get(each)) };
 }
 
-/** Home asks only for `mine`, which stays small however many actions the organisation has. */
-export async function countActions(db, { user, today }, filter) {
-  const { handled } = filter;
-  const open = db
+const countOpen = (db, today, areaIds) =>
+  db
     .selectFrom("actions")
     .select(({ fn }) => [
       fn.countAll().as("open"),
       fn.countAll().filterWhere("dueDate", "<", today).as("overdue"),
     ])
     .where("status", "=", "open")
-    .$call(inPlace(filter));
-  const mine = await open.where("ownerId", "=", user.id).executeTakeFirst();
+    .$call(inPlace(areaIds));
+
+const countOwned = prepared((db, today, areaIds, ownerId) =>
+  countOpen(db, today, areaIds).where("ownerId", "=", ownerId),
+);
+
+/** Home asks only for `mine`, which stays small however many actions the organisation has. */
+export async function countActions(db, { user, today }, filter) {
+  const { handled } = filter;
+  const areaIds = areasInFilter(filter);
+  const [mine] = await countOwned(db, today, areaIds, user.id);
   if (!handled) return { mine, all: null };
-  const all = await open
+  const all = await countOpen(db, today, areaIds)
     .select(({ fn }) => fn.countAll().filterWhere(ownerLeft(user.orgId)).as("ownerLeft"))
     .where((eb) => eb.or(partsOf(user, { handled }).map((part) => part(eb))))
     .executeTakeFirst();

@@ -27,13 +27,14 @@ class Parameter {
 
 /** Copies the arguments, with `onValue` applied to each parameter and `onFixed` to all else. */
 function mapArguments(given, onValue, onFixed) {
-  const map = (part) => mapArguments(part, onValue, onFixed);
   if (given instanceof Fixed) return onFixed(given.value);
   if (given === null || given === undefined || typeof given === "boolean") return onFixed(given);
   if (typeof given !== "object") return onValue(given);
-  if (Array.isArray(given)) return given.map(map);
+  if (Array.isArray(given)) return given.map((part) => mapArguments(part, onValue, onFixed));
   if (given.constructor !== Object) throw new Error("A prepared query takes only plain data.");
-  return Object.fromEntries(Object.entries(given).map(([name, part]) => [name, map(part)]));
+  const copy = { ...given };
+  for (const name in given) copy[name] = mapArguments(given[name], onValue, onFixed);
+  return copy;
 }
 
 function compile(db, build, given) {

@@ -1,13 +1,16 @@
+import { readingReach } from "@osr/domain/access";
 import { id } from "@osr/domain/fields";
 import { MOST_UNREAD } from "@osr/domain/notifications";
+import { sql } from "kysely";
 import { z } from "zod";
+import { prepared } from "../db/prepared.js";
 import { readCursor, toPage } from "../http/paging.js";
 import { signal } from "../live/signals.js";
 import { followedBy, seenBy } from "../reports/scope.js";
 import { toIso } from "../time.js";
 
 /** A user's notifications, without those about what they can no longer see. */
-const visibleTo = (db, user) =>
+const visibleTo = (db, user, reach) =>
   db
     .selectFrom("notifications as note")
     .leftJoin("reports", "reports.id", "note.reportId")
@@ -19,10 +22,10 @@ const visibleTo = (db, user) =>
         .when("note.entryId", "is not", null)
         .then(eb("reports.id", "is not", null))
         .when("note.actionId", "is", null)
-        .then(seenBy(user)(eb))
+        .then(seenBy(user, reach)(eb))
         .when("note.kind", "=", "action_withdrawn")
         .then(eb.lit(true))
-        .else(followedBy(user)(eb))
+        .else(followedBy(user, reach)(eb))
         .end(),
     );
 
@@ -59,18 +62,21 @@ export async function listNotifications(db, user, { limit, cursor }) {
   return toPage(items, limit, (item) => [item.id]);
 }
 
-export const countUnread = (db, user) =>
+const unreadOf = prepared((db, user, reach) =>
   db
     .selectFrom(
-      visibleTo(db, user)
+      visibleTo(db, user, reach)
         .select("note.reportId")
         .where("note.unread", "is not", null)
         .orderBy("note.reportId", "desc")
-        .limit(MOST_UNREAD)
+        .limit(sql.lit(MOST_UNREAD))
         .as("unread"),
     )
-    .select(({ fn }) => fn.countAll().as("count"))
-    .executeTakeFirst();
+    .select(({ fn }) => fn.countAll().as("count")),
+);
+
+export const countUnread = async (db, user) =>
+  (await unreadOf(db, { id: user.id }, readingReach(user)))[0];
 
 /** Marks those of a user's notifications that have the columns in `which`. */
 export async function markRead(tx, user, which) {

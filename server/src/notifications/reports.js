@@ -2,6 +2,7 @@ import { changesReaders, readsComment } from "@osr/domain/access";
 import { OPEN_STATUSES } from "@osr/domain/model";
 import { isUrgent, responseLevel } from "@osr/domain/notifications";
 import { insertRows } from "../db/insert.js";
+import { prepared } from "../db/prepared.js";
 import { signal, signalReport } from "../live/signals.js";
 import { queueMail } from "../mail/outbox.js";
 import { notifyRejected } from "./management.js";
@@ -80,6 +81,13 @@ function newsKind({ status, duplicateOfId, fixWorked, noFix }) {
   return fixWorked === false ? "fix_failed" : "status";
 }
 
+const withdrawNews = prepared((db, userId, reportId, at) =>
+  db
+    .deleteFrom("notifications")
+    .where((eb) => eb.and({ userId, reportId, kind: "status", at }))
+    .where("unread", "is not", null),
+);
+
 /** After a status move that the user `by` made. */
 export async function notifyMoved(tx, before, after, by) {
   const about = { reportId: after.id, status: after.status };
@@ -93,15 +101,8 @@ export async function notifyMoved(tx, before, after, by) {
     );
     return notify(tx, notesFor(idsOf(users), by.id, { kind: "dispute", ...about }));
   }
-  // One step can make several moves, and people are told only of the last.
-  await tx.db
-    .deleteFrom("notifications")
-    .where("userId", "=", after.authorId)
-    .where("reportId", "=", after.id)
-    .where("unread", "is not", null)
-    .where("kind", "=", "status")
-    .where("at", "=", tx.now)
-    .execute();
+  // One step can make several moves, and people are told only of the last. A new report has made none.
+  if (before.status !== "submitted") await withdrawNews(tx.db, after.authorId, after.id, tx.now);
   await notify(tx, notesFor([after.authorId], by.id, { kind: newsKind(after), ...about }));
   if (after.status === "rejected") await notifyRejected(tx, after, by);
 }

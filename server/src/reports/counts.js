@@ -1,7 +1,15 @@
 import { SENT_STATUSES } from "@osr/domain/model";
 import { NO_AREA } from "@osr/domain/reports";
 import { fixed, prepared } from "../db/prepared.js";
-import { asArgument, isSelected, isSelectedAsOwn, selectionOf, statusesOf } from "./filter.js";
+import { EVERY } from "./derived.js";
+import {
+  asArgument,
+  isEmpty,
+  isSelected,
+  isSelectedAsOwn,
+  selectionOf,
+  statusesOf,
+} from "./filter.js";
 import { within } from "./scope.js";
 
 const countingOneByOne = (conditionOf) =>
@@ -51,9 +59,10 @@ const negated = (row) =>
 
 async function countWithinReach(db, selection) {
   const { reach, criteria } = selection;
-  if (!reach || reach.areaIds?.length === 0) return [];
+  if (isEmpty(reach)) return [];
   if (criteria.overdue) return countSelected(db, asArgument({ ...selection, authorId: null }));
-  const areaIds = reach.areaIds?.map((areaId) => areaId ?? NO_AREA) ?? null;
+  const everywhere = selection.handlerId ? null : [EVERY];
+  const areaIds = reach.areaIds?.map((areaId) => areaId ?? NO_AREA) ?? everywhere;
   const totalsIn = (table) =>
     totalsWithin(
       db,

@@ -28,22 +28,32 @@ export const derivedColumns = async (db, report, before) => ({
   words: report.answers === before?.answers ? before.words : await wordsOf(db, report),
 });
 
-/** A table that counts reports by status. `keyOf` gives the row in which a report counts, if any. */
-function totals(table, name, keyOf) {
-  const step = (report, amount) =>
-    report && !isHistory(report) && { key: keyOf(report), column: report.status, amount };
+/** A table that counts reports by status. `keysOf` gives the rows in which a report counts. */
+function totals(table, name, keysOf) {
+  const stepsOf = (report, amount) =>
+    report && !isHistory(report)
+      ? keysOf(report).map((key) => ({ key, column: report.status, amount }))
+      : [];
   function record({ db }, changes) {
-    const steps = changes.flatMap(({ before, after }) => [step(before, -1), step(after, 1)]);
-    const counted = steps.filter((one) => one?.key);
-    return addToTotals(db, table, SENT_STATUSES, counted);
+    const steps = changes.flatMap(({ before, after }) => [
+      ...stepsOf(before, -1),
+      ...stepsOf(after, 1),
+    ]);
+    return addToTotals(db, table, SENT_STATUSES, steps);
   }
   const describeRow = (row) => SENT_STATUSES.some((status) => row[status]) && JSON.stringify(row);
   return { table, name, record, describeRow };
 }
 
-const filingOf = (report) => ({
+/**
+ * A report counts twice: in a row for its own area and handler, and in one that has this key for
+ * both. So the whole organisation's counts add up no more rows than one area's.
+ */
+export const EVERY = "every";
+
+const filingOf = (report, areaKey = report.areaId ?? NO_AREA) => ({
   orgId: report.orgId,
-  areaKey: report.areaId ?? NO_AREA,
+  areaKey,
   category: report.category,
   severity: report.severity ?? 0,
   managementOnly: report.managementOnly,
@@ -56,13 +66,16 @@ const filingOf = (report) => ({
  * `keepsMore` allows rows that no report accounts for.
  */
 export const DERIVED_TABLES = [
-  totals("reportCounts", "totals by area", filingOf),
-  totals(
-    "heldCounts",
-    "totals by handler",
-    (report) => report.handlerId && { ...filingOf(report), handlerId: report.handlerId },
+  totals("reportCounts", "totals by area", (report) => [filingOf(report), filingOf(report, EVERY)]),
+  totals("heldCounts", "totals by handler", (report) =>
+    report.handlerId
+      ? [
+          { handlerId: report.handlerId, ...filingOf(report) },
+          { handlerId: EVERY, ...filingOf(report, EVERY) },
+        ]
+      : [],
   ),
-  totals("authorCounts", "totals by author", ({ authorId }) => authorId && { authorId }),
+  totals("authorCounts", "totals by author", ({ authorId }) => (authorId ? [{ authorId }] : [])),
   {
     table: "reportFacts",
     name: "analytics facts",

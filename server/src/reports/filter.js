@@ -6,6 +6,7 @@ import {
   readingReach,
 } from "@osr/domain/access";
 import { SENT_STATUSES } from "@osr/domain/model";
+import { sql } from "kysely";
 import { fixed } from "../db/prepared.js";
 import { inAreas, outside, rowByRow, within } from "./scope.js";
 
@@ -33,6 +34,9 @@ export function selectionOf({ user, today }, filter) {
   };
 }
 
+/** Whether a selection's reach holds no report, as an employee's does. */
+export const isEmpty = (reach) => !reach || reach.areaIds?.length === 0;
+
 /** A selection as the argument of a prepared query, whose text depends on the criteria. */
 export const asArgument = (selection) => ({ ...selection, criteria: fixed(selection.criteria) });
 
@@ -40,7 +44,10 @@ export const asArgument = (selection) => ({ ...selection, criteria: fixed(select
 export const statusesOf = ({ status = SENT_STATUSES, overdue }) =>
   overdue ? status.filter((one) => one === PLANNED) : status;
 
-/** The condition that a report belongs to a selection. */
+/**
+ * The condition that a report belongs to a selection. Its status and category are literals: an index
+ * has a condition on them, so SQLite would plan the query again whenever they were bound.
+ */
 export const isSelected =
   ({ reach, authorId, areaIds, criteria, templateId, handlerId, today }) =>
   (eb) => {
@@ -50,13 +57,14 @@ export const isSelected =
       [
         eb.or(sources.filter(Boolean)),
         areaIds && inAreas("reports.areaId", areaIds)(eb),
-        status && eb("reports.status", "in", status),
-        category && eb("reports.category", "=", category),
+        status && eb("reports.status", "in", status.map(sql.lit)),
+        category && eb("reports.category", "=", sql.lit(category)),
         severity && eb("reports.severity", "=", severity),
         templateId && rowByRow(() => eb("reports.templateId", "=", templateId))(eb),
         handlerId && eb("reports.handlerId", "=", handlerId),
         withoutHandler && eb("reports.handlerId", "is", null),
-        overdue && eb("reports.status", "=", PLANNED).and("reports.nextDueDate", "<", today),
+        overdue && eb("reports.status", "=", sql.lit(PLANNED)),
+        overdue && eb("reports.nextDueDate", "<", today),
       ].filter(Boolean),
     );
   };
@@ -64,7 +72,7 @@ export const isSelected =
 /** The part of a selection that is there only because the viewer wrote it. */
 export const isSelectedAsOwn = (selection) => (eb) => {
   const own = isSelected({ ...selection, reach: null })(eb);
-  return selection.reach ? eb.and([own, outside(selection.reach)(eb)]) : own;
+  return isEmpty(selection.reach) ? own : eb.and([own, outside(selection.reach)(eb)]);
 };
 
 /** The condition that the viewer sees a report and that it matches a `reportFilter`. */

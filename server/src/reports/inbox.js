@@ -37,14 +37,14 @@ const mergedScans = prepared((db, selection, { after, size }) => {
       ${IN_ORDER} ${dialectOf(db).limitOfPart(size)}) as scan`;
   };
 
-  const ofCategory = criteria.category ? sql`and category = ${criteria.category}` : sql``;
+  const ofCategory = criteria.category ? sql`and category = ${sql.lit(criteria.category)}` : sql``;
   const late = criteria.overdue ? sql`and "nextDueDate" < ${selection.today}` : sql``;
   const withoutHandler = criteria.withoutHandler ? sql`and "handlerId" is null` : sql``;
   const scans = rangesOf(selection).flatMap((inRange) =>
     statusesOf(criteria).flatMap((status) =>
       keyRanges(status, criteria.severity).map((keys) =>
         scan(
-          sql`${inRange(eb)} and status = ${status} ${ofCategory} ${late} ${withoutHandler}`,
+          sql`${inRange(eb)} and status = ${sql.lit(status)} ${ofCategory} ${late} ${withoutHandler}`,
           keys,
         ),
       ),

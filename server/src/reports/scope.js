@@ -60,13 +60,17 @@ export const handledBy = (user, table) => within(handlingReach(user), table);
 /** `overseesReport` as a condition. */
 export const overseenBy = (user, table) => within(readingReach(user), table);
 
-/** `seesReport` as a condition on `reports`. */
-export const seenBy = (user) => (eb) =>
-  eb.or([overseenBy(user)(eb), eb("reports.authorId", "=", user.id)]);
+/** `seesReport` as a condition on `reports`. A prepared query gives the user's reading `reach`. */
+export const seenBy =
+  (user, reach = readingReach(user)) =>
+  (eb) =>
+    eb.or([within(reach)(eb), eb("reports.authorId", "=", user.id)]);
 
-/** `followsAction` as a condition on `actions`. */
-export const followedBy = (user) => (eb) =>
-  eb.or([eb("actions.ownerId", "=", user.id), overseenBy(user, "actions")(eb)]);
+/** `followsAction` as a condition on `actions`, with a `reach` like that of `seenBy`. */
+export const followedBy =
+  (user, reach = readingReach(user)) =>
+  (eb) =>
+    eb.or([eb("actions.ownerId", "=", user.id), within(reach, "actions")(eb)]);
 
 /** `seesCourse` as a condition on `courses`. */
 export const courseSeenBy = (user) => (eb) => {

@@ -84,17 +84,17 @@ export async function insertReports(tx, given) {
   return reports;
 }
 
+const updateReport = prepared((db, id, columns) =>
+  db.updateTable("reports").set(columns).where("id", "=", id),
+);
+
 /** Changes columns of a report that was read in this transaction, and gives the changed report. */
 export async function changeReport(tx, before, patch) {
   const after = { ...before, ...patch };
   Object.assign(after, await derivedColumns(tx.db, after, before));
   const changed = Object.entries(after).filter(([name, value]) => value !== before[name]);
   if (changed.length === 0) return before;
-  await tx.db
-    .updateTable("reports")
-    .set(toColumns(Object.fromEntries(changed)))
-    .where("id", "=", before.id)
-    .execute();
+  await updateReport(tx.db, before.id, toColumns(Object.fromEntries(changed)));
   await recordChanges(tx, [{ before, after }]);
   return after;
 }

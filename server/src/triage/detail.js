@@ -54,8 +54,22 @@ export function detailOfNew(viewer, { report, template, event }) {
   return presentDetail(viewer, report, { template, events });
 }
 
+/** Most reports have no row in most of these tables. Knowing which they have saves a query each. */
+const PARTS = {
+  hasComments: "comments",
+  hasActions: "actions",
+  hasPhotos: "photos",
+  hasIncident: "incidents",
+};
+
 const namedRows = prepared((db, id) =>
-  withNames(db.selectFrom("reports").selectAll("reports")).where("reports.id", "=", id),
+  withNames(db.selectFrom("reports").selectAll("reports"))
+    .select((eb) =>
+      Object.entries(PARTS).map(([name, table]) =>
+        eb.exists(eb.selectFrom(table).select("reportId").where("reportId", "=", id)).as(name),
+      ),
+    )
+    .where("reports.id", "=", id),
 );
 
 const findNamed = async (db, id) => (await namedRows(db, id))[0];
@@ -68,11 +82,11 @@ export async function detailOf(db, viewer, report) {
   return presentDetail(viewer, report, {
     template: await findTemplateVersion(db, orgId, templateId, templateVersion),
     events: await eventRows(db, id),
-    comments: await commentRows(db, viewer.user, report),
+    comments: report.hasComments ? await commentRows(db, viewer.user, report) : [],
     links: await linksOf(db, viewer.user, report),
-    actions: await actionsOfReport(db, viewer, report),
-    photos: await photosOf(db, id),
-    incident: await incidentFor(db, viewer.user, report),
+    actions: report.hasActions ? await actionsOfReport(db, viewer, report) : [],
+    photos: report.hasPhotos ? await photosOf(db, id) : [],
+    incident: report.hasIncident ? await incidentFor(db, viewer.user, report) : null,
   });
 }
 
