@@ -2,7 +2,10 @@ import Database from "better-sqlite3";
 import { Kysely, SqliteAdapter, SqliteDialect } from "kysely";
 import { LRUCache } from "lru-cache";
 
-const LOG_BYTES = 8 * 1024 * 1024;
+// A report changes about fifteen pages, most of them the same ones again and again. A long log
+// copies each into the database once for hundreds of reports.
+const LOG_PAGES = 6000;
+const LOG_BYTES = 32 * 1024 * 1024;
 
 const DECODERS = { boolean: Boolean, json_text: JSON.parse };
 const encode = (value) => (typeof value === "boolean" ? Number(value) : value);
@@ -40,6 +43,7 @@ export function openSqlite({ file = ":memory:", readonly = false }) {
     connection.pragma("synchronous = FULL");
     // A many-row insert keeps an undo log, which would otherwise go to a temporary file.
     connection.pragma("temp_store = MEMORY");
+    connection.pragma(`wal_autocheckpoint = ${LOG_PAGES}`);
     // The log shrinks back to this size after a large write, such as an import.
     connection.pragma(`journal_size_limit = ${LOG_BYTES}`);
     // Overwrites erased rows. The copies that page splits leave go daily, in upkeep/erasure.js.

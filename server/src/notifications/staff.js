@@ -25,7 +25,8 @@ export async function loadStaff({ db, org, now }) {
   const staff = await withCovers(db, org.id, await staffOf(db, org.id), dayOf(now, org.timezone));
   await resolveSites(db, staff);
   const managers = staff.filter((user) => can(user, "handleAllAreas"));
-  const assignedTo = (areaId) => staff.filter((user) => assignedAreas(user).includes(areaId));
+  const areasOf = staff.map(assignedAreas);
+  const assignedTo = (areaId) => staff.filter((user, at) => areasOf[at].includes(areaId));
 
   return {
     everyone: staff,
