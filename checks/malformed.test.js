@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import sharp from "sharp";
 import { createInventor } from "../bench/invented.js";
+import { exchange } from "../server/test/support/http.js";
 import { startServer } from "../server/test/support/server.js";
 import { malformedRequests } from "./support/requests.js";
 import { createWorld } from "./support/world.js";
@@ -47,13 +48,13 @@ test("no malformed request gives a 5xx, or a success that the API does not descr
         const payload = method === "GET" ? undefined : (body ?? usualBody);
         const type = payload !== undefined && { "content-type": bodyType };
         const headers = { authorization: `Bearer ${token}`, ...type };
-        const reply = await fetch(server.url + path, { method, headers, body: payload });
-        await reply.arrayBuffer();
+        const { status } = await exchange(server.url + path, { method, headers, body: payload });
+        const accepted = status < 300;
         counts.requests += 1;
-        if (reply.ok) neverAccepted.delete(`${method} ${pattern}`);
-        if (reply.ok ? reply.status in operation.responses : reply.status < 500) continue;
+        if (accepted) neverAccepted.delete(`${method} ${pattern}`);
+        if (accepted ? status in operation.responses : status < 500) continue;
         const request = `${path} ${payload ?? ""}`.slice(0, 400);
-        failures.set(`${method} ${pattern}`, `${reply.status} for ${request}`);
+        failures.set(`${method} ${pattern}`, `${status} for ${request}`);
       }
       // Some routes end the session, or the account.
       if (method !== "GET") world = null;

@@ -1,12 +1,12 @@
 /*
  * `node --test` on the *.test.js files under the given folders, which Node 20 cannot match itself.
  * A file that takes ten seconds or more is named *.slow.test.js, and `--only quick`
- * or `--only slow` chooses one sort. Loading the server takes longer than most quick files' tests,
- * so with --process-per-folder those of a folder share one process, each as a suite.
+ * or `--only slow` chooses one sort. Loading the server and warming it up takes longer than most
+ * files' tests, so with --share-processes the files are dealt out to a few processes, each as a suite.
  */
 import { readdirSync, writeFileSync } from "node:fs";
 import { availableParallelism } from "node:os";
-import { dirname, join } from "node:path";
+import { join } from "node:path";
 import { pathToFileURL } from "node:url";
 import { parseArgs } from "node:util";
 import { temporaryFolder } from "../server/test/support/process.js";
@@ -16,7 +16,7 @@ const { values: options, positionals: folders } = parseArgs({
   allowPositionals: true,
   options: {
     only: { type: "string" },
-    "process-per-folder": { type: "boolean" },
+    "share-processes": { type: "boolean" },
     "test-concurrency": { type: "string", default: String(availableParallelism()) },
   },
 });
@@ -29,24 +29,26 @@ const testsIn = (folder) =>
 const suiteOf = (file) =>
   `describe(${JSON.stringify(file)}, () => import("${pathToFileURL(join(ROOT, file))}"));`;
 
-/** Writes one file for each folder that runs all of its tests, and gives those files. */
-function joinByFolder(files) {
+/** Deals the files out to `count` new ones that run them, and gives those. */
+function dealOut(files, count) {
   const place = temporaryFolder();
-  return [...new Set(files.map(dirname))].map((folder) => {
-    const entry = join(place, `${folder.replace(/\W/g, "-")}.mjs`);
-    const suites = files.filter((file) => dirname(file) === folder).map(suiteOf);
+  return Array.from({ length: Math.min(count, files.length) }, (_, share) => {
+    const entry = join(place, `share-${share + 1}.mjs`);
+    const suites = files.filter((file, at) => at % count === share).map(suiteOf);
     writeFileSync(entry, ['import { describe } from "node:test";', ...suites].join("\n"));
     return entry;
   });
 }
 
-const files = folders.flatMap(testsIn);
+const found = folders.flatMap(testsIn).sort();
 const isSlow = (file) => file.endsWith(".slow.test.js");
-const slow = options.only === "quick" ? [] : files.filter(isSlow);
-const quick = options.only === "slow" ? [] : files.filter((file) => !isSlow(file));
+const files = [
+  ...(options.only === "quick" ? [] : found.filter(isSlow)),
+  ...(options.only === "slow" ? [] : found.filter((file) => !isSlow(file))),
+];
+const processes = Number(options["test-concurrency"]);
 node([
   "--test",
-  `--test-concurrency=${options["test-concurrency"]}`,
-  ...slow,
-  ...(options["process-per-folder"] ? joinByFolder(quick) : quick),
+  `--test-concurrency=${processes}`,
+  ...(options["share-processes"] ? dealOut(files, processes) : files),
 ]);

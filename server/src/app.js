@@ -45,6 +45,13 @@ export async function buildApp(options = {}) {
     // On a busy machine, loading the routes can take longer than the default ten seconds.
     pluginTimeout: 0,
     frameworkErrors: sendError,
+    // Given here, they also keep Fastify from loading its own compilers.
+    schemaController: {
+      compilersFactory: {
+        buildValidator: () => validatorCompiler,
+        buildSerializer: () => serializerCompiler,
+      },
+    },
   });
   const ctx = await createContext(config, app.log);
   app.decorate("ctx", ctx).addHook("onClose", () => ctx.close());
@@ -57,7 +64,6 @@ export async function buildApp(options = {}) {
   app.addContentTypeParser("application/json", { parseAs: "string" }, (request, body, done) =>
     body ? parseJson(request, body, done) : done(null),
   );
-  app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound(), request, reply));
 

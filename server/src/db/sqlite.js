@@ -36,8 +36,9 @@ class AtomicMigrations extends SqliteAdapter {
   }
 }
 
-export function openSqlite({ file = ":memory:", readonly = false }) {
-  const connection = new Database(file, { readonly });
+/** Without `file` the database is in memory. It then starts as `image`, a file's bytes, or empty. */
+export function openSqlite({ file, image, readonly = false }) {
+  const connection = new Database(file ?? image ?? ":memory:", { readonly });
   if (!readonly) {
     connection.pragma("journal_mode = WAL");
     connection.pragma("synchronous = FULL");

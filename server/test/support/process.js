@@ -66,9 +66,15 @@ export async function spawnServer(test, args, options) {
     return exited;
   }
   test?.after(() => stop("SIGKILL"));
-  const [, url] = await eventually(() => {
-    if (child.exitCode !== null) throw new Error(`osr ended: ${output()}`);
-    return /^Listening on (\S+)\n/m.exec(output());
+  // On a busy machine a start can take minutes, so only the process's end or the test's ends the wait.
+  const url = await new Promise((resolve, reject) => {
+    child.stdout.on("data", function look() {
+      const [, address] = /^Listening on (\S+)\n/m.exec(output()) ?? [];
+      if (!address) return;
+      child.stdout.off("data", look);
+      resolve(address);
+    });
+    exited.then(() => reject(new Error(`osr ended: ${output()}`)), reject);
   });
   const guest = createClient(url);
 

@@ -1,28 +1,16 @@
-import { randomUUID } from "node:crypto";
-import pg from "pg";
+import { randomBytes } from "node:crypto";
 import { buildApp } from "../../src/app.js";
+import { migratedDatabase } from "./databases.js";
+import { exchange } from "./http.js";
 
-/** The options of a test that needs PostgreSQL. */
-export const onPostgres = {
-  skip: !process.env.TEST_DATABASE_URL && "NOT RUN: it needs TEST_DATABASE_URL",
-};
+export { administer, emptyDatabase, onPostgres } from "./databases.js";
 
-/** Runs one statement on the PostgreSQL that TEST_DATABASE_URL names. */
-export async function administer(statement) {
-  const client = new pg.Client(process.env.TEST_DATABASE_URL);
-  await client.connect();
-  return client.query(statement).finally(() => client.end());
-}
-
-/** An empty database: in memory, or a new one on the PostgreSQL that TEST_DATABASE_URL names. */
-export async function emptyDatabase() {
-  if (!process.env.TEST_DATABASE_URL) return { database: {}, drop: async () => {} };
-  const name = `osr_test_${randomUUID().replaceAll("-", "")}`;
-  await administer(`create database ${name}`);
-  await administer(`alter database ${name} set synchronous_commit = off`);
-  const url = Object.assign(new URL(process.env.TEST_DATABASE_URL), { pathname: name }).href;
-  return { database: { url }, drop: () => administer(`drop database ${name} with (force)`) };
-}
+/** A copied database has its original's secret, and no two installations may share one. */
+const renewSecret = (db) =>
+  db
+    .updateTable("secrets")
+    .set({ value: randomBytes(32).toString("base64url") })
+    .execute();
 
 /** A clock that runs with the real one until it is set; then it stands still between moves. */
 function createClock(start) {
@@ -35,6 +23,11 @@ function createClock(start) {
   };
 }
 
+const asHeaders = (fields) =>
+  new Headers(
+    Object.entries(fields).flatMap(([name, values]) => [values].flat().map((one) => [name, one])),
+  );
+
 /**
  * Calls the API as one person. `get`, `post`, `put`, `patch` and `delete` give the reply's body and
  * throw unless it is a success; `send` gives `{ status, body, headers }` whatever happens.
@@ -43,7 +36,7 @@ export function createClient(url, token, defaultHeaders = {}) {
   async function send(method, path, body, headers) {
     const json = body !== undefined && !Buffer.isBuffer(body);
     const type = json ? "application/json" : "application/octet-stream";
-    const reply = await fetch(url + path, {
+    const reply = await exchange(url + path, {
       method,
       body: json ? JSON.stringify(body) : body,
       headers: {
@@ -53,12 +46,13 @@ export function createClient(url, token, defaultHeaders = {}) {
         ...headers,
       },
     });
-    const bytes = Buffer.from(await reply.arrayBuffer());
-    const isJson = reply.headers.get("content-type")?.includes("json");
+    const isJson = reply.headers["content-type"]?.includes("json");
     return {
       status: reply.status,
-      headers: reply.headers,
-      body: isJson ? JSON.parse(bytes) : bytes,
+      get headers() {
+        return asHeaders(reply.headers);
+      },
+      body: isJson ? JSON.parse(reply.bytes) : reply.bytes,
     };
   }
   const succeeding = (method) => async (path, body, headers) => {
@@ -86,7 +80,7 @@ export async function signInWith(url, email, code) {
  * Jobs run only on `runJobs()`. Given a node:test context, it closes when that test ends.
  */
 export async function startServer(test, { at, port = 0, ...options } = {}) {
-  const own = options.database ? null : await emptyDatabase();
+  const own = options.database ? null : await migratedDatabase();
   const clock = createClock(at);
   const printed = [];
   const app = await buildApp({
@@ -97,6 +91,7 @@ export async function startServer(test, { at, port = 0, ...options } = {}) {
     print: (line) => printed.push(line),
     ...options,
   });
+  if (own) await renewSecret(app.ctx.db);
   const url = await app.listen({ port, host: "127.0.0.1" });
   app.ctx.config.publicUrl ??= url;
   const guest = createClient(url);
