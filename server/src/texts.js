@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from "node:fs";
 import { domainTexts } from "@osr/domain/locales";
 import { LANGUAGES } from "@osr/domain/model";
 import { createInstance } from "i18next";
+import { LRUCache } from "lru-cache";
 
 function namespacesOf(language) {
   const folder = new URL(`locales/${language}/`, import.meta.url);
@@ -22,7 +23,14 @@ const i18n = createInstance({
 });
 i18n.init();
 
-const translators = Object.fromEntries(LANGUAGES.map((code) => [code, i18n.getFixedT(code)]));
+/** Remembers the texts that take no values, since a list can show the same one in every row. */
+function translatorOf(code) {
+  const translate = i18n.getFixedT(code);
+  const plain = new LRUCache({ max: 1000, memoMethod: (key) => translate(key) });
+  return (key, values) => (values ? translate(key, values) : plain.memo(key));
+}
+
+const translators = Object.fromEntries(LANGUAGES.map((code) => [code, translatorOf(code)]));
 
 /** The supported language for a tag or an Accept-Language header. */
 export const languageOf = (tag) =>

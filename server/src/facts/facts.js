@@ -50,18 +50,15 @@ const blockOf = (report) => Math.floor(report.number / BLOCK);
 function encode(block, report) {
   const start = (report.number % BLOCK) * ROW;
   if (report.gone) return VACANT.copy(block.bytes, start);
-  const values = {
-    disputed: report.round > 1,
-    secondLook: Boolean(report.secondLookOfId),
-    ...report,
-  };
+  const workedOut = { disputed: report.round > 1, secondLook: Boolean(report.secondLookOfId) };
   Object.values(TIMES).forEach((time, field) => {
     block.bytes.writeDoubleLE(time(report), start + 8 * field);
   });
   CODED.forEach((name, field) => {
     const known = block.codes[field];
-    const found = known.indexOf(values[name]);
-    const code = found < 0 ? known.push(values[name]) - 1 : found;
+    const value = workedOut[name] ?? report[name];
+    const found = known.indexOf(value);
+    const code = found < 0 ? known.push(value) - 1 : found;
     if (field === 0) block.bytes.writeUInt16LE(code, start + AREA_AT);
     else block.bytes[start + codeAt(field)] = code;
   });

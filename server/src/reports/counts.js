@@ -1,5 +1,6 @@
 import { SENT_STATUSES } from "@osr/domain/model";
 import { NO_AREA } from "@osr/domain/reports";
+import { sql } from "kysely";
 import { fixed, prepared } from "../db/prepared.js";
 import { EVERY } from "./derived.js";
 import {
@@ -18,7 +19,7 @@ const countingOneByOne = (conditionOf) =>
       .selectFrom("reports")
       .select((eb) =>
         statusesOf(selection.criteria).map((status) =>
-          eb.fn.countAll().filterWhere("status", "=", status).as(status),
+          eb.fn.countAll().filterWhere("status", "=", sql.lit(status)).as(status),
         ),
       )
       .where(conditionOf(selection)),

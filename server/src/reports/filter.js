@@ -83,7 +83,8 @@ export function hintsFor(user, filter) {
   const { category, areaId, severity } = filter;
   const status = filter.overdue ? [PLANNED] : filter.status;
   const { areaIds } = readingReach(user);
-  const scope = areaIds && [...areaIds, user.id];
+  // Each hint slows the search, and within one of the user's own areas this one rules out nothing.
+  const scope = areaIds && !areaIds.includes(areaId) && [...areaIds, user.id];
   const site = filter.siteAreaIds?.length > 0 && filter.siteAreaIds;
   const hints = [
     scope,

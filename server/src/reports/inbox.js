@@ -2,7 +2,7 @@ import { expressionBuilder, sql } from "kysely";
 import { dialectOf } from "../db/dialect.js";
 import { fixed, prepared } from "../db/prepared.js";
 import { asArgument, isSelectedAsOwn, statusesOf } from "./filter.js";
-import { INBOX_KEYS, keyRanges } from "./order.js";
+import { INBOX_KEYS, keyRanges, startOfRank } from "./order.js";
 import { summariesOf } from "./present.js";
 import { inAreas, indexRangesOf, rowByRow, within } from "./scope.js";
 
@@ -27,11 +27,11 @@ function rangesOf({ reach, handlerId, templateId }) {
   return [(eb) => eb.and(conditions.filter(Boolean).map((condition) => condition(eb)))];
 }
 
-const mergedScans = prepared((db, selection, { after, size }) => {
+const mergedScans = prepared((db, selection, after, { rankStart, size }) => {
   const { criteria } = selection;
   const eb = expressionBuilder();
   const scan = (condition, { from, to }) => {
-    const [key, seq] = after?.[0] < to ? after : [to, 0];
+    const [key, seq] = after && rankStart < to ? after : [to, 0];
     return sql`select * from (select seq, "inboxKey" from reports where ${condition}
       and "inboxKey" >= ${from} and ("inboxKey", seq) < (${key}, ${seq})
       ${IN_ORDER} ${dialectOf(db).limitOfPart(size)}) as scan`;
@@ -64,4 +64,9 @@ const mergedScans = prepared((db, selection, { after, size }) => {
  * each. That is the same work on any page of any number of reports.
  */
 export const inboxPage = (db, selection, { after, size }) =>
-  mergedScans(db, asArgument(selection), fixed({ after, size }));
+  mergedScans(
+    db,
+    asArgument(selection),
+    after,
+    fixed({ rankStart: after && startOfRank(after[0]), size }),
+  );

@@ -17,7 +17,7 @@ const holdsOneOf = (eb, spellings) =>
   eb.or(spellings.map((word) => eb(sql`' ' || words`, "like", `% ${word}%`)));
 
 /** One person's reports are few enough to search one by one. */
-const ownPage = prepared((db, selection, { words, after, size }) =>
+const ownPage = prepared((db, selection, after, { words, size }) =>
   withSummary(db.selectFrom("reports"))
     .where(isSelected(selection))
     .where((eb) => eb.and(words.map((spellings) => holdsOneOf(eb, spellings))))
@@ -53,8 +53,9 @@ async function findByNumber(db, viewer, filter) {
 /** `page` holds the `words` to search for, the place to start `after` and the `size`. */
 function findPage(db, viewer, filter, page) {
   const selection = selectionOf(viewer, filter);
-  if (filter.mine) return ownPage(db, asArgument(selection), fixed(page));
-  if (page.words.length > 0) return searchPage(db, viewer, filter, page);
+  const { words, after, size } = page;
+  if (filter.mine) return ownPage(db, asArgument(selection), after, fixed({ words, size }));
+  if (words.length > 0) return searchPage(db, viewer, filter, page);
   return inboxPage(db, selection, page);
 }
 

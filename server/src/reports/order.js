@@ -40,6 +40,9 @@ export function inboxKeyOf(report) {
 /** The keys of a run of ranks. Like the ranks, they include `from` and stop before `to`. */
 const keysOfRanks = (from, to) => ({ from: from * KEYS_PER_RANK, to: to * KEYS_PER_RANK });
 
+/** The lowest key that has the same rank as this one. */
+export const startOfRank = (key) => key - (key % KEYS_PER_RANK);
+
 export const ALL_KEYS = keysOfRanks(IMPORTED_RANK, END_OF_RANKS);
 export const INBOX_KEYS = keysOfRanks(REVIEWED_BAND, END_OF_RANKS);
 
