@@ -133,6 +133,7 @@ export const TABLE = [
   ],
   ["GET /reports", members],
   ["GET /reports/counts", members],
+  ["GET /reports/similar-counts", members],
   ["GET /reports/{id}", readers, "report"],
   ["GET /reports/{id}/similar", readers, "report"],
   ["PATCH /reports/{id}", handlers, "report", { severity: 5 }],

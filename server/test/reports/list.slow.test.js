@@ -175,4 +175,12 @@ test("similar reports share wording, lie in scope, and lead with the same area",
   assert.deepEqual(await similar(manager), [earlier.id, elsewhere.id]);
   assert.deepEqual(await similar(supervisor), [earlier.id]);
   assert.equal((await otherEmployee.send("GET", `/reports/${id}/similar`)).status, 404);
+
+  const likeElsewhere = (await manager.get(`/reports/${elsewhere.id}/similar`)).items.length;
+  const counts = async (client) =>
+    (await client.get(`/reports/similar-counts?ids=${id},${elsewhere.id},${manager.user.id}`))
+      .counts;
+  assert.deepEqual(await counts(manager), { [id]: 2, [elsewhere.id]: likeElsewhere });
+  assert.deepEqual(await counts(supervisor), { [id]: 1 });
+  assert.deepEqual(await counts(otherEmployee), { [elsewhere.id]: 0 });
 });

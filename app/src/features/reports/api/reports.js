@@ -1,6 +1,7 @@
 import { pageOf } from "@osr/domain/fields";
 import { incident } from "@osr/domain/incidents";
 import { reportCounts, reportSummary } from "@osr/domain/reports";
+import { MOST_COUNTED_AT_ONCE, similarCounts } from "@osr/domain/similar";
 import { STEPS } from "@osr/domain/steps";
 import { comment, reportDetail as wholeReport } from "@osr/domain/triage";
 import { api } from "../../../api/client";
@@ -32,6 +33,25 @@ export const fetchReport = (id) =>
 
 export const fetchSimilar = async (id) =>
   (await api.get(`/reports/${id}/similar`, similarReports)).items;
+
+const GATHER_MS = 40;
+let gathering = null;
+
+/** The cards of a list each ask for their own, and those that ask together share one request. */
+export async function fetchSimilarCount(id) {
+  if (!gathering || gathering.ids.length === MOST_COUNTED_AT_ONCE) {
+    const batch = { ids: [] };
+    batch.reply = new Promise((resolve) => setTimeout(resolve, GATHER_MS)).then(() => {
+      if (gathering === batch) gathering = null;
+      return api.get("/reports/similar-counts", similarCounts, {
+        params: paramsOf({ ids: batch.ids }),
+      });
+    });
+    gathering = batch;
+  }
+  gathering.ids.push(id);
+  return (await gathering.reply).counts[id] ?? 0;
+}
 
 const STEP_CALLS = {
   confirm: ["post", "/confirmation"],

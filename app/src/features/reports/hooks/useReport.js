@@ -4,7 +4,7 @@ import { useEffect } from "react";
 import { useForChosen } from "../../../hooks/useChoice";
 import { useMe } from "../../../hooks/useMe";
 import { useWrite } from "../../../hooks/useWrite";
-import { addComment, fetchReport, fetchSimilar, sendStep } from "../api/reports";
+import { addComment, fetchReport, fetchSimilar, fetchSimilarCount, sendStep } from "../api/reports";
 
 const LOADED_AHEAD = 10;
 
@@ -33,7 +33,7 @@ export const useSimilarReports = (id) =>
 export const useSimilarCount = (id) =>
   useQuery({
     queryKey: ["similarCount", id],
-    queryFn: async () => (await fetchSimilar(id)).length,
+    queryFn: () => fetchSimilarCount(id),
     meta: { persist: false },
   }).data;
 
