@@ -1,9 +1,11 @@
 import { StatusBar } from "expo-status-bar";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
+import { ThemeProvider } from "./src/assets/theme";
 import { KeyboardProvider } from "./src/components/keyboard";
 import { Toasts } from "./src/components/Toasts";
 import { AppBoundary } from "./src/features/support";
+import { RoomProvider } from "./src/hooks/useWide";
 import { SessionGate } from "./src/navigators/SessionGate";
 import { store } from "./src/redux/store";
 
@@ -12,12 +14,16 @@ export default function App() {
     <Provider store={store}>
       <SafeAreaProvider>
         <StatusBar style="auto" />
-        <KeyboardProvider>
-          <AppBoundary>
-            <SessionGate />
-          </AppBoundary>
-        </KeyboardProvider>
-        <Toasts />
+        <ThemeProvider>
+          <RoomProvider>
+            <KeyboardProvider>
+              <AppBoundary>
+                <SessionGate />
+              </AppBoundary>
+            </KeyboardProvider>
+            <Toasts />
+          </RoomProvider>
+        </ThemeProvider>
       </SafeAreaProvider>
     </Provider>
   );

@@ -47,6 +47,7 @@ export function createUserCache(session) {
 // react-query's own persister throttles by the date, so it stops saving when the clock is set back.
 function createPersister(session) {
   const key = cacheKey(session);
+  const serialize = createSerializer();
   let latest;
   let saving = null;
 
@@ -56,7 +57,7 @@ function createPersister(session) {
     // The user may have signed out meanwhile.
     if (!session.userId || key !== cacheKey(currentSession())) return;
     // If the disk is full, only the offline copy is lost, so the error is ignored.
-    await AsyncStorage.setItem(key, serializeBounded(latest)).catch(() => {});
+    await AsyncStorage.setItem(key, serialize(latest)).catch(() => {});
   }
 
   return {
@@ -72,18 +73,31 @@ function createPersister(session) {
 const rank = ({ queryKey }) =>
   ESSENTIAL.includes(queryKey[0]) ? ESSENTIAL.indexOf(queryKey[0]) : ESSENTIAL.length;
 
-function serializeBounded(saved) {
-  const byWorth = [...saved.clientState.queries].sort(
-    (a, b) => rank(a) - rank(b) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
-  );
-  let room = MOST_CHARACTERS;
-  const queries = byWorth.map(forSaving).filter((query) => {
-    const size = JSON.stringify(query).length;
-    if (size > room) return false;
-    room -= size;
-    return true;
-  });
-  return JSON.stringify({ ...saved, clientState: { mutations: [], queries } });
+/** Turns the cache into text that fits the device. Only what changed since last time is redone. */
+function createSerializer() {
+  let known = new Map();
+
+  function entryFor(query) {
+    const { data, dataUpdatedAt } = query.state;
+    const old = known.get(query.queryHash);
+    if (old?.data === data && old.dataUpdatedAt === dataUpdatedAt) return old;
+    return { data, dataUpdatedAt, text: JSON.stringify(forSaving(query)) };
+  }
+
+  return ({ buster, timestamp, clientState }) => {
+    const byWorth = [...clientState.queries].sort(
+      (a, b) => rank(a) - rank(b) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+    );
+    known = new Map(byWorth.map((query) => [query.queryHash, entryFor(query)]));
+    let room = MOST_CHARACTERS;
+    const fitting = [...known.values()].filter(({ text }) => {
+      if (text.length > room) return false;
+      room -= text.length;
+      return true;
+    });
+    const state = `{"mutations":[],"queries":[${fitting.map(({ text }) => text).join()}]}`;
+    return `{"buster":${JSON.stringify(buster)},"timestamp":${timestamp},"clientState":${state}}`;
+  };
 }
 
 /**

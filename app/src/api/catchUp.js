@@ -22,6 +22,8 @@ const COSTLY = ["analytics", "similarCount"];
 const LEAST_REST_MS = 5000;
 const REST_FOR_EACH_MS = 10;
 
+const FAILURES_WHILE_ONLINE = ["server", "timeout", "malformed", "rateLimited"];
+
 const isFollowed = ({ queryKey }) => !NOT_FOLLOWED.includes(queryKey[0]);
 const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
@@ -79,10 +81,10 @@ export const catchUpOnAll = (client) => reloadWhere(client, () => true);
  * Whether a query is on screen with data that could not be reloaded, although the device is online.
  */
 const isBehind = (query) =>
-  isFollowed(query) &&
-  query.isActive() &&
+  FAILURES_WHILE_ONLINE.includes(query.state.error?.kind) &&
   query.state.data !== undefined &&
-  ["server", "timeout", "malformed", "rateLimited"].includes(query.state.error?.kind);
+  isFollowed(query) &&
+  query.isActive();
 
 export const isAnyBehind = (client) => client.getQueryCache().getAll().some(isBehind);
 

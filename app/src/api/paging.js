@@ -33,10 +33,19 @@ export function holdInView(pages) {
   return () => pages.forEach((page) => inView.delete(page));
 }
 
-/** Rows that have not changed stay the same objects even if they moved, so they are not redrawn. */
+const isSameList = (one, other) =>
+  one.length === other.length && one.every((item, index) => item === other[index]);
+
+/**
+ * Rows that have not changed stay the same objects even if they moved, so they are not redrawn. So
+ * does a page in which nothing has changed.
+ */
 function reuseRows(page, old) {
   const known = new Map(old?.items.map((item) => [item.id, item]));
-  return { ...page, items: page.items.map((item) => replaceEqualDeep(known.get(item.id), item)) };
+  const items = page.items.map((item) => replaceEqualDeep(known.get(item.id), item));
+  if (old && isSameList(items, old.items))
+    return replaceEqualDeep(old, { ...page, items: old.items });
+  return { ...page, items };
 }
 
 /**
@@ -53,6 +62,6 @@ export const pagedBy = (fetchPage) => ({
   initialPageParam: undefined,
   getNextPageParam: ({ nextCursor }, pages) =>
     nextCursor ? { index: pages.length, cursor: nextCursor } : undefined,
-  structuralSharing: false,
+  structuralSharing: (old, data) => (old && isSameList(old.pages, data.pages) ? old : data),
   placeholderData: keepPreviousData,
 });

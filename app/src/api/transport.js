@@ -7,7 +7,8 @@ import { noteOutcome } from "./connection";
 import { ApiError, errorOfReply } from "./errors";
 import { parseKnownParts } from "./knownParts";
 
-export const http = create({ timeout: 20_000, validateStatus: null });
+// The server sets no XSRF cookie, and looking for one costs a browser time on every request.
+export const http = create({ timeout: 20_000, validateStatus: null, withXSRFToken: false });
 
 /** Stands in for a schema when the reply is a file. */
 export const BYTES = Symbol("bytes");

@@ -1,24 +1,27 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { makeStyles, radius, TOUCH_TARGET, useTheme } from "../assets/theme";
+import { makeStyles, makeVariants, radius, TOUCH_TARGET, useTheme } from "../assets/theme";
 import { categoryLook, severityTone, statusLook } from "../constants/appearance";
 import { Icon, IconTile } from "./Icon";
 import { Inline } from "./Layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-export function Chip({ label, tone = "grey", icon }) {
+const fillOf = makeVariants((backgroundColor) => ({ backgroundColor }));
+
+export const Chip = memo(function Chip({ label, tone = "grey", icon }) {
   const styles = useStyles();
   const { tones } = useTheme();
   return (
-    <View style={[styles.chip, { backgroundColor: tones[tone].fill }]}>
+    <View style={[styles.chip, fillOf(tones[tone].fill)]}>
       {icon && <Icon name={icon} size={13} tone={tone} />}
       <Text variant="tag" tone={tone} style={styles.label}>
         {label}
       </Text>
     </View>
   );
-}
+});
 
 export function StatusChip({ status }) {
   const { t } = useTranslation("domain");
@@ -36,15 +39,12 @@ export function CategoryTile({ category, size }) {
   return <IconTile name={icon} tone={tone} size={size} />;
 }
 
-// Outside the style sheet, where in a browser they would lose to Inline's own gap.
-const CHOICE_GAPS = { columnGap: 8, rowGap: 0 };
-
 /** Chips to choose from. With `multiple`, `value` is a list. */
 export function ChoiceChips({ label, options, value, onChange, multiple }) {
   const styles = useStyles();
   const isChosen = (option) => (multiple ? value.includes(option.value) : value === option.value);
   return (
-    <Inline wrap role={multiple ? "group" : "radiogroup"} aria-label={label} style={CHOICE_GAPS}>
+    <Inline wrap role={multiple ? "group" : "radiogroup"} aria-label={label} style={styles.choices}>
       {options.map((option) => (
         <Touchable
           key={String(option.value)}
@@ -80,6 +80,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.pill,
   },
   label: { flexShrink: 1 },
+  choices: { rowGap: 0 },
   target: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,

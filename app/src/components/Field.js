@@ -1,9 +1,9 @@
 import { useId } from "react";
-import { Platform, View } from "react-native";
+import { Platform } from "react-native";
 import { makeStyles, radius, typography } from "../assets/theme";
 import { useAnnounced } from "../hooks/useAnnounced";
 import { Icon } from "./Icon";
-import { Inline } from "./Layout";
+import { Inline, Stack } from "./Layout";
 import { Text } from "./Text";
 
 /** Has a screen reader say a field's help and error with its control. `id` is the Field's `notesId`. */
@@ -18,20 +18,20 @@ export function useNotes({ help, error }) {
 /** A label above, and help or an error below, any control. */
 export function Field({ label, required, help, error, notesId, children, style }) {
   return (
-    <View style={[{ gap: 6 }, style]}>
+    <Stack style={style} gap={6}>
       {label ? <Text variant="label">{required ? `${label}\u00a0*` : label}</Text> : null}
       {children}
       {help || error ? (
-        <View id={notesId} style={{ gap: 6 }}>
+        <Stack id={notesId} gap={6}>
           {help ? (
             <Text variant="caption" color="muted">
               {help}
             </Text>
           ) : null}
           <FieldError message={error} />
-        </View>
+        </Stack>
       ) : null}
-    </View>
+    </Stack>
   );
 }
 

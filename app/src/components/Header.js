@@ -1,5 +1,5 @@
 import { NavigationContext, NavigationRouteContext } from "@react-navigation/native";
-import { useContext, useEffect } from "react";
+import { startTransition, useContext, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -22,7 +22,8 @@ export function Header({ title, left, right, onBack, maxWidth }) {
   const pushed = route && !closePane && navigation.getState().type === "stack";
   const back = onBack === undefined ? pushed && navigation.goBack : onBack;
   useEffect(() => {
-    if (route?.key && !closePane) navigation.setOptions({ title });
+    // It redraws the navigator, which can wait until the screen is shown.
+    if (route?.key && !closePane) startTransition(() => navigation.setOptions({ title }));
   }, [navigation, route?.key, title, closePane]);
   const close = closePane && (
     <IconButton icon="close" label={t("duty:putAway")} onPress={closePane} />

@@ -1,10 +1,11 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
+import { memo } from "react";
 import { View } from "react-native";
-import { useTheme } from "../assets/theme";
+import { makeVariants, useTheme } from "../assets/theme";
 import { useCramped } from "../hooks/useWide";
 
 /** Always decorative: the glyph is a character, which would leak into its control's name. */
-export function Icon({ name, size = 20, color = "text", tone }) {
+export const Icon = memo(function Icon({ name, size = 20, color = "text", tone }) {
   const { colors, tones } = useTheme();
   return (
     <Ionicons
@@ -14,22 +15,23 @@ export function Icon({ name, size = 20, color = "text", tone }) {
       color={tone ? tones[tone].solid : colors[color]}
     />
   );
-}
+});
 
-export function IconTile({ name, tone = "brand", size = 40 }) {
+const tileOf = makeVariants((size, backgroundColor) => ({
+  width: size,
+  height: size,
+  borderRadius: size * 0.3,
+  backgroundColor,
+  alignItems: "center",
+  justifyContent: "center",
+}));
+
+export const IconTile = memo(function IconTile({ name, tone = "brand", size = 40 }) {
   const { tones } = useTheme();
   if (useCramped()) return null;
-  const tile = {
-    width: size,
-    height: size,
-    borderRadius: size * 0.3,
-    backgroundColor: tones[tone].fill,
-    alignItems: "center",
-    justifyContent: "center",
-  };
   return (
-    <View style={tile}>
+    <View style={tileOf(size, tones[tone].fill)}>
       <Icon name={name} tone={tone} size={size / 2} />
     </View>
   );
-}
+});

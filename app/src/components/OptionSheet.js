@@ -2,6 +2,7 @@ import { Fragment, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { matchesSearch } from "../helpers/search";
+import { useSecondDraw } from "../hooks/useSecondDraw";
 import { Button } from "./Button";
 import { toggled } from "./Chip";
 import { Icon } from "./Icon";
@@ -11,6 +12,7 @@ import { Text } from "./Text";
 import { SearchField } from "./TextField";
 
 const SEARCH_FROM = 9;
+const SCREENFUL = 12;
 const MOST_SHOWN = 250;
 const GROUP_HEADING = { paddingTop: 12, paddingBottom: 2 };
 
@@ -45,6 +47,11 @@ export function OptionSheet({
         matchesSearch([label, hint, group].join(" "), search),
       );
 
+  const drawn = matches.slice(
+    0,
+    useSecondDraw(matches.length <= SCREENFUL) ? MOST_SHOWN : SCREENFUL,
+  );
+
   const changeSearch = (text) => {
     setSearch(text);
     onSearch?.(text);
@@ -68,7 +75,7 @@ export function OptionSheet({
       footer={multiple && <Button grow label={t("done")} onPress={close} />}
     >
       <View role={multiple ? "group" : "radiogroup"} aria-label={title}>
-        {groupsOf(matches.slice(0, MOST_SHOWN)).map(({ name, members }) => (
+        {groupsOf(drawn).map(({ name, members }) => (
           <Fragment key={name ?? ""}>
             {name ? (
               <Text variant="label" color="link" style={GROUP_HEADING}>

@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, Platform, StyleSheet, View } from "react-native";
 import { errorText } from "../api/errors";
@@ -6,6 +6,7 @@ import { useOnline } from "../hooks/useOnline";
 import { usePagedRows } from "../hooks/usePagedRows";
 import { usePullToRefresh } from "../hooks/usePullToRefresh";
 import { useRowLayout } from "../hooks/useRowLayout";
+import { useSecondDraw } from "../hooks/useSecondDraw";
 import { Banner } from "./Banner";
 import { Button } from "./Button";
 import { Stack } from "./Layout";
@@ -13,21 +14,35 @@ import { columnStyle } from "./Screen";
 import { EmptyState, QueryState } from "./States";
 import { Text } from "./Text";
 
+const SCREENFUL = 5;
 const DENSE_ROWS = 24;
 
 const idOf = (item) => item.id;
 
+// FlatList's own cell is a view that is drawn again with the list, and ListRow has a view already.
+const Cell = ({ children }) => children;
+
 // In a browser drawing shares a thread with scrolling, and a slow phone draws about a row a frame.
 const PACE = Platform.select({
-  web: { windowSize: 7, maxToRenderPerBatch: 1, updateCellsBatchingPeriod: 16 },
+  web: {
+    windowSize: 7,
+    maxToRenderPerBatch: 1,
+    updateCellsBatchingPeriod: 16,
+    CellRendererComponent: Cell,
+  },
   default: { windowSize: 11 },
 });
 
-// FlatList draws all its rows again whenever scrolling adds one.
-const ListRow = memo(function ListRow({ id, item, render, onLayout, style }) {
+/**
+ * FlatList draws all its rows again whenever scrolling adds one. Given `heightOf`, a row first only
+ * keeps its place, and is built in the background.
+ */
+const ListRow = memo(function ListRow({ id, item, render, heightOf, refFor, style }) {
+  const ref = useMemo(() => refFor?.(id), [refFor, id]);
+  const built = useSecondDraw(!heightOf);
   return (
-    <View style={style} onLayout={onLayout && ((event) => onLayout(id, event))}>
-      {render(item)}
+    <View style={built ? style : { height: heightOf?.(id) }} ref={ref}>
+      {built && render(item)}
     </View>
   );
 });
@@ -35,32 +50,39 @@ const ListRow = memo(function ListRow({ id, item, render, onLayout, style }) {
 /**
  * The list of a `pagedBy` query, inside `<Screen scroll={false}>`.
  * `items` replaces the query's rows, and `empty` takes an EmptyState's props. With a `rowHeight`,
- * the rows touch and span the whole width, as a table's do.
+ * the rows touch and span the whole width, as a table's do. While `renderItem` stays the same
+ * function, only rows that changed are redrawn.
  */
 export function PagedList({ query, items, renderItem, keyOf = idOf, header, empty, rowHeight }) {
   const refreshControl = usePullToRefresh(query.refetch);
   const { rows, onViewableItemsChanged } = usePagedRows(query, items, keyOf);
-  const { getItemLayout, onListLayout, onRowLayout, onHeaderLayout } = useRowLayout(keyOf);
-  const loadMore = () => query.hasNextPage && !query.isFetching && query.fetchNextPage();
+  const { getItemLayout, heightOf, onListLayout, rowRef, headerRef } = useRowLayout(keyOf);
+  const loadMore = () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false });
   const dense = rowHeight && {
     initialNumToRender: DENSE_ROWS,
     maxToRenderPerBatch: DENSE_ROWS,
     getItemLayout: (all, index) => ({ index, offset: index * rowHeight, length: rowHeight }),
     contentContainerStyle: null,
   };
-  const row = dense ? {} : { style: styles.row, onLayout: onRowLayout };
+  const row = dense ? {} : { style: styles.row, refFor: rowRef };
   return (
     <FlatList
       data={rows}
       keyExtractor={keyOf}
       getItemLayout={getItemLayout}
       onLayout={onListLayout}
-      renderItem={({ item }) => (
-        <ListRow id={keyOf(item)} item={item} render={renderItem} {...row} />
+      renderItem={({ item, index }) => (
+        <ListRow
+          id={keyOf(item)}
+          item={item}
+          render={renderItem}
+          heightOf={dense || index < SCREENFUL ? undefined : heightOf}
+          {...row}
+        />
       )}
       ListHeaderComponent={
         header ? (
-          <Stack style={styles.header} onLayout={onHeaderLayout}>
+          <Stack style={styles.header} ref={headerRef}>
             {header}
           </Stack>
         ) : null
@@ -98,7 +120,12 @@ function ListEnd({ query, count, onMore }) {
   }
   if (query.hasNextPage) {
     return (
-      <Button variant="plain" label={t("showMore")} busy={query.isFetching} onPress={onMore} />
+      <Button
+        variant="plain"
+        label={t("showMore")}
+        busy={query.isFetchingNextPage}
+        onPress={onMore}
+      />
     );
   }
   return (

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useContext, useState } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CONTENT_WIDTH, makeStyles } from "../assets/theme";
 import { usePullToRefresh } from "../hooks/usePullToRefresh";
@@ -55,9 +55,11 @@ export function Screen({
     paddingRight: insets.right,
     paddingBottom: aboveTabs || footer ? 0 : insets.bottom,
   };
+  // Only a phone scrolls the field being typed in clear of the footer.
+  const measureFooter = ({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height);
   const buttons = footer ? (
     <View
-      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      onLayout={Platform.OS === "web" ? undefined : measureFooter}
       style={[styles.footer, { paddingBottom: aboveTabs ? 0 : insets.bottom }]}
     >
       <Inline wrap align="stretch" gap={10} style={[columnStyle, styles.buttons, { maxWidth }]}>

@@ -1,17 +1,18 @@
+import { StyleSheet } from "react-native";
 import { Inline, Stack } from "./Layout";
 import { Text } from "./Text";
 
 /** `quiet` is the small label over a group of settings rows. */
 export function Section({ title, action, quiet, children, style }) {
   return (
-    <Stack gap={quiet ? 8 : 10} style={[{ marginTop: 6 }, style]}>
+    <Stack gap={quiet ? 8 : 10} style={[styles.section, style]}>
       <Inline>
         <Text
           role="heading"
           aria-level={2}
           variant={quiet ? "label" : "heading"}
           color={quiet ? "muted" : "text"}
-          style={{ flex: 1, marginLeft: quiet ? 4 : 0 }}
+          style={quiet ? styles.quiet : styles.title}
         >
           {title}
         </Text>
@@ -21,3 +22,9 @@ export function Section({ title, action, quiet, children, style }) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { marginTop: 6 },
+  title: { flex: 1 },
+  quiet: { flex: 1, marginLeft: 4 },
+});

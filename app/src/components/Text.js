@@ -1,16 +1,22 @@
-import { Text as NativeText, PixelRatio } from "react-native";
-import { typography, useTheme } from "../assets/theme";
-import { BROWSER_TEXT_SCALE, MAX_TEXT_SCALE, scaledText } from "../helpers/textScale";
+import { memo } from "react";
+import { Text as NativeText } from "react-native";
+import { makeVariants, typography, useTheme } from "../assets/theme";
+import { MAX_TEXT_SCALE, scaledText } from "../helpers/textScale";
+import { useTextScale } from "../hooks/useWide";
 
 // Any larger, and one long word of a display title is wider than a phone.
 const MAX_DISPLAY_SCALE = 1.7;
 
-/** A preview keeps as many words when text is large. */
-const linesAtScale = (lines) =>
-  lines && Math.round(lines * Math.max(1, PixelRatio.getFontScale() * BROWSER_TEXT_SCALE));
+const lookOf = makeVariants((variant, color, center) => ({
+  ...typography[variant],
+  color,
+  // In a browser, without this, one long word would push its row off the screen.
+  minWidth: 0,
+  ...(center && { textAlign: "center" }),
+}));
 
 /** `color` names a theme colour and `tone` a chip tone. */
-export function Text({
+export const Text = memo(function Text({
   variant = "body",
   color = "text",
   tone,
@@ -21,15 +27,15 @@ export function Text({
   ...rest
 }) {
   const { colors, tones } = useTheme();
-  // In a browser, without minWidth, one long word would push its row off the screen.
-  const paint = { minWidth: 0, color: tone ? tones[tone].text : colors[color] };
-  const look = [typography[variant], paint, center && { textAlign: "center" }, style];
+  const scale = useTextScale();
+  const look = lookOf(variant, tone ? tones[tone].text : colors[color], center);
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontSizeMultiplier}
-      numberOfLines={linesAtScale(numberOfLines)}
-      style={scaledText(look, maxFontSizeMultiplier)}
+      // A preview keeps as many words when text is large.
+      numberOfLines={numberOfLines && Math.round(numberOfLines * Math.max(1, scale))}
+      style={scaledText([look, style], maxFontSizeMultiplier)}
       {...rest}
     />
   );
-}
+});

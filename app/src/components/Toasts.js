@@ -9,6 +9,9 @@ import { Text } from "./Text";
 
 const ICONS = { success: "checkmark-circle", error: "alert-circle", info: "notifications" };
 
+// The library's own spring redraws the toast on every frame for about a second.
+const SLIDE = { type: "timing", duration: 150 };
+
 let showing = null;
 
 function show(type, message, options) {
@@ -61,7 +64,7 @@ const config = { success: render, error: render, info: render };
 export function Toasts() {
   useEffect(() => passDown, []);
   const insets = useSafeAreaInsets();
-  return <Toast config={config} topOffset={insets.top + 60} />;
+  return <Toast config={config} animationConfig={SLIDE} topOffset={insets.top + 60} />;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

@@ -1,6 +1,7 @@
 import dayjs from "dayjs";
 import "dayjs/locale/es";
 import { i18n } from "../locales/i18n";
+import { madeOnce } from "./madeOnce";
 
 // A calendar day (YYYY-MM-DD) is read as local midnight and so keeps its date in any zone.
 const local = (dayOrInstant) => dayjs(dayOrInstant).locale(i18n.language);
@@ -28,10 +29,19 @@ export const daysBetween = (earlier, later) => dayjs(later).diff(earlier, "day")
 
 export const addDays = (day, days) => dayjs(day).add(days, "day").format("YYYY-MM-DD");
 
+const dayFormatIn = madeOnce(
+  (timeZone) =>
+    new Intl.DateTimeFormat("en-US", {
+      timeZone,
+      year: "numeric",
+      month: "2-digit",
+      day: "2-digit",
+    }),
+);
+
 /** An instant's calendar day in an IANA zone. */
 export function dayIn(instant, timeZone) {
-  const parts = { timeZone, year: "numeric", month: "2-digit", day: "2-digit" };
-  const [month, day, year] = new Date(instant).toLocaleDateString("en-US", parts).match(/\d+/g);
+  const [month, day, year] = dayFormatIn(timeZone).format(new Date(instant)).match(/\d+/g);
   return `${year}-${month}-${day}`;
 }
 

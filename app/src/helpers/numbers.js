@@ -1,10 +1,16 @@
 import { isNumberText, withDecimalPoint } from "@osr/domain/question-kinds";
 import { i18n } from "../locales/i18n";
+import { madeOnce } from "./madeOnce";
+
+const numberFormat = madeOnce(
+  (language, maximumFractionDigits) =>
+    new Intl.NumberFormat(language === "es" ? "es-CO" : "en", { maximumFractionDigits }),
+);
 
 /** With the language's separators; a dash where there is no figure. */
 export function formatNumber(value, maximumFractionDigits = 1) {
   if (value == null) return "–";
-  return value.toLocaleString(i18n.language === "es" ? "es-CO" : "en", { maximumFractionDigits });
+  return numberFormat(i18n.language, maximumFractionDigits).format(value);
 }
 
 const GROUPED = /^\d{1,3}([., ]\d{3})+$/;

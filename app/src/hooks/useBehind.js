@@ -6,7 +6,13 @@ import { isAnyBehind } from "../api/catchUp";
 export function useBehind() {
   const client = useQueryClient();
   const subscribe = useCallback(
-    (listener) => client.getQueryCache().subscribe(notifyManager.batchCalls(listener)),
+    (listener) => {
+      const notify = notifyManager.batchCalls(listener);
+      // The cache reports every step of every query, and one that has never failed cannot matter.
+      return client
+        .getQueryCache()
+        .subscribe(({ query }) => query.state.errorUpdateCount && notify());
+    },
     [client],
   );
   return useSyncExternalStore(subscribe, () => isAnyBehind(client));

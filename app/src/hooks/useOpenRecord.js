@@ -1,5 +1,5 @@
-import { useIsFocused, useNavigation, useRoute } from "@react-navigation/native";
-import { useCallback, useEffect, useState } from "react";
+import { useFocusEffect, useNavigation, useRoute } from "@react-navigation/native";
+import { useCallback, useState } from "react";
 import { useWide } from "./useWide";
 
 /**
@@ -9,7 +9,6 @@ import { useWide } from "./useWide";
 export function useOpenRecord(param, screen) {
   const navigation = useNavigation();
   const wide = useWide();
-  const focused = useIsFocused();
   const linkedId = useRoute().params?.[param];
   // Turning a tablet or zooming in keeps the pane, and with it what is being typed there.
   const [paneId, setPaneId] = useState();
@@ -25,10 +24,12 @@ export function useOpenRecord(param, screen) {
     [navigation, param],
   );
   // An address copied on a desktop still leads to its record on a phone.
-  useEffect(() => {
-    if (openId || !linkedId || !focused) return;
-    close();
-    open({ id: linkedId });
-  }, [openId, linkedId, focused, open, close]);
+  useFocusEffect(
+    useCallback(() => {
+      if (openId || !linkedId) return;
+      close();
+      open({ id: linkedId });
+    }, [openId, linkedId, open, close]),
+  );
   return { openId, open, close };
 }

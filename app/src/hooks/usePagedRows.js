@@ -22,7 +22,8 @@ function rowsOf(pages, keyOf) {
 }
 
 /** The rows of a `pagedBy` query, or `items` in their place. Keeps those in view up to date. */
-export function usePagedRows({ data, isFetching, isError, refetch }, items, keyOf) {
+export function usePagedRows(query, items, keyOf) {
+  const { data, refetch } = query;
   const pages = data?.pages ?? NO_PAGES;
   const rows = useMemo(() => rowsOf(items ? [{ items }] : pages, keyOf), [items, pages, keyOf]);
 
@@ -44,7 +45,8 @@ export function usePagedRows({ data, isFetching, isError, refetch }, items, keyO
   }, [rows, from, to, pages, keyOf]);
   useEffect(() => holdInView(inView), [inView]);
 
-  const due = !isFetching && !isError && inView.some((page) => page.outdated);
+  // `isFetching` comes last, since whoever has read it is redrawn as each reload begins and ends.
+  const due = inView.some((page) => page.outdated) && !query.isError && !query.isFetching;
   useEffect(() => {
     if (due) refetch({ cancelRefetch: false });
   }, [due, inView, refetch]);

@@ -5,22 +5,38 @@ const UNMEASURED_HEIGHT = 150;
 
 function createRuler() {
   const heights = new Map();
+  const heightOf = (key) => heights.get(key) ?? (key === HEADER ? 0 : UNMEASURED_HEIGHT);
   let placed = null;
 
-  function place(rows, keyOf) {
-    const offsets = [heights.get(HEADER) ?? 0];
-    for (const row of rows) {
-      offsets.push(offsets.at(-1) + (heights.get(keyOf(row)) ?? UNMEASURED_HEIGHT));
+  const keys = new WeakMap();
+  const observer = new ResizeObserver((entries) => {
+    for (const { target } of entries) {
+      const key = keys.get(target);
+      // A screen behind another has no size.
+      if (target.offsetWidth === 0 || heightOf(key) === target.offsetHeight) continue;
+      heights.set(key, target.offsetHeight);
+      placed = null;
     }
+  });
+
+  function place(rows, keyOf) {
+    const offsets = [heightOf(HEADER)];
+    for (const row of rows) offsets.push(offsets.at(-1) + heightOf(keyOf(row)));
     return { rows, offsets };
   }
 
   return {
-    measure(key, { nativeEvent: { layout } }) {
-      // A screen behind another has no size.
-      if (layout.width === 0 || heights.get(key) === layout.height) return;
-      heights.set(key, layout.height);
-      placed = null;
+    heightOf,
+    /** A ref for the row's element. react-native-web's `onLayout` measures all its ancestors too. */
+    refFor(key) {
+      let watched;
+      return (element) => {
+        if (watched) observer.unobserve(watched);
+        watched = element;
+        if (!element) return;
+        keys.set(element, key);
+        observer.observe(element);
+      };
     },
     layoutOf(rows, index, keyOf) {
       if (placed?.rows !== rows) placed = place(rows, keyOf);
@@ -38,11 +54,13 @@ const reportPosition = ({ nativeEvent }) => nativeEvent.target.dispatchEvent(new
  * measured and guessed places, and when the view falls between them it draws every row above.
  */
 export function useRowLayout(keyOf) {
-  const [{ measure, layoutOf }] = useState(createRuler);
+  const [{ heightOf, refFor, layoutOf }] = useState(createRuler);
+  const [headerRef] = useState(() => refFor(HEADER));
   return {
     getItemLayout: (rows, index) => layoutOf(rows, index, keyOf),
+    heightOf,
     onListLayout: reportPosition,
-    onRowLayout: measure,
-    onHeaderLayout: (event) => measure(HEADER, event),
+    rowRef: refFor,
+    headerRef,
   };
 }

@@ -1,11 +1,12 @@
-import { useEffect, useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, Animated, Platform, View } from "react-native";
+import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { makeStyles, radius, TOUCH_TARGET } from "../assets/theme";
 import { Icon, Text, Touchable } from "../components";
 import { CountBadge } from "../components/CountBadge";
 import { useTextScale } from "../hooks/useWide";
+import { Slider } from "./Slider";
 
 const LABEL_WIDTH = 60;
 const WEB = Platform.OS === "web";
@@ -16,19 +17,18 @@ const WEB = Platform.OS === "web";
  */
 export const TAB_BAR_POSITION = WEB ? "top" : "bottom";
 
-const SPRING = { damping: 20, stiffness: 200, useNativeDriver: !WEB };
+/** The navigator draws its bar again whenever any screen sets a title, with new `descriptors`. */
+export const TabBar = ({ state, navigation, tabs }) => <Bar {...{ state, navigation, tabs }} />;
 
-export function TabBar({ state, navigation, tabs }) {
+const Bar = memo(function Bar({ state, navigation, tabs }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [barWidth, setBarWidth] = useState(0);
-  const position = useSpringTo(state.index);
   const width = barWidth / tabs.length;
   const scale = useTextScale();
   const iconOnly = width > 0 && width < LABEL_WIDTH;
   // Large labels do not fit side by side under their icons, so the tabs take two lines.
   const wrapped = width >= LABEL_WIDTH && width < LABEL_WIDTH * scale;
-  const pill = { width, transform: [{ translateX: Animated.multiply(position, width) }] };
 
   const open = (route) => {
     const event = navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
@@ -44,7 +44,7 @@ export function TabBar({ state, navigation, tabs }) {
           nativeEvent.layout.width && setBarWidth(nativeEvent.layout.width)
         }
       >
-        {!wrapped && <Animated.View style={[styles.pill, pill]} />}
+        {!wrapped && <Slider index={state.index} width={width} style={styles.pill} />}
         {state.routes.map((route, index) => (
           <Tab
             key={route.key}
@@ -57,17 +57,7 @@ export function TabBar({ state, navigation, tabs }) {
       </View>
     </View>
   );
-}
-
-function useSpringTo(toValue) {
-  const [value] = useState(() => new Animated.Value(toValue));
-  useEffect(() => {
-    AccessibilityInfo.isReduceMotionEnabled().then((still) =>
-      still ? value.setValue(toValue) : Animated.spring(value, { ...SPRING, toValue }).start(),
-    );
-  }, [value, toValue]);
-  return value;
-}
+});
 
 const useNoBadge = () => 0;
 

@@ -1,4 +1,6 @@
+import { createContext, useContext } from "react";
 import { StyleSheet } from "react-native";
+import { madeOnce } from "../../helpers/madeOnce";
 import { dark, light } from "./colors";
 import { fonts } from "./fonts";
 import { useScheme } from "./useScheme";
@@ -23,9 +25,22 @@ export const typography = {
   tag: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
 };
 
-export function useTheme() {
-  return useScheme() === "dark" ? dark : light;
-}
+const Theme = createContext(light);
+
+/** Follows the device's light or dark setting once, so that no text on screen has to. */
+export const ThemeProvider = ({ children }) => (
+  <Theme value={useScheme() === "dark" ? dark : light}>{children}</Theme>
+);
+
+export const useTheme = () => useContext(Theme);
+
+/**
+ * Turns `(...choices) => style` into a function that builds each style once, as part of a sheet. In
+ * a browser, a style outside a sheet is translated to CSS again each time it is drawn. Use it where
+ * there are few choices, and each is a plain value.
+ */
+export const makeVariants = (build) =>
+  madeOnce((...choices) => StyleSheet.create({ variant: build(...choices) }).variant);
 
 /** Turns `(theme) => styles` into a hook. Each theme's sheet is built once. */
 export function makeStyles(build) {

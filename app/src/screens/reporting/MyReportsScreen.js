@@ -38,6 +38,15 @@ export default function MyReportsScreen({ route, navigation }) {
         : navigation.navigate(isDraft(record) ? "FillForm" : "QueuedReport", { clientId }),
     [navigation],
   );
+  const renderCard = useCallback(
+    (item) =>
+      item.id ? (
+        <ReportCard report={item} onPress={open} />
+      ) : (
+        <LocalReportCard record={item} onOpen={open} onDelete={setDeleting} />
+      ),
+    [open],
+  );
   function confirmDelete() {
     setDeleting(null);
     deleteDraft(deleting.clientId).then(() => toast.success(t("draft.deleted")), toast.error);
@@ -73,16 +82,7 @@ export default function MyReportsScreen({ route, navigation }) {
       right={<StatusButton value={filter} onChange={show} />}
       scroll={false}
     >
-      <PagedList
-        {...{ query, items, keyOf, header, empty }}
-        renderItem={(item) =>
-          item.id ? (
-            <ReportCard report={item} onPress={open} />
-          ) : (
-            <LocalReportCard record={item} onOpen={open} onDelete={setDeleting} />
-          )
-        }
-      />
+      <PagedList {...{ query, items, keyOf, header, empty }} renderItem={renderCard} />
       <DeleteDraftDialog
         visible={Boolean(deleting)}
         onConfirm={confirmDelete}

@@ -4,10 +4,13 @@ import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Keyboard } from "react-native";
 import { makeStyles } from "../../../assets/theme";
 import { Stack, Text } from "../../../components";
+import { useSecondDraw } from "../../../hooks/useSecondDraw";
 import { askingOrder, saysDanger } from "../lib/askingOrder";
 import { bringIntoView } from "../lib/scrolling";
 import { DangerNotice } from "./DangerNotice";
 import { QUESTION_FIELDS } from "./QuestionFields";
+
+const SCREENFUL = 4;
 
 /** What the questions of one list share: a way to focus each, and which was answered last. */
 function createGuide(scrollRef) {
@@ -52,6 +55,7 @@ export function QuestionList({
   useImperativeHandle(ref, () => ({ focus: guide.focus }), [guide]);
 
   const { main, extras } = askingOrder(questions, values);
+  const whole = useSecondDraw(main.length < SCREENFUL);
   const fieldFor = (question) => (
     <Question
       key={question.id}
@@ -64,14 +68,14 @@ export function QuestionList({
   );
   return (
     <Stack gap={18}>
-      {main.map(fieldFor)}
-      {children}
-      {extras.length > 0 && (
+      {(whole ? main : main.slice(0, SCREENFUL)).map(fieldFor)}
+      {whole && children}
+      {whole && extras.length > 0 && (
         <Text role="heading" aria-level={2} variant="heading" style={styles.extras}>
           {t("form.extras")}
         </Text>
       )}
-      {extras.map(fieldFor)}
+      {whole && extras.map(fieldFor)}
     </Stack>
   );
 }

@@ -1,5 +1,5 @@
 import { handlingReach } from "@osr/domain/access";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { IconButton, PagedList, Screen, SearchField, Segments } from "../../../components";
@@ -83,6 +83,10 @@ export function InboxList({ inbox, openId, onOpen }) {
       {user.coveredAreaIds && <CoveringNote />}
     </>
   );
+  const renderCard = useCallback(
+    (report) => <ReportCard report={report} onPress={onOpen} Extra={InboxChips} />,
+    [onOpen],
+  );
   const list = { query: inbox.list, empty: emptyState(t, inbox, user) };
   return (
     <Screen
@@ -104,9 +108,7 @@ export function InboxList({ inbox, openId, onOpen }) {
               {notes}
             </>
           }
-          renderItem={(report) => (
-            <ReportCard report={report} onPress={onOpen} Extra={InboxChips} />
-          )}
+          renderItem={renderCard}
         />
       )}
       {filtering && <FilterSheet inbox={inbox} onClose={() => setFiltering(false)} />}

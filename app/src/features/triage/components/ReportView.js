@@ -1,6 +1,8 @@
 import { kindOf } from "@osr/domain/question-kinds";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton, QueryState, Screen } from "../../../components";
+import { useSecondDraw } from "../../../hooks/useSecondDraw";
 import { ActionSection } from "../../actions";
 import { PhotoAgreement, ReportOnBoard } from "../../board";
 import { SensitiveAnswers } from "../../consent";
@@ -30,6 +32,45 @@ const saysMoreThanHead = ({ template, answers }) =>
       !kindOf(question).fills &&
       answers.some(({ questionId }) => questionId === question.id),
   );
+
+// These three parts are redrawn only when the report changes, and not as each step begins and ends.
+const Opening = memo(function Opening({ report }) {
+  return (
+    <>
+      {report.mine && report.dangerNow && report.status === "submitted" && (
+        <DangerNotice arrived areaId={report.areaId} />
+      )}
+      <PhotoAgreement report={report} />
+      <ReportHead report={report} />
+    </>
+  );
+});
+
+const Work = memo(function Work({ report }) {
+  return (
+    <>
+      <EventSection report={report} />
+      {report.sensitive && <SensitiveAnswers report={report} />}
+      {saysMoreThanHead(report) && <AnswerList report={report} />}
+      <ActionSection report={report} />
+      <ReportOnBoard report={report} />
+      <Findings report={report} />
+    </>
+  );
+});
+
+const History = memo(function History({ report, onOpen, latestComment, atOnce }) {
+  if (!useSecondDraw(atOnce)) return null;
+  return (
+    <>
+      {report.steps.includes("add_action") && <SimilarReports report={report} onOpen={onOpen} />}
+      <LinkedReports report={report} onOpen={onOpen} />
+      <Timeline report={report} />
+      <Comments report={report} latestRef={latestComment} />
+      {!saysMoreThanHead(report) && !report.sensitive && <AnswerList report={report} />}
+    </>
+  );
+});
 
 /**
  * One report, as a screen or as the Inbox's second pane. `onOpen` shows another report, and
@@ -66,29 +107,14 @@ export function ReportView({ id, onOpen, onLeave, inPane, atComments }) {
       <QueryState query={query}>
         {() => (
           <>
-            {report.mine && report.dangerNow && report.status === "submitted" && (
-              <DangerNotice arrived areaId={report.areaId} />
-            )}
-            <PhotoAgreement report={report} />
-            <ReportHead report={report} />
+            <Opening report={report} />
             <PassOnBanner report={report} steps={steps} />
             <WaitingBanner report={report} />
             <HandlerRow report={report} />
             <SecondLookBanner report={report} steps={steps} />
-            <EventSection report={report} />
-            {report.sensitive && <SensitiveAnswers report={report} />}
-            {saysMoreThanHead(report) && <AnswerList report={report} />}
-            <ActionSection report={report} />
-            <ReportOnBoard report={report} />
-            <Findings report={report} />
+            <Work report={report} />
             <OtherSteps report={report} steps={steps} />
-            {report.steps.includes("add_action") && (
-              <SimilarReports report={report} onOpen={onOpen} />
-            )}
-            <LinkedReports report={report} onOpen={onOpen} />
-            <Timeline report={report} />
-            <Comments report={report} latestRef={latestComment} />
-            {!saysMoreThanHead(report) && !report.sensitive && <AnswerList report={report} />}
+            <History {...{ report, onOpen, latestComment }} atOnce={atComments} />
             <StepForm
               report={report}
               step={steps.open}

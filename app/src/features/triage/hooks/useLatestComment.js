@@ -3,6 +3,7 @@ import { useEffect, useRef } from "react";
 
 const ROOM_ABOVE = 96;
 
+const NOTHING = { predicate: () => false };
 const partsOf = (id) => ({ predicate: ({ queryKey }) => queryKey.includes(id) });
 
 /**
@@ -14,7 +15,7 @@ export function useLatestComment(id, report, wanted) {
   const scroll = useRef(null);
   const comment = useRef(null);
   const following = useRef(wanted);
-  const loading = useIsFetching(partsOf(id));
+  const loading = useIsFetching(wanted ? partsOf(id) : NOTHING);
   useEffect(() => {
     if (!following.current || !comment.current) return;
     following.current = client.isFetching(partsOf(id)) > 0;
