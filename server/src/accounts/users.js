@@ -99,10 +99,13 @@ export const hasOtherMember = (tx, user) => othersThan(tx, user).executeTakeFirs
 const isActiveAdmin = ({ role, active, joinedAt }) =>
   role === "admin" && active && joinedAt !== null;
 
-/** Refuses to let the last active admin go. */
-export async function keepAnAdmin(tx, user) {
+/** Refuses to let the last active admin go. `leavingIds` names all who go at the same time. */
+export async function keepAnAdmin(tx, user, leavingIds = [user.id]) {
   if (!isActiveAdmin(user)) return;
-  const admins = othersThan(tx, user).where("role", "=", "admin").where("joinedAt", "is not", null);
+  const admins = othersThan(tx, user)
+    .where("role", "=", "admin")
+    .where("joinedAt", "is not", null)
+    .where("id", "not in", leavingIds);
   if (!(await admins.executeTakeFirst())) throw new Refusal(409, "accounts:last_admin");
 }
 

@@ -1,6 +1,6 @@
 import { loadStaff } from "../notifications/staff.js";
 import { coversOf, removeCovers } from "./covers.js";
-import { releaseReport, reportsHeldBy } from "./handlers.js";
+import { releaseReports, reportsHeldBy } from "./handlers.js";
 import { announceAccess } from "../live/signals.js";
 
 /** What follows, in the same transaction, once `announceAccess` has named anyone. */
@@ -17,10 +17,10 @@ export async function followAccess(tx) {
 
   const remaining = await loadStaff(tx);
   const holders = await holdersAmong(tx, tx.accessChanged);
-  for (const report of holders.length > 0 ? await reportsHeldBy(tx.db, holders) : []) {
-    if (remaining.handlersAmong([report.handlerId], report).length > 0) continue;
-    await releaseReport(tx, remaining, report);
-  }
+  if (holders.length === 0) return;
+  const held = await reportsHeldBy(tx.db, holders).selectAll().orderBy("seq").execute();
+  const isLost = (report) => remaining.handlersAmong([report.handlerId], report).length === 0;
+  await releaseReports(tx, remaining, held.filter(isLost));
 }
 
 /** A payroll file can change thousands of people, of whom few have ever had a report. */

@@ -3,7 +3,7 @@ import { canBeHeld } from "@osr/domain/duty";
 import { idsOf, loadStaff } from "../notifications/staff.js";
 import { notesFor, notify } from "../notifications/store.js";
 import { invalid, Refusal } from "../refusal.js";
-import { changeReport, insertEvents } from "../reports/store.js";
+import { changeReports, insertEvents } from "../reports/store.js";
 import { notPossibleNow } from "../workflow/moves.js";
 
 /*
@@ -19,24 +19,31 @@ export async function listPossibleHandlers(db, { org, now }) {
 }
 
 export const reportsHeldBy = (db, userIds) =>
-  db.selectFrom("reports").selectAll().where("handlerId", "in", userIds).orderBy("seq").execute();
+  db.selectFrom("reports").where("handlerId", "in", userIds);
 
-/** The user `by` gives a report to someone who handles it. */
-export async function giveReport(tx, by, report, handlerId) {
-  await changeReport(tx, report, { handlerId });
+/** The user `by` gives reports to someone who handles them. */
+export async function giveReports(tx, by, reports, handlerId) {
+  await changeReports(tx, reports, { handlerId });
   const kind = handlerId === by.id ? "taken" : "handed_on";
-  const reportId = report.id;
-  await insertEvents(tx, [{ reportId, kind, byUserId: by.id, data: { ownerId: handlerId } }]);
-  await notify(tx, notesFor([handlerId], by.id, { kind: "handed_on", reportId }));
+  const event = { kind, byUserId: by.id, data: { ownerId: handlerId } };
+  await insertEvents(
+    tx,
+    idsOf(reports).map((reportId) => ({ reportId, ...event })),
+  );
+  const notesOf = (reportId) => notesFor([handlerId], by.id, { kind: "handed_on", reportId });
+  await notify(tx, idsOf(reports).flatMap(notesOf));
 }
 
-/** Leaves a report with nobody, and tells those who could take it. `by` is absent if nobody chose to. */
-export async function releaseReport(tx, staff, report, by) {
-  const { id: reportId, handlerId } = report;
-  const released = await changeReport(tx, report, { handlerId: null });
-  if (by) await insertEvents(tx, [{ reportId, kind: "released", byUserId: by.id, data: {} }]);
-  const others = idsOf(staff.handlersOf(released)).filter((id) => id !== handlerId);
-  await notify(tx, notesFor(others, by?.id, { kind: "handler_left", reportId }));
+/** Leaves reports with nobody, and tells those who could take them. `by` is absent if nobody chose to. */
+export async function releaseReports(tx, staff, reports, by) {
+  const released = await changeReports(tx, reports, { handlerId: null });
+  const eventOf = (reportId) => ({ reportId, kind: "released", byUserId: by.id, data: {} });
+  if (by) await insertEvents(tx, idsOf(reports).map(eventOf));
+  const notes = released.flatMap((report, at) => {
+    const others = idsOf(staff.handlersOf(report)).filter((id) => id !== reports[at].handlerId);
+    return notesFor(others, by?.id, { kind: "handler_left", reportId: report.id });
+  });
+  await notify(tx, notes);
 }
 
 export async function changeHandler(tx, user, report, { handlerId, from = report.handlerId }) {
@@ -44,10 +51,10 @@ export async function changeHandler(tx, user, report, { handlerId, from = report
   if (handlerId === report.handlerId) return;
   if (from !== report.handlerId) throw new Refusal(409, "duty:handler_changed");
   const staff = await loadStaff(tx);
-  if (!handlerId) return releaseReport(tx, staff, report, user);
+  if (!handlerId) return releaseReports(tx, staff, [report], user);
   const handler = staff.find(handlerId);
   if (!handler || !handlesReport(handler, report)) {
     throw invalid({ handlerId: { key: "duty:cannot_handle" } });
   }
-  await giveReport(tx, user, report, handlerId);
+  await giveReports(tx, user, [report], handlerId);
 }

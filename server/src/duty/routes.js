@@ -104,7 +104,6 @@ export default async function dutyRoutes(app) {
       body: handover,
       response: { 200: handedOver },
     }),
-    ({ org, user, params, body }) =>
-      ctx.write(org.id, (tx) => handOver(tx, user, params.id, body.toId)),
+    ({ user, params, body }) => handOver(ctx, user, params.id, body.toId),
   );
 }

@@ -2,7 +2,7 @@ import { deactivations, rollOut, slip, slipRequest } from "@osr/domain/enrolment
 import { problem } from "@osr/domain/fields";
 import { z } from "zod";
 import { issueActivationCode } from "../accounts/activation-codes.js";
-import { changeUser, findUser } from "../accounts/users.js";
+import { changeUser, findUser, keepAnAdmin } from "../accounts/users.js";
 import { handOver } from "../duty/handover.js";
 import { idParams } from "../http/schemas.js";
 import { invalid } from "../refusal.js";
@@ -48,12 +48,15 @@ export default async function enrolmentRoutes(app) {
     forAdmins({ summary: "Deactivate several people: all of them or none", body: deactivations }),
     async ({ org, user, body: { userIds, toId } }, reply) => {
       if (userIds.includes(toId)) throw invalid({ toId: problem("someone_else") });
+      if (toId) {
+        // Deactivating leaves a person's reports with nobody, so the handover comes first. It
+        // cannot be taken back, so whatever would refuse the deactivations is asked before it.
+        const reader = { db: ctx.db, org };
+        for (const id of userIds) await keepAnAdmin(reader, await findUser(reader, id), userIds);
+        for (const id of userIds) await handOver(ctx, user, id, toId);
+      }
       await ctx.write(org.id, async (tx) => {
-        for (const id of userIds) {
-          // Deactivating leaves a person's reports with nobody, so the handover comes first.
-          if (toId) await handOver(tx, user, id, toId);
-          await changeUser(tx, id, { active: false });
-        }
+        for (const id of userIds) await changeUser(tx, id, { active: false });
       });
       return reply.code(204).send();
     },

@@ -88,16 +88,26 @@ const updateReport = prepared((db, id, columns) =>
   db.updateTable("reports").set(columns).where("id", "=", id),
 );
 
-/** Changes columns of a report that was read in this transaction, and gives the changed report. */
-export async function changeReport(tx, before, patch) {
-  const after = { ...before, ...patch };
-  Object.assign(after, await derivedColumns(tx.db, after, before));
-  const changed = Object.entries(after).filter(([name, value]) => value !== before[name]);
-  if (changed.length === 0) return before;
-  await updateReport(tx.db, before.id, toColumns(Object.fromEntries(changed)));
-  await recordChanges(tx, [{ before, after }]);
-  return after;
+/** Makes one change to reports that were read in this transaction, and gives the changed reports. */
+export async function changeReports(tx, reports, patch) {
+  const changes = [];
+  async function change(before) {
+    const after = { ...before, ...patch };
+    Object.assign(after, await derivedColumns(tx.db, after, before));
+    const changed = Object.entries(after).filter(([name, value]) => value !== before[name]);
+    if (changed.length === 0) return before;
+    await updateReport(tx.db, before.id, toColumns(Object.fromEntries(changed)));
+    changes.push({ before, after });
+    return after;
+  }
+  const results = [];
+  for (const report of reports) results.push(await change(report));
+  if (changes.length > 0) await recordChanges(tx, changes);
+  return results;
 }
+
+export const changeReport = async (tx, report, patch) =>
+  (await changeReports(tx, [report], patch))[0];
 
 /** Removes reports that were read in this transaction. Only undoing their import does that. */
 export async function removeReports(tx, reports) {

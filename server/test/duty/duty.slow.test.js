@@ -267,6 +267,9 @@ test("deactivating several people can hand their work to one who stays", async (
     admin.send("POST", "/users/deactivations", { userIds, toId: idOf(heir) });
 
   assert.deepEqual(Object.keys((await deactivate(employee)).body.error.fields), ["toId"]);
+  const withLastAdmin = { userIds: [...userIds, idOf(admin)], toId: idOf(partner) };
+  assert.equal((await admin.send("POST", "/users/deactivations", withLastAdmin)).status, 409);
+  assert.equal(await handlerOf(report), idOf(supervisor));
   assert.equal((await deactivate(partner)).status, 204);
   assert.equal(await handlerOf(report), idOf(partner));
   assert.equal((await admin.get(`/actions/${action.id}`)).ownerId, idOf(partner));
