@@ -1,9 +1,10 @@
 import { kindOf, possibleAnswers } from "@osr/domain/question-kinds";
 import { formOf, readMarks } from "../checklists/totals.js";
-import { bytesOf, pageSizeOf } from "../db/by-bytes.js";
+import { sql } from "kysely";
+import { bytesOf, runsByBytes } from "../db/by-bytes.js";
 import { entry } from "../facts/counts.js";
 import { countAlike } from "./checks.js";
-import { reportsInView, spanOf, submittedInRange } from "./view.js";
+import { reportsInView, spanOf } from "./view.js";
 
 const REPORTS_A_READ = 1000;
 
@@ -39,25 +40,33 @@ function createTally() {
  * already: a failed check's, a follow-up that a handler opened, and a second look.
  */
 async function* sentReports(db, view, templateId) {
-  const reports = reportsInView(db, view)
-    .where(submittedInRange(view))
+  const { start, end } = spanOf(view);
+  const inOrder = (query) => query.orderBy("submittedAt").orderBy("seq");
+  const sizes = inOrder(reportsInView(db, view))
+    .select(["submittedAt", "seq", bytesOf("answers").as("bytes")])
+    .where("submittedAt", "<", end)
     .where((eb) => eb.and({ templateId }))
     .where("clientId", "is not", null)
-    .orderBy("submittedAt")
-    .orderBy("seq");
-  for (let after = [spanOf(view).start, 0]; ;) {
-    const place = after;
-    const rest = reports.where((eb) =>
-      eb(eb.refTuple("submittedAt", "seq"), ">", eb.tuple(...place)),
-    );
-    const sizes = await rest.select(bytesOf("answers").as("bytes")).limit(REPORTS_A_READ).execute();
-    const page = await rest
-      .select(["submittedAt", "seq", "templateId", "templateVersion", "answers"])
-      .limit(pageSizeOf(sizes))
+    .limit(REPORTS_A_READ);
+  const contents = inOrder(db.selectFrom("reports")).select([
+    "templateId",
+    "templateVersion",
+    "answers",
+  ]);
+  for (let after = [start, 0]; after;) {
+    const found = await sizes
+      .where(sql`("submittedAt", seq) > (${after[0]}, ${after[1]})`)
       .execute();
-    if (page.length === 0) return;
-    yield* page;
-    after = [page.at(-1).submittedAt, page.at(-1).seq];
+    for (const run of runsByBytes(found)) {
+      yield* await contents
+        .where(
+          "seq",
+          "in",
+          run.map(({ seq }) => seq),
+        )
+        .execute();
+    }
+    after = found.length === REPORTS_A_READ && [found.at(-1).submittedAt, found.at(-1).seq];
   }
 }
 

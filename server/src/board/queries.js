@@ -4,7 +4,7 @@ import { z } from "zod";
 import { prepared } from "../db/prepared.js";
 import { verbsOn } from "../http/guard.js";
 import { readCursor, toPage } from "../http/paging.js";
-import { ACCESS_COLUMNS, inAreas } from "../reports/scope.js";
+import { ACCESS_COLUMNS, inAreas, rowByRow } from "../reports/scope.js";
 import { toIso } from "../time.js";
 import { agreementOf, shownPhotosOf } from "./photos.js";
 
@@ -86,31 +86,39 @@ export async function presentReportOnBoard(db, user, report) {
   };
 }
 
-/** Those of the person's own areas first, and the newest first within each half. */
-export async function listEntries(db, user, { state, areaId, limit, cursor }) {
-  const after = readCursor(cursor, z.tuple([z.literal([0, 1]), z.int(), id]));
-  const isOwn = (eb) =>
-    eb
-      .case()
-      .when(inAreas("reports.areaId", user.areaIds)(eb))
-      .then(eb.lit(1))
-      .else(eb.lit(0))
-      .end();
+/** The newest entries of the person's own areas if `own` is 1, or of the other areas if it is 0. */
+async function newestOfHalf(db, user, { state, areaId, limit }, own, after) {
+  const isOwn = rowByRow(inAreas("reports.areaId", user.areaIds));
   const rows = await selectEntries(db)
-    .select((eb) => isOwn(eb).as("own"))
     .where("entry.orgId", "=", user.orgId)
     .where("entry.state", state ? "=" : "!=", state ?? "ended")
-    .$if(Boolean(areaId), (query) => query.where("reports.areaId", "=", areaId))
+    .where((eb) => (own ? isOwn(eb) : eb.not(isOwn(eb))))
+    .$if(Boolean(areaId), (query) => query.where(rowByRow(inAreas("reports.areaId", [areaId]))))
     .$if(Boolean(after), (query) =>
-      query.where((eb) =>
-        eb(eb.refTuple(isOwn(eb), "entry.at", "entry.id"), "<", eb.tuple(...after)),
-      ),
+      query.where((eb) => eb(eb.refTuple("entry.at", "entry.id"), "<", eb.tuple(...after))),
     )
-    .orderBy("own", "desc")
     .orderBy("entry.at", "desc")
     .orderBy("entry.id", "desc")
     .limit(limit + 1)
     .execute();
+  return rows.map((row) => Object.assign(row, { own }));
+}
+
+/** Leaves out a half that can hold nothing, since finding that out would read the whole board. */
+function halvesOf({ areaIds }, areaId) {
+  if (areaId) return [Number(areaIds.includes(areaId))];
+  return areaIds.length > 0 ? [1, 0] : [0];
+}
+
+/** Those of the person's own areas first, and the newest first within each half. */
+export async function listEntries(db, user, query) {
+  const { areaId, limit, cursor } = query;
+  const [half = 1, ...after] = readCursor(cursor, z.tuple([z.literal([0, 1]), z.int(), id])) ?? [];
+  const rows = [];
+  for (const own of halvesOf(user, areaId).filter((each) => each <= half)) {
+    if (rows.length > limit) break;
+    rows.push(...(await newestOfHalf(db, user, query, own, cursor && own === half && after)));
+  }
   const page = toPage(rows, limit, (row) => [row.own, row.at, row.id]);
   return { ...page, items: await presentEntries(db, user, page.items) };
 }

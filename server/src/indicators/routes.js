@@ -51,8 +51,8 @@ export default async function indicatorRoutes(app) {
         return { year, ...(await ctx.offload(FIGURES, "computeIndicators", { view, partial })) };
       }
       const year = yearOf(request);
-      const current = await figuresOf(year);
-      return { ...current, previous: await figuresOf(year - 1), today: viewer.today, partial };
+      const [current, previous] = await Promise.all([year, year - 1].map(figuresOf));
+      return { ...current, previous, today: viewer.today, partial };
     },
   );
 

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { sql } from "kysely";
 import { withCheckSummary } from "../checklists/queries.js";
 import { toIso } from "../time.js";
@@ -15,76 +16,93 @@ const TIMES = [
   "wokeAt",
 ];
 
-/** The rows that name a person, apart from their reports. Each query needs a fixed order. */
-const LISTS = {
-  comments: (db, userId) =>
-    db
-      .selectFrom("comments")
-      .innerJoin("reports", "reports.id", "comments.reportId")
-      .select(["number as report", "text", "at"])
-      .where("comments.authorId", "=", userId)
-      .orderBy("comments.seq"),
-  actions: (db, userId) =>
-    db
-      .selectFrom("actions")
-      .innerJoin("reports", "reports.id", "actions.reportId")
-      .select(["number as report", "title", "description", "actions.status"])
-      .select(["dueDate", "doneAt", "doneNote"])
-      .where("ownerId", "=", userId)
-      .orderBy("actions.id"),
-  meToo: (db, userId) =>
-    db
-      .selectFrom("boardVoices")
-      .innerJoin("boardEntries", "boardEntries.id", "entryId")
-      .select("title")
-      .where("userId", "=", userId)
-      .orderBy("entryId"),
-  coursesAttended: (db, userId) =>
-    db
-      .selectFrom("courses")
-      .select(["title", "date"])
-      .where(sql`cast("attendeeIds" as text)`, "like", `%${userId}%`)
-      .orderBy("id"),
-  covers: (db, userId) =>
-    db.selectFrom("covers").select(["from", "to"]).where("userId", "=", userId).orderBy("id"),
-  checks: (db, userId) =>
-    withCheckSummary(db.selectFrom("checks"))
-      .clearSelect()
-      .select(["form.title as form", "area.name as area", "checks.submittedAt"])
-      .select(["checks.summary", "checks.answers", "reports.number as report"])
-      .where("checks.authorId", "=", userId)
-      .orderBy("checks.submittedAt")
-      .orderBy("checks.seq"),
-  remindersAnswered: (db, userId) =>
-    db
-      .selectFrom("reminderAnswers")
-      .select(["dueAt", "off"])
-      .where((eb) => eb.and({ userId, fulfilled: true }))
-      .orderBy("dueAt"),
-  // Not which report each was about: the person may no longer see it.
-  notifications: (db, userId) =>
-    db
-      .selectFrom("notifications")
-      .select(["kind", "at"])
-      .where("userId", "=", userId)
-      .orderBy("id"),
-  devices: (db, userId) =>
-    db
-      .selectFrom("devices")
-      .select(["registeredAt", "wokeAt"])
-      .where("userId", "=", userId)
-      .orderBy("registeredAt"),
-  passwordResets: (db, userId) =>
-    db.selectFrom("accountResets").select("at").where("userId", "=", userId).orderBy("id"),
-};
-
-async function* rowsOf(query) {
-  for (let offset = 0; ; offset += ROWS_AT_ONCE) {
-    const rows = await query.limit(ROWS_AT_ONCE).offset(offset).execute();
-    yield* rows;
-    if (rows.length < ROWS_AT_ONCE) return;
+/** A query's rows, read a page at a time in the order of `columns`, which must tell them apart. */
+async function* rowsBy(columns, query) {
+  const places = columns.map((column, at) => `place${at}`);
+  const ordered = columns
+    .reduce((each, column, at) => each.select(`${column} as ${places[at]}`).orderBy(column), query)
+    .limit(ROWS_AT_ONCE);
+  for (let page = ordered; page; await nextTurn()) {
+    const rows = await page.execute();
+    for (const row of rows) {
+      yield Object.fromEntries(Object.entries(row).filter(([name]) => !places.includes(name)));
+    }
+    const last = rows.length === ROWS_AT_ONCE && places.map((name) => rows.at(-1)[name]);
+    page = last && ordered.where((eb) => eb(eb.refTuple(...columns), ">", eb.tuple(...last)));
   }
 }
+
+/** The rows that name a person, apart from their reports. */
+const LISTS = {
+  comments: (db, userId) =>
+    rowsBy(
+      ["comments.seq"],
+      db
+        .selectFrom("comments")
+        .innerJoin("reports", "reports.id", "comments.reportId")
+        .select(["number as report", "text", "at"])
+        .where("comments.authorId", "=", userId),
+    ),
+  actions: (db, userId) =>
+    rowsBy(
+      ["actions.status", "dueDate", "actions.id"],
+      db
+        .selectFrom("actions")
+        .innerJoin("reports", "reports.id", "actions.reportId")
+        .select(["number as report", "title", "description", "actions.status"])
+        .select(["dueDate", "doneAt", "doneNote"])
+        .where("ownerId", "=", userId),
+    ),
+  meToo: (db, userId) =>
+    rowsBy(
+      ["entryId"],
+      db
+        .selectFrom("boardVoices")
+        .innerJoin("boardEntries", "boardEntries.id", "entryId")
+        .select("title")
+        .where("userId", "=", userId),
+    ),
+  coursesAttended: (db, userId) =>
+    rowsBy(
+      ["id"],
+      db
+        .selectFrom("courses")
+        .select(["title", "date"])
+        .where(sql`cast("attendeeIds" as text)`, "like", `%${userId}%`),
+    ),
+  covers: (db, userId) =>
+    rowsBy(["id"], db.selectFrom("covers").select(["from", "to"]).where("userId", "=", userId)),
+  checks: (db, userId) =>
+    rowsBy(
+      ["checks.submittedAt", "checks.seq"],
+      withCheckSummary(db.selectFrom("checks"))
+        .clearSelect()
+        .select(["form.title as form", "area.name as area", "checks.submittedAt"])
+        .select(["checks.summary", "checks.answers", "reports.number as report"])
+        .where("checks.authorId", "=", userId),
+    ),
+  remindersAnswered: (db, userId) =>
+    rowsBy(
+      ["dueAt", "scheduleId"],
+      db
+        .selectFrom("reminderAnswers")
+        .select(["dueAt", "off"])
+        .where((eb) => eb.and({ userId, fulfilled: true })),
+    ),
+  // Not which report each was about: the person may no longer see it.
+  notifications: (db, userId) =>
+    rowsBy(
+      ["id"],
+      db.selectFrom("notifications").select(["kind", "at"]).where("userId", "=", userId),
+    ),
+  devices: (db, userId) =>
+    rowsBy(
+      ["registeredAt", "token"],
+      db.selectFrom("devices").select(["registeredAt", "wokeAt"]).where("userId", "=", userId),
+    ),
+  passwordResets: (db, userId) =>
+    rowsBy(["id"], db.selectFrom("accountResets").select("at").where("userId", "=", userId)),
+};
 
 const toJson = (record) =>
   JSON.stringify(
@@ -125,8 +143,8 @@ async function profileOf(db, { user, org }) {
 export async function* myDataChunks(ctx, viewer) {
   yield `{\n"profile": ${toJson(await profileOf(ctx.db, viewer))}`;
   yield* listChunks("reports", ownReports(ctx, viewer));
-  for (const [name, select] of Object.entries(LISTS)) {
-    yield* listChunks(name, rowsOf(select(ctx.db, viewer.user.id)));
+  for (const [name, rowsOf] of Object.entries(LISTS)) {
+    yield* listChunks(name, rowsOf(ctx.db, viewer.user.id));
   }
   yield "\n}\n";
 }

@@ -1,12 +1,17 @@
+import { sql } from "kysely";
 import { signal } from "../live/signals.js";
 import { invalid } from "../refusal.js";
 import { findNotice } from "./notice.js";
+
+// Word for word the condition of the index `reports_sensitive`.
+const SENSITIVE = sql`sensitive = true`;
 
 const consentsOf = (db, user) =>
   db
     .selectFrom("reports")
     .innerJoin("consents", "consents.reportId", "reports.id")
-    .where("reports.authorId", "=", user.id);
+    .where("reports.authorId", "=", user.id)
+    .where(SENSITIVE);
 
 /** A query on `reports` and `consents` for the user's reports whose answers are still held. */
 export const heldReportsOf = (db, user) => consentsOf(db, user).where("erasedAt", "is", null);

@@ -23,5 +23,6 @@ export const csv = {
       yield head + text;
       head = "";
     }
+    if (head) yield head;
   },
 };

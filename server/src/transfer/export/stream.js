@@ -1,6 +1,8 @@
+import { sql } from "kysely";
 import { pageSizeOf } from "../../db/by-bytes.js";
 import { matchesFilter } from "../../reports/filter.js";
 import { periodOf } from "../../reports/period.js";
+import { rowByRow } from "../../reports/scope.js";
 import { translatorFor } from "../../texts.js";
 import { actionList } from "./actions.js";
 import { checkList } from "./checks.js";
@@ -20,20 +22,38 @@ const FORMATS = { csv, xlsx };
 const FIRST_PAGE_REPORTS = 32;
 const PAGE_REPORTS = 1000;
 
+/**
+ * The spans of time that a sheet's reports come from: its period, and for a sheet that has some
+ * `outsidePeriod`, the time before and after.
+ */
+function spansOf(sheet, period) {
+  if (!sheet.outsidePeriod) return [period];
+  const [before, after] = [
+    { start: 0, end: period.start, outside: true },
+    { start: period.end, end: Number.MAX_SAFE_INTEGER, outside: true },
+  ];
+  return [before, period, after].filter(({ start, end }) => start < end);
+}
+
 /** The next reports of an export, oldest first, as a query on `reports`. */
-function reportsAfter(db, { outsidePeriod }, asker, [time, seq]) {
-  const { user, today, query } = asker;
-  const { start, end } = periodOf(asker);
-  const beforeEnd = (eb) => eb("reports.submittedAt", "<", end);
-  const inPeriodOrWanted = (eb) =>
-    eb.or([beforeEnd(eb).and("reports.submittedAt", ">=", start), outsidePeriod(eb)]);
-  return db
+function reportsAfter(db, { outsidePeriod }, { user, today, query }, span, after) {
+  const isNext = (eb) =>
+    eb(eb.refTuple("reports.submittedAt", "reports.seq"), ">", eb.tuple(...after)).and(
+      "reports.submittedAt",
+      "<",
+      span.end,
+    );
+  const reports = db
     .selectFrom("reports")
     .where(matchesFilter({ user, today }, { ...query, withoutOwn: true }))
-    .where((eb) => eb(eb.refTuple("reports.submittedAt", "reports.seq"), ">", eb.tuple(time, seq)))
-    .where(outsidePeriod ? inPeriodOrWanted : beforeEnd)
-    .select(["reports.submittedAt", "reports.seq"])
-    .orderBy("reports.submittedAt")
+    .select(["reports.submittedAt", "reports.seq"]);
+  if (!span.outside)
+    return reports.where(isNext).orderBy("reports.submittedAt").orderBy("reports.seq");
+  // Few reports are wanted there, and the index of dates would lead through all the others.
+  return reports
+    .where(outsidePeriod)
+    .where(rowByRow(isNext))
+    .orderBy(sql`reports."submittedAt" + 0`)
     .orderBy("reports.seq");
 }
 
@@ -50,9 +70,10 @@ const placeByDate = ({ submittedAt, seq }) => [submittedAt, seq];
  * One page, of at most `most` reports and fewer if they are large, and where the next starts.
  * @public A worker thread calls it by name.
  */
-export async function exportPage(db, { kind, format, asker, layout, after, most }) {
+export async function exportPage(db, { kind, format, asker, layout, span, after, most }) {
   const sheet = SHEETS[kind];
-  const rest = sheet.recordsAfter?.(db, asker, after) ?? reportsAfter(db, sheet, asker, after);
+  const rest =
+    sheet.recordsAfter?.(db, asker, after) ?? reportsAfter(db, sheet, asker, span, after);
   const size = pageSizeOf(await rest.select(sheet.bytes).limit(most).execute());
   const reports = await sheet.select(rest.limit(size), asker.user).execute();
   const rows = await sheet.rows(db, viewerFor(asker), reports, layout);
@@ -64,12 +85,15 @@ export async function exportPage(db, { kind, format, asker, layout, after, most 
   };
 }
 
-async function* pagesOf(ctx, job, after) {
-  let place = { after, most: FIRST_PAGE_REPORTS };
-  while (place) {
-    const page = await ctx.offload(import.meta.url, "exportPage", { ...job, ...place });
-    yield page.content;
-    place = page.next;
+async function* pagesOf(ctx, job, period) {
+  const sheet = SHEETS[job.kind];
+  for (const span of spansOf(sheet, period)) {
+    const { start = [sheet.recordsAfter ? 0 : span.start, 0] } = sheet;
+    for (let place = { after: start, most: FIRST_PAGE_REPORTS }; place;) {
+      const page = await ctx.offload(import.meta.url, "exportPage", { ...job, span, ...place });
+      if (page.next) yield page.content;
+      place = page.next;
+    }
   }
 }
 
@@ -77,8 +101,7 @@ async function* pagesOf(ctx, job, after) {
 export async function* exportChunks(ctx, { kind, format, asker }) {
   const [sheet, period, viewer] = [SHEETS[kind], periodOf(asker), viewerFor(asker)];
   const { headings, layout } = await sheet.plan(ctx.db, viewer, period);
-  const { start = [sheet.outsidePeriod || sheet.recordsAfter ? 0 : period.start, 0] } = sheet;
   const title = viewer.t(`transfer:sheet.${kind}`);
-  const pages = pagesOf(ctx, { kind, format, asker, layout }, start);
+  const pages = pagesOf(ctx, { kind, format, asker, layout }, period);
   yield* FORMATS[format].write({ title, headings, query: asker.query }, pages);
 }

@@ -91,6 +91,7 @@ async function* write({ title, headings, sheetRows = SHEET_ROWS }, pages) {
     await zipped(sheet);
     yield* packed.splice(0);
   }
+  if (!sheet) addSheet(workbook, title, headings, []);
   await workbook.commit();
   yield* packed;
 }

@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { rollup } from "d3-array";
+import { rollup, sort } from "d3-array";
 import { saveAreas } from "../../areas/areas.js";
 import { signalMembers } from "../../live/signals.js";
 import { notFound, Refusal } from "../../refusal.js";
@@ -31,10 +31,9 @@ const changesOf = (db, { orgId, id }) =>
  * @public A worker thread calls it by name.
  */
 export async function findObstacles(db, past) {
+  // Asked for this order, SQLite would go through all the organisation's reports by number.
   const numbersOf = async (query) =>
-    (await query.select("reports.number").distinct().orderBy("reports.number").execute()).map(
-      ({ number }) => number,
-    );
+    sort(new Set((await query.select("reports.number").execute()).map(({ number }) => number)));
   const changed = changesOf(db, past).innerJoin("reports", "reports.id", "importChanges.reportId");
   const changedAgain = changed
     .innerJoin("importChanges as later", "later.reportId", "reports.id")
