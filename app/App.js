@@ -3,9 +3,9 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 import { ThemeProvider } from "./src/assets/theme";
 import { KeyboardProvider } from "./src/components/keyboard";
-import { Toasts } from "./src/components/Toasts";
-import { AppBoundary } from "./src/features/support";
+import { AppBoundary } from "./src/features/crashes";
 import { RoomProvider } from "./src/hooks/useWide";
+import { OnceHere } from "./src/navigators/SecondDownload";
 import { SessionGate } from "./src/navigators/SessionGate";
 import { store } from "./src/redux/store";
 
@@ -21,7 +21,7 @@ export default function App() {
                 <SessionGate />
               </AppBoundary>
             </KeyboardProvider>
-            <Toasts />
+            <OnceHere name="Toasts" />
           </RoomProvider>
         </ThemeProvider>
       </SafeAreaProvider>

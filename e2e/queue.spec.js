@@ -89,28 +89,28 @@ test("the transparent parts of a PNG arrive white", async ({ page, plant, signIn
   expect(Math.min(...pixels)).toBeGreaterThan(250);
 });
 
-test("a page left open over an upgrade loads the new release when it needs a late screen", async ({
+test("a page left open over an upgrade loads the new release when it needs its second download", async ({
   page,
   plant,
-  signIn,
 }) => {
-  // The page comes from an earlier release, whose files had other names. Its late ones are gone.
+  // The page comes from an earlier release, whose files had other names. Its later ones are gone.
   const earlier = (text) => text.replace(/(\/_expo\/[\w/-]+)\.js/g, "$1-earlier.js");
   const asEarlier = async (route) => {
     const response = await route.fetch({ url: route.request().url().replace("-earlier", "") });
     await route.fulfill({ response, body: earlier(await response.text()) });
   };
-  await page.route(/\/app\/home$|-earlier\.js$/, asEarlier);
-  await page.route(/lateScreens/, (route) => route.abort());
-  const fetchedAhead = page.waitForEvent("requestfailed", (asked) =>
-    /lateScreens/.test(asked.url()),
-  );
-  await signIn(plant.manager, "home");
+  await page.route(/\/app\/analytics$|-earlier\.js$/, asEarlier);
+  await page.route(/\/rest-/, (route) => route.abort());
+  const fetchedAhead = page.waitForEvent("requestfailed", (asked) => /\/rest-/.test(asked.url()));
+  await page.goto("analytics");
   await fetchedAhead;
+  await page.getByLabel("Email").fill(plant.manager.email);
+  await button(page, "Send code").click();
+  await page.getByLabel("Code", { exact: true }).fill("000000");
   await page.unrouteAll({ behavior: "wait" });
 
-  const missing = page.waitForResponse(/lateScreens.*-earlier\.js$/);
-  await page.getByRole("tab", { name: "Analytics" }).click();
+  const missing = page.waitForResponse(/\/rest-.*-earlier\.js$/);
+  await button(page, "Sign in").click();
   expect((await missing).status()).toBe(404);
   await expect(page.getByRole("heading", { name: "Analytics" })).toBeVisible();
 });

@@ -104,6 +104,44 @@ test("a poster opens today's form and area, and says when either is retired", as
   await expect(shown(page, "That form is no longer in use")).toBeVisible();
 });
 
+test("a poster's saved form opens at once, keeps what is typed when it turns out old, and asks for nothing twice", async ({
+  page,
+  plant,
+  signIn,
+  server,
+}) => {
+  const { admin, form } = plant;
+  await visitAndLeave({ page, plant, signIn, server });
+  const questions = [...form.questions, { kind: "text", label: "Which machine?", required: true }];
+  await admin.put(`/templates/${form.id}`, { ...form, questions });
+  // However slow this machine is, the app's patience with the server must not run out.
+  await page.addInitScript(() => {
+    const real = window.setTimeout;
+    window.setTimeout = (work, ms, ...rest) => real(work, ms >= 2000 ? 100 * ms : ms, ...rest);
+  });
+  const asked = [];
+  page.on("request", (request) => request.resourceType() === "xhr" && asked.push(request.url()));
+  const formsAsked = new Promise((resolve) => page.route(/\/templates\?/, resolve, { times: 1 }));
+
+  await page.goto(posterPath(plant.workshop, form));
+  await fillPlantForm(page);
+  await expect(button(page, "Updating…")).toBeVisible();
+  await expect(button(page, "Submit")).toBeHidden();
+  await (await formsAsked).continue();
+  await page.getByRole("textbox", { name: "Which machine?" }).fill("The press");
+  expect(asked).toEqual([...new Set(asked)]);
+
+  await button(page, "Submit").click();
+  await expectSent(page);
+  const [{ id }] = await reportsOf(plant.employee);
+  expect(await plant.employee.get(`/reports/${id}`)).toMatchObject({
+    areaName: "Workshop",
+    summary: "Oil on the floor",
+    severity: 4,
+    templateVersion: form.version + 1,
+  });
+});
+
 test("with no connection a poster keeps its new area, and its new form is not called retired", async ({
   page,
   context,

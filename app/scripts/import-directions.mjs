@@ -1,7 +1,9 @@
 import { readdirSync } from "node:fs";
 
-/** The features in the web app's first download. Each may use only those before it. */
+/** The features that signing in and reporting need. Each may use only those before it. */
 const EARLY_FEATURES = [
+  "crashes",
+  "signIn",
   "support",
   "areas",
   "organisation",
@@ -82,7 +84,7 @@ export const APP_DIRECTIONS = [
   {
     target: inApp("navigators", "screens/account", "screens/reporting"),
     from: inFeatures(...LATE_FEATURES),
-    message: "This would pull a late feature into the web app's first download.",
+    message: "This would run a late feature's code before the first screen is shown.",
   },
   {
     target: VIEWS,

@@ -1,4 +1,5 @@
 import { ApiError } from "./errors";
+import { clearToRead } from "./firstReads";
 import { currentGrant, renewToken } from "./session";
 import { BYTES, send } from "./transport";
 
@@ -35,6 +36,7 @@ async function request(given) {
   const ownGrant = requireGrant();
   const attempt = (token) => send({ ...config, server: requireGrant(ownGrant).server, token });
   const token = await renewToken(ownGrant, undefined);
+  if (config.method === "get") await clearToRead(config.url);
   try {
     return await attempt(token);
   } catch (error) {

@@ -1,3 +1,4 @@
+import { io } from "socket.io-client";
 import { accessToken } from "./client";
 
 const RETRY_MS = 5000;
@@ -14,7 +15,12 @@ function dispatch(name, payload) {
   for (const listener of listeners) if (listener.name === name) listener.handler(payload);
 }
 
-function connect(io, server) {
+/**
+ * Keeps a connection to the server until `close` is called. Besides the server's own events it gives
+ * "connected", "notConnected" when a try fails, and "dropped" when the server wants this person
+ * checked again.
+ */
+export function openLive(server) {
   let sent;
   let refused;
   let retry;
@@ -31,6 +37,7 @@ function connect(io, server) {
   socket.on("connect", () => dispatch("connected"));
   // socket.io comes back by itself after a broken line, but not when it was turned away.
   socket.on("connect_error", (error) => {
+    dispatch("notConnected");
     if (socket.active) return;
     if (error.message !== "server_error") refused = sent;
     retry = setTimeout(() => socket.connect(), RETRY_MS);
@@ -45,30 +52,6 @@ function connect(io, server) {
     close() {
       clearTimeout(retry);
       socket.disconnect();
-    },
-  };
-}
-
-/**
- * Keeps a connection to the server until `close` is called. Besides the server's own
- * events it gives "connected", and "dropped" when the server wants this person checked again.
- */
-export function openLive(server) {
-  let connection;
-  let closed = false;
-  // The first screen does not need the library, so a browser downloads it only now.
-  async function start() {
-    const library = await import("socket.io-client").catch(() => null);
-    if (closed) return;
-    if (library) connection = connect(library.io, server);
-    else setTimeout(start, RETRY_MS);
-  }
-  start();
-  return {
-    isConnected: () => Boolean(connection?.isConnected()),
-    close() {
-      closed = true;
-      connection?.close();
     },
   };
 }

@@ -1,4 +1,3 @@
-import { NavigationContext, NavigationRouteContext } from "@react-navigation/native";
 import { startTransition, useContext, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -7,6 +6,7 @@ import { makeStyles, TOUCH_TARGET } from "../assets/theme";
 import { useCramped, useZoomed } from "../hooks/useWide";
 import { IconButton } from "./Button";
 import { ClosePane } from "./Panes";
+import { ScreenPlace } from "./ScreenPlace";
 import { Text } from "./Text";
 
 /** Pushed screens get a back button. `onBack` replaces what it does; `null` removes it. */
@@ -16,8 +16,7 @@ export function Header({ title, left, right, onBack, maxWidth }) {
   const { top: paddingTop, left: paddingLeft, right: paddingRight } = useSafeAreaInsets();
   const cramped = useCramped();
   const titleBelow = useZoomed() && Boolean(right);
-  const navigation = useContext(NavigationContext);
-  const route = useContext(NavigationRouteContext);
+  const { navigation, route } = useContext(ScreenPlace);
   const closePane = useContext(ClosePane);
   const pushed = route && !closePane && navigation.getState().type === "stack";
   const back = onBack === undefined ? pushed && navigation.goBack : onBack;
@@ -25,9 +24,7 @@ export function Header({ title, left, right, onBack, maxWidth }) {
     // It redraws the navigator, which can wait until the screen is shown.
     if (route?.key && !closePane) startTransition(() => navigation.setOptions({ title }));
   }, [navigation, route?.key, title, closePane]);
-  const close = closePane && (
-    <IconButton icon="close" label={t("duty:putAway")} onPress={closePane} />
-  );
+  const close = closePane && <IconButton icon="close" label={t("putAway")} onPress={closePane} />;
   return (
     <View style={[styles.header, { paddingTop, paddingLeft, paddingRight }]}>
       <View style={[styles.row, titleBelow && styles.twoLines, { maxWidth }]}>

@@ -1,4 +1,3 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useContext, useState } from "react";
 import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -9,6 +8,7 @@ import { Header } from "./Header";
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from "./keyboard";
 import { Inline } from "./Layout";
 import { OfflineStrip } from "./OfflineStrip";
+import { ScreenPlace } from "./ScreenPlace";
 
 /** The centred column that content keeps to on a wide window. */
 export const columnStyle = {
@@ -46,7 +46,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const wide = useWide();
-  const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined && !wide;
+  const aboveTabs = useContext(ScreenPlace).inTabs && !wide;
   const refreshControl = usePullToRefresh(onRefresh);
   const [short, setShort] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);

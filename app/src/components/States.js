@@ -1,10 +1,10 @@
-import { NavigationContext } from "@react-navigation/native";
 import { useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { errorText } from "../api/errors";
 import { Button } from "./Button";
 import { IconTile } from "./Icon";
+import { ScreenPlace } from "./ScreenPlace";
 import { Spinner } from "./Spinner";
 import { Text } from "./Text";
 
@@ -36,7 +36,7 @@ export function LoadingState() {
 
 function FailedState({ error, onRetry, busy }) {
   const { t } = useTranslation();
-  const navigation = useContext(NavigationContext);
+  const { navigation } = useContext(ScreenPlace);
   const offline = error?.kind === "offline";
   const retry = { label: t("tryAgain"), icon: "refresh", onPress: onRetry, busy };
   const leave = navigation && { label: t("goHome"), onPress: () => navigation.navigate("Home") };

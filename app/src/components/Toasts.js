@@ -1,44 +1,16 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
-import { errorText } from "../api/errors";
 import { makeStyles, radius } from "../assets/theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
+import { presentToastsWith, repeatToast } from "./toast";
 
 const ICONS = { success: "checkmark-circle", error: "alert-circle", info: "notifications" };
 
 // The library's own spring redraws the toast on every frame for about a second.
 const SLIDE = { type: "timing", duration: 150 };
-
-let showing = null;
-
-function show(type, message, options) {
-  AccessibilityInfo.announceForAccessibility(message);
-  const shown = {
-    type,
-    text1: message,
-    visibilityTime: type === "success" ? 3000 : 6000,
-    onHide() {
-      if (showing === shown) showing = null;
-    },
-    ...options,
-  };
-  showing = shown;
-  Toast.show(shown);
-}
-
-function passDown() {
-  if (showing) Toast.show(showing);
-}
-
-export const toast = {
-  success: (message) => show("success", message),
-  info: (message, onPress) => show("info", message, { props: { onPress } }),
-  /** Takes a text or an error. */
-  error: (problem) => show("error", typeof problem === "string" ? problem : errorText(problem)),
-};
 
 function Message({ type, text1, isVisible, hide, props: { onPress } }) {
   const styles = useStyles();
@@ -62,7 +34,10 @@ const config = { success: render, error: render, info: render };
 
 /** The last one mounted shows the toasts, and on closing passes its toast to the one beneath. */
 export function Toasts() {
-  useEffect(() => passDown, []);
+  useEffect(() => {
+    presentToastsWith(Toast.show);
+    return repeatToast;
+  }, []);
   const insets = useSafeAreaInsets();
   return <Toast config={config} animationConfig={SLIDE} topOffset={insets.top + 60} />;
 }

@@ -27,5 +27,5 @@ export { EmptyState, LoadingState, QueryState } from "./States";
 export { CellText, Table } from "./Table";
 export { Text } from "./Text";
 export { SearchField, TextField } from "./TextField";
-export { toast } from "./Toasts";
+export { toast } from "./toast";
 export { Touchable } from "./Touchable";

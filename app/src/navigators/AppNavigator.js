@@ -6,7 +6,7 @@ import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useTheme } from "../assets/theme";
-import { TaskBoundary } from "../features/support";
+import { TaskBoundary } from "../features/crashes";
 import { navigationRef } from "../helpers/openScreen";
 import { useWide } from "../hooks/useWide";
 import { guestTable } from "./guestTable";

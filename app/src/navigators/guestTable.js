@@ -1,4 +1,3 @@
-import { LiveConnection } from "../features/notifications";
 import { OfflineSupplies } from "../features/reporting";
 import GuestHomeScreen from "../screens/guests/GuestHomeScreen";
 import { screens } from "./table";
@@ -9,5 +8,5 @@ const named = (wanted) => screens.find(({ name }) => name === wanted);
 /** All that a guest has of the table. The server refuses them what the rest would ask for. */
 export const guestTable = {
   screens: [{ ...named("Home"), component: GuestHomeScreen }, ...SHARED.map(named)],
-  background: [OfflineSupplies, LiveConnection],
+  background: [OfflineSupplies],
 };

@@ -1,7 +1,4 @@
-/*
- * The screens that the web app downloads after its first one is shown, by their route's name. They
- * share one download, because Expo moves whatever two downloads share into the first one.
- */
+/* The screens whose code is run only after the first signed-in screen is shown, by route name. */
 import "../locales/late";
 
 export { default as ActionDetail } from "../screens/actions/ActionDetailScreen";

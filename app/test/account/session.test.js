@@ -1,7 +1,7 @@
 import { me } from "@osr/domain/accounts";
 import { AxiosError } from "axios";
 import { z } from "zod";
-import { signOut } from "../../src/features/account/api/account";
+import { signOut } from "../../src/features/signIn";
 import { api } from "../../src/api/client";
 import { currentSession } from "../../src/redux/store";
 import { interceptRequests, signInAs } from "../support/app";

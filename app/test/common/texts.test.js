@@ -1,8 +1,10 @@
 import { existsSync, readdirSync, readFileSync } from "node:fs";
 import { dirname, join, relative } from "node:path";
 import lateTexts from "../../src/locales/en/late";
+import signedInTexts from "../../src/locales/en/signedIn";
 import { i18n } from "../../src/locales/i18n";
 import "../../src/locales/late";
+import "../../src/locales/signedIn";
 
 const SOURCE = join(__dirname, "../../src");
 
@@ -84,11 +86,16 @@ function addWithImports(path, found) {
   return found;
 }
 
-test("the first download needs none of the late texts", () => {
-  const names = Object.keys(lateTexts).join("|");
-  const usesLateTexts = new RegExp(`["\`](${names}):|useTranslation\\("(${names})"`);
-  const firstDownload = [...addWithImports(join(SOURCE, "../index"), new Map())];
-  expect(firstDownload.length).toBeGreaterThan(100);
-  const users = firstDownload.filter(([, code]) => usesLateTexts.test(code));
-  expect(users.map(([file]) => relative(SOURCE, file))).toEqual([]);
+/** The files that `entry` imports, directly or not, and that use any of these `texts`. */
+function usersOf(texts, entry) {
+  const names = Object.keys(texts).join("|");
+  const usesThem = new RegExp(`["\`](${names}):|useTranslation\\("(${names})"`);
+  const files = [...addWithImports(join(SOURCE, entry), new Map())];
+  expect(files.length).toBeGreaterThan(50);
+  return files.filter(([, code]) => usesThem.test(code)).map(([file]) => relative(SOURCE, file));
+}
+
+test("no screen needs texts that are added after it", () => {
+  expect(usersOf({ ...signedInTexts, ...lateTexts }, "../index")).toEqual([]);
+  expect(usersOf(lateTexts, "navigators/rest")).toEqual([]);
 });

@@ -5,6 +5,7 @@ import { beginSession } from "../../src/api/session";
 import { http } from "../../src/api/transport";
 // Compiled here, since with a cold cache it would outlast a wait.
 import "../../src/navigators/lateScreens";
+import "../../src/navigators/rest";
 import { device } from "./device";
 
 const realRequest = getAdapter("http");

@@ -31,7 +31,11 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   default: () => null,
   DateTimePickerAndroid: { open: jest.fn() },
 }));
-jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock("expo-font", () => ({
+  loadAsync: async () => {},
+  isLoaded: () => true,
+  FontDisplay: {},
+}));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("expo-notifications", () => mockNotifications);
 jest.mock("expo-background-task", () => mockBackgroundTask);

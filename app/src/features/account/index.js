@@ -1,17 +1,7 @@
-export { signInAsGuest } from "./api/account";
 export { AddressSheet } from "./components/AddressSheet";
-export { CodeField } from "./components/CodeField";
-export { LanguageButton } from "./components/LanguageButton";
 export { LanguageSync } from "./components/LanguageSync";
 export { DeletionDialog, SignOutDialog, UnsentWarning } from "./components/LeavingDialogs";
-export { PasswordField } from "./components/PasswordField";
 export { LanguageSheet, PasswordSheet, ProfileSheet } from "./components/ProfileSheets";
 export { ResetNotice, ResetRecord } from "./components/ResetRecord";
 export { SignOutButton } from "./components/SignOutButton";
-export { SlipScanner } from "./components/SlipScanner";
-export { StandInNotice } from "./components/StandInNotice";
-export { WelcomeFrame } from "./components/WelcomeFrame";
 export { useChangeProfile, useDeleteAccount, useSignOut } from "./hooks/useAccount";
-export { useAwaitsOperator, useServerFacts } from "./hooks/useServerFacts";
-export { useSignIn } from "./hooks/useSignIn";
-export { useStartup } from "./hooks/useStartup";

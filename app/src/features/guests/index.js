@@ -1,4 +1,3 @@
 export { GuestNameFields } from "./components/GuestNameFields";
 export { LeaveButton } from "./components/LeaveButton";
-export { OpenInApp } from "./components/OpenInApp";
-export { usePosterKey, usePosterVisit } from "./hooks/usePoster";
+export { usePosterKey } from "./hooks/usePosterKey";

@@ -1,3 +1,2 @@
-export { AppBoundary, ScreenBoundary, TaskBoundary } from "./components/Boundaries";
 export { SupportSection } from "./components/SupportSection";
 export { UpdateNotice } from "./components/UpdateNotice";

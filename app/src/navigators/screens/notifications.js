@@ -1,4 +1,3 @@
-import { LiveConnection } from "../../features/notifications";
 import NotificationsScreen from "../../screens/notifications/NotificationsScreen";
 
 export default {
@@ -11,5 +10,4 @@ export default {
       parent: () => "settings",
     },
   ],
-  background: [LiveConnection],
 };

@@ -10,12 +10,12 @@ import {
   ProfileSheet,
   ResetRecord,
   SignOutDialog,
-  StandInNotice,
 } from "../../features/account";
 import { usePlacesOf } from "../../features/areas";
 import { useCalendarRow, useDigestRow, usePushToggle } from "../../features/reminders";
 import { SharedDeviceSection } from "../../features/sharedDevice";
 import { MyShiftRow } from "../../features/shifts";
+import { StandInNotice } from "../../features/signIn";
 import { SupportSection } from "../../features/support";
 import { useMe } from "../../hooks/useMe";
 import { useSession } from "../../hooks/useSession";

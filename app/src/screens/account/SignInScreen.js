@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { Banner, Button, Inline, Text, TextField, toast } from "../../components";
+import { Banner, Button, Inline, Text, TextField, toast } from "../../components/basics";
 import {
   CodeField,
   LanguageButton,
+  OpenInApp,
   PasswordField,
   SlipScanner,
   StandInNotice,
@@ -10,9 +11,7 @@ import {
   useServerFacts,
   useSignIn,
   WelcomeFrame,
-} from "../../features/account";
-import { OpenInApp } from "../../features/guests";
-import { SharedDeviceNotice } from "../../features/sharedDevice";
+} from "../../features/signIn";
 import { fixedServer, serverAddress } from "../../helpers/server";
 import { useOnline } from "../../hooks/useOnline";
 
@@ -28,7 +27,8 @@ const LINKS = {
 
 const AS_TYPED = { autoCapitalize: "none", autoCorrect: false };
 
-export default function SignInScreen() {
+/** `notice` is shown above the fields. */
+export default function SignInScreen({ notice }) {
   const { t } = useTranslation("account");
   const { step, goTo, fillFrom, form, resend, endedBecause } = useSignIn();
   const awaitsCode = step === "code" || step === "reset";
@@ -46,7 +46,7 @@ export default function SignInScreen() {
   return (
     <WelcomeFrame title={t("common:appName")} subtitle={t("signIn.tagline")}>
       {endedBecause && <Banner tone="blue" message={t(`ended.${endedBecause}`)} />}
-      <SharedDeviceNotice />
+      {notice}
       {awaitsCode ? (
         <CodeFields
           server={server}

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, QueryState, Section } from "../../components";
-import { LanguageButton } from "../../features/account";
+import { LanguageButton } from "../../features/signIn";
 import { useTemplates } from "../../features/forms";
 import { LeaveButton } from "../../features/guests";
 import { UnsentBanner } from "../../features/queue";

@@ -1,9 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { errorText } from "../../api/errors";
-import { Banner, Button, Text } from "../../components";
-import { LanguageButton, WelcomeFrame } from "../../features/account";
-import { OpenInApp, usePosterVisit } from "../../features/guests";
+import { Banner, Button, Text } from "../../components/basics";
+import { LanguageButton, OpenInApp, usePosterVisit, WelcomeFrame } from "../../features/signIn";
 import { fixedServer } from "../../helpers/server";
 
 /** What a poster with a key leads to while nobody is signed in. Otherwise it shows `signIn`. */

@@ -20,7 +20,7 @@ function close(navigation) {
 
 function FillForm({ params, navigation }) {
   const { t } = useTranslation("reporting");
-  const { start, templates, givenArea, waiting, confirmed } = useFormStart(params);
+  const { start, templates, givenArea, waiting, checking, confirmed } = useFormStart(params);
   usePosterKey(params.poster);
   const frozenId = start?.clientId && !isDraft(start) ? start.clientId : null;
 
@@ -41,6 +41,7 @@ function FillForm({ params, navigation }) {
         {(agreed) => (
           <ReportForm
             start={agreed}
+            checking={checking}
             givenArea={givenArea}
             onStored={noteDraft}
             onQueued={showQueued}
@@ -57,7 +58,7 @@ function FillForm({ params, navigation }) {
       ...params,
       areaId,
       templateId: id,
-      version,
+      version: checking ? undefined : version,
       clientId: undefined,
     });
   const missing = confirmed ? "form.retired" : "form.notOnDevice";

@@ -4,9 +4,8 @@ import { useTranslation } from "react-i18next";
 import { Button, FormSheet, Text, TextField, toast } from "../../../components";
 import { useForm } from "../../../hooks/useForm";
 import { useMe } from "../../../hooks/useMe";
+import { CodeField, PasswordField } from "../../signIn";
 import { useAddressCode, useChangeAddress } from "../hooks/useAccount";
-import { CodeField } from "./CodeField";
-import { PasswordField } from "./PasswordField";
 
 /** Takes a new address, and then the code that was sent to it. */
 export function AddressSheet({ onClose }) {

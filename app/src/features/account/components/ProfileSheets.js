@@ -5,8 +5,8 @@ import { FormSheet, OptionSheet, Text, TextField, toast } from "../../../compone
 import { useForm } from "../../../hooks/useForm";
 import { useMe } from "../../../hooks/useMe";
 import { chooseLanguage } from "../../../locales/preference";
+import { PasswordField } from "../../signIn";
 import { useChangePassword, useChangeProfile } from "../hooks/useAccount";
-import { PasswordField } from "./PasswordField";
 
 export function ProfileSheet({ onClose }) {
   const { t } = useTranslation("account");

@@ -6,13 +6,13 @@ import { holdSignOutTasks } from "../../../hooks/useBeforeSignOut";
 import { meQuery } from "../../../hooks/useMe";
 import { useWrite } from "../../../hooks/useWrite";
 import { currentSession } from "../../../redux/store";
+import { signOut } from "../../signIn";
 import {
   changeAddress,
   changePassword,
   changeProfile,
   deleteAccount,
   requestAddressCode,
-  signOut,
 } from "../api/account";
 
 // On a line that hangs, whoever pressed Sign out will not stay to see that it happened.

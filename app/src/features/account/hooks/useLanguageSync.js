@@ -3,7 +3,6 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useMe } from "../../../hooks/useMe";
 import { useOnline } from "../../../hooks/useOnline";
-import { isLanguagePending } from "../../../locales/i18n";
 import { followAccountLanguage, isLanguageUnsaved } from "../../../locales/preference";
 import { useChangeProfile } from "./useAccount";
 
@@ -17,7 +16,6 @@ export function useLanguageSync() {
   const { mutate } = useChangeProfile();
 
   useEffect(() => {
-    if (isLanguagePending()) return;
     const isNews = saved === null || (isLanguageUnsaved() && saved !== language);
     if (!isNews) followAccountLanguage(saved);
     else if (online) mutate({ language });

@@ -1,12 +1,36 @@
-import { useQueryClient } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { onlineManager, useQueryClient } from "@tanstack/react-query";
+import { useEffect, useRef } from "react";
 import { catchUp, catchUpOnAll, catchUpOnFailed } from "../../../api/catchUp";
+import { holdReads, takeResourcesRead } from "../../../api/firstReads";
 import { openLive } from "../../../api/live";
 import { useLiveEvent } from "../../../hooks/useLiveEvent";
+import { meQuery } from "../../../hooks/useMe";
 import { useOnline } from "../../../hooks/useOnline";
 import { useSession } from "../../../hooks/useSession";
 
 const CHECK_EVERY_MS = 60_000;
+
+/**
+ * Signals are missed while there is no connection, so each new one reloads everything. The first
+ * reloads only what was read before it, since the saved copy is asked for again in any case.
+ */
+function useCatchingUpOnConnect(client) {
+  const connectedBefore = useRef(false);
+  const releaseReads = useRef(null);
+  useEffect(() => {
+    takeResourcesRead();
+    const hasSavedCopy = Boolean(client.getQueryData(meQuery.queryKey));
+    if (hasSavedCopy && onlineManager.isOnline()) releaseReads.current = holdReads();
+    return () => releaseReads.current?.();
+  }, [client]);
+  useLiveEvent("notConnected", () => releaseReads.current?.());
+  useLiveEvent("connected", () => {
+    if (connectedBefore.current) catchUpOnAll(client);
+    else catchUp(client, takeResourcesRead());
+    connectedBefore.current = true;
+    releaseReads.current?.();
+  });
+}
 
 /**
  * Holds the live connection while online, and reloads whatever it says has changed. Where it cannot
@@ -17,7 +41,7 @@ export function useLiveUpdates() {
   const { server } = useSession();
   const online = useOnline();
   useLiveEvent("changed", (signal) => catchUp(client, [signal]));
-  useLiveEvent("connected", () => catchUpOnAll(client));
+  useCatchingUpOnConnect(client);
   useLiveEvent("dropped", () => catchUpOnAll(client));
   useEffect(() => {
     if (!online) return undefined;

@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { startAt } from "../../../helpers/incomingLink";
 import { meQuery } from "../../../hooks/useMe";
-import { useModule } from "../../../hooks/useModule";
+import { lateModule, useModule } from "../../../hooks/useModule";
 import { useWrite } from "../../../hooks/useWrite";
 import { changeOrganisation, createOrganisation } from "../api/organisation";
 
@@ -17,5 +17,7 @@ export function useCreateOrganisation() {
 
 export const useChangeOrganisation = () => useWrite(changeOrganisation, { changes: ["me"] });
 
+const places = lateModule("places", () => import("../lib/places"));
+
 /** The lists of countries and time zones, which few screens need. */
-export const usePlaces = () => useModule("places", () => import("../lib/places"));
+export const usePlaces = () => useModule(places);

@@ -3,7 +3,8 @@ import { Button } from "../../../components";
 
 const NARROW = { paddingHorizontal: 8 };
 
-export function FormButtons({ busy, onSave, onSubmit }) {
+/** While the form is being checked against the server's, it can be filled in but not yet sent. */
+export function FormButtons({ busy, checking, onSave, onSubmit }) {
   const { t } = useTranslation("reporting");
   return (
     <>
@@ -12,15 +13,15 @@ export function FormButtons({ busy, onSave, onSubmit }) {
         variant="secondary"
         style={NARROW}
         label={t("form.saveDraft")}
-        disabled={busy}
+        disabled={busy || checking}
         onPress={onSave}
       />
       <Button
         grow
         icon="send"
         style={NARROW}
-        label={t("form.submit")}
-        busy={busy}
+        label={checking ? t("form.checking") : t("form.submit")}
+        busy={busy || checking}
         onPress={onSubmit}
       />
     </>

@@ -21,7 +21,7 @@ import { Readers } from "./Readers";
 const Photos = memo(PhotoPicker);
 
 /** One draft being filled in. `onStored` and `onQueued` get its clientId. */
-export function ReportForm({ start, givenArea, onStored, onQueued, onLeave }) {
+export function ReportForm({ start, checking, givenArea, onStored, onQueued, onLeave }) {
   const { t } = useTranslation("reporting");
   const { user } = useMe();
   const draft = useDraft(start);
@@ -93,7 +93,14 @@ export function ReportForm({ start, givenArea, onStored, onQueued, onLeave }) {
       }
       offlineMessage={unsaved ? t("form.offlineUnsaved") : t("form.offline")}
       scrollRef={scroll}
-      footer={<FormButtons busy={preparingPhotos} onSave={saveDraft} onSubmit={submit} />}
+      footer={
+        <FormButtons
+          checking={checking}
+          busy={preparingPhotos}
+          onSave={saveDraft}
+          onSubmit={submit}
+        />
+      }
     >
       {unsaved && (
         <Banner

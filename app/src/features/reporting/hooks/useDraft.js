@@ -1,12 +1,14 @@
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from "react";
 import { AppState } from "react-native";
 import { createDraftWriter, useOutbox, withAnswer, withNameHidden } from "../../queue";
+import { carryOver } from "../lib/carryOver";
 
 const SAVE_AFTER_MS = 400;
 
 /**
  * The draft in an open form, saved as it changes. `start` is a stored draft, or the
- * `{ content, photos }` of a new one, which is stored only once it has been touched.
+ * `{ content, photos }` of a new one, which is stored only once it has been touched. If a new one's
+ * `start` changes, what was entered is carried over to it.
  * `save`, `submit` and `discard` resolve with the clientId, or with null if storage refused.
  */
 export function useDraft(start) {
@@ -15,6 +17,13 @@ export function useDraft(start) {
   const [draft, setDraft] = useState(start);
   const [clientId, setClientId] = useState(start.clientId);
   const [unsaved, setUnsaved] = useState(false);
+
+  const [base, setBase] = useState(start);
+  if (start !== base) {
+    setBase(start);
+    const content = carryOver(draft.content, base.content, start.content);
+    setDraft(draft === base ? start : { ...draft, content });
+  }
 
   async function store(writing) {
     const stored = await writing.catch(() => null);

@@ -2,6 +2,7 @@ import { isChecklist } from "@osr/domain/checklists";
 import { isAreaQuestion } from "@osr/domain/question-kinds";
 import { homeAreaOf } from "@osr/domain/routing";
 import { useEffect, useEffectEvent, useState } from "react";
+import { isSame } from "../../../helpers/changes";
 import { useMe } from "../../../hooks/useMe";
 import { isInUseAmong, useAreas } from "../../areas";
 import { useTemplates } from "../../forms";
@@ -13,7 +14,9 @@ const PATIENCE_MS = 3000;
 /** Loads these queries again. Gives "asking", then "confirmed" or "unconfirmed". */
 function useConfirmation(queries, needed) {
   const [state, setState] = useState(needed ? "asking" : "unconfirmed");
-  const reload = useEffectEvent(() => Promise.all(queries.map(({ refetch }) => refetch())));
+  const reload = useEffectEvent(() =>
+    Promise.all(queries.map(({ refetch }) => refetch({ cancelRefetch: false }))),
+  );
   useEffect(() => {
     if (!needed) return;
     const timer = setTimeout(() => setState("unconfirmed"), PATIENCE_MS);
@@ -60,10 +63,13 @@ function blankDraft(template, params, givenArea, user, homeAreaId) {
 
 /**
  * What Fill form opens with: the record that `clientId` names, or else a blank draft of
- * `templateId`. Once found it stays, whatever happens to the form on the server.
+ * `templateId`.
  *
- * A link can be newer than the device's copy of the forms and areas, so both are loaded again first.
- * A form that was chosen from a list on screen comes with its `version`, and opens at once.
+ * A link can be newer than the device's copy of the forms and areas, so both are loaded again.
+ * Meanwhile `checking` is true, and the draft is made from the device's copy and must not be sent.
+ * If the server then says otherwise, `start` changes once. After that it stays, whatever happens to
+ * the form on the server. A form that was chosen from a list comes with its `version`, and needs no
+ * checking.
  */
 export function useFormStart(params) {
   const { user } = useMe();
@@ -76,21 +82,24 @@ export function useFormStart(params) {
     Boolean(params.templateId || params.areaId) && !templates.data?.some(isChosen),
   );
   const confirmation = useConfirmation([templates, areas], fromLink);
-  const confirmed = confirmation === "confirmed";
-  const waiting = !loaded || areas.isPending || confirmation === "asking";
+  const [checking, confirmed] = [confirmation === "asking", confirmation === "confirmed"];
+  const template = templates.data?.find(({ id }) => id === params.templateId);
+  // Nobody is asked for consent on a form that may be about to change.
+  const needsServer = params.templateId && (!template || template.sensitive);
+  const waiting = !loaded || areas.isPending || Boolean(checking && needsServer);
   const givenArea = waiting ? null : givenAreaOf(params, areas.data, confirmed);
-  const [start, setStart] = useState(null);
+  const [opened, setOpened] = useState(null);
 
-  function find() {
+  const blank = () =>
+    template &&
+    blankDraft(template, params, givenArea, user, homeAreaOf(user, isInUseAmong(areas.data)));
+  if (!opened && loaded) {
     const stored = records.find(({ clientId }) => clientId === params.clientId);
-    if (stored) return stored;
-    const template = !waiting && templates.data?.find(({ id }) => id === params.templateId);
-    return (
-      template &&
-      blankDraft(template, params, givenArea, user, homeAreaOf(user, isInUseAmong(areas.data)))
-    );
+    if (stored) setOpened({ start: stored });
+    else if (template && !waiting) setOpened({ start: blank(), unchecked: checking });
+  } else if (opened?.unchecked && !checking) {
+    const current = blank();
+    setOpened({ start: isSame(current, opened.start) ? opened.start : current });
   }
-  const found = !start && loaded && find();
-  if (found) setStart(found);
-  return { start, templates, givenArea, waiting, confirmed };
+  return { start: opened?.start, templates, givenArea, waiting, checking, confirmed };
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Button, Stack, Text } from "../../../components";
 import { APP_VERSION } from "../../../redux/version";
-import { copyLog } from "../lib/copyLog";
+import { copyLog } from "../../crashes";
 
 /** The foot of Settings, with what someone who gives support would ask for. */
 export function SupportSection({ where }) {

@@ -8,7 +8,7 @@ import { forgetLink } from "../../../helpers/incomingLink";
 import { fixedServer, invitationIn, serverAddress } from "../../../helpers/server";
 import { useForm } from "../../../hooks/useForm";
 import { useSession } from "../../../hooks/useSession";
-import { finishSignOut, requestCode, signIn } from "../api/account";
+import { finishSignOut, requestCode, signIn } from "../api/signIn";
 
 const RETRY_MS = 10_000;
 

@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { fetchHealth, fetchSignInOptions } from "../api/account";
+import { fetchHealth, fetchSignInOptions } from "../api/signIn";
 
 const UNTIL_KNOWN = { standIn: false, sendsMail: true };
 

@@ -1,7 +1,7 @@
 import { PASSWORD_LENGTH } from "@osr/domain/accounts";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { IconButton, TextField } from "../../../components";
+import { IconButton, TextField } from "../../../components/basics";
 
 export function PasswordField({ isNew, ...field }) {
   const { t } = useTranslation("account");

@@ -3,7 +3,7 @@ import { Image, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import mark from "../../../assets/images/mark.png";
 import { useTheme } from "../../../assets/theme";
-import { Screen, Text } from "../../../components";
+import { Screen, Text } from "../../../components/basics";
 
 /** The mark and a title over a narrow column, for what comes before the tabs. */
 export function WelcomeFrame({ title, subtitle, children }) {

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { Button } from "../../../components";
+import { Button } from "../../../components/basics";
 import { chooseLanguage } from "../../../locales/preference";
 
 /** Switches to the other language, for someone with no account that keeps one. */

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { Button } from "../../../components";
+import { Button } from "../../../components/basics";
 import { posterQueryIn } from "../lib/posterLink";
 
 /** Hands a poster's link to the native app. A page cannot ask whether that is installed. */

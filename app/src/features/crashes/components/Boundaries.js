@@ -1,6 +1,6 @@
 import { Component, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, EmptyState, Screen } from "../../../components";
+import { Button, EmptyState, Screen } from "../../../components/basics";
 import { logError } from "../../../helpers/log";
 import { copyLog } from "../lib/copyLog";
 

@@ -1,6 +1,6 @@
 import { setStringAsync } from "expo-clipboard";
 import { Platform } from "react-native";
-import { toast } from "../../../components";
+import { toast } from "../../../components/basics";
 import { readLog } from "../../../helpers/log";
 import { i18n } from "../../../locales/i18n";
 import { APP_VERSION } from "../../../redux/version";

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { TextField } from "../../../components";
+import { TextField } from "../../../components/basics";
 
 export function CodeField(field) {
   const { t } = useTranslation("account");

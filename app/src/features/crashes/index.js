@@ -1,0 +1,2 @@
+export { AppBoundary, ScreenBoundary, TaskBoundary } from "./components/Boundaries";
+export { copyLog } from "./lib/copyLog";

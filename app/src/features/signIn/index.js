@@ -1,0 +1,12 @@
+export { signOut } from "./api/signIn";
+export { CodeField } from "./components/CodeField";
+export { LanguageButton } from "./components/LanguageButton";
+export { OpenInApp } from "./components/OpenInApp";
+export { PasswordField } from "./components/PasswordField";
+export { SlipScanner } from "./components/SlipScanner";
+export { StandInNotice } from "./components/StandInNotice";
+export { WelcomeFrame } from "./components/WelcomeFrame";
+export { usePosterVisit } from "./hooks/usePosterVisit";
+export { useAwaitsOperator, useServerFacts } from "./hooks/useServerFacts";
+export { useSignIn } from "./hooks/useSignIn";
+export { useStartup } from "./hooks/useStartup";
