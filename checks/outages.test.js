@@ -16,11 +16,12 @@ import {
   spawnServer,
   temporaryFolder,
 } from "../server/test/support/process.js";
-import { onPostgres } from "../server/test/support/server.js";
+import { onPostgres, onSqlite } from "../server/test/support/server.js";
 import { assertStoredOnce } from "./support/stored.js";
 
 const canMount = spawnSync("unshare", ["-rm", "mount", "-t", "tmpfs", "none", temporaryFolder()]);
-const onSmallDisk = { skip: canMount.status !== 0 && "NOT RUN: it needs Linux's user namespaces" };
+const onSmallDisk =
+  canMount.status === 0 ? onSqlite : { skip: "NOT RUN: it needs Linux's user namespaces" };
 
 test(
   "a full disk is said so, loses nothing, and passes without a restart",

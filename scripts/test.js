@@ -3,10 +3,11 @@
  * A file that takes ten seconds or more is named *.slow.test.js, and `--only quick`
  * or `--only slow` chooses one sort. Loading the server and warming it up takes longer than most
  * files' tests, so with --share-processes the files are dealt out to a few processes, each as a suite.
+ * With TEST_DATABASE_URL, a file that cannot reach that database is left to the run without it.
  */
-import { readdirSync, writeFileSync } from "node:fs";
+import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { availableParallelism } from "node:os";
-import { join } from "node:path";
+import { dirname, join } from "node:path";
 import { pathToFileURL } from "node:url";
 import { parseArgs } from "node:util";
 import { temporaryFolder } from "../server/test/support/process.js";
@@ -26,6 +27,18 @@ const testsIn = (folder) =>
     .filter((file) => file.endsWith(".test.js"))
     .map((file) => join(folder, file));
 
+/** Whether a file imports the tests' databases, itself or through other files. */
+function usesDatabase(file) {
+  const reached = new Set([file]);
+  for (const each of reached) {
+    const source = readFileSync(join(ROOT, each), "utf8");
+    for (const [, path] of source.matchAll(/(?:from |import\()"(\.[^"]+\.js)"/g)) {
+      if (!path.includes("/src/")) reached.add(join(dirname(each), path));
+    }
+  }
+  return reached.has(join("server", "test", "support", "databases.js"));
+}
+
 const suiteOf = (file) =>
   `describe(${JSON.stringify(file)}, () => import("${pathToFileURL(join(ROOT, file))}"));`;
 
@@ -40,7 +53,10 @@ function dealOut(files, count) {
   });
 }
 
-const found = folders.flatMap(testsIn).sort();
+const found = folders
+  .flatMap(testsIn)
+  .filter((file) => !process.env.TEST_DATABASE_URL || usesDatabase(file))
+  .sort();
 const isSlow = (file) => file.endsWith(".slow.test.js");
 const files = [
   ...(options.only === "quick" ? [] : found.filter(isSlow)),

@@ -16,6 +16,10 @@ const DEFAULTS = {
   standIn: false,
   allowNewOrgs: false,
   rateLimit: true,
+  /** scrypt's N, r and p: OWASP's for 16 MiB of memory. A hash records them, so they can be raised. */
+  passwordCost: [2 ** 14, 8, 5],
+  /** How many threads do long reads. With none, the main thread does them. */
+  readerThreads: 2,
   /** Raise it in a release whose API earlier apps would misread. */
   oldestApp: "1.1.0",
   smtpUrl: undefined,
@@ -48,7 +52,7 @@ export async function createContext(config, log) {
       await db.destroy();
       throw error;
     });
-  const offload = createOffload(db, config.database);
+  const offload = createOffload(db, config);
 
   /**
    * Runs `work(tx)` in one transaction. Writes of one organisation take turns, on PostgreSQL as on

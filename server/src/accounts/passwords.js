@@ -6,13 +6,11 @@ import { clearAttempts, countAttempt, mustWait } from "./attempts.js";
 import { sameSecret } from "./keys.js";
 import { expireSessions } from "./sessions.js";
 
-// OWASP's setting for 16 MiB of memory. A hash records its cost, so this can be raised.
-const COST = [2 ** 14, 8, 5];
-
 // A shift that signs in together would otherwise fill Node's thread pool, which files need too.
 const inTurn = limitTo(2);
 
-const freshSetting = () => [...COST, randomBytes(16).toString("base64url")].join("$");
+const freshSetting = ({ config }) =>
+  [...config.passwordCost, randomBytes(16).toString("base64url")].join("$");
 
 async function hashWith(setting, password) {
   const [N, r, p, salt] = setting.split("$");
@@ -24,7 +22,7 @@ async function hashWith(setting, password) {
 export const storedPassword = (db, accountId) =>
   db.selectFrom("passwords").select("hash").where("accountId", "=", accountId).executeTakeFirst();
 
-export const hashPassword = (password) => hashWith(freshSetting(), password);
+export const hashPassword = (ctx, password) => hashWith(freshSetting(ctx), password);
 
 export const storePassword = (db, { authSubject }, hash) =>
   db
@@ -41,7 +39,7 @@ export async function countPasswordGuess(ctx, accountId, kind = "passwordGuess")
 
 /** Checks a password. It takes as long for an account with no password as for one that has one. */
 export async function isPasswordOf(ctx, accountId, password) {
-  const { hash = freshSetting() } = (await storedPassword(ctx.db, accountId)) ?? {};
+  const { hash = freshSetting(ctx) } = (await storedPassword(ctx.db, accountId)) ?? {};
   return sameSecret(await hashWith(hash, password), hash);
 }
 
@@ -60,7 +58,7 @@ export async function requirePassword(ctx, { authSubject }, ...typed) {
 
 /** Also signs the user out everywhere but in `keptSessionId`. */
 export async function setPassword(ctx, user, password, keptSessionId) {
-  const hash = await hashPassword(password);
+  const hash = await hashPassword(ctx, password);
   await ctx.write(user.orgId, async (tx) => {
     await storePassword(tx.db, user, hash);
     await expireSessions(tx, user, keptSessionId);

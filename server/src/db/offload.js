@@ -3,11 +3,13 @@
  * `run(import.meta.url, "name", input)` calls that module's export `name(db, input)`; input and
  * result are plain data.
  */
-export function createOffload(db, database) {
+export function createOffload(db, { database, readerThreads }) {
   // No other connection can see an in-memory database.
-  if (!database.url && !database.file) {
+  if (readerThreads === 0 || (!database.url && !database.file)) {
     return {
-      run: async (module, name, input) => (await import(module))[name](db, input),
+      // The copies make it behave as a thread does.
+      run: async (module, name, input) =>
+        structuredClone(await (await import(module))[name](db, structuredClone(input))),
       close: async () => {},
     };
   }
@@ -20,7 +22,7 @@ export function createOffload(db, database) {
       // A worker asleep in Atomics.wait would not notice that its connection has closed.
       atomics: "disabled",
       minThreads: 0,
-      maxThreads: 2,
+      maxThreads: readerThreads,
       idleTimeout: 60_000,
     });
   };

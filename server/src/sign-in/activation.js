@@ -26,7 +26,7 @@ export async function activate(ctx, { activationCode, newPassword, ...name }) {
 
   const { orgId, workerId } = users.find(({ id }) => id === code.userId);
   if (!name.workerId) await refuseWeakPassword("newPassword", newPassword, workerId);
-  const hash = await hashPassword(newPassword);
+  const hash = await hashPassword(ctx, newPassword);
   return ctx.write(orgId, async (tx) => {
     if (!(await spendActivationCode(tx.db, code))) throw wrongCode();
     const before = await findUser(tx, code.userId);

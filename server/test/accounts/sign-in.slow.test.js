@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import test from "node:test";
 import { DAY, MINUTE } from "../../src/time.js";
 import { createPlant } from "../support/plant.js";
-import { createClient, startServer } from "../support/server.js";
+import { createClient, holdRateLimitClock, startServer } from "../support/server.js";
 import {
   askForCode,
   lastingDatabase,
@@ -109,6 +109,7 @@ test("a whole shift signs in from one network address, each after a typo", async
 });
 
 test("guessing at one account as fast as allowed does not shut out the shift", async (t) => {
+  holdRateLimitClock(t);
   const { server, plant } = await realPlant(t);
   const guess = (email) =>
     server.app.inject({ method: "POST", url: "/auth/verify", payload: { email, code: "1" } });
@@ -123,6 +124,13 @@ test("guessing at one account as fast as allowed does not shut out the shift", a
 
   for (let sent = 0; sent < allowed; sent += 1) await guess(`nobody${sent}@north.example`);
   assert.equal((await guess("another@north.example")).statusCode, 429);
+});
+
+test("a password is stored at OWASP's cost by default", async (t) => {
+  const { server, plant } = await realPlant(t, { passwordCost: undefined });
+  await plant.employee.put("/me/password", { password: "caña de azúcar" });
+  const [{ hash }] = await server.ctx.db.selectFrom("passwords").select("hash").execute();
+  assert.match(hash, /^16384\$8\$5\$/);
 });
 
 test("a password can be set, changed and reset by code, each ending the other sessions", async (t) => {

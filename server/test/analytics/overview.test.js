@@ -37,7 +37,7 @@ test("an empty range has zero weeks, null averages and today's overdue actions",
 test("figures follow a report through a fix, a dispute and a new area, from a worker thread", async (t) => {
   const folder = await mkdtemp(join(tmpdir(), "osr-analytics-"));
   const onDisk = !process.env.TEST_DATABASE_URL && { database: { file: join(folder, "db") } };
-  const { server, plant } = await start(t, onDisk);
+  const { server, plant } = await start(t, { ...onDisk, readerThreads: 1 });
   t.after(() => rm(folder, { recursive: true }));
   const { id } = await plant.report(plant.employee, { severity: 4 });
   server.clock.advance(3 * MINUTE);

@@ -12,7 +12,7 @@ import {
   spawnServer,
   temporaryFolder,
 } from "../support/process.js";
-import { createClient, onPostgres } from "../support/server.js";
+import { createClient, onPostgres, onSqlite } from "../support/server.js";
 import { contentsOf } from "./contents.js";
 
 const SERVICE_USER = 65534;
@@ -50,42 +50,46 @@ async function installation(t, place) {
   return { server, plant, assertServedFrom };
 }
 
-test("a backup made while serving restores everything, and overwrites nothing unasked", async (t) => {
-  const [home, elsewhere, folder] = [inFolder(), inFolder(), temporaryFolder()];
-  const file = join(folder, "backup");
-  const { server, plant, assertServedFrom } = await installation(t, home);
-  let backingUp = true;
-  const load = (async () => {
-    while (backingUp) await plant.report(plant.colleague);
-  })();
-  await succeeds(["backup", file], home).finally(() => (backingUp = false));
-  await load;
-  assert.deepEqual(readdirSync(folder), ["backup"]);
-  if (process.platform !== "win32") assert.equal(statSync(file).mode & 0o077, 0);
+test(
+  "a backup made while serving restores everything, and overwrites nothing unasked",
+  onSqlite,
+  async (t) => {
+    const [home, elsewhere, folder] = [inFolder(), inFolder(), temporaryFolder()];
+    const file = join(folder, "backup");
+    const { server, plant, assertServedFrom } = await installation(t, home);
+    let backingUp = true;
+    const load = (async () => {
+      while (backingUp) await plant.report(plant.colleague);
+    })();
+    await succeeds(["backup", file], home).finally(() => (backingUp = false));
+    await load;
+    assert.deepEqual(readdirSync(folder), ["backup"]);
+    if (process.platform !== "win32") assert.equal(statSync(file).mode & 0o077, 0);
 
-  const [cut, junk] = [join(folder, "cut"), join(folder, "junk")];
-  writeFileSync(cut, readFileSync(file).subarray(0, 100_000));
-  writeFileSync(junk, "not a database at all");
-  if (process.getuid?.() === 0) chownSync(elsewhere.env.OSR_DATA, SERVICE_USER, SERVICE_USER);
-  await Promise.all([
-    refuses(["backup", file], home, /exists/),
-    refuses(["backup", join(folder, "none")], inFolder(), /does not exist/),
-    refuses(["restore", file], home, /already holds data/),
-    refuses(["restore", file, "--force"], home, /Stop it first/),
-    succeeds(["restore", file], elsewhere),
-  ]);
-  assert.equal(statSync(elsewhere.database.file).uid, statSync(elsewhere.env.OSR_DATA).uid);
-  const restored = await contentsOf(elsewhere.database);
-  assert.equal(restored.reports.length, restored.reportEvents.length);
-  await refuses(["restore", cut, "--force"], elsewhere, /malformed/);
-  await refuses(["restore", junk, "--force"], elsewhere, /not a database/);
-  await assertServedFrom(elsewhere);
+    const [cut, junk] = [join(folder, "cut"), join(folder, "junk")];
+    writeFileSync(cut, readFileSync(file).subarray(0, 100_000));
+    writeFileSync(junk, "not a database at all");
+    if (process.getuid?.() === 0) chownSync(elsewhere.env.OSR_DATA, SERVICE_USER, SERVICE_USER);
+    await Promise.all([
+      refuses(["backup", file], home, /exists/),
+      refuses(["backup", join(folder, "none")], inFolder(), /does not exist/),
+      refuses(["restore", file], home, /already holds data/),
+      refuses(["restore", file, "--force"], home, /Stop it first/),
+      succeeds(["restore", file], elsewhere),
+    ]);
+    assert.equal(statSync(elsewhere.database.file).uid, statSync(elsewhere.env.OSR_DATA).uid);
+    const restored = await contentsOf(elsewhere.database);
+    assert.equal(restored.reports.length, restored.reportEvents.length);
+    await refuses(["restore", cut, "--force"], elsewhere, /malformed/);
+    await refuses(["restore", junk, "--force"], elsewhere, /not a database/);
+    await assertServedFrom(elsewhere);
 
-  // A killed server leaves a log behind, which must not be played onto the restored file.
-  await server.stop("SIGKILL");
-  await succeeds(["restore", file, "--force"], home);
-  assert.deepEqual(await contentsOf(home.database), restored);
-});
+    // A killed server leaves a log behind, which must not be played onto the restored file.
+    await server.stop("SIGKILL");
+    await succeeds(["restore", file, "--force"], home);
+    assert.deepEqual(await contentsOf(home.database), restored);
+  },
+);
 
 test(
   "everything moves to PostgreSQL, and its backup restores into either",

@@ -6,7 +6,7 @@ import { withDatabase } from "../../src/cli/storage.js";
 import { cutLoose } from "../../src/sign-in/cut-loose.js";
 import { createPlant } from "../support/plant.js";
 import { inFolder, lastingDatabase, osr } from "../support/process.js";
-import { startServer } from "../support/server.js";
+import { onSqlite, startServer } from "../support/server.js";
 
 async function servePlant(t, { database }) {
   const server = await startServer(t, { database });
@@ -91,7 +91,7 @@ test("a lost report fails the check, with or without repair", async (t) => {
   assert.match(output, /Timeline entries whose report is missing: 3\nRestore the last backup/);
 });
 
-test("a missing or damaged file fails the check with a plain message", async (t) => {
+test("a missing or damaged file fails the check with a plain message", onSqlite, async (t) => {
   const place = inFolder();
   assert.deepEqual(await osr(["check"], place), {
     code: 1,

@@ -9,6 +9,7 @@ import { test } from "node:test";
 import Database from "better-sqlite3";
 import { createPlant } from "../support/plant.js";
 import { eventually, OSR, osr, spawnServer, temporaryFolder } from "../support/process.js";
+import { onSqlite } from "../support/server.js";
 
 async function assertFails(args, pattern, options) {
   const { code, output } = await osr(args, options);
@@ -28,46 +29,52 @@ async function heldSubmission({ url }, token, submission) {
   return async () => (await once(held.end(JSON.stringify(submission)), "response"))[0].statusCode;
 }
 
-test("osr serve keeps its data private, logs nothing private, and drains on SIGTERM", async (t) => {
-  const data = join(temporaryFolder(), "new", "data");
-  const server = await spawnServer(t, ["serve", "--data", data, "--log-requests"]);
-  const plant = await createPlant(server);
-  const { employee } = plant;
-  const report = await plant.report(employee, { text: "Zinc fumes", confidential: true });
-  await employee.get("/reports?q=Zinc");
-  await employee.get(`/reports/${report.id}`);
-  await employee.send("GET", "/Zinc/%zz");
-  for (const path of [data, ...readdirSync(data).map((name) => join(data, name))]) {
-    if (process.platform !== "win32") assert.equal(statSync(path).mode & 0o077, 0, path);
-  }
+test(
+  "osr serve keeps its data private, logs nothing private, and drains on SIGTERM",
+  onSqlite,
+  async (t) => {
+    const data = join(temporaryFolder(), "new", "data");
+    const server = await spawnServer(t, ["serve", "--data", data, "--log-requests"]);
+    const plant = await createPlant(server);
+    const { employee } = plant;
+    const report = await plant.report(employee, { text: "Zinc fumes", confidential: true });
+    await employee.get("/reports?q=Zinc");
+    await employee.get(`/reports/${report.id}`);
+    await employee.send("GET", "/Zinc/%zz");
+    for (const path of [data, ...readdirSync(data).map((name) => join(data, name))]) {
+      if (process.platform !== "win32") assert.equal(statSync(path).mode & 0o077, 0, path);
+    }
 
-  await assertFails(["serve", "--port", "0", "--data", data], /Another osr serve is using/);
-  await eventually(async () => (await plant.admin.get("/upkeep")).backup.madeAt);
-  assert.equal(readdirSync(join(data, "backups")).length, 1);
+    await assertFails(["serve", "--port", "0", "--data", data], /Another osr serve is using/);
+    await eventually(async () => (await plant.admin.get("/upkeep")).backup.madeAt);
+    assert.equal(readdirSync(join(data, "backups")).length, 1);
 
-  const finish = await heldSubmission(server, employee.token, plant.submission());
-  const stopped = server.stop("SIGTERM");
-  await eventually(() => fetch(`${server.url}/health`).then(({ ok }) => !ok, Boolean));
-  assert.equal(await finish(), 201);
-  assert.equal(await stopped, 0);
+    const finish = await heldSubmission(server, employee.token, plant.submission());
+    const stopped = server.stop("SIGTERM");
+    await eventually(() => fetch(`${server.url}/health`).then(({ ok }) => !ok, Boolean));
+    assert.equal(await finish(), 201);
+    assert.equal(await stopped, 0);
 
-  const lines = server.output().split("\n");
-  const log = lines.filter((line) => line.startsWith("{")).join("\n");
-  assert.match(log, /"method":"GET","route":"\/reports\/:id","status":200/);
-  for (const secret of ["Zinc", report.id, employee.token, employee.user.id, "@", "127.0.0.1"]) {
-    assert.ok(!log.includes(secret), secret);
-  }
+    const lines = server.output().split("\n");
+    const log = lines.filter((line) => line.startsWith("{")).join("\n");
+    assert.match(log, /"method":"GET","route":"\/reports\/:id","status":200/);
+    for (const secret of ["Zinc", report.id, employee.token, employee.user.id, "@", "127.0.0.1"]) {
+      assert.ok(!log.includes(secret), secret);
+    }
 
-  const again = await spawnServer(t, ["serve"], { env: { OSR_DATA: data } });
-  assert.equal((await (await again.signIn(employee.email)).get("/reports")).items.length, 2);
-  await again.stop();
+    const again = await spawnServer(t, ["serve"], { env: { OSR_DATA: data } });
+    assert.equal((await (await again.signIn(employee.email)).get("/reports")).items.length, 2);
+    await again.stop();
 
-  const database = new Database(join(data, "osr.sqlite"));
-  database.exec("insert into kysely_migration values ('999-from-tomorrow', '2999-01-01')").close();
-  await assertFails(["serve", "--data", data], /newer version.*999-from-tomorrow/);
-});
+    const database = new Database(join(data, "osr.sqlite"));
+    database
+      .exec("insert into kysely_migration values ('999-from-tomorrow', '2999-01-01')")
+      .close();
+    await assertFails(["serve", "--data", data], /newer version.*999-from-tomorrow/);
+  },
+);
 
-test("what an operator can put right is said in one line", async (t) => {
+test("what an operator can put right is said in one line", onSqlite, async (t) => {
   const folder = temporaryFolder();
   const file = join(folder, "file");
   writeFileSync(file, "");
@@ -98,7 +105,9 @@ test("what an operator can put right is said in one line", async (t) => {
 });
 
 const canDropRoot = spawnSync("unshare", ["-U", "true"]).status === 0;
-const asOrdinaryUser = { skip: !canDropRoot && "NOT RUN: it needs Linux's user namespaces" };
+const asOrdinaryUser = canDropRoot
+  ? onSqlite
+  : { skip: "NOT RUN: it needs Linux's user namespaces" };
 
 test("a read-only database is refused at start", asOrdinaryUser, async () => {
   const data = temporaryFolder();
@@ -108,7 +117,7 @@ test("a read-only database is refused at start", asOrdinaryUser, async () => {
   await assertFails(["serve", "--data", data], /Cannot write to .*osr.sqlite/, { command });
 });
 
-const underNpm = { skip: !process.env.npm_execpath && "needs to be run by npm" };
+const underNpm = process.env.npm_execpath ? onSqlite : { skip: "needs to be run by npm" };
 
 test("ending npm start ends the server", underNpm, async (t) => {
   const command = [process.execPath, process.env.npm_execpath, "--ignore-scripts", "start", "--"];

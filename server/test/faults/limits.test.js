@@ -4,7 +4,7 @@ import { request } from "node:http";
 import { test } from "node:test";
 import { IMPORT_LIMITS, MEGABYTE } from "@osr/domain/transfer";
 import { createPlant } from "../support/plant.js";
-import { startServer } from "../support/server.js";
+import { holdRateLimitClock, startServer } from "../support/server.js";
 
 const server = await startServer(null, { trustProxy: ["loopback"] });
 test.after(server.close);
@@ -65,7 +65,8 @@ test("no cache keeps a reply of the API, or gives Brotli to a browser that did n
   assert.match(await headerOf("/app/", "vary"), /accept-encoding/i);
 });
 
-test("behind a trusted proxy each visitor has a rate limit of their own", async () => {
+test("behind a trusted proxy each visitor has a rate limit of their own", async (t) => {
+  holdRateLimitClock(t);
   const from = (address) =>
     server.app.inject({ url: "/health", headers: { "x-forwarded-for": address } });
   const allowed = Number((await from("192.0.2.1")).headers["x-ratelimit-limit"]);
@@ -77,7 +78,8 @@ test("behind a trusted proxy each visitor has a rate limit of their own", async 
   assert.equal((await from("192.0.2.2")).statusCode, 200);
 });
 
-test("refused requests count toward the rate limit, and a shift behind that address works on", async () => {
+test("refused requests count toward the rate limit, and a shift behind that address works on", async (t) => {
+  holdRateLimitClock(t);
   const ask = (url, person) => {
     const headers = { "x-forwarded-for": "192.0.2.4" };
     if (person) headers.authorization = `Bearer ${person.token}`;

@@ -4,7 +4,7 @@ import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import test from "node:test";
 import { eventually, spawnServer, temporaryFolder } from "../support/process.js";
-import { startServer } from "../support/server.js";
+import { onSqlite, startServer } from "../support/server.js";
 import { startMailServer } from "./smtp.js";
 
 const PASSWORD = "p@ss/wörd:1";
@@ -43,7 +43,7 @@ for (const [way, options] of [
   ["TLS from the start", { secure: true }],
   ["STARTTLS", {}],
 ]) {
-  test(`osr serve logs in to a mail server over ${way}`, async (t) => {
+  test(`osr serve logs in to a mail server over ${way}`, onSqlite, async (t) => {
     const { urlWith, inbox, logins } = await guardedMailServer(t, options);
     const env = { SMTP_URL: urlWith(PASSWORD), NODE_EXTRA_CA_CERTS: join(folder, "cert") };
     const { guest } = await spawnServer(

@@ -8,7 +8,7 @@ import { findLosses, findStaleDerived } from "../../src/integrity/verify.js";
 import { DAY } from "../../src/time.js";
 import { hireWorker } from "../accounts/helpers.js";
 import { inFolder } from "../support/process.js";
-import { startServer } from "../support/server.js";
+import { onSqlite, startServer } from "../support/server.js";
 import { START, startPlant } from "../triage/support.js";
 import { addHealth, addPhoto, holdsSecret, pictureIn, SECRET } from "./support.js";
 
@@ -67,29 +67,36 @@ const isOnDisk = ({ file }) =>
     readFileSync(join(dirname(file), name)).includes(SECRET),
   );
 
-test("an injured person's cleared details leave the database's files within a day", async (t) => {
-  const { database } = inFolder();
-  const { server, manager, employee, report } = await startPlant(t, { database, rateLimit: false });
-  const record = ({ id }, injury) =>
-    manager.put(`/reports/${id}/incident`, {
-      ...{ type: "accident", occurredOn: "2020-03-20" },
-      injured: { injury },
+test(
+  "an injured person's cleared details leave the database's files within a day",
+  onSqlite,
+  async (t) => {
+    const { database } = inFolder();
+    const { server, manager, employee, report } = await startPlant(t, {
+      database,
+      rateLimit: false,
     });
-  const reports = await Promise.all(Array.from({ length: 60 }, () => report(employee)));
-  const cleared = reports.filter((each, place) => place % 2);
-  for (const each of reports) await record(each, cleared.includes(each) ? SECRET : "Cut");
-  // Rows that grow make their pages split, which leaves copies of their neighbours behind.
-  for (const { id } of reports.filter((each) => !cleared.includes(each))) {
-    await manager.put(`/reports/${id}/investigation`, { account: "It slipped. ".repeat(60) });
-  }
-  assert.ok(isOnDisk(database));
-  for (const each of cleared) await record(each, "");
-  server.clock.advance(DAY);
-  await server.runJobs();
-  assert.ok(!isOnDisk(database));
-});
+    const record = ({ id }, injury) =>
+      manager.put(`/reports/${id}/incident`, {
+        ...{ type: "accident", occurredOn: "2020-03-20" },
+        injured: { injury },
+      });
+    const reports = await Promise.all(Array.from({ length: 60 }, () => report(employee)));
+    const cleared = reports.filter((each, place) => place % 2);
+    for (const each of reports) await record(each, cleared.includes(each) ? SECRET : "Cut");
+    // Rows that grow make their pages split, which leaves copies of their neighbours behind.
+    for (const { id } of reports.filter((each) => !cleared.includes(each))) {
+      await manager.put(`/reports/${id}/investigation`, { account: "It slipped. ".repeat(60) });
+    }
+    assert.ok(isOnDisk(database));
+    for (const each of cleared) await record(each, "");
+    server.clock.advance(DAY);
+    await server.runJobs();
+    assert.ok(!isOnDisk(database));
+  },
+);
 
-test("erased answers leave the database's files within a day", async (t) => {
+test("erased answers leave the database's files within a day", onSqlite, async (t) => {
   const { database } = inFolder();
   const plant = await startPlant(t, { database, rateLimit: false });
   const { employee, colleague, server } = plant;
@@ -107,20 +114,26 @@ test("erased answers leave the database's files within a day", async (t) => {
   assert.equal((await plant.read(colleague, { id })).answers[0].value, false);
 });
 
-test("a restart neither repeats the day's overwriting nor puts off the next", async (t) => {
-  const { database } = inFolder();
-  // Overwriting makes and drops a table, which SQLite counts.
-  async function schemaChangesAfter(time) {
-    const server = await startServer(null, { database });
-    server.clock.advance(time);
-    await server.runJobs();
-    const { rows } = await sql`pragma schema_version`.execute(server.ctx.db).finally(server.close);
-    return rows[0].schema_version;
-  }
-  const first = await schemaChangesAfter(0);
-  assert.equal(await schemaChangesAfter(DAY / 2), first);
-  assert.ok((await schemaChangesAfter(DAY)) > first);
-});
+test(
+  "a restart neither repeats the day's overwriting nor puts off the next",
+  onSqlite,
+  async (t) => {
+    const { database } = inFolder();
+    // Overwriting makes and drops a table, which SQLite counts.
+    async function schemaChangesAfter(time) {
+      const server = await startServer(null, { database });
+      server.clock.advance(time);
+      await server.runJobs();
+      const { rows } = await sql`pragma schema_version`
+        .execute(server.ctx.db)
+        .finally(server.close);
+      return rows[0].schema_version;
+    }
+    const first = await schemaChangesAfter(0);
+    assert.equal(await schemaChangesAfter(DAY / 2), first);
+    assert.ok((await schemaChangesAfter(DAY)) > first);
+  },
+);
 
 test("an account that an admin reset cannot read its health answers, but can erase them", async (t) => {
   const plant = await startPlant(t);

@@ -11,6 +11,8 @@ const urlOf = (name) => Object.assign(new URL(POSTGRES), { pathname: name }).hre
 
 /** The options of a test that needs PostgreSQL. */
 export const onPostgres = { skip: !POSTGRES && "NOT RUN: it needs TEST_DATABASE_URL" };
+/** The options of a test that never uses PostgreSQL, and so need not run again beside it. */
+export const onSqlite = { skip: Boolean(POSTGRES) && "The run without TEST_DATABASE_URL has it" };
 
 async function withAdministrator(work) {
   const { default: pg } = await import("pg");

@@ -3,7 +3,7 @@ import { buildApp } from "../../src/app.js";
 import { migratedDatabase } from "./databases.js";
 import { exchange } from "./http.js";
 
-export { administer, emptyDatabase, onPostgres } from "./databases.js";
+export { administer, emptyDatabase, onPostgres, onSqlite } from "./databases.js";
 
 /** A copied database has its original's secret, and no two installations may share one. */
 const renewSecret = (db) =>
@@ -22,6 +22,10 @@ function createClock(start) {
     advance: (milliseconds) => (fixed = now() + milliseconds),
   };
 }
+
+/** Keeps the rate limit's minute from ending during a test, as it could on a busy machine. */
+export const holdRateLimitClock = (test) =>
+  test.mock.timers.enable({ apis: ["Date"], now: Date.now() });
 
 const asHeaders = (fields) =>
   new Headers(
@@ -86,6 +90,9 @@ export async function startServer(test, { at, port = 0, ...options } = {}) {
   const app = await buildApp({
     database: own?.database,
     standIn: true,
+    // Real hashes and starting threads would take longer than the rest of a test.
+    passwordCost: [2 ** 10, 8, 1],
+    readerThreads: own ? 0 : undefined,
     logger: { level: "error" },
     now: clock.now,
     print: (line) => printed.push(line),

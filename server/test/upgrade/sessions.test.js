@@ -8,7 +8,7 @@ import Database from "better-sqlite3";
 import { DAY, MINUTE } from "../../src/time.js";
 import { refresh, verify } from "../accounts/helpers.js";
 import { temporaryFolder } from "../support/process.js";
-import { startServer } from "../support/server.js";
+import { onSqlite, startServer } from "../support/server.js";
 import { FIXTURES } from "./record.js";
 
 const EMAIL = "employee@demo.example";
@@ -29,17 +29,21 @@ function signInAsBefore(file) {
   return (...parts) => createHmac("sha256", secret).update(parts.join("\n")).digest("base64url");
 }
 
-test("the passwords and sessions of version 1.1.0 go on working, and ended ones stay ended", async (t) => {
-  const file = join(temporaryFolder(), "osr.sqlite");
-  writeFileSync(file, gunzipSync(readFileSync(new URL("1.1.0/database.sqlite.gz", FIXTURES))));
-  const digest = signInAsBefore(file);
-  const tokenOf = (id, purpose) => `${id}.0.${digest(purpose, id, 0)}`;
-  const server = await startServer(t, { standIn: false, database: { file } });
+test(
+  "the passwords and sessions of version 1.1.0 go on working, and ended ones stay ended",
+  onSqlite,
+  async (t) => {
+    const file = join(temporaryFolder(), "osr.sqlite");
+    writeFileSync(file, gunzipSync(readFileSync(new URL("1.1.0/database.sqlite.gz", FIXTURES))));
+    const digest = signInAsBefore(file);
+    const tokenOf = (id, purpose) => `${id}.0.${digest(purpose, id, 0)}`;
+    const server = await startServer(t, { standIn: false, database: { file } });
 
-  const { body } = await verify(server, { email: "ana@peña.example", password: PASSWORD });
-  assert.equal((await refresh(server, tokenOf("live", "refresh"))).body.userId, body.user.id);
-  const cookie = `osr_refresh=${tokenOf("live", "cookie")}; osr_pass=${digest("pass", "live")}`;
-  assert.equal((await server.guest.post("/auth/refresh", {}, { cookie })).userId, body.user.id);
-  server.clock.advance(-DAY);
-  assert.equal((await refresh(server, tokenOf("ended", "refresh"))).status, 401);
-});
+    const { body } = await verify(server, { email: "ana@peña.example", password: PASSWORD });
+    assert.equal((await refresh(server, tokenOf("live", "refresh"))).body.userId, body.user.id);
+    const cookie = `osr_refresh=${tokenOf("live", "cookie")}; osr_pass=${digest("pass", "live")}`;
+    assert.equal((await server.guest.post("/auth/refresh", {}, { cookie })).userId, body.user.id);
+    server.clock.advance(-DAY);
+    assert.equal((await refresh(server, tokenOf("ended", "refresh"))).status, 401);
+  },
+);

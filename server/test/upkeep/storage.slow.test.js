@@ -8,7 +8,7 @@ import { sql } from "kysely";
 import { DAY, HOUR } from "../../src/time.js";
 import { createPlant } from "../support/plant.js";
 import { inFolder } from "../support/process.js";
-import { administer, emptyDatabase, onPostgres, startServer } from "../support/server.js";
+import { administer, emptyDatabase, onPostgres, onSqlite, startServer } from "../support/server.js";
 
 const START = "2027-03-01T12:00:00Z";
 
@@ -26,86 +26,102 @@ async function serveFolder(t, { database } = inFolder()) {
 
 const stateOf = async (server, { email }) => (await server.signIn(email)).get("/upkeep");
 
-test("a backup is made every day, the last three are kept, and the admin sees the latest", async (t) => {
-  const { server, backupFolder, backups, pass } = await serveFolder(t);
-  const plant = await createPlant(server);
-  await plant.report(plant.employee);
-  assert.deepEqual((await stateOf(server, plant.admin)).backup, { madeAt: null, trouble: null });
-  await pass(0);
-  writeFileSync(join(backupFolder, "mine.sqlite"), "");
-  for (let turn = 0; turn < 7; turn += 1) await pass(12 * HOUR);
-  const kept = ["02", "03", "04"].map((day) => `osr-daily-2027-03-${day}T1200Z.sqlite`);
-  assert.deepEqual(backups(), ["mine.sqlite", ...kept]);
+test(
+  "a backup is made every day, the last three are kept, and the admin sees the latest",
+  onSqlite,
+  async (t) => {
+    const { server, backupFolder, backups, pass } = await serveFolder(t);
+    const plant = await createPlant(server);
+    await plant.report(plant.employee);
+    assert.deepEqual((await stateOf(server, plant.admin)).backup, { madeAt: null, trouble: null });
+    await pass(0);
+    writeFileSync(join(backupFolder, "mine.sqlite"), "");
+    for (let turn = 0; turn < 7; turn += 1) await pass(12 * HOUR);
+    const kept = ["02", "03", "04"].map((day) => `osr-daily-2027-03-${day}T1200Z.sqlite`);
+    assert.deepEqual(backups(), ["mine.sqlite", ...kept]);
 
-  const { backup, disk } = await stateOf(server, plant.admin);
-  assert.deepEqual(backup, { madeAt: "2027-03-04T12:00:00.000Z", trouble: null });
-  assert.ok(disk.freeBytes > 0);
-  const restored = await startServer(t, { database: { file: join(backupFolder, kept[2]) } });
-  assert.equal(
-    (await (await restored.signIn(plant.manager.email)).get("/reports")).items.length,
-    1,
-  );
-});
+    const { backup, disk } = await stateOf(server, plant.admin);
+    assert.deepEqual(backup, { madeAt: "2027-03-04T12:00:00.000Z", trouble: null });
+    assert.ok(disk.freeBytes > 0);
+    const restored = await startServer(t, { database: { file: join(backupFolder, kept[2]) } });
+    assert.equal(
+      (await (await restored.signIn(plant.manager.email)).get("/reports")).items.length,
+      1,
+    );
+  },
+);
 
-test("a backup dated by a clock that ran ahead does not stop the daily ones", async (t) => {
-  const { server, backups, pass } = await serveFolder(t);
-  await pass(31 * DAY);
-  server.clock.set(START);
-  await pass(DAY);
-  assert.deepEqual(backups(), ["osr-daily-2027-03-02T1200Z.sqlite"]);
-});
+test(
+  "a backup dated by a clock that ran ahead does not stop the daily ones",
+  onSqlite,
+  async (t) => {
+    const { server, backups, pass } = await serveFolder(t);
+    await pass(31 * DAY);
+    server.clock.set(START);
+    await pass(DAY);
+    assert.deepEqual(backups(), ["osr-daily-2027-03-02T1200Z.sqlite"]);
+  },
+);
 
-test("a deleted name leaves the database's free pages, its log and the backups", async (t) => {
-  const { server, database, folder, backupFolder, backups, pass } = await serveFolder(t);
-  const { admin, employee } = await createPlant(server);
-  await employee.patch("/me", { displayName: "Zoraida Quintanilla" });
-  const emails = Array.from({ length: 200 }, (_, place) => `worker${place}@north.example`);
-  await admin.post("/users/invitations", { emails });
-  // Freed pages keep what they held.
-  await sql`create table earlier as select users.* from users, areas`.execute(server.ctx.db);
-  await sql`drop table earlier`.execute(server.ctx.db);
-  await employee.post("/me/deletion");
-  const holdingName = () =>
-    [
-      ...readdirSync(folder).filter((name) => name.startsWith("osr.")),
-      ...backups().map((name) => join("backups", name)),
-    ].filter((name) => {
-      const bytes = readFileSync(join(folder, name));
-      return bytes.includes("Quintanilla") || bytes.includes(employee.email);
-    });
-  mkdirSync(backupFolder);
-  writeFileSync(join(backupFolder, "osr-daily-2027-03-01T1100Z.sqlite"), "Quintanilla");
-  await sql`pragma wal_checkpoint`.execute(server.ctx.db);
-  assert.ok(holdingName().includes("osr.sqlite"));
+test(
+  "a deleted name leaves the database's free pages, its log and the backups",
+  onSqlite,
+  async (t) => {
+    const { server, database, folder, backupFolder, backups, pass } = await serveFolder(t);
+    const { admin, employee } = await createPlant(server);
+    await employee.patch("/me", { displayName: "Zoraida Quintanilla" });
+    const emails = Array.from({ length: 200 }, (_, place) => `worker${place}@north.example`);
+    await admin.post("/users/invitations", { emails });
+    // Freed pages keep what they held.
+    await sql`create table earlier as select users.* from users, areas`.execute(server.ctx.db);
+    await sql`drop table earlier`.execute(server.ctx.db);
+    await employee.post("/me/deletion");
+    const holdingName = () =>
+      [
+        ...readdirSync(folder).filter((name) => name.startsWith("osr.")),
+        ...backups().map((name) => join("backups", name)),
+      ].filter((name) => {
+        const bytes = readFileSync(join(folder, name));
+        return bytes.includes("Quintanilla") || bytes.includes(employee.email);
+      });
+    mkdirSync(backupFolder);
+    writeFileSync(join(backupFolder, "osr-daily-2027-03-01T1100Z.sqlite"), "Quintanilla");
+    await sql`pragma wal_checkpoint`.execute(server.ctx.db);
+    assert.ok(holdingName().includes("osr.sqlite"));
 
-  await pass(29 * DAY);
-  assert.deepEqual(holdingName(), []);
-  assert.equal(statSync(`${database.file}-wal`).size, 0);
-  assert.equal(
-    (await (await server.signIn(admin.email)).get("/users?q=worker199")).items.length,
-    1,
-  );
-});
+    await pass(29 * DAY);
+    assert.deepEqual(holdingName(), []);
+    assert.equal(statSync(`${database.file}-wal`).size, 0);
+    assert.equal(
+      (await (await server.signIn(admin.email)).get("/users?q=worker199")).items.length,
+      1,
+    );
+  },
+);
 
-test("what an ended process left behind is cleared, and work under way is not", async (t) => {
-  const { folder, pass } = await serveFolder(t);
-  const ended = spawnSync(process.execPath, ["--version"]).pid;
-  const running = `.osr-${process.ppid}-Runs00`;
-  for (const name of [
-    `.osr-${ended}-Ended0`,
-    `.osr-${process.pid}-Prior0`,
-    ".osr-Older0",
-    running,
-  ]) {
-    mkdirSync(join(folder, name));
-    writeFileSync(join(folder, name, "osr.sqlite"), "");
-  }
-  await pass(0);
-  assert.deepEqual(
-    readdirSync(folder).filter((name) => name.startsWith(".")),
-    [running],
-  );
-});
+test(
+  "what an ended process left behind is cleared, and work under way is not",
+  onSqlite,
+  async (t) => {
+    const { folder, pass } = await serveFolder(t);
+    const ended = spawnSync(process.execPath, ["--version"]).pid;
+    const running = `.osr-${process.ppid}-Runs00`;
+    for (const name of [
+      `.osr-${ended}-Ended0`,
+      `.osr-${process.pid}-Prior0`,
+      ".osr-Older0",
+      running,
+    ]) {
+      mkdirSync(join(folder, name));
+      writeFileSync(join(folder, name, "osr.sqlite"), "");
+    }
+    await pass(0);
+    assert.deepEqual(
+      readdirSync(folder).filter((name) => name.startsWith(".")),
+      [running],
+    );
+  },
+);
 
 /** Overwrites the first page of a table or an index in a closed database. */
 function damage({ file }, name) {
@@ -121,7 +137,7 @@ function damage({ file }, name) {
 
 const healthOf = async ({ guest }) => (await guest.send("GET", "/health")).status;
 
-test("/health fails for a damaged database, which replaces no good backup", async (t) => {
+test("/health fails for a damaged database, which replaces no good backup", onSqlite, async (t) => {
   for (const [table, atOnce] of [
     ["reports", true],
     ["comments", false],
@@ -140,7 +156,7 @@ test("/health fails for a damaged database, which replaces no good backup", asyn
   }
 });
 
-test("/health fails while SQLite takes no writes", async (t) => {
+test("/health fails while SQLite takes no writes", onSqlite, async (t) => {
   const { server } = await serveFolder(t);
   await sql`pragma query_only = on`.execute(server.ctx.db);
   assert.equal(await healthOf(server), 503);
