@@ -5,6 +5,7 @@ import { createInventor } from "../bench/invented.js";
 import { exchange } from "../server/test/support/http.js";
 import { startServer } from "../server/test/support/server.js";
 import { malformedRequests } from "./support/requests.js";
+import { schemaRefuses } from "./support/schemas.js";
 import { createWorld } from "./support/world.js";
 
 const SEED = Number(process.env.SEED ?? 7);
@@ -45,6 +46,9 @@ test("no malformed request gives a 5xx, or a success that the API does not descr
       counts.routes += 1;
       neverAccepted.add(`${method} ${pattern}`);
       for (const { path, body } of malformedRequests(pattern, operation, { known, random })) {
+        // The database has no part in such a refusal, so the run on SQLite is enough.
+        if (server.ctx.config.database.url && schemaRefuses(`${method} ${pattern}`, { path, body }))
+          continue;
         const payload = method === "GET" ? undefined : (body ?? usualBody);
         const type = payload !== undefined && { "content-type": bodyType };
         const headers = { authorization: `Bearer ${token}`, ...type };

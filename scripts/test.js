@@ -1,9 +1,13 @@
 /*
  * `node --test` on the *.test.js files under the given folders, which Node 20 cannot match itself.
- * A file that takes ten seconds or more is named *.slow.test.js, and `--only quick`
- * or `--only slow` chooses one sort. Loading the server and warming it up takes longer than most
- * files' tests, so with --share-processes the files are dealt out to a few processes, each as a suite.
- * With TEST_DATABASE_URL, a file that cannot reach that database is left to the run without it.
+ *
+ * A file is `slow` if it is named *.slow.test.js, for taking ten seconds or more; `timed` if it is
+ * named *.timed.test.js, for having a time limit that needs an idle machine; and otherwise `quick`.
+ * `--only SORT` and `--except SORT` choose among them.
+ *
+ * Loading the server and warming it up takes longer than most files' tests, so with
+ * --share-processes the files are dealt out to a few processes, each as a suite. With
+ * TEST_DATABASE_URL, a file that cannot reach that database is left to the run without it.
  */
 import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { availableParallelism } from "node:os";
@@ -17,6 +21,7 @@ const { values: options, positionals: folders } = parseArgs({
   allowPositionals: true,
   options: {
     only: { type: "string" },
+    except: { type: "string" },
     "share-processes": { type: "boolean" },
     "test-concurrency": { type: "string", default: String(availableParallelism()) },
   },
@@ -53,15 +58,17 @@ function dealOut(files, count) {
   });
 }
 
-const found = folders
-  .flatMap(testsIn)
-  .filter((file) => !process.env.TEST_DATABASE_URL || usesDatabase(file))
-  .sort();
-const isSlow = (file) => file.endsWith(".slow.test.js");
-const files = [
-  ...(options.only === "quick" ? [] : found.filter(isSlow)),
-  ...(options.only === "slow" ? [] : found.filter((file) => !isSlow(file))),
-];
+const sortOf = (file) => /\.(slow|timed)\.test\.js$/.exec(file)?.[1] ?? "quick";
+const isChosen = (sort) => sort === (options.only ?? sort) && sort !== options.except;
+
+const found = folders.flatMap(testsIn).sort();
+const files = ["timed", "slow", "quick"]
+  .filter(isChosen)
+  .flatMap((sort) => found.filter((file) => sortOf(file) === sort))
+  .filter((file) => !process.env.TEST_DATABASE_URL || usesDatabase(file));
+// Given no files, Node would look for tests by itself.
+if (files.length === 0) throw new Error("No test file is of that sort.");
+
 const processes = Number(options["test-concurrency"]);
 node([
   "--test",

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import test from "node:test";
 import { DAY, MINUTE } from "../../src/time.js";
 import { createPlant } from "../support/plant.js";
-import { createClient, holdRateLimitClock, startServer } from "../support/server.js";
+import { createClient, holdRateLimitClock, onSqlite, startServer } from "../support/server.js";
 import {
   askForCode,
   lastingDatabase,
@@ -108,23 +108,27 @@ test("a whole shift signs in from one network address, each after a typo", async
   }
 });
 
-test("guessing at one account as fast as allowed does not shut out the shift", async (t) => {
-  holdRateLimitClock(t);
-  const { server, plant } = await realPlant(t);
-  const guess = (email) =>
-    server.app.inject({ method: "POST", url: "/auth/verify", payload: { email, code: "1" } });
-  const { email } = plant.manager;
-  const allowed = Number((await server.app.inject("/health")).headers["x-ratelimit-limit"]);
-  for (let sent = 0; sent < allowed; sent += 1) await guess(email);
-  assert.equal((await guess(email.toUpperCase())).statusCode, 429);
+test(
+  "guessing at one account as fast as allowed does not shut out the shift",
+  onSqlite,
+  async (t) => {
+    holdRateLimitClock(t);
+    const { server, plant } = await realPlant(t);
+    const guess = (email) =>
+      server.app.inject({ method: "POST", url: "/auth/verify", payload: { email, code: "1" } });
+    const { email } = plant.manager;
+    const allowed = Number((await server.app.inject("/health")).headers["x-ratelimit-limit"]);
+    for (let sent = 0; sent < allowed; sent += 1) await guess(email);
+    assert.equal((await guess(email.toUpperCase())).statusCode, 429);
 
-  const { refreshToken } = plant.employee;
-  assert.equal((await server.guest.send("POST", "/auth/refresh", { refreshToken })).status, 200);
-  assert.equal(await statusOfMe(server, (await server.signIn(plant.colleague.email)).token), 200);
+    const { refreshToken } = plant.employee;
+    assert.equal((await server.guest.send("POST", "/auth/refresh", { refreshToken })).status, 200);
+    assert.equal(await statusOfMe(server, (await server.signIn(plant.colleague.email)).token), 200);
 
-  for (let sent = 0; sent < allowed; sent += 1) await guess(`nobody${sent}@north.example`);
-  assert.equal((await guess("another@north.example")).statusCode, 429);
-});
+    for (let sent = 0; sent < allowed; sent += 1) await guess(`nobody${sent}@north.example`);
+    assert.equal((await guess("another@north.example")).statusCode, 429);
+  },
+);
 
 test("a password is stored at OWASP's cost by default", async (t) => {
   const { server, plant } = await realPlant(t, { passwordCost: undefined });

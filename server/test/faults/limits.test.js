@@ -4,7 +4,7 @@ import { request } from "node:http";
 import { test } from "node:test";
 import { IMPORT_LIMITS, MEGABYTE } from "@osr/domain/transfer";
 import { createPlant } from "../support/plant.js";
-import { holdRateLimitClock, startServer } from "../support/server.js";
+import { holdRateLimitClock, onSqlite, startServer } from "../support/server.js";
 
 const server = await startServer(null, { trustProxy: ["loopback"] });
 test.after(server.close);
@@ -65,7 +65,7 @@ test("no cache keeps a reply of the API, or gives Brotli to a browser that did n
   assert.match(await headerOf("/app/", "vary"), /accept-encoding/i);
 });
 
-test("behind a trusted proxy each visitor has a rate limit of their own", async (t) => {
+test("behind a trusted proxy each visitor has a rate limit of their own", onSqlite, async (t) => {
   holdRateLimitClock(t);
   const from = (address) =>
     server.app.inject({ url: "/health", headers: { "x-forwarded-for": address } });
@@ -78,24 +78,28 @@ test("behind a trusted proxy each visitor has a rate limit of their own", async 
   assert.equal((await from("192.0.2.2")).statusCode, 200);
 });
 
-test("refused requests count toward the rate limit, and a shift behind that address works on", async (t) => {
-  holdRateLimitClock(t);
-  const ask = (url, person) => {
-    const headers = { "x-forwarded-for": "192.0.2.4" };
-    if (person) headers.authorization = `Bearer ${person.token}`;
-    return server.app.inject({ url, headers });
-  };
-  const allowed = Number((await ask("/nowhere")).headers["x-ratelimit-limit"]);
-  for (let sent = 1; sent < allowed; sent += 1) assert.equal((await ask("/me")).statusCode, 401);
-  const replies = [await ask("/me"), await ask("/nowhere"), await ask("/users", plant.employee)];
-  assert.deepEqual(
-    replies.map(({ statusCode }) => statusCode),
-    [429, 429, 403],
-  );
-  const left = (reply) => Number(reply.headers["x-ratelimit-remaining"]);
-  assert.equal(left(await ask("/me", plant.employee)), left(replies[2]) - 1);
-  assert.equal((await ask("/")).statusCode, 302);
-});
+test(
+  "refused requests count toward the rate limit, and a shift behind that address works on",
+  onSqlite,
+  async (t) => {
+    holdRateLimitClock(t);
+    const ask = (url, person) => {
+      const headers = { "x-forwarded-for": "192.0.2.4" };
+      if (person) headers.authorization = `Bearer ${person.token}`;
+      return server.app.inject({ url, headers });
+    };
+    const allowed = Number((await ask("/nowhere")).headers["x-ratelimit-limit"]);
+    for (let sent = 1; sent < allowed; sent += 1) assert.equal((await ask("/me")).statusCode, 401);
+    const replies = [await ask("/me"), await ask("/nowhere"), await ask("/users", plant.employee)];
+    assert.deepEqual(
+      replies.map(({ statusCode }) => statusCode),
+      [429, 429, 403],
+    );
+    const left = (reply) => Number(reply.headers["x-ratelimit-remaining"]);
+    assert.equal(left(await ask("/me", plant.employee)), left(replies[2]) - 1);
+    assert.equal((await ask("/")).statusCode, 302);
+  },
+);
 
 test("only a trusted proxy can say that the connection is HTTPS", async () => {
   async function cookieVia(remoteAddress) {
