@@ -9,7 +9,7 @@ import {
 } from "@osr/domain/model";
 import { seedDemo } from "../../src/demo/index.js";
 import { enrolWorkers } from "../../src/demo/workers.js";
-import { startServer } from "../support/server.js";
+import { onSqlite, startServer } from "../support/server.js";
 
 // A Monday before the first shift: the longest that the staged reports can have been left waiting.
 const NOW = "2027-03-08T09:00:00.000Z";
@@ -122,25 +122,29 @@ test("the demo's board has a pictured fix, an idea, a plan with voices and a que
   assert.ok(news.some(({ kind }) => kind === "photo_request"));
 });
 
-test("in Spanish the demo has the same reports and patterns, and none of the English texts", async (t) => {
-  const spanish = await startServer(t, { at: NOW });
-  const manager = await spanish.signIn((await seedDemo(spanish.app, "es")).manager);
-  assert.deepEqual(await patternsFor(manager), [
-    "recurring Bodega",
-    "rising Taller",
-    "silent Pintura",
-    "stalled Muelle de carga",
-  ]);
-  for (const [path, field] of Object.entries({ "/reports": "summary", "/actions": "title" })) {
-    const english = (await everyItem(path)).map((item) => item[field]);
-    const texts = (await everyItem(path, manager)).map((item) => item[field]);
-    assert.equal(texts.length, english.length);
-    assert.deepEqual(
-      texts.filter((text) => english.includes(text)),
-      [],
-    );
-  }
-});
+test(
+  "in Spanish the demo has the same reports and patterns, and none of the English texts",
+  onSqlite,
+  async (t) => {
+    const spanish = await startServer(t, { at: NOW });
+    const manager = await spanish.signIn((await seedDemo(spanish.app, "es")).manager);
+    assert.deepEqual(await patternsFor(manager), [
+      "recurring Bodega",
+      "rising Taller",
+      "silent Pintura",
+      "stalled Muelle de carga",
+    ]);
+    for (const [path, field] of Object.entries({ "/reports": "summary", "/actions": "title" })) {
+      const english = (await everyItem(path)).map((item) => item[field]);
+      const texts = (await everyItem(path, manager)).map((item) => item[field]);
+      assert.equal(texts.length, english.length);
+      assert.deepEqual(
+        texts.filter((text) => english.includes(text)),
+        [],
+      );
+    }
+  },
+);
 
 test("the demo's two ways in with no email work as it says", async () => {
   const said = (await enrolWorkers(server.app)).join("\n");

@@ -4,11 +4,12 @@ import { outdates, resourceOf, stampOf } from "@osr/domain/live";
 import { roomsOfUser } from "../../src/live/signals.js";
 import { TABLE } from "../core/access-table.js";
 import { createScene, prepareCall } from "../core/scene.js";
-import { startServer } from "../support/server.js";
+import { onSqlite, startServer } from "../support/server.js";
 
 /*
  * Every write of the access table is made while several people have every GET of that table open.
  * Whatever then reads differently for someone must be covered by a signal that reached them.
+ * Which signals a write sends does not depend on the kind of database.
  */
 
 const WATCHERS = ["admin", "supervisor", "otherSupervisor", "author", "owner"];
@@ -102,27 +103,32 @@ async function watch(onScreen, name) {
   };
 }
 
-test("after every write in the API, each open screen that shows its result catches up", async (t) => {
-  const server = await startServer(t, { at: "2026-03-05T15:00:00Z", rateLimit: false });
-  const { scene, onScreen } = await createWatchedScene(server);
+test(
+  "after every write in the API, each open screen that shows its result catches up",
+  onSqlite,
+  async (t) => {
+    const server = await startServer(t, { at: "2026-03-05T15:00:00Z", rateLimit: false });
+    const { scene, onScreen } = await createWatchedScene(server);
 
-  for (const row of WRITES) {
-    const [route, { ok, hidden = [] }] = row;
-    await t.test(route, async (step) => {
-      const send = await prepareCall(scene, ok[0], row);
-      const watchers = await Promise.all(WATCHERS.map((name) => watch(onScreen, name)));
-      const reached = recordSignals(step, server.ctx);
-      assert.ok((await send()).status < 300);
-      const seen = await Promise.all(watchers.filter(Boolean).map((look) => look(reached)));
+    for (const row of WRITES) {
+      const [route, { ok, hidden = [] }] = row;
+      await t.test(route, async (step) => {
+        const send = await prepareCall(scene, ok[0], row);
+        const watchers = await Promise.all(WATCHERS.map((name) => watch(onScreen, name)));
+        const reached = recordSignals(step, server.ctx);
+        assert.ok((await send()).status < 300);
+        const seen = await Promise.all(watchers.filter(Boolean).map((look) => look(reached)));
 
-      const stale = seen.flatMap(({ name, stale }) => stale.map((read) => `${name}: ${read}`));
-      assert.deepEqual(stale, [], "these changed with no signal; see server/src/live/signals.js");
-      for (const { name, heard, seesChange } of seen) {
-        const toldOfHidden = hidden.includes(name) && heard.length > 0;
-        if (toldOfHidden) assert.ok(await seesChange(), `${name} hears ${heard} and sees nothing`);
-      }
-      assert.deepEqual(reached(scene.people.foreignAdmin.user).heard, []);
-      if (FAR_REACHING.includes(row)) assert.ok(await seen[0].seesChange(), "the write shows");
-    });
-  }
-});
+        const stale = seen.flatMap(({ name, stale }) => stale.map((read) => `${name}: ${read}`));
+        assert.deepEqual(stale, [], "these changed with no signal; see server/src/live/signals.js");
+        for (const { name, heard, seesChange } of seen) {
+          const toldOfHidden = hidden.includes(name) && heard.length > 0;
+          if (toldOfHidden)
+            assert.ok(await seesChange(), `${name} hears ${heard} and sees nothing`);
+        }
+        assert.deepEqual(reached(scene.people.foreignAdmin.user).heard, []);
+        if (FAR_REACHING.includes(row)) assert.ok(await seen[0].seesChange(), "the write shows");
+      });
+    }
+  },
+);

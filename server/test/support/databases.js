@@ -11,7 +11,7 @@ const urlOf = (name) => Object.assign(new URL(POSTGRES), { pathname: name }).hre
 
 /** The options of a test that needs PostgreSQL. */
 export const onPostgres = { skip: !POSTGRES && "NOT RUN: it needs TEST_DATABASE_URL" };
-/** The options of a test that never uses PostgreSQL, and so need not run again beside it. */
+/** The options of a test that does not depend on the kind of database, or that always uses SQLite. */
 export const onSqlite = { skip: Boolean(POSTGRES) && "The run without TEST_DATABASE_URL has it" };
 
 async function withAdministrator(work) {

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { IMPORT_LIMITS, MEGABYTE } from "@osr/domain/transfer";
+import { onSqlite } from "../support/server.js";
 import { exported, sharedServer, upload } from "./register.js";
 import { workbook } from "./workbook.js";
 
@@ -265,7 +266,6 @@ test("a file that cannot be read is refused whole, with the cause", async () => 
       "not_a_workbook",
     ],
     [`${HEADER}2026-01-05${",".repeat(5000)}`, 413, "too_many_columns"],
-    [HEADER + ",,x,\n".repeat(IMPORT_LIMITS.rows + 1), 413, "too_many_rows"],
     [claimingMore, 413, "unpacks_too_large"],
   ];
   for (const [file, status, code] of cases) {
@@ -274,4 +274,11 @@ test("a file that cannot be read is refused whole, with the cause", async () => 
   }
   assert.deepEqual(await exported(admin), []);
   assert.equal((await upload(manager, good, COLUMNS)).status, 403);
+});
+
+test("a file with too many rows is refused whole", onSqlite, async () => {
+  const { admin } = await newPlant();
+  const reply = await upload(admin, HEADER + ",,x,\n".repeat(IMPORT_LIMITS.rows + 1), COLUMNS);
+  assert.deepEqual([reply.status, reply.body.error?.code], [413, "too_many_rows"]);
+  assert.deepEqual(await exported(admin), []);
 });
