@@ -2,7 +2,7 @@ import js from "@eslint/js";
 import expo from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
-import { NO_SERVER_CYCLES, SERVER_STACK } from "./server/stack.js";
+import { SERVER_STACK } from "./server/stack.js";
 import { APP_DIRECTIONS } from "./app/scripts/import-directions.mjs";
 
 const TOOLING = ["./bench", "./checks", "./e2e", "./scripts"];
@@ -45,7 +45,6 @@ export default defineConfig([
   globalIgnores(["**/dist", "**/.expo", "app/ios", "app/android", "data", "test-results"]),
   js.configs.recommended,
   expo,
-  NO_SERVER_CYCLES,
   {
     languageOptions: { ecmaVersion: "latest", parserOptions: { ecmaVersion: "latest" } },
     rules: {

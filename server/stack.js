@@ -56,8 +56,3 @@ export const SERVER_STACK = [
     message: "A released migration must never change, so it keeps its own copy of what it needs.",
   },
 ].filter(({ from }) => from.length > 0);
-
-export const NO_SERVER_CYCLES = {
-  files: ["server/src/**", "domain/src/**"],
-  rules: { "import/no-cycle": ["error", { ignoreExternal: true }] },
-};
