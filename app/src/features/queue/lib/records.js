@@ -32,10 +32,18 @@ export const isForOtherAddress = (record, server) => isUnsent(record) && record.
 export const checkContent = ({ template, values }) =>
   checkAnswers(template.questions, values, () => true);
 
-export function factsOfContent(content) {
+function readFacts(content) {
   const { template } = content;
   const facts = factsOf(template, checkContent(content).answers);
   return template.sensitive ? { ...facts, summary: template.title } : facts;
+}
+
+// The sender asks about every waiting report before it sends each one. An edit makes a new content.
+const knownFacts = new WeakMap();
+
+export function factsOfContent(content) {
+  if (!knownFacts.has(content)) knownFacts.set(content, readFacts(content));
+  return knownFacts.get(content);
 }
 
 /** Whether it says that someone is in danger now, and has not reached the server. */
