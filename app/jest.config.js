@@ -12,12 +12,20 @@ const TRANSFORMED = [
   "uuid",
 ];
 
-// What these tests exercise has no code for one platform alone, so they run under Android only.
-const SAME_ON_BOTH = [
-  "account/(addresses|deletion|session)",
-  "common/(cache|permissions|screens|texts)",
-  "reporting/queue",
-  "upgrade/",
+// Every test runs under Android. These also run under iOS: they are the main journeys, and those
+// that reach code which differs between the two systems.
+const ALSO_ON_IOS = [
+  "actions/editor",
+  "background/task",
+  "common/device",
+  "common/overlay",
+  "common/safeArea",
+  "common/saveFile",
+  "common/screenReader",
+  "common/system",
+  "reminders/push",
+  "reporting/reporting",
+  "triage/path",
 ];
 
 const project = (platform) => {
@@ -25,8 +33,9 @@ const project = (platform) => {
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
-    testMatch: ["<rootDir>/test/**/*.test.js"],
-    testPathIgnorePatterns: platform === "ios" ? SAME_ON_BOTH.map((path) => `/test/${path}`) : [],
+    testMatch: (platform === "ios" ? ALSO_ON_IOS : ["**/*"]).map(
+      (path) => `<rootDir>/test/${path}.test.js`,
+    ),
     setupFilesAfterEnv: ["<rootDir>/test/support/setup.js"],
     transform: { "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
     transformIgnorePatterns: [
@@ -38,4 +47,4 @@ const project = (platform) => {
   };
 };
 
-module.exports = { projects: ["ios", "android"].map(project), testTimeout: 300_000 };
+module.exports = { projects: ["ios", "android"].map(project), testTimeout: 180_000 };
