@@ -2,11 +2,6 @@ import { existsSync } from "node:fs";
 import { delimiter, join } from "node:path";
 import { defineConfig } from "@playwright/test";
 
-// With none on PATH, Playwright falls back on its own download.
-const executablePath = process.env.PATH.split(delimiter)
-  .flatMap((folder) => ["chromium", "chromium-browser"].map((name) => join(folder, name)))
-  .find((file) => existsSync(file));
-
 // The first two draw the address bar's pop-up, which costs each new window a second of processor
 // time. This switch replaces Playwright's own list, so the rest are those of it that matter here.
 const UNWANTED_FEATURES = [
@@ -25,16 +20,38 @@ const UNWANTED_FEATURES = [
   "PreconnectToSearch",
 ];
 
+/** Launches the first of these programs that is on PATH, or else Playwright's own download. */
+const launching = (...names) => ({
+  executablePath: names
+    .flatMap((name) => process.env.PATH.split(delimiter).map((folder) => join(folder, name)))
+    .find((file) => existsSync(file)),
+  args: [`--disable-features=${UNWANTED_FEATURES}`],
+});
+
+const WHOLE_BROWSER = ["chromium", "chromium-browser"];
+// The headless shell takes less processor time, but these need notifications or a profile on disk.
+const NEED_WHOLE_BROWSER = /(closed-app|reminders|queue-kills)\.spec\.js$/;
+
 export default defineConfig({
   testDir: "e2e",
+  // These are plain JavaScript, which Playwright need not compile.
+  build: { external: ["**/server/**", "**/domain/**"] },
   fullyParallel: true,
   workers: process.env.CI ? "100%" : 1,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: "list",
+  projects: [
+    { name: "browser", testMatch: NEED_WHOLE_BROWSER },
+    {
+      name: "shell",
+      testIgnore: NEED_WHOLE_BROWSER,
+      use: { launchOptions: launching("chromium-headless-shell", ...WHOLE_BROWSER) },
+    },
+  ],
   use: {
-    launchOptions: { executablePath, args: [`--disable-features=${UNWANTED_FEATURES}`] },
+    launchOptions: launching(...WHOLE_BROWSER),
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: "en-US",

@@ -6,7 +6,7 @@ import { expect, expectAccessible, test } from "./support/test.js";
 import { VISITS } from "./support/visits.js";
 
 const PAST = "2020-01-15";
-// On a busy machine axe takes about ten seconds for a screen. Short tours also spread over workers.
+// Short tours spread over the workers.
 const SCREENS_PER_TOUR = 10;
 
 /** Something for every screen to show. Gives the ids that VISITS names. */
