@@ -15,6 +15,6 @@ function lastChange(path) {
 
 const built = lastChange(join(ROOT, "app/dist/index.html"));
 if (SOURCES.some((path) => lastChange(join(ROOT, path)) > built)) {
-  console.log("Building the web app.");
+  console.log("Building the web app. This takes a minute or two.");
   npm(["run", "build"]);
 }
