@@ -1,4 +1,5 @@
 import { button } from "./support/find.js";
+import { blockLiveUpdates } from "./support/network.js";
 import { printed } from "./support/paper.js";
 import { expect, expectAccessible, test } from "./support/test.js";
 
@@ -88,6 +89,34 @@ test("an injury is reported, recorded, investigated, printed and counted", async
   await expectAccessible(page);
   await button(page, "Mar 2026: 0.24, 1 accident, Missed").click();
   await expect(row(page, "Accident · 20 Mar 2026")).toContainText("3 days lost");
+});
+
+test("two people fill in one event, and neither undoes the other", async ({
+  page,
+  plant,
+  signIn,
+}) => {
+  const { id } = await plant.report(plant.employee, {
+    template: await plant.addForm("Injury", "incident"),
+  });
+  const event = { type: "accident", occurredOn: "2026-03-19" };
+  await plant.manager.put(`/reports/${id}/incident`, event);
+  await blockLiveUpdates(page);
+  await signIn(plant.supervisor, `reports/${id}/event`);
+  await fill(page, { "Days lost": "3", Injury: "Cut" });
+  const injured = { agent: "Sealer" };
+  await plant.manager.put(`/reports/${id}/incident`, { ...event, serious: true, injured });
+  await button(page, "Save").click();
+  await row(page, "Investigate").click();
+  expect((await plant.manager.get(`/reports/${id}`)).incident).toMatchObject({
+    lostDays: 3,
+    serious: true,
+    injured: { injury: "Cut", agent: "Sealer" },
+  });
+
+  await page.getByRole("switch", { name: /is finished/ }).click();
+  await button(page, "Save").click();
+  await expect(page.getByText("one cause here or in the next field")).toHaveCount(2);
 });
 
 test("an earlier incident form is offered the new questions, and closing asks about the investigation", async ({

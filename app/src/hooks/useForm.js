@@ -5,7 +5,8 @@ import { errorText } from "../api/errors";
 import { changesIn } from "../helpers/changes";
 import { useFormValues } from "./useFormValues";
 
-const rootOf = (path) => path.split(".")[0];
+// These say more about an empty field than "required" would.
+const SAID_OF_BLANKS = [problem("choose").key, problem("cause_needed").key];
 const isBlank = (value) => value == null || value === "";
 
 /**
@@ -25,6 +26,8 @@ export function useForm({ schema, initial, record, toInput = (values) => values,
   const [busy, setBusy] = useState(false);
   const sending = useRef(false);
   const [controls] = useState(() => new Map());
+  // The field that an error's path belongs to. A field's own name may have dots in it.
+  const rootOf = (path) => (path in values ? path : path.split(".")[0]);
 
   // The focus waits for the error to be drawn, so that both are scrolled into view.
   const [firstWrong, setFirstWrong] = useState({});
@@ -48,7 +51,7 @@ export function useForm({ schema, initial, record, toInput = (values) => values,
 
   function word([path, found]) {
     const blank = path in values && isBlank(values[path]);
-    const shown = blank && found.key !== problem("choose").key ? problem("required") : found;
+    const shown = blank && !SAID_OF_BLANKS.includes(found.key) ? problem("required") : found;
     return [path, t(shown.key, shown)];
   }
 
@@ -84,6 +87,8 @@ export function useForm({ schema, initial, record, toInput = (values) => values,
 
   return {
     values,
+    /** Only the fields that the person has changed. */
+    entered: edits.entered,
     errors,
     failure,
     busy,

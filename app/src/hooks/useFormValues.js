@@ -24,6 +24,7 @@ export function useFormValues({ initial, record }) {
   return {
     base,
     values,
+    entered,
     sent,
     dirty: !isSame(values, { ...base, ...saved }),
     set,

@@ -16,9 +16,8 @@ import {
 } from "../../../components";
 import { dayIn } from "../../../helpers/dates";
 import { typedNumber } from "../../../helpers/numbers";
-import { useForm } from "../../../hooks/useForm";
 import { useMe } from "../../../hooks/useMe";
-import { useSavePart } from "../hooks/useCase";
+import { useCaseForm } from "../hooks/useCase";
 
 /** What the report's own answers already say of the event. */
 function suggestedBy({ template, answers, hurt, submittedAt }, zone) {
@@ -37,18 +36,19 @@ const valuesFor = ({ type, occurredOn, lostDays, chargedDays, serious, fatal, in
   chargedDays: String(chargedDays || ""),
   serious: Boolean(serious),
   fatal: Boolean(fatal),
-  injured: Object.fromEntries(INJURY_FIELDS.map((name) => [name, injured?.[name] ?? ""])),
+  // Each is a field of its own, so that two people can fill in different ones at once.
+  ...Object.fromEntries(INJURY_FIELDS.map((name) => [`injured.${name}`, injured?.[name] ?? ""])),
 });
 
-function toInput({ type, occurredOn, lostDays, chargedDays, ...rest }) {
+function toInput({ type, occurredOn, lostDays, chargedDays, serious, fatal, ...rest }) {
   if (type !== "accident") return { type, occurredOn };
   const days = { lostDays: typedNumber(lostDays) ?? 0, chargedDays: typedNumber(chargedDays) ?? 0 };
-  return { type, occurredOn, ...days, ...rest };
+  const injured = Object.fromEntries(INJURY_FIELDS.map((name) => [name, rest[`injured.${name}`]]));
+  return { type, occurredOn, ...days, serious, fatal, injured };
 }
 
 function AccidentFields({ form }) {
   const { t } = useTranslation("incidents");
-  const { injured } = form.values;
   const words = (name) => ({ label: t(`field.${name}`), hint: t(`help.${name}`) });
   return (
     <>
@@ -82,9 +82,7 @@ function AccidentFields({ form }) {
               autoComplete="off"
               label={t(`field.${name}`)}
               help={t(`help.${name}`)}
-              value={injured[name]}
-              error={form.errors[`injured.${name}`]}
-              onChange={(text) => form.set("injured", { ...injured, [name]: text })}
+              {...form.field(`injured.${name}`)}
             />
           ))}
         </Card>
@@ -96,11 +94,10 @@ function AccidentFields({ form }) {
 export function EventForm({ title, report, today }) {
   const { t } = useTranslation("incidents");
   const { org } = useMe();
-  const form = useForm({
+  const { form } = useCaseForm(report, "incident", {
     schema: eventInput,
-    record: valuesFor(report.incident ?? suggestedBy(report, org.timezone)),
+    valuesOf: (latest) => valuesFor(latest.incident ?? suggestedBy(latest, org.timezone)),
     toInput,
-    onSubmit: useSavePart(report.id, "incident").onSubmit,
   });
   const accident = form.values.type === "accident";
   const types = EVENT_TYPES.map((value) => ({

@@ -19,18 +19,17 @@ import {
   TextField,
 } from "../../../components";
 import { printDocument } from "../../../helpers/print";
-import { useForm } from "../../../hooks/useForm";
 import { useMe } from "../../../hooks/useMe";
 import { ActionSection } from "../../actions";
 import { eventTitle } from "../../reports";
-import { useSavePart } from "../hooks/useCase";
+import { useCaseForm } from "../hooks/useCase";
 import { investigationPaper } from "../lib/investigationPaper";
 
 const eachList = (valueOf) =>
   Object.fromEntries(INVESTIGATION_LISTS.map((name) => [name, valueOf(name)]));
 
 /** Each list is typed as one text, with an item on each line. */
-const valuesFor = ({ investigation, investigatedOn }) => ({
+const valuesOf = ({ incident: { investigation, investigatedOn } }) => ({
   ...eachList((name) => investigation?.[name].join("\n") ?? ""),
   account: investigation?.account ?? "",
   finishedOn: investigatedOn,
@@ -46,20 +45,23 @@ export function InvestigationForm({ title, report, today }) {
   const { org } = useMe();
   const navigation = useNavigation();
   const { incident } = report;
-  const { save, onSubmit } = useSavePart(report.id, "investigation");
-  const form = useForm({
+  const { form, save } = useCaseForm(report, "investigation", {
     schema: investigationInput,
-    record: valuesFor(incident),
+    valuesOf,
     toInput,
-    onSubmit,
   });
   const finished = form.values.finishedOn !== null;
   // What is printed and signed must be what is on record, so changes are saved first.
   const print = () =>
-    form.submitTo(async (changes, whole) =>
-      printDocument(investigationPaper(t, org, form.dirty ? await save(whole) : report)),
+    form.submitTo(async () =>
+      printDocument(investigationPaper(t, org, form.dirty ? await save() : report)),
     );
-  const fields = (names) => (
+  // A missing cause is flagged on the first field of its pair, and either field mends that.
+  function setCause(name, text) {
+    form.clearErrors();
+    form.set(name, text);
+  }
+  const fields = (names, set = form.set) => (
     <Card style={{ gap: 14 }}>
       {names.map((name) => (
         <TextField
@@ -68,6 +70,7 @@ export function InvestigationForm({ title, report, today }) {
           label={t(`field.${name}`)}
           help={t(`help.${name}`)}
           {...form.field(name)}
+          onChange={(text) => set(name, text)}
         />
       ))}
     </Card>
@@ -80,8 +83,8 @@ export function InvestigationForm({ title, report, today }) {
     >
       <Text color="muted">{`#${report.number} · ${eventTitle(incident)}`}</Text>
       {fields(["team", "account", "witnesses"])}
-      <Section title={t("immediateCauses")}>{fields(IMMEDIATE_CAUSES)}</Section>
-      <Section title={t("basicCauses")}>{fields(BASIC_CAUSES)}</Section>
+      <Section title={t("immediateCauses")}>{fields(IMMEDIATE_CAUSES, setCause)}</Section>
+      <Section title={t("basicCauses")}>{fields(BASIC_CAUSES, setCause)}</Section>
       <ActionSection report={report} />
       {report.steps.includes("add_action") && (
         <Button

@@ -1,21 +1,22 @@
 import { clockOf, insurerNotice } from "@osr/domain/incidents";
 import { useTranslation } from "react-i18next";
 import { Banner, Button, Card, DateField, FormScreen, Text, TextField } from "../../../components";
-import { useForm } from "../../../hooks/useForm";
 import { useMe } from "../../../hooks/useMe";
 import { clockText, eventTitle } from "../../reports";
-import { useSavePart } from "../hooks/useCase";
+import { useCaseForm } from "../hooks/useCase";
 
-export function NoticeForm({ title, report: { id, incident }, today }) {
+export function NoticeForm({ title, report, today }) {
   const { t } = useTranslation("incidents");
+  const { incident } = report;
   const inColombia = useMe().org.country === "CO";
-  const { onSubmit } = useSavePart(id, "insurer-notice");
-  const form = useForm({
+  const { form, saveAndLeave } = useCaseForm(report, "insurer-notice", {
     schema: insurerNotice,
-    record: { notifiedOn: incident.notifiedOn ?? today, filingNumber: incident.filingNumber ?? "" },
-    onSubmit,
+    valuesOf: ({ incident: { notifiedOn, filingNumber } }) => ({
+      notifiedOn: notifiedOn ?? today,
+      filingNumber: filingNumber ?? "",
+    }),
   });
-  const takeBack = () => form.submitTo((changes) => onSubmit(changes, { notifiedOn: null }));
+  const takeBack = () => form.submitTo(() => saveAndLeave({ notifiedOn: null, filingNumber: "" }));
   const whom = incident.serious || incident.fatal ? "notice.colombiaSerious" : "notice.colombia";
   return (
     <FormScreen {...{ title, form }} submitLabel={t("notice.save")}>
