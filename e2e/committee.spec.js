@@ -21,6 +21,7 @@ test("an admin seats a worker, who reads another area without names and prints t
     ...{ title: "Weld the rail", ownerId: supervisor.user.id, dueDate: "2027-03-12" },
     purpose: "corrective",
   });
+  await plant.report(otherEmployee, { text: "My supervisor shouts", managementOnly: true });
   server.clock.advance(25 * DAY);
   await page.clock.setFixedTime(Date.parse(AT) + 25 * DAY);
   await signIn(otherEmployee);
@@ -32,6 +33,7 @@ test("an admin seats a worker, who reads another area without names and prints t
 
   await page.getByRole("tab", { name: "Committee" }).click();
   await expect(page.getByText("Loose <b>rail</b>")).toBeVisible();
+  await expect(page.getByText("My supervisor shouts").filter({ visible: true })).toHaveCount(0);
   await expectAccessible(page);
   await button(page, "Print a pack").click();
   const paper = await printed(page, /Monthly pack: March 2027/);

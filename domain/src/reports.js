@@ -38,6 +38,7 @@ export const reportFilter = z.object({
   handler: z.enum(["me", "nobody"]).optional(),
   mine: flag.optional().describe("Only one's own reports, newest first"),
   inbox: flag.optional().describe("Only reports that one handles"),
+  withoutOwn: flag.optional().describe("Leave out reports that one sees only as their author"),
 });
 
 export const reportQuery = reportFilter.extend({

@@ -17,7 +17,8 @@ const FILTERS = {
 function Reports({ filter, header, empty, navigation }) {
   const { t } = useTranslation("triage");
   const [search, setSearch] = useState("");
-  const query = useReports({ ...filter, q: useDebounced(search.trim()) });
+  // This list is shown at meetings, where a member's own reports for management must not appear.
+  const query = useReports({ ...filter, withoutOwn: true, q: useDebounced(search.trim()) });
   const open = useCallback(({ id }) => navigation.navigate("ReportDetail", { id }), [navigation]);
   return (
     <PagedList
