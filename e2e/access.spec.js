@@ -3,6 +3,7 @@ import { addChecklist } from "../server/test/checklists/support.js";
 import { doubleTextSize, expectLegible, SMALL_PHONE } from "./support/legible.js";
 import { queuePlantReport, shown } from "./support/reporting.js";
 import { expect, expectAccessible, test } from "./support/test.js";
+import { tourOfGuest } from "./support/visits-guest.js";
 import { VISITS } from "./support/visits.js";
 
 const PAST = "2020-01-15";
@@ -80,7 +81,7 @@ const tourOf =
     }
   };
 
-const TOURS = { "the screens of signing in": tourOfSigningIn };
+const TOURS = { "the screens of signing in": tourOfSigningIn, "a guest's screens": tourOfGuest };
 for (const [role, visits] of Object.entries(VISITS)) {
   const left = Object.entries(visits);
   while (left.length > 0) {
