@@ -68,7 +68,11 @@ function Filters({ onChange }) {
 function Gaps({ figures, onOpen, onHeadcounts }) {
   const { t } = useTranslation("indicators");
   const { months, today, partial, unrecorded } = figures;
-  const unstaffed = months.filter(({ from, workers }) => from <= today && !workers).length;
+  // A headcount for the months before the first record would only water the year's rates down.
+  const first = months.find((one) => one.reports || one.accidents || one.lostDays || one.workers);
+  const unstaffed = months.filter(
+    ({ from, workers }) => first && first.from <= from && from <= today && !workers,
+  ).length;
   return (
     <>
       {unrecorded > 0 && (
