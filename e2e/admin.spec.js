@@ -85,7 +85,7 @@ test("pasted addresses are invited, and the bad ones stay in the field with thei
 
 test("a user is found, promoted, deactivated and reactivated", async ({ page, plant, signIn }) => {
   await signIn(plant.admin, "admin/users");
-  await field(page, "Search name or email").fill("carlos");
+  await field(page, "Search people").fill("carlos");
   await expect(page.getByText("1 shown")).toBeVisible();
   await card(page, "Carlos").click();
   await expectAccessible(page);

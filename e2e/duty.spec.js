@@ -60,7 +60,8 @@ test("a cover opens a colleague's area on an open screen, and closes it again", 
   await expect(shown(colleague, "No new reports")).toBeVisible();
 
   await signIn(plant.supervisor, "settings");
-  await button(page, /Cover/).click();
+  await button(page, /^More options/).click();
+  await button(page, /^Cover/).click();
   await button(page, "Arrange cover").click();
   await pick(page, "Who covers", /Simon/);
   const lastDay = new Date(server.clock.now() + 86_400_000).toISOString().slice(0, 10);

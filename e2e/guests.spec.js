@@ -169,6 +169,7 @@ test("a shared tablet signs each person out, and still sends what they queued un
   }
   await page.clock.install();
   await signIn(plant.supervisor, "settings");
+  await button(page, /^More options/).click();
   await page.getByRole("switch", { name: /Shared device/ }).click();
   await expect(page.getByRole("switch", { name: /Shared device/ })).toBeChecked();
   await page.clock.fastForward("02:01");
@@ -195,10 +196,12 @@ test("a shared tablet signs each person out, and still sends what they queued un
 
   await page.clock.fastForward("01:00");
   await page.getByRole("tab", { name: "Settings" }).click();
+  await button(page, /^More options/).click();
+  await expect(button(page, /^Privacy and my data/)).toBeVisible();
+  await expect(page.getByRole("switch", { name: /Shared device/ })).toHaveCount(0);
   await page.clock.fastForward("01:00");
   await page.reload();
   await expect(page.getByRole("heading", { name: "Settings" })).toBeVisible();
-  await expect(page.getByRole("switch", { name: /Shared device/ })).toHaveCount(0);
   await page.clock.fastForward("01:01");
   await expect(shown(page, /This device is shared/)).toBeVisible();
 });

@@ -55,6 +55,7 @@ test("a worker consents offline, sees who read the answers, and has them erased"
   await expectAccessible(page);
 
   await page.goto("settings");
+  await row(page, /More options/).click();
   await row(page, /Privacy and my data/).click();
   const downloading = page.waitForEvent("download");
   await row(page, /Download my data/).click();

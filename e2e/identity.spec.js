@@ -8,6 +8,7 @@ test("a person changes their address with a code, and stays signed in", async ({
   signIn,
 }) => {
   await signIn(plant.employee, "settings");
+  await button(page, /^More options/).click();
   await button(page, "Change email").click();
   await field(page, "New email").fill("Elena@Peña.example");
   await button(page, "Send code").click();

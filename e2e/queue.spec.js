@@ -163,6 +163,7 @@ test("the error log is copied from Settings, without ids or what was typed", asy
   await signIn(plant.employee, `reports/${id}`);
   await expect(shown(page, "The server had a problem")).toBeVisible();
   await page.goto("settings");
+  await button(page, /^More options/).click();
   await button(page, /Copy the error log/).click();
   await expect(shown(page, /^Copied/)).toBeVisible();
   const copied = await page.evaluate(() => navigator.clipboard.readText());

@@ -57,6 +57,6 @@ export const payrollResult = z.object({
     )
     .describe("The first new or changed people, and those whose row gives or takes authority"),
   missing: z
-    .array(z.object({ id, displayName: z.string(), areaIds: z.array(id) }))
+    .array(z.object({ id, displayName: z.string(), role: z.enum(ROLES), areaIds: z.array(id) }))
     .describe("Active people whom an earlier payroll listed and this one does not"),
 });

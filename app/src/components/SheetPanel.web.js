@@ -11,7 +11,7 @@ export function SheetPanel({ header, footer, tall, onClose, children }) {
     <View style={[styles.frame, wide && styles.centred]}>
       <View style={[styles.panel, wide && styles.floating, tall && styles.tall]}>
         {header}
-        <ScrollView>{children}</ScrollView>
+        <ScrollView tabIndex={0}>{children}</ScrollView>
         {footer}
       </View>
       <DismissArea onPress={onClose} />

@@ -37,6 +37,7 @@ test("crashes of the tab bar and background work are caught, and logged without 
   broken.mockRestore();
   await press("Try again");
   await press("Settings", "tab");
+  await press(/More options/);
   await press(/Copy the error log/);
   await screen.findByText(/^Copied/);
   background.pop();

@@ -84,7 +84,7 @@ function previewOf(plans, areaNames, language) {
 async function findMissing(db, admin, rows) {
   const listed = new Set(rows.flatMap(({ workerId, email }) => [workerId, email]).filter(Boolean));
   const earlier = await usersOf(db, admin.orgId)
-    .select(["id", "displayName", "areaIds", "workerId", "email"])
+    .select(["id", "displayName", "role", "areaIds", "workerId", "email"])
     .where((eb) => eb.and({ onPayroll: true, active: true }))
     .where("id", "!=", admin.id)
     .orderBy("nameKey")

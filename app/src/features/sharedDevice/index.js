@@ -1,4 +1,4 @@
 export { LeftReportsSender, SharedDeviceNotice } from "./components/LeftReports";
-export { SharedDeviceSection } from "./components/SharedDeviceSection";
+export { SharedDeviceRow } from "./components/SharedDeviceRow";
 export { SharedSession } from "./components/SharedSession";
 export { sendLeftReports } from "./lib/passes";

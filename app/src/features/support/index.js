@@ -1,2 +1,2 @@
-export { SupportSection } from "./components/SupportSection";
+export { ErrorLogRow, VersionLine } from "./components/SupportFacts";
 export { UpdateNotice } from "./components/UpdateNotice";

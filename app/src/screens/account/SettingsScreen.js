@@ -1,7 +1,9 @@
-import { useState } from "react";
+import { can } from "@osr/domain/access";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Avatar, Row, RowGroup, Screen, Section, SwitchRow } from "../../components";
-import { LinkRows } from "../../components/LinkRows";
+import { LinkRow, LinkRows } from "../../components/LinkRows";
+import { MoreOptions } from "../../components/MoreOptions";
 import {
   AddressSheet,
   DeletionDialog,
@@ -13,14 +15,14 @@ import {
 } from "../../features/account";
 import { usePlacesOf } from "../../features/areas";
 import { useCalendarRow, useDigestRow, usePushToggle } from "../../features/reminders";
-import { SharedDeviceSection } from "../../features/sharedDevice";
+import { SharedDeviceRow } from "../../features/sharedDevice";
 import { MyShiftRow } from "../../features/shifts";
 import { StandInNotice } from "../../features/signIn";
-import { SupportSection } from "../../features/support";
+import { ErrorLogRow, VersionLine } from "../../features/support";
 import { useMe } from "../../hooks/useMe";
 import { useSession } from "../../hooks/useSession";
 
-const WORK_SCREENS = ["AdminSetup", "Actions", "Training", "Covers", "Schedules", "ResponseTimes"];
+const WORK_SCREENS = ["AdminSetup", "Actions", "Training", "Schedules", "ResponseTimes"];
 
 export default function SettingsScreen({ navigation }) {
   const { t, i18n } = useTranslation("account");
@@ -34,9 +36,21 @@ export default function SettingsScreen({ navigation }) {
   const opens = (component) => () => setPopup(() => component);
   const addressStep = user.emailConfirmed ? "change" : user.email ? "confirmOwn" : "add";
   const placement = [t(`domain:role.${user.role}`), ...placesOf(user)].join(" · ");
+  const scroll = useRef(null);
+  // Only supervisors and above set a device up as shared, so that a passing user cannot undo it.
+  const handles = can(user, "triage");
+  const address = (
+    <Row
+      icon="mail"
+      tone="blue"
+      label={t(`address.${addressStep}`)}
+      hint={!user.emailConfirmed && t("address.why")}
+      onPress={opens(AddressSheet)}
+    />
+  );
 
   return (
-    <Screen title={t("settings.title")}>
+    <Screen title={t("settings.title")} scrollRef={scroll}>
       <RowGroup>
         <Row
           left={<Avatar name={user.displayName} size={56} />}
@@ -64,26 +78,13 @@ export default function SettingsScreen({ navigation }) {
       </Section>
       <Section quiet title={t("settings.account")}>
         <RowGroup>
-          <Row
-            icon="mail"
-            tone="blue"
-            label={t(`address.${addressStep}`)}
-            hint={!user.emailConfirmed && t("address.why")}
-            onPress={opens(AddressSheet)}
-          />
+          {!user.emailConfirmed && address}
           <Row
             icon="key"
             tone="amber"
             label={hasPassword ? t("password.change") : t("password.set")}
             hint={!hasPassword && t("password.setHint")}
             onPress={opens(PasswordSheet)}
-          />
-          <Row
-            icon="shield-checkmark"
-            tone="purple"
-            label={t("consent:settings.label")}
-            hint={t("consent:settings.hint")}
-            onPress={() => navigation.navigate("Privacy")}
           />
           <Row
             icon="log-out"
@@ -100,9 +101,24 @@ export default function SettingsScreen({ navigation }) {
           />
         </RowGroup>
       </Section>
-      <SharedDeviceSection />
+      <MoreOptions
+        hint={t(handles ? "settings.moreForHandlers" : "settings.more")}
+        scrollRef={scroll}
+      >
+        {handles && <LinkRow name="Covers" />}
+        {handles && <SharedDeviceRow />}
+        {user.emailConfirmed && address}
+        <Row
+          icon="shield-checkmark"
+          tone="purple"
+          label={t("consent:settings.label")}
+          hint={t("consent:settings.hint")}
+          onPress={() => navigation.navigate("Privacy")}
+        />
+        <ErrorLogRow />
+      </MoreOptions>
       <StandInNotice server={server} />
-      <SupportSection where={`${org.name} · ${server}`} />
+      <VersionLine where={`${org.name} · ${server}`} />
       {Popup && <Popup onClose={() => setPopup(null)} />}
     </Screen>
   );

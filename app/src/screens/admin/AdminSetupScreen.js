@@ -1,7 +1,8 @@
-import { useRef, useState } from "react";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { IconTile, Row, RowGroup, Screen, Stack } from "../../components";
+import { IconTile, Row, RowGroup, Screen } from "../../components";
 import { LinkRow, LinkRows } from "../../components/LinkRows";
+import { MoreOptions } from "../../components/MoreOptions";
 import {
   MailTrouble,
   SetupChecklist,
@@ -15,15 +16,12 @@ import { NoticeNeeded } from "../../features/privacy";
 import { useMe } from "../../hooks/useMe";
 
 const MOST_NAMED = 3;
-// A small organisation needs none of these, so they stay folded until they are asked for.
 const OPTIONAL_SCREENS = ["Payroll", "Sites", "NoticeEditor", "Letterhead"];
 
 export default function AdminSetupScreen({ navigation }) {
   const { t } = useTranslation("admin");
   const { org } = useMe();
-  const [more, setMore] = useState(false);
   const scroll = useRef(null);
-  const showUnfolded = () => more && scroll.current.scrollToEnd({ animated: false });
   const areas = useAreas().data?.filter(({ active }) => active) ?? [];
   const places =
     areas.length > MOST_NAMED
@@ -50,19 +48,11 @@ export default function AdminSetupScreen({ navigation }) {
         title={t("setup.reporting")}
         screens={["Templates", "Schedules", "Posters", "ResponseTimes", "Import"]}
       />
-      <Stack onLayout={showUnfolded}>
-        <RowGroup>
-          <Row
-            icon="options"
-            tone="grey"
-            label={t("setup.more")}
-            hint={t("setup.moreHint")}
-            aria-expanded={more}
-            onPress={() => setMore(!more)}
-          />
-          {more && OPTIONAL_SCREENS.map((name) => <LinkRow key={name} name={name} />)}
-        </RowGroup>
-      </Stack>
+      <MoreOptions hint={t("setup.moreHint")} scrollRef={scroll}>
+        {OPTIONAL_SCREENS.map((name) => (
+          <LinkRow key={name} name={name} />
+        ))}
+      </MoreOptions>
       <StorageFacts />
     </Screen>
   );

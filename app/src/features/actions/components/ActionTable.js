@@ -36,7 +36,7 @@ const columnsOf = (t, timezone) => [
   },
   {
     title: t("dueDate"),
-    width: 170,
+    width: 210,
     cell: (action) => (
       <CellText color={action.overdue ? "danger" : "muted"}>
         {whenText(t, action, timezone)}

@@ -2,6 +2,7 @@ import { URGENT_REACHES } from "@osr/domain/notifications";
 import { useTranslation } from "react-i18next";
 import { Row, RowGroup, Section, Text } from "../../../components";
 import { useMe } from "../../../hooks/useMe";
+import { useHasTeam } from "../hooks/useSetupSteps";
 import { useUrgentReach } from "../hooks/useUrgentReach";
 
 const LOOKS = {
@@ -15,7 +16,9 @@ export function UrgentReach() {
   const { t } = useTranslation("upkeep");
   const { sendsMail } = useMe();
   const areas = useUrgentReach();
-  if (areas.length === 0) return null;
+  // Until somebody is invited, the first steps already say what to do about it.
+  const hasTeam = useHasTeam();
+  if (!hasTeam || areas.length === 0) return null;
   const namesOf = (level) =>
     areas.filter(({ reaches }) => reaches === level).map(({ name }) => name);
   return (

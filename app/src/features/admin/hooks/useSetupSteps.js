@@ -5,16 +5,22 @@ import { useUsers } from "./useUsers";
 
 const firstItems = (query) => query.data?.pages[0].items;
 
+/** Whether anyone besides the founder has been invited; undefined until that is known. */
+export function useHasTeam() {
+  const users = firstItems(useUsers({ limit: 2 }));
+  return users && users.length > 1;
+}
+
 /** The way from an empty organisation to its first report; null until all of it is known. */
 export function useSetupSteps() {
   const { org } = useMe();
   const forms = useTemplates().data;
-  const users = firstItems(useUsers({ limit: 2 }));
+  const hasTeam = useHasTeam();
   const reports = firstItems(useReports({ limit: 1 }));
-  if (!forms || !users || !reports) return null;
+  if (!forms || hasTeam === undefined || !reports) return null;
   return [
     { name: "form", screen: "Templates", done: forms.length > 0 },
-    { name: "people", screen: "Invite", done: users.length > 1 },
+    { name: "people", screen: "Invite", done: hasTeam },
     {
       name: "emergency",
       screen: "Organisation",

@@ -115,11 +115,11 @@ function Leavers({ people }) {
     <Section title={t("payroll.missing", { count: people.length - gone.length })}>
       <Text color="muted">{t("payroll.missingHelp")}</Text>
       <RowGroup>
-        {shown.map(({ id, displayName, areaIds }) => (
+        {shown.map(({ id, displayName, role, areaIds }) => (
           <SwitchRow
             key={id}
             label={displayName}
-            hint={areaNames(areaIds).join(" · ")}
+            hint={[t(`domain:role.${role}`), ...areaNames(areaIds)].join(" · ")}
             value={!kept[id]}
             onChange={(leaves) => setKept({ ...kept, [id]: !leaves })}
           />
@@ -137,7 +137,7 @@ function Leavers({ people }) {
         icon="person-remove"
         tone="red"
         title={t("payroll.deactivate", counted)}
-        message={t("payroll.deactivateHelp")}
+        message={t("payroll.deactivateHelp", counted)}
         error={deactivate.error && errorText(deactivate.error)}
         confirmLabel={t("admin:users.deactivate.confirm")}
         busy={deactivate.isPending}

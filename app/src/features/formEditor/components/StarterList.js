@@ -12,7 +12,10 @@ import {
   Section,
   toast,
 } from "../../../components";
+import { MoreOptions } from "../../../components/MoreOptions";
 import { useStarters, useAddStarter } from "../hooks/useTemplateChanges";
+
+const FOLDED = ["idea", "finding", "health", "equipment_check"];
 
 /** The ready-made forms that are not in use yet. */
 export function StarterList({ inUse }) {
@@ -30,19 +33,31 @@ export function StarterList({ inUse }) {
         onChange={setLanguage}
       />
       <QueryState query={starters}>
-        {(all) => (
-          <RowGroup>
-            {all.some(isNew) ? (
-              all
-                .filter(isNew)
-                .map((form) => <StarterRow key={form.starter} {...{ form, language }} />)
-            ) : (
-              <Row icon="checkmark-done" tone="green" label={t("starters.allAdded")} />
-            )}
-          </RowGroup>
-        )}
+        {(all) => <StarterRows forms={all.filter(isNew)} language={language} />}
       </QueryState>
     </Section>
+  );
+}
+
+function StarterRows({ forms, language }) {
+  const { t } = useTranslation("forms");
+  const folded = forms.filter(({ starter }) => FOLDED.includes(starter));
+  const shown = forms.filter((form) => !folded.includes(form));
+  const rowOf = (form) => <StarterRow key={form.starter} {...{ form, language }} />;
+  return (
+    <>
+      {forms.length === 0 && (
+        <RowGroup>
+          <Row icon="checkmark-done" tone="green" label={t("starters.allAdded")} />
+        </RowGroup>
+      )}
+      {shown.length > 0 && <RowGroup>{shown.map(rowOf)}</RowGroup>}
+      {folded.length > 0 && (
+        <MoreOptions hint={folded.map(({ title }) => title).join(", ")}>
+          {folded.map(rowOf)}
+        </MoreOptions>
+      )}
+    </>
   );
 }
 

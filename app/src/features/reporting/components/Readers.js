@@ -1,6 +1,6 @@
 import { can } from "@osr/domain/access";
 import { useTranslation } from "react-i18next";
-import { Card, SwitchRow, Text } from "../../../components";
+import { Card, Stack, SwitchRow, Text } from "../../../components";
 import { useMe } from "../../../hooks/useMe";
 import { isForManagement } from "../../queue";
 import { OnBehalf } from "./OnBehalf";
@@ -20,19 +20,23 @@ function namingOf(user, { confidential, onBehalfOf }) {
   return confidential ? "form.nameHidden" : "readers.nameShown";
 }
 
+const joined = (sentences) => sentences.filter(Boolean).join(" ");
+
 /** Who is sending, who gets the report, and whether they see the name. `place` is from usePlace. */
 export function Readers({ place, draft }) {
   const { t } = useTranslation("reporting");
   const { user, org } = useMe();
   const { content } = draft;
   const { confidential, template, onBehalfOf } = content;
-  const sentences = [
-    t(`readers.${recipientsOf(content, place.area)}`, { area: place.area?.name }),
-    place.homeAreaLeftOut && t("readers.areaLeftOut"),
-    t(namingOf(user, content)),
-    org.hasCommittee && !isForManagement(content) && t("readers.committee"),
-    confidential && !onBehalfOf && !user.emailConfirmed && t("account:resets.warning"),
-  ];
+  const recipients = t(`readers.${recipientsOf(content, place.area)}`, { area: place.area?.name });
+  const naming = t(namingOf(user, content));
+  const leftOut = place.homeAreaLeftOut && t("readers.areaLeftOut");
+  const committee = org.hasCommittee && !isForManagement(content) && t("readers.committee");
+  const warning = !onBehalfOf && !user.emailConfirmed && t("account:resets.warning");
+  // A hidden name needs more said, and what matters most then comes first.
+  const paragraphs = confidential
+    ? [[naming], [recipients, leftOut, committee], [warning]]
+    : [[recipients, leftOut, naming, committee]];
   const entersForOthers = can(user, "triage") && !template.sensitive;
   return (
     <Card style={[{ gap: 0, paddingTop: 4 }, entersForOthers && { paddingBottom: 0 }]}>
@@ -60,9 +64,16 @@ export function Readers({ place, draft }) {
           onChange={draft.setManagementOnly}
         />
       )}
-      <Text variant="caption" color="muted" aria-live="polite">
-        {sentences.filter(Boolean).join(" ")}
-      </Text>
+      <Stack gap={8} aria-live="polite">
+        {paragraphs
+          .map(joined)
+          .filter(Boolean)
+          .map((text) => (
+            <Text key={text} variant="caption" color="muted">
+              {text}
+            </Text>
+          ))}
+      </Stack>
       {entersForOthers && (
         <OnBehalf
           person={onBehalfOf}
