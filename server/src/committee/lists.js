@@ -1,7 +1,8 @@
 import { FIXED_STATUSES, OPEN_STATUSES, SERIOUS } from "@osr/domain/model";
 import { sql } from "kysely";
 import { doneActions, openActions } from "../analytics/actions.js";
-import { reportsInView, spanOf, submittedInRange } from "../analytics/view.js";
+import { reportsInView, spanOf } from "../analytics/view.js";
+import { eachFact } from "../facts/facts.js";
 import { rowByRow, within } from "../reports/scope.js";
 import { dayOf } from "../time.js";
 
@@ -41,17 +42,37 @@ export async function listOpenActions(db, view) {
 export const listDoneActions = (db, view) =>
   listOf(doneActions(db, view), actionLines("doneOn", "desc"));
 
+const seriousLines = (query) =>
+  withArea(query, "reports")
+    .select(["number", "summary", "severity", "status", "submittedAt"])
+    .orderBy("severity", "desc")
+    .orderBy("number");
+
+/** Picked from the facts, so that only the listed reports are read and not all of the period's. */
+async function listSeriousFixed(db, view) {
+  const found = [];
+  await eachFact(db, view, spanOf(view), ({ number, severity, status }) => {
+    if (severity >= SERIOUS && FIXED_STATUSES.includes(status)) found.push({ number, severity });
+  });
+  if (found.length === 0) return { total: 0, items: [] };
+  const listed = found.sort((a, b) => b.severity - a.severity).slice(0, MOST_LINES);
+  const reports = db
+    .selectFrom("reports")
+    .where("reports.orgId", "=", view.orgId)
+    .where(
+      "number",
+      "in",
+      listed.map(({ number }) => number),
+    )
+    .where(rowByRow(within(view.reach)));
+  return { total: found.length, items: await seriousLines(reports).execute() };
+}
+
 /** Those that are open, whenever they were sent, and then the period's fixed ones. */
 export async function listSerious(db, view) {
   const serious = reportsInView(db, view).where("severity", ">=", SERIOUS);
-  const lines = (query) =>
-    withArea(query, "reports")
-      .select(["number", "summary", "severity", "status", "submittedAt"])
-      .orderBy("severity", "desc")
-      .orderBy("number");
-  const open = await listOf(serious.where("status", "in", OPEN_STATUSES), lines);
-  const isFixed = rowByRow((eb) => eb("status", "in", FIXED_STATUSES));
-  const fixed = await listOf(serious.where(submittedInRange(view)).where(isFixed), lines);
+  const open = await listOf(serious.where("status", "in", OPEN_STATUSES), seriousLines);
+  const fixed = await listSeriousFixed(db, view);
   const dated = (row) => ({ ...row, sentOn: dayOf(row.submittedAt, view.zone) });
   return { total: open.total + fixed.total, items: [...open.items, ...fixed.items].map(dated) };
 }

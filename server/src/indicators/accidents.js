@@ -62,7 +62,9 @@ export async function loadAccidents(db, view) {
     .selectFrom("reports")
     .leftJoin("incidents", "incidents.reportId", "reports.id")
     .select("submittedAt")
-    .where((eb) => eb.and({ "reports.orgId": view.orgId, hurt: true }))
+    .where("reports.orgId", "=", view.orgId)
+    // With "is true" in place of "=", the index of injuries would go unused.
+    .where("hurt", "=", true)
     .where((eb) => eb.between("submittedAt", start, end - 1))
     .where("incidents.reportId", "is", null)
     // An injury that nobody has recorded as an accident is only a report, and counts where it is read.
