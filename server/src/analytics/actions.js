@@ -1,6 +1,6 @@
 import { CONTROL_LEVELS } from "@osr/domain/model";
 import { sql } from "kysely";
-import { inOrder, sumOf } from "../facts/counts.js";
+import { sumOf } from "../facts/counts.js";
 import { within } from "../reports/scope.js";
 import { inCategory } from "./view.js";
 
@@ -30,11 +30,13 @@ export const ACTION_FIGURES = {
     doneActions(db, view).where("controlLevel", key ? "=" : "is not", key ?? null),
 };
 
+const countIf = (condition) => sql`count(*) filter (where ${condition})`;
+
 /** Rows of `{ key, count, passing }`: how many there are of each key, and how many meet `condition`. */
 const countBy = (query, column, condition) =>
   query
     .select([`${column} as key`, sql`count(*)`.as("count")])
-    .select(sql`count(*) filter (where ${condition})`.as("passing"))
+    .select(countIf(condition).as("passing"))
     .groupBy(column)
     .execute();
 
@@ -49,16 +51,23 @@ export async function countPunctual(db, view) {
   };
 }
 
+/** Counts in one pass. To group by the level, SQLite would first sort all the actions. */
+const countDone = (db, view) =>
+  doneActions(db, view)
+    .select([sql`count(*)`.as("all"), countIf(ON_TIME).as("onTime")])
+    .select(CONTROL_LEVELS.map((level) => countIf(sql`"controlLevel" = ${level}`).as(level)))
+    .executeTakeFirst();
+
 export async function countActions(db, view) {
   const [openByArea, done] = await Promise.all([
     countBy(openActions(db, view), "actions.areaId", overdue(view)),
-    countBy(doneActions(db, view), "controlLevel", ON_TIME),
+    countDone(db, view),
   ]);
   return {
     overdueByArea: passing(openByArea),
     overdueActions: sumOf(passing(openByArea)),
     openActions: sumOf(openByArea),
-    actionsOnTime: { count: sumOf(passing(done)), of: sumOf(done) },
-    byControlLevel: inOrder(CONTROL_LEVELS, done),
+    actionsOnTime: { count: done.onTime, of: done.all },
+    byControlLevel: CONTROL_LEVELS.map((key) => ({ key, count: done[key] })),
   };
 }

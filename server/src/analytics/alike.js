@@ -1,56 +1,77 @@
-import { bisectLeft } from "d3-array";
-import { stemsOf } from "../reports/wording.js";
-import { entry } from "../facts/counts.js";
-
 const LEAST_LIKENESS = 0.6;
+const NONE = [];
 
-const newList = () => [];
-
-/** Gives `stems(text)`, a text's distinct stems as numbers. It works on each different word once. */
-export function createStemmer() {
-  const numbers = new Map();
-  const words = new Map();
-  const numberOf = (stem) => entry(numbers, stem, () => numbers.size);
-  const stemsOfWord = (word) => words.set(word, [...stemsOf(word)].map(numberOf)).get(word);
-  return (text) => {
-    const stems = [];
-    for (const word of text.split(" ")) {
-      for (const stem of words.get(word) ?? stemsOfWord(word)) {
-        if (!stems.includes(stem)) stems.push(stem);
-      }
-    }
-    return stems;
-  };
-}
+const areAlike = (shared, size, otherSize) =>
+  shared / Math.sqrt(size * otherSize) >= LEAST_LIKENESS;
 
 /**
- * Indexes lists of stems, and returns `lastAlike(stems, end)`. That finds the last index before
- * `end` whose list has a high enough cosine similarity with `stems`, or -1. It looks only at lists
- * that share a stem, by going backwards through the positions of all the stems together.
+ * An index of the lists of stems of one group that `readStems` gives. `add(list)` puts a list in.
+ * `lastAlike(list)` gives the last other one added that has a high enough cosine similarity with
+ * it, or -1.
+ *
+ * A search goes through the lists that hold the rarest of its stems, then the next rarest, and so
+ * on. A list that has not come up yet can share only the stems that are left. Soon those are too
+ * few, so the many lists that hold only the common stems are never looked at.
  */
-export function indexStems(lists) {
-  const holders = new Map();
-  lists.forEach((stems, place) => {
-    for (const stem of stems) entry(holders, stem, newList).push(place);
-  });
-  return (stems, end) => {
-    const runs = stems.map((stem) => holders.get(stem)).filter(Boolean);
-    const left = runs.map((run) => bisectLeft(run, end));
-    for (let place = end; place >= 0;) {
-      let shared = 0;
-      let next = -1;
-      for (let at = 0; at < runs.length; at++) {
-        if (left[at] > 0 && runs[at][left[at] - 1] === place) {
-          shared++;
-          left[at]--;
-        }
-        if (left[at] > 0) next = Math.max(next, runs[at][left[at] - 1]);
+export function createStemIndex({ stems, starts, kinds }) {
+  const added = [];
+  // For each stem, the places in `added` of the lists that hold it.
+  const holders = Array(kinds).fill(NONE);
+  const isSought = new Uint8Array(kinds);
+  let shortest = Infinity;
+
+  const sizeOf = (list) => starts[list + 1] - starts[list];
+
+  function mark(list, value) {
+    for (let at = starts[list]; at < starts[list + 1]; at++) isSought[stems[at]] = value;
+  }
+
+  /** The holders of each of a list's stems, most first. On so few, `sort` is several times slower. */
+  function holdersOf(list) {
+    const runs = [];
+    for (let at = starts[list]; at < starts[list + 1]; at++) {
+      const run = holders[stems[at]];
+      let place = runs.push(run) - 1;
+      for (; place > 0 && runs[place - 1].length < run.length; place--) {
+        runs[place] = runs[place - 1];
       }
-      if (shared > 0 && shared / Math.sqrt(stems.length * lists[place].length) >= LEAST_LIKENESS) {
-        return place;
-      }
-      place = next;
+      runs[place] = run;
     }
-    return -1;
+    return runs;
+  }
+
+  /** The last of `places` that is after `found` and alike to the marked `list`, or else `found`. */
+  function lastAmong(places, list, found) {
+    const size = sizeOf(list);
+    for (let step = places.length - 1; step >= 0 && places[step] > found; step--) {
+      const other = added[places[step]];
+      const end = starts[other + 1];
+      let shared = 0;
+      for (let at = starts[other]; at < end; at++) shared += isSought[stems[at]];
+      if (areAlike(shared, size, sizeOf(other)) && other !== list) return places[step];
+    }
+    return found;
+  }
+
+  return {
+    add(list) {
+      if (sizeOf(list) === 0) return;
+      for (let at = starts[list]; at < starts[list + 1]; at++) {
+        if (holders[stems[at]] === NONE) holders[stems[at]] = [];
+        holders[stems[at]].push(added.length);
+      }
+      added.push(list);
+      shortest = Math.min(shortest, sizeOf(list));
+    },
+    lastAlike(list) {
+      const runs = holdersOf(list);
+      let found = -1;
+      mark(list, 1);
+      for (let left = runs.length; areAlike(left, runs.length, Math.max(left, shortest)); left--) {
+        found = lastAmong(runs[left - 1], list, found);
+      }
+      mark(list, 0);
+      return found < 0 ? -1 : added[found];
+    },
   };
 }

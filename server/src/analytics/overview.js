@@ -4,48 +4,36 @@ import { countActions } from "./actions.js";
 import { BACKLOG_FIGURES, countOpenReports, isWaiting } from "./backlog.js";
 import { inOrder, ranked, sumOf } from "../facts/counts.js";
 import { eachFact } from "../facts/facts.js";
+import { findPatterns } from "./patterns.js";
 import { countParticipation, countTopics } from "./people.js";
-import { createCharts, createHeadlines, isAccepted } from "./period.js";
-import { createRates, windowsOf } from "./rates.js";
-import { createRecurring } from "./recurring.js";
+import { createCharts, createHeadlines } from "./period.js";
 import { createRejections } from "./rejections.js";
 import { createSiteFigures } from "./sites.js";
 import { periodBefore, queryOf, spanOf } from "./view.js";
 
 const LEAST_STALLED = 3;
 
-/** Everything that comes from the reports' facts, in one pass over them. */
-async function readFacts(db, view, windows, sites) {
+/** The figures that come from the reports' facts, in one pass over them. */
+async function readFacts(db, view, sites) {
   const before = periodBefore(view);
   const { start, end } = spanOf(view);
-  const previousStart = spanOf(before).start;
   const [current, previous] = [createHeadlines(view), createHeadlines(before)];
   const charts = createCharts(view);
   const rejections = createRejections();
-  const rates = createRates(view, windows);
-  const recurring = createRecurring(view, windows);
-  await eachFact(db, view, { start: Math.min(previousStart, windows.start), end }, (fact) => {
-    const time = fact.submittedAt;
-    if (time >= start) {
-      current.add(fact);
-      charts.add(fact);
-      rejections.add(fact);
-      sites.add(fact);
-    } else if (time >= previousStart) previous.add(fact);
-    if (time >= windows.start && time < windows.end && isAccepted(fact)) {
-      rates.add(fact);
-      recurring.add(fact);
-    }
+  await eachFact(db, view, { start: spanOf(before).start, end }, (fact) => {
+    if (fact.submittedAt < start) return previous.add(fact);
+    current.add(fact);
+    charts.add(fact);
+    rejections.add(fact);
+    sites.add(fact);
   });
-  const problems = recurring.patterns(db);
-  const figures = {
+  return {
     ...current.result(),
     ...charts.result(),
     rejections: rejections.result(),
     daysToClose: current.daysToClose(),
     previous: previous.result(),
   };
-  return { figures, rates, recurring: await problems };
 }
 
 /** Areas where reports are held up: serious and open for over a week, or with an overdue action. */
@@ -62,33 +50,56 @@ function findStalled(view, open, overdueByArea) {
     .filter(({ count, overdue }) => Math.max(count, overdue) >= LEAST_STALLED);
 }
 
-/** The whole overview. It runs in a worker thread; `noArea` is the name for reports without an area. */
-export async function computeOverview(db, { view, noArea }) {
-  const windows = windowsOf(view);
-  const areaRows = await areasOf(db, view.orgId).selectAll().execute();
+/** The organisation's areas. `noArea` is the name for reports without one. */
+async function loadAreas(db, view, noArea) {
+  const rows = await areasOf(db, view.orgId).selectAll().execute();
+  const areas = new Map(rows.map((area) => [area.id, area]));
+  return {
+    rows,
+    isActive: (areaId) => Boolean(areas.get(areaId)?.active),
+    named: (row) => ({ ...row, name: areas.get(row.areaId)?.name ?? noArea }),
+  };
+}
+
+/*
+ * The overview is two halves that take about equally long, and each runs in a worker thread.
+ */
+
+/** @public A worker thread calls it by name. */
+export async function computePatterns(db, { view, noArea }) {
+  const { isActive, named } = await loadAreas(db, view, noArea);
+  const { until, rising, recurring, silent } = await findPatterns(db, view, isActive);
+  return {
+    until,
+    rising: rising.map(named),
+    recurring: recurring.map(named),
+    silent: silent.map(named),
+  };
+}
+
+/** @public A worker thread calls it by name. */
+export async function computeFigures(db, { view, noArea }) {
+  const { rows: areaRows, isActive, named } = await loadAreas(db, view, noArea);
   const sites = await createSiteFigures(db, view, areaRows);
   const [facts, open, actions, topics, participation] = await Promise.all([
-    readFacts(db, view, windows, sites),
+    readFacts(db, view, sites),
     countOpenReports(db, view),
     countActions(db, view),
     countTopics(db, view),
     countParticipation(db, view),
   ]);
-  const areas = new Map(areaRows.map((area) => [area.id, area]));
-  const isActive = (areaId) => Boolean(areas.get(areaId)?.active);
-  const named = (row) => ({ ...row, name: areas.get(row.areaId)?.name ?? noArea });
   const byName = (a, b) => a.name.localeCompare(b.name);
   const byCount = (a, b) => b.count - a.count || byName(a, b);
   const areaRanking = (rows) =>
     rows.map(({ key, count }) => named({ areaId: key, count })).sort(byCount);
   const { overdueByArea, ...actionFigures } = actions;
   return {
-    ...facts.figures,
+    ...facts,
     ...actionFigures,
     today: view.today,
-    byArea: areaRanking(facts.figures.byArea),
+    byArea: areaRanking(facts.byArea),
     bySite: sites.result(open, overdueByArea),
-    rejections: facts.figures.rejections.map(named).sort(byCount),
+    rejections: facts.rejections.map(named).sort(byCount),
     openSerious: areaRanking(ranked(open.filter(BACKLOG_FIGURES.openSerious), (row) => row.areaId)),
     backlog: inOrder(
       Object.keys(BACKLOG_AGES),
@@ -99,12 +110,6 @@ export async function computeOverview(db, { view, noArea }) {
       .filter(({ areaId }) => isActive(areaId))
       .map(named)
       .sort(byName),
-    patternsUntil: windows.to,
-    patterns: [
-      ...facts.rates.rising(),
-      ...findStalled(view, open, overdueByArea),
-      ...facts.recurring,
-      ...facts.rates.silent(isActive),
-    ].map(named),
+    stalled: findStalled(view, open, overdueByArea).map(named),
   };
 }

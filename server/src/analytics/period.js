@@ -1,7 +1,7 @@
 import { RISK_LEVELS, SERIOUS, SEVERITIES } from "@osr/domain/model";
-import { mean, quantileSorted } from "d3-array";
+import { mean, quantileSorted, quickselect } from "d3-array";
 import { addDays, DAY, HOUR, startOfDay } from "../time.js";
-import { entry, inOrder, ranked, shareOf, sumOf } from "../facts/counts.js";
+import { entry, inOrder, ranked, shareOf } from "../facts/counts.js";
 import { spanOf } from "./view.js";
 
 const isFixed = (fact) => !Number.isNaN(fact.timeToClose);
@@ -36,8 +36,15 @@ const newCounter = () => ({ count: 0 });
 const newMap = () => new Map();
 
 function spreadOf(times, unit) {
-  const sorted = new Float64Array(times).sort();
-  const at = (share) => (times.length > 0 ? quantileSorted(sorted, share) / unit : null);
+  const values = new Float64Array(times);
+  function at(share) {
+    if (values.length === 0) return null;
+    // A percentile reads two neighbours, so only those are put in their sorted places.
+    const place = Math.floor((values.length - 1) * share);
+    quickselect(values, place);
+    quickselect(values, place + 1, place + 1);
+    return quantileSorted(values, share) / unit;
+  }
   return { count: times.length, median: at(0.5), p90: at(0.9) };
 }
 
@@ -61,26 +68,26 @@ function createTally(names) {
 
 /** The figures that are compared with the period before. */
 export function createHeadlines({ from, to }) {
-  const tally = createTally(["total", "serious", "rejected", "unanswered"]);
+  const counts = { total: 0, serious: 0, rejected: 0, unanswered: 0 };
   const toClose = [];
   const toRespond = [];
+  const totals = () => ({
+    ...counts,
+    avgDaysToClose: toClose.length > 0 ? mean(toClose) / DAY : null,
+  });
   return {
     add(fact) {
-      tally.add(fact);
+      counts.total++;
+      if (PERIOD_FIGURES.serious(fact)) counts.serious++;
+      if (PERIOD_FIGURES.rejected(fact)) counts.rejected++;
+      if (PERIOD_FIGURES.unanswered(fact)) counts.unanswered++;
       if (isFixed(fact)) toClose.push(fact.timeToClose);
       if (isAnswered(fact)) toRespond.push(fact.timeToRespond);
     },
     daysToClose: () => spreadOf(toClose, DAY),
-    result: () => ({
-      from,
-      to,
-      total: sumOf(tally.rows("total")),
-      serious: sumOf(tally.rows("serious")),
-      rejected: sumOf(tally.rows("rejected")),
-      unanswered: sumOf(tally.rows("unanswered")),
-      avgDaysToClose: toClose.length > 0 ? mean(toClose) / DAY : null,
-      hoursToRespond: spreadOf(toRespond, HOUR),
-    }),
+    /** What can be had without ordering the times. */
+    totals,
+    result: () => ({ from, to, ...totals(), hoursToRespond: spreadOf(toRespond, HOUR) }),
   };
 }
 

@@ -1,8 +1,8 @@
-import { bisectRight } from "d3-array";
-import { DAY } from "../time.js";
-import { indexStems } from "./alike.js";
+import { bisectLeft } from "d3-array";
 import { entry } from "../facts/counts.js";
-import { addStems, readSummaries } from "./summaries.js";
+import { readStems } from "../reports/stems.js";
+import { DAY } from "../time.js";
+import { createStemIndex } from "./alike.js";
 import { queryOf } from "./view.js";
 
 const RECENT = 90 * DAY;
@@ -11,24 +11,29 @@ const PROBLEMS = ["unsafe_condition", "hazard", "incident"];
 // Every report is compared, and the problems that came back most often are listed.
 const MOST_LISTED = 500;
 
+/*
+ * A cell holds the reports of one area and category. A year has too many to make an object of each,
+ * so `numbers`, `sentAt` and `fixedAt` have an item for each report, by rising number, and a report
+ * is its index in them. `recent` lists the reports that may be a repeat.
+ */
+const newCell = () => ({ numbers: [], sentAt: [], fixedAt: [], recent: [] });
 const newMap = () => new Map();
-const newCell = () => ({ recent: [], fixed: [] });
 
 const reportsOf = (db, { orgId }) => db.selectFrom("reports").where("reports.orgId", "=", orgId);
 
-/** The number of the earlier report that each linked one points at. */
+/** For the number of each linked report, the `number` and the place of the earlier one. */
 async function readLinks(db, view) {
   const linkedBy = (column) =>
     reportsOf(db, view)
       .innerJoin("reports as earlier", "earlier.id", `reports.${column}`)
-      .select(["reports.number", "earlier.number as earlier"])
+      .select(["reports.number as later", "earlier.number", "earlier.areaId", "earlier.category"])
       .where(`reports.${column}`, "is not", null);
   // Following an author's link between a named and a confidential report would tell who wrote both.
-  const rows = await linkedBy("followUpOfId")
+  const followUps = await linkedBy("followUpOfId")
     .whereRef("reports.confidential", "=", "earlier.confidential")
     .execute();
-  rows.push(...(await linkedBy("repeatOfId").execute()));
-  return new Map(rows.map(({ number, earlier }) => [number, earlier]));
+  const repeats = await linkedBy("repeatOfId").execute();
+  return new Map([...followUps, ...repeats].map((link) => [link.later, link]));
 }
 
 async function readUnfixed(db, view) {
@@ -36,99 +41,121 @@ async function readUnfixed(db, view) {
   return new Set(rows.map(({ number }) => number));
 }
 
-/**
- * Returns `latestLike(report)`. Among the `fixed` reports with much the same words, it finds the
- * last one that was fixed before `report`.
- */
-function matcherOf(fixed) {
-  const sorted = fixed.toSorted((a, b) => a.resolvedAt - b.resolvedAt);
-  const times = sorted.map(({ resolvedAt }) => resolvedAt);
-  const lastAlike = indexStems(sorted.map(({ stems }) => stems));
-  return (report) => {
-    const place = lastAlike(report.stems, bisectRight(times, report.submittedAt));
-    return sorted[sorted[place] === report ? lastAlike(report.stems, place) : place];
-  };
+async function readSummaries(db, view, numbers) {
+  const query = reportsOf(db, view).select(["number", "summary"]).where("number", "in", numbers);
+  const rows = numbers.length > 0 ? await query.execute() : [];
+  return new Map(rows.map(({ number, summary }) => [number, summary]));
 }
 
-/** The problems of one area and category; reports that repeat a common fixed one are the same problem. */
-function problemsIn(recent, fixed, linkedTo) {
-  const latestLike = matcherOf(fixed);
+/**
+ * Goes through a cell in the order of time. For each recent report, it gives the last one with much
+ * the same words that had been fixed by then, or -1.
+ */
+function matchByWords({ numbers, sentAt, fixedAt, recent }, stems, unfixed) {
+  const fixes = [];
+  for (let report = 0; report < numbers.length; report++) {
+    if (!Number.isNaN(fixedAt[report]) && !unfixed.has(numbers[report])) fixes.push(report);
+  }
+  fixes.sort((a, b) => fixedAt[a] - fixedAt[b]);
+  const index = createStemIndex(stems);
+  const matches = new Int32Array(numbers.length);
+  let next = 0;
+  for (const report of recent.toSorted((a, b) => sentAt[a] - sentAt[b])) {
+    while (next < fixes.length && fixedAt[fixes[next]] <= sentAt[report]) index.add(fixes[next++]);
+    matches[report] = index.lastAlike(report);
+  }
+  return matches;
+}
+
+/**
+ * The problems of a cell. Each has the `numbers` of the first report and of those in which it came
+ * back, and the first report's `place`. Reports that repeat a common fixed one are the same problem.
+ */
+function problemsIn({ place, numbers, sentAt, recent }, matches, linkOf) {
+  const problems = [];
   const problemOf = new Map();
   for (const report of recent) {
-    const earlier = linkedTo(report) ?? latestLike(report);
-    if (!earlier) continue;
-    const problem = entry(problemOf, earlier.number, () => ({ first: earlier, back: [] }));
-    problem.back.push(report);
-    problemOf.set(report.number, problem);
+    const link = linkOf(numbers[report], sentAt[report]);
+    if (!link && matches[report] < 0) continue;
+    const earlier = link ? link.number : numbers[matches[report]];
+    let problem = problemOf.get(earlier);
+    if (!problem) {
+      problems.push((problem = { place: link ?? place, numbers: [earlier] }));
+      problemOf.set(earlier, problem);
+    }
+    problem.numbers.push(numbers[report]);
+    problemOf.set(numbers[report], problem);
   }
-  return [...new Set(problemOf.values())];
+  return problems;
 }
 
-const numbersOf = ({ first, back }) => [first, ...back].map(({ number }) => number);
-const lastNumberOf = ({ back }) => back.at(-1).number;
+async function findProblems(db, view, areas) {
+  const cells = [...areas]
+    .flatMap(([areaId, categories]) =>
+      [...categories].map(([category, cell]) => ({ ...cell, place: { areaId, category } })),
+    )
+    .filter(({ recent }) => recent.length > 0);
+  if (cells.length === 0) return [];
+  const groups = cells.map(({ numbers }) => numbers);
+  const [links, unfixed, stems] = await Promise.all([
+    readLinks(db, view),
+    readUnfixed(db, view),
+    readStems(db, view.orgId, groups),
+  ]);
+  /** A report's link, if the earlier report is in view and had been fixed by `time`. */
+  function linkOf(number, time) {
+    const link = links.get(number);
+    const cell = link && areas.get(link.areaId)?.get(link.category);
+    if (!cell || unfixed.has(link.number)) return null;
+    const earlier = bisectLeft(cell.numbers, link.number);
+    return cell.numbers[earlier] === link.number && cell.fixedAt[earlier] <= time ? link : null;
+  }
+  return cells.flatMap((cell, at) =>
+    problemsIn(cell, matchByWords(cell, stems[at], unfixed), linkOf),
+  );
+}
 
-const patternOf = (query, { first, back }, summary) => ({
+const latestOf = ({ numbers }) => numbers[numbers.length - 1];
+
+const patternOf = ({ place, numbers }, summary, query) => ({
   kind: "recurring",
-  areaId: first.areaId,
-  category: first.category,
+  areaId: place.areaId,
+  category: place.category,
   summary,
-  times: back.length,
-  count: back.length + 1,
-  numbers: numbersOf({ first, back }),
-  records: { figure: "recurring", key: String(first.number), ...query },
+  times: numbers.length - 1,
+  count: numbers.length,
+  numbers,
+  records: { figure: "recurring", key: String(numbers[0]), ...query },
 });
 
 /** Collects the recent and the fixed reports of the patterns' year, then finds those that came back. */
 export function createRecurring(view, windows) {
-  const reports = new Map();
-  const cells = new Map();
-
-  /** Each problem has the `first` report, and the reports in which it came `back`. */
-  async function findProblems(db) {
-    if (reports.size === 0) return [];
-    const [links, unfixed] = await Promise.all([
-      readLinks(db, view),
-      readUnfixed(db, view),
-      addStems(db, view.orgId, reports),
-    ]);
-    const wasFixed = ({ number }) => !unfixed.has(number);
-    function linkedTo(report) {
-      const earlier = reports.get(links.get(report.number));
-      return earlier?.resolvedAt <= report.submittedAt && wasFixed(earlier) ? earlier : null;
-    }
-    return [...cells.values()]
-      .flatMap((categories) => [...categories.values()])
-      .flatMap(({ recent, fixed }) => problemsIn(recent, fixed.filter(wasFixed), linkedTo));
-  }
-
+  const areas = new Map();
   return {
     add(fact) {
-      if (!PROBLEMS.includes(fact.category)) return;
-      const { number, areaId, category, submittedAt, imported } = fact;
-      const resolvedAt = submittedAt + fact.timeToClose;
-      const fixed = !Number.isNaN(resolvedAt);
-      const recent = submittedAt >= windows.end - RECENT && !imported;
-      if (!fixed && !recent) return;
-      const report = { number, areaId, category, submittedAt, resolvedAt, imported, stems: null };
-      const cell = entry(entry(cells, areaId, newMap), category, newCell);
-      if (fixed) cell.fixed.push(report);
-      if (recent) cell.recent.push(report);
-      reports.set(number, report);
+      const { category, submittedAt } = fact;
+      if (!PROBLEMS.includes(category)) return;
+      const fixedAt = submittedAt + fact.timeToClose;
+      const isRecent = submittedAt >= windows.end - RECENT && !fact.imported;
+      if (Number.isNaN(fixedAt) && !isRecent) return;
+      const cell = entry(entry(areas, fact.areaId, newMap), category, newCell);
+      if (isRecent) cell.recent.push(cell.numbers.length);
+      cell.numbers.push(fact.number);
+      cell.sentAt.push(submittedAt);
+      cell.fixedAt.push(fixedAt);
     },
     async patterns(db) {
-      const problems = (await findProblems(db))
-        .sort((a, b) => b.back.length - a.back.length || lastNumberOf(b) - lastNumberOf(a))
+      const problems = (await findProblems(db, view, areas))
+        .sort((a, b) => b.numbers.length - a.numbers.length || latestOf(b) - latestOf(a))
         .slice(0, MOST_LISTED);
-      const summaries = await readSummaries(db, view.orgId, problems.map(lastNumberOf));
+      const summaries = await readSummaries(db, view, problems.map(latestOf));
       const query = queryOf(view);
-      return problems.map((problem) =>
-        patternOf(query, problem, summaries.get(lastNumberOf(problem))),
-      );
+      return problems.map((problem) => patternOf(problem, summaries.get(latestOf(problem)), query));
     },
     /** The numbers of the reports of the problem that a pattern's `key` names. */
     async numbersBehind(db, key) {
-      const problem = (await findProblems(db)).find(({ first }) => String(first.number) === key);
-      return problem ? numbersOf(problem) : [];
+      const problems = await findProblems(db, view, areas);
+      return problems.find(({ numbers }) => String(numbers[0]) === key)?.numbers ?? [];
     },
   };
 }

@@ -27,7 +27,13 @@ export default async function analyticsRoutes(app) {
     async (request) => {
       const viewer = viewerOf(ctx, request);
       const view = await viewOf(ctx.db, viewer, request.query);
-      return ctx.offload(OVERVIEW, "computeOverview", { view, noArea: viewer.t("domain:noArea") });
+      const input = { view, noArea: viewer.t("domain:noArea") };
+      const [{ stalled, ...figures }, { until, rising, recurring, silent }] = await Promise.all([
+        ctx.offload(OVERVIEW, "computeFigures", input),
+        ctx.offload(OVERVIEW, "computePatterns", input),
+      ]);
+      const patterns = [...rising, ...stalled, ...recurring, ...silent];
+      return { ...figures, patternsUntil: until, patterns };
     },
   );
 

@@ -17,7 +17,7 @@ export async function createSiteFigures(db, view, areas) {
     result: (open, overdueByArea) =>
       sites.map((site) => {
         const holds = (areaId) => siteOf.get(areaId) === site;
-        const { total, avgDaysToClose } = site.headlines.result();
+        const { total, avgDaysToClose } = site.headlines.totals();
         return {
           ...{ siteId: site.id, name: site.name, count: total, avgDaysToClose },
           openSerious: sumOf(

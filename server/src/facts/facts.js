@@ -119,8 +119,12 @@ class Fact {
     this.view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   }
 
+  get areaCode() {
+    return this.view.getUint16(this.start + AREA_AT, true);
+  }
+
   get areaId() {
-    return this.codes[0][this.view.getUint16(this.start + AREA_AT, true)];
+    return this.codes[0][this.areaCode];
   }
 }
 Object.keys(TIMES).forEach((name, field) => {
@@ -157,13 +161,16 @@ export function describeFacts({ orgId, block, earliest, latest, codes, bytes }) 
 
 function visitBlock(block, { reach, category }, { start, end }, visit) {
   const fact = new Fact({ ...block, orgId: reach.orgId });
+  // The rule of access reads only a report's area and `managementOnly`, so it is asked once for each pair.
+  const verdicts = Array(2 * block.codes[0].length).fill(null);
   for (let place = 0; place * ROW < block.bytes.length; place++) {
     fact.number = block.block * BLOCK + place;
     fact.start = place * ROW;
     const time = fact.submittedAt;
     if (time < start || time >= end) continue;
-    if (!isWithin(reach, fact) || (category && fact.category !== category)) continue;
-    visit(fact);
+    const pair = 2 * fact.areaCode + (fact.managementOnly ? 1 : 0);
+    verdicts[pair] ??= isWithin(reach, fact);
+    if (verdicts[pair] && (!category || fact.category === category)) visit(fact);
   }
 }
 

@@ -1,5 +1,6 @@
 import { readdir } from "node:fs/promises";
 import { Migrator } from "kysely";
+import { fillStems } from "../reports/stems.js";
 import { rebuildDerived } from "./rebuild.js";
 
 const FOLDER = new URL("../db/migrations/", import.meta.url);
@@ -7,15 +8,18 @@ const FOLDER = new URL("../db/migrations/", import.meta.url);
 /**
  * A migration that changes what is derived from reports says `export const rebuild = true`. The
  * rebuild is today's code and needs today's tables, so it runs once, after the last migration.
+ * With `rebuild = "stems"`, a migration that leaves `reportStems` empty has only that table filled.
  */
 async function getMigrations() {
   const files = (await readdir(FOLDER)).sort();
-  let asked = false;
+  const asked = new Set();
   const upOf = (file) => async (db) => {
     const { up, rebuild } = await import(new URL(file, FOLDER));
     await up?.(db);
-    asked ||= rebuild;
-    if (asked && file === files.at(-1)) await rebuildDerived(db);
+    asked.add(rebuild);
+    if (file !== files.at(-1)) return;
+    if (asked.has(true)) await rebuildDerived(db);
+    else if (asked.has("stems")) await fillStems(db);
   };
   return Object.fromEntries(files.map((file) => [file.replace(".js", ""), { up: upOf(file) }]));
 }

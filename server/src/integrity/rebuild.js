@@ -43,7 +43,7 @@ export async function derive(source, target, onStale) {
         if (Object.keys(stale).length > 0) await onStale(Object.assign(report, stale), stale);
       }
       const changes = reports.map((after) => ({ before: null, after }));
-      await recordDerived({ db: target, org }, changes);
+      await recordDerived({ db: target, source, org }, changes);
     }
   }
   await recountChecks(source, target);

@@ -5,6 +5,7 @@ import { recordReportChanges, describeFacts } from "../facts/facts.js";
 import { addToTotals } from "../db/insert.js";
 import { findTemplateVersion } from "../templates/versions.js";
 import { inboxKeyOf } from "./order.js";
+import { describeStems, recordStems } from "./stems.js";
 import { learnWords } from "./vocabulary.js";
 import { indexedWordsOf } from "./words.js";
 
@@ -81,6 +82,12 @@ export const DERIVED_TABLES = [
     name: "analytics facts",
     record: recordReportChanges,
     describeRow: describeFacts,
+  },
+  {
+    table: "reportStems",
+    name: "stems of summaries",
+    record: recordStems,
+    describeRow: describeStems,
   },
   {
     table: "vocabulary",

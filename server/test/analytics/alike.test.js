@@ -1,34 +1,28 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { cumsum } from "d3-array";
 import fc from "fast-check";
-import { createStemmer, indexStems } from "../../src/analytics/alike.js";
-import { stemsOf, wordingLikeness } from "../../src/reports/wording.js";
+import { createStemIndex } from "../../src/analytics/alike.js";
+import { wordingLikeness } from "../../src/reports/wording.js";
 
-const WORDS = [
-  "Leak,",
-  "leaking",
-  "the",
-  "grúa",
-  "GRUA",
-  "guard/press",
-  "loose",
-  "oil",
-  "door",
-  "ramp",
-];
-const text = fc.array(fc.constantFrom(...WORDS), { maxLength: 6 }).map((words) => words.join(" "));
+const KINDS = 12;
+const list = fc.uniqueArray(fc.nat(KINDS - 1), { maxLength: 9 });
 
 test("the index finds what comparing every pair would find", () => {
-  const agrees = (texts, sought, skipped) => {
-    const stems = createStemmer();
-    const end = Math.max(0, texts.length - skipped);
-    const expected = texts
-      .slice(0, end)
-      .findLastIndex((other) => wordingLikeness(stemsOf(sought), stemsOf(other)) >= 0.6);
-    assert.equal(indexStems(texts.map(stems))(stems(sought), end), expected);
+  const agrees = (lists) => {
+    const starts = [0, ...cumsum(lists, ({ length }) => length)];
+    const index = createStemIndex({ stems: lists.flat(), starts, kinds: KINDS });
+    // From the last list to the first, so that the order of adding is not that of the lists.
+    for (let added = lists.length - 1; added >= 0; added--) {
+      index.add(added);
+      lists.forEach((sought, self) => {
+        const isAlike = (other) => wordingLikeness(new Set(sought), new Set(other)) >= 0.6;
+        const expected = lists.findIndex(
+          (other, at) => at >= added && at !== self && isAlike(other),
+        );
+        assert.equal(index.lastAlike(self), expected);
+      });
+    }
   };
-  fc.assert(fc.property(fc.array(text, { maxLength: 20 }), text, fc.nat(5), agrees), {
-    seed: 7,
-    numRuns: 500,
-  });
+  fc.assert(fc.property(fc.array(list, { maxLength: 20 }), agrees), { seed: 7, numRuns: 500 });
 });

@@ -1,5 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { findStaleDerived } from "../../src/integrity/verify.js";
+import { fillStems } from "../../src/reports/stems.js";
+import { removeReports } from "../../src/reports/store.js";
 import { createPlant } from "../support/plant.js";
 import { startServer } from "../support/server.js";
 import { addActions, addReports, allRecords, changeReports } from "./history.js";
@@ -100,6 +103,17 @@ test("a problem recurs when it is reported in the same area after its fix", asyn
   );
 });
 
+test("a linked repeat in another area counts where the problem was fixed, if that is in view", async (t) => {
+  const { plant, patterns, add } = await start(t);
+  const [fixed] = await add({ status: "closed", submittedAt: ago(20), resolvedAt: ago(10) });
+  await add({ submittedAt: ago(1), repeatOfId: fixed.id, areaId: plant.workshop.id });
+  assert.deepEqual(
+    (await patterns("recurring")).map(({ name }) => name),
+    ["Warehouse"],
+  );
+  assert.deepEqual(await patterns("recurring", "", plant.otherSupervisor), []);
+});
+
 test("a follow-up recurs in any words, unless its link would name a hidden author", async (t) => {
   const { patterns, add } = await start(t);
   const fixed = { status: "closed", submittedAt: ago(20), resolvedAt: ago(10), summary: "Noise" };
@@ -139,20 +153,38 @@ test("an area is stalled by old serious reports and overdue actions, whatever th
 });
 
 test("a repeat is found however many reports came between, and since", async (t) => {
-  const { patterns, add } = await start(t);
+  const { server, plant, patterns, add } = await start(t);
+  const found = async () => (await patterns("recurring")).map(({ summary }) => summary);
   const others = (length, given) =>
     Array.from({ length }, (_, index) => ({ ...given, summary: String(10_000 + index * 10) }));
   const fixed = { status: "closed", submittedAt: ago(300), resolvedAt: ago(290) };
-  await add(
+  const reports = await add(
     { ...fixed, summary: "The press guard is loose" },
     others(1100, fixed),
     { submittedAt: ago(80), summary: "Loose guard on the press" },
     Array(400).fill({ submittedAt: ago(2), summary: "Blocked exit" }),
   );
-  assert.deepEqual(
-    (await patterns("recurring")).map(({ summary }) => summary),
-    ["Loose guard on the press"],
+  assert.deepEqual(await found(), ["Loose guard on the press"]);
+
+  // So many reports have their stems stored, which must follow an import's rewording and its Undo.
+  await changeReports(server, plant, [
+    [reports[700], { summary: "The exit is blocked", answers: [] }],
+  ]);
+  assert.deepEqual(await found(), ["Blocked exit", "Loose guard on the press"]);
+  await server.ctx.write(plant.org.id, (tx) =>
+    removeReports(tx, [reports[5], ...reports.slice(1020)]),
   );
+  await add(Array(3).fill({ submittedAt: ago(1), summary: "A guard of the press came loose" }));
+  assert.deepEqual(await found(), ["A guard of the press came loose"]);
+
+  const { db } = server.ctx;
+  const stored = () => db.selectFrom("reportStems").selectAll().orderBy("block").execute();
+  const kept = await stored();
+  assert.equal(kept.length, 2);
+  assert.deepEqual(await findStaleDerived(db), []);
+  await db.deleteFrom("reportStems").execute();
+  await fillStems(db);
+  assert.deepEqual(await stored(), kept);
 });
 
 test("a reload follows new reports, a reworded import and the viewer's own areas", async (t) => {
