@@ -1,36 +1,67 @@
 import { can, narrowToPlace, readingReach, readsAsCommittee, sentReport } from "@osr/domain/access";
+import { sql } from "kysely";
 import { verbsOn } from "../http/guard.js";
 import { presentPerson } from "../reports/present.js";
-import { within } from "../reports/scope.js";
+import { rowByRow, within } from "../reports/scope.js";
 import { addDays, startOfDay, toIso } from "../time.js";
 
 // A check keeps the day that it was made on. No change of time zone moves a day further than this.
 const DAYS_OF_SLACK = 2;
 
-/** The checks that a user reads and a filter picks. Someone who oversees none gets their own. */
-export function checksMatching(db, { user, org }, filter) {
+export const asksForOwn = (user, { mine }) => mine || !can(user, "viewAnalytics");
+export const asksForFailed = ({ passed, questionId }) => passed === false || Boolean(questionId);
+
+/** The one condition whose index is to be read. Left to choose, SQLite would take any. */
+function narrowestOf(user, reach, filter) {
+  if (asksForOwn(user, filter)) return ["checks.authorId", "=", user.id];
+  const inOrg = ["checks.orgId", "=", user.orgId];
+  if (asksForFailed(filter)) return inOrg;
+  if (reach.areaIds?.length === 1) {
+    return ["checks.areaId", reach.areaIds[0] ? "=" : "is", reach.areaIds[0]];
+  }
+  return filter.templateId ? ["checks.templateId", "=", filter.templateId] : inOrg;
+}
+
+/**
+ * The checks that a user reads and a filter picks. Someone who oversees none gets their own.
+ * `after` or `before` is a place in the order of time, as `[submittedAt, seq]`.
+ */
+export function checksMatching(db, { user, org }, filter, { after, before }) {
   const { templateId, category, from, to, passed, questionId } = filter;
-  const own = filter.mine || !can(user, "viewAnalytics");
-  const reach = own
-    ? { orgId: org.id, areaIds: null, withManagementOnly: true }
-    : readingReach(user);
+  const reach = narrowToPlace(
+    asksForOwn(user, filter)
+      ? { orgId: org.id, areaIds: null, withManagementOnly: true }
+      : readingReach(user),
+    filter,
+  );
   const moment = (day, days) => startOfDay(addDays(day, days), org.timezone);
-  const conditions = [
-    own && ["checks.authorId", "=", user.id],
+  const start = from ? moment(from, -DAYS_OF_SLACK) : 0;
+  const end = to ? moment(to, 1 + DAYS_OF_SLACK) : Number.MAX_SAFE_INTEGER;
+  const beyond = (sign, [time, seq]) => [
+    sql`(checks."submittedAt", checks.seq)`,
+    sign,
+    sql`(${time}, ${seq})`,
+  ];
+  // SQLite seeks by only one bound on each side, and with none would pass over the index of failures.
+  const indexed = [
+    narrowestOf(user, reach, filter),
+    after ? beyond(">", after) : ["checks.submittedAt", ">=", start],
+    before ? beyond("<", before) : ["checks.submittedAt", "<", end],
+    asksForFailed(filter) && ["checks.reportId", "is not", null],
+  ];
+  const others = [
     templateId && ["checks.templateId", "=", templateId],
     category && ["checks.category", "=", category],
     from && ["checks.day", ">=", from],
-    from && ["checks.submittedAt", ">=", moment(from, -DAYS_OF_SLACK)],
     to && ["checks.day", "<=", to],
-    to && ["checks.submittedAt", "<", moment(to, 1 + DAYS_OF_SLACK)],
     passed === true && ["checks.reportId", "is", null],
-    (passed === false || questionId) && ["checks.reportId", "is not", null],
     questionId && ["checks.failedIds", "like", `%${questionId}%`],
   ];
+  const all = (eb, conditions) => conditions.filter(Boolean).map((condition) => eb(...condition));
   return db
     .selectFrom("checks")
-    .where(within(narrowToPlace(reach, filter), "checks"))
-    .where((eb) => eb.and(conditions.filter(Boolean).map((condition) => eb(...condition))));
+    .where((eb) => eb.and(all(eb, indexed)))
+    .where(rowByRow((eb) => eb.and([within(reach, "checks")(eb), ...all(eb, others)])));
 }
 
 const SHOWN = `seq id orgId clientId templateId templateVersion authorId enteredById areaId

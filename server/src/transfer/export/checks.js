@@ -14,14 +14,14 @@ const COLUMNS = {
 };
 
 const checksAfter = (db, asker, after) =>
-  checksMatching(db, asker, asker.query)
-    .where((eb) => eb(eb.refTuple("checks.submittedAt", "checks.seq"), ">", eb.tuple(...after)))
+  checksMatching(db, asker, asker.query, { after })
     .orderBy("checks.submittedAt")
     .orderBy("checks.seq");
 
 export const checkList = {
   ...withAnswerColumns(COLUMNS, isChecklist),
   recordsAfter: checksAfter,
+  start: null,
   bytes: bytesOf("checks.answers").as("bytes"),
   select: (checks) => withCheckSummary(checks).select("checks.answers"),
 };

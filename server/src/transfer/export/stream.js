@@ -14,7 +14,7 @@ import { xlsx } from "./xlsx.js";
 /*
  * A sheet gives its headings (`plan`), the size and columns of its records (`bytes`, `select`) and
  * their cells (`rows`). Its records are reports by date, unless it has a query of its own
- * (`recordsAfter`), which may have an order of its own (`start`, `placeOf`).
+ * (`recordsAfter`), which has a `start` of its own and may have its own order (`placeOf`).
  */
 const SHEETS = { reports: register, actions: actionList, checks: checkList, hazards: hazardMatrix };
 /** A format can `pack` a page's rows on the worker thread, and then `write`s the pages as one file. */
@@ -88,7 +88,7 @@ export async function exportPage(db, { kind, format, asker, layout, span, after,
 async function* pagesOf(ctx, job, period) {
   const sheet = SHEETS[job.kind];
   for (const span of spansOf(sheet, period)) {
-    const { start = [sheet.recordsAfter ? 0 : span.start, 0] } = sheet;
+    const { start = [span.start, 0] } = sheet;
     for (let place = { after: start, most: FIRST_PAGE_REPORTS }; place;) {
       const page = await ctx.offload(import.meta.url, "exportPage", { ...job, span, ...place });
       if (page.next) yield page.content;
