@@ -34,23 +34,27 @@ export const fetchReport = (id) =>
 export const fetchSimilar = async (id) =>
   (await api.get(`/reports/${id}/similar`, similarReports)).items;
 
-const GATHER_MS = 40;
+// Long enough for a list's reload to bring its new cards, and for a card to be scrolled past.
+const GATHER_MS = 200;
 let gathering = null;
 
+async function sendGathered(asks) {
+  await new Promise((resolve) => setTimeout(resolve, GATHER_MS));
+  if (gathering?.asks === asks) gathering = null;
+  const ids = asks.filter(({ signal }) => !signal.aborted).map(({ id }) => id);
+  if (ids.length === 0) return {};
+  const params = paramsOf({ ids });
+  return (await api.get("/reports/similar-counts", similarCounts, { params })).counts;
+}
+
 /** The cards of a list each ask for their own, and those that ask together share one request. */
-export async function fetchSimilarCount(id) {
-  if (!gathering || gathering.ids.length === MOST_COUNTED_AT_ONCE) {
-    const batch = { ids: [] };
-    batch.reply = new Promise((resolve) => setTimeout(resolve, GATHER_MS)).then(() => {
-      if (gathering === batch) gathering = null;
-      return api.get("/reports/similar-counts", similarCounts, {
-        params: paramsOf({ ids: batch.ids }),
-      });
-    });
-    gathering = batch;
+export async function fetchSimilarCount(id, signal) {
+  if (!gathering || gathering.asks.length === MOST_COUNTED_AT_ONCE) {
+    const asks = [];
+    gathering = { asks, counts: sendGathered(asks) };
   }
-  gathering.ids.push(id);
-  return (await gathering.reply).counts[id] ?? 0;
+  gathering.asks.push({ id, signal });
+  return (await gathering.counts)[id] ?? 0;
 }
 
 const STEP_CALLS = {

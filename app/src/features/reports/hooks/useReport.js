@@ -29,11 +29,11 @@ export function useReportsAhead(reports) {
 export const useSimilarReports = (id) =>
   useQuery({ queryKey: ["reports", "similar", id], queryFn: () => fetchSimilar(id) });
 
-/** Not under "reports": it is asked once for each card in view, so it follows at a slower pace. */
+/** Not under "reports": it costs the server two searches a card, so it follows at a slower pace. */
 export const useSimilarCount = (id) =>
   useQuery({
     queryKey: ["similarCount", id],
-    queryFn: () => fetchSimilarCount(id),
+    queryFn: ({ signal }) => fetchSimilarCount(id, signal),
     meta: { persist: false },
   }).data;
 

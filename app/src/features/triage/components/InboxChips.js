@@ -1,6 +1,5 @@
 import { isPastResponseTime } from "@osr/domain/notifications";
 import { MOST_SIMILAR } from "@osr/domain/reports";
-import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Chip } from "../../../components";
 import { useNow } from "../../../hooks/useNow";
@@ -8,8 +7,6 @@ import { useResponseTimes } from "../../notifications";
 import { useSimilarCount } from "../../reports";
 import { useNeeds } from "../../training";
 
-// A card that is only scrolled past asks the server nothing.
-const IN_VIEW_MS = 150;
 // Live updates reload the needs, so one more card is no reason to.
 const SHARED = { staleTime: 60_000 };
 
@@ -27,14 +24,7 @@ function Asked({ topic }) {
 }
 
 /** That others have said the same. */
-function Echo({ id, topic }) {
-  const [staysInView, setStaysInView] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setStaysInView(true), IN_VIEW_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return staysInView && (topic ? <Asked topic={topic} /> : <Similar id={id} />);
-}
+const Echo = ({ id, topic }) => (topic ? <Asked topic={topic} /> : <Similar id={id} />);
 
 export function LateChip({ report }) {
   const { t } = useTranslation("triage");
