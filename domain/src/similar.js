@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { id, listOf } from "./fields.js";
 
-export const MOST_COUNTED_AT_ONCE = 15;
+export const MOST_COUNTED_AT_ONCE = 20;
 
 export const similarCountsQuery = z.object({
   ids: listOf(id).pipe(z.array(id).max(MOST_COUNTED_AT_ONCE)).optional(),

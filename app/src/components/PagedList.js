@@ -39,7 +39,7 @@ const PACE = Platform.select({
  */
 const ListRow = memo(function ListRow({ id, item, render, heightOf, refFor, style }) {
   const ref = useMemo(() => refFor?.(id), [refFor, id]);
-  const built = useSecondDraw(!heightOf);
+  const built = useSecondDraw(!heightOf) || !heightOf;
   return (
     <View style={built ? style : { height: heightOf?.(id) }} ref={ref}>
       {built && render(item)}
@@ -55,7 +55,7 @@ const ListRow = memo(function ListRow({ id, item, render, heightOf, refFor, styl
  */
 export function PagedList({ query, items, renderItem, keyOf = idOf, header, empty, rowHeight }) {
   const refreshControl = usePullToRefresh(query.refetch);
-  const { rows, onViewableItemsChanged } = usePagedRows(query, items, keyOf);
+  const { rows, atTop, onViewableItemsChanged } = usePagedRows(query, items, keyOf);
   const { getItemLayout, heightOf, onListLayout, rowRef, headerRef } = useRowLayout(keyOf);
   const loadMore = () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false });
   const dense = rowHeight && {
@@ -64,6 +64,8 @@ export function PagedList({ query, items, renderItem, keyOf = idOf, header, empt
     getItemLayout: (all, index) => ({ index, offset: index * rowHeight, length: rowHeight }),
     contentContainerStyle: null,
   };
+  // Scrolling keeps interrupting work in the background, which would leave the rows blank.
+  const canWait = (index) => !dense && atTop && index >= SCREENFUL;
   const row = dense ? {} : { style: styles.row, refFor: rowRef };
   return (
     <FlatList
@@ -76,7 +78,7 @@ export function PagedList({ query, items, renderItem, keyOf = idOf, header, empt
           id={keyOf(item)}
           item={item}
           render={renderItem}
-          heightOf={dense || index < SCREENFUL ? undefined : heightOf}
+          heightOf={canWait(index) ? heightOf : undefined}
           {...row}
         />
       )}

@@ -29,8 +29,10 @@ export function usePagedRows(query, items, keyOf) {
 
   const [from, setFrom] = useState(0);
   const [to, setTo] = useState(2 * STEP);
+  const [atTop, setAtTop] = useState(true);
   const onViewableItemsChanged = useCallback(({ viewableItems }) => {
     if (viewableItems.length === 0) return;
+    setAtTop(viewableItems[0].index === 0);
     const stepOf = ({ index }) => Math.floor(index / STEP);
     setFrom(Math.max(0, stepOf(viewableItems[0]) - 1) * STEP);
     setTo((stepOf(viewableItems.at(-1)) + 2) * STEP);
@@ -51,5 +53,5 @@ export function usePagedRows(query, items, keyOf) {
     if (due) refetch({ cancelRefetch: false });
   }, [due, inView, refetch]);
 
-  return { rows, onViewableItemsChanged };
+  return { rows, atTop, onViewableItemsChanged };
 }
