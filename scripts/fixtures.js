@@ -1,4 +1,4 @@
-/* Stores a database and a phone's queue as this version writes them. Run it once for each release. */
+/* Stores a database, and a phone's and a browser's queue, as this version writes them. Run it once for each release. */
 import { execFileSync } from "node:child_process";
 import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
@@ -10,7 +10,8 @@ import { seedDemo } from "../server/src/demo/index.js";
 import { temporaryFolder } from "../server/test/support/process.js";
 import { startServer } from "../server/test/support/server.js";
 import { FIXTURES, recordOf } from "../server/test/upgrade/record.js";
-import { npm, ROOT } from "./commands.js";
+import { browserStorageAt } from "./browser-fixture.js";
+import { node, npm, ROOT } from "./commands.js";
 
 const folder = new URL(`${manifest.version}/`, FIXTURES);
 const write = (name, content) => writeFileSync(new URL(name, folder), content);
@@ -28,6 +29,11 @@ const at = new Date().toISOString();
 const server = await startServer(null, { at, database });
 write("database.json", `${JSON.stringify({ at, record: await recordOf(server) }, null, 2)}\n`);
 await server.close();
+
+node(["scripts/build.js"]);
+const site = await startServer(null, { database });
+write("browser.json.gz", gzipSync(await browserStorageAt(site.url), { level: 9 }));
+await site.close();
 
 const schema = join(scratch, "schema.sql");
 execFileSync(
