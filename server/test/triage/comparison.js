@@ -15,10 +15,13 @@ import { sheetXml } from "../transfer/register.js";
 
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
+// It is the same on every server, and each takes a while to write it.
+let description;
+
 /** Every GET route of the API, for each record of the story and each figure that can be opened. */
 export async function addressesOf({ server, form }, given) {
   const records = { checks: [], ...given };
-  const { paths } = await server.guest.get("/openapi.json");
+  const { paths } = (description ??= await server.guest.get("/openapi.json"));
   const readable = Object.keys(paths).filter((path) => paths[path].get);
   return readable.flatMap((path) => {
     const [, figures] = /^\/analytics\/(\w+)$/.exec(path) ?? [];
