@@ -9,6 +9,8 @@ const sqlite = {
   types: { key: "text", json: sql`json_text`, bytes: "blob", serial: "integer" },
   rowSources: sqliteRows,
   lockRows: (query) => query,
+  /** Whether the database knows how many rows a condition holds, and so which index suits it. */
+  hasStatistics: false,
   // SQLite merges the ordered parts of a union row by row only if they have no limit of their own.
   limitOfPart: () => sql``,
   /** What is wrong with the database's own pages and indexes. */
@@ -24,6 +26,7 @@ const postgres = {
   types: { key: sql`text collate "C"`, json: "json", bytes: "bytea", serial: "bigserial" },
   rowSources: postgresRows,
   lockRows: (query) => query.forNoKeyUpdate(),
+  hasStatistics: true,
   // Without a limit, PostgreSQL would plan each part of a union as if all of it were read.
   limitOfPart: (size) => sql`limit ${sql.lit(size)}`,
   // Whoever runs PostgreSQL checks its pages, with pg_amcheck.

@@ -2,6 +2,7 @@ import { meaningsOf, valuesOf } from "@osr/domain/answers";
 import { OPEN_STATUSES } from "@osr/domain/model";
 import { group } from "d3-array";
 import { sql } from "kysely";
+import { dialectOf } from "../db/dialect.js";
 import { matchesFilter } from "../reports/filter.js";
 import { periodOf } from "../reports/period.js";
 import { withSummary } from "../reports/present.js";
@@ -19,7 +20,7 @@ function reportsAskedFor(db, asker) {
   return db
     .selectFrom("reports")
     .where(matchesFilter(asker, { ...asker.query, withoutOwn: true }))
-    .where(rowByRow(inPeriod));
+    .where(dialectOf(db).hasStatistics ? inPeriod : rowByRow(inPeriod));
 }
 
 function inOrderOf(rank, reports, after) {

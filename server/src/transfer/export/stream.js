@@ -68,20 +68,25 @@ const placeByDate = ({ submittedAt, seq }) => [submittedAt, seq];
 
 /**
  * One page, of at most `most` reports and fewer if they are large, and where the next starts.
+ * Null if nothing is left.
  * @public A worker thread calls it by name.
  */
 export async function exportPage(db, { kind, format, asker, layout, span, after, most }) {
   const sheet = SHEETS[kind];
   const rest =
     sheet.recordsAfter?.(db, asker, after) ?? reportsAfter(db, sheet, asker, span, after);
-  const size = pageSizeOf(await rest.select(sheet.bytes).limit(most).execute());
+  const sizes = await rest.select(sheet.bytes).limit(most).execute();
+  if (sizes.length === 0) return null;
+  const size = pageSizeOf(sizes);
+  // Finding that nothing is left can take a pass through a whole index, so it is done once.
+  const isLast = sizes.length < most && size === sizes.length;
   const reports = await sheet.select(rest.limit(size), asker.user).execute();
   const rows = await sheet.rows(db, viewerFor(asker), reports, layout);
   const last = reports.at(-1);
   const { placeOf = placeByDate } = sheet;
   return {
     content: FORMATS[format].pack(rows, asker.query),
-    next: last && { after: placeOf(last), most: Math.min(2 * size, PAGE_REPORTS) },
+    next: !isLast && last && { after: placeOf(last), most: Math.min(2 * size, PAGE_REPORTS) },
   };
 }
 
@@ -91,8 +96,8 @@ async function* pagesOf(ctx, job, period) {
     const { start = [span.start, 0] } = sheet;
     for (let place = { after: start, most: FIRST_PAGE_REPORTS }; place;) {
       const page = await ctx.offload(import.meta.url, "exportPage", { ...job, span, ...place });
-      if (page.next) yield page.content;
-      place = page.next;
+      if (page) yield page.content;
+      place = page?.next;
     }
   }
 }
