@@ -1,5 +1,5 @@
 import { isChecklist } from "@osr/domain/checklists";
-import { prepared } from "../db/prepared.js";
+import { fixed, prepared } from "../db/prepared.js";
 import { findTemplateVersion } from "../templates/versions.js";
 
 export const keyOf = ({ scheduleId, userId, dueAt }) => `${scheduleId} ${userId} ${dueAt}`;
@@ -33,12 +33,19 @@ export const runningSchedules = prepared((db, orgId) =>
     .orderBy("schedules.id"),
 );
 
+const rowsAmong = prepared((db, table, scheduleIds, dueTimes, userIds) =>
+  db
+    .selectFrom(table)
+    .selectAll()
+    .where("scheduleId", "in", scheduleIds)
+    .where("dueAt", "in", dueTimes)
+    .where("userId", "in", userIds),
+);
+
 /** What `table` holds about these occurrences, by `keyOf`. */
 export async function rowsAbout(db, table, occurrences) {
   if (occurrences.length === 0) return new Map();
-  let query = db.selectFrom(table).selectAll();
-  for (const column of ["scheduleId", "dueAt", "userId"]) {
-    query = query.where(column, "in", [...new Set(occurrences.map((one) => one[column]))]);
-  }
-  return new Map((await query.execute()).map((row) => [keyOf(row), row]));
+  const each = (column) => [...new Set(occurrences.map((one) => one[column]))];
+  const rows = await rowsAmong(db, fixed(table), each("scheduleId"), each("dueAt"), each("userId"));
+  return new Map(rows.map((row) => [keyOf(row), row]));
 }

@@ -1,5 +1,4 @@
-import { can } from "@osr/domain/access";
-import { id, pageOf } from "@osr/domain/fields";
+import { pageOf } from "@osr/domain/fields";
 import {
   newTemplate,
   starterChoice,
@@ -10,19 +9,13 @@ import {
   templateEdit,
   templateQuery,
 } from "@osr/domain/forms";
-import { z } from "zod";
-import { bytesOf, pageSizeOf } from "../db/by-bytes.js";
-import { readCursor, toPage } from "../http/paging.js";
 import { idParams } from "../http/schemas.js";
 import { addEventQuestions } from "./event-questions.js";
-import { currentTemplates } from "./queries.js";
+import { listTemplates } from "./list.js";
 import { addStarter, addTemplate, editTemplate, setTemplateActive } from "./service.js";
 import { starterForm } from "./starters.js";
 
 const config = { access: "manageForms" };
-
-/** Only management is offered the form for findings. Its reports are read like any other. */
-const isNoFinding = (eb) => eb("starter", "is", null).or("starter", "!=", "finding");
 
 export default async function templateRoutes(app) {
   const { ctx } = app;
@@ -42,18 +35,7 @@ export default async function templateRoutes(app) {
         response: { 200: pageOf(template) },
       },
     },
-    async ({ org, user, query: { limit, cursor } }) => {
-      const after = readCursor(cursor, z.tuple([id]));
-      const forms = currentTemplates(ctx.db, org.id)
-        .$if(!can(user, "manageSchedules"), (query) => query.where("active", "=", true))
-        .$if(Boolean(user.guestKey), (query) => query.where("sensitive", "=", false))
-        .$if(!can(user, "recordFindings"), (query) => query.where(isNoFinding))
-        .$if(Boolean(after), (query) => query.where("templates.id", ">", after[0]))
-        .orderBy("templates.id");
-      const sizes = forms.clearSelect().select(bytesOf("questions").as("bytes")).limit(limit);
-      const size = pageSizeOf(await sizes.execute());
-      return toPage(await forms.limit(size + 1).execute(), size, (row) => [row.id]);
-    },
+    ({ user, query }) => listTemplates(ctx.db, user, query),
   );
 
   app.post(
