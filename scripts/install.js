@@ -20,7 +20,7 @@ const isMissing = ([path, { version, optional, devOptional }]) =>
   (installed[path] ? installed[path].version !== version : !optional && !devOptional);
 
 if (Object.entries(packagesIn("package-lock.json")).some(isMissing)) {
-  console.log("Installing the libraries. This takes a minute or two.");
+  console.log("Installing the libraries. This takes a few minutes.");
   npm(["ci", "--include=dev", "--ignore-scripts", "--no-audit", "--no-fund"]);
 }
 
