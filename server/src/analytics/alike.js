@@ -1,5 +1,4 @@
 const LEAST_LIKENESS = 0.6;
-const NONE = [];
 
 const areAlike = (shared, size, otherSize) =>
   shared / Math.sqrt(size * otherSize) >= LEAST_LIKENESS;
@@ -15,40 +14,39 @@ const areAlike = (shared, size, otherSize) =>
  */
 export function createStemIndex({ stems, starts, kinds }) {
   const added = [];
-  // For each stem, the places in `added` of the lists that hold it.
-  const holders = Array(kinds).fill(NONE);
+  // The lists that hold a stem form a chain, from the latest back. A link is two numbers in `links`:
+  // the list's place in `added`, and where the next link is. A chain ends at 0.
+  const links = new Int32Array(2 * stems.length + 2);
+  const [latest, counts] = [new Int32Array(kinds), new Int32Array(kinds)];
   const isSought = new Uint8Array(kinds);
+  let lastLink = 0;
   let shortest = Infinity;
 
   const sizeOf = (list) => starts[list + 1] - starts[list];
 
-  function mark(list, value) {
-    for (let at = starts[list]; at < starts[list + 1]; at++) isSought[stems[at]] = value;
-  }
-
-  /** The holders of each of a list's stems, most first. On so few, `sort` is several times slower. */
-  function holdersOf(list) {
-    const runs = [];
-    for (let at = starts[list]; at < starts[list + 1]; at++) {
-      const run = holders[stems[at]];
-      let place = runs.push(run) - 1;
-      for (; place > 0 && runs[place - 1].length < run.length; place--) {
-        runs[place] = runs[place - 1];
+  /** A list's stems, the commonest first. On so few, `sort` is several times slower. */
+  function orderedStems(list) {
+    const ordered = stems.slice(starts[list], starts[list + 1]);
+    for (let at = 1; at < ordered.length; at++) {
+      const stem = ordered[at];
+      let place = at;
+      for (; place > 0 && counts[ordered[place - 1]] < counts[stem]; place--) {
+        ordered[place] = ordered[place - 1];
       }
-      runs[place] = run;
+      ordered[place] = stem;
     }
-    return runs;
+    return ordered;
   }
 
-  /** The last of `places` that is after `found` and alike to the marked `list`, or else `found`. */
-  function lastAmong(places, list, found) {
-    const size = sizeOf(list);
-    for (let step = places.length - 1; step >= 0 && places[step] > found; step--) {
-      const other = added[places[step]];
+  /** The place of the last list that holds `stem` and is alike to `list`, if that is after `found`. */
+  function lastWith(stem, list, least, found) {
+    for (let link = latest[stem]; link > 0 && links[link] > found; link = links[link + 1]) {
+      const other = added[links[link]];
       const end = starts[other + 1];
       let shared = 0;
       for (let at = starts[other]; at < end; at++) shared += isSought[stems[at]];
-      if (areAlike(shared, size, sizeOf(other)) && other !== list) return places[step];
+      if (shared < least || other === list) continue;
+      if (areAlike(shared, sizeOf(list), sizeOf(other))) return links[link];
     }
     return found;
   }
@@ -57,20 +55,27 @@ export function createStemIndex({ stems, starts, kinds }) {
     add(list) {
       if (sizeOf(list) === 0) return;
       for (let at = starts[list]; at < starts[list + 1]; at++) {
-        if (holders[stems[at]] === NONE) holders[stems[at]] = [];
-        holders[stems[at]].push(added.length);
+        const stem = stems[at];
+        lastLink += 2;
+        links[lastLink] = added.length;
+        links[lastLink + 1] = latest[stem];
+        latest[stem] = lastLink;
+        counts[stem]++;
       }
       added.push(list);
       shortest = Math.min(shortest, sizeOf(list));
     },
     lastAlike(list) {
-      const runs = holdersOf(list);
+      const sought = orderedStems(list);
+      // No list is alike that shares fewer stems than this.
+      let least = sought.length + 1;
+      while (areAlike(least - 1, sought.length, Math.max(least - 1, shortest))) least--;
       let found = -1;
-      mark(list, 1);
-      for (let left = runs.length; areAlike(left, runs.length, Math.max(left, shortest)); left--) {
-        found = lastAmong(runs[left - 1], list, found);
+      for (const stem of sought) isSought[stem] = 1;
+      for (let left = sought.length; left >= least; left--) {
+        found = lastWith(sought[left - 1], list, least, found);
       }
-      mark(list, 0);
+      for (const stem of sought) isSought[stem] = 0;
       return found < 0 ? -1 : added[found];
     },
   };

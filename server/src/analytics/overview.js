@@ -61,9 +61,7 @@ async function loadAreas(db, view, noArea) {
   };
 }
 
-/*
- * The overview is two halves that take about equally long, and each runs in a worker thread.
- */
+/* The overview is these two halves, which run at once, each in a worker thread. */
 
 /** @public A worker thread calls it by name. */
 export async function computePatterns(db, { view, noArea }) {
