@@ -4,7 +4,7 @@ const { WEB_GLYPH_MAP, webFontFor } = require("./scripts/web-fonts");
 const config = getDefaultConfig(__dirname);
 
 // Each of zod's entry points brings its messages in every language, and tools that the app never
-// calls. Together they would add a quarter to a browser's first download.
+// calls. They would add about 50 kB, compressed, to a browser's first download.
 const UNUSED_OF_ZOD = /\/(locales\/index|compile|serialize|deserialize|from-json-schema)\.c?js$/;
 const IN_ZOD = /node_modules[\\/]zod[\\/]/;
 

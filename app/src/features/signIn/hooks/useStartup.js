@@ -20,9 +20,10 @@ function loadFonts() {
 async function resumeSession(prepareSignedIn) {
   await restoreSession();
   if (!currentGrant()) return;
+  const prepared = prepareSignedIn();
   // The token is on its way while the screens are drawn. The first request meets any failure again.
   accessToken().catch(() => {});
-  await prepareSignedIn();
+  await prepared;
 }
 
 /**
