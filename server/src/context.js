@@ -6,6 +6,7 @@ import { migrate } from "./integrity/migrate.js";
 import { createOffload } from "./db/offload.js";
 import { prepared } from "./db/prepared.js";
 import { followAccess } from "./duty/access.js";
+import { createLine } from "./http/line.js";
 import { createJobs } from "./jobs.js";
 
 const DEFAULTS = {
@@ -54,6 +55,18 @@ export async function createContext(config, log) {
     });
   const offload = createOffload(db, config);
 
+  // A write that waits for its organisation's lock holds a connection, so a crowd of them would
+  // leave none for anyone else. Only the next one waits there, and the rest wait here.
+  const writers = createLine({ each: 2 });
+  async function inTurn(orgId, work) {
+    let leave;
+    if (orgId) await new Promise((start) => (leave = writers.join(orgId, 1, start)));
+    return db
+      .transaction()
+      .execute(work)
+      .finally(() => leave?.());
+  }
+
   /**
    * Runs `work(tx)` in one transaction. Writes of one organisation take turns, on PostgreSQL as on
    * SQLite, so what `work` reads stays true until it commits. Inside, query `tx.db` only: `ctx.db`
@@ -61,7 +74,7 @@ export async function createContext(config, log) {
    */
   async function write(orgId, work) {
     const committed = [];
-    const result = await db.transaction().execute(async (transaction) => {
+    const result = await inTurn(orgId, async (transaction) => {
       const org = orgId && (await lockOrg(transaction, orgId))[0];
       const afterCommit = (step) => committed.push(step);
       const accessChanged = new Set();

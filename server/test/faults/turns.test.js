@@ -12,7 +12,7 @@ import { createBatches } from "../../src/batches.js";
 import { createLine } from "../../src/http/line.js";
 import { HOUR } from "../../src/time.js";
 import { createPlant } from "../support/plant.js";
-import { startServer } from "../support/server.js";
+import { onPostgres, startServer } from "../support/server.js";
 import { childrenOf } from "../support/usage.js";
 
 const server = await startServer(null, { at: "2026-03-02T20:00:00Z", logger: false });
@@ -198,4 +198,15 @@ test("one person can fill only their own share of a report, which can still be c
   assert.equal((await comment(employee)).status, 201);
   const { comments } = await supervisor.post(`${path}/status`, { to: "rejected", note: "Enough" });
   assert.equal(comments.length, taken + 1);
+});
+
+test("writes that wait for their turn leave connections for others", onPostgres, async (t) => {
+  const server = await startServer(t);
+  const { employee, org } = await createPlant(server);
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  const writes = Array.from({ length: 30 }, () => server.ctx.write(org.id, () => held));
+  const { status } = await employee.send("GET", "/areas").finally(release);
+  assert.equal(status, 200);
+  await Promise.all(writes);
 });
