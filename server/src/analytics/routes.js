@@ -61,12 +61,14 @@ export default async function analyticsRoutes(app) {
     present: presentSummary,
     async load(search) {
       const { total, numbers } = await ctx.offload(RECORDS, "findReports", search);
-      const query = withSummary(ctx.db.selectFrom("reports"))
+      if (numbers.length === 0) return { total, rows: [] };
+      // Asked for this order, SQLite would go through all the organisation's reports by date.
+      const found = await withSummary(ctx.db.selectFrom("reports"))
         .where("reports.orgId", "=", search.view.orgId)
         .where("reports.number", "in", numbers)
-        .orderBy("reports.submittedAt", "desc")
-        .orderBy("reports.number", "desc");
-      return { total, rows: numbers.length > 0 ? await query.execute() : [] };
+        .execute();
+      const rows = found.sort((a, b) => b.submittedAt - a.submittedAt || b.number - a.number);
+      return { total, rows };
     },
   });
 
