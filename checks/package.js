@@ -36,7 +36,8 @@ function packed() {
 const SOURCES = { "npm pack": packed, "a git URL": () => `git+${pathToFileURL(ROOT)}` };
 
 async function assertServesWebApp({ guest }) {
-  const page = String(await guest.get("/"));
+  const { headers } = await guest.send("GET", "/");
+  const page = String(await guest.get(headers.get("location")));
   const scripts = [...page.matchAll(/<script src="([^"]+)"/g)].map(([, path]) => guest.get(path));
   assert.ok(Buffer.concat(await Promise.all(scripts)).length > 500_000);
 }
