@@ -72,6 +72,8 @@ function connect(client, { server, userId }) {
 
   /** Gives one failed report, or all of them, five more tries. */
   async function retry(clientId) {
+    // A scanned poster asks for this as the app starts, before the stored reports have been read.
+    await outbox.load();
     const failed = outbox.getState().records.filter(hasFailed);
     const chosen = clientId ? [{ clientId }] : failed;
     await Promise.all(chosen.map((record) => outbox.change(record.clientId, retried)));
