@@ -28,7 +28,7 @@ export function Sheet({ visible = true, inPane, title, onClose, footer, children
   }
   const header = (
     <>
-      <Inline style={styles.header}>
+      <Inline gap={0} style={styles.header}>
         <Text
           role="heading"
           aria-level={2}
