@@ -105,8 +105,8 @@ export async function serve(options) {
 }
 
 export async function demo(options) {
-  console.log("Making up a year of sample data. This takes up to a minute.");
   const app = await build({ ...options, standIn: true });
+  console.log("Making up a year of sample data. This takes up to a minute.");
   const { seedDemo } = await import("../demo/index.js");
   const { enrolWorkers } = await import("../demo/workers.js");
   const { admitGuests } = await import("../demo/guests.js");
