@@ -78,6 +78,7 @@ test("an admin completes the notice, and declining it settles the reminder", asy
 }) => {
   const { admin, employee } = plant;
   await signIn(admin, "admin/forms");
+  await row(page, /More options/).click();
   await row(page, /Add .*Health self-report/).click();
   await expect(row(page, /Complete the privacy notice/)).toBeVisible();
   const form = (await admin.get("/templates")).items.find(({ sensitive }) => sensitive);
