@@ -1,6 +1,6 @@
 import { kindOf, possibleAnswers } from "@osr/domain/question-kinds";
-import { formOf, readMarks } from "../checklists/totals.js";
 import { sql } from "kysely";
+import { formOf, readMarks } from "../checklists/totals.js";
 import { bytesOf, runsByBytes } from "../db/by-bytes.js";
 import { entry } from "../facts/counts.js";
 import { countAlike } from "./checks.js";
