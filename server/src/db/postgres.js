@@ -38,6 +38,8 @@ export function openPostgres({ url, readonly }) {
     maxLifetimeSeconds: 600,
     async onConnect(client) {
       await watchForSilence(client.on("error", ignore), settings);
+      // PostgreSQL would compile each query that it expects to be long, which takes 50 ms or more.
+      await client.query("set jit = off");
       // Starting a parallel worker takes 5 ms, several times as long as a request's whole query.
       if (!readonly) await client.query("set max_parallel_workers_per_gather = 0");
     },
