@@ -1,3 +1,4 @@
+import { letSignalsPass } from "./support/network.js";
 import {
   addStarter,
   button,
@@ -16,6 +17,8 @@ const posterPath = (area, form) => `report?areaId=${area.id}&templateId=${form.i
 
 /** Leaves the app, with the forms and areas of this moment saved on the device. */
 async function visitAndLeave({ page, plant, signIn, server }) {
+  // A person with no language gets one on a first visit, which this may be too short to finish.
+  await plant.employee.patch("/me", { language: "en" });
   await signIn(plant.employee);
   await expectCached(page, "What did you see?", "Workshop");
   await page.goto(`${server.url}/health`);
@@ -114,6 +117,7 @@ test("a poster's saved form opens at once, keeps what is typed when it turns out
   await visitAndLeave({ page, plant, signIn, server });
   const questions = [...form.questions, { kind: "text", label: "Which machine?", required: true }];
   await admin.put(`/templates/${form.id}`, { ...form, questions });
+  await letSignalsPass(server, plant);
   // However slow this machine is, the app's patience with the server must not run out.
   await page.addInitScript(() => {
     const real = window.setTimeout;

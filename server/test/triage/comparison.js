@@ -1,9 +1,8 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { recordQueries } from "@osr/domain/analytics";
-import { signalMembers } from "../../src/live/signals.js";
 import { startMailServer } from "../mail/smtp.js";
-import { listen } from "../notifications/listen.js";
+import { listen, outlastSignals } from "../notifications/listen.js";
 import { startPlant } from "./support.js";
 import { sheetXml } from "../transfer/register.js";
 
@@ -70,10 +69,7 @@ export async function watchDeliveries(t, plant, mail, readers) {
   let scene = 0;
   return async () => {
     await server.runJobs();
-    // Signals keep their order, so once this one is heard, all before it have been.
-    const marker = `scene ${scene++}`;
-    await server.ctx.write(plant.org.id, (tx) => signalMembers(tx, marker));
-    await Promise.all(lines.map((line) => line.hears(marker)));
+    await outlastSignals(plant, lines, `scene ${scene++}`);
     const mails = mail.inbox
       .splice(0)
       .filter(({ to }) => readers.some((reader) => plant[reader].email === to))
