@@ -1,4 +1,4 @@
-import { narrowToPlace, readingReach } from "@osr/domain/access";
+import { isEverything } from "@osr/domain/access";
 import { z } from "zod";
 import { readCursor, toPage } from "../http/paging.js";
 import {
@@ -6,36 +6,38 @@ import {
   asksForOwn,
   checksMatching,
   presentCheck,
+  reachAskedFor,
   withCheckSummary,
 } from "./queries.js";
+import { newestOfSeries } from "./series.js";
 
-/** Splits a filter by area, since a few areas' checks can be rare among the organisation's. */
-function partsOf(user, filter) {
-  const { areaIds } = narrowToPlace(readingReach(user), filter);
-  if (asksForOwn(user, filter) || asksForFailed(filter) || !(areaIds?.length > 1)) return [filter];
-  return areaIds.map((areaId) => ({ ...filter, areaId }));
-}
+/** Whether the checks that a filter picks can be rare among the organisation's. */
+const picksFew = (user, filter) =>
+  !isEverything(reachAskedFor(user, filter)) ||
+  Boolean(filter.templateId || filter.category || filter.questionId);
 
 /**
- * At least the first `most` checks of a list, newest first.
+ * The first `most` checks of a list, newest first.
  * @public A worker thread calls it by name.
  */
 export async function newestChecks(db, { asker, filter, before, most }) {
-  const newestOf = (part) =>
-    withCheckSummary(checksMatching(db, asker, part, { before }))
-      .orderBy("checks.submittedAt", "desc")
-      .orderBy("checks.seq", "desc")
+  const inOrder = (checks) =>
+    withCheckSummary(checks).orderBy("checks.submittedAt", "desc").orderBy("checks.seq", "desc");
+  if (asksForOwn(asker.user, filter) || !picksFew(asker.user, filter)) {
+    return inOrder(checksMatching(db, asker, filter, { before }))
       .limit(most)
       .execute();
-  const rows = (await Promise.all(partsOf(asker.user, filter).map(newestOf))).flat();
-  return rows.sort((a, b) => b.submittedAt - a.submittedAt || b.seq - a.seq);
+  }
+  const seqs = await newestOfSeries(db, asker, filter, { before, most });
+  if (seqs.length === 0) return [];
+  return inOrder(db.selectFrom("checks").where("checks.seq", "in", seqs)).execute();
 }
 
 export async function listChecks(ctx, viewer, { limit, cursor, ...filter }) {
   const { user, org } = viewer;
   const before = readCursor(cursor, z.tuple([z.int(), z.int()]));
   const input = { asker: { user, org }, filter, before, most: limit + 1 };
-  // A filter that few checks meet leads through many, which must not hold up a report.
+  // These filters can lead to every area's series, which must not hold up a report.
   const sifts = filter.category || filter.templateId || asksForFailed(filter);
   const rows = await (sifts && !asksForOwn(user, filter)
     ? ctx.offload(import.meta.url, "newestChecks", input)

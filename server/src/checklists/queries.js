@@ -1,8 +1,9 @@
 import { can, narrowToPlace, readingReach, readsAsCommittee, sentReport } from "@osr/domain/access";
 import { sql } from "kysely";
+import { dialectOf } from "../db/dialect.js";
 import { verbsOn } from "../http/guard.js";
 import { presentPerson } from "../reports/present.js";
-import { rowByRow, within } from "../reports/scope.js";
+import { inAreas, rowByRow, within } from "../reports/scope.js";
 import { addDays, startOfDay, toIso } from "../time.js";
 
 // A check keeps the day that it was made on. No change of time zone moves a day further than this.
@@ -11,57 +12,73 @@ const DAYS_OF_SLACK = 2;
 export const asksForOwn = (user, { mine }) => mine || !can(user, "viewAnalytics");
 export const asksForFailed = ({ passed, questionId }) => passed === false || Boolean(questionId);
 
-/** The one condition whose index is to be read. Left to choose, SQLite would take any. */
-function narrowestOf(user, reach, filter) {
-  if (asksForOwn(user, filter)) return ["checks.authorId", "=", user.id];
-  const inOrg = ["checks.orgId", "=", user.orgId];
-  if (asksForFailed(filter)) return inOrg;
-  if (reach.areaIds?.length === 1) {
-    return ["checks.areaId", reach.areaIds[0] ? "=" : "is", reach.areaIds[0]];
-  }
-  return filter.templateId ? ["checks.templateId", "=", filter.templateId] : inOrg;
-}
-
-/**
- * The checks that a user reads and a filter picks. Someone who oversees none gets their own.
- * `after` or `before` is a place in the order of time, as `[submittedAt, seq]`.
- */
-export function checksMatching(db, { user, org }, filter, { after, before }) {
-  const { templateId, category, from, to, passed, questionId } = filter;
-  const reach = narrowToPlace(
+/** The areas whose checks a filter asks for. A person's own checks can be anywhere. */
+export const reachAskedFor = (user, filter) =>
+  narrowToPlace(
     asksForOwn(user, filter)
-      ? { orgId: org.id, areaIds: null, withManagementOnly: true }
+      ? { orgId: user.orgId, areaIds: null, withManagementOnly: true }
       : readingReach(user),
     filter,
   );
-  const moment = (day, days) => startOfDay(addDays(day, days), org.timezone);
+
+/**
+ * A filter's days as the moments from `start` until `end`, within which `day` is still to be
+ * tested. `after` or `before` is a place in the order of time, as `[submittedAt, seq]`.
+ */
+export function spanOf({ timezone }, { from, to }, { after, before }) {
+  const moment = (day, days) => startOfDay(addDays(day, days), timezone);
   const start = from ? moment(from, -DAYS_OF_SLACK) : 0;
   const end = to ? moment(to, 1 + DAYS_OF_SLACK) : Number.MAX_SAFE_INTEGER;
+  return { start, end, from, to, after, before };
+}
+
+const allOf = (conditions) => (eb) =>
+  eb.and(conditions.filter(Boolean).map((condition) => eb(...condition)));
+
+export function inSpan({ start, end, from, to, after, before }) {
   const beyond = (sign, [time, seq]) => [
     sql`(checks."submittedAt", checks.seq)`,
     sign,
     sql`(${time}, ${seq})`,
   ];
   // SQLite seeks by only one bound on each side, and with none would pass over the index of failures.
-  const indexed = [
-    narrowestOf(user, reach, filter),
+  return allOf([
     after ? beyond(">", after) : ["checks.submittedAt", ">=", start],
     before ? beyond("<", before) : ["checks.submittedAt", "<", end],
-    asksForFailed(filter) && ["checks.reportId", "is not", null],
-  ];
-  const others = [
-    templateId && ["checks.templateId", "=", templateId],
-    category && ["checks.category", "=", category],
     from && ["checks.day", ">=", from],
     to && ["checks.day", "<=", to],
+  ]);
+}
+
+/** The condition that a text holds an id, if one is given. */
+export const holdsId = (text, id) => allOf([id && [text, "like", sql`'%' || ${id} || '%'`]]);
+
+/**
+ * The checks that a user reads and a filter picks, found along the author's or the organisation's
+ * index. Someone who oversees none gets their own. `place` is the `after` or `before` of `spanOf`.
+ */
+export function checksMatching(db, { user, org }, filter, place) {
+  const { templateId, category, passed, questionId } = filter;
+  const reach = reachAskedFor(user, filter);
+  const indexed = allOf([
+    asksForOwn(user, filter) ? ["checks.authorId", "=", user.id] : ["checks.orgId", "=", org.id],
+    asksForFailed(filter) && ["checks.reportId", "is not", null],
+  ]);
+  // The organisation's index holds the area and the form, so other checks are passed over unread.
+  const ofForm = allOf([templateId && ["checks.templateId", "=", templateId]]);
+  const sieve = (eb) =>
+    reach.areaIds ? eb.and([ofForm(eb), inAreas("checks.areaId", reach.areaIds)(eb)]) : ofForm(eb);
+  const others = allOf([
+    category && ["checks.category", "=", category],
     passed === true && ["checks.reportId", "is", null],
-    questionId && ["checks.failedIds", "like", `%${questionId}%`],
-  ];
-  const all = (eb, conditions) => conditions.filter(Boolean).map((condition) => eb(...condition));
+  ]);
   return db
     .selectFrom("checks")
-    .where((eb) => eb.and(all(eb, indexed)))
-    .where(rowByRow((eb) => eb.and([within(reach, "checks")(eb), ...all(eb, others)])));
+    .where(indexed)
+    .where(inSpan(spanOf(org, filter, place)))
+    .where(dialectOf(db).hasStatistics ? sieve : rowByRow(sieve))
+    .where(holdsId("checks.failedIds", questionId))
+    .where(rowByRow((eb) => eb.and([within(reach, "checks")(eb), others(eb)])));
 }
 
 const SHOWN = `seq id orgId clientId templateId templateVersion authorId enteredById areaId
