@@ -1,12 +1,11 @@
-import { setImmediate as letOthersRun } from "node:timers/promises";
 import { usersOf, wantsMail } from "../accounts/users.js";
 import { queueMail } from "../mail/outbox.js";
 import { responseHoursOf } from "../notifications/response-times.js";
 import { loadStaff } from "../notifications/staff.js";
 import { dayOf, HOUR, localIso } from "../time.js";
 import { switchPathOf } from "./switch.js";
-import { waitingFor } from "./waiting.js";
 
+const WAITING = new URL("waiting.js", import.meta.url).href;
 // By the organisation's clock. A server that was down all morning leaves that day out.
 const FROM = "07:00";
 const UNTIL = "12:00";
@@ -23,13 +22,20 @@ function isMorning({ timezone, createdAt }, now) {
   return localIso(createdAt, timezone) < at(FROM) && at(FROM) <= local && local < at(UNTIL);
 }
 
-async function mailFor(ctx, user, moment) {
+async function mailsFor(ctx, org, users, { now, today }) {
   // The staff list knows whose areas a person covers today.
-  const lines = await waitingFor(ctx.db, moment.staff.find(user.id) ?? user, moment);
-  await letOthersRun();
-  if (lines.length === 0) return [];
-  const values = { lines, stopPath: await switchPathOf(ctx, user) };
-  return [{ userId: user.id, key: "digest:mail", values, expiresAt: moment.now + KEPT_FOR }];
+  const staff = await loadStaff({ db: ctx.db, org, now });
+  const waiting = await ctx.offload(WAITING, "waitingForEach", {
+    users: users.map((user) => staff.find(user.id) ?? user),
+    ...{ now, today, hours: await responseHoursOf(ctx.db, org.id) },
+  });
+  const mails = [];
+  for (const [at, user] of users.entries()) {
+    if (waiting[at].length === 0) continue;
+    const values = { lines: waiting[at], stopPath: await switchPathOf(ctx, user) };
+    mails.push({ userId: user.id, key: "digest:mail", values, expiresAt: now + KEPT_FOR });
+  }
+  return mails;
 }
 
 /** Whichever process marks a person's day queues their mail. Gives whether more people may be left. */
@@ -44,10 +50,7 @@ async function digestNextPeople(ctx, org) {
     .limit(PEOPLE_A_STEP)
     .execute();
   if (users.length === 0) return false;
-  const staff = await loadStaff({ db: ctx.db, org, now });
-  const moment = { now, today, staff, hours: await responseHoursOf(ctx.db, org.id) };
-  const mails = [];
-  for (const user of users) mails.push(...(await mailFor(ctx, user, moment)));
+  const mails = await mailsFor(ctx, org, users, { now, today });
   const ids = users.map(({ id }) => id);
   await ctx.write(org.id, async (tx) => {
     const marked = await tx.db

@@ -49,7 +49,7 @@ const othersActions = (db, user, today) =>
     .executeTakeFirst();
 
 /** What waits for a person among what they own or handle, as `{ name, count }` with no zeros. */
-export async function waitingFor(db, user, moment) {
+async function waitingFor(db, user, moment) {
   const handles = can(user, "triage");
   const counts = {
     ...(handles && (await waitingReports(db, user, moment))),
@@ -59,4 +59,14 @@ export async function waitingFor(db, user, moment) {
   return Object.entries(counts)
     .filter(([, count]) => count > 0)
     .map(([name, count]) => ({ name, count }));
+}
+
+/**
+ * That for each of these people, in their order.
+ * @public A worker thread calls it by name.
+ */
+export async function waitingForEach(db, { users, ...moment }) {
+  const lists = [];
+  for (const user of users) lists.push(await waitingFor(db, user, moment));
+  return lists;
 }
