@@ -1,3 +1,5 @@
+import { insertionSort } from "./sorting.js";
+
 const LEAST_LIKENESS = 0.6;
 
 const areAlike = (shared, size, otherSize) =>
@@ -16,27 +18,13 @@ export function createStemIndex({ stems, starts, kinds }) {
   const added = [];
   // The lists that hold a stem form a chain, from the latest back. A link is two numbers in `links`:
   // the list's place in `added`, and where the next link is. A chain ends at 0.
-  const links = new Int32Array(2 * stems.length + 2);
+  const links = new Int32Array(2 * starts.at(-1) + 2);
   const [latest, counts] = [new Int32Array(kinds), new Int32Array(kinds)];
-  const isSought = new Uint8Array(kinds);
+  const [sought, isSought] = [new Int32Array(kinds), new Uint8Array(kinds)];
   let lastLink = 0;
   let shortest = Infinity;
 
   const sizeOf = (list) => starts[list + 1] - starts[list];
-
-  /** A list's stems, the commonest first. On so few, `sort` is several times slower. */
-  function orderedStems(list) {
-    const ordered = stems.slice(starts[list], starts[list + 1]);
-    for (let at = 1; at < ordered.length; at++) {
-      const stem = ordered[at];
-      let place = at;
-      for (; place > 0 && counts[ordered[place - 1]] < counts[stem]; place--) {
-        ordered[place] = ordered[place - 1];
-      }
-      ordered[place] = stem;
-    }
-    return ordered;
-  }
 
   /** The place of the last list that holds `stem` and is alike to `list`, if that is after `found`. */
   function lastWith(stem, list, least, found) {
@@ -66,16 +54,16 @@ export function createStemIndex({ stems, starts, kinds }) {
       shortest = Math.min(shortest, sizeOf(list));
     },
     lastAlike(list) {
-      const sought = orderedStems(list);
+      const size = sizeOf(list);
+      for (let at = 0; at < size; at++) sought[at] = stems[starts[list] + at];
+      insertionSort(sought, counts, size);
       // No list is alike that shares fewer stems than this.
-      let least = sought.length + 1;
-      while (areAlike(least - 1, sought.length, Math.max(least - 1, shortest))) least--;
+      let least = size + 1;
+      while (areAlike(least - 1, size, Math.max(least - 1, shortest))) least--;
       let found = -1;
-      for (const stem of sought) isSought[stem] = 1;
-      for (let left = sought.length; left >= least; left--) {
-        found = lastWith(sought[left - 1], list, least, found);
-      }
-      for (const stem of sought) isSought[stem] = 0;
+      for (let at = 0; at < size; at++) isSought[sought[at]] = 1;
+      for (let at = 0; at <= size - least; at++) found = lastWith(sought[at], list, least, found);
+      for (let at = 0; at < size; at++) isSought[sought[at]] = 0;
       return found < 0 ? -1 : added[found];
     },
   };

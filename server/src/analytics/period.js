@@ -2,6 +2,7 @@ import { RISK_LEVELS, SERIOUS, SEVERITIES } from "@osr/domain/model";
 import { mean, quantileSorted, quickselect } from "d3-array";
 import { addDays, DAY, HOUR, startOfDay } from "../time.js";
 import { entry, inOrder, ranked, shareOf } from "../facts/counts.js";
+import { oncePerCell } from "../facts/facts.js";
 import { spanOf } from "./view.js";
 
 const isFixed = (fact) => !Number.isNaN(fact.timeToClose);
@@ -106,6 +107,9 @@ export function createCharts(view) {
   const tally = createTally(names);
   const weeks = weeksOf(view);
   const cells = new Map();
+  const cellOf = oncePerCell(({ areaId, category }) =>
+    entry(entry(cells, areaId, newMap), category, newCounter),
+  );
   // Reports come nearly in order of time, so each one's week is at or near the last one's.
   let week = 0;
   return {
@@ -114,7 +118,7 @@ export function createCharts(view) {
       while (time < weeks[week].start) week--;
       while (time >= weeks[week + 1].start) week++;
       weeks[week].count++;
-      entry(entry(cells, fact.areaId, newMap), fact.category, newCounter).count++;
+      cellOf(fact).count++;
       tally.add(fact);
     },
     result() {

@@ -1,6 +1,7 @@
 import jStat from "jstat";
 import { addDays, DAY, dayOf, startOfDay } from "../time.js";
 import { entry } from "../facts/counts.js";
+import { oncePerCell } from "../facts/facts.js";
 import { queryOf, spanOf } from "./view.js";
 
 /* The two patterns that are statistical tests. docs/figures.md gives the method and its error rates. */
@@ -30,12 +31,15 @@ export function windowsOf(view) {
 export const chanceOfAtLeast = (count, trials, share) =>
   count === 0 ? 1 : jStat.ibeta(share, count, trials - count + 1);
 
-const newCell = () => ({ before: 0, recent: 0 });
 const newArea = () => ({ first: Infinity, last: -Infinity, count: 0, cells: new Map() });
 
 /** Collects the reports of the windows by area and category, then tests them. */
 export function createRates(view, windows) {
   const areas = new Map();
+  const cellOf = oncePerCell(({ areaId, category }) => {
+    const area = entry(areas, areaId, newArea);
+    return entry(area.cells, category, () => ({ area, before: 0, recent: 0 }));
+  });
 
   /*
    * At a steady rate, each of a cell's reports falls in the recent weeks with a chance equal to
@@ -95,8 +99,8 @@ export function createRates(view, windows) {
   return {
     add(fact) {
       const time = fact.submittedAt;
-      const area = entry(areas, fact.areaId, newArea);
-      const cell = entry(area.cells, fact.category, newCell);
+      const cell = cellOf(fact);
+      const { area } = cell;
       if (time < windows.split) cell.before++;
       else cell.recent++;
       if (time < area.first) area.first = time;

@@ -1,8 +1,11 @@
-import { bisectLeft } from "d3-array";
+import { quickselect } from "d3-array";
 import { entry } from "../facts/counts.js";
+import { oncePerCell } from "../facts/facts.js";
 import { readStems } from "../reports/stems.js";
 import { DAY } from "../time.js";
 import { createStemIndex } from "./alike.js";
+import { Cell } from "./cell.js";
+import { inOrderOfTime } from "./sorting.js";
 import { queryOf } from "./view.js";
 
 const RECENT = 90 * DAY;
@@ -11,12 +14,6 @@ const PROBLEMS = ["unsafe_condition", "hazard", "incident"];
 // Every report is compared, and the problems that came back most often are listed.
 const MOST_LISTED = 500;
 
-/*
- * A cell holds the reports of one area and category. A year has too many to make an object of each,
- * so `numbers`, `sentAt` and `fixedAt` have an item for each report, by rising number, and a report
- * is its index in them. `recent` lists the reports that may be a repeat.
- */
-const newCell = () => ({ numbers: [], sentAt: [], fixedAt: [], recent: [] });
 const newMap = () => new Map();
 
 const reportsOf = (db, { orgId }) => db.selectFrom("reports").where("reports.orgId", "=", orgId);
@@ -51,16 +48,13 @@ async function readSummaries(db, view, numbers) {
  * Goes through a cell in the order of time. For each recent report, it gives the last one with much
  * the same words that had been fixed by then, or -1.
  */
-function matchByWords({ numbers, sentAt, fixedAt, recent }, stems, unfixed) {
-  const fixes = [];
-  for (let report = 0; report < numbers.length; report++) {
-    if (!Number.isNaN(fixedAt[report]) && !unfixed.has(numbers[report])) fixes.push(report);
-  }
-  fixes.sort((a, b) => fixedAt[a] - fixedAt[b]);
+function matchByWords(cell, stems, unfixed) {
+  const { count, sentAt, fixedAt, recent } = cell;
+  const fixes = inOrderOfTime(cell.fixedExcept(unfixed), fixedAt);
   const index = createStemIndex(stems);
-  const matches = new Int32Array(numbers.length);
+  const matches = new Int32Array(count);
   let next = 0;
-  for (const report of recent.toSorted((a, b) => sentAt[a] - sentAt[b])) {
+  for (const report of inOrderOfTime(recent, sentAt)) {
     while (next < fixes.length && fixedAt[fixes[next]] <= sentAt[report]) index.add(fixes[next++]);
     matches[report] = index.lastAlike(report);
   }
@@ -90,13 +84,11 @@ function problemsIn({ place, numbers, sentAt, recent }, matches, linkOf) {
 }
 
 async function findProblems(db, view, areas) {
-  const cells = [...areas]
-    .flatMap(([areaId, categories]) =>
-      [...categories].map(([category, cell]) => ({ ...cell, place: { areaId, category } })),
-    )
+  const cells = [...areas.values()]
+    .flatMap((categories) => [...categories.values()])
     .filter(({ recent }) => recent.length > 0);
   if (cells.length === 0) return [];
-  const groups = cells.map(({ numbers }) => numbers);
+  const groups = cells.map(({ numbers, count }) => numbers.subarray(0, count));
   const [links, unfixed, stems] = await Promise.all([
     readLinks(db, view),
     readUnfixed(db, view),
@@ -106,9 +98,7 @@ async function findProblems(db, view, areas) {
   function linkOf(number, time) {
     const link = links.get(number);
     const cell = link && areas.get(link.areaId)?.get(link.category);
-    if (!cell || unfixed.has(link.number)) return null;
-    const earlier = bisectLeft(cell.numbers, link.number);
-    return cell.numbers[earlier] === link.number && cell.fixedAt[earlier] <= time ? link : null;
+    return cell && !unfixed.has(link.number) && cell.wasFixedBy(link.number, time) ? link : null;
   }
   return cells.flatMap((cell, at) =>
     problemsIn(cell, matchByWords(cell, stems[at], unfixed), linkOf),
@@ -116,6 +106,7 @@ async function findProblems(db, view, areas) {
 }
 
 const latestOf = ({ numbers }) => numbers[numbers.length - 1];
+const byRank = (a, b) => b.numbers.length - a.numbers.length || latestOf(b) - latestOf(a);
 
 const patternOf = ({ place, numbers }, summary, query) => ({
   kind: "recurring",
@@ -124,13 +115,15 @@ const patternOf = ({ place, numbers }, summary, query) => ({
   summary,
   times: numbers.length - 1,
   count: numbers.length,
-  numbers,
   records: { figure: "recurring", key: String(numbers[0]), ...query },
 });
 
 /** Collects the recent and the fixed reports of the patterns' year, then finds those that came back. */
 export function createRecurring(view, windows) {
   const areas = new Map();
+  const cellOf = oncePerCell(({ areaId, category }) =>
+    entry(entry(areas, areaId, newMap), category, () => new Cell({ areaId, category })),
+  );
   return {
     add(fact) {
       const { category, submittedAt } = fact;
@@ -138,16 +131,12 @@ export function createRecurring(view, windows) {
       const fixedAt = submittedAt + fact.timeToClose;
       const isRecent = submittedAt >= windows.end - RECENT && !fact.imported;
       if (Number.isNaN(fixedAt) && !isRecent) return;
-      const cell = entry(entry(areas, fact.areaId, newMap), category, newCell);
-      if (isRecent) cell.recent.push(cell.numbers.length);
-      cell.numbers.push(fact.number);
-      cell.sentAt.push(submittedAt);
-      cell.fixedAt.push(fixedAt);
+      cellOf(fact).add(fact.number, submittedAt, fixedAt, isRecent);
     },
     async patterns(db) {
-      const problems = (await findProblems(db, view, areas))
-        .sort((a, b) => b.numbers.length - a.numbers.length || latestOf(b) - latestOf(a))
-        .slice(0, MOST_LISTED);
+      const all = await findProblems(db, view, areas);
+      quickselect(all, MOST_LISTED, 0, all.length - 1, byRank);
+      const problems = all.slice(0, MOST_LISTED).sort(byRank);
       const summaries = await readSummaries(db, view, problems.map(latestOf));
       const query = queryOf(view);
       return problems.map((problem) => patternOf(problem, summaries.get(latestOf(problem)), query));

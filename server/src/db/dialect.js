@@ -8,6 +8,8 @@ const sqlite = {
   name: "sqlite",
   types: { key: "text", json: sql`json_text`, bytes: "blob", serial: "integer" },
   rowSources: sqliteRows,
+  /** How to select a column that holds megabytes in all, and to make a Buffer of each value. */
+  bulkBytes: { select: (column) => column, decode: (bytes) => bytes },
   lockRows: (query) => query,
   /** Whether the database knows how many rows a condition holds, and so which index suits it. */
   hasStatistics: false,
@@ -25,6 +27,11 @@ const postgres = {
   name: "postgres",
   types: { key: sql`text collate "C"`, json: "json", bytes: "bytea", serial: "bigserial" },
   rowSources: postgresRows,
+  // Bytes would come in hexadecimal, which takes nearly twice as long to receive and decode.
+  bulkBytes: {
+    select: (column) => sql`encode(${sql.ref(column)}, 'base64')`.as(column),
+    decode: (text) => Buffer.from(text, "base64"),
+  },
   lockRows: (query) => query.forNoKeyUpdate(),
   hasStatistics: true,
   // Without a limit, PostgreSQL would plan each part of a union as if all of it were read.

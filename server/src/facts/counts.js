@@ -27,3 +27,10 @@ export const shareOf = (rows, condition) => ({
 /** A count for each of `keys`, in their order, zeros included. */
 export const inOrder = (keys, rows) =>
   keys.map(String).map((key) => ({ key, count: sumOf(rows.filter((row) => row.key === key)) }));
+
+/** A copy of a typed array with room for `length` items, and as many again. */
+export function enlarged(array, length) {
+  const larger = new array.constructor(2 * length);
+  larger.set(array);
+  return larger;
+}

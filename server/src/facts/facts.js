@@ -1,8 +1,9 @@
-import { setImmediate } from "node:timers/promises";
 import { isWithin } from "@osr/domain/access";
 import { CATEGORIES, SENT_STATUSES } from "@osr/domain/model";
+import { ascending } from "d3-array";
 import { insertRows } from "../db/insert.js";
 import { prepared } from "../db/prepared.js";
+import { eachBlock } from "./blocks.js";
 import { entry } from "./counts.js";
 
 /*
@@ -12,7 +13,6 @@ import { entry } from "./counts.js";
  * The layout is stored data: changing it takes a migration that asks for a rebuild.
  */
 const BLOCK = 512;
-const BLOCKS_A_READ = 64;
 
 const since = (report, column) =>
   report[column] === null ? NaN : report[column] - report.submittedAt;
@@ -112,6 +112,8 @@ export async function recordReportChanges({ db, org }, changes) {
 class Fact {
   number = 0;
   start = 0;
+  /** A small number that stands for the report's area and category throughout one pass. */
+  cell = 0;
 
   constructor({ orgId, codes, bytes }) {
     this.orgId = orgId;
@@ -119,21 +121,30 @@ class Fact {
     this.view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   }
 
+  get submittedAt() {
+    return this.view.getFloat64(this.start, true);
+  }
+
+  get timeToClose() {
+    return this.view.getFloat64(this.start + 8, true);
+  }
+
+  get timeToRespond() {
+    return this.view.getFloat64(this.start + 16, true);
+  }
+
   get areaCode() {
     return this.view.getUint16(this.start + AREA_AT, true);
+  }
+
+  get categoryCode() {
+    return this.view.getUint8(this.start + codeAt(1));
   }
 
   get areaId() {
     return this.codes[0][this.areaCode];
   }
 }
-Object.keys(TIMES).forEach((name, field) => {
-  Object.defineProperty(Fact.prototype, name, {
-    get() {
-      return this.view.getFloat64(this.start + 8 * field, true);
-    },
-  });
-});
 CODED.forEach((name, field) => {
   if (field === 0) return;
   const at = codeAt(field);
@@ -159,8 +170,12 @@ export function describeFacts({ orgId, block, earliest, latest, codes, bytes }) 
   return lines.join("\n");
 }
 
-function visitBlock(block, { reach, category }, { start, end }, visit) {
+/** `areas` numbers the areas that the pass has met. */
+function visitBlock(block, areas, { reach, category }, { start, end }, visit) {
   const fact = new Fact({ ...block, orgId: reach.orgId });
+  const nextArea = () => areas.size;
+  const areaNumbers = block.codes[0].map((areaId) => entry(areas, areaId, nextArea));
+  const categoryNumbers = block.codes[1].map((name) => CATEGORIES.indexOf(name));
   // The rule of access reads only a report's area and `managementOnly`, so it is asked once for each pair.
   const verdicts = Array(2 * block.codes[0].length).fill(null);
   for (let place = 0; place * ROW < block.bytes.length; place++) {
@@ -170,36 +185,37 @@ function visitBlock(block, { reach, category }, { start, end }, visit) {
     if (time < start || time >= end) continue;
     const pair = 2 * fact.areaCode + (fact.managementOnly ? 1 : 0);
     verdicts[pair] ??= isWithin(reach, fact);
-    if (verdicts[pair] && (!category || fact.category === category)) visit(fact);
+    if (!verdicts[pair] || (category && fact.category !== category)) continue;
+    fact.cell = areaNumbers[fact.areaCode] * CATEGORIES.length + categoryNumbers[fact.categoryCode];
+    visit(fact);
   }
 }
 
 /** Calls `visit(fact)` for each report in view that was submitted within `span`, by rising number. */
 export async function eachFact(db, view, span, visit) {
-  const readAfter = (block) =>
-    db
-      .selectFrom("reportFacts")
-      .select(["block", "codes", "bytes"])
-      .where("orgId", "=", view.orgId)
-      .where("block", ">", block)
-      .where("latest", ">=", span.start)
-      .where("earliest", "<", span.end)
-      .orderBy("block")
-      .limit(BLOCKS_A_READ)
-      .execute();
+  const { orgId } = view;
+  const inSpan = await db
+    .selectFrom("reportFacts")
+    .select("block")
+    .where("orgId", "=", orgId)
+    .where("latest", ">=", span.start)
+    .where("earliest", "<", span.end)
+    .execute();
+  const blocks = inSpan.map(({ block }) => block).sort(ascending);
   // One copy of each text, so that millions of comparisons need not read its letters.
   const texts = new Map([...CATEGORIES, ...SENT_STATUSES].map((text) => [text, text]));
   const shared = (values) => values.map((value) => entry(texts, value, () => value));
-  async function visitBlocks(blocks) {
-    // Lets the next read go out first, so that PostgreSQL works on it meanwhile.
-    await setImmediate();
-    for (const block of blocks) {
-      visitBlock({ ...block, codes: block.codes.map(shared) }, view, span, visit);
-    }
-  }
-  let blocks = await readAfter(-1);
-  while (blocks.length > 0) {
-    const next = blocks.length < BLOCKS_A_READ ? [] : readAfter(blocks.at(-1).block);
-    [blocks] = await Promise.all([next, visitBlocks(blocks)]);
-  }
+  const areas = new Map();
+  await eachBlock(db, { table: "reportFacts", column: "codes", orgId, blocks }, (row) => {
+    if (row) visitBlock({ ...row, codes: row.codes.map(shared) }, areas, view, span, visit);
+  });
+}
+
+/**
+ * Wraps `find(fact)` so that it is called once for each area and category, which is quicker than a
+ * look-up by their texts for every report. The result serves one call of `eachFact`.
+ */
+export function oncePerCell(find) {
+  const found = [];
+  return (fact) => (found[fact.cell] ??= find(fact));
 }

@@ -1,6 +1,7 @@
 import { ascending, range } from "d3-array";
 import { insertRows } from "../db/insert.js";
-import { entry } from "../facts/counts.js";
+import { eachBlock } from "../facts/blocks.js";
+import { enlarged, entry } from "../facts/counts.js";
 import { findTemplateVersion } from "../templates/versions.js";
 import { stemsOf } from "./wording.js";
 
@@ -30,16 +31,15 @@ function encode(lists) {
   return { stems: [...codes.keys()].join(" ").toWellFormed(), bytes };
 }
 
-/** Returns `valueAt(index)`, which reads a row's numbers. */
-function valuesOf({ bytes }) {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-  return (index) => view.getUint32(4 * index, true);
-}
+const valuesOf = ({ bytes }) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+const valueAt = (values, index) => values.getUint32(4 * index, true);
 
 function decode(row) {
-  const [stems, valueAt] = [row.stems.split(" "), valuesOf(row)];
+  const [stems, values] = [row.stems.split(" "), valuesOf(row)];
   return range(BLOCK).map((place) =>
-    range(valueAt(place), valueAt(place + 1)).map((index) => stems[valueAt(index)]),
+    range(valueAt(values, place), valueAt(values, place + 1)).map(
+      (index) => stems[valueAt(values, index)],
+    ),
   );
 }
 
@@ -122,14 +122,31 @@ function blocksOf(groups) {
   return [...blocks].sort(ascending);
 }
 
-/** Adds the lists of those of `numbers` that are in this run. `coded` has its stems' numbers. */
-function addLists({ stems, starts }, numbers, { block, coded, valueAt }) {
-  for (let at = starts.length - 1; at < numbers.length && blockOf(numbers[at]) === block; at++) {
-    const place = numbers[at] % BLOCK;
-    const end = valueAt(place + 1);
-    for (let index = valueAt(place); index < end; index++) stems.push(coded[valueAt(index)]);
-    starts.push(stems.length);
+// A guess at the length of a list. Longer ones only cost a copy.
+const USUAL_STEMS = 6;
+
+/** A group's lists while they are gathered. It has those of its first `count` numbers. */
+const newLists = (numbers) => ({
+  numbers,
+  count: 0,
+  starts: new Int32Array(numbers.length + 1),
+  stems: new Int32Array(USUAL_STEMS * numbers.length),
+});
+
+/** Adds the lists of those of a group's numbers that are in this run. `coded` has its stems' numbers. */
+function addLists(lists, block, values, coded) {
+  const { numbers, starts } = lists;
+  let at = lists.count;
+  for (; at < numbers.length && numbers[at] < (block + 1) * BLOCK; at++) {
+    const place = numbers[at] - block * BLOCK;
+    let index = valueAt(values, place);
+    const end = starts[at] + valueAt(values, place + 1) - index;
+    if (end > lists.stems.length) lists.stems = enlarged(lists.stems, end);
+    const { stems } = lists;
+    for (let to = starts[at]; to < end; to++) stems[to] = coded[valueAt(values, index++)];
+    starts[at + 1] = end;
   }
+  lists.count = at;
 }
 
 /**
@@ -138,22 +155,15 @@ function addLists({ stems, starts }, numbers, { block, coded, valueAt }) {
  * report runs from `starts[n]` to just before `starts[n + 1]`. A stem is a number below `kinds`.
  */
 export async function readStems(db, orgId, groups) {
-  const blocks = blocksOf(groups);
-  const rows = await db
-    .selectFrom("reportStems")
-    .select(["block", "stems", "bytes"])
-    .where("orgId", "=", orgId)
-    .where("block", "in", blocks)
-    .execute();
-  const stored = new Map(rows.map((row) => [row.block, row]));
-  const lists = groups.map(() => ({ stems: [], starts: [0] }));
+  const gathered = groups.map(newLists);
   const codes = new Map();
   const nextCode = () => codes.size;
-  for (const block of blocks) {
-    const row = stored.get(block) ?? (await stemBlock(db, orgId, block));
+  const wanted = { table: "reportStems", column: "stems", orgId, blocks: blocksOf(groups) };
+  await eachBlock(db, wanted, async (stored, block) => {
+    const row = stored ?? (await stemBlock(db, orgId, block));
     const coded = row.stems.split(" ").map((stem) => entry(codes, stem, nextCode));
-    const run = { block, coded, valueAt: valuesOf(row) };
-    groups.forEach((numbers, group) => addLists(lists[group], numbers, run));
-  }
-  return lists.map(({ stems, starts }) => ({ stems, starts, kinds: codes.size }));
+    const values = valuesOf(row);
+    for (const lists of gathered) addLists(lists, block, values, coded);
+  });
+  return gathered.map(({ stems, starts }) => ({ stems, starts, kinds: codes.size }));
 }

@@ -40,7 +40,8 @@ function patternsOf({ areas, weeks = 60, weeklyRate }, random, spike) {
         ...arrivals(random, rises ? 2 : weeklyRate(random), start, WINDOWS.end),
         ...(rises ? arrivals(random, 6, WINDOWS.end - 4 * WEEK, WINDOWS.end) : []),
       ];
-      for (const submittedAt of times) rates.add({ areaId, category, submittedAt });
+      const cell = areaId * CATEGORIES.length + CATEGORIES.indexOf(category);
+      for (const submittedAt of times) rates.add({ areaId, category, cell, submittedAt });
     }
   }
   return [...rates.rising(), ...rates.silent(() => true)];
