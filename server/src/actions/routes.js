@@ -9,6 +9,7 @@ import {
   spotFix,
 } from "@osr/domain/actions";
 import { pageOf } from "@osr/domain/fields";
+import { changingRecord } from "../http/guard.js";
 import { idParams } from "../http/schemas.js";
 import { photosOf } from "../reports/photos.js";
 import { viewerOf } from "../reports/present.js";
@@ -30,17 +31,16 @@ export default async function actionRoutes(app) {
     return { ...shown, photos, cancellingResolves: resolves };
   }
 
-  const adding = (summary, body, add) => ({
-    config: { needs: onReport("handle") },
-    schema: { summary, params: idParams, body, response: { 200: actionDetail, 201: actionDetail } },
-    handler: (request, reply) =>
-      ctx.write(request.org.id, async (tx) => {
-        const report = await request.findRecord(tx.db);
+  const adding = (summary, body, add) =>
+    changingRecord(
+      onReport("handle"),
+      { summary, params: idParams, body, response: { 200: actionDetail, 201: actionDetail } },
+      async (tx, report, request, reply) => {
         const { id, created } = await add(tx, request.user, report, request.body);
         reply.code(created ? 201 : 200);
         return presentInFull(tx.db, request, await findAction(tx.db, id));
-      }),
-  });
+      },
+    );
 
   app.post(
     "/reports/:id/actions",
@@ -92,19 +92,18 @@ export default async function actionRoutes(app) {
 
   app.patch(
     "/actions/:id",
-    {
-      config: { needs: onAction("work") },
-      schema: {
+    changingRecord(
+      onAction("work"),
+      {
         summary: "Finish, cancel, reassign, reschedule or reword an open action",
         params: idParams,
         body: actionChange,
         response: { 200: actionDetail },
       },
-    },
-    (request) =>
-      ctx.write(request.org.id, async (tx) => {
-        await changeAction(tx, request.user, await request.findRecord(tx.db), request.body);
-        return presentInFull(tx.db, request, await findAction(tx.db, request.params.id));
-      }),
+      async (tx, found, request) => {
+        await changeAction(tx, request.user, found, request.body);
+        return presentInFull(tx.db, request, await findAction(tx.db, found.id));
+      },
+    ),
   );
 }

@@ -7,7 +7,7 @@ import {
   reportOnBoard,
 } from "@osr/domain/board";
 import { pageOf } from "@osr/domain/fields";
-import { findAllowed } from "../http/guard.js";
+import { changingRecord, findAllowed } from "../http/guard.js";
 import { idParams } from "../http/schemas.js";
 import { onReport } from "../reports/verbs.js";
 import { answerAboutPhotos, editEntry, postEntry, removeEntry } from "./entries.js";
@@ -15,22 +15,16 @@ import { followReports } from "./follow.js";
 import { listEntries, onEntry, presentEntry, presentReportOnBoard } from "./queries.js";
 import { addVoice, removeVoice } from "./voices.js";
 
-const routeOn = (needs, summary, reply, body) => ({
-  config: { needs },
-  schema: {
-    summary,
-    params: idParams,
-    ...(reply && { response: { 200: reply } }),
-    ...(body && { body }),
-  },
+const schemaOf = (summary, reply, body) => ({
+  summary,
+  params: idParams,
+  ...(reply && { response: { 200: reply } }),
+  ...(body && { body }),
 });
 
 export default async function boardRoutes(app) {
   const { ctx } = app;
   ctx.reportWatchers.push(followReports);
-
-  const writeRecord = (request, work) =>
-    ctx.write(request.org.id, async (tx) => work(tx, await request.findRecord(tx.db)));
 
   app.get(
     "/board",
@@ -63,58 +57,69 @@ export default async function boardRoutes(app) {
     },
   );
 
-  app.get("/board/:id", routeOn(onEntry("read"), "One entry", entry), ({ user, record }) =>
-    presentEntry(ctx.db, user, record),
+  app.get(
+    "/board/:id",
+    { config: { needs: onEntry("read") }, schema: schemaOf("One entry", entry) },
+    ({ user, record }) => presentEntry(ctx.db, user, record),
   );
 
   app.patch(
     "/board/:id",
-    routeOn(onEntry("handle"), "Change an entry's words or photos", entry, entryChange),
-    (request) =>
-      writeRecord(request, async (tx, found) =>
-        presentEntry(tx.db, request.user, await editEntry(tx, found, request.body)),
-      ),
+    changingRecord(
+      onEntry("handle"),
+      schemaOf("Change an entry's words or photos", entry, entryChange),
+      async (tx, found, { user, body }) =>
+        presentEntry(tx.db, user, await editEntry(tx, found, body)),
+    ),
   );
 
   app.delete(
     "/board/:id",
-    routeOn(onEntry("handle"), "Take an entry down"),
-    async (request, reply) => {
-      await writeRecord(request, (tx, found) => removeEntry(tx, found));
-      return reply.code(204).send();
-    },
+    changingRecord(
+      onEntry("handle"),
+      schemaOf("Take an entry down"),
+      async (tx, found, request, reply) => {
+        await removeEntry(tx, found);
+        reply.code(204);
+      },
+    ),
   );
 
   for (const [method, change, summary] of [
     ["put", addVoice, 'Say "Me too" to an open problem, and follow it'],
     ["delete", removeVoice, 'Take "Me too" back'],
   ]) {
-    app[method]("/board/:id/me-too", routeOn(onEntry("read"), summary, entry), (request) =>
-      writeRecord(request, async (tx, found) => {
-        await change(tx, request.user, found);
-        return presentEntry(tx.db, request.user, found);
+    app[method](
+      "/board/:id/me-too",
+      changingRecord(onEntry("read"), schemaOf(summary, entry), async (tx, found, { user }) => {
+        await change(tx, user, found);
+        return presentEntry(tx.db, user, found);
       }),
     );
   }
 
   app.get(
     "/reports/:id/board",
-    routeOn(onReport("takePart"), "A report's entry, if it has one", reportOnBoard),
+    {
+      config: { needs: onReport("takePart") },
+      schema: schemaOf("A report's entry, if it has one", reportOnBoard),
+    },
     ({ user, record }) => presentReportOnBoard(ctx.db, user, record),
   );
 
   app.put(
     "/reports/:id/board/agreement",
-    routeOn(
+    changingRecord(
       onReport("actAsAuthor"),
-      "Say, as a hidden author, whether the board may show the chosen photos",
-      reportOnBoard,
-      photoAnswer,
+      schemaOf(
+        "Say, as a hidden author, whether the board may show the chosen photos",
+        reportOnBoard,
+        photoAnswer,
+      ),
+      async (tx, report, { user, body }) => {
+        await answerAboutPhotos(tx, report, body);
+        return presentReportOnBoard(tx.db, user, report);
+      },
     ),
-    (request) =>
-      writeRecord(request, async (tx, report) => {
-        await answerAboutPhotos(tx, report, request.body);
-        return presentReportOnBoard(tx.db, request.user, report);
-      }),
   );
 }

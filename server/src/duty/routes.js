@@ -11,6 +11,7 @@ import {
 import { pageOf } from "@osr/domain/fields";
 import { reportDetail } from "@osr/domain/triage";
 import { todayOf } from "../actions/store.js";
+import { changingRecord } from "../http/guard.js";
 import { idParams } from "../http/schemas.js";
 import { viewerOf } from "../reports/present.js";
 import { onReport } from "../reports/verbs.js";
@@ -39,20 +40,19 @@ export default async function dutyRoutes(app) {
 
   app.put(
     "/reports/:id/handler",
-    {
-      config: { needs: onReport("handle") },
-      schema: {
+    changingRecord(
+      onReport("handle"),
+      {
         summary: "Take a report, hand it on, or leave it with nobody",
         params: idParams,
         body: handlerChange,
         response: { 200: reportDetail },
       },
-    },
-    (request) =>
-      ctx.write(request.org.id, async (tx) => {
-        await changeHandler(tx, request.user, await request.findRecord(tx.db), request.body);
-        return detailAfterStep(tx.db, viewerOf(ctx, request), request.params.id);
-      }),
+      async (tx, report, request) => {
+        await changeHandler(tx, request.user, report, request.body);
+        return detailAfterStep(tx.db, viewerOf(ctx, request), report.id);
+      },
+    ),
   );
 
   app.get(

@@ -44,18 +44,30 @@ export async function findAllowed(db, user, { kind, verb, find }, id) {
 }
 
 /**
- * Checks `config.needs` before the handler runs, and leaves the record in `request.record`. A write
- * calls `request.findRecord(tx.db)`, which reads and checks it again inside the transaction.
+ * Makes a route that changes the record which its `:id` names. One transaction reads the record,
+ * checks `needs`, and runs `work(tx, record, request, reply)`, whose result is the reply.
  */
+export const changingRecord = (needs, schema, work) => ({
+  config: { needs, checkedByHandler: true },
+  schema,
+  async handler(request, reply) {
+    const result = await request.server.ctx.write(request.org.id, async (tx) => {
+      const record = await findAllowed(tx.db, request.user, needs, request.params.id);
+      return work(tx, record, request, reply);
+    });
+    return reply.send(result);
+  },
+});
+
+/** Checks any other route's `config.needs` first, and leaves the record in `request.record`. */
 export function guardRecords(app) {
   app.decorateRequest("record", null);
-  app.decorateRequest("findRecord", function findRecord(db) {
-    return findAllowed(db, this.user, this.routeOptions.config.needs, this.params.id);
-  });
-  async function checkRecord(request) {
-    request.record = await request.findRecord(app.ctx.db);
-  }
   app.addHook("onRoute", (route) => {
-    if (route.config?.needs) route.preHandler = [checkRecord, route.preHandler ?? []].flat();
+    const { needs, checkedByHandler } = route.config ?? {};
+    if (!needs || checkedByHandler) return;
+    async function checkRecord(request) {
+      request.record = await findAllowed(app.ctx.db, request.user, needs, request.params.id);
+    }
+    route.preHandler = [checkRecord, route.preHandler ?? []].flat();
   });
 }

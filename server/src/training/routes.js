@@ -10,6 +10,7 @@ import {
   trainingNeed,
   trainingRequest,
 } from "@osr/domain/training";
+import { changingRecord } from "../http/guard.js";
 import { idParams } from "../http/schemas.js";
 import { viewerOf } from "../reports/present.js";
 import {
@@ -112,19 +113,18 @@ export default async function trainingRoutes(app) {
 
   app.patch(
     "/training/courses/:id",
-    {
-      config: { needs: onCourse("work") },
-      schema: {
+    changingRecord(
+      onCourse("work"),
+      {
         summary: "Complete, cancel, reassign or reschedule a course with its actions",
         params: idParams,
         body: courseChange,
         response: { 200: courseDetail },
       },
-    },
-    (request) =>
-      ctx.write(request.org.id, async (tx) => {
-        await changeCourse(tx, request.user, await request.findRecord(tx.db), request.body);
-        return loadCourse(tx.db, request, request.params.id);
-      }),
+      async (tx, found, request) => {
+        await changeCourse(tx, request.user, found, request.body);
+        return loadCourse(tx.db, request, found.id);
+      },
+    ),
   );
 }

@@ -10,7 +10,7 @@ import { presentSummary, withNames } from "../reports/present.js";
 import { isSealedPhoto } from "../sensitive/readings.js";
 import { findTemplateVersion } from "../templates/versions.js";
 import { toIso } from "../time.js";
-import { linksOf } from "./links.js";
+import { hasLinks, linksOf } from "./links.js";
 import { commentRows, eventRows, presentComment, presentTimeline } from "./timeline.js";
 
 /** Nobody waits for an author who has left, but to say so of a hidden one would tell who it was. */
@@ -69,6 +69,7 @@ const namedRows = prepared((db, id) =>
         eb.exists(eb.selectFrom(table).select("reportId").where("reportId", "=", id)).as(name),
       ),
     )
+    .select((eb) => hasLinks(eb).as("hasLinks"))
     .where("reports.id", "=", id),
 );
 
@@ -83,7 +84,7 @@ export async function detailOf(db, viewer, report) {
     template: await findTemplateVersion(db, orgId, templateId, templateVersion),
     events: await eventRows(db, id),
     comments: report.hasComments ? await commentRows(db, viewer.user, report) : [],
-    links: await linksOf(db, viewer.user, report),
+    links: report.hasLinks ? await linksOf(db, viewer.user, report) : [],
     actions: report.hasActions ? await actionsOfReport(db, viewer, report) : [],
     photos: report.hasPhotos ? await photosOf(db, id) : [],
     incident: report.hasIncident ? await incidentFor(db, viewer.user, report) : null,

@@ -37,6 +37,21 @@ const tiedTo = prepared((db, orgId, id, pointedAt) => {
     .$if(pointedAt.length > 0, (query) => query.union(linked.where("id", "in", pointedAt)));
 });
 
+/** The condition, in a query on `reports`, that a report points at another or another at it. */
+export const hasLinks = (eb) =>
+  eb.or(
+    POINTERS.flatMap((column) => [
+      eb(`reports.${column}`, "is not", null),
+      eb.exists(
+        eb
+          .selectFrom("reports as other")
+          .select("other.orgId")
+          .whereRef("other.orgId", "=", "reports.orgId")
+          .whereRef(`other.${column}`, "=", "reports.id"),
+      ),
+    ]),
+  );
+
 /** The reports tied to this one, as far as the user may know of them. */
 export async function linksOf(db, user, report) {
   const pointedAt = POINTERS.map((column) => report[column]).filter(Boolean);

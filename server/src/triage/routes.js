@@ -12,6 +12,7 @@ import {
   riskFactors,
   statusChange,
 } from "@osr/domain/triage";
+import { changingRecord, findAllowed } from "../http/guard.js";
 import { idParams } from "../http/schemas.js";
 import { recordEvent, recordInvestigation, recordNotice } from "../incidents/record.js";
 import { viewerOf } from "../reports/present.js";
@@ -97,9 +98,6 @@ export default async function triageRoutes(app) {
   const { ctx } = app;
   const detailSchema = { params: idParams, response: { 200: reportDetail } };
 
-  const writeReport = (request, work) =>
-    ctx.write(request.org.id, async (tx) => work(tx, await request.findRecord(tx.db)));
-
   app.get(
     "/reports/:id",
     {
@@ -108,66 +106,62 @@ export default async function triageRoutes(app) {
     },
     (request) => {
       const viewer = viewerOf(ctx, request);
-      const { record, query } = request;
+      const { org, user, record, query } = request;
       if (!record.sensitive || !query.sensitive) return detailOf(ctx.db, viewer, record);
-      return writeReport(request, async (tx, report) =>
-        disclose(tx, viewer, report, await detailOf(tx.db, viewer, report)),
-      );
+      return ctx.write(org.id, async (tx) => {
+        const report = await findAllowed(tx.db, user, onNamedReport("read"), record.id);
+        return disclose(tx, viewer, report, await detailOf(tx.db, viewer, report));
+      });
     },
   );
 
   for (const [route, verb, takeStep, body, summary] of STEP_ROUTES) {
     const [method, path = ""] = route.split(" ");
-    app.route({
-      method,
-      url: `/reports/:id${path}`,
-      config: { needs: onReport(verb) },
-      schema: { summary, ...detailSchema, ...(body && { body }) },
-      handler: (request) =>
-        writeReport(request, async (tx, report) => {
-          await takeStep(tx, request.user, report, request.body);
-          return detailAfterStep(tx.db, viewerOf(ctx, request), report.id);
-        }),
-    });
+    const schema = { summary, ...detailSchema, ...(body && { body }) };
+    app[method.toLowerCase()](
+      `/reports/:id${path}`,
+      changingRecord(onReport(verb), schema, async (tx, report, request) => {
+        await takeStep(tx, request.user, report, request.body);
+        return detailAfterStep(tx.db, viewerOf(ctx, request), report.id);
+      }),
+    );
   }
 
   app.post(
     "/reports/:id/appeal",
-    {
-      config: { needs: onReport("actAsAuthor") },
-      schema: {
+    changingRecord(
+      onReport("actAsAuthor"),
+      {
         summary: "Ask for a second look at a rejected report; gives the new report that it opens",
         params: idParams,
         body: moveReason,
         response: { 201: reportDetail },
       },
-    },
-    (request, reply) =>
-      writeReport(request, async (tx, report) => {
+      async (tx, report, request, reply) => {
         const { id } = await askSecondLook(tx, request.user, report, request.body);
         reply.code(201);
         return detailAfterStep(tx.db, viewerOf(ctx, request), id);
-      }),
+      },
+    ),
   );
 
   app.post(
     "/reports/:id/comments",
-    {
-      config: { needs: onReport("takePart") },
-      schema: {
+    changingRecord(
+      onReport("takePart"),
+      {
         summary: "Comment on a report; a repeated clientId gives the first comment",
         params: idParams,
         body: newComment,
         response: { 200: comment, 201: comment },
       },
-    },
-    (request, reply) =>
-      writeReport(request, async (tx, report) => {
+      async (tx, report, request, reply) => {
         const { user, body } = request;
         const added = await addComment(tx, user, report, body);
         reply.code(added.created ? 201 : 200);
         const row = { ...added.comment, displayName: user.displayName, active: true };
         return presentComment(viewerOf(ctx, request), report, row);
-      }),
+      },
+    ),
   );
 }
