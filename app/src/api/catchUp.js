@@ -22,6 +22,9 @@ const COSTLY = ["analytics", "similarCount"];
 const LEAST_REST_MS = 5000;
 const REST_FOR_EACH_MS = 10;
 
+// A write's reply and its signal come together. With this wait they cause one reload, not two.
+const GATHER_MS = 50;
+
 const FAILURES_WHILE_ONLINE = ["server", "timeout", "malformed", "rateLimited"];
 
 const isFollowed = ({ queryKey }) => !NOT_FOLLOWED.includes(queryKey[0]);
@@ -53,6 +56,7 @@ async function reload(client, resource) {
   const running = askedAgain.has(resource);
   askedAgain.set(resource, true);
   if (running) return;
+  await pause(GATHER_MS);
   while (askedAgain.get(resource)) {
     // A load under way may have been answered before the change, so it is only waited for.
     const underWay = { queryKey: [resource], fetchStatus: "fetching" };

@@ -79,7 +79,7 @@ export function InboxList({ inbox, openId, onOpen }) {
   );
   const notes = (
     <>
-      <ActiveFilters inbox={inbox} />
+      {inbox.filterCount > 0 && <ActiveFilters inbox={inbox} />}
       {user.coveredAreaIds && <CoveringNote />}
     </>
   );
