@@ -1,4 +1,6 @@
+import { addPoster } from "../server/test/guests/support.js";
 import { button } from "./support/find.js";
+import { formPath } from "./support/reporting.js";
 import { expect, test } from "./support/test.js";
 
 // Browsers accept Brotli over HTTPS and on localhost only. On a plant's plain HTTP they get gzip.
@@ -38,3 +40,28 @@ for (const [encoding, most] of Object.entries(MOST_KB)) {
     expect(second).toBeLessThanOrEqual(most.second);
   });
 }
+
+test("the second download comes once, and holds up neither the first screen nor the profile", async ({
+  page,
+  plant,
+}) => {
+  const held = [];
+  await page.route(SECOND_DOWNLOAD, (route) => held.push(route));
+  const key = await addPoster(plant);
+  const poster = `${formPath(plant)}&areaId=${plant.warehouse.id}&poster=${key}`;
+  await page.goto(poster, { waitUntil: "commit" });
+  const profile = page.waitForResponse(/\/me$/);
+  await button(page, "Report as a guest").click();
+  await profile;
+  await expect.poll(() => held.length).toBe(1);
+  await held[0].continue();
+  await expect(button(page, "Submit")).toBeVisible();
+  expect(held).toHaveLength(1);
+
+  const files = await page.evaluate(() =>
+    performance.getEntriesByType("resource").map((one) => one.toJSON()),
+  );
+  const early = files.filter(({ name }) => SECOND_DOWNLOAD.test(name) || name.endsWith(".woff2"));
+  // Three weights of text, the icons and the script, each asked for by the page's own list.
+  expect(early.map(({ initiatorType }) => initiatorType)).toEqual(Array(5).fill("link"));
+});

@@ -11,7 +11,6 @@
     <link rel="icon" href="/app/favicon.png" />
     <link rel="apple-touch-icon" href="/app/icon-192.png" />
     <link rel="manifest" href="/app/manifest.webmanifest" />
-    <script src="/app/install.js" async></script>
     <title>%WEB_TITLE%</title>
     <style>
       html,

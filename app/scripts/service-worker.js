@@ -29,8 +29,8 @@ async function writeServiceWorker(dist) {
   const { warnings } = await generateSW({
     globDirectory: dist,
     globPatterns: ["**/*"],
-    // Workbox's default leaves out node_modules, which is in the path of fonts and icons.
-    globIgnores: ["metadata.json", SENDER],
+    // Files are fetched one after another, and the app never shows the navigator's own icons.
+    globIgnores: ["metadata.json", SENDER, "assets/**/@react-navigation/**"],
     maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
     dontCacheBustURLsMatching: /[-.][0-9a-f]{32}\./,
     swDest: join(dist, "sw.js"),

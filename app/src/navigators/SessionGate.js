@@ -4,6 +4,7 @@ import { createUserCache } from "../api/cache";
 import { TaskBoundary } from "../features/crashes";
 import { useStartup } from "../features/signIn";
 import { storagePrefix } from "../helpers/storage";
+import { useMe } from "../hooks/useMe";
 import { useModuleAhead } from "../hooks/useModule";
 import { useSession } from "../hooks/useSession";
 import SignInScreen from "../screens/account/SignInScreen";
@@ -21,6 +22,7 @@ export function SessionGate() {
   return (
     <UserCache key={session.signedIn ? storagePrefix(session) : "nobody"} session={session}>
       <FetchAhead />
+      {session.signedIn && <MeAhead />}
       <TaskBoundary>
         <OnceHere name="LeftReportsSender" />
       </TaskBoundary>
@@ -40,5 +42,11 @@ function UserCache({ session, children }) {
 
 function FetchAhead() {
   useModuleAhead(secondDownload);
+  return null;
+}
+
+/** No screen can be drawn without this reply, so it does not wait for the second download. */
+function MeAhead() {
+  useMe();
   return null;
 }

@@ -6,6 +6,7 @@ import { BackgroundWork } from "../features/background";
 import { AppBoundary, TaskBoundary } from "../features/crashes";
 import { LiveConnection } from "../features/notifications";
 import { QueueSender } from "../features/queue";
+import { FormsAhead } from "../features/reporting";
 import { SharedSession } from "../features/sharedDevice";
 import { UpdateNotice } from "../features/support";
 import { meQuery } from "../hooks/useMe";
@@ -25,6 +26,7 @@ export function SignedInApp() {
       <TaskBoundary>{userId && <QueueSender />}</TaskBoundary>
       <TaskBoundary>{userId && <BackgroundWork />}</TaskBoundary>
       <TaskBoundary>{userId && !restoring && <LiveConnection />}</TaskBoundary>
+      <TaskBoundary>{userId && !restoring && <FormsAhead />}</TaskBoundary>
       <AppBoundary>
         <SharedSession>{!restoring && <Screens />}</SharedSession>
       </AppBoundary>

@@ -1,4 +1,4 @@
-export { useAreaNames, useAreas, useSaveArea, useUnsupervised } from "./hooks/useAreas";
+export { areasQuery, useAreaNames, useAreas, useSaveArea, useUnsupervised } from "./hooks/useAreas";
 export {
   useEmergency,
   usePlacesOf,

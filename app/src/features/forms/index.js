@@ -3,6 +3,6 @@ export { DangerNotice } from "./components/DangerNotice";
 export { KindSummary } from "./components/KindSummary";
 export { QuestionList } from "./components/QuestionList";
 export { useChecklists } from "./hooks/useChecklists";
-export { useTemplates } from "./hooks/useTemplates";
+export { templatesQuery, useTemplates } from "./hooks/useTemplates";
 export { asksPlace } from "./lib/askingOrder";
 export { answerRows, answerText } from "./lib/answerRows";

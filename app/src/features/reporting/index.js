@@ -1,4 +1,4 @@
-export { OfflineSupplies } from "./components/Background";
+export { FormsAhead, OfflineSupplies } from "./components/Background";
 export { DeleteDraftDialog } from "./components/DeleteDraftDialog";
 export { FormList } from "./components/FormList";
 export { GivenArea } from "./components/GivenArea";

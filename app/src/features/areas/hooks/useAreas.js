@@ -6,12 +6,14 @@ import { useWrite } from "../../../hooks/useWrite";
 import { fetchAreas, saveArea } from "../api/areas";
 import { arrangeAreas } from "../lib/sites";
 
+export const areasQuery = { queryKey: ["areas"], queryFn: fetchAreas, staleTime: 30_000 };
+
 /** Every work area, retired ones included, as `arrangeAreas` gives them. */
 export function useAreas() {
   const others = useTranslation("sites").t("otherAreas");
   const { user } = useMe();
   const select = useCallback((areas) => arrangeAreas(areas, user, others), [user, others]);
-  return useQuery({ queryKey: ["areas"], queryFn: fetchAreas, select, staleTime: 30_000 });
+  return useQuery({ ...areasQuery, select });
 }
 
 /** A function from area ids to their names. */

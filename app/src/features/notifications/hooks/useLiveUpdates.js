@@ -4,7 +4,6 @@ import { catchUp, catchUpOnAll, catchUpOnFailed } from "../../../api/catchUp";
 import { holdReads, takeResourcesRead } from "../../../api/firstReads";
 import { openLive } from "../../../api/live";
 import { useLiveEvent } from "../../../hooks/useLiveEvent";
-import { meQuery } from "../../../hooks/useMe";
 import { useOnline } from "../../../hooks/useOnline";
 import { useSession } from "../../../hooks/useSession";
 
@@ -18,8 +17,8 @@ function useCatchingUpOnConnect(client) {
   const connectedBefore = useRef(false);
   const releaseReads = useRef(null);
   useEffect(() => {
-    takeResourcesRead();
-    const hasSavedCopy = Boolean(client.getQueryData(meQuery.queryKey));
+    // Not `me`, which a first visit may have read already.
+    const hasSavedCopy = Boolean(client.getQueryData(["templates"]));
     if (hasSavedCopy && onlineManager.isOnline()) releaseReads.current = holdReads();
     return () => releaseReads.current?.();
   }, [client]);
