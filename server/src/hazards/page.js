@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import { bytesOf, pageSizeOf } from "../db/by-bytes.js";
 import {
   assessedAfter,
@@ -9,6 +10,15 @@ import {
 } from "./queries.js";
 import { toPage } from "../http/paging.js";
 
+async function reportsAt(db, places) {
+  const seqs = places.map(({ seq }) => seq);
+  if (seqs.length === 0) return [];
+  const rows = await withHazardColumns(db.selectFrom("reports"))
+    .where("reports.seq", "in", seqs)
+    .execute();
+  return rows.sort((a, b) => seqs.indexOf(a.seq) - seqs.indexOf(b.seq));
+}
+
 /**
  * One page of the matrix, or of the hazards that lack an assessment, and how many of those there are.
  * @public A worker thread calls it by name.
@@ -16,10 +26,12 @@ import { toPage } from "../http/paging.js";
 export async function findHazards(db, { asker, after }) {
   const { assessed, limit } = asker.query;
   const rest = (assessed ? assessedAfter : unassessedAfter)(db, asker, after);
-  const sized = await rest.select(bytesOf("reports.answers").as("bytes")).limit(limit).execute();
-  const size = pageSizeOf(sized);
-  const rows = await withHazardColumns(rest.limit(size + 1)).execute();
-  const { items, nextCursor } = toPage(rows, size, placeOf);
+  const sized = await rest
+    .select(bytesOf("reports.answers").as("bytes"))
+    .limit(sql.lit(limit + 1))
+    .execute();
+  const { items: places, nextCursor } = toPage(sized, pageSizeOf(sized.slice(0, limit)), placeOf);
+  const items = await reportsAt(db, places);
   const { count } = await unassessed(db, asker)
     .select((eb) => eb.fn.countAll().as("count"))
     .executeTakeFirstOrThrow();

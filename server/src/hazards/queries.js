@@ -1,5 +1,4 @@
 import { meaningsOf, valuesOf } from "@osr/domain/answers";
-import { OPEN_STATUSES } from "@osr/domain/model";
 import { group } from "d3-array";
 import { sql } from "kysely";
 import { dialectOf } from "../db/dialect.js";
@@ -10,17 +9,23 @@ import { rowByRow } from "../reports/scope.js";
 
 // The index reports_worstFirst serves a query only if it spells this the same way.
 const RISK_RANK = sql`(0 - coalesce(cast(reports.assessment -> 'risk' ->> 'score' as integer), 0))`;
-const HAZARD_CATEGORIES = ["hazard", "unsafe_condition"];
+// The same holds for reports_unassessed and these two. Only an open report can still be assessed.
+const SEVERITY_RANK = sql`(0 - coalesce(reports.severity, 0))`;
+const IS_UNASSESSED = sql`reports."riskLevel" is null
+  and reports.category in ('hazard', 'unsafe_condition')
+  and reports.status not in ('resolved', 'closed', 'rejected')`;
 
-function reportsAskedFor(db, asker) {
+/** Keeps a database with no statistics from going by this condition's index, through every report. */
+const sifted = (db, condition) => (dialectOf(db).hasStatistics ? condition : rowByRow(condition));
+
+const isAskedFor = (asker) => matchesFilter(asker, { ...asker.query, withoutOwn: true });
+
+/** The period is usually years long. */
+function reportsOfPeriod(db, asker) {
   const { start, end } = periodOf(asker);
   const inPeriod = (eb) =>
     eb("reports.submittedAt", ">=", start).and("reports.submittedAt", "<", end);
-  // The period is usually years long, and the index of dates would lead through every report.
-  return db
-    .selectFrom("reports")
-    .where(matchesFilter(asker, { ...asker.query, withoutOwn: true }))
-    .where(dialectOf(db).hasStatistics ? inPeriod : rowByRow(inPeriod));
+  return db.selectFrom("reports").where(sifted(db, inPeriod));
 }
 
 function inOrderOf(rank, reports, after) {
@@ -42,22 +47,23 @@ export const placeOf = ({ rank, seq }) => [rank, seq];
 export const assessedAfter = (db, asker, after) =>
   inOrderOf(
     RISK_RANK,
-    reportsAskedFor(db, asker)
+    reportsOfPeriod(db, asker)
+      .where(isAskedFor(asker))
       .where("reports.riskLevel", "is not", null)
       .where("reports.status", "!=", "rejected"),
     after,
   );
 
-/** Only an open report can still be assessed. */
+/** The open hazards that lack an assessment. */
 export const unassessed = (db, asker) =>
-  reportsAskedFor(db, asker)
-    .where("reports.status", "in", OPEN_STATUSES)
-    .where("reports.category", "in", HAZARD_CATEGORIES)
-    .where("reports.riskLevel", "is", null);
+  reportsOfPeriod(db, asker)
+    .where("reports.orgId", "=", asker.user.orgId)
+    .where(IS_UNASSESSED)
+    .where(sifted(db, isAskedFor(asker)));
 
 /** Those, with the most severe first. */
 export const unassessedAfter = (db, asker, after) =>
-  inOrderOf(sql`(0 - coalesce(reports.severity, 0))`, unassessed(db, asker), after);
+  inOrderOf(SEVERITY_RANK, unassessed(db, asker), after);
 
 /** Makes a query on `reports` give the rows that `describeHazards` takes. */
 export const withHazardColumns = (reports) =>
