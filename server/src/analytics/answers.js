@@ -3,10 +3,12 @@ import { sql } from "kysely";
 import { formOf, readMarks } from "../checklists/totals.js";
 import { bytesOf, runsByBytes } from "../db/by-bytes.js";
 import { entry } from "../facts/counts.js";
+import { rowByRow, within } from "../reports/scope.js";
 import { countAlike } from "./checks.js";
-import { reportsInView, spanOf } from "./view.js";
+import { inCategory, spanOf } from "./view.js";
 
 const REPORTS_A_READ = 1000;
+const FEW_REPORTS = 5000;
 
 const isCounted = (question) => kindOf(question).passesBy === "values";
 
@@ -35,6 +37,20 @@ function createTally() {
   return { add, result };
 }
 
+/** Whether a form's own reports are quicker to go through than those of a range of days. */
+async function hasFewReports(db, templateId) {
+  const oneTooMany = await db
+    .selectFrom("reports")
+    .select("seq")
+    .where("templateId", "=", templateId)
+    // The order of the form's index, so that PostgreSQL reads that and not the table.
+    .orderBy("status")
+    .limit(1)
+    .offset(FEW_REPORTS)
+    .executeTakeFirst();
+  return !oneTooMany;
+}
+
 /**
  * The reports that people sent on a form. Those with no clientId repeat answers that are counted
  * already: a failed check's, a follow-up that a handler opened, and a second look.
@@ -42,21 +58,28 @@ function createTally() {
 async function* sentReports(db, view, templateId) {
   const { start, end } = spanOf(view);
   const inOrder = (query) => query.orderBy("submittedAt").orderBy("seq");
-  const sizes = inOrder(reportsInView(db, view))
-    .select(["submittedAt", "seq", bytesOf("answers").as("bytes")])
-    .where("submittedAt", "<", end)
-    .where((eb) => eb.and({ templateId }))
-    .where("clientId", "is not", null)
-    .limit(REPORTS_A_READ);
+  const byForm = await hasFewReports(db, templateId);
+  const isNext = (after) => (eb) =>
+    eb.and([
+      within(view.reach)(eb),
+      eb("submittedAt", "<", end),
+      sql`("submittedAt", seq) > (${after[0]}, ${after[1]})`,
+    ]);
+  const sizesAfter = (after) =>
+    inOrder(db.selectFrom("reports"))
+      .select(["submittedAt", "seq", bytesOf("answers").as("bytes")])
+      .where(byForm ? rowByRow(isNext(after)) : isNext(after))
+      .where(inCategory(view))
+      .where("templateId", "=", templateId)
+      .where("clientId", "is not", null)
+      .limit(REPORTS_A_READ);
   const contents = inOrder(db.selectFrom("reports")).select([
     "templateId",
     "templateVersion",
     "answers",
   ]);
   for (let after = [start, 0]; after;) {
-    const found = await sizes
-      .where(sql`("submittedAt", seq) > (${after[0]}, ${after[1]})`)
-      .execute();
+    const found = await sizesAfter(after).execute();
     for (const run of runsByBytes(found)) {
       yield* await contents
         .where(
