@@ -14,29 +14,35 @@ const PIECES_A_STEP = 20;
 
 const idsFrom = async (query) => idsOf(await query.execute()).sort();
 
+async function countOf(query) {
+  const counting = query.clearSelect().select((eb) => eb.fn.countAll().as("count"));
+  return (await counting.executeTakeFirstOrThrow()).count;
+}
+
 const ownedIn = (db, table, { id }) =>
   db
     .selectFrom(table)
     .select("id")
     .where((eb) => eb.and({ ownerId: id, status: "open" }));
 
-/** The ids of what a user has open. The actions of a course that they run go with that course. */
-async function workOf(db, user) {
+/**
+ * What a user has open, as `read` gives each kind from its query. The actions of a course that they
+ * run go with that course.
+ */
+async function workOf(db, user, read = idsFrom) {
   const courses = ownedIn(db, "courses", user).where("orgId", "=", user.orgId);
   const actions = ownedIn(db, "actions", user).where((eb) =>
     eb("courseId", "is", null).or("courseId", "not in", courses),
   );
   return {
-    reports: await idsFrom(reportsHeldBy(db, [user.id]).select("id")),
-    courses: await idsFrom(courses),
-    actions: await idsFrom(actions),
+    reports: await read(reportsHeldBy(db, [user.id]).select("id")),
+    courses: await read(courses),
+    actions: await read(actions),
   };
 }
 
-export async function countWork(db, org, userId) {
-  const work = await workOf(db, await findUser({ db, org }, userId));
-  return Object.fromEntries(Object.entries(work).map(([kind, ids]) => [kind, ids.length]));
-}
+export const countWork = async (db, org, userId) =>
+  workOf(db, await findUser({ db, org }, userId), countOf);
 
 /* Each of these moves those pieces that have not changed hands meanwhile, and says how each counts. */
 
