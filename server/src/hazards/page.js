@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import { bytesOf, pageSizeOf } from "../db/by-bytes.js";
+import { prepared } from "../db/prepared.js";
 import {
   assessedAfter,
   describeHazards,
@@ -10,12 +11,14 @@ import {
 } from "./queries.js";
 import { toPage } from "../http/paging.js";
 
+const reportsBySeq = prepared((db, seqs) =>
+  withHazardColumns(db.selectFrom("reports")).where("reports.seq", "in", seqs),
+);
+
 async function reportsAt(db, places) {
   const seqs = places.map(({ seq }) => seq);
   if (seqs.length === 0) return [];
-  const rows = await withHazardColumns(db.selectFrom("reports"))
-    .where("reports.seq", "in", seqs)
-    .execute();
+  const rows = await reportsBySeq(db, seqs);
   return rows.sort((a, b) => seqs.indexOf(a.seq) - seqs.indexOf(b.seq));
 }
 

@@ -6,6 +6,7 @@ import { matchesFilter } from "../reports/filter.js";
 import { periodOf } from "../reports/period.js";
 import { withSummary } from "../reports/present.js";
 import { rowByRow } from "../reports/scope.js";
+import { findTemplateVersion } from "../templates/versions.js";
 
 // The index reports_worstFirst serves a query only if it spells this the same way.
 const RISK_RANK = sql`(0 - coalesce(cast(reports.assessment -> 'risk' ->> 'score' as integer), 0))`;
@@ -88,12 +89,6 @@ function answersThatMatter(questions, answers) {
 /** Adds to each row what the matrix takes from its answers, its assessment and its actions. */
 export async function describeHazards(db, reports) {
   if (reports.length === 0) return [];
-  const versions = await db
-    .selectFrom("templateVersions")
-    .select(["templateId", "version", "questions"])
-    .where("templateId", "in", [...new Set(reports.map(({ templateId }) => templateId))])
-    .execute();
-  const forms = new Map(versions.map((form) => [`${form.templateId} ${form.version}`, form]));
   const actions = await db
     .selectFrom("actions")
     .select(["id", "reportId", "title", "status", "controlLevel"])
@@ -106,14 +101,17 @@ export async function describeHazards(db, reports) {
     .orderBy("id")
     .execute();
   const measures = group(actions, ({ reportId }) => reportId);
-  return reports.map(({ answers, assessment, ...report }) => ({
-    ...report,
-    ...answersThatMatter(
-      forms.get(`${report.templateId} ${report.templateVersion}`).questions,
-      answers,
-    ),
-    risk: assessment?.risk ?? null,
-    remainingRisk: assessment?.remainingRisk ?? null,
-    measures: measures.get(report.id) ?? [],
-  }));
+  const hazards = [];
+  for (const { answers, assessment, ...report } of reports) {
+    const { orgId, templateId, templateVersion } = report;
+    const { questions } = await findTemplateVersion(db, orgId, templateId, templateVersion);
+    hazards.push({
+      ...report,
+      ...answersThatMatter(questions, answers),
+      risk: assessment?.risk ?? null,
+      remainingRisk: assessment?.remainingRisk ?? null,
+      measures: measures.get(report.id) ?? [],
+    });
+  }
+  return hazards;
 }
