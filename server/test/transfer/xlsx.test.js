@@ -96,3 +96,23 @@ test("a workbook asks for a page only once the one before has been sent", async 
     sent += chunk.length;
   assert.ok(sent > 4 * pageBytes);
 });
+
+test("workbooks written at once keep their own rows, also when another is broken off", async () => {
+  const write = (title, pages) => xlsx.write({ title, headings: ["N"] }, pages);
+  const abandoned = write("Abandoned", [[[7]], [[8]]]);
+  await abandoned.next();
+  const [odd, even] = await Promise.all([
+    buffer(write("Odd", [[[1]], [[3]], [[5]]])),
+    buffer(write("Even", [[[2]], [[4]]])),
+    abandoned.return(),
+  ]);
+  const numbersIn = async (file) => rowsOf((await opened(file))[0]).map(({ N }) => N);
+  assert.deepEqual(await numbersIn(odd), [1, 3, 5]);
+  assert.deepEqual(await numbersIn(even), [2, 4]);
+});
+
+test("a workbook that cannot be written fails, and the next one is written", async () => {
+  const write = (cell) => buffer(xlsx.write({ title: "List", headings: ["N"] }, [[[cell]]]));
+  await assert.rejects(write({ isNoCell: true }), TypeError);
+  assert.deepEqual(rowsOf((await opened(await write(1)))[0]), [{ N: 1 }]);
+});

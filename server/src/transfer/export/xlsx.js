@@ -7,10 +7,15 @@ import { Worker } from "node:worker_threads";
  * The exports under way share it, a step at a time, and it ends with the last of them.
  */
 
+// A row is garbage once it is written, and Node's default would keep 20 MB more of it.
+const YOUNG_HEAP_MEGABYTES = 12;
+
 let shared = null;
 
 function startThread() {
-  const worker = new Worker(new URL("xlsx-worker.js", import.meta.url));
+  const worker = new Worker(new URL("xlsx-worker.js", import.meta.url), {
+    resourceLimits: { maxYoungGenerationSizeMb: YOUNG_HEAP_MEGABYTES },
+  });
   const thread = { files: 0, ask, end };
   let latest = Promise.resolve();
 
