@@ -109,3 +109,13 @@ test("a photo whose upload always breaks off does not hold up the others", async
   await tickTimes(2);
   expect([...phone.pictures.keys()]).toEqual([broken]);
 });
+
+test("a try that changes nothing gives the screens nothing to redraw", async () => {
+  await app.submit("Oil");
+  await app.outbox.load();
+  const before = app.outbox.getState();
+  setNetwork(NETWORK.offline);
+  await app.tick();
+  expect(requests).toBe(1);
+  expect(app.outbox.getState()).toBe(before);
+});

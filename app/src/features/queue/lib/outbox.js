@@ -23,7 +23,13 @@ const storedRecord = z.looseObject({
   photos: z.array(z.looseObject({ clientId: z.string() })),
 });
 
-const parse = (text) => (text === null ? null : storedRecord.parse(JSON.parse(text)));
+function parse(text) {
+  if (text === null) return null;
+  const record = JSON.parse(text);
+  // The schema's own result has its keys in another order, which would pass for a change.
+  storedRecord.parse(record);
+  return record;
+}
 
 const RECORD = "report:";
 
