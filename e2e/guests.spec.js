@@ -1,4 +1,5 @@
 import { addPoster } from "../server/test/guests/support.js";
+import { doubleTextSize, expectLegible, SMALL_PHONE } from "./support/legible.js";
 import { printed, scan } from "./support/paper.js";
 import {
   addPhoto,
@@ -128,6 +129,33 @@ test.describe("in a phone's browser", () => {
         `osr://${path}&server=${encodeURIComponent(server.url)}`,
       );
     }
+  });
+});
+
+test.describe("in Spanish at 200% text size", () => {
+  test.use({ locale: "es-CO", hasTouch: false, colorScheme: "dark", viewport: SMALL_PHONE });
+
+  test("a guest finds the way back from signing in, and tabs to the form's first box", async ({
+    page,
+    plant,
+  }) => {
+    await doubleTextSize(page);
+    await page.goto(posterPath(plant, await addPoster(plant)));
+    await expect(page).toHaveTitle("¿Vio algo inseguro?");
+    await button(page, "Trabajo aquí: ingresar").press("Enter");
+    await expect(page).toHaveTitle("Reportes SST");
+    await expectLegible(page, "signing in");
+    await button(page, "No tengo cuenta").press("Enter");
+    await expect(page.getByRole("heading", { name: "¿Vio algo inseguro?" })).toBeFocused();
+    await expectLegible(page, "the poster");
+    await button(page, "Reportar como visitante").press("Enter");
+
+    await expect(button(page, /^Enviar$/)).toBeVisible();
+    await page.getByRole("switch", { name: /Solo para la gerencia/ }).press("Tab");
+    const box = page.getByRole("textbox", { name: "What did you see?" });
+    await expect(box).toBeFocused();
+    await expect(box).toBeInViewport({ ratio: 1 });
+    await expectLegible(page, "the form");
   });
 });
 

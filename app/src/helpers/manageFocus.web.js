@@ -56,6 +56,11 @@ function stepThroughChoices(event) {
   choices.at((choices.indexOf(event.target) + step) % choices.length).focus();
 }
 
+/** A browser brings only the caret of a long answer's box into view, and leaves the rest hidden. */
+function showWholeBox({ key, target }) {
+  if (key === "Tab" && target.matches("textarea")) target.scrollIntoView({ block: "nearest" });
+}
+
 /**
  * Keeps a keyboard's or screen reader's place. A screen or pane that opens gets the focus on its
  * title. When what has the focus goes away, the focus returns to the last control still shown.
@@ -63,6 +68,7 @@ function stepThroughChoices(event) {
 export function manageFocus() {
   document.addEventListener("focusin", remember);
   document.addEventListener("keydown", stepThroughChoices);
+  document.addEventListener("keyup", showWholeBox);
   new MutationObserver(followChange).observe(document.body, {
     subtree: true,
     childList: true,

@@ -26,14 +26,14 @@ export function SessionGate() {
       <TaskBoundary>
         <OnceHere name="LeftReportsSender" />
       </TaskBoundary>
-      {session.signedIn ? (
-        <Awaited name="SignedInApp" />
-      ) : (
-        <PosterScreen signIn={<SignInScreen notice={<OnceHere name="SharedDeviceNotice" />} />} />
-      )}
+      {session.signedIn ? <Awaited name="SignedInApp" /> : <PosterScreen signIn={signIn} />}
     </UserCache>
   );
 }
+
+const signIn = (wayBack) => (
+  <SignInScreen notice={<OnceHere name="SharedDeviceNotice" />}>{wayBack}</SignInScreen>
+);
 
 function UserCache({ session, children }) {
   const [cache] = useState(() => createUserCache(session));

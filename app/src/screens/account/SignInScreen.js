@@ -27,8 +27,8 @@ const LINKS = {
 
 const AS_TYPED = { autoCapitalize: "none", autoCorrect: false };
 
-/** `notice` is shown above the fields. */
-export default function SignInScreen({ notice }) {
+/** `notice` is shown above the fields, and `children` after the ways to sign in. */
+export default function SignInScreen({ notice, children }) {
   const { t } = useTranslation("account");
   const { step, goTo, fillFrom, form, resend, endedBecause } = useSignIn();
   const awaitsCode = step === "code" || step === "reset";
@@ -93,6 +93,7 @@ export default function SignInScreen({ notice }) {
           </>
         )}
       </Inline>
+      {children}
       <StandInNotice server={server} />
       <OpenInApp />
       <LanguageButton />

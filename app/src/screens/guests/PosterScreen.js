@@ -5,13 +5,20 @@ import { Banner, Button, Text } from "../../components/basics";
 import { LanguageButton, OpenInApp, usePosterVisit, WelcomeFrame } from "../../features/signIn";
 import { fixedServer } from "../../helpers/server";
 
-/** What a poster with a key leads to while nobody is signed in. Otherwise it shows `signIn`. */
+/**
+ * What a poster with a key leads to while nobody is signed in. Otherwise it shows
+ * `signIn(wayBack)`, where `wayBack` is a button that returns to the poster.
+ */
 export default function PosterScreen({ signIn }) {
   const { t } = useTranslation("guests");
   const { poster, place, entering } = usePosterVisit();
   const [member, setMember] = useState(false);
-  if (!poster || member) return signIn;
   const closed = place.error?.kind === "refused";
+  if (!poster) return signIn();
+  if (member) {
+    const back = () => setMember(false);
+    return signIn(!closed && <Button variant="plain" label={t("poster.back")} onPress={back} />);
+  }
   const failure = closed ? place.error : entering.error;
   return (
     <WelcomeFrame

@@ -1,14 +1,17 @@
 import { LinearGradient } from "expo-linear-gradient";
+import { useEffect } from "react";
 import { Image, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import mark from "../../../assets/images/mark.png";
 import { useTheme } from "../../../assets/theme";
 import { Screen, Text } from "../../../components/basics";
+import { setPageTitle } from "../../../helpers/setPageTitle";
 
 /** The mark and a title over a narrow column, for what comes before the tabs. */
 export function WelcomeFrame({ title, subtitle, children }) {
   const { colors, tones } = useTheme();
   const insets = useSafeAreaInsets();
+  useEffect(() => setPageTitle(title), [title]);
   return (
     <View role="main" style={styles.frame}>
       <LinearGradient

@@ -1,0 +1,2 @@
+/** Only a browser has a title for the page. */
+export function setPageTitle() {}
