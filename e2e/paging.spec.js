@@ -55,6 +55,11 @@ test("a jump to the end of a list skips the rows between, loads one page, and is
   test.slow();
   const [all, firstPage, laterPage] = [340, 25, 100];
   for (let sent = 0; sent < all; sent++) await plant.report(plant.employee);
+  // As on a busy phone, a page that has arrived waits a while before it is drawn.
+  await page.addInitScript(() => {
+    const real = window.setTimeout;
+    window.setTimeout = (work, ms, ...rest) => real(work, ms === 0 ? 150 : ms, ...rest);
+  });
   await signIn(plant.supervisor, "inbox");
   await expect(card(page, all)).toBeVisible();
   const list = await scrollerOf(card(page, all));

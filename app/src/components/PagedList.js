@@ -1,4 +1,4 @@
-import { memo, useMemo } from "react";
+import { memo, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, Platform, StyleSheet, View } from "react-native";
 import { errorText } from "../api/errors";
@@ -48,6 +48,22 @@ const ListRow = memo(function ListRow({ id, item, render, heightOf, refFor, styl
 });
 
 /**
+ * FlatList says that its end is near again and again, also after the next page has arrived and
+ * until that is drawn. So the rows on screen get one more page, however often it asks.
+ */
+function useNextPage(query) {
+  const askedAfter = useRef(null);
+  const loadMore = () => query.fetchNextPage({ cancelRefetch: false });
+  async function onEndReached() {
+    if (!query.hasNextPage || query.isError || askedAfter.current === query.data) return;
+    askedAfter.current = query.data;
+    const { data } = await loadMore();
+    if (data === query.data) askedAfter.current = null;
+  }
+  return { loadMore, onEndReached };
+}
+
+/**
  * The list of a `pagedBy` query, inside `<Screen scroll={false}>`.
  * `items` replaces the query's rows, and `empty` takes an EmptyState's props. With a `rowHeight`,
  * the rows touch and span the whole width, as a table's do. While `renderItem` stays the same
@@ -57,7 +73,7 @@ export function PagedList({ query, items, renderItem, keyOf = idOf, header, empt
   const refreshControl = usePullToRefresh(query.refetch);
   const { rows, atTop, onViewableItemsChanged } = usePagedRows(query, items, keyOf);
   const { getItemLayout, heightOf, onListLayout, rowRef, headerRef } = useRowLayout(keyOf);
-  const loadMore = () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false });
+  const { loadMore, onEndReached } = useNextPage(query);
   const dense = rowHeight && {
     initialNumToRender: DENSE_ROWS,
     maxToRenderPerBatch: DENSE_ROWS,
@@ -94,7 +110,7 @@ export function PagedList({ query, items, renderItem, keyOf = idOf, header, empt
         rows.length > 0 ? <ListEnd query={query} count={rows.length} onMore={loadMore} /> : null
       }
       ListFooterComponentStyle={styles.footer}
-      onEndReached={() => !query.isError && loadMore()}
+      onEndReached={onEndReached}
       onViewableItemsChanged={onViewableItemsChanged}
       {...PACE}
       onEndReachedThreshold={0.6}
