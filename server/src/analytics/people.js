@@ -73,9 +73,9 @@ const staffOf = (db, orgId, areas) =>
 const knownAmong = ({ named }, areas) =>
   named ? named.areaIds.filter((areaId) => areas?.includes(areaId) ?? true) : areas;
 
-/** The staff of `areas`, each with the `number` of their latest named report in view, or null. */
-export function staffWithReports(db, view, areas) {
-  const latest = db
+/** The named reports in view of the person in the enclosing query's row of `users`. */
+const reportsOfUser = (db, view) =>
+  db
     .selectFrom("reports")
     .select("number")
     .whereRef("authorId", "=", "users.id")
@@ -83,13 +83,27 @@ export function staffWithReports(db, view, areas) {
     .where(rowByRow(within(view.reach)))
     .where(inCategory(view))
     .where(isNamed(view))
-    .where(sentByAuthor(view))
-    .orderBy("submittedAt", "desc")
-    .limit(sql.lit(1));
-  return staffOf(db, view.orgId, knownAmong(view, areas))
-    .select(["id", "areaIds", latest.as("number")])
-    .execute();
+    .where(sentByAuthor(view));
+
+/** The staff of `areas`, each with the `number` of their latest named report in view, or null. */
+export function staffWithReports(db, view, areas) {
+  const latest = reportsOfUser(db, view).orderBy("submittedAt", "desc").limit(sql.lit(1));
+  return staffOf(db, view.orgId, knownAmong(view, areas)).select(latest.as("number")).execute();
 }
+
+/** For each list of areas, as JSON: how many of the staff have it, and how many of those reported. */
+const countStaff = (db, view) =>
+  staffOf(db, view.orgId, knownAmong(view, view.areas))
+    .select((eb) => [
+      sql`cast("areaIds" as text)`.as("areas"),
+      eb.fn.countAll().as("staff"),
+      eb.fn
+        .countAll()
+        .filterWhere(eb.exists(reportsOfUser(db, view)))
+        .as("reported"),
+    ])
+    .groupBy("areas")
+    .execute();
 
 /** The tallies of the reminders that fell due in range in `areas`; see reminders/tallies.js. */
 export function reminderTallies(db, view, areas) {
@@ -108,8 +122,8 @@ export const ANSWER_COUNTS = ["due", "answered"].map((column) =>
 
 /** For each area: how many of its staff reported, and how many of its reminders were answered. */
 export async function countParticipation(db, view) {
-  const [staff, tallies] = await Promise.all([
-    staffWithReports(db, view, view.areas),
+  const [groups, tallies] = await Promise.all([
+    countStaff(db, view),
     reminderTallies(db, view, view.areas)
       .select(["areaId", ...ANSWER_COUNTS])
       .groupBy("areaId")
@@ -123,11 +137,11 @@ export async function countParticipation(db, view) {
       reminders: { count: 0, of: 0 },
     }));
   const known = knownAmong(view, view.areas);
-  for (const { areaIds, number } of staff) {
-    for (const areaId of areaIds.filter((each) => known?.includes(each) ?? true)) {
+  for (const group of groups) {
+    for (const areaId of JSON.parse(group.areas).filter((each) => known?.includes(each) ?? true)) {
       const { reporters } = rowOf(areaId);
-      reporters.of += 1;
-      reporters.count += number === null ? 0 : 1;
+      reporters.of += group.staff;
+      reporters.count += group.reported;
     }
   }
   for (const { areaId, due, answered } of tallies) {
