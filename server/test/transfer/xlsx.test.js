@@ -116,3 +116,10 @@ test("a workbook that cannot be written fails, and the next one is written", asy
   await assert.rejects(write({ isNoCell: true }), TypeError);
   assert.deepEqual(rowsOf((await opened(await write(1)))[0]), [{ N: 1 }]);
 });
+
+test("workbooks that end at the same moment all end", async () => {
+  const write = (number) => buffer(xlsx.write({ title: "List", headings: ["N"] }, [[[number]]]));
+  const files = await Promise.all([1, 2, 3, 4].map(write));
+  const rows = await Promise.all(files.map(async (file) => rowsOf((await opened(file))[0])));
+  assert.deepEqual(rows.flat(), [{ N: 1 }, { N: 2 }, { N: 3 }, { N: 4 }]);
+});

@@ -49,7 +49,9 @@ async function* write({ title, headings, sheetRows }, pages) {
     for await (const rows of pages) yield await bytesOf("add", rows);
     yield await bytesOf("finish");
   } finally {
-    if (thread) await (--thread.files > 0 ? thread.ask({ file, step: "forget" }) : thread.end());
+    // A file counts until its last step is answered, or another could end the thread under it.
+    await thread?.ask({ file, step: "forget" });
+    if (thread && --thread.files === 0) await thread.end();
   }
 }
 
