@@ -57,7 +57,10 @@ test("a wrong code is refused under its field, and offline says to connect", asy
 
   await context.setOffline(true);
   await field(page, "Code").fill("000000");
+  const failing = page.waitForEvent("requestfailed", (asked) => /verify$/.test(asked.url()));
   await button(page, "Sign in").click();
+  await failing;
+  await expect(button(page, "Sign in")).toHaveAttribute("aria-busy", "false");
   await expect(page.getByText("Connect to sign in")).toBeVisible();
   await context.setOffline(false);
   await button(page, "Sign in").click();

@@ -19,6 +19,13 @@ async function onSubmissions(page, handle) {
   return () => count;
 }
 
+/** The summary and the number of photos of each of a person's reports, the newest first. */
+async function summariesAndPhotos(person) {
+  const reports = await reportsOf(person);
+  const details = await Promise.all(reports.map(({ id }) => person.get(`/reports/${id}`)));
+  return details.map(({ summary, photos }) => [summary, photos.length]);
+}
+
 /** Moves the page's clock on, a timer at a time, until `read` gives `expected`. */
 const runTimersUntil = (page, read, expected) =>
   expect
@@ -90,9 +97,10 @@ test.describe("with the form open", () => {
     await context.setOffline(false);
     await expectSent(other);
     await expectNothingStored(page);
-    const [second, ...rest] = await reportsOf(plant.employee);
-    expect(rest).toMatchObject([{ summary: "From the first tab" }]);
-    expect((await plant.employee.get(`/reports/${second.id}`)).photos).toHaveLength(1);
+    expect((await summariesAndPhotos(plant.employee)).sort()).toEqual([
+      ["From the first tab", 0],
+      ["From the second tab", 1],
+    ]);
   });
 });
 
@@ -258,9 +266,7 @@ test.describe("installed", () => {
 
     await context.setOffline(false);
     await expectNothingStored(page);
-    const reports = await reportsOf(plant.admin);
-    const details = await Promise.all(reports.map(({ id }) => plant.admin.get(`/reports/${id}`)));
-    expect(details.map(({ summary, photos }) => [summary, photos.length])).toEqual([
+    expect(await summariesAndPhotos(plant.admin)).toEqual([
       ["Spill 3", 1],
       ["Spill 2", 1],
       ["Spill 1", 1],
