@@ -10,7 +10,7 @@ const [USUAL, LARGEST] = [40, 2000];
 const [chinese] = WRITERS;
 // Far above what any route takes, and far below what one letter's 31,900 marks once did.
 const MOST_CPU_SECONDS = 6;
-// This includes the two threads that exports and analytics use.
+// This includes the two threads that exports and analytics use, and the one that writes workbooks.
 const MOST_MEMORY = 450;
 /** Their bodies are the ones that can be large, so a refusal must not pass for being cheap. */
 const MUST_BE_TAKEN =
