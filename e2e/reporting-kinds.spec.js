@@ -43,7 +43,12 @@ async function answerAll(page, { questions }, plant, words) {
     }[kind];
     if (kind === "area" || options.length > 4) await button(page, `${label}:`).click();
     if (kind === "text") await page.getByRole("textbox", { name: label }).fill(value);
-    else await radio(page.getByRole("radiogroup", { name: label }), new RegExp(`^${name}`)).click();
+    else {
+      const choices = page.getByRole("radiogroup", { name: label });
+      // The form scrolls to a follow-up, and a press during that move would miss.
+      if (showIf) await expect(choices).toBeInViewport({ ratio: 1 });
+      await radio(choices, new RegExp(`^${name}`)).click();
+    }
     answers.push({ questionId: id, value });
   }
   return answers;

@@ -155,7 +155,7 @@ test("open work comes along, a newer copy updates it, and both imports are undon
   await button(page, "Undo import").click();
   await expect(page.getByRole("dialog")).toContainText("connection");
   await button(page, "Undo import").click();
-  await expect(page.getByText("january.csv")).toBeHidden();
+  await expect(page.getByText("january.csv")).toHaveCount(0);
   expect(await ownActions()).toEqual([]);
 });
 
