@@ -9,7 +9,15 @@ import { endSession } from "../../src/api/session";
 import * as fieldModule from "../../src/components/Field";
 import { photoFiles } from "../../src/features/photos/lib/photoFiles";
 import { sweepPhotos } from "../../src/features/queue/lib/sweepPhotos";
-import { interceptRequests, press, renderApp, setOffline, signInAs, type } from "../support/app";
+import {
+  interceptRequests,
+  prepareSilence,
+  press,
+  renderApp,
+  setOffline,
+  signInAs,
+  type,
+} from "../support/app";
 import { startServer } from "../support/server";
 import { pngOfWidth } from "./phone";
 
@@ -207,9 +215,11 @@ test("typing in a form of 50 questions redraws one field", async () => {
     questions,
   });
   const drawn = jest.spyOn(fieldModule, "Field");
+  const silenceServer = prepareSilence();
   renderApp({ link: `osr://report?templateId=${id}` });
   await press("Submit");
   await screen.findAllByText("Write an answer");
+  await silenceServer();
 
   drawn.mockClear();
   await type("Question 20", "A");

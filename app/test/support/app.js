@@ -24,6 +24,27 @@ export function interceptRequests(handler) {
   intercept = handler;
 }
 
+/**
+ * Call it before the app starts. It gives a function that holds back all later requests and waits
+ * for those under way, after which no reply can change the screen.
+ */
+export function prepareSilence() {
+  const begun = [];
+  let silent = false;
+  interceptRequests((config, pass) => {
+    if (silent) return new Promise(() => {});
+    begun.push(pass());
+    return begun.at(-1);
+  });
+  return () =>
+    act(async () => {
+      silent = true;
+      await Promise.allSettled(begun);
+      // react-query tells the screens of a reply in a timer, which it sets before the second of these.
+      for (let turn = 0; turn < 2; turn++) await new Promise((resolve) => setTimeout(resolve));
+    });
+}
+
 export const setOffline = (offline) => act(async () => device.setConnected(!offline));
 
 /** Leaves the phone as if `person` had signed in, without rendering anything. */
