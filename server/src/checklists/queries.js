@@ -1,9 +1,8 @@
 import { can, narrowToPlace, readingReach, readsAsCommittee, sentReport } from "@osr/domain/access";
 import { sql } from "kysely";
-import { dialectOf } from "../db/dialect.js";
 import { verbsOn } from "../http/guard.js";
 import { presentPerson } from "../reports/present.js";
-import { inAreas, rowByRow, within } from "../reports/scope.js";
+import { inAreas, rowByRow, sifted, within } from "../reports/scope.js";
 import { addDays, startOfDay, toIso } from "../time.js";
 
 // A check keeps the day that it was made on. No change of time zone moves a day further than this.
@@ -76,7 +75,7 @@ export function checksMatching(db, { user, org }, filter, place) {
     .selectFrom("checks")
     .where(indexed)
     .where(inSpan(spanOf(org, filter, place)))
-    .where(dialectOf(db).hasStatistics ? sieve : rowByRow(sieve))
+    .where(sifted(db, sieve))
     .where(holdsId("checks.failedIds", questionId))
     .where(rowByRow((eb) => eb.and([within(reach, "checks")(eb), others(eb)])));
 }

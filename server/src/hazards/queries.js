@@ -1,11 +1,10 @@
 import { meaningsOf, valuesOf } from "@osr/domain/answers";
 import { group } from "d3-array";
 import { sql } from "kysely";
-import { dialectOf } from "../db/dialect.js";
 import { matchesFilter } from "../reports/filter.js";
 import { periodOf } from "../reports/period.js";
 import { withSummary } from "../reports/present.js";
-import { rowByRow } from "../reports/scope.js";
+import { sifted } from "../reports/scope.js";
 import { findTemplateVersion } from "../templates/versions.js";
 
 // The index reports_worstFirst serves a query only if it spells this the same way.
@@ -15,9 +14,6 @@ const SEVERITY_RANK = sql`(0 - coalesce(reports.severity, 0))`;
 const IS_UNASSESSED = sql`reports."riskLevel" is null
   and reports.category in ('hazard', 'unsafe_condition')
   and reports.status not in ('resolved', 'closed', 'rejected')`;
-
-/** Keeps a database with no statistics from going by this condition's index, through every report. */
-const sifted = (db, condition) => (dialectOf(db).hasStatistics ? condition : rowByRow(condition));
 
 const isAskedFor = (asker) => matchesFilter(asker, { ...asker.query, withoutOwn: true });
 

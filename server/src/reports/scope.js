@@ -1,5 +1,6 @@
 import { ACCESS_FIELDS, can, handlingReach, readingReach } from "@osr/domain/access";
 import { sql } from "kysely";
+import { dialectOf } from "../db/dialect.js";
 
 /* The rule in `domain/src/access.js` as SQL. Every query that picks reports for a person starts here. */
 
@@ -40,6 +41,10 @@ export const within =
  * database then picks a better index for the query's other conditions.
  */
 export const rowByRow = (condition) => (eb) => eb.fn.coalesce(condition(eb), eb.lit(false));
+
+/** Like `rowByRow`, but leaves the choice of index to a database that has statistics. */
+export const sifted = (db, condition) =>
+  dialectOf(db).hasStatistics ? condition : rowByRow(condition);
 
 /** The opposite of `within`, which a plain `not` would get wrong for a report with no area. */
 export const outside = (reach) => (eb) => eb.not(rowByRow(within(reach))(eb));
